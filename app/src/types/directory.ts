@@ -1,0 +1,45 @@
+import type { Turbine } from '@turmlog/contract';
+
+export type TurbineStatus = Turbine['status'];
+export type StatusFilter = TurbineStatus | 'both';
+
+export interface Filters {
+  status: StatusFilter;
+  /** Empty for all manufacturers. */
+  manufacturers: string[];
+}
+
+export interface ManufacturerCount {
+  /** Null for the turbines whose manufacturer the register does not name. */
+  name: string | null;
+  count: number;
+}
+
+export interface SearchResult {
+  /** The best matches, up to the cap. */
+  turbines: Turbine[];
+  /** There are more matches than the cap. */
+  capped: boolean;
+  hiddenByFilters: number;
+}
+
+export interface DownloadProgress {
+  loaded: number;
+  total: number;
+}
+
+export interface DirectoryState {
+  /** A first download has finished, so the app can work offline. */
+  usable: boolean;
+  /** When the server last confirmed that the directory was current. */
+  checkedAt: string | null;
+  /** A download that has begun and not finished. */
+  download: DownloadProgress | null;
+}
+
+export interface HistoryEntry {
+  id: number;
+  query: string;
+  turbineId: string;
+  at: string;
+}

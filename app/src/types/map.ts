@@ -1,0 +1,44 @@
+import type { TurbineStatus } from './directory';
+
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+export interface Bounds {
+  north: number;
+  east: number;
+  south: number;
+  west: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** What the map shows, and its size on the screen in points. */
+export interface Viewport extends Size {
+  bounds: Bounds;
+}
+
+export interface TurbineMarker extends Position {
+  kind: 'turbine';
+  /** Stays the same while the marker looks the same. */
+  key: string;
+  turbineId: string;
+  name: string;
+  status: TurbineStatus;
+}
+
+export interface ClusterMarker extends Position {
+  kind: 'cluster';
+  key: string;
+  count: number;
+  plannedCount: number;
+  /** The box around its turbines. */
+  bounds: Bounds;
+}
+
+export type MapMarker = TurbineMarker | ClusterMarker;
+

@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const errorSchema = z.object({ message: z.string() });

@@ -1,0 +1,3 @@
+export * from './error.ts';
+export * from './turbines.ts';
+export * from './weather.ts';

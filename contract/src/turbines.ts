@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+/** The sixteen federal states, and AWZ for the exclusive economic zone at sea. */
+// prettier-ignore
+const stateSchema = z.enum([
+  'BB', 'BE', 'BW', 'BY', 'HB', 'HE', 'HH', 'MV', 'NI', 'NW', 'RP', 'SH', 'SL', 'SN', 'ST', 'TH', 'AWZ',
+]);
+export type State = z.infer<typeof stateSchema>;
+
+export const turbineSchema = z.object({
+  id: z.string().describe("The register's number"),
+  name: z.string().describe("The register's number where the unit has no name"),
+  windFarm: z.string().nullable(),
+  manufacturer: z.string().nullable().describe('The brand, not the legal name'),
+  model: z.string().nullable(),
+  status: z.enum(['existing', 'planned']),
+  temporarilyShutDown: z.boolean(),
+  commissioningDate: z.iso.date().nullable().describe('For a planned turbine, the planned day'),
+  lat: z.number(),
+  lon: z.number(),
+  offshore: z.boolean(),
+  municipality: z.string().nullable(),
+  district: z.string().nullable(),
+  postcode: z.string().nullable(),
+  state: stateSchema.nullable(),
+  hubHeightM: z.number().nullable(),
+  rotorDiameterM: z.number().nullable(),
+  ratedPowerKw: z.number().nullable(),
+  updatedAt: z.iso.datetime().describe('When the server saw the row change'),
+});
+export type Turbine = z.infer<typeof turbineSchema>;
+
+export const datasetVersionSchema = z.object({
+  datasetVersion: z.string().describe('Opaque. It changes only when the data does.'),
+});
+
+export const turbinePageQuerySchema = z.object({
+  since: z.string().optional().describe('The dataset version that the phone has'),
+  cursor: z.string().optional().describe('The nextCursor of the page before'),
+});
+export type TurbinePageQuery = z.infer<typeof turbinePageQuerySchema>;
+
+export const turbinePageSchema = z.object({
+  datasetVersion: z.string(),
+  full: z.boolean().describe('The pages replace what the phone has, instead of changing it'),
+  total: z.int().describe('How many turbines all pages of this download hold together'),
+  turbines: z.array(turbineSchema),
+  removedIds: z.array(z.string()),
+  nextCursor: z.string().nullable(),
+});
+export type TurbinePage = z.infer<typeof turbinePageSchema>;
+
+/** The answer to a cursor from before the latest import. The download has to start again. */
+export const OUTDATED_CURSOR_STATUS = 409;

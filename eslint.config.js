@@ -1,0 +1,82 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+/** What each folder of app/src may import, besides itself and the contract. */
+const MAY_IMPORT = {
+  types: [],
+  theme: [],
+  rules: ['types'],
+  i18n: ['types', 'rules'],
+  storage: ['types', 'rules'],
+  contexts: ['types', 'rules'],
+  services: ['types', 'rules', 'theme'],
+  components: ['types', 'rules', 'i18n', 'theme'],
+  hooks: ['types', 'rules', 'i18n', 'storage', 'contexts'],
+  screens: ['types', 'rules', 'i18n', 'theme', 'components', 'hooks', 'contexts'],
+};
+
+const importZones = [
+  ...Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+    target: `app/src/${folder}`,
+    from: 'app/src',
+    except: [folder, ...allowed],
+    message: `${folder} may import ${allowed.join(', ') || 'no other folder'}.`,
+  })),
+  { target: 'app/src/*.tsx', from: 'app/src/services', message: 'Entry points hand services in.' },
+  {
+    target: ['app/index.ts', '{app,server,contract}/src/**/!(*.test).{ts,tsx}'],
+    from: 'dev',
+    message: 'Nothing from dev/ ships.',
+  },
+];
+
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { property: 'formatRange' },
+  { property: 'formatToParts' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'DisplayNames' },
+  { object: 'Intl', property: 'Locale' },
+  { object: 'Temporal' },
+];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'screenshots', 'test-results']),
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.strictTypeChecked],
+    languageOptions: {
+      parserOptions: {
+        project: ['tsconfig.json', 'app/tsconfig.json'],
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: {
+      'no-nested-ternary': 'error',
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: importZones }],
+      // The compiler checks these, and far faster.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      '@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+    },
+  },
+  {
+    files: ['app/src/**', 'contract/**', 'dev/phone/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES.map((entry) => ({ ...entry, message: 'Phones do not have it.' })),
+      ],
+    },
+  },
+);
