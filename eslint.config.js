@@ -58,7 +58,10 @@ export default defineConfig(
     },
     rules: {
       'no-nested-ternary': 'error',
-      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: importZones }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: importZones },
+      ],
       // The compiler checks these, and far faster.
       'import/namespace': 'off',
       'import/default': 'off',

@@ -7,6 +7,7 @@ export interface SqlDriver {
   runAsync(sql: string, params: SqlParams): Promise<{ changes: number }>;
   getAllAsync<Row>(sql: string, params: SqlParams): Promise<Row[]>;
   getFirstAsync<Row>(sql: string, params: SqlParams): Promise<Row | null>;
+  isInTransactionAsync(): Promise<boolean>;
 }
 
 export type SqlReader = Pick<SqlDriver, 'getAllAsync' | 'getFirstAsync'>;

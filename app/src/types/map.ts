@@ -41,4 +41,3 @@ export interface ClusterMarker extends Position {
 }
 
 export type MapMarker = TurbineMarker | ClusterMarker;
-

@@ -1,0 +1,49 @@
+import { Mutex } from 'async-mutex';
+
+import type { Database, SqlDriver } from '../types/database';
+
+/** Migrations are only ever appended: the file remembers how many of them it has had. */
+export async function openDatabase(driver: SqlDriver, migrations: string[]): Promise<Database> {
+  await driver.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+
+  // A connection has one transaction, which would take in any other write made meanwhile.
+  const writes = new Mutex();
+  const database: Database = {
+    getAllAsync: (sql, params) => driver.getAllAsync(sql, params),
+    getFirstAsync: (sql, params) => driver.getFirstAsync(sql, params),
+    write: (work) => writes.runExclusive(() => inTransaction(driver, work)),
+  };
+
+  await migrate(database, migrations);
+  return database;
+}
+
+async function inTransaction<Result>(
+  driver: SqlDriver,
+  work: (transaction: SqlDriver) => Promise<Result>,
+): Promise<Result> {
+  await driver.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work(driver);
+    await driver.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has rolled back by itself, and a second rollback would hide the cause.
+    if (await driver.isInTransactionAsync()) await driver.execAsync('ROLLBACK');
+    throw error;
+  }
+}
+
+async function migrate(database: Database, migrations: string[]): Promise<void> {
+  const row = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const applied = row?.user_version ?? 0;
+
+  for (const [index, sql] of migrations.entries()) {
+    if (index < applied) continue;
+
+    await database.write(async (transaction) => {
+      await transaction.execAsync(sql);
+      await transaction.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
+  }
+}
