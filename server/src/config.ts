@@ -1,0 +1,84 @@
+import { z } from 'zod';
+
+type Environment = Record<string, string | undefined>;
+
+const REGISTER_PAGE_URL = 'https://www.marktstammdatenregister.de/MaStR/Datendownload';
+
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
+
+function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
+  const error = `must be a whole number from ${min} to ${max}`;
+
+  return z.coerce.number({ error }).int().min(min).max(max);
+}
+
+const proxyAddress = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  { error: 'must list the addresses or ranges of the proxies, such as 10.0.0.0/8' },
+);
+
+const databaseSettings = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'must be an address such as postgres://user:password@host:5432/turmlog',
+  }),
+});
+
+const serverSettings = databaseSettings.extend({
+  PORT: wholeNumber(0, 65_535).default(3000),
+  HOST: z.union([z.hostname(), z.ipv6()], { error: 'must be a host' }).default('0.0.0.0'),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .pipe(z.array(proxyAddress))
+    .default([]),
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(3000),
+  OPEN_METEO_URL: webAddress,
+  OPEN_METEO_API_KEY: z.string().optional(),
+  REGISTER_PAGE_URL: webAddress.default(REGISTER_PAGE_URL),
+  SCHEDULED_IMPORTS: z.enum(['on', 'off'], { error: 'must be on or off' }).default('on'),
+});
+
+export interface Config {
+  databaseUrl: string;
+  port: number;
+  host: string;
+  trustedProxies: string[];
+  rateLimitPerMinute: number;
+  openMeteo: { url: string; apiKey: string | undefined };
+  registerPageUrl: string;
+  scheduledImports: boolean;
+}
+
+export function readConfig(env: Environment): Config {
+  const settings = readSettings(serverSettings, env);
+
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    port: settings.PORT,
+    host: settings.HOST,
+    trustedProxies: settings.TRUST_PROXY,
+    rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
+    openMeteo: { url: settings.OPEN_METEO_URL, apiKey: settings.OPEN_METEO_API_KEY },
+    registerPageUrl: settings.REGISTER_PAGE_URL,
+    scheduledImports: settings.SCHEDULED_IMPORTS === 'on',
+  };
+}
+
+export function readDatabaseUrl(env: Environment): string {
+  return readSettings(databaseSettings, env).DATABASE_URL;
+}
+
+export function readRegisterPageUrl(env: Environment): string {
+  return readSettings(serverSettings.pick({ REGISTER_PAGE_URL: true }), env).REGISTER_PAGE_URL;
+}
+
+/** The error names each bad setting but never its value, which may hold a password. */
+function readSettings<Settings>(schema: z.ZodType<Settings>, env: Environment): Settings {
+  const given = Object.entries(env).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
+  throw new Error([...new Set(problems)].join('\n'));
+}

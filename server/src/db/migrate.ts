@@ -1,0 +1,25 @@
+import path from 'node:path';
+
+import { runner } from 'node-pg-migrate';
+import type { Pool } from 'pg';
+
+const MIGRATIONS_FOLDER = path.join(import.meta.dirname, '../../migrations');
+
+export async function migrate(pool: Pool): Promise<void> {
+  const client = await pool.connect();
+
+  try {
+    await runner({
+      dbClient: client,
+      dir: MIGRATIONS_FOLDER,
+      migrationsTable: 'migrations',
+      direction: 'up',
+      singleTransaction: true,
+      // Processes that start together take turns. By default all but the first would fail.
+      advisoryLockMode: 'wait',
+      log: () => undefined,
+    });
+  } finally {
+    client.release();
+  }
+}

@@ -1,0 +1,28 @@
+import pg from 'pg';
+
+const CONNECT_TIMEOUT_MS = 3_000;
+/** Long enough for the largest statement of an import. Requests have a deadline of their own. */
+const STATEMENT_TIMEOUT_MS = 60_000;
+
+export function openPool(databaseUrl: string): pg.Pool {
+  // pg would turn a date into local midnight, which is the day before in UTC.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.DATE, (date) => date);
+
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    // A database that has vanished cannot enforce the statement timeout.
+    query_timeout: STATEMENT_TIMEOUT_MS + CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  });
+
+  // A lost connection is emitted as an error, which ends the process unless someone listens.
+  // There is nothing to do: a query that needed it fails by itself, and the pool opens another.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+
+  return pool;
+}

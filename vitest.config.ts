@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{server,dev}/**/*.test.ts'],
+    // These hold app code, which Jest tests under the phone presets.
+    exclude: ['**/node_modules', 'dev/{phone,preview,stand-ins}'],
+    globalSetup: 'dev/requirePostgres.ts',
+    testTimeout: 30_000,
+    hookTimeout: 30_000,
+  },
+});
