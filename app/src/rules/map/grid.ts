@@ -1,0 +1,67 @@
+import type { Size, Viewport } from '../../types/map';
+import { LARGEST_MARKER_PT } from './markerSize';
+import { type Box, type Point, toBox, unitsPerPt, zoomOf } from './mercator';
+
+const MAX_MARKERS = 100;
+const MIN_CELL_PT = 64;
+const MARKER_GAP_PT = 2;
+const MARGIN_CELLS = 1;
+
+const ZOOM_STEP = 0.5;
+/** A map at zoom 9 reports 8.999 now and then, which must not regroup its markers. */
+const ZOOM_JITTER = 0.02;
+
+/** Square cells that are fixed to the world, so that a pan moves no turbine to another cell. */
+export interface Grid {
+  cellSize: number;
+  /** Two markers that are closer than this would touch. */
+  spacing: number;
+  /** A marker whose centre is in here shows on the screen, at least in part. */
+  visible: Box;
+  /** Whole cells: the visible ones, and those around them that could absorb one. */
+  searched: Box;
+}
+
+/** In Mercator units. Null for a map that has no size yet. */
+export function gridFor(viewport: Viewport): Grid | null {
+  const zoom = Math.floor((zoomOf(viewport) + ZOOM_JITTER) / ZOOM_STEP) * ZOOM_STEP;
+  if (!Number.isFinite(zoom)) return null;
+
+  const scale = unitsPerPt(zoom);
+  const cellSize = Math.ceil(cellPtFor(viewport) * scale);
+  const visible = grown(toBox(viewport.bounds), (LARGEST_MARKER_PT / 2) * scale);
+
+  return {
+    cellSize,
+    spacing: (LARGEST_MARKER_PT + MARKER_GAP_PT) * scale,
+    visible,
+    searched: grown(wholeCells(visible, cellSize), MARGIN_CELLS * cellSize),
+  };
+}
+
+export function isVisible({ x, y }: Point, { visible }: Grid): boolean {
+  return x >= visible.minX && x <= visible.maxX && y >= visible.minY && y <= visible.maxY;
+}
+
+/** A cell gives at most one marker, so a larger screen gets larger cells. */
+function cellPtFor({ width, height }: Size): number {
+  let cellPt = MIN_CELL_PT;
+  while (cellsAlong(width, cellPt) * cellsAlong(height, cellPt) > MAX_MARKERS) cellPt += 4;
+
+  return cellPt;
+}
+
+function cellsAlong(sidePt: number, cellPt: number): number {
+  return Math.ceil((sidePt + LARGEST_MARKER_PT) / cellPt) + 1;
+}
+
+function grown({ minX, minY, maxX, maxY }: Box, margin: number): Box {
+  return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
+}
+
+function wholeCells({ minX, minY, maxX, maxY }: Box, cellSize: number): Box {
+  const first = (value: number) => Math.floor(value / cellSize) * cellSize;
+  const last = (value: number) => first(value) + cellSize - 1;
+
+  return { minX: first(minX), minY: first(minY), maxX: last(maxX), maxY: last(maxY) };
+}

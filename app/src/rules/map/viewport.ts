@@ -1,0 +1,66 @@
+import type { Bounds, ClusterMarker, Position, Size, Viewport } from '../../types/map';
+import { type Point, toBounds, toBox, toPoint, unitsPerPt, zoomOf } from './mercator';
+
+/** With the farms in the North Sea and the Baltic. */
+export const GERMANY: Bounds = { north: 55.2, east: 15.2, south: 47.2, west: 5.5 };
+
+const WIDEST_ZOOM = 4;
+const DEEPEST_ZOOM = 18;
+
+/** About 5 km across. */
+const NEIGHBOURHOOD = { zoom: 13, size: { width: 420, height: 420 } };
+
+/** The share of the map that a tapped cluster fills, which keeps it clear of bars and buttons. */
+const CLUSTER_FILL = 0.7;
+
+/** A cluster takes in the cells beside its own, so it can be about three cells across. */
+const CLUSTER_REACH: Size = { width: 200, height: 200 };
+
+export function zoomedBy(viewport: Viewport, levels: number): Bounds {
+  const current = zoomOf(viewport);
+
+  // A pinch can go past the limits, and "zoom in" must not zoom out from there.
+  const widest = Math.min(WIDEST_ZOOM, current);
+  const deepest = Math.max(DEEPEST_ZOOM, current);
+  const zoom = Math.max(widest, Math.min(deepest, current + levels));
+
+  return boundsAt(centreOf(viewport.bounds), zoom, viewport);
+}
+
+export function around(position: Position): Bounds {
+  return boundsAt(toPoint(position), NEIGHBOURHOOD.zoom, NEIGHBOURHOOD.size);
+}
+
+export function zoomedInto(cluster: ClusterMarker, viewport: Viewport): Bounds {
+  const fitting = zoomOf({
+    bounds: cluster.bounds,
+    width: viewport.width * CLUSTER_FILL,
+    height: viewport.height * CLUSTER_FILL,
+  });
+  const zoom = Math.min(DEEPEST_ZOOM, Math.max(fitting, zoomOf(viewport) + 1));
+
+  return boundsAt(centreOf(cluster.bounds), zoom, viewport);
+}
+
+/** False when its turbines stand so close that even the deepest zoom may leave them one cluster. */
+export function zoomCanSplit(cluster: ClusterMarker): boolean {
+  return zoomOf({ bounds: cluster.bounds, ...CLUSTER_REACH }) < DEEPEST_ZOOM;
+}
+
+function centreOf(bounds: Bounds): Point {
+  const { minX, minY, maxX, maxY } = toBox(bounds);
+
+  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+}
+
+function boundsAt({ x, y }: Point, zoom: number, size: Size): Bounds {
+  const halfWidth = (size.width / 2) * unitsPerPt(zoom);
+  const halfHeight = (size.height / 2) * unitsPerPt(zoom);
+
+  return toBounds({
+    minX: x - halfWidth,
+    minY: y - halfHeight,
+    maxX: x + halfWidth,
+    maxY: y + halfHeight,
+  });
+}

@@ -1,0 +1,2 @@
+/** The most turbines that a search lists. */
+export const SEARCH_CAP = 200;

@@ -1,0 +1,31 @@
+/**
+ * The runs of letters and of digits in a text, each in one spelling. "MÜNSTER-07", "muenster 7" and
+ * "Munster7" all give "munster" and "7".
+ */
+export function foldWords(text: string): string[] {
+  const folded = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replaceAll('ß', 'ss')
+    .replaceAll('ø', 'o')
+    .replaceAll('æ', 'a')
+    .replace(/([aou])e+/g, '$1');
+
+  // A number starts after its leading zeros, unless it has nothing else.
+  return folded.match(/[a-z]+|[1-9]\d*|0(?!\d)/g) ?? [];
+}
+
+export function isNumber(word: string): boolean {
+  return /^\d/.test(word);
+}
+
+/** Joins words so that "Nord-Feld" equals "Nordfeld", while "1-2" stays apart from "12". */
+export function compact(words: string[]): string {
+  return words.join(' ').replace(/ (?!\d)|(?<!\d) /g, '');
+}
+
+/** Puts a space on both sides of each word, so that a search for " 7 " misses 17. */
+export function spaced(words: string[]): string {
+  return ` ${words.join(' ')} `;
+}

@@ -1,0 +1,93 @@
+import type { Turbine } from '@turmlog/contract';
+
+import { absorbTouching, type Bubble } from '../../rules/map/bubbles';
+import { type Grid, gridFor, isVisible } from '../../rules/map/grid';
+import { type Box, toBounds, toBox, toPosition } from '../../rules/map/mercator';
+import type { SqlReader } from '../../types/database';
+import type { Filters } from '../../types/directory';
+import type { ClusterMarker, MapMarker, TurbineMarker, Viewport } from '../../types/map';
+import { filterParams, PASSES_FILTERS } from './filters';
+import { NATURAL_ORDER, selectTurbines } from './turbines';
+
+const IS_IN_BOX = 'x BETWEEN $minX AND $maxX AND y BETWEEN $minY AND $maxY';
+
+export async function findMarkers(
+  db: SqlReader,
+  viewport: Viewport,
+  filters: Filters,
+): Promise<MapMarker[]> {
+  const grid = gridFor(viewport);
+  if (grid === null) return [];
+
+  const cells = await groupByCell(db, grid, filters);
+  const bubbles = absorbTouching(cells, grid.spacing).filter((bubble) => isVisible(bubble, grid));
+
+  const clusters = bubbles.filter((bubble) => bubble.count > 1);
+  const singles = bubbles.filter((bubble) => bubble.count === 1);
+
+  return [...clusters.map(toClusterMarker), ...(await findTurbineMarkers(db, singles, filters))];
+}
+
+/** The turbines in the cluster's box, for the list of a cluster that zooming cannot split. */
+export function findClusterTurbines(
+  db: SqlReader,
+  cluster: ClusterMarker,
+  filters: Filters,
+): Promise<Turbine[]> {
+  return selectTurbines(db, `WHERE ${IS_IN_BOX} AND ${PASSES_FILTERS} ORDER BY ${NATURAL_ORDER}`, {
+    ...boxParams(toBox(cluster.bounds)),
+    ...filterParams(filters),
+  });
+}
+
+function groupByCell(db: SqlReader, grid: Grid, filters: Filters): Promise<Bubble[]> {
+  // A JavaScript number arrives as a real, and only integers divide into whole cells.
+  return db.getAllAsync<Bubble>(
+    `SELECT count(*) AS count, sum(status = 'planned') AS plannedCount,
+       round(avg(x)) AS x, round(avg(y)) AS y,
+       min(x) AS minX, min(y) AS minY, max(x) AS maxX, max(y) AS maxY
+     FROM turbines
+     WHERE ${IS_IN_BOX} AND ${PASSES_FILTERS}
+     GROUP BY x / CAST($cellSize AS INTEGER), y / CAST($cellSize AS INTEGER)`,
+    { $cellSize: grid.cellSize, ...boxParams(grid.searched), ...filterParams(filters) },
+  );
+}
+
+/** A bubble of one stands exactly on its turbine. */
+async function findTurbineMarkers(
+  db: SqlReader,
+  singles: Bubble[],
+  filters: Filters,
+): Promise<TurbineMarker[]> {
+  const turbines = await db.getAllAsync<Pick<Turbine, 'id' | 'name' | 'status' | 'lat' | 'lon'>>(
+    `SELECT turbines.id, name, status, lat, lon
+     FROM json_each($points) AS point
+     CROSS JOIN turbines ON x = point.value ->> 'x' AND y = point.value ->> 'y'
+     WHERE ${PASSES_FILTERS}`,
+    { $points: JSON.stringify(singles), ...filterParams(filters) },
+  );
+
+  return turbines.map(({ id, ...facts }) => ({
+    kind: 'turbine',
+    key: `${id}:${facts.status}`,
+    turbineId: id,
+    ...facts,
+  }));
+}
+
+function toClusterMarker(bubble: Bubble): ClusterMarker {
+  const { x, y, count, plannedCount } = bubble;
+
+  return {
+    kind: 'cluster',
+    key: `${x}:${y}:${count}:${plannedCount}`,
+    ...toPosition(bubble),
+    count,
+    plannedCount,
+    bounds: toBounds(bubble),
+  };
+}
+
+function boxParams({ minX, minY, maxX, maxY }: Box): Record<string, number> {
+  return { $minX: minX, $minY: minY, $maxX: maxX, $maxY: maxY };
+}

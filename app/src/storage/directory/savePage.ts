@@ -1,0 +1,55 @@
+import type { TurbinePage } from '@turmlog/contract';
+
+import type { SqlDriver } from '../../types/database';
+import { COLUMNS, toRows } from './rows';
+import { readSyncState } from './state';
+
+const UPSERT_ROWS = `
+  INSERT OR REPLACE INTO turbines (${COLUMNS.join(', ')})
+  SELECT ${COLUMNS.map((_, index) => `value ->> ${index}`).join(', ')} FROM jsonb_each(?)`;
+
+/** Saves the turbines together with the cursor, so that the two never disagree. */
+export async function savePage(
+  transaction: SqlDriver,
+  page: TurbinePage,
+  now: Date,
+): Promise<void> {
+  const { cursor } = await readSyncState(transaction);
+  if (cursor === null) await beginDownload(transaction, page);
+
+  const { downloadNumber } = await readSyncState(transaction);
+  await transaction.runAsync(UPSERT_ROWS, [JSON.stringify(toRows(page.turbines, downloadNumber))]);
+  await transaction.runAsync('DELETE FROM turbines WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(page.removedIds),
+  ]);
+  await transaction.runAsync('UPDATE syncState SET cursor = ?, loaded = loaded + ?', [
+    page.nextCursor,
+    page.turbines.length,
+  ]);
+
+  if (page.nextCursor === null) await finishDownload(transaction, page, now);
+}
+
+async function beginDownload(transaction: SqlDriver, page: TurbinePage): Promise<void> {
+  await transaction.runAsync(
+    `UPDATE syncState
+     SET downloadNumber = downloadNumber + 1, downloadVersion = ?, loaded = 0, total = ?`,
+    [page.datasetVersion, page.total],
+  );
+
+  if (page.full) await transaction.execAsync('UPDATE syncState SET datasetVersion = NULL');
+}
+
+async function finishDownload(transaction: SqlDriver, page: TurbinePage, now: Date): Promise<void> {
+  // Deleting only now keeps the directory usable all through the download.
+  if (page.full) {
+    await transaction.execAsync(
+      'DELETE FROM turbines WHERE downloadNumber < (SELECT downloadNumber FROM syncState)',
+    );
+  }
+
+  await transaction.runAsync('UPDATE syncState SET usable = 1, datasetVersion = ?, checkedAt = ?', [
+    page.datasetVersion,
+    now.toISOString(),
+  ]);
+}
