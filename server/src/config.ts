@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 type Environment = Record<string, string | undefined>;
 
-const REGISTER_PAGE_URL = 'https://www.marktstammdatenregister.de/MaStR/Datendownload';
+/** Generous, because many phones share one address behind a mobile carrier. */
+export const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
+const DEFAULT_REGISTER_PAGE_URL = 'https://www.marktstammdatenregister.de/MaStR/Datendownload';
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 
@@ -32,10 +34,10 @@ const serverSettings = databaseSettings.extend({
     .transform((list) => list.split(/\s*,\s*/))
     .pipe(z.array(proxyAddress))
     .default([]),
-  RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(3000),
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(DEFAULT_RATE_LIMIT_PER_MINUTE),
   OPEN_METEO_URL: webAddress,
   OPEN_METEO_API_KEY: z.string().optional(),
-  REGISTER_PAGE_URL: webAddress.default(REGISTER_PAGE_URL),
+  REGISTER_PAGE_URL: webAddress.default(DEFAULT_REGISTER_PAGE_URL),
   SCHEDULED_IMPORTS: z.enum(['on', 'off'], { error: 'must be on or off' }).default('on'),
 });
 

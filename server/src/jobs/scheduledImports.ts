@@ -1,0 +1,85 @@
+import type { Pool } from 'pg';
+import { PgBoss } from 'pg-boss';
+
+import { findLatestDataset } from '../db/datasets.ts';
+import { describeError } from '../describeError.ts';
+import { findLatestExport } from '../register/findLatestExport.ts';
+import { importRegister } from '../register/importRegister.ts';
+import { describeImport } from '../register/importReport.ts';
+
+const HOUR_S = 60 * 60;
+/** Sources block addresses that keep asking, so a failed import rests this long. */
+const REST_S = 6 * HOUR_S;
+/** An import that a shutdown cuts short changes nothing, so it is not worth a long wait. */
+const STOP_TIMEOUT_MS = 5_000;
+
+const QUEUE_OPTIONS = {
+  // At most one job, waiting or running, among all processes.
+  policy: 'exclusive',
+  retryLimit: 3,
+  retryDelay: REST_S,
+  expireInSeconds: HOUR_S,
+};
+
+interface Log {
+  info: (message: string) => void;
+  error: (message: string) => void;
+}
+
+interface Dependencies {
+  pool: Pool;
+  registerPageUrl: string;
+  log: Log;
+}
+
+interface ScheduledImport {
+  name: string;
+  /** In Berlin time. */
+  cron: string;
+  hasData: () => Promise<boolean>;
+  /** Resolves to a line for the log. */
+  run: () => Promise<string>;
+}
+
+/** Runs each import on its schedule, and at once if it never ran. Every process may call this. */
+export async function startScheduledImports(
+  dependencies: Dependencies,
+): Promise<{ stop: () => Promise<void> }> {
+  const { pool, log } = dependencies;
+
+  const boss = new PgBoss({ db: { executeSql: (sql, values) => pool.query(sql, values) } });
+  boss.on('error', (error) => log.error(`The import queue failed: ${describeError(error)}`));
+  await boss.start();
+
+  await schedule(boss, registerImport(dependencies), log);
+
+  return { stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }) };
+}
+
+function registerImport({ pool, registerPageUrl }: Dependencies): ScheduledImport {
+  return {
+    name: 'import-register',
+    // Sunday noon, so that the working week starts with fresh data.
+    cron: '0 12 * * 0',
+    hasData: async () => (await findLatestDataset(pool)) !== null,
+    run: async () => {
+      const source = await findLatestExport(registerPageUrl);
+      return describeImport(await importRegister(pool, source));
+    },
+  };
+}
+
+async function schedule(boss: PgBoss, job: ScheduledImport, log: Log): Promise<void> {
+  await boss.createQueue(job.name, QUEUE_OPTIONS);
+  await boss.schedule(job.name, job.cron, null, { tz: 'Europe/Berlin', missed: 'once' });
+  if (!(await job.hasData())) await boss.send(job.name);
+
+  await boss.work(job.name, async () => {
+    try {
+      log.info(`${job.name}: ${await job.run()}`);
+    } catch (error) {
+      log.error(`${job.name} failed: ${describeError(error)}`);
+      throw error;
+    }
+  });
+}

@@ -1,0 +1,57 @@
+import { describeError } from '../describeError.ts';
+import { USER_AGENT } from '../userAgent.ts';
+
+const TIMEOUT_MS = 60_000;
+const ATTEMPTS = 3;
+
+interface Answer {
+  status: number;
+  headers: Headers;
+  body: Buffer;
+}
+
+/**
+ * Fetches an address, or a byte range of it such as "0-99". A dropped connection is tried again.
+ * A refusal is not, since the register blocks addresses that insist.
+ */
+export async function askRegister(url: string, range?: string): Promise<Answer> {
+  const answer = await fetchWithRetries(url, range);
+
+  if (answer.status >= 300) throw new Error(`${url} answered with status ${answer.status}.`);
+  if (range && answer.status !== 206) {
+    throw new Error(`${url} does not serve byte ranges. Download the zip and import the file.`);
+  }
+
+  return answer;
+}
+
+async function fetchWithRetries(url: string, range: string | undefined): Promise<Answer> {
+  let failure: unknown;
+
+  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+    try {
+      return await fetchOnce(url, range);
+    } catch (error) {
+      // fetch itself says only "fetch failed".
+      failure = error instanceof Error ? (error.cause ?? error) : error;
+    }
+  }
+
+  throw new Error(`The download of ${url} failed (${describeError(failure)}).`);
+}
+
+async function fetchOnce(url: string, range: string | undefined): Promise<Answer> {
+  const response = await fetch(url, {
+    headers: { 'user-agent': USER_AGENT, ...(range && { range: `bytes=${range}` }) },
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+  });
+  const { status, headers } = response;
+
+  // A server that ignores the range would send the whole export, which is gigabytes.
+  if (range && status !== 206) {
+    await response.body?.cancel();
+    return { status, headers, body: Buffer.alloc(0) };
+  }
+
+  return { status, headers, body: Buffer.from(await response.arrayBuffer()) };
+}

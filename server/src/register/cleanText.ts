@@ -1,0 +1,16 @@
+/** What the XML parser leaves of a reference to a character that XML forbids. */
+const FORBIDDEN_REFERENCE = /&#x?[\da-f]+;/gi;
+const SPACE_OR_UNPRINTABLE = /[\s\p{Control}\p{Surrogate}\p{Noncharacter_Code_Point}]+/gu;
+const LETTER_OR_DIGIT = /[\p{Letter}\p{Number}]/u;
+
+/** A value of the register as one tidy line. A placeholder such as "---" is null. */
+export function cleanText(text = ''): string | null {
+  const line = text
+    .replace(FORBIDDEN_REFERENCE, ' ')
+    .replace(SPACE_OR_UNPRINTABLE, ' ')
+    .replaceAll('＆', '&')
+    .normalize()
+    .trim();
+
+  return LETTER_OR_DIGIT.test(line) ? line : null;
+}

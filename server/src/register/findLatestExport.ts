@@ -1,0 +1,15 @@
+import { askRegister } from './askRegister.ts';
+
+const EXPORT_LINK = /href=["']([^"']*Gesamtdatenexport_\d{8}[^"'/]*\.zip)["']/gi;
+
+/** The address of the current export. It cannot be computed: days get skipped, versions change. */
+export async function findLatestExport(pageUrl: string): Promise<string> {
+  const page = (await askRegister(pageUrl)).body.toString();
+
+  const links = [...page.matchAll(EXPORT_LINK)].map(([, link = '']) => link);
+  // "Stichtag" is the archive of past quarters.
+  const current = links.find((link) => !link.includes('Stichtag/'));
+  if (!current) throw new Error(`${pageUrl} links no current export of the register.`);
+
+  return new URL(current, pageUrl).href;
+}
