@@ -26,3 +26,12 @@ export function openPool(databaseUrl: string): pg.Pool {
 
   return pool;
 }
+
+export async function databaseAnswers(pool: pg.Pool): Promise<boolean> {
+  try {
+    await pool.query('SELECT 1');
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,90 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { createNoise3D } from 'simplex-noise';
+
+import { berlinHours } from '../../server/src/weather/berlinHours.ts';
+import type { Place, Reading, WeatherProvider } from '../../server/src/weather/forecast.ts';
+
+const PAST_DAYS = 2;
+const FORECAST_DAYS = 15;
+const YEAR_MS = 365.25 * millisecondsInDay;
+const WMO = { clear: 0, overcast: 3, fog: 45, rimeFog: 48, rain: 61, snow: 71, thunder: 95 };
+
+/** A fixed seed: the same place and time always have the same weather. */
+const noise = createNoise3D(() => 0.37);
+
+/** Made-up weather in spells of a day or two, which drift across the country. */
+export function sampleWeather(now: () => Date): WeatherProvider {
+  return {
+    source: { name: 'Sample data', url: null },
+    fetchForecast: (place) => {
+      const time = now().getTime();
+      const firstDay = new Date(time - PAST_DAYS * millisecondsInDay);
+      const hours = berlinHours(firstDay, PAST_DAYS + FORECAST_DAYS).map((startsAt) => ({
+        ...readingAt(place, startsAt),
+        startsAt,
+      }));
+
+      return Promise.resolve({ current: readingAt(place, time), hours });
+    },
+  };
+}
+
+function readingAt(place: Place, time: number): Reading {
+  /** Wanders between 0 and 1 in about that many hours. Each length has a course of its own. */
+  const spell = (hours: number): number =>
+    (noise(time / millisecondsInHour / hours, place.lat / 8 + hours, place.lon / 12) + 1) / 2;
+
+  const storm = spell(90) ** 2.5;
+  const damp = spell(50);
+  const afternoon = cycle(time - 13 * millisecondsInHour, millisecondsInDay);
+  const summer = cycle(time - 200 * millisecondsInDay, YEAR_MS);
+
+  const exposure = place.offshore ? 1.4 : 0.8 + (place.lat - 47) / 30;
+  const windMs = (1 + 13 * storm + 1.2 * spell(7) + 0.4 * afternoon) * exposure;
+  // At night the air settles, and the wind aloft parts from the wind at the ground.
+  const shear = place.offshore ? 0.1 : 0.2 - 0.06 * afternoon;
+  const windAt = (heightM: number): number => tenths(windMs * (heightM / 10) ** shear);
+
+  const tempC = tenths(10 + 8 * summer + 3 * afternoon + 12 * (spell(130) - 0.5) + 3 * storm);
+  const precipMm = tenths(Math.max(0, damp + 0.4 * storm - 0.8) * 10 * spell(5));
+  const isFoggy = damp > 0.7 && windMs < 2;
+
+  return {
+    wind10Ms: windAt(10),
+    wind80Ms: windAt(80),
+    wind120Ms: windAt(120),
+    wind180Ms: windAt(180),
+    gust10Ms: tenths(windMs * (1.35 + 0.3 * spell(3))),
+    windDirectionDeg: Math.round(60 + 380 * spell(110)) % 360,
+    tempC,
+    humidityPercent: Math.round(62 + 32 * damp - 6 * afternoon),
+    precipMm,
+    precipProb: Math.round(100 * Math.min(1, damp + 0.4 * storm) ** 4),
+    visibilityM: isFoggy ? 400 : Math.round(40 - 32 * damp) * 1000,
+    weatherCodes: [weatherCode({ tempC, precipMm, isFoggy, damp })],
+  };
+}
+
+interface Sky {
+  tempC: number;
+  precipMm: number;
+  isFoggy: boolean;
+  damp: number;
+}
+
+function weatherCode({ tempC, precipMm, isFoggy, damp }: Sky): number {
+  if (precipMm > 1.2 && tempC > 2) return WMO.thunder;
+  if (precipMm > 0) return tempC > 0 ? WMO.rain : WMO.snow;
+  if (isFoggy) return tempC > 0 ? WMO.fog : WMO.rimeFog;
+
+  return damp > 0.5 ? WMO.overcast : WMO.clear;
+}
+
+/** 1 at the peak and -1 half a period later. */
+function cycle(sincePeakMs: number, periodMs: number): number {
+  return Math.cos((2 * Math.PI * sincePeakMs) / periodMs);
+}
+
+function tenths(value: number): number {
+  return Math.round(value * 10) / 10;
+}

@@ -1,0 +1,69 @@
+import compress from '@fastify/compress';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type { Pool } from 'pg';
+
+import manifest from '../package.json' with { type: 'json' };
+import { DEFAULT_RATE_LIMIT_PER_MINUTE } from './config.ts';
+import { errorHandler } from './errorHandler.ts';
+import { anonymousLogger, type LogOptions } from './logger.ts';
+import { healthRoutes } from './routes/health.ts';
+import { openApiRoutes } from './routes/openApi.ts';
+import { turbineRoutes } from './routes/turbines.ts';
+import { weatherRoutes } from './routes/weather.ts';
+import type { WeatherProvider } from './weather/forecast.ts';
+
+/** The app gives up after 10 s. */
+const ANSWER_WITHIN_MS = 9_000;
+
+export interface Providers {
+  weather: WeatherProvider;
+}
+
+export interface ServerOptions {
+  pool: Pool;
+  providers: Providers;
+  now: () => Date;
+  rateLimitPerMinute?: number;
+  trustedProxies?: string[];
+  log?: LogOptions;
+}
+
+export function buildServer({
+  pool,
+  providers,
+  now,
+  rateLimitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE,
+  trustedProxies = [],
+  log,
+}: ServerOptions): FastifyInstance {
+  const server = Fastify({
+    logger: log ? anonymousLogger(log) : false,
+    trustProxy: trustedProxies,
+    handlerTimeout: ANSWER_WITHIN_MS,
+  });
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(errorHandler(pool));
+
+  server.register(compress);
+  server.register(rateLimit, { max: rateLimitPerMinute, timeWindow: '1 minute' });
+  server.register(swagger, {
+    openapi: { openapi: '3.1.0', info: { title: 'Turmlog', version: manifest.version } },
+    transform: jsonSchemaTransform,
+  });
+
+  server.register(turbineRoutes({ pool }));
+  server.register(weatherRoutes({ pool, provider: providers.weather, now }));
+  server.register(healthRoutes({ pool }));
+  server.register(openApiRoutes);
+
+  return server;
+}

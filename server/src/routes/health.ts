@@ -1,0 +1,23 @@
+import { errorSchema } from '@turmlog/contract';
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import type { Pool } from 'pg';
+import { z } from 'zod';
+
+import { databaseAnswers } from '../db/pool.ts';
+
+const schema = {
+  summary: 'Whether this process can reach its database',
+  response: { 200: z.object({ status: z.literal('ok') }), 503: errorSchema },
+};
+
+export function healthRoutes({ pool }: { pool: Pool }): FastifyPluginCallbackZod {
+  return (server, _options, done) => {
+    server.get('/health', { schema, config: { rateLimit: false } }, async (_request, reply) => {
+      if (await databaseAnswers(pool)) return reply.send({ status: 'ok' });
+
+      return reply.code(503).send({ message: 'The database is unavailable' });
+    });
+
+    done();
+  };
+}

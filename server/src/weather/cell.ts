@@ -1,0 +1,18 @@
+import type { Place } from './forecast.ts';
+
+const CELLS_PER_DEGREE = 20;
+
+/** The turbines within 0.05° share a forecast. Land and sea never do: the sea is windier. */
+export interface Cell extends Place {
+  id: string;
+}
+
+export function cellOf({ lat, lon, offshore }: Place): Cell {
+  const centre = { lat: snapToGrid(lat), lon: snapToGrid(lon) };
+
+  return { ...centre, offshore, id: `${centre.lat} ${centre.lon} ${offshore ? 'sea' : 'land'}` };
+}
+
+function snapToGrid(degrees: number): number {
+  return Math.round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
+}

@@ -1,0 +1,48 @@
+import type { Icing } from '@turmlog/contract';
+import { millisecondsInHour } from 'date-fns/constants';
+
+import type { HourReading, Reading } from './forecast.ts';
+
+const COOLING_C_PER_M = 0.0065;
+const NEAR_FREEZING_C = 3;
+const MOIST_FROM_PERCENT = 90;
+const FOG_BELOW_M = 1000;
+/** Rime fog, freezing drizzle and freezing rain. */
+const FREEZING_CODES = [48, 56, 57, 66, 67];
+/** Ice falls in the thaw. */
+const ICE_LINGERS_MS = 48 * millisecondsInHour;
+
+type IcingAt = (reading: Reading, time: number) => Icing;
+
+/** Judges the icing at one hub, in the light of the hours that went before. */
+export function icingJudge(hours: HourReading[], hubHeightM: number): IcingAt {
+  const icyHours = hours.filter((hour) => freshIcing(hour, hubHeightM) === 'likely');
+
+  return (reading, time) => {
+    const icing = freshIcing(reading, hubHeightM);
+    if (icing === 'likely') return icing;
+
+    const lastIcy = icyHours.findLast((hour) => hour.startsAt <= time);
+
+    return lastIcy && time - lastIcy.startsAt <= ICE_LINGERS_MS ? 'possible' : icing;
+  };
+}
+
+function freshIcing(reading: Reading, hubHeightM: number): Icing {
+  if (FREEZING_CODES.some((code) => reading.weatherCodes.includes(code))) return 'likely';
+  if (reading.tempC === null) return 'unknown';
+
+  const hubTempC = reading.tempC - COOLING_C_PER_M * hubHeightM;
+  if (hubTempC > NEAR_FREEZING_C) return 'unlikely';
+  if (isMoist(reading)) return hubTempC <= 0 ? 'likely' : 'possible';
+
+  return reading.humidityPercent === null ? 'unknown' : 'unlikely';
+}
+
+function isMoist({ humidityPercent, precipMm, visibilityM }: Reading): boolean {
+  return (
+    (humidityPercent !== null && humidityPercent >= MOIST_FROM_PERCENT) ||
+    (precipMm !== null && precipMm > 0) ||
+    (visibilityM !== null && visibilityM < FOG_BELOW_M)
+  );
+}

@@ -1,0 +1,9 @@
+import type { Reading } from './forecast.ts';
+
+const THUNDER_CODES = [95, 96, 99];
+
+export function hasThunder(weatherCodes: Reading['weatherCodes']): boolean | null {
+  if (THUNDER_CODES.some((code) => weatherCodes.includes(code))) return true;
+
+  return weatherCodes.includes(null) ? null : false;
+}

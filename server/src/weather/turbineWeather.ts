@@ -1,0 +1,84 @@
+import type { Conditions, ForecastHour, Turbine, Weather } from '@turmlog/contract';
+
+import { berlinHours, startOfBerlinHour } from './berlinHours.ts';
+import { UNKNOWN_READING, type FetchedForecast, type Reading } from './forecast.ts';
+import { hubWind } from './hubWind.ts';
+import { icingJudge } from './icing.ts';
+import { hasThunder } from './thunder.ts';
+
+const FORECAST_DAYS = 14;
+const ASSUMED_HUB_HEIGHT_M = 100;
+const FLOATING_POINT_NOISE = 1e-9;
+
+export function turbineWeather(
+  turbine: Pick<Turbine, 'id' | 'hubHeightM'>,
+  { forecast, fetchedAt, source }: FetchedForecast,
+  now: Date,
+): Weather {
+  const hubHeightM = turbine.hubHeightM ?? ASSUMED_HUB_HEIGHT_M;
+  const icingAt = icingJudge(forecast.hours, hubHeightM);
+  const readings = new Map(forecast.hours.map((hour) => [hour.startsAt, hour]));
+
+  function forecastHour(startsAt: number): ForecastHour {
+    const reading = readings.get(startsAt) ?? UNKNOWN_READING;
+
+    return {
+      turbineId: turbine.id,
+      time: new Date(startsAt).toISOString(),
+      ...figures(reading, hubHeightM),
+      precipProb: reading.precipProb,
+      thunder: hasThunder(reading.weatherCodes),
+      icing: icingAt(reading, startsAt),
+    };
+  }
+
+  const current = figures(forecast.current, hubHeightM);
+  const thisHour = forecastHour(startOfBerlinHour(now));
+
+  return {
+    snapshot: {
+      turbineId: turbine.id,
+      fetchedAt: fetchedAt.toISOString(),
+      ...current,
+      visibilityM: forecast.current.visibilityM,
+      // "Now" never looks calmer than its bar in the chart.
+      gustMs: higher(current.gustMs, thisHour.gustMs),
+      gustHubMs: higher(current.gustHubMs, thisHour.gustHubMs),
+      thunder: thisHour.thunder === true || hasThunder(forecast.current.weatherCodes),
+      icing: thisHour.icing === 'likely' ? 'likely' : icingAt(forecast.current, now.getTime()),
+    },
+    hours: berlinHours(now, FORECAST_DAYS).map(forecastHour),
+    hubHeightM,
+    hubHeightEstimated: turbine.hubHeightM === null,
+    source,
+  };
+}
+
+function figures(reading: Reading, hubHeightM: number): Omit<Conditions, 'thunder' | 'icing'> {
+  const wind = hubWind(reading, hubHeightM);
+
+  return {
+    windMs: roundWind(wind.windMs),
+    gustMs: roundGust(wind.gustMs),
+    windHubMs: roundWind(wind.windHubMs),
+    gustHubMs: roundGust(wind.gustHubMs),
+    windDirectionDeg: reading.windDirectionDeg,
+    tempC: reading.tempC,
+    precipMm: reading.precipMm,
+  };
+}
+
+function roundWind(windMs: number | null): number | null {
+  return windMs === null ? null : Math.round(windMs * 100) / 100;
+}
+
+/** Upwards, so that a gust just above a limit never arrives as equal to it. */
+function roundGust(gustMs: number | null): number | null {
+  return gustMs === null ? null : Math.ceil(gustMs * 100 - FLOATING_POINT_NOISE) / 100;
+}
+
+function higher(first: number | null, second: number | null): number | null {
+  if (first === null || second === null) return first ?? second;
+
+  return Math.max(first, second);
+}
