@@ -26,9 +26,7 @@ async function run(): Promise<void> {
 
   const pool = openPool(readDatabaseUrl(process.env));
   try {
-    await migrate(pool).catch((error: unknown) => {
-      throw new Error(`Cannot use the database at DATABASE_URL: ${describeError(error)}`);
-    });
+    await migrate(pool);
 
     const source = await locateExport(typed);
     console.log(`Importing ${source}`);

@@ -3,10 +3,14 @@ import path from 'node:path';
 import { runner } from 'node-pg-migrate';
 import type { Pool } from 'pg';
 
+import { describeError } from '../describeError.ts';
+
 const MIGRATIONS_FOLDER = path.join(import.meta.dirname, '../../migrations');
 
 export async function migrate(pool: Pool): Promise<void> {
-  const client = await pool.connect();
+  const client = await pool.connect().catch((error: unknown) => {
+    throw new Error(`Cannot use the database at DATABASE_URL: ${describeError(error)}`);
+  });
 
   try {
     await runner({

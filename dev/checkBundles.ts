@@ -1,0 +1,37 @@
+import { globSync, mkdtempDisposableSync, readFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { runExpo } from './expo.ts';
+
+const PLATFORMS = ['ios', 'android'];
+/** Finding this proves that the source map was read, and how it writes our paths. */
+const KNOWN_SOURCE = '/app/src/App.tsx';
+
+const sourcesSchema = z.object({ sources: z.array(z.string()).default([]) });
+const sourceMapSchema = sourcesSchema.extend({
+  sections: z.array(z.object({ map: sourcesSchema })).default([]),
+});
+
+function readSources(file: string): string[] {
+  const { sources, sections } = sourceMapSchema.parse(JSON.parse(readFileSync(file, 'utf8')));
+
+  return [...sources, ...sections.flatMap((section) => section.map.sources)];
+}
+
+using output = mkdtempDisposableSync(path.join(tmpdir(), 'turmlog-bundles-'));
+const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+await runExpo('app', ['export', ...platformFlags, '--source-maps', '--output-dir', output.path]);
+
+for (const platform of PLATFORMS) {
+  const sources = globSync(path.join(output.path, '**', platform, '*.map')).flatMap(readSources);
+  if (!sources.includes(KNOWN_SOURCE))
+    throw new Error(`The ${platform} map lacks ${KNOWN_SOURCE}.`);
+
+  const fromDev = sources.filter((source) => source.startsWith('/dev/'));
+  if (fromDev.length > 0) throw new Error(`The ${platform} bundle holds ${fromDev.join(', ')}.`);
+
+  console.log(`${platform}: ${sources.length} sources, none from dev/`);
+}

@@ -1,0 +1,26 @@
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+export const ROOT = path.join(import.meta.dirname, '..');
+
+/** Keeps Expo from calling its servers and from downloading its DevTools. */
+export const EXPO_OFFLINE = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
+/** Runs an Expo command to its end in one of the three entry folders, and returns what it printed. */
+export async function runExpo(
+  folder: 'app' | 'dev/phone' | 'dev/preview',
+  args: string[],
+  env: Record<string, string> = {},
+): Promise<string> {
+  const { stdout } = await promisify(execFile)('npx', ['expo', ...args], {
+    cwd: path.join(ROOT, folder),
+    env: { ...process.env, ...EXPO_OFFLINE, ...env },
+  });
+
+  return stdout;
+}

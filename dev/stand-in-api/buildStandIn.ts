@@ -1,0 +1,61 @@
+import {
+  turbinePageQuerySchema,
+  weatherQuerySchema,
+  type Turbine,
+  type TurbinePage,
+} from '@turmlog/contract';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import { ROWS_PER_PAGE } from '../../server/src/db/turbinePages.ts';
+import type { TurbineFacts } from '../../server/src/db/turbines.ts';
+import { turbineWeather } from '../../server/src/weather/turbineWeather.ts';
+import { sampleProviders } from '../samples/providers.ts';
+import { addFaultSwitch } from './faults.ts';
+
+const DATASET_VERSION = 'stand-in';
+
+/** Answers every route of the API from sample data, with no database. */
+export function buildStandIn(facts: TurbineFacts[]): FastifyInstance {
+  const now = (): Date => new Date();
+  const providers = sampleProviders(now);
+  const turbines = facts.map((turbine) => ({ ...turbine, updatedAt: now().toISOString() }));
+
+  const server = Fastify({ forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
+  server.setValidatorCompiler(validatorCompiler);
+  addFaultSwitch(server);
+
+  server.get('/turbines/version', () => ({ datasetVersion: DATASET_VERSION }));
+
+  server.get('/turbines', { schema: { querystring: turbinePageQuerySchema } }, ({ query }) =>
+    pageFrom(turbines, Number(query.cursor ?? 0)),
+  );
+
+  server.get(
+    '/weather',
+    { schema: { querystring: weatherQuerySchema } },
+    async ({ query }, reply) => {
+      const turbine = turbines.find(({ id }) => id === query.turbineId);
+      if (!turbine) return reply.code(404).send({ message: 'No turbine has this id' });
+
+      const forecast = await providers.weather.fetchForecast(turbine);
+      const fetched = { forecast, fetchedAt: now(), source: providers.weather.source };
+      return turbineWeather(turbine, fetched, now());
+    },
+  );
+
+  return server;
+}
+
+function pageFrom(turbines: Turbine[], start: number): TurbinePage {
+  const end = start + ROWS_PER_PAGE;
+
+  return {
+    datasetVersion: DATASET_VERSION,
+    full: true,
+    total: turbines.length,
+    turbines: turbines.slice(start, end),
+    removedIds: [],
+    nextCursor: end < turbines.length ? String(end) : null,
+  };
+}

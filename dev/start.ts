@@ -1,0 +1,89 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import concurrently from 'concurrently';
+import type { FastifyInstance } from 'fastify';
+import { lanNetwork } from 'lan-network';
+import { renderUnicodeCompact } from 'uqr';
+
+import { describeError } from '../server/src/describeError.ts';
+import { devDatabaseUrl, ensureDatabase } from './database.ts';
+import { EXPO_OFFLINE, ROOT } from './expo.ts';
+import { PORTS } from './ports.ts';
+import { sampleTurbines } from './samples/turbines.ts';
+import { buildDevServer } from './server/buildDevServer.ts';
+import { buildStandIn } from './stand-in-api/buildStandIn.ts';
+
+interface Options {
+  register?: string;
+  live?: boolean;
+  'stand-in'?: boolean;
+}
+
+async function start(): Promise<void> {
+  const { values: options } = parseArgs({
+    options: {
+      register: { type: 'string' },
+      live: { type: 'boolean' },
+      'stand-in': { type: 'boolean' },
+    },
+  });
+
+  const server = await buildChosenServer(options);
+  // A phone reaches it over the local network.
+  await server.listen({ port: PORTS.server, host: '0.0.0.0' });
+
+  await printAddresses();
+  await runMetroAndPreview(options.live ? {} : EXPO_OFFLINE);
+}
+
+async function buildChosenServer(options: Options): Promise<FastifyInstance> {
+  const { register, live } = options;
+
+  if (options['stand-in']) {
+    if (register !== undefined || live) throw new Error('--stand-in serves sample data only.');
+    return buildStandIn(sampleTurbines());
+  }
+
+  const databaseUrl = devDatabaseUrl();
+  await ensureDatabase(databaseUrl);
+  return buildDevServer({ databaseUrl, register, live });
+}
+
+/** Expo prints its own QR code only when it has the terminal to itself. */
+async function printAddresses(): Promise<void> {
+  const phoneUrl = `exp://${(await lanNetwork()).address}:${PORTS.metro}`;
+
+  console.log(`
+${renderUnicodeCompact(phoneUrl)}
+
+  Phone (Expo Go)  ${phoneUrl}
+  Browser preview  http://localhost:${PORTS.preview}
+  Server           http://localhost:${PORTS.server}
+`);
+}
+
+/** Ends with Ctrl-C, or when one of the two stops. */
+async function runMetroAndPreview(env: Record<string, string>): Promise<void> {
+  const expo = (name: string, port: number) => ({
+    name,
+    command: `expo start --port ${port}`,
+    cwd: path.join(ROOT, 'dev', name),
+    env,
+  });
+  const { result } = concurrently([expo('phone', PORTS.metro), expo('preview', PORTS.preview)], {
+    killOthersOn: ['success', 'failure'],
+  });
+
+  await result.catch(() => {
+    throw new Error('Expo stopped. Its reason is above.');
+  });
+}
+
+try {
+  await start();
+  process.exit(0);
+} catch (error) {
+  console.error(describeError(error));
+  process.exit(1);
+}

@@ -1,0 +1,7 @@
+import type { Providers } from '../buildServer.ts';
+import type { Config } from '../config.ts';
+import { openMeteo } from './openMeteo.ts';
+
+export function liveProviders(config: Config): Providers {
+  return { weather: openMeteo(config.openMeteo) };
+}
