@@ -38,7 +38,6 @@ export interface DirectoryState {
 }
 
 export interface HistoryEntry {
-  id: number;
   query: string;
   turbineId: string;
   at: string;

@@ -5,7 +5,7 @@ import { type Grid, gridFor, isVisible } from '../../rules/map/grid';
 import { type Box, toBounds, toBox, toPosition } from '../../rules/map/mercator';
 import type { SqlReader } from '../../types/database';
 import type { Filters } from '../../types/directory';
-import type { ClusterMarker, MapMarker, TurbineMarker, Viewport } from '../../types/map';
+import type { Bounds, ClusterMarker, MapMarker, TurbineMarker, Viewport } from '../../types/map';
 import { filterParams, PASSES_FILTERS } from './filters';
 import { NATURAL_ORDER, selectTurbines } from './turbines';
 
@@ -28,14 +28,13 @@ export async function findMarkers(
   return [...clusters.map(toClusterMarker), ...(await findTurbineMarkers(db, singles, filters))];
 }
 
-/** The turbines in the cluster's box, for the list of a cluster that zooming cannot split. */
-export function findClusterTurbines(
+export function findTurbinesWithin(
   db: SqlReader,
-  cluster: ClusterMarker,
+  bounds: Bounds,
   filters: Filters,
 ): Promise<Turbine[]> {
   return selectTurbines(db, `WHERE ${IS_IN_BOX} AND ${PASSES_FILTERS} ORDER BY ${NATURAL_ORDER}`, {
-    ...boxParams(toBox(cluster.bounds)),
+    ...boxParams(toBox(bounds)),
     ...filterParams(filters),
   });
 }

@@ -1,5 +1,6 @@
 import type { Turbine } from '@turmlog/contract';
 
+import { isFiltering } from '../../rules/filters';
 import { SEARCH_CAP } from '../../rules/search/cap';
 import { parseQuery, type SearchQuery } from '../../rules/search/query';
 import type { SqlReader, SqlValue } from '../../types/database';
@@ -38,7 +39,7 @@ function findBest(db: SqlReader, query: SearchQuery, filters: Filters): Promise<
 }
 
 async function countHidden(db: SqlReader, query: SearchQuery, filters: Filters): Promise<number> {
-  if (filters.status === 'both' && filters.manufacturers.length === 0) return 0;
+  if (!isFiltering(filters)) return 0;
 
   const params = filterParams(filters);
   // For an unknown manufacturer the filter is NULL, which a plain NOT would leave uncounted.

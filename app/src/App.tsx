@@ -1,0 +1,46 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { FiltersProvider } from './contexts/FiltersContext';
+import { QueryProvider } from './contexts/QueryProvider';
+import { ServicesContext } from './contexts/ServicesContext';
+import { ToastProvider } from './contexts/ToastContext';
+import { useDirectorySync } from './hooks/useDirectorySync';
+import { useLanguage } from './hooks/useLanguage';
+import { LocaleProvider } from './i18n/LocaleProvider';
+import { Navigation } from './Navigation';
+import { FirstLaunchScreen } from './screens/FirstLaunch/FirstLaunchScreen';
+import type { Services } from './types/services';
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <ServicesContext value={services}>
+          <QueryProvider>
+            <FiltersProvider>
+              <ToastProvider>
+                <Screens />
+              </ToastProvider>
+            </FiltersProvider>
+          </QueryProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Screens(): ReactElement | null {
+  const language = useLanguage();
+  const sync = useDirectorySync();
+  if (sync.isReadingState) return null;
+
+  return (
+    <LocaleProvider language={language}>
+      {sync.state?.usable ? <Navigation /> : <FirstLaunchScreen sync={sync} />}
+    </LocaleProvider>
+  );
+}

@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { ScreenFrame } from './screens/Frame/ScreenFrame';
+import { TabBar } from './screens/Frame/TabBar';
+import { ManufacturersScreen } from './screens/Manufacturers/ManufacturersScreen';
+import { MapScreen } from './screens/Map/MapScreen';
+import { SearchScreen } from './screens/Search/SearchScreen';
+import { SharedPositionScreen } from './screens/SharedPosition/SharedPositionScreen';
+import { TurbineScreen } from './screens/Turbine/TurbineScreen';
+import { useColors } from './theme/colors';
+import type { StackParams, TabParams } from './types/navigation';
+
+const Stack = createNativeStackNavigator<StackParams>();
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function Navigation(): ReactElement {
+  const { background } = useColors();
+
+  return (
+    <NavigationContainer theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="SharedPosition" component={SharedPositionScreen} />
+        <Stack.Screen name="Turbine" component={TurbineScreen} />
+        <Stack.Group screenOptions={{ presentation: 'modal' }}>
+          <Stack.Screen name="Manufacturers" component={ManufacturersScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,23 @@
+import { createContext, type PropsWithChildren, type ReactElement, useState } from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
+
+import { NO_FILTERS } from '../rules/filters';
+import type { Filters } from '../types/directory';
+import { useProvided } from './useProvided';
+
+const FiltersContext = createContext<StoreApi<Filters> | null>(null);
+
+/** The map and the search share their filters. They last until the app is closed. */
+export function FiltersProvider({ children }: PropsWithChildren): ReactElement {
+  const [store] = useState(() => createStore(() => NO_FILTERS));
+
+  return <FiltersContext value={store}>{children}</FiltersContext>;
+}
+
+export function useFilters(): Filters {
+  return useStore(useProvided(FiltersContext));
+}
+
+export function useChangeFilters(): (change: Partial<Filters>) => void {
+  return useProvided(FiltersContext).setState;
+}

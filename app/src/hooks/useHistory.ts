@@ -1,0 +1,68 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Turbine } from '@turmlog/contract';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../contexts/ServicesContext';
+import { useShowToast } from '../contexts/ToastContext';
+import { findTurbines } from '../storage/directory/turbines';
+import { addToHistory, listHistory, removeFromHistory } from '../storage/work/history';
+import type { HistoryEntry } from '../types/directory';
+import { queryKeys } from './queryKeys';
+import { type Save, useSave } from './useSave';
+
+export interface Visit extends HistoryEntry {
+  turbine: Turbine;
+}
+
+/** Newest first, without the turbines that have left the register. */
+export function useHistory(): UseQueryResult<Visit[]> {
+  const { directoryDb, workDb } = useServices();
+
+  return useQuery({
+    queryKey: queryKeys.history,
+    queryFn: async () => {
+      const entries = await listHistory(workDb);
+      const turbines = await findTurbines(directoryDb, entries.map((entry) => entry.turbineId));
+
+      return entries.flatMap((entry) => {
+        const turbine = turbines.get(entry.turbineId);
+        return turbine ? [{ ...entry, turbine }] : [];
+      });
+    },
+  });
+}
+
+export function useRecordVisit(): Save<Omit<HistoryEntry, 'at'>> {
+  const { workDb, now } = useServices();
+
+  return useSave({
+    write: (visit) => addToHistory(workDb, [{ ...visit, at: now().toISOString() }]),
+    refreshes: queryKeys.history,
+  });
+}
+
+/** Removes one entry or all of them, and offers Undo. */
+export function useForgetHistory(): Save<HistoryEntry | 'all', HistoryEntry[]> {
+  const { t } = useTranslation();
+  const { workDb } = useServices();
+  const showToast = useShowToast();
+
+  const restore = useSave({
+    write: (entries: HistoryEntry[]) => addToHistory(workDb, entries),
+    refreshes: queryKeys.history,
+  });
+
+  return useSave({
+    write: async (which) => {
+      const entries = which === 'all' ? await listHistory(workDb) : [which];
+      await removeFromHistory(workDb, entries);
+      return entries;
+    },
+    refreshes: queryKeys.history,
+    onSaved: (entries, which) =>
+      showToast({
+        message: t(which === 'all' ? 'search.historyCleared' : 'search.historyRemoved'),
+        action: { label: t('common.undo'), onPress: () => restore.mutate(entries) },
+      }),
+  });
+}

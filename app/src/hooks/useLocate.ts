@@ -1,0 +1,30 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../contexts/ServicesContext';
+import { useShowToast } from '../contexts/ToastContext';
+import type { Fix, NoFix } from '../types/location';
+import { useLinks } from './useLinks';
+
+/** Finds the phone's position once, and tells the user when it cannot. */
+export function useLocate(): UseMutationResult<Fix | NoFix, Error, void> {
+  const { t } = useTranslation();
+  const { location } = useServices();
+  const showToast = useShowToast();
+  const { openSystemSettings } = useLinks();
+
+  const unavailable = { message: t('map.locationUnavailable') };
+  const denied = {
+    message: t('map.locationDenied'),
+    action: { label: t('common.allow'), onPress: openSystemSettings },
+  };
+
+  return useMutation({
+    mutationFn: () => location.locate(),
+    onSuccess: (result) => {
+      if (result === 'denied') showToast(denied);
+      if (result === 'unavailable') showToast(unavailable);
+    },
+    onError: () => showToast(unavailable),
+  });
+}

@@ -1,0 +1,42 @@
+import type { TFunction } from 'i18next';
+
+import { ageMs, DAY_MS, HOUR_MS, MINUTE_MS } from '../rules/time';
+import type { Language } from '../types/language';
+import { LOCALES } from './locales';
+
+/** Takes an ISO day or time. */
+type Style = (iso: string) => string;
+
+/** Always in Berlin time, wherever the phone thinks it is. */
+export interface DateFormat {
+  date: Style;
+  time: Style;
+  age: (iso: string, now: Date) => string;
+}
+
+export function createDateFormat(language: Language, t: TFunction): DateFormat {
+  function style(options: Intl.DateTimeFormatOptions): Style {
+    const format = new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone: 'Europe/Berlin' });
+
+    return (iso) => format.format(new Date(iso));
+  }
+
+  function age(iso: string, now: Date): string {
+    const ms = ageMs(iso, now);
+    if (ms === null) return t('age.unknown');
+    if (ms < MINUTE_MS) return t('age.justNow');
+    if (ms < HOUR_MS) return t('age.minutes', { count: Math.floor(ms / MINUTE_MS) });
+    if (ms < 2 * DAY_MS) return t('age.hours', { count: Math.floor(ms / HOUR_MS) });
+
+    return t('age.days', { count: Math.floor(ms / DAY_MS) });
+  }
+
+  const dayAndMonth: Intl.DateTimeFormatOptions =
+    language === 'de' ? { day: '2-digit', month: '2-digit' } : { day: 'numeric', month: 'short' };
+
+  return {
+    date: style({ ...dayAndMonth, year: 'numeric' }),
+    time: style({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }),
+    age,
+  };
+}

@@ -1,0 +1,63 @@
+const en = {
+  weather: {
+    loading: 'Loading weather',
+    unavailable: 'Weather unavailable',
+    unavailableHint: 'The wind is unknown. Ask the control room for a reading.',
+    gustAtHub: 'Gust at hub · {{height}}',
+    gustAt: 'Gust at {{height}}',
+    mean: 'Mean {{wind}}',
+    calculated: 'calculated',
+    estimated: 'height estimated',
+    limit: 'Your limit: {{limit}}',
+    crossing: 'Above your limit from {{time}}',
+    savedForecast: 'Saved forecast for this hour, fetched {{age}}',
+    tooOld: 'The saved forecast does not cover this hour',
+    fetched: 'Fetched {{age}}',
+    refresh: 'Refresh weather',
+    direction: 'Wind from',
+    temperature: 'Temperature',
+    precipitation: 'Precipitation',
+    visibility: 'Visibility',
+    credit: '{{source}} · Hub values by Turmlog',
+  },
+  verdict: {
+    below: 'Below limit',
+    near: 'Near limit',
+    above: 'Above limit',
+    outdated: 'Not current',
+    unknown: 'Gust unknown',
+  },
+};
+
+const de: typeof en = {
+  weather: {
+    loading: 'Wetter wird geladen',
+    unavailable: 'Wetter nicht verfügbar',
+    unavailableHint: 'Der Wind ist unbekannt. Frag die Leitwarte nach einem Messwert.',
+    gustAtHub: 'Böe an der Nabe · {{height}}',
+    gustAt: 'Böe in {{height}}',
+    mean: 'Mittel {{wind}}',
+    calculated: 'berechnet',
+    estimated: 'Höhe geschätzt',
+    limit: 'Dein Grenzwert: {{limit}}',
+    crossing: 'Ab {{time}} über deinem Grenzwert',
+    savedForecast: 'Gespeicherte Prognose für diese Stunde, abgerufen {{age}}',
+    tooOld: 'Die gespeicherte Prognose deckt diese Stunde nicht ab',
+    fetched: 'Abgerufen {{age}}',
+    refresh: 'Wetter aktualisieren',
+    direction: 'Wind aus',
+    temperature: 'Temperatur',
+    precipitation: 'Niederschlag',
+    visibility: 'Sicht',
+    credit: '{{source}} · Nabenwerte von Turmlog',
+  },
+  verdict: {
+    below: 'Unter Grenzwert',
+    near: 'Nahe Grenzwert',
+    above: 'Über Grenzwert',
+    outdated: 'Nicht aktuell',
+    unknown: 'Böe unbekannt',
+  },
+};
+
+export const weather = { en, de };

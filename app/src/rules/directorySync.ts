@@ -1,0 +1,8 @@
+import type { DirectoryState } from '../types/directory';
+import { DAY_MS, isWithinLast } from './time';
+
+const CHECK_EVERY_MS = 7 * DAY_MS;
+
+export function isSyncDue({ checkedAt, download }: DirectoryState, now: Date): boolean {
+  return download !== null || checkedAt === null || !isWithinLast(CHECK_EVERY_MS, checkedAt, now);
+}

@@ -1,0 +1,14 @@
+import type { Filters, ManufacturerCount } from '../types/directory';
+
+export const NO_FILTERS: Filters = { status: 'both', manufacturers: [] };
+
+export function isFiltering({ status, manufacturers }: Filters): boolean {
+  return status !== 'both' || manufacturers.length > 0;
+}
+
+/** How many turbines a choice of manufacturers leaves. Choosing none leaves all. */
+export function countChosen(counts: ManufacturerCount[], chosen: string[]): number {
+  return counts
+    .filter(({ name }) => chosen.length === 0 || (name !== null && chosen.includes(name)))
+    .reduce((sum, { count }) => sum + count, 0);
+}

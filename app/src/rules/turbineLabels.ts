@@ -1,0 +1,19 @@
+import type { Turbine } from '@turmlog/contract';
+
+/** Joins the parts that are known, each once. */
+export function dotted(...parts: (string | null | undefined)[]): string {
+  return [...new Set(parts)].filter(Boolean).join(' · ');
+}
+
+/** Hundreds of turbines are called "WEA 1", so a name never stands without this. */
+export function siteOf(turbine: Turbine): string {
+  return turbine.windFarm ?? turbine.municipality ?? turbine.district ?? turbine.id;
+}
+
+/** "Vestas V90", also where the register's type already begins with the brand. */
+export function makeOf({ manufacturer, model }: Turbine): string | null {
+  if (manufacturer === null || model === null) return manufacturer ?? model;
+
+  const namesBrand = model.toLowerCase().startsWith(manufacturer.toLowerCase());
+  return namesBrand ? model : `${manufacturer} ${model}`;
+}

@@ -1,0 +1,76 @@
+import type { Conditions, ForecastHour, Weather } from '@turmlog/contract';
+
+import type { Verdict } from '../../types/wind';
+import { HOUR_MS, isWithinLast, MINUTE_MS } from '../time';
+import { isWithinLimit, judgeGust } from './verdict';
+
+const FRESH_FOR_MS = 30 * MINUTE_MS;
+const LOOK_AHEAD_MS = 6 * HOUR_MS;
+
+export interface CurrentWeather extends Conditions {
+  /** Fresh weather, an older forecast for this hour, or nothing that covers this hour. */
+  basis: 'fresh' | 'savedForecast' | 'none';
+  visibilityM: number | null;
+}
+
+const NOTHING_KNOWN: CurrentWeather = {
+  basis: 'none',
+  windMs: null,
+  gustMs: null,
+  windHubMs: null,
+  gustHubMs: null,
+  windDirectionDeg: null,
+  tempC: null,
+  precipMm: null,
+  visibilityM: null,
+  thunder: null,
+  icing: 'unknown',
+};
+
+export function isFresh(weather: Weather | null, now: Date): boolean {
+  return weather !== null && isWithinLast(FRESH_FOR_MS, weather.snapshot.fetchedAt, now);
+}
+
+export function currentWeather(weather: Weather, now: Date): CurrentWeather {
+  const { snapshot } = weather;
+  const hour = weather.hours.find((candidate) => isThisHour(candidate, now));
+
+  if (!isFresh(weather, now)) {
+    return hour ? { ...hour, basis: 'savedForecast', visibilityM: null } : NOTHING_KNOWN;
+  }
+
+  // A rougher hour may have begun since the snapshot was made.
+  return {
+    ...snapshot,
+    basis: 'fresh',
+    gustMs: higher(snapshot.gustMs, hour?.gustMs),
+    gustHubMs: higher(snapshot.gustHubMs, hour?.gustHubMs),
+    thunder: hour?.thunder === true || snapshot.thunder,
+    icing: hour?.icing === 'likely' ? 'likely' : snapshot.icing,
+  };
+}
+
+/** An old gust can still warn, but it cannot clear. */
+export function currentVerdict(current: CurrentWeather, limitMs: number): Verdict {
+  const verdict = judgeGust(current.gustHubMs, limitMs);
+
+  return isWithinLimit(verdict) && current.basis !== 'fresh' ? 'outdated' : verdict;
+}
+
+export function isThisHour({ time }: ForecastHour, now: Date): boolean {
+  const sinceStartMs = now.getTime() - Date.parse(time);
+
+  return sinceStartMs >= 0 && sinceStartMs < HOUR_MS;
+}
+
+/** The start of the first of the next six hours whose gust is above the limit. */
+export function limitCrossing(weather: Weather, limitMs: number, now: Date): string | null {
+  const crossing = weather.hours.find((hour) => {
+    const startsInMs = Date.parse(hour.time) - now.getTime();
+    const isAhead = startsInMs > 0 && startsInMs <= LOOK_AHEAD_MS;
+
+    return isAhead && judgeGust(hour.gustHubMs, limitMs) === 'above';
+  });
+
+  return crossing?.time ?? null;
+}

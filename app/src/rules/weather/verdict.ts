@@ -1,0 +1,24 @@
+import type { Verdict } from '../../types/wind';
+
+export const DEFAULT_LIMIT_MS = 12;
+const NEAR_WITHIN_MS = 1;
+
+/** The one comparison of a gust with a limit. Exactly at the limit is not above it. */
+export function judgeGust(gustMs: number | null, limitMs: number): Exclude<Verdict, 'outdated'> {
+  if (gustMs === null) return 'unknown';
+  if (gustMs > limitMs) return 'above';
+
+  return gustMs + NEAR_WITHIN_MS >= limitMs ? 'near' : 'below';
+}
+
+export function isWithinLimit(verdict: Verdict): boolean {
+  return verdict === 'below' || verdict === 'near';
+}
+
+/** To one decimal, in any unit. A gust above the limit never rounds down onto it. */
+export function roundGust(gust: number, limit: number): number {
+  const tenths = Math.round(gust * 10);
+  const leastTenths = gust > limit ? Math.round(limit * 10) + 1 : 0;
+
+  return Math.max(tenths, leastTenths) / 10;
+}

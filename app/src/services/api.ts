@@ -1,0 +1,50 @@
+import {
+  datasetVersionSchema,
+  OUTDATED_CURSOR_STATUS,
+  turbinePageSchema,
+  weatherSchema,
+} from '@turmlog/contract';
+import axios, { type AxiosError, isAxiosError } from 'axios';
+import axiosRetry from 'axios-retry';
+import type { z } from 'zod';
+
+import type { Api } from '../types/api';
+
+const RETRIES = 2;
+const PATIENCE = { timeoutMs: 10_000, firstBackoffMs: 500 };
+
+export function createApi(serverUrl: string, { timeoutMs, firstBackoffMs } = PATIENCE): Api {
+  const http = axios.create({ baseURL: serverUrl, timeout: timeoutMs });
+  axiosRetry(http, {
+    retries: RETRIES,
+    retryCondition: (error) => !isRefusal(error),
+    retryDelay: (retry) => firstBackoffMs * 2 ** (retry - 1),
+    shouldResetTimeout: true,
+  });
+
+  async function get<Answer>(path: string, schema: z.ZodType<Answer>, params = {}) {
+    const { data } = await http.get<unknown>(path, { params });
+
+    return schema.parse(data);
+  }
+
+  return {
+    async getDatasetVersion() {
+      return (await get('/turbines/version', datasetVersionSchema)).datasetVersion;
+    },
+    async getTurbinePage(query) {
+      try {
+        return await get('/turbines', turbinePageSchema, query);
+      } catch (error) {
+        if (isAxiosError(error) && error.status === OUTDATED_CURSOR_STATUS) return 'outdatedCursor';
+        throw error;
+      }
+    },
+    getWeather: (turbineId) => get('/weather', weatherSchema, { turbineId }),
+  };
+}
+
+/** Asking again at once would only get the same answer. */
+function isRefusal({ response }: AxiosError): boolean {
+  return response !== undefined && response.status >= 400 && response.status < 500;
+}

@@ -1,0 +1,70 @@
+import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { type Region } from 'react-native-maps';
+
+import { useScheme } from '../../theme/colors';
+import type { Bounds, Size } from '../../types/map';
+import type { MapViewProps } from '../../types/mapView';
+import { PinMarker } from './PinMarker';
+
+const MOVE_MS = 300;
+
+export function PhoneMap({ ref, initialBounds, pins, onViewportChange, onPress }: MapViewProps): ReactElement {
+  const scheme = useScheme();
+  const map = useRef<MapView>(null);
+  const size = useRef<Size>({ width: 0, height: 0 });
+
+  useImperativeHandle(ref, () => ({
+    show: (bounds) => map.current?.animateToRegion(toRegion(bounds), MOVE_MS),
+  }));
+
+  // A region is a centre and a span, which on a Mercator map does not tell where the edges are.
+  async function reportViewport(): Promise<void> {
+    if (map.current === null) return;
+
+    const { northEast, southWest } = await map.current.getMapBoundaries();
+    const { width, height } = size.current;
+    const bounds = {
+      north: northEast.latitude,
+      east: northEast.longitude,
+      south: southWest.latitude,
+      west: southWest.longitude,
+    };
+    onViewportChange?.({ bounds, width, height });
+  }
+
+  return (
+    <MapView
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      initialRegion={toRegion(initialBounds)}
+      userInterfaceStyle={scheme}
+      // Clustering takes the map to be flat, with north at the top.
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onLayout={({ nativeEvent }) => {
+        size.current = nativeEvent.layout;
+      }}
+      onMapReady={() => void reportViewport()}
+      onRegionChangeComplete={() => void reportViewport()}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press') onPress?.();
+      }}
+    >
+      {pins.map((pin, index) => (
+        <PinMarker key={pin.key} pin={pin} zIndex={index} />
+      ))}
+    </MapView>
+  );
+}
+
+function toRegion({ north, east, south, west }: Bounds): Region {
+  return {
+    latitude: (north + south) / 2,
+    longitude: (east + west) / 2,
+    latitudeDelta: north - south,
+    longitudeDelta: east - west,
+  };
+}

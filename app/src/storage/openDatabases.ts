@@ -1,0 +1,14 @@
+import type { SqlDriver } from '../types/database';
+import type { Services } from '../types/services';
+import { directoryMigrations } from './directory/migrations';
+import { openDatabase } from './openDatabase';
+import { workMigrations } from './work/migrations';
+
+export async function openDatabases(
+  openFile: (name: string) => Promise<SqlDriver>,
+): Promise<Pick<Services, 'directoryDb' | 'workDb'>> {
+  return {
+    directoryDb: await openDatabase(await openFile('directory.db'), directoryMigrations),
+    workDb: await openDatabase(await openFile('work.db'), workMigrations),
+  };
+}

@@ -1,0 +1,13 @@
+import type { Position } from './map';
+
+export interface Fix extends Position {
+  accuracyM: number | null;
+  at: string;
+}
+
+export type NoFix = 'denied' | 'unavailable';
+
+export interface LocationService {
+  /** Asks for the permission if need be, and gives up when no position arrives. */
+  locate: () => Promise<Fix | NoFix>;
+}
