@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FiltersProvider } from './contexts/FiltersContext';
@@ -23,7 +24,9 @@ export function App({ services }: { services: Services }): ReactElement {
           <QueryProvider>
             <FiltersProvider>
               <ToastProvider>
-                <Screens />
+                <KeyboardProvider>
+                  <Screens />
+                </KeyboardProvider>
               </ToastProvider>
             </FiltersProvider>
           </QueryProvider>

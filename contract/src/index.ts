@@ -1,3 +1,4 @@
 export * from './error.ts';
+export * from './noCalmerThan.ts';
 export * from './turbines.ts';
 export * from './weather.ts';

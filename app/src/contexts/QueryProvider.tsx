@@ -1,4 +1,9 @@
-import { focusManager, onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -8,7 +13,10 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const { watchConnection } = useServices();
   const [client] = useState(createQueryClient);
 
-  useEffect(() => watchConnection((isOnline) => onlineManager.setOnline(isOnline)), [watchConnection]);
+  useEffect(
+    () => watchConnection((isOnline) => onlineManager.setOnline(isOnline)),
+    [watchConnection],
+  );
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) =>

@@ -1,4 +1,11 @@
-import { createContext, type PropsWithChildren, type ReactElement, use, useEffect, useState } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useProvided } from './useProvided';

@@ -9,9 +9,24 @@ export const queryKeys = {
   directoryState: [...directory, 'state'],
   history: [...directory, 'history'],
   turbine: (id: string): unknown[] => [...directory, 'turbine', id],
-  turbineSearch: (term: string, filters: Filters): unknown[] => [...directory, 'search', term, filters],
-  turbinesWithin: (bounds: Bounds, filters: Filters): unknown[] => [...directory, 'within', bounds, filters],
-  markers: (viewport: Viewport | null, filters: Filters): unknown[] => [...directory, 'markers', viewport, filters],
+  turbineSearch: (term: string, filters: Filters): unknown[] => [
+    ...directory,
+    'search',
+    term,
+    filters,
+  ],
+  turbinesWithin: (bounds: Bounds, filters: Filters): unknown[] => [
+    ...directory,
+    'within',
+    bounds,
+    filters,
+  ],
+  markers: (viewport: Viewport | null, filters: Filters): unknown[] => [
+    ...directory,
+    'markers',
+    viewport,
+    filters,
+  ],
   manufacturers: (status: StatusFilter): unknown[] => [...directory, 'manufacturers', status],
 
   directorySync: ['directorySync'],

@@ -22,7 +22,10 @@ export function useHistory(): UseQueryResult<Visit[]> {
     queryKey: queryKeys.history,
     queryFn: async () => {
       const entries = await listHistory(workDb);
-      const turbines = await findTurbines(directoryDb, entries.map((entry) => entry.turbineId));
+      const turbines = await findTurbines(
+        directoryDb,
+        entries.map((entry) => entry.turbineId),
+      );
 
       return entries.flatMap((entry) => {
         const turbine = turbines.get(entry.turbineId);

@@ -11,7 +11,10 @@ export type Format = NumberFormat & DateFormat;
 
 const FormatContext = createContext<Format | null>(null);
 
-export function LocaleProvider({ language, children }: PropsWithChildren<{ language: Language }>): ReactElement {
+export function LocaleProvider({
+  language,
+  children,
+}: PropsWithChildren<{ language: Language }>): ReactElement {
   const translator = useMemo(() => createTranslator(language), [language]);
   const format = useMemo(
     () => ({

@@ -16,7 +16,10 @@ export interface DateFormat {
 
 export function createDateFormat(language: Language, t: TFunction): DateFormat {
   function style(options: Intl.DateTimeFormatOptions): Style {
-    const format = new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone: 'Europe/Berlin' });
+    const format = new Intl.DateTimeFormat(LOCALES[language], {
+      ...options,
+      timeZone: 'Europe/Berlin',
+    });
 
     return (iso) => format.format(new Date(iso));
   }

@@ -40,13 +40,16 @@ export function createNumberFormat(language: Language, t: TFunction): NumberForm
 
   return {
     number,
-    shortCount: (count) => (count < 1000 ? number(count) : `${number(count / 1000, count < 10_000 ? 1 : 0)}k`),
+    shortCount: (count) =>
+      count < 1000 ? number(count) : `${number(count / 1000, count < 10_000 ? 1 : 0)}k`,
     windUnit: 'm/s',
     wind: orUnknown((ms) => digits(ms, 1, 1)),
     gust: (ms, limitMs) => (ms === null ? UNKNOWN : digits(roundGust(ms, limitMs), 1, 1)),
     limit: orUnknown((ms) => withUnit(ms, 1, 'm/s')),
     length: orUnknown((m) => withUnit(m, 1, 'm')),
-    distance: orUnknown((m) => (m < 1000 ? withUnit(m, 0, 'm') : withUnit(m / 1000, m < 10_000 ? 1 : 0, 'km'))),
+    distance: orUnknown((m) =>
+      m < 1000 ? withUnit(m, 0, 'm') : withUnit(m / 1000, m < 10_000 ? 1 : 0, 'km'),
+    ),
     power: orUnknown((kw) => (kw < 1000 ? withUnit(kw, 2, 'kW') : withUnit(kw / 1000, 2, 'MW'))),
     temperature: orUnknown((celsius) => withUnit(celsius, 0, '°C')),
     precipitation: orUnknown((mm) => withUnit(mm, 1, 'mm')),

@@ -34,6 +34,7 @@ const light = {
   planned: '#FFB81F',
   markerRing: '#0B1A2C',
   panel: '#0A2140',
+  chosen: '#0A2140',
   panelLine: '#5B7CA6',
   ...onPanel,
 };
@@ -63,6 +64,7 @@ const dark: Colors = {
   planned: '#FFB81F',
   markerRing: '#070E18',
   panel: '#0E274A',
+  chosen: '#27528C',
   panelLine: '#6485AF',
   ...onPanel,
 };

@@ -9,7 +9,7 @@ export interface MapPin extends Position {
   label: string;
   /** A bundled image, or a view of a fixed size. */
   look: { image: number } | { view: ReactElement };
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export interface MapHandle {

@@ -1,4 +1,10 @@
-import type { Conditions, ForecastHour, Turbine, Weather } from '@turmlog/contract';
+import {
+  noCalmerThan,
+  type Conditions,
+  type ForecastHour,
+  type Turbine,
+  type Weather,
+} from '@turmlog/contract';
 
 import { berlinHours, startOfBerlinHour } from './berlinHours.ts';
 import { UNKNOWN_READING, type FetchedForecast, type Reading } from './forecast.ts';
@@ -32,21 +38,17 @@ export function turbineWeather(
     };
   }
 
-  const current = figures(forecast.current, hubHeightM);
   const thisHour = forecastHour(startOfBerlinHour(now));
 
   return {
-    snapshot: {
+    snapshot: noCalmerThan(thisHour, {
       turbineId: turbine.id,
       fetchedAt: fetchedAt.toISOString(),
-      ...current,
+      ...figures(forecast.current, hubHeightM),
       visibilityM: forecast.current.visibilityM,
-      // "Now" never looks calmer than its bar in the chart.
-      gustMs: higher(current.gustMs, thisHour.gustMs),
-      gustHubMs: higher(current.gustHubMs, thisHour.gustHubMs),
-      thunder: thisHour.thunder === true || hasThunder(forecast.current.weatherCodes),
-      icing: thisHour.icing === 'likely' ? 'likely' : icingAt(forecast.current, now.getTime()),
-    },
+      thunder: hasThunder(forecast.current.weatherCodes),
+      icing: icingAt(forecast.current, now.getTime()),
+    }),
     hours: berlinHours(now, FORECAST_DAYS).map(forecastHour),
     hubHeightM,
     hubHeightEstimated: turbine.hubHeightM === null,
@@ -75,10 +77,4 @@ function roundWind(windMs: number | null): number | null {
 /** Upwards, so that a gust just above a limit never arrives as equal to it. */
 function roundGust(gustMs: number | null): number | null {
   return gustMs === null ? null : Math.ceil(gustMs * 100 - FLOATING_POINT_NOISE) / 100;
-}
-
-function higher(first: number | null, second: number | null): number | null {
-  if (first === null || second === null) return first ?? second;
-
-  return Math.max(first, second);
 }

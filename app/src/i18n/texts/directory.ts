@@ -28,7 +28,7 @@ const en = {
     locationDenied: 'Turmlog may not use your location.',
     locationUnavailable: 'No position. Turn location on and try again in the open.',
     cluster: '{{total, number}} turbines, {{planned, number}} planned',
-    nothingHere: 'No turbines here',
+
     nothingHereFiltered: 'No turbines here match the filters',
     sharedPosition: 'Turbines at this position',
     sharedPositionHint: 'The register puts them in one spot',
@@ -47,7 +47,8 @@ const en = {
     nothing: 'No turbine found',
     nothingHint: 'Check the spelling, or try fewer words.',
     start: 'Find your turbine',
-    startHint: 'Type the farm and the number, such as “Nordfeld 7”, or a serial or register number. It works offline.',
+    startHint:
+      'Type the farm and the number, such as “Nordfeld 7”, or a serial or register number. It works offline.',
     history: 'Recently opened',
     clearHistory: 'Clear history',
     removeFromHistory: 'Remove {{name}} from history',
@@ -86,7 +87,7 @@ const de: typeof en = {
     locationDenied: 'Turmlog darf deinen Standort nicht nutzen.',
     locationUnavailable: 'Kein Standort. Schalte die Ortung ein und versuche es im Freien.',
     cluster: '{{total, number}} Anlagen, {{planned, number}} geplant',
-    nothingHere: 'Hier stehen keine Anlagen',
+
     nothingHereFiltered: 'Hier passt keine Anlage zu den Filtern',
     sharedPosition: 'Anlagen an dieser Position',
     sharedPositionHint: 'Das Register führt sie an einer Stelle',
@@ -105,7 +106,8 @@ const de: typeof en = {
     nothing: 'Keine Anlage gefunden',
     nothingHint: 'Prüfe die Schreibweise oder nimm weniger Wörter.',
     start: 'Finde deine Anlage',
-    startHint: 'Tippe Park und Nummer, etwa „Nordfeld 7“, oder eine Serien- oder MaStR-Nummer. Das geht auch ohne Netz.',
+    startHint:
+      'Tippe Park und Nummer, etwa „Nordfeld 7“, oder eine Serien- oder MaStR-Nummer. Das geht auch ohne Netz.',
     history: 'Zuletzt geöffnet',
     clearHistory: 'Verlauf löschen',
     removeFromHistory: '{{name}} aus dem Verlauf entfernen',

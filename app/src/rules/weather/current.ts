@@ -1,9 +1,10 @@
-import type { Conditions, ForecastHour, Weather } from '@turmlog/contract';
+import { type Conditions, type ForecastHour, noCalmerThan, type Weather } from '@turmlog/contract';
 
 import type { Verdict } from '../../types/wind';
 import { HOUR_MS, isWithinLast, MINUTE_MS } from '../time';
 import { isWithinLimit, judgeGust } from './verdict';
 
+export const GROUND_WIND_HEIGHT_M = 10;
 const FRESH_FOR_MS = 30 * MINUTE_MS;
 const LOOK_AHEAD_MS = 6 * HOUR_MS;
 
@@ -40,14 +41,7 @@ export function currentWeather(weather: Weather, now: Date): CurrentWeather {
   }
 
   // A rougher hour may have begun since the snapshot was made.
-  return {
-    ...snapshot,
-    basis: 'fresh',
-    gustMs: higher(snapshot.gustMs, hour?.gustMs),
-    gustHubMs: higher(snapshot.gustHubMs, hour?.gustHubMs),
-    thunder: hour?.thunder === true || snapshot.thunder,
-    icing: hour?.icing === 'likely' ? 'likely' : snapshot.icing,
-  };
+  return { ...noCalmerThan(hour ?? snapshot, snapshot), basis: 'fresh' };
 }
 
 /** An old gust can still warn, but it cannot clear. */

@@ -9,7 +9,13 @@ import { PinMarker } from './PinMarker';
 
 const MOVE_MS = 300;
 
-export function PhoneMap({ ref, initialBounds, pins, onViewportChange, onPress }: MapViewProps): ReactElement {
+export function PhoneMap({
+  ref,
+  initialBounds,
+  pins,
+  onViewportChange,
+  onPress,
+}: MapViewProps): ReactElement {
   const scheme = useScheme();
   const map = useRef<MapView>(null);
   const size = useRef<Size>({ width: 0, height: 0 });

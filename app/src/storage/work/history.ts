@@ -5,7 +5,10 @@ const HISTORY_LENGTH = 50;
 const NEWEST_FIRST = 'ORDER BY at DESC, rowid DESC';
 
 export function listHistory(db: SqlReader): Promise<HistoryEntry[]> {
-  return db.getAllAsync<HistoryEntry>(`SELECT turbineId, query, at FROM history ${NEWEST_FIRST}`, []);
+  return db.getAllAsync<HistoryEntry>(
+    `SELECT turbineId, query, at FROM history ${NEWEST_FIRST}`,
+    [],
+  );
 }
 
 /** Takes the entries newest first. A turbine is listed once, at its latest visit. */
@@ -28,8 +31,9 @@ export function addToHistory(db: Database, entries: HistoryEntry[]): Promise<voi
 
 export async function removeFromHistory(db: Database, entries: HistoryEntry[]): Promise<void> {
   await db.write((transaction) =>
-    transaction.runAsync('DELETE FROM history WHERE turbineId IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(entries.map((entry) => entry.turbineId)),
-    ]),
+    transaction.runAsync(
+      'DELETE FROM history WHERE turbineId IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(entries.map((entry) => entry.turbineId))],
+    ),
   );
 }

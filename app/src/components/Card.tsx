@@ -1,0 +1,53 @@
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+
+import { useColors } from '../theme/colors';
+import { radius } from '../theme/metrics';
+import { Column, Divider, type LayoutProps } from './Layout';
+
+export function Card({ style, ...props }: LayoutProps): ReactElement {
+  const { divider } = useColors();
+
+  return (
+    <Column
+      background="surface"
+      style={[
+        { borderRadius: radius.card, borderWidth: 1, borderColor: divider, overflow: 'hidden' },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** A card with a line between its rows. */
+export function ListCard({ children }: PropsWithChildren): ReactElement {
+  const rows = Children.toArray(children).filter(isValidElement);
+
+  return (
+    <Card>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+/** The navy ground of a screen's one large figure. */
+export function Panel({ style, ...props }: LayoutProps): ReactElement {
+  return (
+    <Column
+      background="panel"
+      style={[{ borderRadius: radius.panel, overflow: 'hidden' }, style]}
+      {...props}
+    />
+  );
+}

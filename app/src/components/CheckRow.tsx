@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { size } from '../theme/metrics';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  detail?: string;
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+}
+
+export function CheckRow({ label, detail, checked, onChange }: Props): ReactElement {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      background={checked ? 'primarySoft' : 'surface'}
+      style={{ minHeight: size.control }}
+      onPress={() => onChange(!checked)}
+    >
+      <Row gap="m" paddingX="l" paddingY="m">
+        <Icon
+          name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          color={checked ? 'primary' : 'outline'}
+          size="header"
+        />
+        <Text weight="medium" grow>
+          {label}
+        </Text>
+        {detail !== undefined && <Text color="textMuted">{detail}</Text>}
+      </Row>
+    </Touchable>
+  );
+}

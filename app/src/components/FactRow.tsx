@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsCramped } from '../theme/useIsCramped';
+import type { Fact } from '../types/fact';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+/** Labelled values side by side, as one row of a card. */
+export function FactRow({ facts }: { facts: Fact[] }): ReactElement {
+  const { t } = useTranslation();
+  const isCramped = useIsCramped();
+  const Line = isCramped ? Column : Row;
+
+  return (
+    <Line align="stretch" gap="s" paddingX="l" paddingY="m">
+      {facts.map(({ label, value }) => (
+        <Column key={label} accessible grow={!isCramped} gap="hair">
+          <Text variant="small" color="textMuted">
+            {label}
+          </Text>
+          {value === null ? (
+            <Text variant="label" weight="regular" color="textMuted">
+              {t('common.unknown')}
+            </Text>
+          ) : (
+            <Text variant="label" selectable>
+              {value}
+            </Text>
+          )}
+        </Column>
+      ))}
+    </Line>
+  );
+}

@@ -1,0 +1,33 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Column } from './Layout';
+import { Spinner } from './Spinner';
+
+interface Props<Data> {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** The loading and the failed state of a query. A failure never hides data that is already there. */
+export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
+  const { t } = useTranslation();
+  if (query.data !== undefined) return children(query.data);
+
+  if (query.isError) {
+    return (
+      <EmptyState icon="alert-circle-outline" title={t('common.readFailed')}>
+        <Button label={t('common.retry')} look="soft" onPress={() => void query.refetch()} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Column grow padding="xxl">
+      <Spinner />
+    </Column>
+  );
+}

@@ -1,0 +1,41 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { radius } from '../theme/metrics';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { type Tone, TONES } from './tones';
+
+interface Props extends PropsWithChildren {
+  tone: Tone;
+  icon?: IconName;
+  title: string;
+  detail?: string;
+}
+
+export function Notice({ tone, icon, title, detail, children }: Props): ReactElement {
+  const { background, color, icon: toneIcon } = TONES[tone];
+
+  return (
+    <Row
+      background={background}
+      align="flex-start"
+      gap="s"
+      padding="m"
+      style={{ borderRadius: radius.control }}
+    >
+      <Icon name={icon ?? toneIcon} color={color} />
+      <Column grow gap="hair">
+        <Text variant="caption" weight="semibold" color={color}>
+          {title}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="caption" color={color}>
+            {detail}
+          </Text>
+        )}
+        {children}
+      </Column>
+    </Row>
+  );
+}

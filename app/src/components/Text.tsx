@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { type ColorName, useColors } from '../theme/colors';
+import { fonts, textStyles } from '../theme/typography';
+
+/** Text follows the user's font size up to this, so that a large figure still fits its line. */
+const LARGEST_SCALED_SIZE = 40;
+
+interface Props extends TextProps {
+  variant?: keyof typeof textStyles;
+  weight?: keyof typeof fonts;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  /** Takes the room that is left in its row. */
+  grow?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'text',
+  align,
+  grow,
+  style,
+  ...props
+}: Props): ReactElement {
+  const colors = useColors();
+  const base = textStyles[variant];
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={Math.max(1, LARGEST_SCALED_SIZE / base.fontSize)}
+      style={[
+        base,
+        { color: colors[color], textAlign: align, flexShrink: 1 },
+        weight && { fontFamily: fonts[weight] },
+        grow && { flex: 1 },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import type { ColorName } from '../theme/colors';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  icon?: IconName;
+  color?: ColorName;
+  onPress: () => void;
+}
+
+export function TextButton({ label, icon, color = 'primary', onPress }: Props): ReactElement {
+  return (
+    <Touchable style={{ maxWidth: '100%' }} onPress={() => onPress()}>
+      <Row gap="icon" justify="center">
+        {icon && <Icon name={icon} color={color} />}
+        <Text variant="caption" weight="semibold" color={color}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}

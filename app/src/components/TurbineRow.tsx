@@ -1,0 +1,59 @@
+import type { Turbine } from '@turmlog/contract';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useFormat } from '../i18n/LocaleProvider';
+import { highlight } from '../rules/search/highlight';
+import { dotted, makeOf, siteOf } from '../rules/turbineLabels';
+import { Column, Row } from './Layout';
+import { StatusLabel } from './StatusLabel';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MIN_HEIGHT = 74;
+
+interface Props {
+  turbine: Turbine;
+  /** The search whose words stand out. */
+  term?: string;
+  onPress: () => void;
+}
+
+export function TurbineRow({ turbine, term = '', onPress }: Props): ReactElement {
+  const format = useFormat();
+  const site = siteOf(turbine);
+  const facts = dotted(
+    makeOf(turbine),
+    turbine.ratedPowerKw === null ? null : format.power(turbine.ratedPowerKw),
+    turbine.municipality === site ? null : turbine.municipality,
+  );
+
+  return (
+    <Touchable background="surface" style={{ minHeight: MIN_HEIGHT }} onPress={onPress}>
+      <Column gap="hair" paddingX="l" paddingY="m">
+        <Row gap="s" align="flex-start">
+          <Text variant="label" grow>
+            {turbine.name}
+            {'  '}
+            <Text variant="caption">{withMatchesBold(site, term)}</Text>
+          </Text>
+          <StatusLabel status={turbine.status} />
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {withMatchesBold(facts, term)}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+function withMatchesBold(label: string, term: string): ReactNode[] {
+  return highlight(label, term).map(({ text, matched }, index) =>
+    matched ? (
+      <Text key={index} variant="caption" weight="semibold">
+        {text}
+      </Text>
+    ) : (
+      text
+    ),
+  );
+}

@@ -1,0 +1,54 @@
+import type { ColorName } from '../theme/colors';
+import type { Verdict } from '../types/wind';
+import type { IconName } from './Icon';
+
+export type Tone = 'go' | 'caution' | 'stop' | 'unknown';
+
+interface ToneLook {
+  icon: IconName;
+  background: ColorName;
+  /** On its own background. */
+  color: ColorName;
+  onSurface: ColorName;
+  onPanel: ColorName;
+}
+
+/** A status is a shape as well as a colour. */
+export const TONES: Record<Tone, ToneLook> = {
+  go: {
+    icon: 'check-circle',
+    background: 'goSoft',
+    color: 'go',
+    onSurface: 'go',
+    onPanel: 'panelGo',
+  },
+  caution: {
+    icon: 'alert',
+    background: 'cautionSoft',
+    color: 'caution',
+    onSurface: 'caution',
+    onPanel: 'panelCaution',
+  },
+  stop: {
+    icon: 'alert-octagon',
+    background: 'stop',
+    color: 'onStop',
+    onSurface: 'stop',
+    onPanel: 'panelStop',
+  },
+  unknown: {
+    icon: 'circle-outline',
+    background: 'surfaceMuted',
+    color: 'textMuted',
+    onSurface: 'textMuted',
+    onPanel: 'onPanelMuted',
+  },
+};
+
+export const VERDICT_TONES: Record<Verdict, Tone> = {
+  below: 'go',
+  near: 'caution',
+  above: 'stop',
+  outdated: 'unknown',
+  unknown: 'unknown',
+};

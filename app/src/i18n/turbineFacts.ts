@@ -1,0 +1,39 @@
+import type { Turbine } from '@turmlog/contract';
+import type { TFunction } from 'i18next';
+
+import type { Fact } from '../types/fact';
+import type { Format } from './LocaleProvider';
+
+type Machine = 'hubHeight' | 'rotor' | 'power' | 'manufacturer' | 'model' | 'commissioning';
+type Place = 'location' | 'district' | 'state' | 'coordinates' | 'registerNumber';
+
+export function turbineFacts(
+  turbine: Turbine,
+  t: TFunction,
+  format: Format,
+): Record<Machine | Place, Fact> {
+  const commissioning = turbine.status === 'planned' ? 'plannedFor' : 'commissioned';
+  const withPostcode = (town: string) => [turbine.postcode, town].filter(Boolean).join(' ');
+
+  return {
+    hubHeight: fact(t('turbine.hubHeight'), turbine.hubHeightM, format.length),
+    rotor: fact(t('turbine.rotor'), turbine.rotorDiameterM, format.length),
+    power: fact(t('turbine.power'), turbine.ratedPowerKw, format.power),
+    manufacturer: fact(t('turbine.manufacturer'), turbine.manufacturer, String),
+    model: fact(t('turbine.model'), turbine.model, String),
+    commissioning: fact(t(`turbine.${commissioning}`), turbine.commissioningDate, format.date),
+    location: fact(t('turbine.location'), turbine.municipality, withPostcode),
+    district: fact(t('turbine.district'), turbine.district, String),
+    state: fact(
+      t(turbine.state === 'AWZ' ? 'turbine.location' : 'turbine.state'),
+      turbine.state,
+      (state) => t(`states.${state}`),
+    ),
+    coordinates: fact(t('turbine.coordinates'), turbine, format.coordinates),
+    registerNumber: fact(t('turbine.registerNumber'), turbine.id, String),
+  };
+}
+
+function fact<Value>(label: string, value: Value | null, show: (value: Value) => string): Fact {
+  return { label, value: value === null ? null : show(value) };
+}

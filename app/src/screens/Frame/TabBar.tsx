@@ -1,0 +1,58 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, type IconName } from '../../components/Icon';
+import { Column, Divider, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { radius, size } from '../../theme/metrics';
+import type { TabParams } from '../../types/navigation';
+
+const TABS: { name: keyof TabParams; icon: IconName; activeIcon: IconName }[] = [
+  { name: 'Map', icon: 'map-outline', activeIcon: 'map' },
+  { name: 'Search', icon: 'magnify', activeIcon: 'magnify' },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Column background="surface" style={{ paddingBottom: insets.bottom }}>
+      <Divider />
+      <Row role="tablist" paddingY="hair">
+        {TABS.map(({ name, icon, activeIcon }) => {
+          const isActive = state.routes[state.index]?.name === name;
+          const color = isActive ? 'primary' : 'textMuted';
+
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isActive}
+              style={{ flex: 1, alignItems: 'center', minHeight: size.control }}
+              onPress={() => navigation.navigate(name)}
+            >
+              <Column
+                background={isActive ? 'primarySoft' : 'surface'}
+                paddingX="l"
+                paddingY="xs"
+                style={{ borderRadius: radius.full }}
+              >
+                <Icon name={isActive ? activeIcon : icon} color={color} size="tab" />
+              </Column>
+              <Text
+                variant="small"
+                weight={isActive ? 'semibold' : 'medium'}
+                color={color}
+                allowFontScaling={false}
+              >
+                {t(`tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { useShowToast, useToast } from '../../contexts/ToastContext';
+import { radius, size, space } from '../../theme/metrics';
+
+/** Clears the tab bar as well as a screen's main button. */
+const LIFT = 92;
+
+export function ToastBar(): ReactElement | null {
+  const toast = useToast();
+  const showToast = useShowToast();
+  const bottom = useSafeAreaInsets().bottom + LIFT;
+  if (toast === null) return null;
+
+  const { message, action } = toast;
+  return (
+    <KeyboardStickyView offset={{ opened: bottom - space.s }} style={[styles.place, { bottom }]}>
+      <Row
+        role="alert"
+        background="panelRaised"
+        gap="l"
+        paddingX="l"
+        paddingY="xs"
+        style={styles.bar}
+      >
+        <Text variant="caption" weight="medium" color="onPanel" grow style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <TextButton
+            label={action.label}
+            color="panelAccent"
+            onPress={() => {
+              showToast(null);
+              action.onPress();
+            }}
+          />
+        )}
+      </Row>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', left: space.l, right: space.l },
+  bar: { minHeight: size.control, borderRadius: radius.control },
+  message: { paddingVertical: space.s },
+});

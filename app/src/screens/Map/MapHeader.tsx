@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { TitleHeader } from '../../components/Header';
+import { Column } from '../../components/Layout';
+import { useColors } from '../../theme/colors';
+import { size } from '../../theme/metrics';
+import { SharedFilterBar } from '../Manufacturers/SharedFilterBar';
+
+/** Floats over the map, on a veil that keeps the title and the status bar readable. */
+export function MapHeader({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  const { background } = useColors();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <Column style={[styles.header, { paddingTop: top }]}>
+      <Svg width="100%" height={top + 2 * size.control} style={styles.veil}>
+        <Defs>
+          <LinearGradient id="veil" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0.55" stopColor={background} stopOpacity={0.92} />
+            <Stop offset="1" stopColor={background} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#veil)" />
+      </Svg>
+      <TitleHeader title={t('tabs.Map')} />
+      <SharedFilterBar />
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { pointerEvents: 'box-none' },
+  veil: { position: 'absolute', top: 0, pointerEvents: 'none' },
+});

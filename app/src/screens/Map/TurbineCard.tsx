@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { StatusLabel } from '../../components/StatusLabel';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { TurbineDrawing } from '../../components/TurbineDrawing';
+import { useTurbine } from '../../hooks/useTurbines';
+import { useFormat } from '../../i18n/LocaleProvider';
+import { dotted, makeOf, siteOf } from '../../rules/turbineLabels';
+
+interface Props {
+  turbineId: string;
+  onPress: () => void;
+}
+
+export function TurbineCard({ turbineId, onPress }: Props): ReactElement | null {
+  const format = useFormat();
+  const { data: turbine } = useTurbine(turbineId);
+  if (!turbine) return null;
+
+  const power = turbine.ratedPowerKw === null ? null : format.power(turbine.ratedPowerKw);
+  return (
+    <Touchable background="panel" corners="card" onPress={onPress}>
+      <Row gap="m" paddingX="m">
+        <Column style={{ alignSelf: 'flex-end' }}>
+          <TurbineDrawing hubHeight={54} rotorRadius={25} />
+        </Column>
+        <Column grow paddingY="m">
+          <Row gap="s">
+            <Text variant="heading" color="onPanel" numberOfLines={2}>
+              {turbine.name}
+            </Text>
+            <StatusLabel status={turbine.status} on="panel" />
+          </Row>
+          <Text variant="caption" color="onPanel">
+            {dotted(makeOf(turbine), power)}
+          </Text>
+          <Text variant="caption" color="onPanelMuted" numberOfLines={1}>
+            {siteOf(turbine)}
+          </Text>
+        </Column>
+        <Icon name="chevron-right" color="onPanel" size="header" />
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,67 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Divider, Row } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { RowList } from '../../components/RowList';
+import { Text } from '../../components/Text';
+import { TurbineRow } from '../../components/TurbineRow';
+import type { TurbineSearch } from '../../hooks/useTurbineSearch';
+import { HiddenByFilters } from './HiddenByFilters';
+
+interface Props {
+  search: UseQueryResult<TurbineSearch>;
+  onOpen: (turbineId: string, query: string) => void;
+}
+
+export function Results({ search, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Loaded query={search}>
+      {({ term, turbines, capped, hiddenByFilters }) => (
+        <>
+          {hiddenByFilters > 0 && <HiddenByFilters count={hiddenByFilters} />}
+          {turbines.length === 0 ? (
+            <EmptyState
+              icon="magnify-close"
+              title={t('search.nothing')}
+              hint={hiddenByFilters > 0 ? undefined : t('search.nothingHint')}
+            />
+          ) : (
+            <>
+              <Summary count={turbines.length} capped={capped} />
+              <Divider />
+              <RowList
+                // A new search starts at the top.
+                key={term}
+                data={turbines}
+                keyExtractor={(turbine) => turbine.id}
+                renderItem={({ item }) => (
+                  <TurbineRow turbine={item} term={term} onPress={() => onOpen(item.id, term)} />
+                )}
+              />
+            </>
+          )}
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+function Summary({ count, capped }: { count: number; capped: boolean }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Row wrap justify="space-between" paddingX="l" paddingY="m">
+      <Text variant="caption" weight="semibold" color="textMuted" aria-live="polite">
+        {capped ? t('search.capped', { cap: count }) : t('search.count', { count })}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {t(capped ? 'search.cappedHint' : 'search.bestFirst')}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,36 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { TitleHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { useRecordVisit } from '../../hooks/useHistory';
+import { useTurbineSearch } from '../../hooks/useTurbineSearch';
+import type { TabScreenProps } from '../../types/navigation';
+import { SharedFilterBar } from '../Manufacturers/SharedFilterBar';
+import { History } from './History';
+import { Results } from './Results';
+
+export function SearchScreen({ navigation }: TabScreenProps<'Search'>): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const search = useTurbineSearch(text);
+  const recordVisit = useRecordVisit();
+
+  function open(turbineId: string, query: string): void {
+    Keyboard.dismiss();
+    recordVisit.mutate({ turbineId, query });
+    navigation.navigate('Turbine', { turbineId });
+  }
+
+  const showsHistory = text.trim() === '' || search.data?.term === '';
+  return (
+    <Screen>
+      <TitleHeader title={t('tabs.Search')} />
+      <SearchField value={text} onChange={setText} />
+      <SharedFilterBar />
+      {showsHistory ? <History onOpen={open} /> : <Results search={search} onOpen={open} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackHeader } from '../../components/Header';
+import { Divider } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { RowList } from '../../components/RowList';
+import { Screen } from '../../components/Screen';
+import { TurbineRow } from '../../components/TurbineRow';
+import { useTurbinesWithin } from '../../hooks/useTurbines';
+import type { ScreenProps } from '../../types/navigation';
+
+/** The turbines of a cluster that zooming cannot split. */
+export function SharedPositionScreen({
+  navigation,
+  route,
+}: ScreenProps<'SharedPosition'>): ReactElement {
+  const { t } = useTranslation();
+  const turbines = useTurbinesWithin(route.params.bounds);
+
+  return (
+    <Screen>
+      <BackHeader
+        title={t('map.sharedPosition')}
+        subtitle={t('map.sharedPositionHint')}
+        onBack={() => navigation.goBack()}
+      />
+      <Divider />
+      <Loaded query={turbines}>
+        {(data) => (
+          <RowList
+            data={data}
+            keyExtractor={(turbine) => turbine.id}
+            renderItem={({ item }) => (
+              <TurbineRow
+                turbine={item}
+                onPress={() => navigation.navigate('Turbine', { turbineId: item.id })}
+              />
+            )}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

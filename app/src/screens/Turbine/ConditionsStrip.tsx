@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '../../components/Icon';
+import { IconLine } from '../../components/IconLine';
+import { Row } from '../../components/Layout';
+import { useFormat } from '../../i18n/LocaleProvider';
+import type { CurrentWeather } from '../../rules/weather/current';
+
+export function ConditionsStrip({ current }: { current: CurrentWeather }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  const item = (icon: IconName, label: string, value: string) => (
+    <IconLine icon={icon} color="onPanel" aria-label={`${label} ${value}`}>
+      {value}
+    </IconLine>
+  );
+
+  return (
+    <Row wrap justify="space-between" gap="s">
+      {item('windsock', t('weather.direction'), format.direction(current.windDirectionDeg))}
+      {item('thermometer', t('weather.temperature'), format.temperature(current.tempC))}
+      {item('water-outline', t('weather.precipitation'), format.precipitation(current.precipMm))}
+      {item('eye-outline', t('weather.visibility'), format.distance(current.visibilityM))}
+    </Row>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Turbine } from '@turmlog/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, Row } from '../../components/Layout';
+import { StatusLabel } from '../../components/StatusLabel';
+import { Text } from '../../components/Text';
+import { dotted, siteOf } from '../../rules/turbineLabels';
+import { radius } from '../../theme/metrics';
+
+/** A longer name would push the weather off the screen at the size of a title. */
+const SHORT_NAME = 12;
+
+export function Heading({ turbine }: { turbine: Turbine }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Column>
+      <Row gap="s">
+        <Text
+          role="heading"
+          variant={turbine.name.length <= SHORT_NAME ? 'title' : 'figure'}
+          weight="semibold"
+          grow
+        >
+          {turbine.name}
+        </Text>
+        <Column
+          background={turbine.status === 'planned' ? 'cautionSoft' : 'primarySoft'}
+          paddingX="s"
+          paddingY="xs"
+          style={{ borderRadius: radius.badge }}
+        >
+          <StatusLabel status={turbine.status} />
+        </Column>
+      </Row>
+      <Text variant="caption" color="textMuted">
+        {dotted(siteOf(turbine), turbine.offshore ? t('turbine.offshore') : turbine.municipality)}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,116 @@
+import type { Weather } from '@turmlog/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconLine } from '../../components/IconLine';
+import { Column, Divider, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { TONES, VERDICT_TONES } from '../../components/tones';
+import { TurbineDrawing } from '../../components/TurbineDrawing';
+import { useFormat } from '../../i18n/LocaleProvider';
+import { dotted } from '../../rules/turbineLabels';
+import {
+  currentVerdict,
+  type CurrentWeather,
+  GROUND_WIND_HEIGHT_M,
+} from '../../rules/weather/current';
+import { space } from '../../theme/metrics';
+import { useIsCramped } from '../../theme/useIsCramped';
+
+/** The drawn hub is this high, and all that stands under the hub's line fills the same height. */
+const HUB_PT = 168;
+const TOWER_FROM_RIGHT_PT = 82;
+const LARGEST_ROTOR_PT = 74;
+
+interface Props {
+  weather: Weather;
+  current: CurrentWeather;
+  limitMs: number;
+  rotorDiameterM: number | null;
+}
+
+/** The gust at the hub and at 10 m, each on the line of its height. */
+export function HubWind({ weather, current, limitMs, rotorDiameterM }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isCramped = useIsCramped();
+
+  const { hubHeightM, hubHeightEstimated } = weather;
+  const verdict = currentVerdict(current, limitMs);
+  const tone = TONES[VERDICT_TONES[verdict]];
+  const mean = (windMs: number | null) => t('weather.mean', { wind: format.wind(windMs) });
+  const rotorToScale = ((rotorDiameterM ?? hubHeightM) / 2 / hubHeightM) * HUB_PT;
+
+  return (
+    <Column style={[styles.readings, { paddingRight: isCramped ? space.xl : TOWER_FROM_RIGHT_PT }]}>
+      {!isCramped && (
+        <Column align="center" style={styles.drawing}>
+          <TurbineDrawing
+            hubHeight={HUB_PT}
+            rotorRadius={Math.min(rotorToScale, LARGEST_ROTOR_PT)}
+            showsSweep
+          />
+        </Column>
+      )}
+
+      <Column accessible>
+        <Text variant="caption" weight="medium" color="onPanelMuted">
+          {t('weather.gustAtHub', { height: format.length(hubHeightM) })}
+        </Text>
+        <Row align="baseline" gap="icon">
+          <Text
+            variant="reading"
+            color={verdict === 'below' || verdict === 'near' ? 'onPanel' : tone.onPanel}
+          >
+            {format.gust(current.gustHubMs, limitMs)}
+          </Text>
+          <Text variant="heading" weight="medium" color="onPanelMuted">
+            {format.windUnit}
+          </Text>
+        </Row>
+      </Column>
+      <Divider color="panelLine" />
+
+      <Column justify="space-between" gap="s" style={styles.underHub}>
+        <Text variant="caption" color="onPanelMuted">
+          {dotted(
+            mean(current.windHubMs),
+            t(hubHeightEstimated ? 'weather.estimated' : 'weather.calculated'),
+          )}
+        </Text>
+
+        <Column accessible>
+          <IconLine icon={tone.icon} variant="label" weight="semibold" color={tone.onPanel}>
+            {t(`verdict.${verdict}`)}
+          </IconLine>
+          <Text variant="caption" color="onPanelMuted" style={styles.underVerdict}>
+            {t('weather.limit', { limit: format.limit(limitMs) })}
+          </Text>
+        </Column>
+
+        <Column accessible>
+          <Text variant="caption" weight="medium" color="onPanelMuted">
+            {t('weather.gustAt', { height: format.length(GROUND_WIND_HEIGHT_M) })}
+          </Text>
+          <Row align="baseline" gap="icon">
+            <Text variant="figure" color="onPanel">
+              {format.gust(current.gustMs, limitMs)}
+            </Text>
+            <Text variant="caption" color="onPanelMuted" grow>
+              {dotted(format.windUnit, mean(current.windMs))}
+            </Text>
+          </Row>
+          <Divider color="panelLine" />
+        </Column>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  readings: { paddingTop: space.l, paddingLeft: space.xl },
+  drawing: { position: 'absolute', right: 0, bottom: 0, width: 2 * TOWER_FROM_RIGHT_PT },
+  underHub: { minHeight: HUB_PT, paddingTop: space.xs, paddingBottom: space.m },
+  underVerdict: { paddingLeft: 24 },
+});

@@ -1,0 +1,12 @@
+import type { Links } from '../../app/src/types/services';
+
+function tell(message: string): Promise<void> {
+  window.alert(message);
+  return Promise.resolve();
+}
+
+export const browserLinks: Links = {
+  openDirections: ({ lat, lon }) => tell(`A phone opens its maps app at ${lat}, ${lon}.`),
+  openWebPage: (url) => tell(`A phone opens ${url}.`),
+  openSystemSettings: () => tell('A phone opens its settings.'),
+};

@@ -1,0 +1,18 @@
+import '@expo/metro-runtime';
+import 'leaflet/dist/leaflet.css';
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+
+import { Launcher } from '../../app/src/Launcher';
+import { openPreviewServices } from './openPreviewServices';
+import { SwitchPanel } from './SwitchPanel';
+
+registerRootComponent(() => (
+  <div className="stage">
+    <div className="phone">
+      <Launcher openServices={openPreviewServices} />
+    </div>
+    <SwitchPanel />
+  </div>
+));

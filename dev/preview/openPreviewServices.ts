@@ -1,0 +1,46 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { createApi } from '../../app/src/services/api';
+import { openDatabases } from '../../app/src/storage/openDatabases';
+import type { SqlDriver } from '../../app/src/types/database';
+import type { Services } from '../../app/src/types/services';
+import { PORTS } from '../ports';
+import { browserLinks } from './browserLinks';
+import { PreviewMap } from './map/PreviewMap';
+import { switchedLocation } from './switchedLocation';
+import { readSwitch, switches, watchSwitch } from './switches';
+
+const serverUrl = `http://${window.location.hostname}:${switches.getState().port ?? PORTS.server}`;
+
+export async function openPreviewServices(): Promise<Services> {
+  watchSwitch('language', () => window.location.reload());
+  await setFault(readSwitch('network'));
+
+  return {
+    ...(await openDatabases(openBrowserSqlite)),
+    api: createApi(serverUrl),
+    location: switchedLocation,
+    links: browserLinks,
+    MapView: PreviewMap,
+    watchConnection: (listener) =>
+      watchSwitch(
+        'network',
+        (fault) => void setFault(fault).then(() => listener(fault !== 'drop')),
+      ),
+    phoneLanguages: () => [readSwitch('language') ?? '', ...navigator.language.split('-')],
+    now: () => new Date(),
+  };
+}
+
+async function openBrowserSqlite(name: string): Promise<SqlDriver> {
+  const driver = await openDatabaseAsync(name);
+  // A browser's file system is slow, so the whole directory is kept in memory.
+  await driver.execAsync('PRAGMA cache_size = -32000');
+
+  return driver;
+}
+
+async function setFault(fault = 'normal'): Promise<void> {
+  // Without a server the app is simply offline.
+  await fetch(`${serverUrl}/dev/fault/${fault}`, { method: 'PUT' }).catch(() => undefined);
+}

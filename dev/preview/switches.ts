@@ -1,0 +1,26 @@
+import { createStore } from 'zustand';
+
+export const SWITCHES = {
+  network: ['normal', 'delay', '503', 'drop'],
+  location: ['granted', 'denied', 'unavailable'],
+  language: ['browser', 'en', 'de'],
+};
+
+type SwitchName = keyof typeof SWITCHES;
+
+/** A switch starts as the page's address has it, such as ?location=denied, or else at its first value. */
+export const switches = createStore<Record<string, string>>(() =>
+  Object.fromEntries(new URLSearchParams(window.location.search)),
+);
+
+export function readSwitch(name: SwitchName): string | undefined {
+  return switches.getState()[name] ?? SWITCHES[name][0];
+}
+
+export function watchSwitch(name: SwitchName, listener: (value: string) => void): () => void {
+  return switches.subscribe(({ [name]: value }, before) => {
+    if (value !== undefined && value !== before[name]) listener(value);
+  });
+}
+
+switches.subscribe((values) => history.replaceState(null, '', `?${new URLSearchParams(values)}`));
