@@ -22,11 +22,7 @@ export async function openPreviewServices(): Promise<Services> {
     location: switchedLocation,
     links: browserLinks,
     MapView: PreviewMap,
-    watchConnection: (listener) =>
-      watchSwitch(
-        'network',
-        (fault) => void setFault(fault).then(() => listener(fault !== 'drop')),
-      ),
+    watchConnection,
     phoneLanguages: () => [readSwitch('language') ?? '', ...navigator.language.split('-')],
     now: () => new Date(),
   };
@@ -38,6 +34,13 @@ async function openBrowserSqlite(name: string): Promise<SqlDriver> {
   await driver.execAsync('PRAGMA cache_size = -32000');
 
   return driver;
+}
+
+function watchConnection(listener: (isOnline: boolean) => void): () => void {
+  const report = () => listener(readSwitch('network') !== 'drop');
+  report();
+
+  return watchSwitch('network', (fault) => void setFault(fault).then(report));
 }
 
 async function setFault(fault = 'normal'): Promise<void> {

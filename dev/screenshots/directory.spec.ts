@@ -1,0 +1,83 @@
+import { openPreview, setSwitch } from '../../e2e/preview.ts';
+import { test } from './tour.ts';
+
+const HOUR_MS = 3_600_000;
+
+test('first launch', async ({ tour, page }) => {
+  await openPreview(page, { network: 'drop' });
+  await tour.text(tour.texts.firstLaunch.offline).waitFor();
+  await tour.shoot('first-launch-offline');
+
+  let pages = 0;
+  await page.route(/\/turbines\?/, (route) => (++pages < 4 ? route.continue() : undefined));
+  await setSwitch(page, 'network', 'normal');
+  await tour.text(/16.000/).waitFor();
+  await tour.shoot('first-launch');
+});
+
+test('map', async ({ tour, page }) => {
+  const { map, filters, status } = tour.texts;
+  await tour.start({ location: 'denied' });
+  await tour.shoot('map');
+
+  await tour.tap(map.myLocation);
+  await tour.shoot('map-location-denied');
+
+  await setSwitch(page, 'location', 'granted');
+  await tour.tap(map.myLocation);
+  await tour.text(map.locationDenied).waitFor({ state: 'hidden' });
+  await tour.tap(new RegExp(`, ${status.existing}$`));
+  await tour.shoot('map-turbine');
+
+  await tour.tap(filters.manufacturers);
+  await tour.tap('Siemens', 'checkbox');
+  await tour.shoot('manufacturers');
+
+  await tour.tap(tour.texts.common.close);
+  await tour.tap(status.planned, 'radio');
+  await tour.shoot('map-filtered');
+});
+
+test('search', async ({ tour }) => {
+  await tour.start();
+  await tour.search('');
+  await tour.shoot('search-start');
+
+  await tour.search('feld 7');
+  await tour.shoot('search');
+
+  await tour.search('xyzzy');
+  await tour.shoot('search-nothing');
+
+  for (const index of [0, 1, 2]) {
+    await tour.openTurbine('berg', index);
+    await tour.back();
+  }
+  await tour.tap(tour.texts.status.planned, 'radio');
+  await tour.shoot('search-filtered');
+
+  await tour.search('');
+  await tour.shoot('search-history');
+});
+
+test('turbine', async ({ tour, page }) => {
+  await tour.start();
+  await tour.openTurbine('wea 07 v162');
+  await tour.shoot('turbine');
+  await tour.shootFrom(tour.text(tour.texts.turbine.hubHeight), 'turbine-facts');
+  await tour.back();
+
+  await tour.openTurbine('swt 154');
+  await tour.shoot('turbine-offshore');
+  await tour.back();
+
+  await setSwitch(page, 'network', 'drop');
+  await tour.openTurbine('e82');
+  await tour.text(tour.texts.weather.unavailable).waitFor();
+  await tour.shoot('turbine-no-weather');
+  await tour.back();
+
+  await page.clock.setSystemTime(Date.now() + 8 * HOUR_MS);
+  await tour.openTurbine('wea 07 v162');
+  await tour.shoot('turbine-old-weather');
+});

@@ -1,0 +1,70 @@
+import path from 'node:path';
+
+import { type Locator, type Page, test as base } from '@playwright/test';
+
+import { texts } from '../../app/src/i18n/texts/index.ts';
+import { openPreview } from '../../e2e/preview.ts';
+
+const FOLDER = path.join(import.meta.dirname, '../../screenshots');
+const SAFE_AREA = { top: 50, bottom: 34 };
+const SETTLE_MS = 500;
+
+/** Walks through the app in one language, and takes its pictures. */
+export class Tour {
+  readonly page: Page;
+  readonly texts: typeof texts.en;
+
+  constructor(page: Page, locale: string | undefined) {
+    this.page = page;
+    this.texts = locale === 'de-DE' ? texts.de : texts.en;
+  }
+
+  async start(switches: Record<string, string> = {}): Promise<void> {
+    await openPreview(this.page, switches);
+    await this.page.getByRole('tablist').waitFor({ timeout: 60_000 });
+  }
+
+  async shoot(name: string): Promise<void> {
+    await this.page.waitForTimeout(SETTLE_MS);
+    await this.page.screenshot({ path: path.join(FOLDER, base.info().project.name, `${name}.png`) });
+  }
+
+  /** Takes a picture with the element scrolled to the top. */
+  async shootFrom(element: Locator, name: string): Promise<void> {
+    await element.evaluate((found) => found.scrollIntoView());
+    await this.shoot(name);
+  }
+
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  tap(name: string | RegExp, role: 'button' | 'tab' | 'radio' | 'checkbox' = 'button'): Promise<void> {
+    return this.page.getByRole(role, { name }).first().click();
+  }
+
+  async search(query: string): Promise<void> {
+    await this.tap(this.texts.tabs.Search, 'tab');
+    await this.page.getByRole('searchbox').fill(query);
+    await this.page.waitForTimeout(2 * SETTLE_MS);
+  }
+
+  async openTurbine(query: string, index = 0): Promise<void> {
+    await this.search(query);
+    await this.page.getByRole('button', { name: /[kM]W/ }).nth(index).click();
+    await this.text(this.texts.turbine.hubHeight).waitFor();
+  }
+
+  back(): Promise<void> {
+    return this.page.getByRole('button', { name: this.texts.common.back, exact: true }).click();
+  }
+}
+
+export const test = base.extend<{ tour: Tour }>({
+  tour: async ({ page, locale }, provide) => {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA });
+
+    await provide(new Tour(page, locale));
+  },
+});
