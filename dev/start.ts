@@ -12,6 +12,7 @@ import { EXPO_OFFLINE, ROOT } from './expo.ts';
 import { PORTS } from './ports.ts';
 import { sampleTurbines } from './samples/turbines.ts';
 import { buildDevServer } from './server/buildDevServer.ts';
+import { fillDatabase } from './server/fillDatabase.ts';
 import { buildStandIn } from './stand-in-api/buildStandIn.ts';
 
 interface Options {
@@ -47,7 +48,8 @@ async function buildChosenServer(options: Options): Promise<FastifyInstance> {
 
   const databaseUrl = devDatabaseUrl();
   await ensureDatabase(databaseUrl);
-  return buildDevServer({ databaseUrl, register, live });
+  await fillDatabase(databaseUrl, register);
+  return buildDevServer(databaseUrl, { live });
 }
 
 /** Expo prints its own QR code only when it has the terminal to itself. */

@@ -1,14 +1,31 @@
-import type { Page } from '@playwright/test';
+import { test as base } from '@playwright/test';
 
-/** Opens the app with the preview's switches set like this. */
-export async function openPreview(
-  page: Page,
-  switches: Record<string, string> = {},
-): Promise<void> {
-  await page.goto(`${process.env.PREVIEW_URL ?? ''}&${new URLSearchParams(switches)}`);
+import { buildDevServer } from '../dev/server/buildDevServer.ts';
+
+export interface Preview {
+  /** Opens the app with the preview's switches set like this. */
+  open: (switches?: Record<string, string>) => Promise<void>;
+  setSwitch: (name: string, value: string) => Promise<void>;
 }
 
-/** In a window of a phone's size the switches are hidden, hence the force. */
-export async function setSwitch(page: Page, name: string, value: string): Promise<void> {
-  await page.locator(`select[name=${name}]`).selectOption(value, { force: true });
-}
+/** Each test gets a real server of its own, so that it can switch its faults freely. */
+export const test = base.extend<{ preview: Preview }>({
+  preview: async ({ page }, provide) => {
+    const { PREVIEW_URL = '', PREVIEW_DATABASE_URL = '' } = process.env;
+    const server = buildDevServer(PREVIEW_DATABASE_URL);
+    const { port } = new URL(await server.listen({ host: '127.0.0.1' }));
+
+    await provide({
+      async open(switches) {
+        await page.goto(`${PREVIEW_URL}/?${new URLSearchParams({ port, ...switches })}`);
+      },
+      async setSwitch(name, value) {
+        // In a window of a phone's size the switches are hidden, hence the force.
+        await page.locator(`select[name=${name}]`).selectOption(value, { force: true });
+      },
+    });
+
+    server.server.closeAllConnections();
+    await server.close();
+  },
+});

@@ -91,3 +91,7 @@
   position: absolute;
   translate: -50% -50%;
 }
+
+.map .pin svg {
+  z-index: auto;
+}

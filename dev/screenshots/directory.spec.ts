@@ -1,21 +1,20 @@
-import { openPreview, setSwitch } from '../../e2e/preview.ts';
 import { test } from './tour.ts';
 
 const HOUR_MS = 3_600_000;
 
-test('first launch', async ({ tour, page }) => {
-  await openPreview(page, { network: 'drop' });
+test('first launch', async ({ tour, page, preview }) => {
+  await preview.open({ network: 'drop' });
   await tour.text(tour.texts.firstLaunch.offline).waitFor();
   await tour.shoot('first-launch-offline');
 
   let pages = 0;
   await page.route(/\/turbines\?/, (route) => (++pages < 4 ? route.continue() : undefined));
-  await setSwitch(page, 'network', 'normal');
+  await preview.setSwitch('network', 'normal');
   await tour.text(/16.000/).waitFor();
   await tour.shoot('first-launch');
 });
 
-test('map', async ({ tour, page }) => {
+test('map', async ({ tour, preview }) => {
   const { map, filters, status } = tour.texts;
   await tour.start({ location: 'denied' });
   await tour.shoot('map');
@@ -23,7 +22,7 @@ test('map', async ({ tour, page }) => {
   await tour.tap(map.myLocation);
   await tour.shoot('map-location-denied');
 
-  await setSwitch(page, 'location', 'granted');
+  await preview.setSwitch('location', 'granted');
   await tour.tap(map.myLocation);
   await tour.text(map.locationDenied).waitFor({ state: 'hidden' });
   await tour.tap(new RegExp(`, ${status.existing}$`));
@@ -60,18 +59,18 @@ test('search', async ({ tour }) => {
   await tour.shoot('search-history');
 });
 
-test('turbine', async ({ tour, page }) => {
+test('turbine', async ({ tour, page, preview }) => {
   await tour.start();
   await tour.openTurbine('wea 07 v162');
   await tour.shoot('turbine');
   await tour.shootFrom(tour.text(tour.texts.turbine.hubHeight), 'turbine-facts');
   await tour.back();
 
-  await tour.openTurbine('swt 154');
+  await tour.openTurbine('v164');
   await tour.shoot('turbine-offshore');
   await tour.back();
 
-  await setSwitch(page, 'network', 'drop');
+  await preview.setSwitch('network', 'drop');
   await tour.openTurbine('e82');
   await tour.text(tour.texts.weather.unavailable).waitFor();
   await tour.shoot('turbine-no-weather');

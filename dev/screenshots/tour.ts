@@ -1,9 +1,9 @@
 import path from 'node:path';
 
-import { type Locator, type Page, test as base } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { texts } from '../../app/src/i18n/texts/index.ts';
-import { openPreview } from '../../e2e/preview.ts';
+import { type Preview, test as base } from '../../e2e/preview.ts';
 
 const FOLDER = path.join(import.meta.dirname, '../../screenshots');
 const SAFE_AREA = { top: 50, bottom: 34 };
@@ -11,22 +11,26 @@ const SETTLE_MS = 500;
 
 /** Walks through the app in one language, and takes its pictures. */
 export class Tour {
-  readonly page: Page;
   readonly texts: typeof texts.en;
 
-  constructor(page: Page, locale: string | undefined) {
-    this.page = page;
+  constructor(
+    private readonly page: Page,
+    private readonly preview: Preview,
+    locale: string | undefined,
+  ) {
     this.texts = locale === 'de-DE' ? texts.de : texts.en;
   }
 
   async start(switches: Record<string, string> = {}): Promise<void> {
-    await openPreview(this.page, switches);
+    await this.preview.open(switches);
     await this.page.getByRole('tablist').waitFor({ timeout: 60_000 });
   }
 
   async shoot(name: string): Promise<void> {
     await this.page.waitForTimeout(SETTLE_MS);
-    await this.page.screenshot({ path: path.join(FOLDER, base.info().project.name, `${name}.png`) });
+    await this.page.screenshot({
+      path: path.join(FOLDER, base.info().project.name, `${name}.png`),
+    });
   }
 
   /** Takes a picture with the element scrolled to the top. */
@@ -39,7 +43,10 @@ export class Tour {
     return this.page.getByText(text).filter({ visible: true }).first();
   }
 
-  tap(name: string | RegExp, role: 'button' | 'tab' | 'radio' | 'checkbox' = 'button'): Promise<void> {
+  tap(
+    name: string | RegExp,
+    role: 'button' | 'tab' | 'radio' | 'checkbox' = 'button',
+  ): Promise<void> {
     return this.page.getByRole(role, { name }).first().click();
   }
 
@@ -61,10 +68,10 @@ export class Tour {
 }
 
 export const test = base.extend<{ tour: Tour }>({
-  tour: async ({ page, locale }, provide) => {
+  tour: async ({ page, preview, locale }, provide) => {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA });
 
-    await provide(new Tour(page, locale));
+    await provide(new Tour(page, preview, locale));
   },
 });

@@ -6,7 +6,7 @@ import type { Fact } from '../types/fact';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-/** Labelled values side by side, as one row of a card. */
+/** Up to three labelled values as one row of a card. The last takes the room that is left. */
 export function FactRow({ facts }: { facts: Fact[] }): ReactElement {
   const { t } = useTranslation();
   const isCramped = useIsCramped();
@@ -14,8 +14,13 @@ export function FactRow({ facts }: { facts: Fact[] }): ReactElement {
 
   return (
     <Line align="stretch" gap="s" paddingX="l" paddingY="m">
-      {facts.map(({ label, value }) => (
-        <Column key={label} accessible grow={!isCramped} gap="hair">
+      {facts.map(({ label, value }, index) => (
+        <Column
+          key={label}
+          accessible
+          gap="hair"
+          style={!isCramped && (index < facts.length - 1 ? { width: '31%' } : { flex: 1 })}
+        >
           <Text variant="small" color="textMuted">
             {label}
           </Text>

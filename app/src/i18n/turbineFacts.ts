@@ -1,11 +1,12 @@
 import type { Turbine } from '@turmlog/contract';
 import type { TFunction } from 'i18next';
 
+import { dotted } from '../rules/turbineLabels';
 import type { Fact } from '../types/fact';
 import type { Format } from './LocaleProvider';
 
 type Machine = 'hubHeight' | 'rotor' | 'power' | 'manufacturer' | 'model' | 'commissioning';
-type Place = 'location' | 'district' | 'state' | 'coordinates' | 'registerNumber';
+type Place = 'location' | 'region' | 'coordinates' | 'registerNumber';
 
 export function turbineFacts(
   turbine: Turbine,
@@ -23,11 +24,8 @@ export function turbineFacts(
     model: fact(t('turbine.model'), turbine.model, String),
     commissioning: fact(t(`turbine.${commissioning}`), turbine.commissioningDate, format.date),
     location: fact(t('turbine.location'), turbine.municipality, withPostcode),
-    district: fact(t('turbine.district'), turbine.district, String),
-    state: fact(
-      t(turbine.state === 'AWZ' ? 'turbine.location' : 'turbine.state'),
-      turbine.state,
-      (state) => t(`states.${state}`),
+    region: fact(t('turbine.region'), turbine.state, (state) =>
+      dotted(turbine.district, t(`states.${state}`)),
     ),
     coordinates: fact(t('turbine.coordinates'), turbine, format.coordinates),
     registerNumber: fact(t('turbine.registerNumber'), turbine.id, String),

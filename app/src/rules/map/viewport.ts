@@ -1,14 +1,14 @@
 import type { Bounds, ClusterMarker, Position, Size, Viewport } from '../../types/map';
 import { type Point, toBounds, toBox, toPoint, unitsPerPt, zoomOf } from './mercator';
 
-/** With the farms in the North Sea and the Baltic. */
-export const GERMANY: Bounds = { north: 55.2, east: 15.2, south: 47.2, west: 5.5 };
+/** With the farms at sea, and room above them for the filter bar. */
+export const GERMANY: Bounds = { north: 57.2, east: 15.2, south: 47.2, west: 5.5 };
 
 const WIDEST_ZOOM = 4;
 const DEEPEST_ZOOM = 18;
 
-/** About 5 km across. */
-const NEIGHBOURHOOD = { zoom: 13, size: { width: 420, height: 420 } };
+/** About 2 km across, which is close enough to tell the turbines of a farm apart. */
+const NEIGHBOURHOOD = { zoom: 14, size: { width: 340, height: 340 } };
 
 /** The share of the map that a tapped cluster fills, which keeps it clear of bars and buttons. */
 const CLUSTER_FILL = 0.7;

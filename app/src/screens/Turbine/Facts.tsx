@@ -14,7 +14,8 @@ export function Facts({ turbine }: { turbine: Turbine }): ReactElement {
   return (
     <ListCard>
       <FactRow facts={[facts.hubHeight, facts.rotor, facts.power]} />
-      <FactRow facts={[facts.manufacturer, facts.model, facts.commissioning]} />
+      <FactRow facts={[facts.manufacturer, facts.model]} />
+      <FactRow facts={[facts.commissioning, facts.registerNumber]} />
     </ListCard>
   );
 }

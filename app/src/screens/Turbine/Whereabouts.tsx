@@ -11,14 +11,11 @@ import { turbineFacts } from '../../i18n/turbineFacts';
 export function Whereabouts({ turbine }: { turbine: Turbine }): ReactElement {
   const { t } = useTranslation();
   const facts = turbineFacts(turbine, t, useFormat());
-  const region = [facts.district, facts.state].filter((fact) => fact.value !== null);
+  const rows = [facts.location, facts.region, facts.coordinates];
 
   return (
     <ListCard>
-      {facts.location.value !== null && <FactRow facts={[facts.location]} />}
-      {region.length > 0 && <FactRow facts={region} />}
-      <FactRow facts={[facts.coordinates]} />
-      <FactRow facts={[facts.registerNumber]} />
+      {rows.map((fact) => fact.value !== null && <FactRow key={fact.label} facts={[fact]} />)}
     </ListCard>
   );
 }

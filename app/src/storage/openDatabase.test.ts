@@ -1,6 +1,6 @@
 import { openNodeSqlite } from '../../../dev/stand-ins/nodeSqlite';
-import { openDatabase } from '../../src/storage/openDatabase';
-import type { Database } from '../../src/types/database';
+import { openDatabase } from './openDatabase';
+import type { Database } from '../types/database';
 
 const CREATE_NOTES = 'CREATE TABLE notes (text TEXT PRIMARY KEY)';
 

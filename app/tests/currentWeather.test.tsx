@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+
+import type { WeatherOptions } from './fixtures/weather';
+import { openApp } from './phone/TestPhone';
+import { openTurbine, tap, waitMinutes } from './phone/user';
+
+async function openWith(weather: WeatherOptions) {
+  const phone = await openApp();
+  phone.server.weather = weather;
+  await openTurbine();
+
+  return phone;
+}
+
+/** Fetches at 06:00, and comes back to the turbine at 14:00 with one bar of signal. */
+async function reopenInTheAfternoon(gustHubMs: number) {
+  const phone = await openWith({ inHour: { 14: { gustHubMs } } });
+  phone.server.signal = 'hanging';
+  await waitMinutes(8 * 60);
+  await phone.restartApp();
+  await openTurbine();
+}
+
+async function openOffline() {
+  const phone = await openApp();
+  phone.server.signal = 'none';
+  await openTurbine();
+
+  return phone;
+}
+
+test.each([
+  [9.4, 'Below limit'],
+  [12, 'Near limit'],
+  [12.01, 'Above limit'],
+  [null, 'Gust unknown'],
+])('a hub gust of %s m/s reads "%s"', async (gustHubMs, verdict) => {
+  await openWith({ always: { gustHubMs } });
+
+  expect(screen.getByText(verdict)).toBeVisible();
+});
+
+test('a gust just above the limit is not shown as equal to it', async () => {
+  await openWith({ always: { gustHubMs: 12.01 } });
+
+  expect(screen.getByText('12.1')).toBeVisible();
+});
+
+test('an assumed hub height is labelled "estimated"', async () => {
+  await openWith({ hubHeightM: 100, hubHeightEstimated: true });
+
+  expect(screen.getByText(/estimated/)).toBeVisible();
+});
+
+test('the turbine says from when the limit will be crossed', async () => {
+  await openWith({ inHour: { 10: { gustHubMs: 13 } } });
+
+  expect(screen.getByText('Above your limit from 10:00')).toBeVisible();
+});
+
+test('the credit links to the provider', async () => {
+  const phone = await openWith({ source: { name: 'Provider', url: 'https://provider.example/' } });
+
+  await tap(/^Provider/, 'link');
+
+  expect(phone.links.openWebPage).toHaveBeenCalledWith('https://provider.example/');
+});
+
+test('weather is not fetched again within 30 minutes', async () => {
+  const phone = await openWith({});
+
+  await waitMinutes(29);
+  await phone.restartApp();
+  await openTurbine();
+
+  expect(phone.server.requests.filter((request) => request.startsWith('weather'))).toHaveLength(1);
+});
+
+test('an open turbine gets new weather after 30 minutes', async () => {
+  const phone = await openWith({});
+
+  phone.server.weather = { always: { gustHubMs: 14.2 } };
+  await waitMinutes(31);
+
+  expect(screen.getByText('14.2')).toBeVisible();
+});
+
+test('saved weather shows at once, with its age', async () => {
+  await reopenInTheAfternoon(7.7);
+
+  expect(screen.getByText(/8 h ago/)).toBeVisible();
+});
+
+test('old weather shows the saved forecast for this hour', async () => {
+  await reopenInTheAfternoon(7.7);
+
+  expect(screen.getByText('7.7')).toBeVisible();
+});
+
+test('old weather earns no "below limit"', async () => {
+  await reopenInTheAfternoon(7.7);
+
+  expect(screen.getByText('Not current')).toBeVisible();
+});
+
+test('with no signal and nothing saved, the weather is unavailable', async () => {
+  await openOffline();
+
+  expect(screen.getByText('Weather unavailable')).toBeVisible();
+});
+
+test('Retry fetches weather that was unavailable', async () => {
+  const phone = await openOffline();
+
+  phone.server.signal = 'good';
+  await tap('Retry');
+
+  expect(screen.getByText('9.4')).toBeVisible();
+});

@@ -1,0 +1,82 @@
+import { render, screen } from '@testing-library/react-native';
+import type { Turbine } from '@turmlog/contract';
+
+import { App } from '../../src/App';
+import type { Fix, NoFix } from '../../src/types/location';
+import type { Services } from '../../src/types/services';
+import { openEmptyDatabases, syncWith } from '../fixtures/directory';
+import { aTurbine } from '../fixtures/turbine';
+import { TestMap } from './TestMap';
+import { TestServer } from './TestServer';
+import { settle } from './user';
+
+type Databases = Pick<Services, 'directoryDb' | 'workDb'>;
+
+/** All that outlives the app: the phone's storage and surroundings, and the server. */
+export class TestPhone {
+  language = 'en';
+  position: Fix | NoFix = 'unavailable';
+  connectionListener: (isOnline: boolean) => void = () => undefined;
+  readonly links = {
+    openDirections: jest.fn(() => Promise.resolve()),
+    openWebPage: jest.fn(() => Promise.resolve()),
+    openSystemSettings: jest.fn(() => Promise.resolve()),
+  };
+
+  constructor(
+    readonly server: TestServer,
+    readonly databases: Databases,
+  ) {}
+
+  async openApp(): Promise<void> {
+    await render(<App services={this.services()} />);
+    await settle();
+  }
+
+  async restartApp(): Promise<void> {
+    await screen.unmount();
+    await this.openApp();
+  }
+
+  async setSignal(signal: 'good' | 'none'): Promise<void> {
+    this.server.signal = signal;
+    this.connectionListener(signal === 'good');
+    await settle();
+  }
+
+  private services(): Services {
+    return {
+      ...this.databases,
+      api: this.server,
+      location: { locate: () => Promise.resolve(this.position) },
+      links: this.links,
+      MapView: TestMap,
+      watchConnection: (listener) => {
+        this.connectionListener = listener;
+        return () => undefined;
+      },
+      phoneLanguages: () => [this.language],
+      now: () => new Date(),
+    };
+  }
+}
+
+export async function aNewPhone(turbines: Turbine[] = [aTurbine()]): Promise<TestPhone> {
+  return new TestPhone(new TestServer(turbines), await openEmptyDatabases());
+}
+
+/** A phone that has been through its first launch. */
+export async function aPhone(turbines?: Turbine[]): Promise<TestPhone> {
+  const phone = await aNewPhone(turbines);
+  await syncWith(phone.server, phone.databases.directoryDb);
+  phone.server.requests.length = 0;
+
+  return phone;
+}
+
+export async function openApp(turbines?: Turbine[]): Promise<TestPhone> {
+  const phone = await aPhone(turbines);
+  await phone.openApp();
+
+  return phone;
+}

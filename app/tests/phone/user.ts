@@ -1,0 +1,35 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+type Role = 'button' | 'tab' | 'radio' | 'checkbox' | 'link';
+
+/** Lets timers, queries and the renders that they cause run their course. */
+export async function settle(): Promise<void> {
+  for (let round = 0; round < 8; round++) await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+/** Jumps ahead, and runs the timers of the last minute. */
+export async function waitMinutes(minutes: number): Promise<void> {
+  jest.setSystemTime(Date.now() + (minutes - 1) * 60_000);
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await settle();
+}
+
+export async function tap(name: string | RegExp, role: Role = 'button'): Promise<void> {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+export async function type(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await settle();
+}
+
+export async function search(text: string): Promise<void> {
+  await tap('Search', 'tab');
+  await type('Search turbines', text);
+}
+
+export async function openTurbine(name = 'WEA 07'): Promise<void> {
+  await search(name);
+  await tap(new RegExp(`^${name} `));
+}
