@@ -23,7 +23,7 @@ export default async function prepare(): Promise<() => Promise<void>> {
 
   const preview = Fastify().register(fastifyStatic, { root: folder });
   // The tests run in other processes, which inherit the environment.
-  process.env.PREVIEW_URL = await preview.listen({ host: '127.0.0.1' });
+  process.env.PREVIEW_URL = await preview.listen({ host: '127.0.0.1', port: 0 });
   process.env.PREVIEW_DATABASE_URL = database.url;
 
   return async () => {

@@ -13,7 +13,7 @@ export const test = base.extend<{ preview: Preview }>({
   preview: async ({ page }, provide) => {
     const { PREVIEW_URL = '', PREVIEW_DATABASE_URL = '' } = process.env;
     const server = buildDevServer(PREVIEW_DATABASE_URL);
-    const { port } = new URL(await server.listen({ host: '127.0.0.1' }));
+    const { port } = new URL(await server.listen({ host: '127.0.0.1', port: 0 }));
 
     await provide({
       async open(switches) {

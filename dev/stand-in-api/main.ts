@@ -2,4 +2,4 @@ import { sampleTurbines } from '../samples/turbines.ts';
 import { buildStandIn } from './buildStandIn.ts';
 
 // A small stand-in on a free port, for tests that cannot load Fastify. It prints its address.
-console.log(await buildStandIn(sampleTurbines(100)).listen({ host: '127.0.0.1' }));
+console.log(await buildStandIn(sampleTurbines(100)).listen({ host: '127.0.0.1', port: 0 }));

@@ -52,6 +52,10 @@ export function buildServer({
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(errorHandler(pool));
+  // Fastify's own would log the path, which can hold anything.
+  server.setNotFoundHandler((_request, reply) =>
+    reply.code(404).send({ message: 'No such route' }),
+  );
 
   server.register(compress);
   server.register(rateLimit, { max: rateLimitPerMinute, timeWindow: '1 minute' });

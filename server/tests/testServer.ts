@@ -3,10 +3,15 @@ import type { Pool } from 'pg';
 import { onTestFinished } from 'vitest';
 
 import { createScratchDatabase } from '../../dev/database.ts';
-import { sampleWeather } from '../../dev/samples/weather.ts';
-import { buildServer, type ServerOptions } from '../src/buildServer.ts';
+import { sampleProviders } from '../../dev/samples/providers.ts';
+import { buildServer, type Providers, type ServerOptions } from '../src/buildServer.ts';
 import { migrate } from '../src/db/migrate.ts';
 import { openPool } from '../src/db/pool.ts';
+
+interface TestOptions extends Partial<Omit<ServerOptions, 'providers'>> {
+  pool: Pool;
+  providers?: Partial<Providers>;
+}
 
 /** The address of an empty database that lasts as long as the running test. */
 export async function createTestDatabase(): Promise<string> {
@@ -26,9 +31,10 @@ export async function openTestPool(databaseUrl?: string): Promise<Pool> {
 }
 
 /** The real server, to be asked with `inject`. It closes when the running test ends. */
-export function buildTestServer(options: Partial<ServerOptions> & { pool: Pool }): FastifyInstance {
+export function buildTestServer(options: TestOptions): FastifyInstance {
   const now = options.now ?? (() => new Date());
-  const server = buildServer({ providers: { weather: sampleWeather(now) }, now, ...options });
+  const providers = { ...sampleProviders(now), ...options.providers };
+  const server = buildServer({ ...options, providers, now });
   onTestFinished(() => server.close());
 
   return server;

@@ -29,6 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <Touchable
               key={name}
               role="tab"
+              aria-label={t(`tabs.${name}`)}
               aria-selected={isActive}
               style={{ flex: 1, alignItems: 'center', minHeight: size.control }}
               onPress={() => navigation.navigate(name)}

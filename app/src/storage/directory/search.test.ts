@@ -55,7 +55,7 @@ test('the turbines of a farm come in the order of their numbers', async () => {
   expect(await namesFound('nordfeld', named('WEA 10', 'WEA 2'))).toEqual(['WEA 2', 'WEA 10']);
 });
 
-test.each(['%', '_', '*', "'", '"', '🙂', "' OR 1=1 --", 'x'.repeat(500), 'wea 7 x '.repeat(70)])(
+test.each(['%', '_', '*', "'", '"', '🙂', "'; DROP --", 'x'.repeat(500), 'wea 7 x '.repeat(70)])(
   'text that no turbine holds finds nothing (%#)',
   async (query) => {
     expect(await namesFound(query, [{}])).toEqual([]);

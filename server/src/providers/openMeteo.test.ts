@@ -1,0 +1,71 @@
+import type { RequestListener } from 'node:http';
+
+import { expect, test } from 'vitest';
+
+import { anOpenMeteoAnswer } from '../../tests/fixtures/openMeteo.ts';
+import { answerJson, localServer } from '../../tests/localServer.ts';
+import { openMeteo } from './openMeteo.ts';
+import { ProviderError } from './ProviderError.ts';
+
+const ON_LAND = { lat: 54.5, lon: 9, offshore: false };
+
+async function fetchFrom(answer: RequestListener) {
+  const { url } = await localServer(answer);
+
+  return openMeteo({ url, timeoutMs: 2000 }).fetchForecast(ON_LAND);
+}
+
+async function requestFor(place: typeof ON_LAND) {
+  const { url, requests } = await localServer(answerJson(anOpenMeteoAnswer()));
+  await openMeteo({ url, apiKey: 'the-key' }).fetchForecast(place);
+
+  return requests[0];
+}
+
+test('the key goes in a header', async () => {
+  expect((await requestFor(ON_LAND))?.headers['x-api-key']).toBe('the-key');
+});
+
+test('a turbine at sea asks for a sea cell', async () => {
+  expect((await requestFor({ ...ON_LAND, offshore: true }))?.url).toContain('cell_selection=sea');
+});
+
+test('a row’s gust belongs to the hour before it', async () => {
+  const { hours } = await fetchFrom(
+    answerJson(anOpenMeteoAnswer({ rows: { 15: { wind_gusts_10m: 20 } } })),
+  );
+
+  expect(hours.findIndex((hour) => hour.gust10Ms === 20)).toBe(14);
+});
+
+test('a row’s weather code counts for the hours on both sides', async () => {
+  const { hours } = await fetchFrom(
+    answerJson(anOpenMeteoAnswer({ rows: { 15: { weather_code: 95 } } })),
+  );
+
+  expect(hours.flatMap((hour, index) => (hour.weatherCodes.includes(95) ? index : []))).toEqual([
+    14, 15,
+  ]);
+});
+
+test.each([null, -1, 277])('a gust of %s is unknown', async (gust) => {
+  const { current } = await fetchFrom(
+    answerJson(anOpenMeteoAnswer({ current: { wind_gusts_10m: gust } })),
+  );
+
+  expect(current.gust10Ms).toBeNull();
+});
+
+test.each<[string, RequestListener]>([
+  ['wind in knots', answerJson(anOpenMeteoAnswer({ windUnit: 'kn' }))],
+  ['wind in km/h', answerJson(anOpenMeteoAnswer({ windUnit: 'km/h' }))],
+  ['a refusal', answerJson({ error: true, reason: 'Too many requests' }, 429)],
+  [
+    'a body that breaks off',
+    (_, response) => response.end(JSON.stringify(anOpenMeteoAnswer()).slice(0, 900)),
+  ],
+  ['a body without end', (_, response) => response.end(' '.repeat(2_000_000))],
+  ['no answer at all', () => undefined],
+])('%s is a provider error', async (_name, answer) => {
+  await expect(fetchFrom(answer)).rejects.toThrow(ProviderError);
+});
