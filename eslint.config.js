@@ -1,6 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { configs as typescript } from 'typescript-eslint';
 
 /** What each folder of app/src may import, besides itself and the contract. */
 const MAY_IMPORT = {
@@ -49,7 +49,7 @@ export default defineConfig(
   expo,
   {
     files: ['**/*.{ts,tsx}'],
-    extends: [typescript.configs.strictTypeChecked],
+    extends: [typescript.strictTypeChecked],
     languageOptions: {
       parserOptions: {
         project: ['tsconfig.json', 'app/tsconfig.json'],
@@ -58,6 +58,8 @@ export default defineConfig(
     },
     rules: {
       'no-nested-ternary': 'error',
+      // The app reads no environment variables, and the rest is not bundled.
+      'expo/no-env-var-destructuring': 'off',
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: importZones },

@@ -69,7 +69,7 @@ ${renderUnicodeCompact(phoneUrl)}
 async function runMetroAndPreview(env: Record<string, string>): Promise<void> {
   const expo = (name: string, port: number) => ({
     name,
-    command: `expo start --port ${port}`,
+    command: `npm start --silent -- --port ${port}`,
     cwd: path.join(ROOT, 'dev', name),
     env,
   });

@@ -13,7 +13,7 @@ let url: string;
 let api: Api;
 let requestCount: number;
 
-const countRequest = () => void requestCount++;
+const countRequest = () => requestCount++;
 const setFault = (fault: string) => fetch(`${url}/dev/fault/${fault}`, { method: 'PUT' });
 
 beforeAll(async () => {

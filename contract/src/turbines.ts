@@ -40,14 +40,17 @@ export const turbinePageQuerySchema = z.object({
 });
 export type TurbinePageQuery = z.infer<typeof turbinePageQuerySchema>;
 
-export const turbinePageSchema = z.object({
-  datasetVersion: z.string(),
-  full: z.boolean().describe('The pages replace what the phone has, instead of changing it'),
-  total: z.int().describe('How many turbines all pages of this download hold together'),
-  turbines: z.array(turbineSchema),
-  removedIds: z.array(z.string()),
-  nextCursor: z.string().nullable(),
-});
+// Compiled, because a phone checks 40,000 turbines with it.
+export const turbinePageSchema = z.compile(
+  z.object({
+    datasetVersion: z.string(),
+    full: z.boolean().describe('The pages replace what the phone has, instead of changing it'),
+    total: z.int().describe('How many turbines all pages of this download hold together'),
+    turbines: z.array(turbineSchema),
+    removedIds: z.array(z.string()),
+    nextCursor: z.string().nullable(),
+  }),
+);
 export type TurbinePage = z.infer<typeof turbinePageSchema>;
 
 /** The answer to a cursor from before the latest import. The download has to start again. */

@@ -37,7 +37,7 @@ export function zipOf(members: Record<string, Buffer>): Promise<Buffer> {
   return buffer(zip.outputStream);
 }
 
-export function registerXml(table: string, recordName: string, records: RegisterRecord[]): Buffer {
+function registerXml(table: string, recordName: string, records: RegisterRecord[]): Buffer {
   const element = (name: string, content: string | number) => `<${name}>${content}</${name}>`;
   const fields = (record: RegisterRecord) =>
     Object.entries(record).map(([name, value]) => (value == null ? '' : element(name, value)));

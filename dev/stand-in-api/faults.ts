@@ -9,7 +9,7 @@ const DELAY_MS = 12_000;
 
 const switchSchema = z.object({ fault: z.enum(['normal', 'delay', '503', 'drop']) });
 
-export type Fault = z.infer<typeof switchSchema>['fault'];
+type Fault = z.infer<typeof switchSchema>['fault'];
 
 /** Lets the preview's browser in, and adds `PUT /dev/fault/:fault` to make all other routes fail. */
 export function addFaultSwitch(server: FastifyInstance): void {

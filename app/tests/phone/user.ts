@@ -19,7 +19,7 @@ export async function tap(name: string | RegExp, role: Role = 'button'): Promise
   await settle();
 }
 
-export async function type(label: string, text: string): Promise<void> {
+async function type(label: string, text: string): Promise<void> {
   await fireEvent.changeText(screen.getByLabelText(label), text);
   await settle();
 }

@@ -1,19 +1,26 @@
+const BEYOND_ASCII = /[^ -~]+/g;
+
 /**
  * The runs of letters and of digits in a text, each in one spelling. "MÜNSTER-07", "muenster 7" and
  * "Munster7" all give "munster" and "7".
  */
 export function foldWords(text: string): string[] {
   const folded = text
-    .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replaceAll('ß', 'ss')
-    .replaceAll('ø', 'o')
-    .replaceAll('æ', 'a')
+    .replace(BEYOND_ASCII, toPlainLetters)
     .replace(/([aou])e+/g, '$1');
 
   // A number starts after its leading zeros, unless it has nothing else.
   return folded.match(/[a-z]+|[1-9]\d*|0(?!\d)/g) ?? [];
+}
+
+function toPlainLetters(letters: string): string {
+  return letters
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replaceAll('ß', 'ss')
+    .replaceAll('ø', 'o')
+    .replaceAll('æ', 'a');
 }
 
 export function isNumber(word: string): boolean {

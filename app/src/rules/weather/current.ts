@@ -51,7 +51,7 @@ export function currentVerdict(current: CurrentWeather, limitMs: number): Verdic
   return isWithinLimit(verdict) && current.basis !== 'fresh' ? 'outdated' : verdict;
 }
 
-export function isThisHour({ time }: ForecastHour, now: Date): boolean {
+function isThisHour({ time }: ForecastHour, now: Date): boolean {
   const sinceStartMs = now.getTime() - Date.parse(time);
 
   return sinceStartMs >= 0 && sinceStartMs < HOUR_MS;
