@@ -19,7 +19,10 @@ export function FactRow({ facts }: { facts: Fact[] }): ReactElement {
           key={label}
           accessible
           gap="hair"
-          style={!isCramped && (index < facts.length - 1 ? { width: '31%' } : { flex: 1 })}
+          style={
+            !isCramped &&
+            (index < facts.length - 1 ? { minWidth: '32%', maxWidth: '45%' } : { flex: 1 })
+          }
         >
           <Text variant="small" color="textMuted">
             {label}

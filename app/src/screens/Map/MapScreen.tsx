@@ -30,6 +30,11 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
     onPress: pressMarker,
   });
 
+  // The card goes when a filter or a move of the map takes its marker away.
+  const chosen = markers.data
+    ?.filter((marker) => marker.kind === 'turbine')
+    .find((marker) => marker.turbineId === chosenId);
+
   function pressMarker(marker: MapMarker): void {
     if (marker.kind === 'turbine') setChosenId(marker.turbineId);
     else if (viewport && zoomCanSplit(marker)) map.current?.show(zoomedInto(marker, viewport));
@@ -62,10 +67,10 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
       </MapHeader>
       <Column gap="m" paddingX="l" style={styles.bottom}>
         <MapControls isLocating={locate.isPending} onZoom={zoom} onLocate={showOwnPosition} />
-        {chosenId !== null && (
+        {chosen && (
           <TurbineCard
-            turbineId={chosenId}
-            onPress={() => navigation.navigate('Turbine', { turbineId: chosenId })}
+            turbineId={chosen.turbineId}
+            onPress={() => navigation.navigate('Turbine', { turbineId: chosen.turbineId })}
           />
         )}
       </Column>

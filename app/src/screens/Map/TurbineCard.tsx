@@ -28,7 +28,7 @@ export function TurbineCard({ turbineId, onPress }: Props): ReactElement | null 
           <TurbineDrawing hubHeight={54} rotorRadius={25} />
         </Column>
         <Column grow paddingY="m">
-          <Row gap="s">
+          <Row wrap gap="s" style={{ rowGap: 0 }}>
             <Text variant="heading" color="onPanel" numberOfLines={2}>
               {turbine.name}
             </Text>

@@ -35,8 +35,8 @@ export function Results({ search, onOpen }: Props): ReactElement {
               <Summary count={turbines.length} capped={capped} />
               <Divider />
               <RowList
-                // A new search starts at the top.
-                key={term}
+                // New results start at the top.
+                key={`${term} ${hiddenByFilters}`}
                 data={turbines}
                 keyExtractor={(turbine) => turbine.id}
                 renderItem={({ item }) => (

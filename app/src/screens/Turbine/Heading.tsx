@@ -16,12 +16,11 @@ export function Heading({ turbine }: { turbine: Turbine }): ReactElement {
 
   return (
     <Column>
-      <Row gap="s">
+      <Row wrap justify="space-between" gap="xs">
         <Text
           role="heading"
           variant={turbine.name.length <= SHORT_NAME ? 'title' : 'figure'}
           weight="semibold"
-          grow
         >
           {turbine.name}
         </Text>
