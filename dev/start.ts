@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 
 import concurrently from 'concurrently';
 import type { FastifyInstance } from 'fastify';
-import { lanNetwork } from 'lan-network';
+import { internalIpV4 } from 'internal-ip';
 import { renderUnicodeCompact } from 'uqr';
 
 import { describeError } from '../server/src/describeError.ts';
@@ -54,7 +54,7 @@ async function buildChosenServer(options: Options): Promise<FastifyInstance> {
 
 /** Expo prints its own QR code only when it has the terminal to itself. */
 async function printAddresses(): Promise<void> {
-  const phoneUrl = `exp://${(await lanNetwork()).address}:${PORTS.metro}`;
+  const phoneUrl = `exp://${(await internalIpV4()) ?? 'localhost'}:${PORTS.metro}`;
 
   console.log(`
 ${renderUnicodeCompact(phoneUrl)}
