@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { warningsSchema } from './warnings.ts';
+
 const icingSchema = z.enum(['unlikely', 'possible', 'likely', 'unknown']);
 export type Icing = z.infer<typeof icingSchema>;
 
@@ -33,13 +35,16 @@ export type ForecastHour = z.infer<typeof forecastHourSchema>;
 
 export const weatherQuerySchema = z.object({ turbineId: z.string().regex(/^[\w-]{1,64}$/) });
 
-export const weatherSchema = z.object({
-  snapshot: snapshotSchema,
-  hours: z.array(forecastHourSchema).describe("14 Berlin days from today's midnight"),
-  hubHeightM: z.number(),
-  hubHeightEstimated: z.boolean().describe('The register has no hub height, so one is assumed'),
-  source: z
-    .object({ name: z.string(), url: z.httpUrl().nullable() })
-    .describe('The credit to show beside the weather'),
-});
+export const weatherSchema = z.compile(
+  z.object({
+    snapshot: snapshotSchema,
+    hours: z.array(forecastHourSchema).describe("14 Berlin days from today's midnight"),
+    warnings: warningsSchema,
+    hubHeightM: z.number(),
+    hubHeightEstimated: z.boolean().describe('The register has no hub height, so one is assumed'),
+    source: z
+      .object({ name: z.string(), url: z.httpUrl().nullable() })
+      .describe('The credit to show beside the weather'),
+  }),
+);
 export type Weather = z.infer<typeof weatherSchema>;

@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import 'leaflet/dist/leaflet.css';
 import './preview.css';
 
 import { registerRootComponent } from 'expo';

@@ -67,6 +67,9 @@
   position: absolute;
   inset: 0;
   z-index: 0;
+  overflow: clip;
+  touch-action: none;
+  user-select: none;
   background: var(--sea);
 }
 
@@ -92,6 +95,9 @@
   translate: -50% -50%;
 }
 
-.map .pin svg {
-  z-index: auto;
+/* Leaflet's own style sheet refers to images, which Metro cannot bundle from CSS. */
+.map :is(.leaflet-pane, .leaflet-pane > svg, .leaflet-marker-icon) {
+  position: absolute;
+  top: 0;
+  left: 0;
 }

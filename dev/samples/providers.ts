@@ -1,6 +1,9 @@
 import type { Providers } from '../../server/src/buildServer.ts';
-import { sampleWeather } from './weather.ts';
+import { sampleWarnings } from './warnings.ts';
+import { sampleWeather, type Spell } from './weather.ts';
 
-export function sampleProviders(now: () => Date): Providers {
-  return { weather: sampleWeather(now) };
+export function sampleProviders(now: () => Date, spell: Spell = 'changing'): Providers {
+  const weather = sampleWeather(now, spell);
+
+  return { weather, warnings: sampleWarnings(weather, now) };
 }

@@ -2,7 +2,12 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { createNoise3D } from 'simplex-noise';
 
 import { berlinHours } from '../../server/src/weather/berlinHours.ts';
-import type { Place, Reading, WeatherProvider } from '../../server/src/weather/forecast.ts';
+import {
+  UNKNOWN_READING,
+  type Place,
+  type Reading,
+  type WeatherProvider,
+} from '../../server/src/weather/forecast.ts';
 
 const PAST_DAYS = 2;
 const FORECAST_DAYS = 15;
@@ -12,8 +17,33 @@ const WMO = { clear: 0, overcast: 3, fog: 45, rimeFog: 48, rain: 61, snow: 71, t
 /** A fixed seed: the same place and time always have the same weather. */
 const noise = createNoise3D(() => 0.37);
 
+export const SPELLS = ['changing', 'calm', 'rising', 'storm', 'frost', 'gaps'] as const;
+export type Spell = (typeof SPELLS)[number];
+
+const FINE = { tempC: 9, precipMm: 0, visibilityM: 18_000, weatherCodes: [WMO.clear] };
+
+/** What a chosen spell changes, by the hours from now. It lasts until half a day from now. */
+const SPELL_READINGS: Record<Spell, (hours: number) => Partial<Reading>> = {
+  changing: () => ({}),
+  calm: (hours) => ({ ...FINE, ...winds(3.6 + 0.5 * Math.sin(hours / 3)) }),
+  rising: (hours) => ({ ...FINE, ...winds(5.4 + 1.8 * Math.tanh((hours - 3) / 3)) }),
+  storm: (hours) => ({
+    ...FINE,
+    ...winds(12 + Math.sin(hours / 2)),
+    precipMm: 3.2,
+    weatherCodes: [WMO.thunder],
+  }),
+  frost: () => ({ ...winds(2), tempC: -3, humidityPercent: 97, visibilityM: 400 }),
+  gaps: () => UNKNOWN_READING,
+};
+
 /** Made-up weather in spells of a day or two, which drift across the country. */
-export function sampleWeather(now: () => Date): WeatherProvider {
+export function sampleWeather(now: () => Date, spell: Spell): WeatherProvider {
+  function readingAt(place: Place, time: number): Reading {
+    const hours = (time - now().getTime()) / millisecondsInHour;
+
+    return { ...changingReading(place, time), ...(hours < 12 && SPELL_READINGS[spell](hours)) };
+  }
   return {
     source: { name: 'Sample data', url: null },
     fetchForecast: (place) => {
@@ -29,39 +59,46 @@ export function sampleWeather(now: () => Date): WeatherProvider {
   };
 }
 
-function readingAt(place: Place, time: number): Reading {
+function changingReading(place: Place, time: number): Reading {
   /** Wanders between 0 and 1 in about that many hours. Each length has a course of its own. */
-  const spell = (hours: number): number =>
+  const drift = (hours: number): number =>
     (noise(time / millisecondsInHour / hours, place.lat / 8 + hours, place.lon / 12) + 1) / 2;
 
-  const storm = spell(90) ** 2.5;
-  const damp = spell(50);
+  const storm = drift(90) ** 2.5;
+  const damp = drift(50);
   const afternoon = cycle(time - 13 * millisecondsInHour, millisecondsInDay);
   const summer = cycle(time - 200 * millisecondsInDay, YEAR_MS);
 
   const exposure = place.offshore ? 1.4 : 0.8 + (place.lat - 47) / 30;
-  const windMs = (1 + 13 * storm + 1.2 * spell(7) + 0.4 * afternoon) * exposure;
+  const windMs = (1 + 13 * storm + 1.2 * drift(7) + 0.4 * afternoon) * exposure;
   // At night the air settles, and the wind aloft parts from the wind at the ground.
   const shear = place.offshore ? 0.1 : 0.2 - 0.06 * afternoon;
-  const windAt = (heightM: number): number => tenths(windMs * (heightM / 10) ** shear);
 
-  const tempC = tenths(10 + 8 * summer + 3 * afternoon + 12 * (spell(130) - 0.5) + 3 * storm);
-  const precipMm = tenths(Math.max(0, damp + 0.4 * storm - 0.8) * 10 * spell(5));
+  const tempC = tenths(10 + 8 * summer + 3 * afternoon + 12 * (drift(130) - 0.5) + 3 * storm);
+  const precipMm = tenths(Math.max(0, damp + 0.4 * storm - 0.8) * 10 * drift(5));
   const isFoggy = damp > 0.7 && windMs < 2;
 
   return {
-    wind10Ms: windAt(10),
-    wind80Ms: windAt(80),
-    wind120Ms: windAt(120),
-    wind180Ms: windAt(180),
-    gust10Ms: tenths(windMs * (1.35 + 0.3 * spell(3))),
-    windDirectionDeg: Math.round(60 + 380 * spell(110)) % 360,
+    ...winds(windMs, shear, 1.35 + 0.3 * drift(3)),
+    windDirectionDeg: Math.round(60 + 380 * drift(110)) % 360,
     tempC,
     humidityPercent: Math.round(62 + 32 * damp - 6 * afternoon),
     precipMm,
     precipProb: Math.round(100 * Math.min(1, damp + 0.4 * storm) ** 4),
     visibilityM: isFoggy ? 400 : Math.round(40 - 32 * damp) * 1000,
     weatherCodes: [weatherCode({ tempC, precipMm, isFoggy, damp })],
+  };
+}
+
+function winds(windMs: number, shear = 0.16, gustFactor = 1.5) {
+  const windAt = (heightM: number): number => tenths(windMs * (heightM / 10) ** shear);
+
+  return {
+    wind10Ms: windAt(10),
+    wind80Ms: windAt(80),
+    wind120Ms: windAt(120),
+    wind180Ms: windAt(180),
+    gust10Ms: tenths(windMs * gustFactor),
   };
 }
 

@@ -9,21 +9,20 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 
 import { ROWS_PER_PAGE } from '../../server/src/db/turbinePages.ts';
 import type { TurbineFacts } from '../../server/src/db/turbines.ts';
-import { turbineWeather } from '../../server/src/weather/turbineWeather.ts';
-import { sampleProviders } from '../samples/providers.ts';
 import { addFaultSwitch } from './faults.ts';
+import { addWeatherSwitch, sampleTurbineWeather } from './weatherSwitch.ts';
 
 const DATASET_VERSION = 'stand-in';
 
 /** Answers every route of the API from sample data, with no database. */
 export function buildStandIn(facts: TurbineFacts[]): FastifyInstance {
-  const now = (): Date => new Date();
-  const providers = sampleProviders(now);
-  const turbines = facts.map((turbine) => ({ ...turbine, updatedAt: now().toISOString() }));
+  const turbines = facts.map((turbine) => ({ ...turbine, updatedAt: new Date().toISOString() }));
+  const findTurbine = (id: string) => turbines.find((turbine) => turbine.id === id) ?? null;
 
   const server = Fastify({ forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);
   addFaultSwitch(server);
+  addWeatherSwitch(server, (id) => Promise.resolve(findTurbine(id)));
 
   server.get('/turbines/version', () => ({ datasetVersion: DATASET_VERSION }));
 
@@ -35,12 +34,10 @@ export function buildStandIn(facts: TurbineFacts[]): FastifyInstance {
     '/weather',
     { schema: { querystring: weatherQuerySchema } },
     async ({ query }, reply) => {
-      const turbine = turbines.find(({ id }) => id === query.turbineId);
+      const turbine = findTurbine(query.turbineId);
       if (!turbine) return reply.code(404).send({ message: 'No turbine has this id' });
 
-      const forecast = await providers.weather.fetchForecast(turbine);
-      const fetched = { forecast, fetchedAt: now(), source: providers.weather.source };
-      return turbineWeather(turbine, fetched, now());
+      return sampleTurbineWeather(turbine);
     },
   );
 

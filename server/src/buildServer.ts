@@ -10,7 +10,7 @@ import {
 import type { Pool } from 'pg';
 
 import manifest from '../package.json' with { type: 'json' };
-import { DEFAULT_RATE_LIMIT_PER_MINUTE } from './config.ts';
+import { DEFAULT_PROVIDER_CALLS_PER_DAY, DEFAULT_RATE_LIMIT_PER_MINUTE } from './config.ts';
 import { errorHandler } from './errorHandler.ts';
 import { anonymousLogger, type LogOptions } from './logger.ts';
 import { healthRoutes } from './routes/health.ts';
@@ -18,12 +18,14 @@ import { openApiRoutes } from './routes/openApi.ts';
 import { turbineRoutes } from './routes/turbines.ts';
 import { weatherRoutes } from './routes/weather.ts';
 import type { WeatherProvider } from './weather/forecast.ts';
+import type { WarningsProvider } from './weather/warnings.ts';
 
 /** The app gives up after 10 s. */
 const ANSWER_WITHIN_MS = 9_000;
 
 export interface Providers {
   weather: WeatherProvider;
+  warnings: WarningsProvider;
 }
 
 export interface ServerOptions {
@@ -31,6 +33,7 @@ export interface ServerOptions {
   providers: Providers;
   now: () => Date;
   rateLimitPerMinute?: number;
+  providerCallsPerDay?: number;
   trustedProxies?: string[];
   log?: LogOptions;
 }
@@ -40,6 +43,7 @@ export function buildServer({
   providers,
   now,
   rateLimitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE,
+  providerCallsPerDay = DEFAULT_PROVIDER_CALLS_PER_DAY,
   trustedProxies = [],
   log,
 }: ServerOptions): FastifyInstance {
@@ -65,7 +69,7 @@ export function buildServer({
   });
 
   server.register(turbineRoutes({ pool }));
-  server.register(weatherRoutes({ pool, provider: providers.weather, now }));
+  server.register(weatherRoutes({ pool, providers, now, providerCallsPerDay }));
   server.register(healthRoutes({ pool }));
   server.register(openApiRoutes);
 

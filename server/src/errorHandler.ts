@@ -2,6 +2,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 
 import { databaseAnswers } from './db/pool.ts';
+import { AllowanceSpentError } from './providers/callAllowance.ts';
 import { ProviderError } from './providers/ProviderError.ts';
 
 type ErrorHandler = (
@@ -19,6 +20,7 @@ export function errorHandler(pool: pg.Pool): ErrorHandler {
   return async (error, request, reply) => {
     const { status, message } = await explain(error, pool);
     if (status >= 500) request.log.error({ err: error }, message);
+    if (error instanceof AllowanceSpentError) reply.header('retry-after', error.retryAfterSeconds);
 
     return reply.code(status).send({ message });
   };

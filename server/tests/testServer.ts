@@ -14,7 +14,7 @@ interface TestOptions extends Partial<Omit<ServerOptions, 'providers'>> {
 }
 
 /** The address of an empty database that lasts as long as the running test. */
-async function createTestDatabase(): Promise<string> {
+export async function createTestDatabase(): Promise<string> {
   const database = await createScratchDatabase();
   onTestFinished(database.drop);
 

@@ -18,6 +18,7 @@ export function createBaseMap(container: HTMLElement): L.Map {
     zoomControl: false,
     attributionControl: false,
     zoomSnap: 0,
+    zoomAnimation: false,
     maxZoom: 19,
   });
 

@@ -3,14 +3,15 @@ import type { FastifyPluginCallback, RouteShorthandOptions } from 'fastify';
 import type { Pool } from 'pg';
 import type { z } from 'zod';
 
+import { createCallAllowance } from '../providers/callAllowance.ts';
 import { createAnswerCache } from '../weather/answerCache.ts';
-import type { WeatherProvider } from '../weather/forecast.ts';
-import { createForecastCache } from '../weather/forecastCache.ts';
+import { createWeatherLookup, type WeatherProviders } from '../weather/weatherLookup.ts';
 
 interface Dependencies {
   pool: Pool;
-  provider: WeatherProvider;
+  providers: WeatherProviders;
   now: () => Date;
+  providerCallsPerDay: number;
 }
 
 interface WeatherRequest {
@@ -19,7 +20,7 @@ interface WeatherRequest {
 
 const options: RouteShorthandOptions = {
   schema: {
-    summary: "The current weather and 14 days of hours, at the ground and at a turbine's hub",
+    summary: "A turbine's current weather, 14 days of hours, and official warnings",
     querystring: weatherQuerySchema,
     response: { 200: weatherSchema, '4xx': errorSchema, '5xx': errorSchema },
   },
@@ -27,13 +28,22 @@ const options: RouteShorthandOptions = {
   compress: { encodings: ['gzip'], inflateIfDeflated: true, threshold: 0, syncThreshold: Infinity },
 };
 
-export function weatherRoutes({ pool, provider, now }: Dependencies): FastifyPluginCallback {
+export function weatherRoutes({
+  pool,
+  providers,
+  now,
+  providerCallsPerDay,
+}: Dependencies): FastifyPluginCallback {
   return (server, _options, done) => {
-    const forecasts = createForecastCache({ pool, provider, now, log: server.log });
-    const answers = createAnswerCache({ pool, forecasts, now });
+    const lookUp = createWeatherLookup({ pool, now, log: server.log }, providers);
+    const cachedAnswer = createAnswerCache(now);
+    const payForCall = createCallAllowance(server, providerCallsPerDay);
 
     server.get<WeatherRequest>('/weather', options, async (request, reply) => {
-      const gzippedJson = await answers.get(request.query.turbineId);
+      const { turbineId } = request.query;
+      const gzippedJson = await cachedAnswer(turbineId, () =>
+        lookUp(turbineId, () => payForCall(request)),
+      );
       if (!gzippedJson) return reply.code(404).send({ message: 'No turbine has this id' });
 
       return reply.type('application/json; charset=utf-8').send(gzippedJson);

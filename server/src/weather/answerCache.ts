@@ -1,57 +1,65 @@
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
+import type { Weather } from '@turmlog/contract';
 import { millisecondsInHour } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
-import type { Pool } from 'pg';
 
-import { findTurbine } from '../db/turbines.ts';
 import { startOfBerlinHour } from './berlinHours.ts';
-import { FORECAST_FRESH_MS, type ForecastCache } from './forecastCache.ts';
-import { turbineWeather } from './turbineWeather.ts';
+import { WARNINGS_FRESH_MS } from './warnings.ts';
+import { FORECAST_FRESH_MS } from './weatherLookup.ts';
 
 const MAX_ANSWERS = 5_000;
+/** Gives a provider that has just failed a rest. */
+const KEPT_AT_LEAST_MS = 20_000;
 
 const gzip = promisify(zlib.gzip);
-
-interface Dependencies {
-  pool: Pool;
-  forecasts: ForecastCache;
-  now: () => Date;
-}
 
 interface Answer {
   gzippedJson: Buffer;
   expiresAt: number;
 }
 
-interface AnswerCache {
-  /** A turbine's weather as gzipped JSON, or null for an unknown turbine. */
-  get: (turbineId: string) => Promise<Buffer | null>;
-}
+/** A turbine's weather as gzipped JSON, or null for an unknown turbine. */
+type AnswerCache = (
+  turbineId: string,
+  lookUp: () => Promise<Weather | null>,
+) => Promise<Buffer | null>;
 
 /** Working out and packing 336 hours costs far more than sending them, so the bytes are kept. */
-export function createAnswerCache({ pool, forecasts, now }: Dependencies): AnswerCache {
+export function createAnswerCache(now: () => Date): AnswerCache {
   const answers = new LRUCache<string, Answer>({ max: MAX_ANSWERS });
 
-  async function get(turbineId: string): Promise<Buffer | null> {
+  return async (turbineId, lookUp) => {
+    const askedAt = now();
     const kept = answers.get(turbineId);
-    if (kept && now().getTime() < kept.expiresAt) return kept.gzippedJson;
+    if (kept && askedAt.getTime() < kept.expiresAt) return kept.gzippedJson;
 
-    const turbine = await findTurbine(pool, turbineId);
-    if (!turbine) return null;
+    try {
+      const weather = await lookUp();
+      if (!weather) return null;
 
-    const fetched = await forecasts.get(turbine);
-    const builtAt = now();
-    const gzippedJson = await gzip(JSON.stringify(turbineWeather(turbine, fetched, builtAt)));
+      const gzippedJson = await gzip(JSON.stringify(weather));
+      answers.set(turbineId, { gzippedJson, expiresAt: expiryOf(weather, askedAt) });
+      return gzippedJson;
+    } catch (error) {
+      // An answer carries its own times, so an old one cannot pass for fresh.
+      if (kept) return kept.gzippedJson;
+      throw error;
+    }
+  };
+}
 
-    // The snapshot depends on the hour, and the list of hours on the day.
-    const nextHour = startOfBerlinHour(builtAt) + millisecondsInHour;
-    const expiresAt = Math.min(fetched.fetchedAt.getTime() + FORECAST_FRESH_MS, nextHour);
-    answers.set(turbineId, { gzippedJson, expiresAt });
+function expiryOf({ snapshot, warnings }: Weather, askedAt: Date): number {
+  const forecastStaleAt = Date.parse(snapshot.fetchedAt) + FORECAST_FRESH_MS;
+  const warningsStaleAt = warnings.checkedAt
+    ? Date.parse(warnings.checkedAt) + WARNINGS_FRESH_MS
+    : 0;
+  const staleAt = Math.max(
+    Math.min(forecastStaleAt, warningsStaleAt),
+    askedAt.getTime() + KEPT_AT_LEAST_MS,
+  );
 
-    return gzippedJson;
-  }
-
-  return { get };
+  // The snapshot depends on the hour, and the list of hours on the day.
+  return Math.min(staleAt, startOfBerlinHour(askedAt) + millisecondsInHour);
 }

@@ -30,12 +30,6 @@ export interface Forecast {
   hours: HourReading[];
 }
 
-export interface FetchedForecast {
-  forecast: Forecast;
-  fetchedAt: Date;
-  source: Weather['source'];
-}
-
 export interface WeatherProvider {
   source: Weather['source'];
   /** Rejects with a ProviderError. */

@@ -6,8 +6,9 @@ import {
   type Weather,
 } from '@turmlog/contract';
 
+import type { Fetched } from '../db/providerAnswers.ts';
 import { berlinHours, startOfBerlinHour } from './berlinHours.ts';
-import { UNKNOWN_READING, type FetchedForecast, type Reading } from './forecast.ts';
+import { UNKNOWN_READING, type Forecast, type Reading } from './forecast.ts';
 import { hubWind } from './hubWind.ts';
 import { icingJudge } from './icing.ts';
 import { hasThunder } from './thunder.ts';
@@ -18,9 +19,9 @@ const FLOATING_POINT_NOISE = 1e-9;
 
 export function turbineWeather(
   turbine: Pick<Turbine, 'id' | 'hubHeightM'>,
-  { forecast, fetchedAt, source }: FetchedForecast,
+  { answer: forecast, fetchedAt }: Fetched<Forecast>,
   now: Date,
-): Weather {
+): Omit<Weather, 'warnings' | 'source'> {
   const hubHeightM = turbine.hubHeightM ?? ASSUMED_HUB_HEIGHT_M;
   const icingAt = icingJudge(forecast.hours, hubHeightM);
   const readings = new Map(forecast.hours.map((hour) => [hour.startsAt, hour]));
@@ -52,7 +53,6 @@ export function turbineWeather(
     hours: berlinHours(now, FORECAST_DAYS).map(forecastHour),
     hubHeightM,
     hubHeightEstimated: turbine.hubHeightM === null,
-    source,
   };
 }
 

@@ -1,0 +1,42 @@
+import { weatherQuerySchema, type Turbine, type Weather } from '@turmlog/contract';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+import { turbineWeather } from '../../server/src/weather/turbineWeather.ts';
+import { toWarnings } from '../../server/src/weather/warnings.ts';
+import { sampleProviders } from '../samples/providers.ts';
+import { SPELLS, type Spell } from '../samples/weather.ts';
+
+const switchSchema = z.object({ spell: z.enum(SPELLS) });
+
+/** Adds `PUT /dev/weather/:spell`. While a spell is set, /weather passes the caches by. */
+export function addWeatherSwitch(
+  server: FastifyInstance,
+  findTurbine: (id: string) => Promise<Turbine | null>,
+): void {
+  let spell: Spell = 'changing';
+
+  server.put('/dev/weather/:spell', { schema: { hide: true, params: switchSchema } }, (request) => {
+    ({ spell } = switchSchema.parse(request.params));
+    return { spell };
+  });
+
+  server.addHook('preHandler', async (request, reply) => {
+    if (spell === 'changing' || request.routeOptions.url !== '/weather') return;
+
+    const turbine = await findTurbine(weatherQuerySchema.parse(request.query).turbineId);
+    if (turbine) await reply.send(await sampleTurbineWeather(turbine, spell));
+  });
+}
+
+export async function sampleTurbineWeather(turbine: Turbine, spell?: Spell): Promise<Weather> {
+  const now = new Date();
+  const { weather, warnings } = sampleProviders(() => now, spell);
+  const forecast = { answer: await weather.fetchForecast(turbine), fetchedAt: now };
+
+  return {
+    ...turbineWeather(turbine, forecast, now),
+    warnings: toWarnings(await warnings.fetchWarnings(turbine), now, now),
+    source: weather.source,
+  };
+}

@@ -1,0 +1,50 @@
+import type { Warning, Warnings } from '@turmlog/contract';
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
+import type { Place } from './forecast.ts';
+
+export const WARNINGS_FRESH_MS = 5 * millisecondsInMinute;
+
+type Answer = Warning[] | 'notCovered';
+
+export interface WarningsProvider {
+  name: string;
+  /** Rejects with a ProviderError. */
+  fetchWarnings: (place: Place) => Promise<Answer>;
+}
+
+/** The check never rejects, because the weather must go out without the warnings too. */
+export function createWarningsCheck(
+  dependencies: CacheDependencies,
+  provider: WarningsProvider,
+): (place: Place) => Promise<Warnings> {
+  const cached = createProviderCache<Answer>(dependencies, {
+    provider: provider.name,
+    freshMs: WARNINGS_FRESH_MS,
+  });
+
+  return async (place) => {
+    try {
+      // Warnings go by municipality, so neighbours in one cell may have different ones.
+      const { answer, fetchedAt } = await cached(`${place.lat} ${place.lon}`, () =>
+        provider.fetchWarnings(place),
+      );
+
+      return toWarnings(answer, fetchedAt, dependencies.now());
+    } catch (error) {
+      dependencies.log.warn({ err: error }, 'Sending weather without warnings');
+      return { status: 'unavailable', checkedAt: null, items: [] };
+    }
+  };
+}
+
+export function toWarnings(answer: Answer, fetchedAt: Date, now: Date): Warnings {
+  const checkedAt = fetchedAt.toISOString();
+  if (answer === 'notCovered') return { status: 'notCovered', checkedAt, items: [] };
+
+  const isFresh = now.getTime() - fetchedAt.getTime() <= WARNINGS_FRESH_MS;
+  const items = answer.filter(({ expires }) => expires === null || new Date(expires) > now);
+
+  return { status: isFresh ? 'checked' : 'unavailable', checkedAt, items };
+}
