@@ -60,6 +60,15 @@ export default defineConfig(
       'no-nested-ternary': 'error',
       // The app reads no environment variables, and the rest is not bundled.
       'expo/no-env-var-destructuring': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@turmlog/**', group: 'external' }],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: importZones },

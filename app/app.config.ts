@@ -3,10 +3,23 @@ import { z } from 'zod';
 
 import manifest from './package.json';
 
-const settings = z
-  .object({ TURMLOG_SERVER_URL: z.url(), GOOGLE_MAPS_ANDROID_KEY: z.string() })
-  .partial()
-  .parse(process.env);
+const https = z.url({ protocol: /^https$/, error: 'must be an https address' });
+
+const { data: settings, error } = z
+  .object({
+    TURMLOG_SERVER_URL: https,
+    TURMLOG_TERMS_URL: https,
+    TURMLOG_PRIVACY_URL: https,
+    TURMLOG_LEGAL_NOTICE_URL: https,
+    // Without it the app crashes on Android as soon as the map opens.
+    GOOGLE_MAPS_ANDROID_KEY: z.string({ error: 'must be set' }).min(1),
+  })
+  .safeParse(process.env);
+
+if (error) {
+  const problems = error.issues.map(({ path, message }) => `${path.join()} ${message}`);
+  throw new Error(`Turmlog cannot be built: ${problems.join('; ')}.`);
+}
 
 const NAVY = '#0A2140';
 const IDENTIFIER = 'de.turmlog.app';
@@ -42,7 +55,12 @@ const config: ExpoConfig = {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: settings.GOOGLE_MAPS_ANDROID_KEY }],
   ],
-  extra: { serverUrl: settings.TURMLOG_SERVER_URL },
+  extra: {
+    serverUrl: settings.TURMLOG_SERVER_URL,
+    termsUrl: settings.TURMLOG_TERMS_URL,
+    privacyUrl: settings.TURMLOG_PRIVACY_URL,
+    legalNoticeUrl: settings.TURMLOG_LEGAL_NOTICE_URL,
+  },
 };
 
 export default config;

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
 
@@ -9,9 +10,12 @@ import { openDatabases } from './src/storage/openDatabases';
 import type { Services } from './src/types/services';
 
 /** What the phone itself provides. An entry point adds the rest. */
-export async function openPhoneServices(): Promise<Omit<Services, 'api'>> {
+export async function openPhoneServices(): Promise<
+  Omit<Services, 'api' | 'billing' | 'publisher'>
+> {
   return {
     ...(await openDatabases(openDatabaseAsync)),
+    preferences: AsyncStorage,
     location,
     links,
     MapView: PhoneMap,

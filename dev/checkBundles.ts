@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { runExpo } from './expo.ts';
+import { runExpo, SAMPLE_BUILD_SETTINGS } from './expo.ts';
 
 const PLATFORMS = ['ios', 'android'];
 /** Finding this proves that the source map was read, and how it writes our paths. */
@@ -23,7 +23,11 @@ function readSources(file: string): string[] {
 
 using output = mkdtempDisposableSync(path.join(tmpdir(), 'turmlog-bundles-'));
 const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-await runExpo('app', ['export', ...platformFlags, '--source-maps', '--output-dir', output.path]);
+await runExpo(
+  'app',
+  ['export', ...platformFlags, '--source-maps', '--output-dir', output.path],
+  SAMPLE_BUILD_SETTINGS,
+);
 
 for (const platform of PLATFORMS) {
   const sources = globSync(path.join(output.path, '**', platform, '*.map')).flatMap(readSources);

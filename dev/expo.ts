@@ -11,6 +11,15 @@ export const EXPO_OFFLINE = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
+/** What the app's configuration demands before it lets anything be built. */
+export const SAMPLE_BUILD_SETTINGS = {
+  TURMLOG_SERVER_URL: 'https://example.com/api',
+  TURMLOG_TERMS_URL: 'https://example.com/terms',
+  TURMLOG_PRIVACY_URL: 'https://example.com/privacy',
+  TURMLOG_LEGAL_NOTICE_URL: 'https://example.com/legal-notice',
+  GOOGLE_MAPS_ANDROID_KEY: 'sample-key',
+};
+
 /** Runs an Expo command to its end in one of the three entry folders, and returns what it printed. */
 export async function runExpo(
   folder: 'app' | 'dev/phone' | 'dev/preview',

@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FiltersProvider } from './contexts/FiltersContext';
 import { QueryProvider } from './contexts/QueryProvider';
 import { ServicesContext } from './contexts/ServicesContext';
+import { SettingsProvider, useSettings } from './contexts/SettingsContext';
 import { ToastProvider } from './contexts/ToastContext';
 import { useDirectorySync } from './hooks/useDirectorySync';
 import { useLanguage } from './hooks/useLanguage';
@@ -22,13 +23,15 @@ export function App({ services }: { services: Services }): ReactElement {
         <StatusBar style="auto" />
         <ServicesContext value={services}>
           <QueryProvider>
-            <FiltersProvider>
-              <ToastProvider>
-                <KeyboardProvider>
-                  <Screens />
-                </KeyboardProvider>
-              </ToastProvider>
-            </FiltersProvider>
+            <SettingsProvider>
+              <FiltersProvider>
+                <ToastProvider>
+                  <KeyboardProvider>
+                    <Screens />
+                  </KeyboardProvider>
+                </ToastProvider>
+              </FiltersProvider>
+            </SettingsProvider>
           </QueryProvider>
         </ServicesContext>
       </SafeAreaProvider>
@@ -38,11 +41,12 @@ export function App({ services }: { services: Services }): ReactElement {
 
 function Screens(): ReactElement | null {
   const language = useLanguage();
+  const { units } = useSettings();
   const sync = useDirectorySync();
   if (sync.isReadingState) return null;
 
   return (
-    <LocaleProvider language={language}>
+    <LocaleProvider language={language} units={units}>
       {sync.state?.usable ? <Navigation /> : <FirstLaunchScreen sync={sync} />}
     </LocaleProvider>
   );

@@ -33,7 +33,7 @@ export function Launcher({ openServices, onSettled }: Props): ReactElement | nul
 
   const { locale } = new Intl.DateTimeFormat().resolvedOptions();
   return (
-    <LocaleProvider language={firstSupportedLanguage(locale.split('-'))}>
+    <LocaleProvider language={firstSupportedLanguage(locale.split('-'))} units="metric">
       <StartFailedScreen onRetry={() => setOutcome('opening')} />
     </LocaleProvider>
   );

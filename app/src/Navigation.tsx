@@ -3,6 +3,12 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useWatchEntitlement } from './hooks/useEntitlement';
+import { useWeatherAhead } from './hooks/useWeatherAhead';
+import { FavoritesScreen } from './screens/Favorites/FavoritesScreen';
+import { ForecastScreen } from './screens/Forecast/ForecastScreen';
+import { PaywallScreen } from './screens/Paywall/PaywallScreen';
+import { SettingsScreen } from './screens/Settings/SettingsScreen';
 import { ScreenFrame } from './screens/Frame/ScreenFrame';
 import { TabBar } from './screens/Frame/TabBar';
 import { ManufacturersScreen } from './screens/Manufacturers/ManufacturersScreen';
@@ -30,10 +36,14 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="SharedPosition" component={SharedPositionScreen} />
         <Stack.Screen name="Turbine" component={TurbineScreen} />
+        <Stack.Screen name="Forecast" component={ForecastScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Manufacturers" component={ManufacturersScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <BackgroundWork />
     </NavigationContainer>
   );
 }
@@ -43,6 +53,15 @@ function Tabs(): ReactElement {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Favorites" component={FavoritesScreen} />
     </Tab.Navigator>
   );
+}
+
+/** What runs for as long as the app is open, whichever screen shows. */
+function BackgroundWork(): null {
+  useWatchEntitlement();
+  useWeatherAhead();
+
+  return null;
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { createApi } from '../../app/src/services/api';
@@ -7,6 +8,8 @@ import type { Services } from '../../app/src/types/services';
 import { PORTS } from '../ports';
 import { browserLinks } from './browserLinks';
 import { PreviewMap } from './map/PreviewMap';
+import { samplePublisher } from '../stand-ins/samplePublisher';
+import { switchedBilling } from './switchedBilling';
 import { switchedLocation } from './switchedLocation';
 import { readSwitch, switches, watchSwitch } from './switches';
 
@@ -14,11 +17,16 @@ const serverUrl = `http://${window.location.hostname}:${switches.getState().port
 
 export async function openPreviewServices(): Promise<Services> {
   watchSwitch('language', () => window.location.reload());
-  await setFault(readSwitch('network'));
+  watchSwitch('weather', (spell) => void switchServer('weather', spell));
+  await switchServer('weather', readSwitch('weather'));
+  await switchServer('fault', readSwitch('network'));
 
   return {
     ...(await openDatabases(openBrowserSqlite)),
     api: createApi(serverUrl),
+    billing: switchedBilling(),
+    publisher: samplePublisher,
+    preferences: AsyncStorage,
     location: switchedLocation,
     links: browserLinks,
     MapView: PreviewMap,
@@ -40,10 +48,10 @@ function watchConnection(listener: (isOnline: boolean) => void): () => void {
   const report = () => listener(readSwitch('network') !== 'drop');
   report();
 
-  return watchSwitch('network', (fault) => void setFault(fault).then(report));
+  return watchSwitch('network', (fault) => void switchServer('fault', fault).then(report));
 }
 
-async function setFault(fault = 'normal'): Promise<void> {
+async function switchServer(name: 'fault' | 'weather', value = ''): Promise<void> {
   // Without a server the app is simply offline.
-  await fetch(`${serverUrl}/dev/fault/${fault}`, { method: 'PUT' }).catch(() => undefined);
+  await fetch(`${serverUrl}/dev/${name}/${value}`, { method: 'PUT' }).catch(() => undefined);
 }

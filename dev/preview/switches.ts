@@ -2,6 +2,9 @@ import { createStore } from 'zustand';
 
 export const SWITCHES = {
   network: ['normal', 'delay', '503', 'drop'],
+  weather: ['changing', 'calm', 'rising', 'storm', 'frost', 'gaps'],
+  entitlement: ['none', 'trial', 'active', 'expired'],
+  store: ['works', 'fails', 'has a purchase', 'nothing on sale'],
   location: ['granted', 'denied', 'unavailable'],
   language: ['browser', 'en', 'de'],
 };

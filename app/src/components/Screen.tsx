@@ -1,17 +1,26 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useColors } from '../theme/colors';
+import { type ColorName, useColors } from '../theme/colors';
 import { space } from '../theme/metrics';
 import { Column, Divider } from './Layout';
 
+/** Keeps a field, and the error under it, clear of the dock that rides on the keyboard. */
+const ROOM_UNDER_FIELD = 140;
+
 /** SafeAreaView measures for itself, so an iOS sheet gets no room for a status bar that it lacks. */
-export function Screen({ children }: PropsWithChildren): ReactElement {
-  const { background } = useColors();
+export function Screen({
+  background = 'background',
+  children,
+}: PropsWithChildren<{ background?: ColorName }>): ReactElement {
+  const colors = useColors();
 
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, backgroundColor: background }}>
+    <SafeAreaView
+      edges={['top', 'left', 'right']}
+      style={{ flex: 1, backgroundColor: colors[background] }}
+    >
       {children}
     </SafeAreaView>
   );
@@ -21,11 +30,11 @@ export function ScrollBody({ children }: PropsWithChildren): ReactElement {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <KeyboardAwareScrollView bottomOffset={ROOM_UNDER_FIELD} keyboardShouldPersistTaps="handled">
       <Column gap="m" paddingX="l" style={{ paddingBottom: bottom + space.l }}>
         {children}
       </Column>
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 
@@ -34,11 +43,13 @@ export function Dock({ children }: PropsWithChildren): ReactElement {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <Column background="surface" style={{ paddingBottom: bottom }}>
-      <Divider />
-      <Column gap="s" paddingX="l" paddingY="m">
-        {children}
+    <KeyboardStickyView offset={{ opened: bottom }}>
+      <Column background="surface" style={{ paddingBottom: bottom }}>
+        <Divider />
+        <Column gap="s" paddingX="l" paddingY="m">
+          {children}
+        </Column>
       </Column>
-    </Column>
+    </KeyboardStickyView>
   );
 }

@@ -1,3 +1,4 @@
+import type { DayPlan } from '../rules/weather/windows';
 import type { ColorName } from '../theme/colors';
 import type { Verdict } from '../types/wind';
 import type { IconName } from './Icon';
@@ -51,4 +52,12 @@ export const VERDICT_TONES: Record<Verdict, Tone> = {
   above: 'stop',
   outdated: 'unknown',
   unknown: 'unknown',
+};
+
+export const OUTLOOK_TONES: Record<DayPlan['outlook'], Tone> = {
+  allDay: 'go',
+  partly: 'caution',
+  none: 'stop',
+  unknown: 'unknown',
+  trend: 'unknown',
 };

@@ -7,6 +7,8 @@ const directory = ['directory'];
 export const queryKeys = {
   directory,
   directoryState: [...directory, 'state'],
+  directorySummary: [...directory, 'summary'],
+  favorites: [...directory, 'favorites'],
   history: [...directory, 'history'],
   turbine: (id: string): unknown[] => [...directory, 'turbine', id],
   turbineSearch: (term: string, filters: Filters): unknown[] => [
@@ -30,6 +32,9 @@ export const queryKeys = {
   manufacturers: (status: StatusFilter): unknown[] => [...directory, 'manufacturers', status],
 
   directorySync: ['directorySync'],
+  entitlement: ['entitlement'],
+  offer: ['offer'],
+  weatherAhead: (turbineIds: string[] | null): unknown[] => ['weatherAhead', turbineIds],
   savedWeather: (turbineId: string): unknown[] => ['savedWeather', turbineId],
   weatherDownload: (turbineId: string): unknown[] => ['weatherDownload', turbineId],
 };

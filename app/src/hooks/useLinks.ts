@@ -3,17 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import type { Position } from '../types/map';
+import type { Publisher } from '../types/services';
 
 interface HandOffs {
   openDirections: (destination: Position) => void;
   openWebPage: (url: string) => void;
+  openPublisherPage: (page: keyof Publisher) => void;
   openSystemSettings: () => void;
 }
 
 /** Hand-offs to other apps, which say so when the phone has none for the job. */
 export function useLinks(): HandOffs {
   const { t } = useTranslation();
-  const { links } = useServices();
+  const { links, publisher } = useServices();
   const showToast = useShowToast();
 
   function reportFailure(opening: Promise<void>): void {
@@ -23,6 +25,7 @@ export function useLinks(): HandOffs {
   return {
     openDirections: ({ lat, lon }) => reportFailure(links.openDirections({ lat, lon })),
     openWebPage: (url) => reportFailure(links.openWebPage(url)),
+    openPublisherPage: (page) => reportFailure(links.openWebPage(publisher[page])),
     openSystemSettings: () => reportFailure(links.openSystemSettings()),
   };
 }

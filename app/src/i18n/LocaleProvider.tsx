@@ -13,16 +13,10 @@ const FormatContext = createContext<Format | null>(null);
 
 export function LocaleProvider({
   language,
+  units,
   children,
-}: PropsWithChildren<{ language: Language }>): ReactElement {
-  const translator = useMemo(() => createTranslator(language), [language]);
-  const format = useMemo(
-    () => ({
-      ...createNumberFormat(language, translator.t),
-      ...createDateFormat(language, translator.t),
-    }),
-    [language, translator],
-  );
+}: PropsWithChildren<{ language: Language; units: Units }>): ReactElement {
+  const { translator, format } = useMemo(() => createLocale(language, units), [language, units]);
 
   return (
     <I18nextProvider i18n={translator}>
@@ -39,7 +33,10 @@ export function useFormat(): Format {
   return format;
 }
 
-function createTranslator(language: Language): i18n {
+export function createLocale(
+  language: Language,
+  units: Units,
+): { translator: i18n; format: Format } {
   const translator = createInstance({
     lng: language,
     resources: { [language]: { translation: texts[language] } },
@@ -49,5 +46,9 @@ function createTranslator(language: Language): i18n {
   });
   void translator.init();
 
-  return translator;
+  const format = {
+    ...createNumberFormat(language, units, translator.t),
+    ...createDateFormat(language, translator.t),
+  };
+  return { translator, format };
 }

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { BERLIN_ZONE } from '../rules/berlin';
 import { ageMs, DAY_MS, HOUR_MS, MINUTE_MS } from '../rules/time';
 import type { Language } from '../types/language';
 import { LOCALES } from './locales';
@@ -10,6 +11,11 @@ type Style = (iso: string) => string;
 /** Always in Berlin time, wherever the phone thinks it is. */
 export interface DateFormat {
   date: Style;
+  /** With the weekday, and without the year. */
+  day: Style;
+  dayAndMonth: Style;
+  weekday: Style;
+  weekdayAndTime: Style;
   time: Style;
   age: (iso: string, now: Date) => string;
 }
@@ -18,7 +24,7 @@ export function createDateFormat(language: Language, t: TFunction): DateFormat {
   function style(options: Intl.DateTimeFormatOptions): Style {
     const format = new Intl.DateTimeFormat(LOCALES[language], {
       ...options,
-      timeZone: 'Europe/Berlin',
+      timeZone: BERLIN_ZONE,
     });
 
     return (iso) => format.format(new Date(iso));
@@ -37,9 +43,19 @@ export function createDateFormat(language: Language, t: TFunction): DateFormat {
   const dayAndMonth: Intl.DateTimeFormatOptions =
     language === 'de' ? { day: '2-digit', month: '2-digit' } : { day: 'numeric', month: 'short' };
 
+  const clock: Intl.DateTimeFormatOptions = {
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  };
+
   return {
     date: style({ ...dayAndMonth, year: 'numeric' }),
-    time: style({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }),
+    day: style({ ...dayAndMonth, weekday: 'short' }),
+    dayAndMonth: style(dayAndMonth),
+    weekday: style({ weekday: 'short' }),
+    weekdayAndTime: style({ ...clock, weekday: 'short' }),
+    time: style(clock),
     age,
   };
 }

@@ -1,9 +1,12 @@
 import type { TFunction } from 'i18next';
 
+import type { NumberProblem } from '../rules/typedNumber';
 import { roundGust } from '../rules/weather/verdict';
 import type { Language } from '../types/language';
 import type { Position } from '../types/map';
+import type { Units } from '../types/settings';
 import { LOCALES } from './locales';
+import { type Amount, UNIT_SYSTEMS } from './units';
 
 const UNKNOWN = '–';
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
@@ -21,38 +24,43 @@ export interface NumberFormat {
   wind: Measure;
   /** Without the unit. */
   gust: (gustMs: number | null, limitMs: number) => string;
-  limit: Measure;
+  speed: Measure;
   length: Measure;
   distance: Measure;
   power: Measure;
   temperature: Measure;
   precipitation: Measure;
+  numberProblem: (problem: NumberProblem) => string;
   direction: Measure;
   coordinates: (position: Position) => string;
 }
 
-export function createNumberFormat(language: Language, t: TFunction): NumberFormat {
+export function createNumberFormat(language: Language, units: Units, t: TFunction): NumberFormat {
   const digits = createDigits(language);
   const number = (value: number, decimals = 0) => digits(value, 0, decimals);
-  const withUnit = (value: number, decimals: number, unit: string) =>
-    `${number(value, decimals)}\u00a0${unit}`;
+  const system = UNIT_SYSTEMS[units];
+  const [, windUnit] = system.wind(0);
+  const inWindUnit = (ms: number) => system.wind(ms)[0];
+  const withUnit = ([value, unit, decimals]: Amount) => `${number(value, decimals)}\u00a0${unit}`;
+  const measure = (convert: (value: number) => Amount) =>
+    orUnknown((value) => withUnit(convert(value)));
   const degrees = (value: number, side: string) => `${digits(Math.abs(value), 5, 5)}°\u00a0${side}`;
 
   return {
     number,
     shortCount: (count) =>
       count < 1000 ? number(count) : `${number(count / 1000, count < 10_000 ? 1 : 0)}k`,
-    windUnit: 'm/s',
-    wind: orUnknown((ms) => digits(ms, 1, 1)),
-    gust: (ms, limitMs) => (ms === null ? UNKNOWN : digits(roundGust(ms, limitMs), 1, 1)),
-    limit: orUnknown((ms) => withUnit(ms, 1, 'm/s')),
-    length: orUnknown((m) => withUnit(m, 1, 'm')),
-    distance: orUnknown((m) =>
-      m < 1000 ? withUnit(m, 0, 'm') : withUnit(m / 1000, m < 10_000 ? 1 : 0, 'km'),
-    ),
-    power: orUnknown((kw) => (kw < 1000 ? withUnit(kw, 2, 'kW') : withUnit(kw / 1000, 2, 'MW'))),
-    temperature: orUnknown((celsius) => withUnit(celsius, 0, '°C')),
-    precipitation: orUnknown((mm) => withUnit(mm, 1, 'mm')),
+    windUnit,
+    wind: orUnknown((ms) => digits(inWindUnit(ms), 1, 1)),
+    gust: (ms, limitMs) =>
+      ms === null ? UNKNOWN : digits(roundGust(inWindUnit(ms), inWindUnit(limitMs)), 1, 1),
+    speed: measure(system.wind),
+    length: measure(system.length),
+    distance: measure(system.distance),
+    power: measure((kw) => (kw < 1000 ? [kw, 'kW', 2] : [kw / 1000, 'MW', 2])),
+    temperature: measure(system.temperature),
+    precipitation: measure(system.precipitation),
+    numberProblem: ({ kind, ...values }) => t(`numberProblem.${kind}`, values),
     direction: orUnknown((deg) => t(`compass.${COMPASS_POINTS[Math.round(deg / 45)] ?? 'n'}`)),
     coordinates: ({ lat, lon }) =>
       [

@@ -10,6 +10,10 @@ export function siteOf(turbine: Turbine): string {
   return turbine.windFarm ?? turbine.municipality ?? turbine.district ?? turbine.id;
 }
 
+export function nameAndSite(turbine: Turbine): string {
+  return dotted(turbine.name, siteOf(turbine));
+}
+
 /** "Vestas V90", also where the register's type already begins with the brand. */
 export function makeOf({ manufacturer, model }: Turbine): string | null {
   if (manufacturer === null || model === null) return manufacturer ?? model;

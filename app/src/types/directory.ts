@@ -37,6 +37,12 @@ export interface DirectoryState {
   download: DownloadProgress | null;
 }
 
+export interface DirectorySummary {
+  count: number;
+  /** The latest change to any turbine. */
+  updatedAt: string;
+}
+
 export interface HistoryEntry {
   query: string;
   turbineId: string;

@@ -2,11 +2,13 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PaidFeature } from './billing';
 import type { Bounds } from './map';
 
 export type TabParams = {
   Map: undefined;
   Search: undefined;
+  Favorites: undefined;
 };
 
 export type StackParams = {
@@ -14,6 +16,9 @@ export type StackParams = {
   Manufacturers: undefined;
   SharedPosition: { bounds: Bounds };
   Turbine: { turbineId: string };
+  Forecast: { turbineId: string };
+  Settings: undefined;
+  Paywall: { feature?: PaidFeature };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

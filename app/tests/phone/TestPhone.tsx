@@ -1,6 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import type { Turbine } from '@turmlog/contract';
 
+import { FakeBilling } from '../../../dev/FakeBilling';
+import { samplePublisher } from '../../../dev/stand-ins/samplePublisher';
+import { memoryPreferences } from './memoryPreferences';
 import { App } from '../../src/App';
 import type { Fix, NoFix } from '../../src/types/location';
 import type { Services } from '../../src/types/services';
@@ -17,6 +20,8 @@ export class TestPhone {
   language = 'en';
   position: Fix | NoFix = 'unavailable';
   connectionListener: (isOnline: boolean) => void = () => undefined;
+  readonly billing = new FakeBilling();
+  readonly preferences = memoryPreferences();
   readonly links = {
     openDirections: jest.fn(() => Promise.resolve()),
     openWebPage: jest.fn(() => Promise.resolve()),
@@ -48,6 +53,9 @@ export class TestPhone {
     return {
       ...this.databases,
       api: this.server,
+      billing: this.billing,
+      publisher: samplePublisher,
+      preferences: this.preferences,
       location: { locate: () => Promise.resolve(this.position) },
       links: this.links,
       MapView: TestMap,

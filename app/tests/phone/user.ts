@@ -19,7 +19,7 @@ export async function tap(name: string | RegExp, role: Role = 'button'): Promise
   await settle();
 }
 
-async function type(label: string, text: string): Promise<void> {
+export async function type(label: string, text: string): Promise<void> {
   await fireEvent.changeText(screen.getByLabelText(label), text);
   await settle();
 }
@@ -32,4 +32,11 @@ export async function search(text: string): Promise<void> {
 export async function openTurbine(name = 'WEA 07'): Promise<void> {
   await search(name);
   await tap(new RegExp(`^${name} `));
+}
+
+/** Nothing has a size under Jest, and charts wait for theirs. */
+export async function layOutCharts(): Promise<void> {
+  for (const canvas of screen.getAllByTestId('canvas', { includeHiddenElements: true })) {
+    await fireEvent(canvas, 'layout', { nativeEvent: { layout: { width: 320 } } });
+  }
 }

@@ -1,4 +1,7 @@
 import type { Language } from '../../types/language';
+import { billing } from './billing';
+import { forecast } from './forecast';
+import { settings } from './settings';
 import { common } from './common';
 import { directory } from './directory';
 import { turbine } from './turbine';
@@ -10,6 +13,9 @@ function collect(language: Language) {
     ...directory[language],
     ...turbine[language],
     ...weather[language],
+    ...forecast[language],
+    ...settings[language],
+    ...billing[language],
   };
 }
 

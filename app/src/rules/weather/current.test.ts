@@ -7,7 +7,7 @@ test.each([
   [-0.5, true],
   [-5, false],
 ])('%s minutes after it was fetched, weather counts as fresh: %s', (minutes, expected) => {
-  expect(isFresh(aWeather(), minutesLater(minutes))).toBe(expected);
+  expect(isFresh(aWeather().snapshot, minutesLater(minutes))).toBe(expected);
 });
 
 test('a rougher hour that has begun since the snapshot raises the gust', () => {

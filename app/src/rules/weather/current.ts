@@ -28,15 +28,15 @@ const NOTHING_KNOWN: CurrentWeather = {
   icing: 'unknown',
 };
 
-export function isFresh(weather: Weather | null, now: Date): boolean {
-  return weather !== null && isWithinLast(FRESH_FOR_MS, weather.snapshot.fetchedAt, now);
+export function isFresh({ fetchedAt }: { fetchedAt: string }, now: Date): boolean {
+  return isWithinLast(FRESH_FOR_MS, fetchedAt, now);
 }
 
 export function currentWeather(weather: Weather, now: Date): CurrentWeather {
   const { snapshot } = weather;
   const hour = weather.hours.find((candidate) => isThisHour(candidate, now));
 
-  if (!isFresh(weather, now)) {
+  if (!isFresh(snapshot, now)) {
     return hour ? { ...hour, basis: 'savedForecast', visibilityM: null } : NOTHING_KNOWN;
   }
 
@@ -51,7 +51,7 @@ export function currentVerdict(current: CurrentWeather, limitMs: number): Verdic
   return isWithinLimit(verdict) && current.basis !== 'fresh' ? 'outdated' : verdict;
 }
 
-function isThisHour({ time }: ForecastHour, now: Date): boolean {
+export function isThisHour({ time }: ForecastHour, now: Date): boolean {
   const sinceStartMs = now.getTime() - Date.parse(time);
 
   return sinceStartMs >= 0 && sinceStartMs < HOUR_MS;

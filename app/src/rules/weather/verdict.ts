@@ -1,6 +1,5 @@
 import type { Verdict } from '../../types/wind';
 
-export const DEFAULT_LIMIT_MS = 12;
 const NEAR_WITHIN_MS = 1;
 
 /** The one comparison of a gust with a limit. Exactly at the limit is not above it. */

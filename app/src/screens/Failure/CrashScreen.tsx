@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { BackHeader } from '../../components/Header';
+import { BackHeader } from '../../components/BackHeader';
 import { Screen } from '../../components/Screen';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {

@@ -12,6 +12,7 @@ import type { TabParams } from '../../types/navigation';
 const TABS: { name: keyof TabParams; icon: IconName; activeIcon: IconName }[] = [
   { name: 'Map', icon: 'map-outline', activeIcon: 'map' },
   { name: 'Search', icon: 'magnify', activeIcon: 'magnify' },
+  { name: 'Favorites', icon: 'star-outline', activeIcon: 'star' },
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { CheckRow } from '../../components/CheckRow';
-import { BackHeader } from '../../components/Header';
+import { BackHeader } from '../../components/BackHeader';
 import { Column, Divider } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
 import { RowList } from '../../components/RowList';

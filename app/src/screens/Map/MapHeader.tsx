@@ -1,18 +1,16 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { TitleHeader } from '../../components/Header';
 import { Column } from '../../components/Layout';
 import { useColors } from '../../theme/colors';
 import { size } from '../../theme/metrics';
+import { TabHeader } from '../Frame/TabHeader';
 import { SharedFilterBar } from '../Manufacturers/SharedFilterBar';
 
 /** Floats over the map, on a veil that keeps the title and the status bar readable. */
 export function MapHeader({ children }: PropsWithChildren): ReactElement {
-  const { t } = useTranslation();
   const { background } = useColors();
   const { top } = useSafeAreaInsets();
 
@@ -27,7 +25,7 @@ export function MapHeader({ children }: PropsWithChildren): ReactElement {
         </Defs>
         <Rect width="100%" height="100%" fill="url(#veil)" />
       </Svg>
-      <TitleHeader title={t('tabs.Map')} />
+      <TabHeader tab="Map" />
       <SharedFilterBar />
       {children}
     </Column>

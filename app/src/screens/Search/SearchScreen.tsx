@@ -1,19 +1,17 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { TitleHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useRecordVisit } from '../../hooks/useHistory';
 import { useTurbineSearch } from '../../hooks/useTurbineSearch';
 import type { TabScreenProps } from '../../types/navigation';
+import { TabHeader } from '../Frame/TabHeader';
 import { SharedFilterBar } from '../Manufacturers/SharedFilterBar';
 import { History } from './History';
 import { Results } from './Results';
 
 export function SearchScreen({ navigation }: TabScreenProps<'Search'>): ReactElement {
-  const { t } = useTranslation();
   const [text, setText] = useState('');
   const search = useTurbineSearch(text);
   const recordVisit = useRecordVisit();
@@ -27,7 +25,7 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>): ReactEle
   const showsHistory = text.trim() === '' || search.data?.term === '';
   return (
     <Screen>
-      <TitleHeader title={t('tabs.Search')} />
+      <TabHeader tab="Search" />
       <SearchField value={text} onChange={setText} />
       <SharedFilterBar />
       {showsHistory ? <History onOpen={open} /> : <Results search={search} onOpen={open} />}

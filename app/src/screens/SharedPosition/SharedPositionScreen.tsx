@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader } from '../../components/Header';
+import { BackHeader } from '../../components/BackHeader';
 import { Divider } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
 import { RowList } from '../../components/RowList';

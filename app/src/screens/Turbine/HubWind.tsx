@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { IconLine } from '../../components/IconLine';
 import { Column, Divider, Row } from '../../components/Layout';
+import { Reading } from '../../components/Reading';
 import { Text } from '../../components/Text';
 import { TONES, VERDICT_TONES } from '../../components/tones';
 import { TurbineDrawing } from '../../components/TurbineDrawing';
@@ -15,6 +16,7 @@ import {
   type CurrentWeather,
   GROUND_WIND_HEIGHT_M,
 } from '../../rules/weather/current';
+import { isWithinLimit } from '../../rules/weather/verdict';
 import { space } from '../../theme/metrics';
 import { useIsCramped } from '../../theme/useIsCramped';
 
@@ -54,22 +56,12 @@ export function HubWind({ weather, current, limitMs, rotorDiameterM }: Props): R
         </Column>
       )}
 
-      <Column accessible>
-        <Text variant="caption" weight="medium" color="onPanelMuted">
-          {t('weather.gustAtHub', { height: format.length(hubHeightM) })}
-        </Text>
-        <Row align="baseline" gap="icon">
-          <Text
-            variant="reading"
-            color={verdict === 'below' || verdict === 'near' ? 'onPanel' : tone.onPanel}
-          >
-            {format.gust(current.gustHubMs, limitMs)}
-          </Text>
-          <Text variant="heading" weight="medium" color="onPanelMuted">
-            {format.windUnit}
-          </Text>
-        </Row>
-      </Column>
+      <Reading
+        label={t('weather.gustAtHub', { height: format.length(hubHeightM) })}
+        value={format.gust(current.gustHubMs, limitMs)}
+        unit={format.windUnit}
+        color={isWithinLimit(verdict) ? 'onPanel' : tone.onPanel}
+      />
       <Divider color="panelLine" />
 
       <Column justify="space-between" gap="s" style={styles.underHub}>
@@ -85,7 +77,7 @@ export function HubWind({ weather, current, limitMs, rotorDiameterM }: Props): R
             {t(`verdict.${verdict}`)}
           </IconLine>
           <Text variant="caption" color="onPanelMuted" style={styles.underVerdict}>
-            {t('weather.limit', { limit: format.limit(limitMs) })}
+            {t('weather.limit', { limit: format.speed(limitMs) })}
           </Text>
         </Column>
 

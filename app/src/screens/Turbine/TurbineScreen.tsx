@@ -1,71 +1,41 @@
-import type { Turbine } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { BackHeader } from '../../components/Header';
-import { Loaded } from '../../components/Loaded';
+import { BackHeader } from '../../components/BackHeader';
 import { Notice } from '../../components/Notice';
-import { Dock, Screen, ScrollBody } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useLinks } from '../../hooks/useLinks';
-import { useTurbine } from '../../hooks/useTurbines';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { SmallPrint } from '../../components/SmallPrint';
 import type { ScreenProps } from '../../types/navigation';
+import { Actions } from './Actions';
 import { CurrentWeather } from './CurrentWeather';
 import { Facts } from './Facts';
+import { FavoriteStar } from './FavoriteStar';
 import { Heading } from './Heading';
 import { Whereabouts } from './Whereabouts';
+import { WithTurbine } from './WithTurbine';
 
 export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): ReactElement {
   const { t } = useTranslation();
-  const query = useTurbine(route.params.turbineId);
+  const { turbineId } = route.params;
 
   return (
     <Screen>
-      <BackHeader onBack={() => navigation.goBack()} />
-      <Loaded query={query}>
-        {(turbine) =>
-          turbine ? (
-            <Details turbine={turbine} />
-          ) : (
-            <EmptyState
-              icon="wind-turbine-alert"
-              title={t('turbine.gone')}
-              hint={t('turbine.goneHint')}
-            />
-          )
-        }
-      </Loaded>
+      <BackHeader onBack={() => navigation.goBack()}>
+        <FavoriteStar turbineId={turbineId} />
+      </BackHeader>
+      <WithTurbine turbineId={turbineId}>
+        {(turbine) => (
+          <ScrollBody>
+            <Heading turbine={turbine} />
+            {turbine.temporarilyShutDown && <Notice tone="caution" title={t('turbine.shutDown')} />}
+            <CurrentWeather turbine={turbine} />
+            <Actions turbine={turbine} />
+            <Facts turbine={turbine} />
+            <Whereabouts turbine={turbine} />
+            <SmallPrint>{t('turbine.credit')}</SmallPrint>
+          </ScrollBody>
+        )}
+      </WithTurbine>
     </Screen>
-  );
-}
-
-function Details({ turbine }: { turbine: Turbine }): ReactElement {
-  const { t } = useTranslation();
-  const { openDirections } = useLinks();
-
-  return (
-    <>
-      <ScrollBody>
-        <Heading turbine={turbine} />
-        {turbine.temporarilyShutDown && <Notice tone="caution" title={t('turbine.shutDown')} />}
-        <CurrentWeather turbine={turbine} />
-        <Facts turbine={turbine} />
-        <Whereabouts turbine={turbine} />
-        <Text variant="small" weight="regular" color="textMuted">
-          {t('turbine.credit')}
-        </Text>
-      </ScrollBody>
-      {!turbine.offshore && (
-        <Dock>
-          <Button
-            label={t('turbine.navigate')}
-            icon="navigation-variant-outline"
-            onPress={() => openDirections(turbine)}
-          />
-        </Dock>
-      )}
-    </>
   );
 }

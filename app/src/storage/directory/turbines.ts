@@ -1,7 +1,7 @@
 import { type Turbine, turbineSchema } from '@turmlog/contract';
 
 import type { SqlParams, SqlReader } from '../../types/database';
-import type { ManufacturerCount, StatusFilter } from '../../types/directory';
+import type { DirectorySummary, ManufacturerCount, StatusFilter } from '../../types/directory';
 import { filterParams, PASSES_FILTERS } from './filters';
 
 type Flag = 'offshore' | 'temporarilyShutDown';
@@ -36,6 +36,14 @@ export function countManufacturers(
     `SELECT manufacturer AS name, sum(${PASSES_FILTERS}) AS count FROM turbines
      GROUP BY manufacturer ORDER BY count DESC, manufacturer NULLS LAST`,
     filterParams({ status, manufacturers: [] }),
+  );
+}
+
+/** Null for an empty directory. */
+export function summarizeDirectory(db: SqlReader): Promise<DirectorySummary | null> {
+  return db.getFirstAsync(
+    'SELECT count(*) AS count, max(updatedAt) AS updatedAt FROM turbines HAVING count > 0',
+    [],
   );
 }
 

@@ -1,27 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { size, space } from '../theme/metrics';
+import { size } from '../theme/metrics';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-/** The header of a tab. Its children are the actions on the right. */
-export function TitleHeader({
-  title,
-  children,
-}: PropsWithChildren<{ title: string }>): ReactElement {
-  return (
-    <Row gap="xs" style={{ minHeight: size.control, paddingLeft: space.l, paddingRight: space.xs }}>
-      <Text role="heading" variant="title" grow numberOfLines={1}>
-        {title}
-      </Text>
-      {children}
-    </Row>
-  );
-}
-
-interface BackHeaderProps extends PropsWithChildren {
+interface Props extends PropsWithChildren {
   title?: string;
   subtitle?: string;
   /** A sheet closes, where a page goes back. */
@@ -29,13 +14,7 @@ interface BackHeaderProps extends PropsWithChildren {
   onBack: () => void;
 }
 
-export function BackHeader({
-  title,
-  subtitle,
-  isSheet,
-  onBack,
-  children,
-}: BackHeaderProps): ReactElement {
+export function BackHeader({ title, subtitle, isSheet, onBack, children }: Props): ReactElement {
   const { t } = useTranslation();
 
   return (

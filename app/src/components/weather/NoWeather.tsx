@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
-import { Panel } from './Card';
-import { Icon } from './Icon';
-import { Spinner } from './Spinner';
-import { Text } from './Text';
+import { Button } from '../Button';
+import { Panel } from '../Card';
+import { Icon } from '../Icon';
+import { Spinner } from '../Spinner';
+import { Text } from '../Text';
 
 /** About as tall as the weather, so that little moves when it arrives. */
 const MIN_HEIGHT = 320;

@@ -2,9 +2,9 @@ import type { Weather } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { space } from '../theme/metrics';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { space } from '../../theme/metrics';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 interface Props {
   source: Weather['source'];

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import type { ColorName } from '../theme/colors';
+import { size, space } from '../theme/metrics';
+import { useIsCramped } from '../theme/useIsCramped';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  color?: ColorName;
+  onPress: () => void;
+}
+
+/** Up to four of these share a wrapping row. */
+export function ActionTile({ icon, label, color, onPress }: Props): ReactElement {
+  const flexBasis = useIsCramped() ? '40%' : '20%';
+
+  return (
+    <Touchable
+      aria-label={label}
+      background="surface"
+      border="divider"
+      corners="control"
+      style={{ flexGrow: 1, flexBasis, minHeight: size.tile, alignItems: 'center', gap: space.xs }}
+      onPress={() => onPress()}
+    >
+      <Icon name={icon} color={color ?? 'primary'} size="header" />
+      <Text variant="small" weight="semibold" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { radius, size } from '../theme/metrics';
+import { IconLine } from './IconLine';
+import { Row } from './Layout';
+import { type Tone, TONES } from './tones';
+
+export function Badge({ tone, label }: { tone: Tone; label: string }): ReactElement {
+  const { icon, background, color } = TONES[tone];
+
+  return (
+    <Row
+      background={background}
+      paddingX="s"
+      style={{
+        alignSelf: 'flex-start',
+        maxWidth: '100%',
+        minHeight: size.badge,
+        borderRadius: radius.badge,
+      }}
+    >
+      <IconLine icon={icon} color={color}>
+        {label}
+      </IconLine>
+    </Row>
+  );
+}

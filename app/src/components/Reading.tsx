@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import type { ColorName } from '../theme/colors';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+/** More characters than this do not fit a small phone at full size. */
+const LONGEST_AT_FULL_SIZE = 6;
+
+interface Props {
+  label: string;
+  value: string;
+  unit: string;
+  color?: ColorName;
+}
+
+/** The one large figure of a panel. */
+export function Reading({ label, value, unit, color = 'onPanel' }: Props): ReactElement {
+  return (
+    <Column accessible aria-label={`${label}: ${value} ${unit}`}>
+      <Text variant="caption" weight="medium" color="onPanelMuted">
+        {label}
+      </Text>
+      <Row wrap align="baseline" gap="icon">
+        <Text variant={value.length > LONGEST_AT_FULL_SIZE ? 'display' : 'reading'} color={color}>
+          {value}
+        </Text>
+        <Text variant="heading" weight="medium" color="onPanelMuted">
+          {unit}
+        </Text>
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,28 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { space } from '../theme/metrics';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  aside?: string;
+}
+
+export function Section({ title, aside, children }: Props): ReactElement {
+  return (
+    <Column gap="s" style={{ paddingTop: space.xs }}>
+      <Row wrap justify="space-between">
+        <Text role="heading" variant="caption" weight="semibold" color="textMuted">
+          {title}
+        </Text>
+        {aside !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {aside}
+          </Text>
+        )}
+      </Row>
+      {children}
+    </Column>
+  );
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { useWriteSettings } from '../contexts/SettingsContext';
+import { useShowToast } from '../contexts/ToastContext';
+import type { Settings } from '../types/settings';
+
+export function useChangeSettings(): (change: Partial<Settings>) => void {
+  const { t } = useTranslation();
+  const writeSettings = useWriteSettings();
+  const showToast = useShowToast();
+
+  return (change) => {
+    writeSettings(change).catch(() => showToast({ message: t('common.saveFailed') }));
+  };
+}

@@ -1,0 +1,66 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../contexts/ServicesContext';
+import { useShowToast } from '../contexts/ToastContext';
+import { findTurbines } from '../storage/directory/turbines';
+import {
+  addFavorite,
+  type Favorite,
+  listFavorites,
+  removeFavorite,
+} from '../storage/work/favorites';
+import { queryKeys } from './queryKeys';
+import { type Save, useSave } from './useSave';
+
+export interface ListedFavorite extends Favorite {
+  isRegistered: boolean;
+}
+
+/** With the register's current facts, as long as it has the turbine. */
+export function useFavorites(): UseQueryResult<ListedFavorite[]> {
+  const { directoryDb, workDb } = useServices();
+
+  return useQuery({
+    queryKey: queryKeys.favorites,
+    queryFn: async () => {
+      const favorites = await listFavorites(workDb);
+      const registered = await findTurbines(
+        directoryDb,
+        favorites.map(({ turbine }) => turbine.id),
+      );
+
+      return favorites.map(({ turbine, addedAt }) => ({
+        turbine: registered.get(turbine.id) ?? turbine,
+        addedAt,
+        isRegistered: registered.has(turbine.id),
+      }));
+    },
+  });
+}
+
+export function useAddFavorite(): Save<Favorite> {
+  const { workDb } = useServices();
+
+  return useSave({
+    write: (favorite) => addFavorite(workDb, favorite),
+    refreshes: queryKeys.favorites,
+  });
+}
+
+export function useRemoveFavorite(): Save<Favorite> {
+  const { t } = useTranslation();
+  const { workDb } = useServices();
+  const showToast = useShowToast();
+  const add = useAddFavorite();
+
+  return useSave({
+    write: ({ turbine }) => removeFavorite(workDb, turbine.id),
+    refreshes: queryKeys.favorites,
+    onSaved: (_result, favorite) =>
+      showToast({
+        message: t('favorites.removed', { name: favorite.turbine.name }),
+        action: { label: t('common.undo'), onPress: () => add.mutate(favorite) },
+      }),
+  });
+}

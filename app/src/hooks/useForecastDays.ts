@@ -1,0 +1,18 @@
+import type { Weather } from '@turmlog/contract';
+import { useMemo } from 'react';
+
+import { berlinDay } from '../rules/berlin';
+import { type ForecastDays, forecastDays } from '../rules/weather/days';
+import { useAccess } from './useEntitlement';
+import { useNow } from './useNow';
+
+/** The days that this user may see, and the dates of the others. */
+export function useForecastDays(weather: Weather): ForecastDays & { today: string } {
+  const today = berlinDay(useNow());
+  const { isAllowed } = useAccess('forecast');
+
+  return useMemo(
+    () => ({ today, ...forecastDays(weather, today, isAllowed) }),
+    [weather, today, isAllowed],
+  );
+}

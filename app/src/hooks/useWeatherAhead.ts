@@ -1,0 +1,77 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import pMap from 'p-map';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../contexts/ServicesContext';
+import { useShowToast } from '../contexts/ToastContext';
+import { MINUTE_MS } from '../rules/time';
+import { isFresh } from '../rules/weather/current';
+import { listSavedWeather, pruneWeather } from '../storage/directory/weather';
+import { queryKeys } from './queryKeys';
+import { useFavorites } from './useFavorites';
+import { useWeatherDownload } from './useWeatherDownload';
+
+const LOOK_AGAIN_AFTER_MS = MINUTE_MS;
+/** A few at a time, which leaves a weak signal free for the turbine that is on the screen. */
+const IN_TURN = { concurrency: 3, stopOnError: false };
+
+/** Keeps the weather of the user's turbines fresh while there is a signal, for when there is none. */
+export function useWeatherAhead(): void {
+  const { directoryDb, now } = useServices();
+  const turbineIds = useOwnTurbineIds();
+  const downloadAll = useDownloadAll();
+
+  async function catchUp(ids: string[], signal: AbortSignal): Promise<null> {
+    await pruneWeather(directoryDb, ids);
+
+    const fresh = (await listSavedWeather(directoryDb)).filter((saved) => isFresh(saved, now()));
+    const freshIds = new Set(fresh.map((saved) => saved.turbineId));
+    await downloadAll(
+      ids.filter((id) => !freshIds.has(id)),
+      signal,
+    );
+    return null;
+  }
+
+  useQuery({
+    queryKey: queryKeys.weatherAhead(turbineIds),
+    queryFn: ({ signal }) => turbineIds && catchUp(turbineIds, signal),
+    networkMode: 'online',
+    staleTime: 0,
+    refetchInterval: LOOK_AGAIN_AFTER_MS,
+  });
+}
+
+/** For a pull to refresh: fetches the weather of these turbines, fresh or not. */
+export function useRefreshWeather(): UseMutationResult<unknown, Error, string[]> {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const downloadAll = useDownloadAll();
+
+  return useMutation({
+    // The first one goes alone. Without a signal the others need not be waited for.
+    mutationFn: (ids) => downloadAll(ids.slice(0, 1)).then(() => downloadAll(ids.slice(1))),
+    onError: () => showToast({ message: t('favorites.refreshFailed') }),
+  });
+}
+
+/** Null until they are known. */
+function useOwnTurbineIds(): string[] | null {
+  const { data: favorites } = useFavorites();
+  if (!favorites) return null;
+
+  return favorites.filter((favorite) => favorite.isRegistered).map(({ turbine }) => turbine.id);
+}
+
+function useDownloadAll(): (turbineIds: string[], signal?: AbortSignal) => Promise<unknown> {
+  const client = useQueryClient();
+  const downloadQuery = useWeatherDownload();
+
+  return (turbineIds, signal) =>
+    pMap(turbineIds, (id) => (signal?.aborted ? null : client.query(downloadQuery(id))), IN_TURN);
+}

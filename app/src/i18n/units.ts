@@ -1,0 +1,34 @@
+import type { Units } from '../types/settings';
+
+/** A value in the user's unit, and the most decimals that are worth showing. */
+export type Amount = [value: number, unit: string, decimals: number];
+
+/** Each takes the metric value that the app stores. */
+type UnitSystem = Record<
+  'wind' | 'length' | 'distance' | 'temperature' | 'precipitation',
+  (metric: number) => Amount
+>;
+
+const FOOT_M = 0.3048;
+const MILE_M = 1609.344;
+const MPH_MS = 0.44704;
+const INCH_MM = 25.4;
+
+const far = (value: number, unit: string): Amount => [value, unit, value < 10 ? 1 : 0];
+
+export const UNIT_SYSTEMS: Record<Units, UnitSystem> = {
+  metric: {
+    wind: (ms) => [ms, 'm/s', 1],
+    length: (m) => [m, 'm', 1],
+    distance: (m) => (m < 1000 ? [m, 'm', 0] : far(m / 1000, 'km')),
+    temperature: (celsius) => [celsius, '°C', 0],
+    precipitation: (mm) => [mm, 'mm', 1],
+  },
+  imperial: {
+    wind: (ms) => [ms / MPH_MS, 'mph', 1],
+    length: (m) => [m / FOOT_M, 'ft', 0],
+    distance: (m) => (m < MILE_M / 2 ? [m / FOOT_M, 'ft', 0] : far(m / MILE_M, 'mi')),
+    temperature: (celsius) => [celsius * 1.8 + 32, '°F', 0],
+    precipitation: (mm) => [mm / INCH_MM, 'in', mm < 1 ? 3 : 2],
+  },
+};

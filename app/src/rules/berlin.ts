@@ -1,0 +1,35 @@
+import { DAY_MS, HOUR_MS } from './time';
+
+export const BERLIN_ZONE = 'Europe/Berlin';
+
+const hourFormat = new Intl.DateTimeFormat('en-GB', {
+  timeZone: BERLIN_ZONE,
+  hour: 'numeric',
+  hourCycle: 'h23',
+});
+
+/** Intl is slow on a phone, and every forecast asks about the same hours. */
+const knownHours = new Map<number, number>();
+
+/** The hour that Berlin's clocks show, from 0 to 23. */
+export function berlinHour(time: string | Date): number {
+  const hoursSince1970 = Math.floor(new Date(time).getTime() / HOUR_MS);
+  const hour =
+    knownHours.get(hoursSince1970) ?? parseInt(hourFormat.format(new Date(time)), 10) % 24;
+  knownHours.set(hoursSince1970, hour);
+
+  return hour;
+}
+
+/** The day in Berlin, as an ISO day. */
+export function berlinDay(time: string | Date): string {
+  const moment = new Date(time);
+  // Berlin is ahead of UTC, so a lower hour means that it is past midnight there.
+  const isPastMidnight = berlinHour(moment) < moment.getUTCHours();
+
+  return dayAfter(moment.toISOString(), isPastMidnight ? 1 : 0);
+}
+
+export function dayAfter(day: string, days: number): string {
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+}

@@ -1,0 +1,54 @@
+export type NumberProblem =
+  | { kind: 'empty' | 'notANumber' | 'notPositive' | 'tooFine' }
+  | { kind: 'ambiguous'; asDecimal: number; asThousands: number }
+  | { kind: 'outOfRange'; min: number; max: number };
+
+export type TypedNumber =
+  { value: number; problem: null } | { value: null; problem: NumberProblem };
+
+interface Range {
+  /** Without one, the number must be greater than 0. */
+  min?: number;
+  max?: number;
+}
+
+const LARGEST = 10_000_000;
+
+/** Every way to write a number. Each captures its whole part and its decimals. */
+const NOTATIONS = [
+  /^(?=.*\d)(\d*)(?:[.,](\d*))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
+  /^([1-9]\d{0,2}(?:\s\d{3})+)(?:[.,](\d*))?$/,
+];
+
+/** The one parser for every number field. It ignores the language, since some keypads have no comma. */
+export function parseNumber(text: string, { min, max = LARGEST }: Range = {}): TypedNumber {
+  const trimmed = text.trim();
+  if (trimmed === '') return refuse({ kind: 'empty' });
+
+  const isNegative = trimmed.startsWith('-');
+  const [reading, otherReading] = readingsOf(isNegative ? trimmed.slice(1) : trimmed);
+  if (reading === undefined) return refuse({ kind: 'notANumber' });
+  if (otherReading !== undefined && !isNegative) {
+    return refuse({ kind: 'ambiguous', asDecimal: reading, asThousands: otherReading });
+  }
+
+  const value = isNegative ? -reading : reading;
+  if (min === undefined && value <= 0) return refuse({ kind: 'notPositive' });
+  if (value < (min ?? 0) || value > max) return refuse({ kind: 'outOfRange', min: min ?? 0, max });
+
+  return { value, problem: null };
+}
+
+function readingsOf(text: string): number[] {
+  return NOTATIONS.flatMap((notation) => {
+    const [, whole, decimals = ''] = notation.exec(text) ?? [];
+
+    return whole === undefined ? [] : Number(`0${whole.replace(/\D/g, '')}.${decimals}`);
+  });
+}
+
+function refuse(problem: NumberProblem): TypedNumber {
+  return { value: null, problem };
+}

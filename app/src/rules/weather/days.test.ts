@@ -1,0 +1,24 @@
+import { aWeather } from '../../../tests/fixtures/weather';
+import { forecastDays } from './days';
+import { dayVerdict } from './daySummary';
+
+test.each(['2027-03-26', '2027-10-29'])(
+  'across the clock change after %s no day comes twice',
+  (today) => {
+    const { open } = forecastDays(aWeather({ fetchedAt: new Date(today) }), today, true);
+
+    expect(open).toHaveLength(14);
+  },
+);
+
+test('a saved forecast loses the days that have passed', () => {
+  expect(forecastDays(aWeather(), '2027-01-09', true).open[0]?.date).toBe('2027-01-09');
+});
+
+test('a day stays a trend while its forecast grows old', () => {
+  expect(forecastDays(aWeather(), '2027-01-14', true).open[0]?.isTrend).toBe(true);
+});
+
+test('a day with one unknown hour is not within the limit', () => {
+  expect(dayVerdict(aWeather({ inHour: { 3: { gustHubMs: null } } }).hours, 12)).toBe('unknown');
+});

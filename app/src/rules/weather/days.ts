@@ -1,0 +1,41 @@
+import type { ForecastHour, Weather } from '@turmlog/contract';
+
+import { FREE_FORECAST_DAYS } from '../access';
+import { berlinDay, dayAfter } from '../berlin';
+
+/** Further ahead than this, a forecast is a trend and no basis for a plan. */
+export const PLANNING_DAYS = 7;
+
+export interface ForecastDay {
+  date: string;
+  /** 24, but 23 and 25 on the days when the clocks change. */
+  hours: ForecastHour[];
+  isTrend: boolean;
+}
+
+export interface ForecastDays {
+  open: ForecastDay[];
+  /** Only the dates, so that no screen can show what is locked. */
+  lockedDates: string[];
+}
+
+/** The Berlin days from today on. */
+export function forecastDays(weather: Weather, today: string, maySeeAll: boolean): ForecastDays {
+  const firstTrendDay = dayAfter(berlinDay(weather.snapshot.fetchedAt), PLANNING_DAYS);
+  const firstLockedDay = dayAfter(today, FREE_FORECAST_DAYS);
+  const isOpen = ({ date }: ForecastDay) => maySeeAll || date < firstLockedDay;
+
+  const days: ForecastDay[] = [];
+  for (const hour of weather.hours) {
+    const date = berlinDay(hour.time);
+    const last = days.at(-1);
+
+    if (last?.date === date) last.hours.push(hour);
+    else if (date >= today) days.push({ date, hours: [hour], isTrend: date >= firstTrendDay });
+  }
+
+  return {
+    open: days.filter(isOpen),
+    lockedDates: days.filter((day) => !isOpen(day)).map((day) => day.date),
+  };
+}

@@ -1,0 +1,54 @@
+import type { Weather } from '@turmlog/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useForecastDays } from '../../hooks/useForecastDays';
+import { useFormat } from '../../i18n/LocaleProvider';
+import { dayAfter } from '../../rules/berlin';
+import { PLANNING_DAYS } from '../../rules/weather/days';
+import { useIsCramped } from '../../theme/useIsCramped';
+import { WorkdayBar } from './WorkdayBar';
+
+export function WeekStrip({ weather }: { weather: Weather }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isCramped = useIsCramped();
+  const { today, open, lockedDates } = useForecastDays(weather);
+  const dates = Array.from({ length: PLANNING_DAYS }, (_, index) => dayAfter(today, index));
+
+  return (
+    <Row wrap={isCramped} align="flex-start" gap="xs" padding="m">
+      {dates.map((date) => {
+        const day = open.find((candidate) => candidate.date === date);
+        const isLocked = lockedDates.includes(date);
+
+        return (
+          <Column key={date} gap="xs" style={isCramped ? { width: '23%' } : { flex: 1 }}>
+            <Text
+              variant="small"
+              weight={date === today ? 'semibold' : 'regular'}
+              color={date === today ? 'text' : 'textMuted'}
+              align="center"
+            >
+              {date === today ? t('common.today') : format.weekday(date)}
+            </Text>
+            {day ? (
+              <WorkdayBar day={day} />
+            ) : (
+              <Column
+                aria-label={t(isLocked ? 'favorites.locked' : 'common.unknown')}
+                align="center"
+                paddingY="xs"
+              >
+                <Icon name={isLocked ? 'lock-outline' : 'help'} color="outline" size="inline" />
+              </Column>
+            )}
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}

@@ -1,0 +1,112 @@
+import type { Turbine, Weather } from '@turmlog/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Dock, ScrollBody } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { SmallPrint } from '../../components/SmallPrint';
+import { OfficialWarnings } from '../../components/weather/OfficialWarnings';
+import { WarningsStatus } from '../../components/weather/WarningsStatus';
+import { WeatherCredit } from '../../components/weather/WeatherCredit';
+import { useAccess } from '../../hooks/useEntitlement';
+import { useForecastDays } from '../../hooks/useForecastDays';
+import { useLinks } from '../../hooks/useLinks';
+import { useNow } from '../../hooks/useNow';
+import { useFormat } from '../../i18n/LocaleProvider';
+import { isFresh } from '../../rules/weather/current';
+import { DayPager } from './DayPager';
+import { DayView } from './DayView';
+import { HourView } from './HourView';
+import { LockedDays } from './LockedDays';
+import { WeekView } from './WeekView';
+
+const VIEWS = ['week', 'day', 'hour'] as const;
+
+interface Props {
+  turbine: Turbine;
+  weather: Weather;
+  /** Shown when today is past the last day of the saved forecast. */
+  whenOutrun: ReactElement;
+}
+
+export function Forecast({ turbine, weather, whenOutrun }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const { openWebPage } = useLinks();
+  const { showPaywall } = useAccess('forecast');
+  const { today, open, lockedDates } = useForecastDays(weather);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('week');
+  const [chosenDate, setChosenDate] = useState(today);
+
+  const day = open.find(({ date }) => date === chosenDate) ?? open[0];
+  if (day === undefined) return <ScrollBody>{whenOutrun}</ScrollBody>;
+
+  function showHoursOf(date: string): void {
+    setChosenDate(date);
+    setView('hour');
+  }
+
+  const showsLock = view === 'week' && lockedDates.length > 0;
+  const pager = (
+    <DayPager
+      date={day.date}
+      today={today}
+      dates={[...open.map(({ date }) => date), ...lockedDates]}
+      onChange={(date) => (lockedDates.includes(date) ? showPaywall() : setChosenDate(date))}
+    />
+  );
+
+  return (
+    <>
+      <Column paddingX="l" paddingY="s">
+        <Segments
+          label={t('forecast.title')}
+          options={VIEWS}
+          nameOf={(name) => t(`forecast.${name}`)}
+          value={view}
+          onChange={setView}
+        />
+      </Column>
+      <ScrollBody key={view}>
+        {!isFresh(weather.snapshot, now) && (
+          <Notice
+            tone="caution"
+            icon="update"
+            title={t('forecast.saved', { age: format.age(weather.snapshot.fetchedAt, now) })}
+          />
+        )}
+        <OfficialWarnings warnings={weather.warnings} now={now} />
+        {view === 'week' && (
+          <WeekView
+            weather={weather}
+            days={open}
+            today={today}
+            chosenDate={day.date}
+            onChoose={showHoursOf}
+          />
+        )}
+        {view === 'day' && <DayView turbine={turbine} weather={weather} day={day} pager={pager} />}
+        {view === 'hour' && <HourView weather={weather} day={day} pager={pager} />}
+        {showsLock && <LockedDays dates={lockedDates} onPress={showPaywall} />}
+        <Column align="center" gap="xs">
+          <WarningsStatus warnings={weather.warnings} now={now} />
+          <SmallPrint>{t('hazards.noLightningWatch')}</SmallPrint>
+          <WeatherCredit source={weather.source} onOpen={openWebPage} />
+        </Column>
+      </ScrollBody>
+      {showsLock && (
+        <Dock>
+          <Button
+            label={t('forecast.unlock')}
+            icon="lock-open-variant-outline"
+            onPress={showPaywall}
+          />
+        </Dock>
+      )}
+    </>
+  );
+}

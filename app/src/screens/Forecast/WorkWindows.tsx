@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconLine } from '../../components/IconLine';
+import { Column } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { OUTLOOK_TONES, TONES } from '../../components/tones';
+import { useSettings } from '../../contexts/SettingsContext';
+import { dotted } from '../../rules/turbineLabels';
+import type { ForecastDay } from '../../rules/weather/days';
+import { planDay } from '../../rules/weather/windows';
+
+export function WorkWindows({ day }: { day: ForecastDay }): ReactElement {
+  const { t } = useTranslation();
+  const { outlook, windows, obstacles } = planDay(day, useSettings().windLimitMs);
+  const tone = TONES[OUTLOOK_TONES[outlook]];
+
+  const spans = windows.map(({ from, until }) => `${onTheHour(from)}–${onTheHour(until)}`);
+  const causes = obstacles.map((obstacle) => t(`forecast.obstacle.${obstacle}`)).join(', ');
+
+  return (
+    <Column accessible>
+      <IconLine icon={tone.icon} color={tone.onPanel}>
+        {t(`forecast.lead.${outlook}`, { causes })}
+      </IconLine>
+      <Text variant={spans.length > 1 ? 'heading' : 'title'} color="onPanel">
+        {spans.length > 0 ? dotted(...spans) : t(`forecast.outlook.${outlook}`)}
+      </Text>
+    </Column>
+  );
+}
+
+function onTheHour(hour: number): string {
+  return `${String(hour).padStart(2, '0')}:00`;
+}

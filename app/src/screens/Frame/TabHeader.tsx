@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { size, space } from '../../theme/metrics';
+import type { TabParams } from '../../types/navigation';
+
+/** Its children stand before the gear. */
+export function TabHeader({
+  tab,
+  children,
+}: PropsWithChildren<{ tab: keyof TabParams }>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Row gap="xs" style={{ minHeight: size.control, paddingLeft: space.l, paddingRight: space.xs }}>
+      <Text role="heading" variant="title" grow numberOfLines={1}>
+        {t(`tabs.${tab}`)}
+      </Text>
+      {children}
+      <IconButton
+        icon="cog-outline"
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </Row>
+  );
+}

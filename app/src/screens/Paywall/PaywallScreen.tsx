@@ -1,0 +1,82 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { IconName } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { Column, Row } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TurbineDrawing } from '../../components/TurbineDrawing';
+import { TwoLines } from '../../components/TwoLines';
+import { space } from '../../theme/metrics';
+import { useIsCramped } from '../../theme/useIsCramped';
+import type { PaidFeature } from '../../types/billing';
+import type { ScreenProps } from '../../types/navigation';
+import { Checkout } from './Checkout';
+
+const BENEFITS = [{ feature: 'forecast', icon: 'chart-bar' }] as const satisfies {
+  feature: PaidFeature;
+  icon: IconName;
+}[];
+
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
+  const { t } = useTranslation();
+  const isCramped = useIsCramped();
+
+  return (
+    <Screen background="panel">
+      <StatusBar style="light" />
+      <Row paddingX="l" paddingY="s">
+        <IconButton
+          icon="close"
+          color="onPanel"
+          background="panelRaised"
+          label={t('common.close')}
+          onPress={() => navigation.goBack()}
+        />
+      </Row>
+      <ScrollView bounces={false} contentContainerStyle={styles.fill}>
+        <Row align="flex-end" paddingX="l">
+          <Column grow gap="xs" style={styles.headline}>
+            <Text variant="caption" weight="semibold" color="panelAccent">
+              {t('billing.product')}
+            </Text>
+            <Text role="heading" variant="title" color="onPanel">
+              {t(`billing.headline.${route.params.feature ?? 'all'}`)}
+            </Text>
+          </Column>
+          {!isCramped && <TurbineDrawing hubHeight={112} rotorRadius={58} showsSweep />}
+        </Row>
+
+        <Column
+          background="surface"
+          justify="space-between"
+          gap="l"
+          padding="l"
+          style={styles.fill}
+        >
+          <Column gap="l" paddingY="s">
+            {BENEFITS.map(({ feature, icon }) => (
+              <Row key={feature} gap="l">
+                <IconTile icon={icon} />
+                <TwoLines
+                  title={t(`billing.benefit.${feature}`)}
+                  detail={t(`billing.benefitDetail.${feature}`)}
+                />
+              </Row>
+            ))}
+          </Column>
+          <Checkout onUnlocked={() => navigation.goBack()} />
+        </Column>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  headline: { paddingBottom: space.xl },
+});

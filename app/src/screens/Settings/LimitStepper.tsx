@@ -1,0 +1,87 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldError } from '../../components/FieldError';
+import { IconButton } from '../../components/IconButton';
+import { Input } from '../../components/Input';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { TwoLines } from '../../components/TwoLines';
+import { useSettings } from '../../contexts/SettingsContext';
+import { useFormat } from '../../i18n/LocaleProvider';
+import { dotted } from '../../rules/turbineLabels';
+import { parseLimit, steppedLimit } from '../../rules/weather/limit';
+
+interface Props {
+  label: string;
+  detail?: string;
+  limitMs: number;
+  onChange: (limitMs: number) => void;
+}
+
+/** Limits are typed in m/s whatever the units, as control rooms give them. */
+export function LimitStepper({ label, detail, limitMs, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { units } = useSettings();
+  const [typing, setTyping] = useState<{ text: string; limitBeforeMs: number } | null>(null);
+
+  // On the way to "35" the field holds a valid "3", which must not stay when the whole is refused.
+  function type(text: string): void {
+    const limitBeforeMs = typing?.limitBeforeMs ?? limitMs;
+    setTyping({ text, limitBeforeMs });
+    onChange(parseLimit(text).value ?? limitBeforeMs);
+  }
+
+  function stepButton(step: 1 | -1): ReactElement {
+    const nextMs = steppedLimit(limitMs, step);
+
+    return (
+      <IconButton
+        icon={step === 1 ? 'plus' : 'minus'}
+        label={t(step === 1 ? 'settings.raise' : 'settings.lower', { label })}
+        color="primary"
+        background="primarySoft"
+        disabled={nextMs === null}
+        onPress={() => {
+          setTyping(null);
+          onChange(nextMs ?? limitMs);
+        }}
+      />
+    );
+  }
+
+  const problem = typing && parseLimit(typing.text).problem;
+  return (
+    <Column gap="s" paddingX="l" paddingY="m">
+      <Row>
+        <TwoLines
+          title={label}
+          detail={dotted(detail, units === 'imperial' ? format.speed(limitMs) : null)}
+        />
+      </Row>
+      <Row align="stretch" gap="s">
+        {stepButton(-1)}
+        <Column grow>
+          <Input
+            aria-label={label}
+            variant="figure"
+            inputMode="decimal"
+            selectTextOnFocus
+            value={typing?.text ?? format.number(limitMs, 1)}
+            invalid={problem !== null}
+            after={<Text color="textMuted">m/s</Text>}
+            onChangeText={type}
+            onBlur={() => problem === null && setTyping(null)}
+          />
+        </Column>
+        {stepButton(1)}
+      </Row>
+      {problem && (
+        <FieldError
+          message={`${format.numberProblem(problem)} ${t('settings.limitStays', { limit: format.number(limitMs, 1) })}`}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '../../components/Card';
+import { BackHeader } from '../../components/BackHeader';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Segments } from '../../components/Segments';
+import { useSettings } from '../../contexts/SettingsContext';
+import { useChangeSettings } from '../../hooks/useChangeSettings';
+import type { ScreenProps } from '../../types/navigation';
+import { DataSettings } from './DataSettings';
+import { LimitStepper } from './LimitStepper';
+import { Subscription } from './Subscription';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const change = useChangeSettings();
+
+  return (
+    <Screen>
+      <BackHeader title={t('settings.title')} onBack={() => navigation.goBack()} />
+      <ScrollBody>
+        <Subscription />
+        <Section title={t('settings.work')}>
+          <ListCard>
+            <LimitStepper
+              label={t('settings.windLimit')}
+              detail={t('settings.windLimitHint')}
+              limitMs={settings.windLimitMs}
+              onChange={(windLimitMs) => change({ windLimitMs })}
+            />
+          </ListCard>
+        </Section>
+        <Section title={t('settings.units')}>
+          <Segments
+            label={t('settings.units')}
+            options={['metric', 'imperial']}
+            nameOf={(units) => t(`settings.${units}`)}
+            value={settings.units}
+            onChange={(units) => change({ units })}
+          />
+        </Section>
+        <Section title={t('settings.language')}>
+          <Segments
+            label={t('settings.language')}
+            options={['system', 'de', 'en']}
+            nameOf={(language) => t(`settings.languages.${language}`)}
+            value={settings.language}
+            onChange={(language) => change({ language })}
+          />
+        </Section>
+        <DataSettings />
+      </ScrollBody>
+    </Screen>
+  );
+}

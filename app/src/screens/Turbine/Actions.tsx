@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Turbine } from '@turmlog/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionTile } from '../../components/ActionTile';
+import { Row } from '../../components/Layout';
+import { useLinks } from '../../hooks/useLinks';
+
+export function Actions({ turbine }: { turbine: Turbine }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openDirections } = useLinks();
+  const params = { turbineId: turbine.id };
+
+  return (
+    <Row wrap gap="icon">
+      <ActionTile
+        icon="chart-bar"
+        label={t('forecast.title')}
+        onPress={() => navigation.navigate('Forecast', params)}
+      />
+      {!turbine.offshore && (
+        <ActionTile
+          icon="navigation-variant-outline"
+          label={t('turbine.navigate')}
+          onPress={() => openDirections(turbine)}
+        />
+      )}
+    </Row>
+  );
+}

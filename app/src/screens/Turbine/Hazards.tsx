@@ -1,0 +1,40 @@
+import type { Conditions, Turbine, Warnings } from '@turmlog/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { HazardHints } from '../../components/weather/HazardHints';
+import { OfficialWarnings } from '../../components/weather/OfficialWarnings';
+import { WarningsStatus } from '../../components/weather/WarningsStatus';
+import { dotted } from '../../rules/turbineLabels';
+
+interface Props {
+  turbine: Turbine;
+  current: Conditions;
+  warnings: Warnings;
+  now: Date;
+}
+
+export function Hazards({
+  turbine,
+  current: { thunder, icing },
+  warnings,
+  now,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const hasNoIceHint = icing === 'unlikely' || icing === 'unknown';
+
+  return (
+    <>
+      <OfficialWarnings warnings={warnings} now={now} />
+      <HazardHints thunder={thunder} icing={icing} turbine={turbine} />
+      <Card gap="xs" paddingX="l" paddingY="m">
+        <WarningsStatus warnings={warnings} now={now} />
+        <Text variant="small" weight="regular" color="textMuted">
+          {dotted(hasNoIceHint ? t(`hazards.icing.${icing}`) : null, t('hazards.noLightningWatch'))}
+        </Text>
+      </Card>
+    </>
+  );
+}

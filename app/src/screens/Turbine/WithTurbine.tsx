@@ -1,0 +1,23 @@
+import type { Turbine } from '@turmlog/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
+import { useTurbine } from '../../hooks/useTurbines';
+
+interface Props {
+  turbineId: string;
+  children: (turbine: Turbine) => ReactNode;
+}
+
+/** The body of a screen about one turbine, or the news that it has left the register. */
+export function WithTurbine({ turbineId, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const query = useTurbine(turbineId);
+  const gone = (
+    <EmptyState icon="wind-turbine-alert" title={t('turbine.gone')} hint={t('turbine.goneHint')} />
+  );
+
+  return <Loaded query={query}>{(turbine) => (turbine ? children(turbine) : gone)}</Loaded>;
+}

@@ -1,0 +1,27 @@
+export type EntitlementStatus = 'none' | 'trial' | 'active' | 'expired';
+
+export interface Entitlement {
+  status: EntitlementStatus;
+  trialEndsAt: string | null;
+}
+
+export interface Offer {
+  /** As the store writes it, with its currency. */
+  price: string;
+  period: 'month' | 'year';
+}
+
+export type PaidFeature = 'forecast';
+
+/** A call that fails rejects and changes nothing. A purchase that the user cancels does not fail. */
+export interface Billing {
+  /** Must answer offline. */
+  getEntitlement(): Promise<Entitlement>;
+  /** Null while nothing is on sale. */
+  getOffer(): Promise<Offer | null>;
+  startTrial(): Promise<Entitlement>;
+  purchase(): Promise<Entitlement>;
+  restore(): Promise<Entitlement>;
+  /** Returns the function that stops listening. */
+  onChange(listener: () => void): () => void;
+}

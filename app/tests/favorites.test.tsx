@@ -1,0 +1,118 @@
+import { screen } from '@testing-library/react-native';
+
+import { addFavorite } from '../src/storage/work/favorites';
+import { PLANNED_VESTAS, someTurbines } from './fixtures/turbine';
+import { MORNING } from './fixtures/weather';
+import { aPhone, openApp } from './phone/TestPhone';
+import { openTurbine, tap, waitMinutes } from './phone/user';
+
+const EMPTY = 'Star a turbine to keep it here.';
+
+const card = () => screen.getByRole('button', { name: /^WEA 07/ });
+
+async function starATurbine() {
+  const phone = await openApp();
+  phone.server.weather = { inHour: { 11: { thunder: true } } };
+  await openTurbine();
+  await tap('Add to favorites');
+  await tap('Back');
+  await tap('Favorites', 'tab');
+
+  return phone;
+}
+
+async function unstar() {
+  await tap(/^WEA 07/);
+  await tap('Remove from favorites');
+  await tap('Back');
+}
+
+async function phoneWithFavorites(count: number) {
+  const phone = await aPhone(someTurbines(count));
+  for (const turbine of someTurbines(count)) {
+    await addFavorite(phone.databases.workDb, { turbine, addedAt: MORNING.toISOString() });
+  }
+  return phone;
+}
+
+test('a fresh install has no favorites, and says how to get one', async () => {
+  await openApp();
+
+  await tap('Favorites', 'tab');
+
+  expect(screen.getByText(EMPTY)).toBeVisible();
+});
+
+test('offline, a favorite shows its saved weather with its age', async () => {
+  const phone = await starATurbine();
+  await phone.setSignal('none');
+
+  await waitMinutes(45);
+
+  expect(card()).toHaveTextContent(/9\.4 m\/s.*45 min ago/);
+});
+
+test('a favorite and its weather are still there after a restart offline', async () => {
+  const phone = await starATurbine();
+  await phone.setSignal('none');
+  await waitMinutes(120);
+
+  await phone.restartApp();
+  await tap('Favorites', 'tab');
+
+  expect(card()).toHaveTextContent(/9\.4 m\/s.*2 h ago/);
+});
+
+test('the strip names the workable hours, of three days for a free user', async () => {
+  await starATurbine();
+
+  expect(screen.getByRole('button', { name: /^Today/ })).toHaveTextContent(
+    /^Today6–11 12–18Fri6–18Sat6–18Sun\D*$/,
+  );
+});
+
+test('the star removes a favorite again', async () => {
+  await starATurbine();
+
+  await unstar();
+
+  expect(screen.getByText(EMPTY)).toBeVisible();
+});
+
+test('Undo brings a removed favorite back', async () => {
+  await starATurbine();
+  await unstar();
+
+  await tap('Undo');
+
+  expect(card()).toBeVisible();
+});
+
+test('a favorite that has left the register says so', async () => {
+  const phone = await starATurbine();
+  phone.server.publish([PLANNED_VESTAS]);
+  await waitMinutes(8 * 24 * 60);
+
+  await phone.restartApp();
+  await tap('Favorites', 'tab');
+
+  expect(card()).toHaveTextContent(/No longer in the register/);
+});
+
+test('the weather of favorites is fetched ahead, without opening them', async () => {
+  const phone = await phoneWithFavorites(8);
+
+  await phone.openApp();
+
+  expect(phone.server.requests).toHaveLength(8);
+});
+
+test('fetching ahead asks for a few at a time', async () => {
+  const phone = await phoneWithFavorites(8);
+  phone.server.signal = 'hanging';
+  const getWeather = jest.spyOn(phone.server, 'getWeather');
+
+  await phone.openApp();
+
+  expect(getWeather).toHaveBeenCalledTimes(3);
+});

@@ -1,0 +1,64 @@
+import { test } from './tour.ts';
+
+test('forecast and paywall', async ({ tour }) => {
+  const { forecast, billing, common } = tour.texts;
+  await tour.start({ weather: 'rising' });
+  await tour.openTurbine('wea 07 v162');
+  await tour.shoot('turbine-rising');
+  await tour.tap(forecast.title);
+  await tour.shoot('forecast-week-free');
+
+  await tour.tap(forecast.unlock);
+  await tour.shoot('paywall');
+  await tour.tap(billing.startTrial);
+  await tour.shoot('forecast-week');
+
+  await tour.tap(forecast.hour, 'radio');
+  await tour.shoot('forecast-hour-today');
+  await tour.tap(common.nextDay);
+  await tour.shoot('forecast-hour');
+  await tour.tap(forecast.day, 'radio');
+  await tour.shoot('forecast-day');
+});
+
+test('rough weather', async ({ tour, preview }) => {
+  const { weather, forecast } = tour.texts;
+  await tour.start({ entitlement: 'active' });
+  await tour.openTurbine('wea 07 v162');
+
+  for (const spell of ['storm', 'frost', 'gaps']) {
+    await preview.setSwitch('weather', spell);
+    await tour.tap(weather.refresh);
+    await tour.shoot(`turbine-${spell}`);
+    await tour.tap(forecast.title);
+    await tour.tap(forecast.hour, 'radio');
+    await tour.shoot(`forecast-${spell}`);
+    await tour.back();
+  }
+});
+
+test('favorites and settings', async ({ tour, preview }) => {
+  const { tabs, favorites, settings, billing } = tour.texts;
+  await tour.start();
+  await tour.tap(tabs.Favorites, 'tab');
+  await tour.shoot('favorites-empty');
+
+  for (const query of ['v164', 'wea 3 n117', 'wea 07 v162']) {
+    await tour.openTurbine(query);
+    await tour.tap(favorites.add);
+    await tour.back();
+  }
+  await tour.tap(tabs.Favorites, 'tab');
+  await tour.shoot('favorites-free');
+  await preview.setSwitch('entitlement', 'trial');
+  await tour.shoot('favorites');
+
+  await tour.tap(settings.title);
+  await tour.shoot('settings');
+  await tour.shootFrom(tour.text(settings.clearHistory), 'settings-end');
+
+  await preview.setSwitch('entitlement', 'expired');
+  await preview.setSwitch('store', 'nothing on sale');
+  await tour.tap(billing.see);
+  await tour.shoot('paywall-nothing-on-sale');
+});
