@@ -35,6 +35,8 @@ async function start(): Promise<void> {
 
   closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
     if (err) server.log.error({ err }, 'Stopping after an unexpected error');
+    // A kept-alive connection that is busy now would hold the server open after its answer.
+    setInterval(() => server.server.closeIdleConnections(), 100);
     await Promise.all([server.close(), imports?.stop()]);
   });
 

@@ -3,6 +3,7 @@ import { createContext, type PropsWithChildren, type ReactElement, use, useMemo 
 import { I18nextProvider } from 'react-i18next';
 
 import type { Language } from '../types/language';
+import type { Units } from '../types/settings';
 import { createDateFormat, type DateFormat } from './dateFormat';
 import { createNumberFormat, type NumberFormat } from './numberFormat';
 import { texts } from './texts';
