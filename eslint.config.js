@@ -81,9 +81,16 @@ export default defineConfig(
       '@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      // Only as transforms are they deprecated, but the types cannot tell that from a Rect's own.
+      '@typescript-eslint/no-deprecated': [
+        'error',
+        { allow: [{ from: 'package', package: 'react-native-svg', name: ['x', 'y'] }] },
+      ],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },
+  // Playwright reads what a fixture needs from its first parameter, even if that is nothing.
+  { files: ['e2e/**', 'dev/screenshots/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['app/src/**', 'contract/**', 'dev/phone/**'],
     rules: {

@@ -6,7 +6,6 @@ import type { FastifyInstance } from 'fastify';
 import { internalIpV4 } from 'internal-ip';
 import { renderUnicodeCompact } from 'uqr';
 
-import { describeError } from '../server/src/describeError.ts';
 import { devDatabaseUrl, ensureDatabase } from './database.ts';
 import { EXPO_OFFLINE, ROOT } from './expo.ts';
 import { PORTS } from './ports.ts';
@@ -14,6 +13,7 @@ import { sampleTurbines } from './samples/turbines.ts';
 import { buildDevServer } from './server/buildDevServer.ts';
 import { fillDatabase } from './server/fillDatabase.ts';
 import { buildStandIn } from './stand-in-api/buildStandIn.ts';
+import { describeError } from '../server/src/describeError.ts';
 
 interface Options {
   register?: string;

@@ -1,6 +1,9 @@
 import { test as base } from '@playwright/test';
+import type { FastifyInstance } from 'fastify';
 
 import { buildDevServer } from '../dev/server/buildDevServer.ts';
+
+const { PREVIEW_URL = '', PREVIEW_DATABASE_URL = '' } = process.env;
 
 export interface Preview {
   /** Opens the app with the preview's switches set like this. */
@@ -9,10 +12,10 @@ export interface Preview {
 }
 
 /** Each test gets a real server of its own, so that it can switch its faults freely. */
-export const test = base.extend<{ preview: Preview }>({
-  preview: async ({ page }, provide) => {
-    const { PREVIEW_URL = '', PREVIEW_DATABASE_URL = '' } = process.env;
-    const server = buildDevServer(PREVIEW_DATABASE_URL);
+export const test = base.extend<{ server: FastifyInstance; preview: Preview }>({
+  server: ({}, provide) => provide(buildDevServer(PREVIEW_DATABASE_URL)),
+
+  preview: async ({ page, server }, provide) => {
     const { port } = new URL(await server.listen({ host: '127.0.0.1', port: 0 }));
 
     await provide({

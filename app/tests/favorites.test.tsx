@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { addFavorite } from '../src/storage/work/favorites';
 import { PLANNED_VESTAS, someTurbines } from './fixtures/turbine';
 import { MORNING } from './fixtures/weather';
 import { aPhone, openApp } from './phone/TestPhone';
 import { openTurbine, tap, waitMinutes } from './phone/user';
+import { addFavorite } from '../src/storage/work/favorites';
 
 const EMPTY = 'Star a turbine to keep it here.';
 

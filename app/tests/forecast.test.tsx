@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import type { EntitlementStatus } from '../src/types/billing';
 import type { WeatherOptions } from './fixtures/weather';
 import { aPhone } from './phone/TestPhone';
 import { layOutCharts, openTurbine, tap } from './phone/user';
+import type { EntitlementStatus } from '../src/types/billing';
 
 const WINDY_FROM_TWO = {
   inHour: { 14: { gustHubMs: 12.6 }, 15: { gustHubMs: 15 }, 17: { gustHubMs: 13 } },

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import type { FakeBilling } from '../../dev/FakeBilling';
-import { samplePublisher } from '../../dev/stand-ins/samplePublisher';
 import { openApp } from './phone/TestPhone';
 import { openTurbine, settle, tap, waitMinutes } from './phone/user';
+import type { FakeBilling } from '../../dev/FakeBilling';
+import { samplePublisher } from '../../dev/stand-ins/samplePublisher';
 
 const SUBSCRIBE = 'Subscribe for 4,99 € a month';
 

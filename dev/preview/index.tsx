@@ -3,9 +3,9 @@ import './preview.css';
 
 import { registerRootComponent } from 'expo';
 
-import { Launcher } from '../../app/src/Launcher';
 import { openPreviewServices } from './openPreviewServices';
 import { SwitchPanel } from './SwitchPanel';
+import { Launcher } from '../../app/src/Launcher';
 
 registerRootComponent(() => (
   <div className="stage">

@@ -8,10 +8,10 @@ import type { Services } from '../../app/src/types/services';
 import { PORTS } from '../ports';
 import { browserLinks } from './browserLinks';
 import { PreviewMap } from './map/PreviewMap';
-import { samplePublisher } from '../stand-ins/samplePublisher';
 import { switchedBilling } from './switchedBilling';
 import { switchedLocation } from './switchedLocation';
 import { readSwitch, switches, watchSwitch } from './switches';
+import { samplePublisher } from '../stand-ins/samplePublisher';
 
 const serverUrl = `http://${window.location.hostname}:${switches.getState().port ?? PORTS.server}`;
 

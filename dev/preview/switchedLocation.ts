@@ -1,5 +1,5 @@
-import type { LocationService } from '../../app/src/types/location';
 import { readSwitch } from './switches';
+import type { LocationService } from '../../app/src/types/location';
 
 /** A field track near Schladen in Lower Saxony. */
 const POSITION = { lat: 51.9974, lon: 10.527, accuracyM: 5 };

@@ -1,10 +1,10 @@
 import { base, Faker } from '@faker-js/faker';
 
-import type { TurbineFacts } from '../../server/src/db/turbines.ts';
 import { isOnGermanLand } from './land.ts';
 import { placeName } from './placeName.ts';
 import { REGIONS, type Region } from './regions.ts';
 import { LAND_TYPES, SEA_TYPES } from './turbineTypes.ts';
+import type { TurbineFacts } from '../../server/src/db/turbines.ts';
 
 const SEED = 2027;
 const FIRST_PLANNED_YEAR = 2027;

@@ -7,10 +7,10 @@ import {
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
-import { ROWS_PER_PAGE } from '../../server/src/db/turbinePages.ts';
-import type { TurbineFacts } from '../../server/src/db/turbines.ts';
 import { addFaultSwitch } from './faults.ts';
 import { addWeatherSwitch, sampleTurbineWeather } from './weatherSwitch.ts';
+import { ROWS_PER_PAGE } from '../../server/src/db/turbinePages.ts';
+import type { TurbineFacts } from '../../server/src/db/turbines.ts';
 
 const DATASET_VERSION = 'stand-in';
 

@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { aTurbine, aUnit } from './fixtures/turbine.ts';
+import { tempFile } from './tempFile.ts';
+import { openTestPool } from './testServer.ts';
 import {
   registerMembers,
   registerZip,
@@ -11,9 +14,6 @@ import { sampleTurbines } from '../../dev/samples/turbines.ts';
 import { findLatestDataset } from '../src/db/datasets.ts';
 import { findTurbine, type TurbineFacts } from '../src/db/turbines.ts';
 import { importRegister } from '../src/register/importRegister.ts';
-import { aTurbine, aUnit } from './fixtures/turbine.ts';
-import { tempFile } from './tempFile.ts';
-import { openTestPool } from './testServer.ts';
 
 const THIRTY = sampleTurbines(30).map(toUnit);
 

@@ -2,13 +2,13 @@ import { randomBytes } from 'node:crypto';
 
 import { expect, onTestFinished, test } from 'vitest';
 
+import { aUnit } from './fixtures/turbine.ts';
+import { localServer } from './localServer.ts';
+import { openTestPool } from './testServer.ts';
 import { registerMembers, zipOf } from '../../dev/samples/registerZip.ts';
 import { startScheduledImports } from '../src/jobs/scheduledImports.ts';
 import { findLatestExport } from '../src/register/findLatestExport.ts';
 import { importRegister } from '../src/register/importRegister.ts';
-import { aUnit } from './fixtures/turbine.ts';
-import { localServer } from './localServer.ts';
-import { openTestPool } from './testServer.ts';
 
 const EXPORT_PATH = '/Gesamtdatenexport_20270102_26.2.zip';
 const PAGE = `<a href="/Stichtag/Gesamtdatenexport_20261001_26.1.zip">Archiv</a> <a href="${EXPORT_PATH}">Download</a>`;

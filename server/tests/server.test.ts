@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { createScratchDatabase } from '../../dev/database.ts';
 import { buildTestServer, openTestPool } from './testServer.ts';
+import { createScratchDatabase } from '../../dev/database.ts';
 
 async function serverWithoutDatabase() {
   const database = await createScratchDatabase();

@@ -1,12 +1,12 @@
 import { turbinePageSchema, type TurbinePage } from '@turmlog/contract';
 import { expect, test } from 'vitest';
 
+import { aTurbine } from './fixtures/turbine.ts';
+import { buildTestServer, openTestPool } from './testServer.ts';
 import { sampleTurbines } from '../../dev/samples/turbines.ts';
 import { replaceTurbines } from '../src/db/replaceTurbines.ts';
 import { ROWS_PER_PAGE } from '../src/db/turbinePages.ts';
 import type { TurbineFacts } from '../src/db/turbines.ts';
-import { aTurbine } from './fixtures/turbine.ts';
-import { buildTestServer, openTestPool } from './testServer.ts';
 
 const TWO_PAGES = sampleTurbines(ROWS_PER_PAGE + 10);
 const [A, B, C] = [aTurbine({ id: 'A' }), aTurbine({ id: 'B' }), aTurbine({ id: 'C' })];

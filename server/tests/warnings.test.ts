@@ -2,13 +2,13 @@ import { weatherSchema } from '@turmlog/contract';
 import { addMinutes } from 'date-fns/addMinutes';
 import { expect, test } from 'vitest';
 
-import { replaceTurbines } from '../src/db/replaceTurbines.ts';
-import { brightSky } from '../src/providers/brightSky.ts';
 import { anAlert } from './fixtures/brightSky.ts';
 import { NOON } from './fixtures/openMeteo.ts';
 import { aTurbine } from './fixtures/turbine.ts';
 import { answerJson, localServer } from './localServer.ts';
 import { buildTestServer, openTestPool } from './testServer.ts';
+import { replaceTurbines } from '../src/db/replaceTurbines.ts';
+import { brightSky } from '../src/providers/brightSky.ts';
 
 async function setUp(firstAnswer = answerJson({ alerts: [anAlert()] })) {
   const world = { now: NOON, answer: firstAnswer };

@@ -2,12 +2,12 @@ import { weatherSchema } from '@turmlog/contract';
 import { addMinutes } from 'date-fns/addMinutes';
 import { expect, test } from 'vitest';
 
-import { replaceTurbines } from '../src/db/replaceTurbines.ts';
-import { openMeteo } from '../src/providers/openMeteo.ts';
 import { anOpenMeteoAnswer, NOON, NOON_ROW } from './fixtures/openMeteo.ts';
 import { aTurbine } from './fixtures/turbine.ts';
 import { answerJson, localServer } from './localServer.ts';
 import { buildTestServer, openTestPool } from './testServer.ts';
+import { replaceTurbines } from '../src/db/replaceTurbines.ts';
+import { openMeteo } from '../src/providers/openMeteo.ts';
 
 const FARM = [aTurbine({ id: 'A' }), aTurbine({ id: 'B', lat: 54.515, hubHeightM: null })];
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { dotted } from '../rules/turbineLabels';
-import { size } from '../theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 import { TwoLines } from './TwoLines';
+import { dotted } from '../rules/turbineLabels';
+import { size } from '../theme/metrics';
 
 interface Props {
   icon: IconName;

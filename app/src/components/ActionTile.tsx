@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import type { ColorName } from '../theme/colors';
-import { size, space } from '../theme/metrics';
-import { useIsCramped } from '../theme/useIsCramped';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { ColorName } from '../theme/colors';
+import { size, space } from '../theme/metrics';
+import { useIsCramped } from '../theme/useIsCramped';
 
 interface Props {
   icon: IconName;

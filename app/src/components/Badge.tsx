@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { radius, size } from '../theme/metrics';
 import { IconLine } from './IconLine';
 import { Row } from './Layout';
 import { type Tone, TONES } from './tones';
+import { radius, size } from '../theme/metrics';
 
 export function Badge({ tone, label }: { tone: Tone; label: string }): ReactElement {
   const { icon, background, color } = TONES[tone];

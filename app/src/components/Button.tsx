@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import type { ColorName } from '../theme/colors';
-import { size } from '../theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { ColorName } from '../theme/colors';
+import { size } from '../theme/metrics';
 
 interface Look {
   background: ColorName;

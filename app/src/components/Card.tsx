@@ -6,9 +6,9 @@ import {
   type ReactElement,
 } from 'react';
 
+import { Column, Divider, type LayoutProps } from './Layout';
 import { useColors } from '../theme/colors';
 import { radius } from '../theme/metrics';
-import { Column, Divider, type LayoutProps } from './Layout';
 
 export function Card({ style, ...props }: LayoutProps): ReactElement {
   const { divider } = useColors();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { size } from '../theme/metrics';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { size } from '../theme/metrics';
 
 interface Props {
   label: string;

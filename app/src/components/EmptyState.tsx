@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { radius } from '../theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
+import { radius } from '../theme/metrics';
 
 interface Props extends PropsWithChildren {
   icon: IconName;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsCramped } from '../theme/useIsCramped';
-import type { Fact } from '../types/fact';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useIsCramped } from '../theme/useIsCramped';
+import type { Fact } from '../types/fact';
 
 /** Up to three labelled values as one row of a card. The last takes the room that is left. */
 export function FactRow({ facts }: { facts: Fact[] }): ReactElement {

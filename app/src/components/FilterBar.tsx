@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { radius, space } from '../theme/metrics';
-import type { Filters, StatusFilter } from '../types/directory';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { StatusShape } from './StatusLabel';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { radius, space } from '../theme/metrics';
+import type { Filters, StatusFilter } from '../types/directory';
 
 const STATUSES: StatusFilter[] = ['both', 'existing', 'planned'];
 

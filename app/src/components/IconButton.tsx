@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { ColorName } from '../theme/colors';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
+import type { ColorName } from '../theme/colors';
 
 const DISABLED_OPACITY = 0.35;
 

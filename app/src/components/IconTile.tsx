@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { radius } from '../theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
+import { radius } from '../theme/metrics';
 
 const SIDE = 44;
 

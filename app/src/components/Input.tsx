@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { Row } from './Layout';
 import { useColors } from '../theme/colors';
 import { radius, size, space } from '../theme/metrics';
 import { textStyles } from '../theme/typography';
-import { Row } from './Layout';
 
 const BORDER = 1.5;
 

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { radius } from '../theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { type Tone, TONES } from './tones';
+import { radius } from '../theme/metrics';
 
 interface Props extends PropsWithChildren {
   tone: Tone;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { radius } from '../theme/metrics';
 import { Column } from './Layout';
 import { Text } from './Text';
+import { radius } from '../theme/metrics';
 
 const HEIGHT = 10;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { ColorName } from '../theme/colors';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import type { ColorName } from '../theme/colors';
 
 /** More characters than this do not fit a small phone at full size. */
 const LONGEST_AT_FULL_SIZE = 6;

@@ -2,9 +2,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Column, Divider } from './Layout';
 import { type ColorName, useColors } from '../theme/colors';
 import { space } from '../theme/metrics';
-import { Column, Divider } from './Layout';
 
 /** Keeps a field, and the error under it, clear of the dock that rides on the keyboard. */
 const ROOM_UNDER_FIELD = 140;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { space } from '../theme/metrics';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { Column } from './Layout';
+import { space } from '../theme/metrics';
 
 interface Props {
   value: string;

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { space } from '../theme/metrics';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { space } from '../theme/metrics';
 
 interface Props extends PropsWithChildren {
   title: string;

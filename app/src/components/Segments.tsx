@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { radius } from '../theme/metrics';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { radius } from '../theme/metrics';
 
 export interface ChoiceProps<Value extends string> {
   label: string;

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, useColors } from '../theme/colors';
-import type { TurbineStatus } from '../types/directory';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { type ColorName, useColors } from '../theme/colors';
+import type { TurbineStatus } from '../types/directory';
 
 const WORD_COLORS = {
   surface: { existing: 'existing', planned: 'caution' },

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { ColorName } from '../theme/colors';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { ColorName } from '../theme/colors';
 
 interface Props {
   label: string;

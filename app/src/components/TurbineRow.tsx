@@ -1,13 +1,13 @@
 import type { Turbine } from '@turmlog/contract';
 import type { ReactElement, ReactNode } from 'react';
 
-import { useFormat } from '../i18n/LocaleProvider';
-import { highlight } from '../rules/search/highlight';
-import { dotted, makeOf, siteOf } from '../rules/turbineLabels';
 import { Column, Row } from './Layout';
 import { StatusLabel } from './StatusLabel';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useFormat } from '../i18n/LocaleProvider';
+import { highlight } from '../rules/search/highlight';
+import { dotted, makeOf, siteOf } from '../rules/turbineLabels';
 
 const MIN_HEIGHT = 74;
 

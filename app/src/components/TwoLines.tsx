@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { ColorName } from '../theme/colors';
 import { Column } from './Layout';
 import { Text } from './Text';
+import type { ColorName } from '../theme/colors';
 
 interface Props {
   title: string;

@@ -1,7 +1,7 @@
+import type { IconName } from './Icon';
 import type { DayPlan } from '../rules/weather/windows';
 import type { ColorName } from '../theme/colors';
 import type { Verdict } from '../types/wind';
-import type { IconName } from './Icon';
 
 export type Tone = 'go' | 'caution' | 'stop' | 'unknown';
 

@@ -1,9 +1,9 @@
 import { createContext, type PropsWithChildren, type ReactElement, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
+import { useProvided } from './useProvided';
 import { NO_FILTERS } from '../rules/filters';
 import type { Filters } from '../types/directory';
-import { useProvided } from './useProvided';
 
 const FiltersContext = createContext<StoreApi<Filters> | null>(null);
 

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import type { Services } from '../types/services';
 import { useProvided } from './useProvided';
+import type { Services } from '../types/services';
 
 export const ServicesContext = createContext<Services | null>(null);
 

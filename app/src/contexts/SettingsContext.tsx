@@ -8,10 +8,10 @@ import {
 import { createStore, useStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { readSettings } from '../rules/settings';
-import type { Preferences, Settings } from '../types/settings';
 import { useServices } from './ServicesContext';
 import { useProvided } from './useProvided';
+import { readSettings } from '../rules/settings';
+import type { Preferences, Settings } from '../types/settings';
 
 const SettingsContext = createContext<ReturnType<typeof createSettingsStore> | null>(null);
 

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { queryKeys } from './queryKeys';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { isSyncDue } from '../rules/directorySync';
@@ -15,7 +16,6 @@ import { readDirectoryState } from '../storage/directory/state';
 import { syncDirectory } from '../storage/directory/sync';
 import { summarizeDirectory } from '../storage/directory/turbines';
 import type { DirectoryState, DirectorySummary } from '../types/directory';
-import { queryKeys } from './queryKeys';
 
 const LOOK_AGAIN_AFTER_MS = 15 * MINUTE_MS;
 

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { queryKeys } from './queryKeys';
+import { useNow } from './useNow';
 import { useServices } from '../contexts/ServicesContext';
 import { entitlementAt, mayUse } from '../rules/access';
 import type { Entitlement, PaidFeature } from '../types/billing';
-import { queryKeys } from './queryKeys';
-import { useNow } from './useNow';
 
 const UNTIL_KNOWN: Entitlement = { status: 'none', trialEndsAt: null };
 

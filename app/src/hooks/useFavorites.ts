@@ -1,6 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { queryKeys } from './queryKeys';
+import { type Save, useSave } from './useSave';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { findTurbines } from '../storage/directory/turbines';
@@ -10,8 +12,6 @@ import {
   listFavorites,
   removeFavorite,
 } from '../storage/work/favorites';
-import { queryKeys } from './queryKeys';
-import { type Save, useSave } from './useSave';
 
 export interface ListedFavorite extends Favorite {
   isRegistered: boolean;

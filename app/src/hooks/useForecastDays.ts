@@ -1,10 +1,10 @@
 import type { Weather } from '@turmlog/contract';
 import { useMemo } from 'react';
 
-import { berlinDay } from '../rules/berlin';
-import { type ForecastDays, forecastDays } from '../rules/weather/days';
 import { useAccess } from './useEntitlement';
 import { useNow } from './useNow';
+import { berlinDay } from '../rules/berlin';
+import { type ForecastDays, forecastDays } from '../rules/weather/days';
 
 /** The days that this user may see, and the dates of the others. */
 export function useForecastDays(weather: Weather): ForecastDays & { today: string } {

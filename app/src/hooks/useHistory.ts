@@ -2,13 +2,13 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Turbine } from '@turmlog/contract';
 import { useTranslation } from 'react-i18next';
 
+import { queryKeys } from './queryKeys';
+import { type Save, useSave } from './useSave';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { findTurbines } from '../storage/directory/turbines';
 import { addToHistory, listHistory, removeFromHistory } from '../storage/work/history';
 import type { HistoryEntry } from '../types/directory';
-import { queryKeys } from './queryKeys';
-import { type Save, useSave } from './useSave';
 
 export interface Visit extends HistoryEntry {
   turbine: Turbine;

@@ -1,10 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useLinks } from './useLinks';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import type { Fix, NoFix } from '../types/location';
-import { useLinks } from './useLinks';
 
 /** Finds the phone's position once, and tells the user when it cannot. */
 export function useLocate(): UseMutationResult<Fix | NoFix, Error, void> {

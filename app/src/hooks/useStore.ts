@@ -7,10 +7,10 @@ import {
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { queryKeys } from './queryKeys';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import type { Entitlement, Offer } from '../types/billing';
-import { queryKeys } from './queryKeys';
 
 type StoreAction = 'startTrial' | 'purchase' | 'restore';
 

@@ -1,13 +1,13 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Turbine } from '@turmlog/contract';
 
+import { queryKeys } from './queryKeys';
 import { useFilters } from '../contexts/FiltersContext';
 import { useServices } from '../contexts/ServicesContext';
 import { findMarkers, findTurbinesWithin } from '../storage/directory/markers';
 import { countManufacturers, findTurbine } from '../storage/directory/turbines';
 import type { ManufacturerCount } from '../types/directory';
 import type { Bounds, MapMarker, Viewport } from '../types/map';
-import { queryKeys } from './queryKeys';
 
 /** Its data is null for a turbine that has left the register. */
 export function useTurbine(id: string): UseQueryResult<Turbine | null> {

@@ -1,14 +1,14 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Weather } from '@turmlog/contract';
 
+import { queryKeys } from './queryKeys';
+import { useNow } from './useNow';
+import { useWeatherDownload } from './useWeatherDownload';
 import { useServices } from '../contexts/ServicesContext';
 import { MINUTE_MS } from '../rules/time';
 import { isFresh } from '../rules/weather/current';
 import { warningsCheck } from '../rules/weather/warnings';
 import { findWeather } from '../storage/directory/weather';
-import { queryKeys } from './queryKeys';
-import { useNow } from './useNow';
-import { useWeatherDownload } from './useWeatherDownload';
 
 const TRY_AGAIN_AFTER_MS = MINUTE_MS;
 

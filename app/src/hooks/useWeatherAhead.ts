@@ -7,14 +7,14 @@ import {
 import pMap from 'p-map';
 import { useTranslation } from 'react-i18next';
 
+import { queryKeys } from './queryKeys';
+import { useFavorites } from './useFavorites';
+import { useWeatherDownload } from './useWeatherDownload';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { MINUTE_MS } from '../rules/time';
 import { isFresh } from '../rules/weather/current';
 import { listSavedWeather, pruneWeather } from '../storage/directory/weather';
-import { queryKeys } from './queryKeys';
-import { useFavorites } from './useFavorites';
-import { useWeatherDownload } from './useWeatherDownload';
 
 const LOOK_AGAIN_AFTER_MS = MINUTE_MS;
 /** A few at a time, which leaves a weak signal free for the turbine that is on the screen. */

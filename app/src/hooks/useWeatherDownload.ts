@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { Weather } from '@turmlog/contract';
 
+import { queryKeys } from './queryKeys';
 import { useServices } from '../contexts/ServicesContext';
 import { keepKnownWarnings } from '../rules/weather/warnings';
 import { findWeather, saveWeather } from '../storage/directory/weather';
-import { queryKeys } from './queryKeys';
 
 interface DownloadQuery {
   queryKey: unknown[];
@@ -23,9 +23,12 @@ export function useWeatherDownload(): (turbineId: string) => DownloadQuery {
       await findWeather(directoryDb, turbineId),
     );
 
-    // Shown before it is saved, so that a full disk does not hide it.
-    client.setQueryData<Weather>(queryKeys.savedWeather(turbineId), weather);
-    await saveWeather(directoryDb, weather);
+    try {
+      await saveWeather(directoryDb, weather);
+    } finally {
+      // A full disk must not hide it.
+      client.setQueryData<Weather>(queryKeys.savedWeather(turbineId), weather);
+    }
     return null;
   }
 

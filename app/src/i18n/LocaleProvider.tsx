@@ -2,11 +2,11 @@ import { createInstance, type i18n } from 'i18next';
 import { createContext, type PropsWithChildren, type ReactElement, use, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import type { Language } from '../types/language';
-import type { Units } from '../types/settings';
 import { createDateFormat, type DateFormat } from './dateFormat';
 import { createNumberFormat, type NumberFormat } from './numberFormat';
 import { texts } from './texts';
+import type { Language } from '../types/language';
+import type { Units } from '../types/settings';
 
 export type Format = NumberFormat & DateFormat;
 
@@ -34,10 +34,7 @@ export function useFormat(): Format {
   return format;
 }
 
-export function createLocale(
-  language: Language,
-  units: Units,
-): { translator: i18n; format: Format } {
+function createLocale(language: Language, units: Units): { translator: i18n; format: Format } {
   const translator = createInstance({
     lng: language,
     resources: { [language]: { translation: texts[language] } },

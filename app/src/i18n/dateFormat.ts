@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
+import { LOCALES } from './locales';
 import { BERLIN_ZONE } from '../rules/berlin';
 import { ageMs, DAY_MS, HOUR_MS, MINUTE_MS } from '../rules/time';
 import type { Language } from '../types/language';
-import { LOCALES } from './locales';
 
 /** Takes an ISO day or time. */
 type Style = (iso: string) => string;

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 
+import { LOCALES } from './locales';
+import { type Amount, UNIT_SYSTEMS } from './units';
 import type { NumberProblem } from '../rules/typedNumber';
 import { roundGust } from '../rules/weather/verdict';
 import type { Language } from '../types/language';
 import type { Position } from '../types/map';
 import type { Units } from '../types/settings';
-import { LOCALES } from './locales';
-import { type Amount, UNIT_SYSTEMS } from './units';
 
 const UNKNOWN = '–';
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;

@@ -1,9 +1,9 @@
 import type { Turbine } from '@turmlog/contract';
 import type { TFunction } from 'i18next';
 
+import type { Format } from './LocaleProvider';
 import { dotted } from '../rules/turbineLabels';
 import type { Fact } from '../types/fact';
-import type { Format } from './LocaleProvider';
 
 type Machine = 'hubHeight' | 'rotor' | 'power' | 'manufacturer' | 'model' | 'commissioning';
 type Place = 'location' | 'region' | 'coordinates' | 'registerNumber';

@@ -1,5 +1,5 @@
-import type { DirectoryState } from '../types/directory';
 import { DAY_MS, isWithinLast } from './time';
+import type { DirectoryState } from '../types/directory';
 
 const CHECK_EVERY_MS = 7 * DAY_MS;
 

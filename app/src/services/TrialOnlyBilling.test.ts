@@ -1,5 +1,5 @@
-import { memoryPreferences } from '../../tests/phone/memoryPreferences';
 import { TrialOnlyBilling } from './TrialOnlyBilling';
+import { memoryPreferences } from '../../tests/phone/memoryPreferences';
 
 /** A trial that began on 31 January, as a later start of the app sees it. */
 async function trialSeenOn(day: string): Promise<TrialOnlyBilling> {

@@ -1,5 +1,5 @@
-import { openNodeSqlite } from '../../../dev/stand-ins/nodeSqlite';
 import { openDatabase } from './openDatabase';
+import { openNodeSqlite } from '../../../dev/stand-ins/nodeSqlite';
 import type { Database } from '../types/database';
 
 const CREATE_NOTES = 'CREATE TABLE notes (text TEXT PRIMARY KEY)';

@@ -1,17 +1,17 @@
 import { render, screen } from '@testing-library/react-native';
 import type { Turbine } from '@turmlog/contract';
 
+import { memoryPreferences } from './memoryPreferences';
+import { TestMap } from './TestMap';
+import { TestServer } from './TestServer';
+import { settle } from './user';
 import { FakeBilling } from '../../../dev/FakeBilling';
 import { samplePublisher } from '../../../dev/stand-ins/samplePublisher';
-import { memoryPreferences } from './memoryPreferences';
 import { App } from '../../src/App';
 import type { Fix, NoFix } from '../../src/types/location';
 import type { Services } from '../../src/types/services';
 import { openEmptyDatabases, syncWith } from '../fixtures/directory';
 import { aTurbine } from '../fixtures/turbine';
-import { TestMap } from './TestMap';
-import { TestServer } from './TestServer';
-import { settle } from './user';
 
 type Databases = Pick<Services, 'directoryDb' | 'workDb'>;
 

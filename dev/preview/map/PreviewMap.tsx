@@ -8,10 +8,10 @@ import {
   useState,
 } from 'react';
 
-import type { Bounds, Viewport } from '../../../app/src/types/map';
-import type { MapViewProps } from '../../../app/src/types/mapView';
 import { createBaseMap } from './baseMap';
 import { PreviewPin } from './PreviewPin';
+import type { Bounds, Viewport } from '../../../app/src/types/map';
+import type { MapViewProps } from '../../../app/src/types/mapView';
 
 export function PreviewMap({
   ref,

@@ -4,10 +4,10 @@ import { readDatabaseUrl } from '../config.ts';
 import { migrate } from '../db/migrate.ts';
 import { openPool } from '../db/pool.ts';
 import { describeError } from '../describeError.ts';
-import { importRegister } from '../register/importRegister.ts';
-import { describeImport } from '../register/importReport.ts';
 import { locateExport } from './locateExport.ts';
 import { printProgress } from './printProgress.ts';
+import { importRegister } from '../register/importRegister.ts';
+import { describeImport } from '../register/importReport.ts';
 
 const USAGE = 'Usage: npm run import:register -w server -- FILE.zip|URL|latest [--allow-shrink]';
 

@@ -2,10 +2,10 @@ import type { RequestListener } from 'node:http';
 
 import { expect, test } from 'vitest';
 
-import { anAlert } from '../../tests/fixtures/brightSky.ts';
-import { answerJson, localServer } from '../../tests/localServer.ts';
 import { brightSky } from './brightSky.ts';
 import { ProviderError } from './ProviderError.ts';
+import { anAlert } from '../../tests/fixtures/brightSky.ts';
+import { answerJson, localServer } from '../../tests/localServer.ts';
 
 async function fetchFrom(answer: RequestListener) {
   const { url } = await localServer(answer);

@@ -1,9 +1,9 @@
 import type { Warning } from '@turmlog/contract';
 import { z } from 'zod';
 
-import type { WarningsProvider } from '../weather/warnings.ts';
 import { askProvider } from './askProvider.ts';
 import { ProviderError } from './ProviderError.ts';
+import type { WarningsProvider } from '../weather/warnings.ts';
 
 const NAME = 'Bright Sky';
 /** Short, because the weather waits for the warnings. */

@@ -2,10 +2,10 @@ import type { RequestListener } from 'node:http';
 
 import { expect, test } from 'vitest';
 
-import { anOpenMeteoAnswer } from '../../tests/fixtures/openMeteo.ts';
-import { answerJson, localServer } from '../../tests/localServer.ts';
 import { openMeteo } from './openMeteo.ts';
 import { ProviderError } from './ProviderError.ts';
+import { anOpenMeteoAnswer } from '../../tests/fixtures/openMeteo.ts';
+import { answerJson, localServer } from '../../tests/localServer.ts';
 
 const ON_LAND = { lat: 54.5, lon: 9, offshore: false };
 

@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 
-import type { Forecast, Place, WeatherProvider } from '../weather/forecast.ts';
 import { askProvider } from './askProvider.ts';
 import { readAnswer, VARIABLES } from './openMeteoAnswer.ts';
+import type { Forecast, Place, WeatherProvider } from '../weather/forecast.ts';
 
 const TIMEOUT_MS = 6_000;
 /** What Open-Meteo allows one key. */

@@ -1,13 +1,13 @@
 import { millisecondsInSecond, secondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { ProviderError } from './ProviderError.ts';
 import {
   UNKNOWN_READING,
   type Forecast,
   type HourReading,
   type Reading,
 } from '../weather/forecast.ts';
-import { ProviderError } from './ProviderError.ts';
 
 const MAX_WIND_MS = 100;
 

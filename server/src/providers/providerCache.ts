@@ -3,6 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 
+import { ProviderError } from './ProviderError.ts';
 import {
   claimQuestion,
   findAnswer,
@@ -12,7 +13,6 @@ import {
   type AnswerKey,
   type Fetched,
 } from '../db/providerAnswers.ts';
-import { ProviderError } from './ProviderError.ts';
 
 /** Longer than a provider may take, and short enough to still send an older answer in time. */
 const CLAIM_MS = 7_000;

@@ -1,7 +1,5 @@
 import type { Pool } from 'pg';
 
-import { replaceTurbines } from '../db/replaceTurbines.ts';
-import type { TurbineFacts } from '../db/turbines.ts';
 import type { Counts, ImportReport } from './importReport.ts';
 import { readManufacturers } from './manufacturers.ts';
 import { openExport } from './openExport.ts';
@@ -9,6 +7,8 @@ import type { XmlRecord } from './parseRecords.ts';
 import { requireElements } from './requireElements.ts';
 import { toTurbine } from './toTurbine.ts';
 import { readUnit, UNIT_ELEMENTS, type Unit } from './unit.ts';
+import { replaceTurbines } from '../db/replaceTurbines.ts';
+import type { TurbineFacts } from '../db/turbines.ts';
 
 interface ImportOptions {
   allowShrink?: boolean;

@@ -1,6 +1,6 @@
-import type { TurbineFacts } from '../db/turbines.ts';
 import { SITE_IDS, STATUS_IDS } from './catalog.ts';
 import type { Unit } from './unit.ts';
+import type { TurbineFacts } from '../db/turbines.ts';
 
 const LARGE_TURBINE_KW = 100;
 const LOWEST_HUB_OF_A_LARGE_TURBINE_M = 20;

@@ -6,12 +6,12 @@ import {
   type Weather,
 } from '@turmlog/contract';
 
-import type { Fetched } from '../db/providerAnswers.ts';
 import { berlinHours, startOfBerlinHour } from './berlinHours.ts';
 import { UNKNOWN_READING, type Forecast, type Reading } from './forecast.ts';
 import { hubWind } from './hubWind.ts';
 import { icingJudge } from './icing.ts';
 import { hasThunder } from './thunder.ts';
+import type { Fetched } from '../db/providerAnswers.ts';
 
 const FORECAST_DAYS = 14;
 const ASSUMED_HUB_HEIGHT_M = 100;

@@ -1,8 +1,8 @@
 import type { Warning, Warnings } from '@turmlog/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 import type { Place } from './forecast.ts';
+import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 
 export const WARNINGS_FRESH_MS = 5 * millisecondsInMinute;
 

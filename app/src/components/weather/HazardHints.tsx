@@ -23,7 +23,7 @@ export function HazardHints({ thunder, icing, turbine }: Props): ReactElement {
           tone="caution"
           icon="weather-lightning"
           title={t('hazards.thunder')}
-          detail={t('hazards.noLightningWatch')}
+          detail={t('hazards.thunderHint')}
         />
       )}
       {(icing === 'likely' || icing === 'possible') && (

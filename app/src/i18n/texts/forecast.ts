@@ -26,7 +26,7 @@ const en = {
     },
     lead: {
       allDay: 'Work window',
-      partly: 'Work window, limited by: {{causes}}',
+      partly: 'Work window. Other hours: {{causes}}',
       none: '{{causes}}',
       unknown: '{{causes}}',
       trend: 'Too far ahead for work windows',
@@ -44,6 +44,7 @@ const en = {
     from: 'From {{time}}',
     until: 'until {{time}}',
     thunder: 'Thunder is forecast',
+    thunderHint: 'Watch the sky, and ask the control room about lightning.',
     noLightningWatch: 'Turmlog does not watch for lightning.',
     icing: {
       likely: 'Icing likely',
@@ -100,7 +101,7 @@ const de: typeof en = {
     },
     lead: {
       allDay: 'Arbeitsfenster',
-      partly: 'Arbeitsfenster, sonst: {{causes}}',
+      partly: 'Arbeitsfenster. Sonst: {{causes}}',
       none: '{{causes}}',
       unknown: '{{causes}}',
       trend: 'Zu weit voraus für Arbeitsfenster',
@@ -118,6 +119,7 @@ const de: typeof en = {
     from: 'Ab {{time}}',
     until: 'bis {{time}}',
     thunder: 'Gewitter vorhergesagt',
+    thunderHint: 'Behalte den Himmel im Blick und frag die Leitwarte nach Blitzen.',
     noLightningWatch: 'Turmlog überwacht keine Blitze.',
     icing: {
       likely: 'Eis wahrscheinlich',

@@ -1,11 +1,11 @@
-import type { Language } from '../../types/language';
 import { billing } from './billing';
-import { forecast } from './forecast';
-import { settings } from './settings';
 import { common } from './common';
 import { directory } from './directory';
+import { forecast } from './forecast';
+import { settings } from './settings';
 import { turbine } from './turbine';
 import { weather } from './weather';
+import type { Language } from '../../types/language';
 
 function collect(language: Language) {
   return {

@@ -1,6 +1,6 @@
-import type { Size, Viewport } from '../../types/map';
 import { LARGEST_MARKER_PT } from './markerSize';
 import { type Box, type Point, toBox, unitsPerPt, zoomOf } from './mercator';
+import type { Size, Viewport } from '../../types/map';
 
 const MAX_MARKERS = 100;
 const MIN_CELL_PT = 64;

@@ -1,5 +1,5 @@
-import type { Bounds, ClusterMarker, Position, Size, Viewport } from '../../types/map';
 import { type Point, toBounds, toBox, toPoint, unitsPerPt, zoomOf } from './mercator';
+import type { Bounds, ClusterMarker, Position, Size, Viewport } from '../../types/map';
 
 /** With the farms at sea, and room above them for the filter bar. */
 export const GERMANY: Bounds = { north: 57.2, east: 15.2, south: 47.2, west: 5.5 };

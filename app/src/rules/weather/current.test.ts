@@ -1,5 +1,5 @@
-import { aWeather, minutesLater, MORNING } from '../../../tests/fixtures/weather';
 import { currentVerdict, currentWeather, isFresh, limitCrossing } from './current';
+import { aWeather, minutesLater, MORNING } from '../../../tests/fixtures/weather';
 
 test.each([
   [30, true],

@@ -1,7 +1,7 @@
 import type { ForecastHour, Icing } from '@turmlog/contract';
 
-import type { Verdict } from '../../types/wind';
 import { isWithinLimit, judgeGust } from './verdict';
+import type { Verdict } from '../../types/wind';
 
 type Figure = 'gustHubMs' | 'gustMs' | 'windHubMs' | 'windMs' | 'tempC' | 'precipMm' | 'precipProb';
 

@@ -1,6 +1,6 @@
-import { aWeather } from '../../../tests/fixtures/weather';
 import { forecastDays } from './days';
 import { dayVerdict } from './daySummary';
+import { aWeather } from '../../../tests/fixtures/weather';
 
 test.each(['2027-03-26', '2027-10-29'])(
   'across the clock change after %s no day comes twice',

@@ -1,5 +1,5 @@
-import { aWeather, minutesLater, warningsWith } from '../../../tests/fixtures/weather';
 import { keepKnownWarnings, standingWarnings } from './warnings';
+import { aWeather, minutesLater, warningsWith } from '../../../tests/fixtures/weather';
 
 test.each([
   [359, 1],

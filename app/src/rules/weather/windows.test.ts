@@ -1,6 +1,6 @@
-import { aWeather, type WeatherOptions } from '../../../tests/fixtures/weather';
 import { forecastDays } from './days';
 import { planDay } from './windows';
+import { aWeather, type WeatherOptions } from '../../../tests/fixtures/weather';
 
 const plans = (weather: WeatherOptions) =>
   forecastDays(aWeather(weather), '2027-01-07', true).open.map((day) => planDay(day, 12));

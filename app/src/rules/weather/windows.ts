@@ -7,10 +7,10 @@ import { judgeGust } from './verdict';
 export const WORKDAY = { from: 6, until: 18 };
 const SHORTEST_WINDOW_HOURS = 2;
 
-export type Obstacle = 'wind' | 'thunder' | 'ice' | 'unknown';
+type Obstacle = 'wind' | 'thunder' | 'ice' | 'unknown';
 
 /** In hours on Berlin's clocks. */
-export interface WorkWindow {
+interface WorkWindow {
   from: number;
   until: number;
 }

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
+import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { BackHeader } from '../../components/BackHeader';
 import { Screen } from '../../components/Screen';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {

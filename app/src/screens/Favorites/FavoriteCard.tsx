@@ -3,6 +3,7 @@ import type { Weather } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WeekStrip } from './WeekStrip';
 import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
@@ -18,7 +19,6 @@ import { dotted, siteOf } from '../../rules/turbineLabels';
 import { currentVerdict, currentWeather } from '../../rules/weather/current';
 import { isWithinLimit } from '../../rules/weather/verdict';
 import { standingWarnings } from '../../rules/weather/warnings';
-import { WeekStrip } from './WeekStrip';
 
 export function FavoriteCard({
   favorite: { turbine, isRegistered },

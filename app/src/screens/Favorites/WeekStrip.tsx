@@ -2,6 +2,7 @@ import type { Weather } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WorkdayBar } from './WorkdayBar';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -10,7 +11,6 @@ import { useFormat } from '../../i18n/LocaleProvider';
 import { dayAfter } from '../../rules/berlin';
 import { PLANNING_DAYS } from '../../rules/weather/days';
 import { useIsCramped } from '../../theme/useIsCramped';
-import { WorkdayBar } from './WorkdayBar';
 
 export function WeekStrip({ weather }: { weather: Weather }): ReactElement {
   const { t } = useTranslation();

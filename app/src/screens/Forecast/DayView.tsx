@@ -2,6 +2,8 @@ import type { Turbine, Weather } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Provenance } from './Provenance';
+import { WorkWindows } from './WorkWindows';
 import { ListCard, Panel } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
 import { IconLine } from '../../components/IconLine';
@@ -22,8 +24,6 @@ import {
   total,
   worstIcing,
 } from '../../rules/weather/daySummary';
-import { Provenance } from './Provenance';
-import { WorkWindows } from './WorkWindows';
 
 interface Props {
   turbine: Turbine;

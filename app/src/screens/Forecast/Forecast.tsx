@@ -2,6 +2,11 @@ import type { Turbine, Weather } from '@turmlog/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DayPager } from './DayPager';
+import { DayView } from './DayView';
+import { HourView } from './HourView';
+import { LockedDays } from './LockedDays';
+import { WeekView } from './WeekView';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -17,11 +22,6 @@ import { useLinks } from '../../hooks/useLinks';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { isFresh } from '../../rules/weather/current';
-import { DayPager } from './DayPager';
-import { DayView } from './DayView';
-import { HourView } from './HourView';
-import { LockedDays } from './LockedDays';
-import { WeekView } from './WeekView';
 
 const VIEWS = ['week', 'day', 'hour'] as const;
 

@@ -2,6 +2,7 @@ import type { Turbine } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Forecast } from './Forecast';
 import { BackHeader } from '../../components/BackHeader';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScrollBody } from '../../components/Screen';
@@ -11,7 +12,6 @@ import { useWeather } from '../../hooks/useWeather';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { ScreenProps } from '../../types/navigation';
 import { WithTurbine } from '../Turbine/WithTurbine';
-import { Forecast } from './Forecast';
 
 export function ForecastScreen({ navigation, route }: ScreenProps<'Forecast'>): ReactElement {
   const { t } = useTranslation();

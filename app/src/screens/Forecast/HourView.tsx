@@ -1,6 +1,10 @@
 import type { Weather } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 
+import { HourChart } from './HourChart';
+import { HourRow } from './HourRow';
+import { Provenance } from './Provenance';
+import { WorkWindows } from './WorkWindows';
 import { ListCard, Panel } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { useSettings } from '../../contexts/SettingsContext';
@@ -8,10 +12,6 @@ import { useNow } from '../../hooks/useNow';
 import { currentVerdict, currentWeather, isThisHour } from '../../rules/weather/current';
 import type { ForecastDay } from '../../rules/weather/days';
 import { judgeGust } from '../../rules/weather/verdict';
-import { HourChart } from './HourChart';
-import { HourRow } from './HourRow';
-import { Provenance } from './Provenance';
-import { WorkWindows } from './WorkWindows';
 
 interface Props {
   weather: Weather;

@@ -2,6 +2,8 @@ import type { Weather } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Provenance } from './Provenance';
+import { WeekRow } from './WeekRow';
 import { Panel } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -9,8 +11,6 @@ import { useSettings } from '../../contexts/SettingsContext';
 import { useFormat } from '../../i18n/LocaleProvider';
 import type { ForecastDay } from '../../rules/weather/days';
 import { chartTop } from '../../rules/weather/daySummary';
-import { Provenance } from './Provenance';
-import { WeekRow } from './WeekRow';
 
 interface Props {
   weather: Weather;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { CheckRow } from '../../components/CheckRow';
-import { BackHeader } from '../../components/BackHeader';
 import { Column, Divider } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
 import { RowList } from '../../components/RowList';

@@ -1,6 +1,11 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MapControls } from './MapControls';
+import { MapHeader } from './MapHeader';
+import { MarkersNotice } from './MarkersNotice';
+import { TurbineCard } from './TurbineCard';
+import { usePins } from './usePins';
 import { Column } from '../../components/Layout';
 import { useServices } from '../../contexts/ServicesContext';
 import { useLocate } from '../../hooks/useLocate';
@@ -9,11 +14,6 @@ import { around, GERMANY, zoomCanSplit, zoomedBy, zoomedInto } from '../../rules
 import type { MapMarker, Viewport } from '../../types/map';
 import type { MapHandle } from '../../types/mapView';
 import type { TabScreenProps } from '../../types/navigation';
-import { MapControls } from './MapControls';
-import { MapHeader } from './MapHeader';
-import { MarkersNotice } from './MarkersNotice';
-import { TurbineCard } from './TurbineCard';
-import { usePins } from './usePins';
 
 export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
   const { MapView } = useServices();

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { ChosenPin } from './ChosenPin';
+import { ClusterBubble } from './ClusterBubble';
+import { OwnPositionPin } from './OwnPositionPin';
 import existingDark from '../../../assets/pins/existing-dark.png';
 import existingLight from '../../../assets/pins/existing-light.png';
 import planned from '../../../assets/pins/planned.png';
@@ -7,9 +10,6 @@ import { useFormat } from '../../i18n/LocaleProvider';
 import { useScheme } from '../../theme/colors';
 import type { ClusterMarker, MapMarker, Position, TurbineMarker } from '../../types/map';
 import type { MapPin } from '../../types/mapView';
-import { ChosenPin } from './ChosenPin';
-import { ClusterBubble } from './ClusterBubble';
-import { OwnPositionPin } from './OwnPositionPin';
 
 const IMAGES = {
   light: { existing: existingLight, planned },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { Checkout } from './Checkout';
 import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
@@ -15,7 +16,6 @@ import { space } from '../../theme/metrics';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { PaidFeature } from '../../types/billing';
 import type { ScreenProps } from '../../types/navigation';
-import { Checkout } from './Checkout';
 
 const BENEFITS = [{ feature: 'forecast', icon: 'chart-bar' }] as const satisfies {
   feature: PaidFeature;

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HiddenByFilters } from './HiddenByFilters';
 import { EmptyState } from '../../components/EmptyState';
 import { Divider, Row } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
@@ -9,7 +10,6 @@ import { RowList } from '../../components/RowList';
 import { Text } from '../../components/Text';
 import { TurbineRow } from '../../components/TurbineRow';
 import type { TurbineSearch } from '../../hooks/useTurbineSearch';
-import { HiddenByFilters } from './HiddenByFilters';
 
 interface Props {
   search: UseQueryResult<TurbineSearch>;

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { History } from './History';
+import { Results } from './Results';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useRecordVisit } from '../../hooks/useHistory';
@@ -8,8 +10,6 @@ import { useTurbineSearch } from '../../hooks/useTurbineSearch';
 import type { TabScreenProps } from '../../types/navigation';
 import { TabHeader } from '../Frame/TabHeader';
 import { SharedFilterBar } from '../Manufacturers/SharedFilterBar';
-import { History } from './History';
-import { Results } from './Results';
 
 export function SearchScreen({ navigation }: TabScreenProps<'Search'>): ReactElement {
   const [text, setText] = useState('');

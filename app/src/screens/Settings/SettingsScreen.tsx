@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard } from '../../components/Card';
+import { DataSettings } from './DataSettings';
+import { LimitStepper } from './LimitStepper';
+import { Subscription } from './Subscription';
 import { BackHeader } from '../../components/BackHeader';
+import { ListCard } from '../../components/Card';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useChangeSettings } from '../../hooks/useChangeSettings';
 import type { ScreenProps } from '../../types/navigation';
-import { DataSettings } from './DataSettings';
-import { LimitStepper } from './LimitStepper';
-import { Subscription } from './Subscription';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();

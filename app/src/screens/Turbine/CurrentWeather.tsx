@@ -1,6 +1,10 @@
 import type { Turbine } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 
+import { ConditionsStrip } from './ConditionsStrip';
+import { Hazards } from './Hazards';
+import { HubWind } from './HubWind';
+import { Outlook } from './Outlook';
 import { Panel } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { NoWeather } from '../../components/weather/NoWeather';
@@ -10,10 +14,6 @@ import { useLinks } from '../../hooks/useLinks';
 import { useNow } from '../../hooks/useNow';
 import { useWeather } from '../../hooks/useWeather';
 import { currentWeather } from '../../rules/weather/current';
-import { ConditionsStrip } from './ConditionsStrip';
-import { Hazards } from './Hazards';
-import { HubWind } from './HubWind';
-import { Outlook } from './Outlook';
 
 export function CurrentWeather({ turbine }: { turbine: Turbine }): ReactElement {
   const { weather, isLoading, refresh } = useWeather(turbine.id);

@@ -23,7 +23,7 @@ export function Hazards({
   now,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const hasNoIceHint = icing === 'unlikely' || icing === 'unknown';
+  const hasIceHint = icing === 'likely' || icing === 'possible';
 
   return (
     <>
@@ -32,7 +32,7 @@ export function Hazards({
       <Card gap="xs" paddingX="l" paddingY="m">
         <WarningsStatus warnings={warnings} now={now} />
         <Text variant="small" weight="regular" color="textMuted">
-          {dotted(hasNoIceHint ? t(`hazards.icing.${icing}`) : null, t('hazards.noLightningWatch'))}
+          {dotted(hasIceHint ? null : t(`hazards.icing.${icing}`), t('hazards.noLightningWatch'))}
         </Text>
       </Card>
     </>

@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader } from '../../components/BackHeader';
-import { Notice } from '../../components/Notice';
-import { Screen, ScrollBody } from '../../components/Screen';
-import { SmallPrint } from '../../components/SmallPrint';
-import type { ScreenProps } from '../../types/navigation';
 import { Actions } from './Actions';
 import { CurrentWeather } from './CurrentWeather';
 import { Facts } from './Facts';
@@ -13,6 +8,11 @@ import { FavoriteStar } from './FavoriteStar';
 import { Heading } from './Heading';
 import { Whereabouts } from './Whereabouts';
 import { WithTurbine } from './WithTurbine';
+import { BackHeader } from '../../components/BackHeader';
+import { Notice } from '../../components/Notice';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { SmallPrint } from '../../components/SmallPrint';
+import type { ScreenProps } from '../../types/navigation';
 
 export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): ReactElement {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type Region } from 'react-native-maps';
 
+import { PinMarker } from './PinMarker';
 import { useScheme } from '../../theme/colors';
 import type { Bounds, Size } from '../../types/map';
 import type { MapViewProps } from '../../types/mapView';
-import { PinMarker } from './PinMarker';
 
 const MOVE_MS = 300;
 

@@ -1,3 +1,4 @@
+import { findMarkers } from './markers';
 import { aDirectoryOf } from '../../../tests/fixtures/directory';
 import { aTurbine, PLANNED_VESTAS, someTurbines } from '../../../tests/fixtures/turbine';
 import { NO_FILTERS } from '../../rules/filters';
@@ -5,7 +6,6 @@ import { LARGEST_MARKER_PT } from '../../rules/map/markerSize';
 import { toPoint, unitsPerPt, zoomOf } from '../../rules/map/mercator';
 import { GERMANY } from '../../rules/map/viewport';
 import type { MapMarker, Viewport } from '../../types/map';
-import { findMarkers } from './markers';
 
 const PHONE: Viewport = { bounds: GERMANY, width: 390, height: 750 };
 

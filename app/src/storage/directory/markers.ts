@@ -1,13 +1,13 @@
 import type { Turbine } from '@turmlog/contract';
 
+import { filterParams, PASSES_FILTERS } from './filters';
+import { NATURAL_ORDER, selectTurbines } from './turbines';
 import { absorbTouching, type Bubble } from '../../rules/map/bubbles';
 import { type Grid, gridFor, isVisible } from '../../rules/map/grid';
 import { type Box, toBounds, toBox, toPosition } from '../../rules/map/mercator';
 import type { SqlReader } from '../../types/database';
 import type { Filters } from '../../types/directory';
 import type { Bounds, ClusterMarker, MapMarker, TurbineMarker, Viewport } from '../../types/map';
-import { filterParams, PASSES_FILTERS } from './filters';
-import { NATURAL_ORDER, selectTurbines } from './turbines';
 
 const IS_IN_BOX = 'x BETWEEN $minX AND $maxX AND y BETWEEN $minY AND $maxY';
 

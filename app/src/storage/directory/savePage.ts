@@ -1,8 +1,8 @@
 import type { TurbinePage } from '@turmlog/contract';
 
-import type { SqlDriver } from '../../types/database';
 import { COLUMNS, toRows } from './rows';
 import { readSyncState } from './state';
+import type { SqlDriver } from '../../types/database';
 
 const UPSERT_ROWS = `
   INSERT OR REPLACE INTO turbines (${COLUMNS.join(', ')})

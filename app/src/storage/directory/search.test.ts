@@ -1,9 +1,9 @@
 import type { Turbine } from '@turmlog/contract';
 
+import { searchTurbines } from './search';
 import { aDirectoryOf } from '../../../tests/fixtures/directory';
 import { aTurbine, PLANNED_VESTAS } from '../../../tests/fixtures/turbine';
 import { NO_FILTERS } from '../../rules/filters';
-import { searchTurbines } from './search';
 
 async function namesFound(query: string, among: Partial<Turbine>[]): Promise<string[]> {
   const db = await aDirectoryOf(

@@ -1,13 +1,13 @@
 import type { Turbine } from '@turmlog/contract';
 
+import { filterParams, PASSES_FILTERS } from './filters';
+import { type Bind, matchesSql, rankSql } from './searchSql';
+import { NATURAL_ORDER, selectTurbines } from './turbines';
 import { isFiltering } from '../../rules/filters';
 import { SEARCH_CAP } from '../../rules/search/cap';
 import { parseQuery, type SearchQuery } from '../../rules/search/query';
 import type { SqlReader, SqlValue } from '../../types/database';
 import type { Filters, SearchResult } from '../../types/directory';
-import { filterParams, PASSES_FILTERS } from './filters';
-import { type Bind, matchesSql, rankSql } from './searchSql';
-import { NATURAL_ORDER, selectTurbines } from './turbines';
 
 export async function searchTurbines(
   db: SqlReader,

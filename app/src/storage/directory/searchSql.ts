@@ -1,6 +1,6 @@
+import { FIELD_END } from './rows';
 import type { SearchQuery, SearchTerm } from '../../rules/search/query';
 import { compact, spaced } from '../../rules/search/words';
-import { FIELD_END } from './rows';
 
 /** Hands a text to SQLite as a parameter, and returns the name to write in its place. */
 export type Bind = (text: string) => string;

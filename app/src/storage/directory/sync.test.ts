@@ -1,8 +1,8 @@
+import { selectTurbines } from './turbines';
 import { openEmptyDatabases, syncWith } from '../../../tests/fixtures/directory';
 import { aTurbine, PLANNED_VESTAS, someTurbines } from '../../../tests/fixtures/turbine';
 import { TestServer } from '../../../tests/phone/TestServer';
 import type { Database } from '../../types/database';
-import { selectTurbines } from './turbines';
 
 let db: Database;
 

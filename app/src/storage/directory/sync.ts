@@ -1,10 +1,10 @@
 import type { TurbinePage } from '@turmlog/contract';
 
+import { savePage } from './savePage';
+import { readSyncState, type SyncState } from './state';
 import type { Api } from '../../types/api';
 import type { Database } from '../../types/database';
 import type { DownloadProgress } from '../../types/directory';
-import { savePage } from './savePage';
-import { readSyncState, type SyncState } from './state';
 
 const MAX_ATTEMPTS = 3;
 

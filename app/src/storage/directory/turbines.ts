@@ -1,8 +1,8 @@
 import { type Turbine, turbineSchema } from '@turmlog/contract';
 
+import { filterParams, PASSES_FILTERS } from './filters';
 import type { SqlParams, SqlReader } from '../../types/database';
 import type { DirectorySummary, ManufacturerCount, StatusFilter } from '../../types/directory';
-import { filterParams, PASSES_FILTERS } from './filters';
 
 type Flag = 'offshore' | 'temporarilyShutDown';
 type TurbineRow = Omit<Turbine, Flag> & Record<Flag, number>;

@@ -1,6 +1,6 @@
+import { listSavedWeather, pruneWeather, saveWeather } from './weather';
 import { openEmptyDatabases } from '../../../tests/fixtures/directory';
 import { aWeather, minutesLater } from '../../../tests/fixtures/weather';
-import { listSavedWeather, pruneWeather, saveWeather } from './weather';
 
 test('pruning drops the oldest weather beyond 50, but none that is asked to stay', async () => {
   const { directoryDb: db } = await openEmptyDatabases();
