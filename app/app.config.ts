@@ -10,7 +10,6 @@ const { data: settings, error } = z
     TURMLOG_SERVER_URL: https,
     TURMLOG_TERMS_URL: https,
     TURMLOG_PRIVACY_URL: https,
-    TURMLOG_LEGAL_NOTICE_URL: https,
     // Without it the app crashes on Android as soon as the map opens.
     GOOGLE_MAPS_ANDROID_KEY: z.string({ error: 'must be set' }).min(1),
   })
@@ -59,7 +58,6 @@ const config: ExpoConfig = {
     serverUrl: settings.TURMLOG_SERVER_URL,
     termsUrl: settings.TURMLOG_TERMS_URL,
     privacyUrl: settings.TURMLOG_PRIVACY_URL,
-    legalNoticeUrl: settings.TURMLOG_LEGAL_NOTICE_URL,
   },
 };
 

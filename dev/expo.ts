@@ -16,7 +16,6 @@ export const SAMPLE_BUILD_SETTINGS = {
   TURMLOG_SERVER_URL: 'https://example.com/api',
   TURMLOG_TERMS_URL: 'https://example.com/terms',
   TURMLOG_PRIVACY_URL: 'https://example.com/privacy',
-  TURMLOG_LEGAL_NOTICE_URL: 'https://example.com/legal-notice',
   GOOGLE_MAPS_ANDROID_KEY: 'sample-key',
 };
 

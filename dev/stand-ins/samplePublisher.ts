@@ -3,5 +3,4 @@ import type { Publisher } from '../../app/src/types/services';
 export const samplePublisher: Publisher = {
   termsUrl: 'https://example.com/terms',
   privacyUrl: 'https://example.com/privacy',
-  legalNoticeUrl: 'https://example.com/legal-notice',
 };

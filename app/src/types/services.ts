@@ -19,7 +19,6 @@ export interface Links {
 export interface Publisher {
   termsUrl: string;
   privacyUrl: string;
-  legalNoticeUrl: string;
 }
 
 /** All that the app needs from outside. Each entry point builds its own. */

@@ -92,23 +92,22 @@ function Standing({ weather }: { weather: Weather }): ReactElement {
   const { now, current, verdict } = useCurrent(weather);
 
   return (
-    <Row wrap justify="space-between" gap="icon">
-      <Column gap="xs">
+    <Column gap="icon">
+      <Row wrap gap="xs">
         <Badge tone={VERDICT_TONES[verdict]} label={t(`verdict.${verdict}`)} />
         {standingWarnings(weather.warnings, now).length > 0 && (
           <Badge tone="caution" label={t('hazards.untitledWarning')} />
         )}
         {current.thunder && <Badge tone="caution" label={t('forecast.obstacle.thunder')} />}
         {current.icing === 'likely' && <Badge tone="caution" label={t('forecast.obstacle.ice')} />}
-      </Column>
-      <Text variant="small" color="textMuted" align="right">
-        {t('favorites.hubGust', { height: format.length(weather.hubHeightM) })}
-        {'\n'}
+      </Row>
+      <Text variant="small" color="textMuted">
         {dotted(
+          t('favorites.hubGust', { height: format.length(weather.hubHeightM) }),
           t(weather.hubHeightEstimated ? 'weather.estimated' : 'weather.calculated'),
           format.age(weather.snapshot.fetchedAt, now),
         )}
       </Text>
-    </Row>
+    </Column>
   );
 }

@@ -9,6 +9,7 @@ import { FactRow } from '../../components/FactRow';
 import { IconLine } from '../../components/IconLine';
 import { Column, Divider } from '../../components/Layout';
 import { Reading } from '../../components/Reading';
+import { Text } from '../../components/Text';
 import { TONES, VERDICT_TONES } from '../../components/tones';
 import { HazardHints } from '../../components/weather/HazardHints';
 import { useSettings } from '../../contexts/SettingsContext';
@@ -51,11 +52,11 @@ export function DayView({ turbine, weather, day, pager }: Props): ReactElement {
               unit={format.windUnit}
             />
             <IconLine icon={tone.icon} color={tone.onPanel} weight="semibold">
-              {dotted(
-                t(`verdict.${verdict}`),
-                t('forecast.limit', { limit: format.speed(windLimitMs) }),
-              )}
+              {t(`verdict.${verdict}`)}
             </IconLine>
+            <Text variant="caption" color="onPanelMuted">
+              {t('weather.limit', { limit: format.speed(windLimitMs) })}
+            </Text>
             <Provenance weather={weather} />
           </Column>
           <Divider color="panelLine" />

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Checkout } from './Checkout';
-import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
@@ -14,13 +13,12 @@ import { TurbineDrawing } from '../../components/TurbineDrawing';
 import { TwoLines } from '../../components/TwoLines';
 import { space } from '../../theme/metrics';
 import { useIsCramped } from '../../theme/useIsCramped';
-import type { PaidFeature } from '../../types/billing';
 import type { ScreenProps } from '../../types/navigation';
 
-const BENEFITS = [{ feature: 'forecast', icon: 'chart-bar' }] as const satisfies {
-  feature: PaidFeature;
-  icon: IconName;
-}[];
+const BENEFITS = [
+  { name: 'forecast', icon: 'chart-bar' },
+  { name: 'favorites', icon: 'calendar-week' },
+] as const;
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
@@ -59,12 +57,12 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
           style={styles.fill}
         >
           <Column gap="l" paddingY="s">
-            {BENEFITS.map(({ feature, icon }) => (
-              <Row key={feature} gap="l">
+            {BENEFITS.map(({ name, icon }) => (
+              <Row key={name} gap="l">
                 <IconTile icon={icon} />
                 <TwoLines
-                  title={t(`billing.benefit.${feature}`)}
-                  detail={t(`billing.benefitDetail.${feature}`)}
+                  title={t(`billing.benefit.${name}`)}
+                  detail={t(`billing.benefitDetail.${name}`)}
                 />
               </Row>
             ))}
