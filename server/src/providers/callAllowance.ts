@@ -10,15 +10,26 @@ export class AllowanceSpentError extends Error {
   }
 }
 
+/** Makes the call at a client's expense, or refuses to. */
+export type Charge = <Answer>(call: () => Promise<Answer>) => Promise<Answer>;
+
 /** Counts the provider calls that each address causes, so that no one client can spend our quota. */
 export function createCallAllowance(
   server: FastifyInstance,
   callsPerDay: number,
-): (request: FastifyRequest) => Promise<void> {
+): (request: FastifyRequest) => Charge {
   const count = server.createRateLimit({ max: callsPerDay, timeWindow: '1 day' });
 
-  return async (request) => {
+  return (request) => async (call) => {
     const usage = await count(request);
     if (!usage.isAllowed && usage.isExceeded) throw new AllowanceSpentError(usage.ttlInSeconds);
+
+    try {
+      return await call();
+    } catch (error) {
+      // Or retries during an outage would lock the address out for the rest of the day.
+      await count(request, { refund: true });
+      throw error;
+    }
   };
 }

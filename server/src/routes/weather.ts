@@ -37,13 +37,11 @@ export function weatherRoutes({
   return (server, _options, done) => {
     const lookUp = createWeatherLookup({ pool, now, log: server.log }, providers);
     const cachedAnswer = createAnswerCache(now);
-    const payForCall = createCallAllowance(server, providerCallsPerDay);
+    const chargeTo = createCallAllowance(server, providerCallsPerDay);
 
     server.get<WeatherRequest>('/weather', options, async (request, reply) => {
       const { turbineId } = request.query;
-      const gzippedJson = await cachedAnswer(turbineId, () =>
-        lookUp(turbineId, () => payForCall(request)),
-      );
+      const gzippedJson = await cachedAnswer(turbineId, () => lookUp(turbineId, chargeTo(request)));
       if (!gzippedJson) return reply.code(404).send({ message: 'No turbine has this id' });
 
       return reply.type('application/json; charset=utf-8').send(gzippedJson);

@@ -6,6 +6,7 @@ import type { Forecast, WeatherProvider } from './forecast.ts';
 import { turbineWeather } from './turbineWeather.ts';
 import { createWarningsCheck, type WarningsProvider } from './warnings.ts';
 import { findTurbine } from '../db/turbines.ts';
+import type { Charge } from '../providers/callAllowance.ts';
 import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 
 export const FORECAST_FRESH_MS = 10 * millisecondsInMinute;
@@ -15,11 +16,8 @@ export interface WeatherProviders {
   warnings: WarningsProvider;
 }
 
-/** Null for an unknown turbine. `payForCall` runs before the provider is asked, and may refuse. */
-export type WeatherLookup = (
-  turbineId: string,
-  payForCall: () => Promise<void>,
-) => Promise<Weather | null>;
+/** Null for an unknown turbine. */
+export type WeatherLookup = (turbineId: string, charge: Charge) => Promise<Weather | null>;
 
 export function createWeatherLookup(
   dependencies: CacheDependencies,
@@ -32,13 +30,13 @@ export function createWeatherLookup(
   });
   const checkWarnings = createWarningsCheck(dependencies, providers.warnings);
 
-  return async (turbineId, payForCall) => {
+  return async (turbineId, charge) => {
     const turbine = await findTurbine(dependencies.pool, turbineId);
     if (!turbine) return null;
 
     const cell = cellOf(turbine);
     const [forecast, warnings] = await Promise.all([
-      cachedForecast(cell.id, () => payForCall().then(() => fetchForecast(cell))),
+      cachedForecast(cell.id, () => charge(() => fetchForecast(cell))),
       checkWarnings(turbine),
     ]);
 
