@@ -18,17 +18,23 @@ export function PhoneMap({
 }: MapViewProps): ReactElement {
   const scheme = useScheme();
   const map = useRef<MapView>(null);
-  const size = useRef<Size>({ width: 0, height: 0 });
+  const size = useRef<Size>(null);
+  const isReady = useRef(false);
 
   useImperativeHandle(ref, () => ({
     show: (bounds) => map.current?.animateToRegion(toRegion(bounds), MOVE_MS),
   }));
 
-  // A region is a centre and a span, which on a Mercator map does not tell where the edges are.
   async function reportViewport(): Promise<void> {
-    if (map.current === null) return;
+    // Layout and readiness come in either order.
+    if (size.current === null || !isReady.current) return;
 
-    const { northEast, southWest } = await map.current.getMapBoundaries();
+    // A region is a centre and a span, which on a Mercator map does not tell where the edges are.
+    // A map that has left the screen cannot tell either, and reports again when it next moves.
+    const edges = await map.current?.getMapBoundaries().catch(() => undefined);
+    if (!edges) return;
+
+    const { northEast, southWest } = edges;
     const { width, height } = size.current;
     const bounds = {
       north: northEast.latitude,
@@ -52,8 +58,12 @@ export function PhoneMap({
       moveOnMarkerPress={false}
       onLayout={({ nativeEvent }) => {
         size.current = nativeEvent.layout;
+        void reportViewport();
       }}
-      onMapReady={() => void reportViewport()}
+      onMapReady={() => {
+        isReady.current = true;
+        void reportViewport();
+      }}
       onRegionChangeComplete={() => void reportViewport()}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') onPress?.();
