@@ -48,7 +48,7 @@ const en = {
     nothingHint: 'Check the spelling, or try fewer words.',
     start: 'Find your turbine',
     startHint:
-      'Type the farm and the number, such as “Nordfeld 7”, or a serial or register number. It works offline.',
+      'Type the farm and the turbine’s number, or a serial or register number. It works offline.',
     history: 'Recently opened',
     clearHistory: 'Clear history',
     removeFromHistory: 'Remove {{name}} from history',
@@ -107,7 +107,7 @@ const de: typeof en = {
     nothingHint: 'Prüfe die Schreibweise oder nimm weniger Wörter.',
     start: 'Finde deine Anlage',
     startHint:
-      'Tippe Park und Nummer, etwa „Nordfeld 7“, oder eine Serien- oder MaStR-Nummer. Das geht auch ohne Netz.',
+      'Tippe Park und Anlagennummer oder eine Serien- oder MaStR-Nummer. Das geht auch ohne Netz.',
     history: 'Zuletzt geöffnet',
     clearHistory: 'Verlauf löschen',
     removeFromHistory: '{{name}} aus dem Verlauf entfernen',

@@ -8,6 +8,13 @@ const REGISTER_PREFIX = 'see';
 const MIN_DIGITS_AFTER_PREFIX = 3;
 /** Fewer digits occur in many register numbers by chance. */
 const MIN_DIGITS_ALONE = 6;
+const SPACED_REGISTER_NUMBER = /\bsee(\s*\d){12}\b/i;
+
+/** Operators write these either way, even within one farm. */
+const SYNONYMS = [
+  ['wp', 'windpark'],
+  ['wea', 'wka'],
+];
 
 /** A part of a query that a turbine has to match. A designation is a letter and a number: E-82. */
 export interface SearchTerm {
@@ -22,10 +29,16 @@ export interface SearchQuery {
 
 /** Null for a text that no turbine can match. */
 export function parseQuery(text: string): SearchQuery | null {
-  const words = foldWords(text);
+  const words = foldWords(
+    text.replace(SPACED_REGISTER_NUMBER, (found) => found.replace(/\s/g, '')),
+  );
   if (words.length === 0 || words.length > MAX_WORDS) return null;
 
   return { words, terms: toTerms(words) };
+}
+
+export function spellingsOf(word: string): string[] {
+  return SYNONYMS.find((synonyms) => synonyms.includes(word)) ?? [word];
 }
 
 function toTerms(words: string[]): SearchTerm[] {

@@ -29,6 +29,10 @@ test.each<[string, Partial<Turbine>]>([
   ['wea 007', {}],
   ['itzehoe 7 enercon', {}],
   ['feld', {}],
+  ['wp nordfeld', { windFarm: 'Windpark Nordfeld' }],
+  ['windpark nordfeld', { windFarm: 'WP Nordfeld' }],
+  ['wka 7', {}],
+  ['SEE 9123 0567 8901', { id: 'SEE912305678901' }],
   ['see912345678901', { id: 'SEE912345678901' }],
   ['912345678901', { id: 'SEE912345678901' }],
 ])('"%s" finds WEA 07 with %j', async (query, facts) => {

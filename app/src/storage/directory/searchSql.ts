@@ -1,5 +1,5 @@
 import { FIELD_END } from './rows';
-import type { SearchQuery, SearchTerm } from '../../rules/search/query';
+import { type SearchQuery, type SearchTerm, spellingsOf } from '../../rules/search/query';
 import { compact, spaced } from '../../rules/search/words';
 
 /** Hands a text to SQLite as a parameter, and returns the name to write in its place. */
@@ -43,7 +43,7 @@ function matchesTerm({ kind, words }: SearchTerm, bind: Bind): string {
 
   switch (kind) {
     case 'word':
-      return contains(compact(words));
+      return words.flatMap(spellingsOf).map(contains).join(' OR ');
     case 'designation': {
       // Apart, the "e" and the "82" of E-82 would be found in most turbines.
       const wholeWords = words.map((word) => isInNameOrFarm(word, bind)).join(' AND ');
@@ -61,5 +61,9 @@ function isInNameOrFarm(word: string, bind: Bind): string {
 }
 
 function isWordOf(column: 'nameWords' | 'farmWords', word: string, bind: Bind): string {
-  return `(instr(${column}, ${bind(spaced([word]))}) > 0)`;
+  const tests = spellingsOf(word).map(
+    (spelling) => `instr(${column}, ${bind(spaced([spelling]))}) > 0`,
+  );
+
+  return `(${tests.join(' OR ')})`;
 }
