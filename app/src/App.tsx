@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,6 +14,7 @@ import { useDirectorySync } from './hooks/useDirectorySync';
 import { useLanguage } from './hooks/useLanguage';
 import { LocaleProvider } from './i18n/LocaleProvider';
 import { Navigation } from './Navigation';
+import { StartFailedScreen } from './screens/Failure/StartFailedScreen';
 import { FirstLaunchScreen } from './screens/FirstLaunch/FirstLaunchScreen';
 import type { Services } from './types/services';
 
@@ -21,19 +23,25 @@ export function App({ services }: { services: Services }): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <ServicesContext value={services}>
-          <QueryProvider>
-            <SettingsProvider>
-              <FiltersProvider>
-                <ToastProvider>
-                  <KeyboardProvider>
-                    <Screens />
-                  </KeyboardProvider>
-                </ToastProvider>
-              </FiltersProvider>
-            </SettingsProvider>
-          </QueryProvider>
-        </ServicesContext>
+        <ErrorBoundary
+          fallbackRender={({ resetErrorBoundary }) => (
+            <StartFailedScreen onRetry={resetErrorBoundary} />
+          )}
+        >
+          <ServicesContext value={services}>
+            <QueryProvider>
+              <SettingsProvider>
+                <FiltersProvider>
+                  <ToastProvider>
+                    <KeyboardProvider>
+                      <Screens />
+                    </KeyboardProvider>
+                  </ToastProvider>
+                </FiltersProvider>
+              </SettingsProvider>
+            </QueryProvider>
+          </ServicesContext>
+        </ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -2,8 +2,6 @@ import { loadAsync } from 'expo-font';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { App } from './App';
-import { LocaleProvider } from './i18n/LocaleProvider';
-import { firstSupportedLanguage } from './rules/language';
 import { StartFailedScreen } from './screens/Failure/StartFailedScreen';
 import { fontFiles } from './theme/typography';
 import type { Services } from './types/services';
@@ -29,12 +27,7 @@ export function Launcher({ openServices, onSettled }: Props): ReactElement | nul
   }, [outcome, openServices, onSettled]);
 
   if (outcome === 'opening') return null;
-  if (outcome !== 'failed') return <App services={outcome} />;
+  if (outcome === 'failed') return <StartFailedScreen onRetry={() => setOutcome('opening')} />;
 
-  const { locale } = new Intl.DateTimeFormat().resolvedOptions();
-  return (
-    <LocaleProvider language={firstSupportedLanguage(locale.split('-'))} units="metric">
-      <StartFailedScreen onRetry={() => setOutcome('opening')} />
-    </LocaleProvider>
-  );
+  return <App services={outcome} />;
 }

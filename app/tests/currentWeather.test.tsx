@@ -109,6 +109,16 @@ test('with no signal and nothing saved, the weather is unavailable', async () =>
   expect(screen.getByText('Weather unavailable')).toBeVisible();
 });
 
+test('a refresh that fails says so', async () => {
+  const phone = await openApp();
+  await openTurbine();
+  phone.server.signal = 'none';
+
+  await tap('Refresh weather');
+
+  expect(screen.getByText('The weather could not be updated.')).toBeVisible();
+});
+
 test('Retry fetches weather that was unavailable', async () => {
   const phone = await openOffline();
 

@@ -1,14 +1,25 @@
-import type { Conditions, WeatherSnapshot } from './weather.ts';
+import type { Conditions, Icing } from './weather.ts';
 
-/** "Now" never looks calmer than the forecast for the hour that it falls in. */
-export function noCalmerThan(hour: Conditions, snapshot: WeatherSnapshot): WeatherSnapshot {
+const WORST_ICING_FIRST: Icing[] = ['likely', 'possible', 'unknown'];
+
+/** Raises wind, thunder and icing to those of the floor, wherever the floor is rougher. */
+export function noCalmerThan<Raised extends Conditions>(
+  floor: Conditions,
+  conditions: Raised,
+): Raised {
   return {
-    ...snapshot,
-    gustMs: higher(snapshot.gustMs, hour.gustMs),
-    gustHubMs: higher(snapshot.gustHubMs, hour.gustHubMs),
-    thunder: hour.thunder === true || snapshot.thunder,
-    icing: hour.icing === 'likely' ? 'likely' : snapshot.icing,
+    ...conditions,
+    windMs: higher(conditions.windMs, floor.windMs),
+    gustMs: higher(conditions.gustMs, floor.gustMs),
+    windHubMs: higher(conditions.windHubMs, floor.windHubMs),
+    gustHubMs: higher(conditions.gustHubMs, floor.gustHubMs),
+    thunder: floor.thunder === true || conditions.thunder,
+    icing: worstIcing([conditions, floor]),
   };
+}
+
+export function worstIcing(all: Conditions[]): Icing {
+  return WORST_ICING_FIRST.find((worst) => all.some(({ icing }) => icing === worst)) ?? 'unlikely';
 }
 
 function higher(first: number | null, second: number | null): number | null {

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { Row } from './Layout';
 import { useColors } from '../theme/colors';
-import { radius, size, space } from '../theme/metrics';
+import { radius, size } from '../theme/metrics';
 import { textStyles } from '../theme/typography';
 
 const BORDER = 1.5;
@@ -39,11 +39,7 @@ export function Input({
       <TextInput
         placeholderTextColor={colors.textMuted}
         maxFontSizeMultiplier={1.6}
-        style={[
-          styles.text,
-          props.multiline && styles.multiline,
-          { fontFamily, fontSize, color: colors.text },
-        ]}
+        style={[styles.text, { fontFamily, fontSize, color: colors.text }]}
         onFocus={() => setHasFocus(true)}
         onBlur={(event) => {
           setHasFocus(false);
@@ -59,5 +55,4 @@ export function Input({
 const styles = StyleSheet.create({
   frame: { borderWidth: BORDER, borderRadius: radius.control },
   text: { flex: 1, minWidth: 0, minHeight: size.control - 2 * BORDER, paddingHorizontal: 0 },
-  multiline: { minHeight: 96, paddingVertical: space.m, textAlignVertical: 'top' },
 });

@@ -60,4 +60,5 @@ export const OUTLOOK_TONES: Record<DayPlan['outlook'], Tone> = {
   none: 'stop',
   unknown: 'unknown',
   trend: 'unknown',
+  over: 'unknown',
 };

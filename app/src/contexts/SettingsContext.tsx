@@ -5,6 +5,7 @@ import {
   useEffect,
   useState,
 } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { createStore, useStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -20,10 +21,15 @@ export function SettingsProvider({ children }: PropsWithChildren): ReactElement 
   const { preferences } = useServices();
   const [store] = useState(() => createSettingsStore(preferences));
   const [isRead, setIsRead] = useState(false);
+  const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    void Promise.resolve(store.persist.rehydrate()).then(() => setIsRead(true));
-  }, [store]);
+    // zustand resolves this promise even when the read fails.
+    void Promise.resolve(store.persist.rehydrate()).then(() => {
+      if (store.persist.hasHydrated()) setIsRead(true);
+      else showBoundary(new Error('The settings could not be read.'));
+    });
+  }, [store, showBoundary]);
 
   return <SettingsContext value={store}>{isRead && children}</SettingsContext>;
 }

@@ -1,13 +1,14 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Weather } from '@turmlog/contract';
+import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
 import { useNow } from './useNow';
 import { useWeatherDownload } from './useWeatherDownload';
 import { useServices } from '../contexts/ServicesContext';
+import { useShowToast } from '../contexts/ToastContext';
 import { MINUTE_MS } from '../rules/time';
-import { isFresh } from '../rules/weather/current';
-import { warningsCheck } from '../rules/weather/warnings';
+import { isUpToDate } from '../rules/weather/current';
 import { findWeather } from '../storage/directory/weather';
 
 const TRY_AGAIN_AFTER_MS = MINUTE_MS;
@@ -21,26 +22,30 @@ export interface WeatherState {
 
 /** The saved weather at once, and newer weather behind it when the saved one is not fresh. */
 export function useWeather(turbineId: string): WeatherState {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
   const now = useNow();
   const downloadQuery = useWeatherDownload();
   const saved = useSavedWeather(turbineId);
 
   const weather = saved.data ?? null;
-  const isUpToDate =
-    weather !== null &&
-    isFresh(weather.snapshot, now) &&
-    warningsCheck(weather.warnings, now) !== 'notChecked';
+  const isDue = weather === null || !isUpToDate({ ...weather.snapshot, ...weather.warnings }, now);
 
   const download = useQuery({
     ...downloadQuery(turbineId),
-    enabled: !saved.isPending && !isUpToDate,
+    enabled: !saved.isPending && isDue,
     refetchInterval: TRY_AGAIN_AFTER_MS,
   });
+
+  async function refresh(): Promise<void> {
+    const { isError } = await download.refetch();
+    if (isError) showToast({ message: t('weather.refreshFailed') });
+  }
 
   return {
     weather,
     isLoading: saved.isPending || download.isFetching,
-    refresh: () => void download.refetch(),
+    refresh: () => void refresh(),
   };
 }
 

@@ -13,7 +13,7 @@ import { useWeatherDownload } from './useWeatherDownload';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { MINUTE_MS } from '../rules/time';
-import { isFresh } from '../rules/weather/current';
+import { isUpToDate } from '../rules/weather/current';
 import { listSavedWeather, pruneWeather } from '../storage/directory/weather';
 
 const LOOK_AGAIN_AFTER_MS = MINUTE_MS;
@@ -29,7 +29,7 @@ export function useWeatherAhead(): void {
   async function catchUp(ids: string[], signal: AbortSignal): Promise<null> {
     await pruneWeather(directoryDb, ids);
 
-    const fresh = (await listSavedWeather(directoryDb)).filter((saved) => isFresh(saved, now()));
+    const fresh = (await listSavedWeather(directoryDb)).filter((saved) => isUpToDate(saved, now()));
     const freshIds = new Set(fresh.map((saved) => saved.turbineId));
     await downloadAll(
       ids.filter((id) => !freshIds.has(id)),
@@ -47,15 +47,17 @@ export function useWeatherAhead(): void {
   });
 }
 
-/** For a pull to refresh: fetches the weather of these turbines, fresh or not. */
-export function useRefreshWeather(): UseMutationResult<unknown, Error, string[]> {
+/** For a pull to refresh: fetches the weather of the user's turbines, fresh or not. */
+export function useRefreshWeather(): UseMutationResult<unknown, Error, void> {
+  const { api } = useServices();
+  const turbineIds = useOwnTurbineIds() ?? [];
   const { t } = useTranslation();
   const showToast = useShowToast();
   const downloadAll = useDownloadAll();
 
   return useMutation({
-    // The first one goes alone. Without a signal the others need not be waited for.
-    mutationFn: (ids) => downloadAll(ids.slice(0, 1)).then(() => downloadAll(ids.slice(1))),
+    // One small request goes first. Without a signal, a hundred others need not be waited for.
+    mutationFn: () => api.getDatasetVersion().then(() => downloadAll(turbineIds)),
     onError: () => showToast({ message: t('favorites.refreshFailed') }),
   });
 }

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { isValidElement } from 'react';
+import type { RefreshControlProps } from 'react-native';
 
 type Role = 'button' | 'tab' | 'radio' | 'checkbox' | 'link';
 
@@ -32,6 +34,16 @@ export async function search(text: string): Promise<void> {
 export async function openTurbine(name = 'WEA 07'): Promise<void> {
   await search(name);
   await tap(new RegExp(`^${name} `));
+}
+
+/** Jest's RefreshControl takes no events, so this calls the handler that the list gave it. */
+export async function pullToRefresh(): Promise<void> {
+  const [list] = screen.container.queryAll(({ props }) => Boolean(props.refreshControl));
+  const control: unknown = list?.props.refreshControl;
+  if (!isValidElement<RefreshControlProps>(control)) throw new Error('No list can be pulled.');
+
+  await act(() => control.props.onRefresh?.());
+  await settle();
 }
 
 /** Nothing has a size under Jest, and charts wait for theirs. */

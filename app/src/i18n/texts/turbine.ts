@@ -2,7 +2,7 @@ const en = {
   status: { existing: 'Existing', planned: 'Planned' },
   turbine: {
     gone: 'No longer in the register',
-    goneHint: 'This turbine was shut down for good, or its entry was withdrawn.',
+    goneHint: '{{name}} was shut down for good, or its entry was withdrawn.',
     shutDown: 'Temporarily shut down, according to the register',
     navigate: 'Navigate',
     offshore: 'Offshore',
@@ -44,7 +44,7 @@ const de: typeof en = {
   status: { existing: 'Bestand', planned: 'Geplant' },
   turbine: {
     gone: 'Nicht mehr im Register',
-    goneHint: 'Diese Anlage wurde endgültig stillgelegt, oder ihr Eintrag wurde gelöscht.',
+    goneHint: '{{name}} wurde endgültig stillgelegt, oder der Eintrag wurde gelöscht.',
     shutDown: 'Laut Register vorübergehend stillgelegt',
     navigate: 'Route',
     offshore: 'Offshore',

@@ -16,6 +16,12 @@ test('a rougher hour that has begun since the snapshot raises the gust', () => {
   expect(currentWeather(weather, minutesLater(65)).gustHubMs).toBe(15);
 });
 
+test('possible ice in an hour that has begun since the snapshot counts for now', () => {
+  const weather = aWeather({ fetchedAt: minutesLater(50), inHour: { 7: { icing: 'possible' } } });
+
+  expect(currentWeather(weather, minutesLater(65)).icing).toBe('possible');
+});
+
 test('an old forecast above the limit still warns', () => {
   const current = currentWeather(aWeather({ always: { gustHubMs: 15 } }), minutesLater(120));
 

@@ -1,8 +1,10 @@
 import { type Conditions, type ForecastHour, noCalmerThan, type Weather } from '@turmlog/contract';
 
+import type { WeatherStamps } from '../../types/weather';
 import type { Verdict } from '../../types/wind';
 import { HOUR_MS, isWithinLast, MINUTE_MS } from '../time';
 import { isWithinLimit, judgeGust } from './verdict';
+import { warningsCheck } from './warnings';
 
 export const GROUND_WIND_HEIGHT_M = 10;
 const FRESH_FOR_MS = 30 * MINUTE_MS;
@@ -30,6 +32,11 @@ const NOTHING_KNOWN: CurrentWeather = {
 
 export function isFresh({ fetchedAt }: { fetchedAt: string }, now: Date): boolean {
   return isWithinLast(FRESH_FOR_MS, fetchedAt, now);
+}
+
+/** When it is not, the weather is worth fetching again. */
+export function isUpToDate(stamps: WeatherStamps, now: Date): boolean {
+  return isFresh(stamps, now) && warningsCheck(stamps, now) !== 'notChecked';
 }
 
 export function currentWeather(weather: Weather, now: Date): CurrentWeather {

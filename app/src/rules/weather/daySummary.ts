@@ -1,11 +1,9 @@
-import type { ForecastHour, Icing } from '@turmlog/contract';
+import type { ForecastHour } from '@turmlog/contract';
 
 import { isWithinLimit, judgeGust } from './verdict';
 import type { Verdict } from '../../types/wind';
 
 type Figure = 'gustHubMs' | 'gustMs' | 'windHubMs' | 'windMs' | 'tempC' | 'precipMm' | 'precipProb';
-
-const WORST_ICING_FIRST: Icing[] = ['likely', 'possible', 'unknown'];
 
 export function highest(hours: ForecastHour[], figure: Figure): number | null {
   return combineKnown(hours, figure, Math.max);
@@ -26,12 +24,6 @@ export function dayVerdict(hours: ForecastHour[], limitMs: number): Verdict {
   return isWithinLimit(verdict) && hours.some((hour) => hour.gustHubMs === null)
     ? 'unknown'
     : verdict;
-}
-
-export function worstIcing(hours: ForecastHour[]): Icing {
-  return (
-    WORST_ICING_FIRST.find((icing) => hours.some((hour) => hour.icing === icing)) ?? 'unlikely'
-  );
 }
 
 export function anyThunder(hours: ForecastHour[]): boolean | null {

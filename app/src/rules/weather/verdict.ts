@@ -1,13 +1,13 @@
 import type { Verdict } from '../../types/wind';
 
-const NEAR_WITHIN_MS = 1;
+const NEAR_WITHIN_METRES_A_SECOND = 1;
 
 /** The one comparison of a gust with a limit. Exactly at the limit is not above it. */
 export function judgeGust(gustMs: number | null, limitMs: number): Exclude<Verdict, 'outdated'> {
   if (gustMs === null) return 'unknown';
   if (gustMs > limitMs) return 'above';
 
-  return gustMs + NEAR_WITHIN_MS >= limitMs ? 'near' : 'below';
+  return gustMs + NEAR_WITHIN_METRES_A_SECOND >= limitMs ? 'near' : 'below';
 }
 
 export function isWithinLimit(verdict: Verdict): boolean {

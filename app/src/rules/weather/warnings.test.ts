@@ -25,6 +25,14 @@ test('a failed check keeps the warnings that the phone had', () => {
   expect(warnings).toEqual({ ...warningsWith(), status: 'unavailable' });
 });
 
+test('"not covered" lifts no saved warning', () => {
+  const downloaded = aWeather({ warnings: { ...warningsWith(), status: 'notCovered', items: [] } });
+
+  const { warnings } = keepKnownWarnings(downloaded, aWeather({ warnings: warningsWith() }));
+
+  expect(warnings.items).toHaveLength(1);
+});
+
 test('a check that finds nothing lifts a saved warning', () => {
   expect(
     keepKnownWarnings(aWeather(), aWeather({ warnings: warningsWith() })).warnings.items,

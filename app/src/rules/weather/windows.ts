@@ -1,6 +1,6 @@
 import type { ForecastHour } from '@turmlog/contract';
 
-import { berlinHour } from '../berlin';
+import { berlinDay, berlinHour } from '../berlin';
 import type { ForecastDay } from './days';
 import { judgeGust } from './verdict';
 
@@ -16,13 +16,25 @@ interface WorkWindow {
 }
 
 export interface DayPlan {
-  outlook: 'allDay' | 'partly' | 'none' | 'unknown' | 'trend';
+  outlook: 'allDay' | 'partly' | 'none' | 'unknown' | 'trend' | 'over';
   windows: WorkWindow[];
   /** What keeps the other working hours out of a window. */
   obstacles: Obstacle[];
 }
 
-export function planDay(day: ForecastDay, limitMs: number): DayPlan {
+/** Today's plan leaves out the windows that have ended. */
+export function planDay(day: ForecastDay, limitMs: number, now: Date): DayPlan {
+  const plan = planWholeDay(day, limitMs);
+  if (day.date !== berlinDay(now)) return plan;
+
+  const thisHour = berlinHour(now);
+  const lastEnd = plan.windows.at(-1)?.until ?? WORKDAY.until;
+  if (thisHour >= lastEnd) return { outlook: 'over', windows: [], obstacles: [] };
+
+  return { ...plan, windows: plan.windows.filter(({ until }) => until > thisHour) };
+}
+
+function planWholeDay(day: ForecastDay, limitMs: number): DayPlan {
   if (day.isTrend) return { outlook: 'trend', windows: [], obstacles: [] };
 
   const runs: WorkWindow[] = [];
@@ -56,7 +68,8 @@ function obstacleIn(hour: ForecastHour, limitMs: number): Obstacle | null {
   if (hour.thunder) return 'thunder';
   if (hour.icing === 'likely') return 'ice';
 
-  return verdict === 'unknown' || hour.thunder === null ? 'unknown' : null;
+  const isKnown = verdict !== 'unknown' && hour.thunder !== null && hour.icing !== 'unknown';
+  return isKnown ? null : 'unknown';
 }
 
 function outlookOf(windows: WorkWindow[], obstacles: Obstacle[]): DayPlan['outlook'] {

@@ -4,8 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
+import { LocaleProvider } from '../../i18n/LocaleProvider';
+import { firstSupportedLanguage } from '../../rules/language';
 
-export function StartFailedScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+interface Props {
+  onRetry: () => void;
+}
+
+/** It needs neither services nor settings, since those are what may have failed. */
+export function StartFailedScreen({ onRetry }: Props): ReactElement {
+  const { locale } = new Intl.DateTimeFormat().resolvedOptions();
+
+  return (
+    <LocaleProvider language={firstSupportedLanguage(locale.split('-'))} units="metric">
+      <Message onRetry={onRetry} />
+    </LocaleProvider>
+  );
+}
+
+function Message({ onRetry }: Props): ReactElement {
   const { t } = useTranslation();
 
   return (

@@ -18,7 +18,7 @@ import { useFormat } from '../../i18n/LocaleProvider';
 import { dotted, siteOf } from '../../rules/turbineLabels';
 import { currentVerdict, currentWeather } from '../../rules/weather/current';
 import { isWithinLimit } from '../../rules/weather/verdict';
-import { standingWarnings } from '../../rules/weather/warnings';
+import { standingWarnings, warningsCheck } from '../../rules/weather/warnings';
 
 export function FavoriteCard({
   favorite: { turbine, isRegistered },
@@ -97,6 +97,9 @@ function Standing({ weather }: { weather: Weather }): ReactElement {
         <Badge tone={VERDICT_TONES[verdict]} label={t(`verdict.${verdict}`)} />
         {standingWarnings(weather.warnings, now).length > 0 && (
           <Badge tone="caution" label={t('hazards.untitledWarning')} />
+        )}
+        {warningsCheck(weather.warnings, now) === 'notChecked' && (
+          <Badge tone="unknown" label={t('favorites.warningsNotChecked')} />
         )}
         {current.thunder && <Badge tone="caution" label={t('forecast.obstacle.thunder')} />}
         {current.icing === 'likely' && <Badge tone="caution" label={t('forecast.obstacle.ice')} />}

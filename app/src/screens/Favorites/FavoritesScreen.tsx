@@ -41,17 +41,14 @@ function FavoriteList({ favorites }: { favorites: ListedFavorite[] }): ReactElem
     );
   }
 
-  const registeredIds = favorites
-    .filter(({ isRegistered }) => isRegistered)
-    .map(({ turbine }) => turbine.id);
-  const [firstId] = registeredIds;
+  const firstId = favorites.find(({ isRegistered }) => isRegistered)?.turbine.id;
 
   return (
     <RowList
       data={favorites}
       keyExtractor={({ turbine }) => turbine.id}
       refreshing={refresh.isPending}
-      onRefresh={() => refresh.mutate(registeredIds)}
+      onRefresh={() => refresh.mutate()}
       ItemSeparatorComponent={null}
       ListHeaderComponent={Legend}
       ListFooterComponent={firstId === undefined ? null : <Credit turbineId={firstId} />}

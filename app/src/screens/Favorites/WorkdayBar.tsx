@@ -6,9 +6,9 @@ import { Canvas } from '../../components/Canvas';
 import { Hatch } from '../../components/Hatch';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useSettings } from '../../contexts/SettingsContext';
+import { useDayPlan } from '../../hooks/useDayPlan';
 import type { ForecastDay } from '../../rules/weather/days';
-import { planDay, WORKDAY } from '../../rules/weather/windows';
+import { WORKDAY } from '../../rules/weather/windows';
 import { useColors } from '../../theme/colors';
 import { radius } from '../../theme/metrics';
 
@@ -18,15 +18,15 @@ const HEIGHT = 14;
 export function WorkdayBar({ day }: { day: ForecastDay }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { outlook, windows } = planDay(day, useSettings().windLimitMs);
-  const isKnown = outlook !== 'unknown' && outlook !== 'trend';
+  const { outlook, windows } = useDayPlan(day);
+  const isJudged = windows.length > 0 || outlook === 'none';
 
   function draw(width: number): ReactElement {
     const hourWidth = width / (WORKDAY.until - WORKDAY.from);
 
     return (
       <>
-        {isKnown && <Hatch x={0} y={0} width={width} height={HEIGHT} color={colors.stop} />}
+        {isJudged && <Hatch x={0} y={0} width={width} height={HEIGHT} color={colors.stop} />}
         {windows.map(({ from, until }) => (
           <Rect
             key={from}
@@ -43,7 +43,7 @@ export function WorkdayBar({ day }: { day: ForecastDay }): ReactElement {
   return (
     <>
       <Column
-        background={isKnown ? 'stopSoft' : 'surfaceMuted'}
+        background={isJudged ? 'stopSoft' : 'surfaceMuted'}
         style={{ borderRadius: radius.bar, overflow: 'hidden' }}
       >
         <Canvas height={HEIGHT}>{draw}</Canvas>
@@ -54,9 +54,9 @@ export function WorkdayBar({ day }: { day: ForecastDay }): ReactElement {
         align="center"
         style={{ marginHorizontal: -2 }}
       >
-        {windows.length > 0
-          ? windows.map(({ from, until }) => `${from}–${until}`).join('\n')
-          : t(isKnown ? 'favorites.noWindow' : 'favorites.unknownDay')}
+        {t(`favorites.outlook.${outlook}`, {
+          windows: windows.map(({ from, until }) => `${from}–${until}`).join('\n'),
+        })}
       </Text>
     </>
   );

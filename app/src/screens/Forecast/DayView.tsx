@@ -1,4 +1,4 @@
-import type { Turbine, Weather } from '@turmlog/contract';
+import { type Turbine, type Weather, worstIcing } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,14 +17,7 @@ import { useFormat } from '../../i18n/LocaleProvider';
 import { dotted } from '../../rules/turbineLabels';
 import { GROUND_WIND_HEIGHT_M } from '../../rules/weather/current';
 import type { ForecastDay } from '../../rules/weather/days';
-import {
-  anyThunder,
-  dayVerdict,
-  highest,
-  lowest,
-  total,
-  worstIcing,
-} from '../../rules/weather/daySummary';
+import { anyThunder, dayVerdict, highest, lowest, total } from '../../rules/weather/daySummary';
 
 interface Props {
   turbine: Turbine;
@@ -52,7 +45,7 @@ export function DayView({ turbine, weather, day, pager }: Props): ReactElement {
               unit={format.windUnit}
             />
             <IconLine icon={tone.icon} color={tone.onPanel} weight="semibold">
-              {t(`verdict.${verdict}`)}
+              {t(verdict === 'unknown' ? 'forecast.obstacle.unknown' : `verdict.${verdict}`)}
             </IconLine>
             <Text variant="caption" color="onPanelMuted">
               {t('weather.limit', { limit: format.speed(windLimitMs) })}

@@ -12,11 +12,11 @@ import { Text } from '../../components/Text';
 import { OUTLOOK_TONES, TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
 import { useSettings } from '../../contexts/SettingsContext';
+import { useDayPlan } from '../../hooks/useDayPlan';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { dotted } from '../../rules/turbineLabels';
 import type { ForecastDay } from '../../rules/weather/days';
 import { dayVerdict, highest } from '../../rules/weather/daySummary';
-import { planDay } from '../../rules/weather/windows';
 import { useColors } from '../../theme/colors';
 import { radius, space } from '../../theme/metrics';
 import type { Verdict } from '../../types/wind';
@@ -43,7 +43,7 @@ export function WeekRow({ day, today, topMs, isChosen, onPress }: Props): ReactE
 
   const gustMs = highest(day.hours, 'gustHubMs');
   const verdict = dayVerdict(day.hours, windLimitMs);
-  const { outlook, windows, obstacles } = planDay(day, windLimitMs);
+  const { outlook, windows, obstacles } = useDayPlan(day);
   const tone = TONES[OUTLOOK_TONES[outlook]];
   const gust = format.gust(gustMs, windLimitMs);
   const plan = dotted(

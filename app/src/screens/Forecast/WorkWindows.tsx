@@ -5,14 +5,13 @@ import { IconLine } from '../../components/IconLine';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { OUTLOOK_TONES, TONES } from '../../components/tones';
-import { useSettings } from '../../contexts/SettingsContext';
+import { useDayPlan } from '../../hooks/useDayPlan';
 import { dotted } from '../../rules/turbineLabels';
 import type { ForecastDay } from '../../rules/weather/days';
-import { planDay } from '../../rules/weather/windows';
 
 export function WorkWindows({ day }: { day: ForecastDay }): ReactElement {
   const { t } = useTranslation();
-  const { outlook, windows, obstacles } = planDay(day, useSettings().windLimitMs);
+  const { outlook, windows, obstacles } = useDayPlan(day);
   const tone = TONES[OUTLOOK_TONES[outlook]];
 
   const spans = windows.map(({ from, until }) => `${onTheHour(from)}–${onTheHour(until)}`);
@@ -26,6 +25,11 @@ export function WorkWindows({ day }: { day: ForecastDay }): ReactElement {
       <Text variant={spans.length > 1 ? 'heading' : 'title'} color="onPanel">
         {spans.length > 0 ? dotted(...spans) : t(`forecast.outlook.${outlook}`)}
       </Text>
+      {outlook === 'partly' && (
+        <Text variant="caption" color="onPanelMuted">
+          {t('forecast.otherHours', { causes })}
+        </Text>
+      )}
     </Column>
   );
 }

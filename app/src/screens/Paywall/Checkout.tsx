@@ -7,9 +7,9 @@ import { Column, Divider, Row } from '../../components/Layout';
 import { SmallPrint } from '../../components/SmallPrint';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
+import { useOffer, useStoreAction } from '../../hooks/useBilling';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useLinks } from '../../hooks/useLinks';
-import { useOffer, useStoreAction } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/LocaleProvider';
 
 export function Checkout({ onUnlocked }: { onUnlocked: () => void }): ReactElement {

@@ -8,8 +8,8 @@ import { Panel } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { TextButton } from '../../components/TextButton';
 import { TwoLines } from '../../components/TwoLines';
+import { useOffer, useStoreAction } from '../../hooks/useBilling';
 import { useEntitlement } from '../../hooks/useEntitlement';
-import { useOffer, useStoreAction } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { radius } from '../../theme/metrics';
 

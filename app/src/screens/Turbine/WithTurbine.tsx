@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
+import { useFavorites } from '../../hooks/useFavorites';
 import { useTurbine } from '../../hooks/useTurbines';
 
 interface Props {
@@ -13,11 +14,24 @@ interface Props {
 
 /** The body of a screen about one turbine, or the news that it has left the register. */
 export function WithTurbine({ turbineId, children }: Props): ReactElement {
-  const { t } = useTranslation();
   const query = useTurbine(turbineId);
-  const gone = (
-    <EmptyState icon="wind-turbine-alert" title={t('turbine.gone')} hint={t('turbine.goneHint')} />
-  );
 
-  return <Loaded query={query}>{(turbine) => (turbine ? children(turbine) : gone)}</Loaded>;
+  return (
+    <Loaded query={query}>
+      {(turbine) => (turbine ? children(turbine) : <Gone turbineId={turbineId} />)}
+    </Loaded>
+  );
+}
+
+function Gone({ turbineId }: { turbineId: string }): ReactElement {
+  const { t } = useTranslation();
+  const favorite = useFavorites().data?.find(({ turbine }) => turbine.id === turbineId);
+
+  return (
+    <EmptyState
+      icon="wind-turbine-alert"
+      title={t('turbine.gone')}
+      hint={t('turbine.goneHint', { name: favorite?.turbine.name ?? turbineId })}
+    />
+  );
 }

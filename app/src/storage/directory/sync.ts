@@ -31,7 +31,9 @@ export async function syncDirectory(sync: Sync): Promise<void> {
 
     // The rows are now part old and part new, which no version describes.
     await db.write((transaction) =>
-      transaction.execAsync('UPDATE syncState SET cursor = NULL, datasetVersion = NULL'),
+      transaction.execAsync(
+        'UPDATE syncState SET cursor = NULL, datasetVersion = NULL, checkedAt = NULL',
+      ),
     );
   }
   throw new Error('The turbines on the server kept changing during the download.');

@@ -1,6 +1,7 @@
 import { type Weather, weatherSchema } from '@turmlog/contract';
 
 import type { Database, SqlReader } from '../../types/database';
+import type { WeatherStamps } from '../../types/weather';
 
 const OTHERS_KEPT = 50;
 
@@ -26,10 +27,13 @@ export async function saveWeather(db: Database, weather: Weather): Promise<void>
   );
 }
 
-export function listSavedWeather(
-  db: SqlReader,
-): Promise<{ turbineId: string; fetchedAt: string }[]> {
-  return db.getAllAsync('SELECT turbineId, fetchedAt FROM weather', []);
+export function listSavedWeather(db: SqlReader): Promise<WeatherStamps[]> {
+  return db.getAllAsync(
+    `SELECT turbineId, fetchedAt,
+       body ->> '$.warnings.status' AS status, body ->> '$.warnings.checkedAt' AS checkedAt
+     FROM weather`,
+    [],
+  );
 }
 
 /** Keeps the weather of these turbines, and the latest few of all others. */
