@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+
 import { test } from './tour.ts';
 
 test('forecast and paywall', async ({ tour }) => {
@@ -61,4 +63,26 @@ test('favorites and settings', async ({ tour, preview }) => {
   await preview.setSwitch('store', 'nothing on sale');
   await tour.tap(billing.see);
   await tour.shoot('paywall-nothing-on-sale');
+});
+
+test('the next evening without a signal', async ({ tour, page }) => {
+  const { tabs, favorites, forecast, weather } = tour.texts;
+  await tour.start();
+  await tour.openTurbine('wea 07 v162');
+  await tour.tap(favorites.add);
+  await tour.back();
+  await tour.tap(tabs.Favorites, 'tab');
+  await tour.shoot('favorites-one');
+
+  await page.clock.setSystemTime(addDays(new Date(), 1).setUTCHours(19));
+  await tour.start({ network: '503', entitlement: 'active' });
+  await tour.tap(tabs.Favorites, 'tab');
+  await tour.shoot('favorites-evening');
+
+  await tour.tap(new RegExp(favorites.outlook.over));
+  await tour.shoot('forecast-week-evening');
+  await tour.tap(forecast.hour, 'radio');
+  await tour.tap(weather.refresh);
+  await tour.text(weather.refreshFailed).waitFor();
+  await tour.shoot('forecast-refresh-failed');
 });

@@ -19,6 +19,7 @@ import { dotted, siteOf } from '../../rules/turbineLabels';
 import { currentVerdict, currentWeather } from '../../rules/weather/current';
 import { isWithinLimit } from '../../rules/weather/verdict';
 import { standingWarnings, warningsCheck } from '../../rules/weather/warnings';
+import { useIsCramped } from '../../theme/useIsCramped';
 
 export function FavoriteCard({
   favorite: { turbine, isRegistered },
@@ -27,6 +28,7 @@ export function FavoriteCard({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const saved = useSavedWeather(turbine.id);
   const weather = isRegistered ? saved.data : null;
   const params = { turbineId: turbine.id };
@@ -42,8 +44,9 @@ export function FavoriteCard({
                 {siteOf(turbine)}
               </Text>
             </Column>
-            {weather && <Gust weather={weather} />}
+            {weather && !isCramped && <Gust weather={weather} />}
           </Row>
+          {weather && isCramped && <Gust weather={weather} />}
           {weather && <Standing weather={weather} />}
           {weather === null && (
             <Badge

@@ -7,12 +7,14 @@ import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useShowToast, useToast } from '../../contexts/ToastContext';
+import { useColors } from '../../theme/colors';
 import { radius, size, space } from '../../theme/metrics';
 
 /** Clears the tab bar as well as a screen's main button. */
 const LIFT = 92;
 
 export function ToastBar(): ReactElement | null {
+  const colors = useColors();
   const toast = useToast();
   const showToast = useShowToast();
   const bottom = useSafeAreaInsets().bottom + LIFT;
@@ -27,7 +29,7 @@ export function ToastBar(): ReactElement | null {
         gap="l"
         paddingX="l"
         paddingY="xs"
-        style={styles.bar}
+        style={[styles.bar, { borderColor: colors.panelAccent }]}
       >
         <Text variant="caption" weight="medium" color="onPanel" grow style={styles.message}>
           {message}
@@ -49,6 +51,6 @@ export function ToastBar(): ReactElement | null {
 
 const styles = StyleSheet.create({
   place: { position: 'absolute', left: space.l, right: space.l },
-  bar: { minHeight: size.control, borderRadius: radius.control },
+  bar: { minHeight: size.control, borderWidth: 2, borderRadius: radius.control },
   message: { paddingVertical: space.s },
 });
