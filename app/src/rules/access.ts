@@ -6,6 +6,9 @@ export const FREE_FORECAST_DAYS = 3;
 
 const ALLOWED: Record<PaidFeature, EntitlementStatus[]> = {
   forecast: ['trial', 'active'],
+  lmra: ['trial', 'active'],
+  pdf: ['trial', 'active'],
+  export: ['trial', 'active', 'expired'],
 };
 
 /** The one rule for who may use what. All that is not a paid feature is free. */

@@ -8,8 +8,14 @@ const limit = z.number().min(LOWEST_LIMIT_MS).max(HIGHEST_LIMIT_MS).catch(DEFAUL
 /** Each setting falls back to its default by itself, so one that is missing costs no other. */
 const settingsSchema = z.object({
   windLimitMs: limit,
+  activityLimitsMs: z
+    .object({ roof: limit, hub: limit, rope: limit })
+    .catch({ roof: DEFAULT_LIMIT_MS, hub: DEFAULT_LIMIT_MS, rope: DEFAULT_LIMIT_MS }),
   units: z.enum(['metric', 'imperial']).catch('metric'),
   language: z.enum(['system', 'de', 'en']).catch('system'),
+  company: z.string().catch(''),
+  companyContact: z.string().catch(''),
+  technician: z.string().catch(''),
 });
 
 export function readSettings(saved: unknown = {}): Settings {

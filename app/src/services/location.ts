@@ -7,12 +7,15 @@ import type { Fix, LocationService } from '../types/location';
 const GIVE_UP_AFTER_MS = 20_000;
 
 export const location: LocationService = {
-  async locate() {
+  async locate({ offersToSwitchOn } = { offersToSwitchOn: true }) {
     const { granted } = await Location.requestForegroundPermissionsAsync();
     if (!granted) return 'denied';
 
     // Lower accuracies use masts and Wi-Fi, of which a wind farm has none.
-    const position = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+    const position = Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: offersToSwitchOn,
+    });
     try {
       return toFix(await pTimeout(position, { milliseconds: GIVE_UP_AFTER_MS }));
     } catch {

@@ -11,7 +11,7 @@ export interface Offer {
   period: 'month' | 'year';
 }
 
-export type PaidFeature = 'forecast';
+export type PaidFeature = 'forecast' | 'lmra' | 'pdf' | 'export';
 
 /** A call that fails rejects and changes nothing. A purchase that the user cancels does not fail. */
 export interface Billing {

@@ -9,5 +9,5 @@ export type NoFix = 'denied' | 'unavailable';
 
 export interface LocationService {
   /** Asks for the permission if need be, and gives up when no position arrives. */
-  locate: () => Promise<Fix | NoFix>;
+  locate: (options?: { offersToSwitchOn: boolean }) => Promise<Fix | NoFix>;
 }

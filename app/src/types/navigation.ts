@@ -9,6 +9,7 @@ export type TabParams = {
   Map: undefined;
   Search: undefined;
   Favorites: undefined;
+  Jobs: undefined;
 };
 
 export type StackParams = {
@@ -17,6 +18,13 @@ export type StackParams = {
   SharedPosition: { bounds: Bounds };
   Turbine: { turbineId: string };
   Forecast: { turbineId: string };
+  NewJob: { turbineId?: string };
+  EditJob: { jobId: string };
+  Job: { jobId: string };
+  Photo: { jobId: string; photoId: string };
+  LmraForm: { jobId: string };
+  LmraRecord: { jobId: string; lmraId: string };
+  Report: { jobId: string; reportId: string };
   Settings: undefined;
   Paywall: { feature?: PaidFeature };
 };

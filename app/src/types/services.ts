@@ -2,10 +2,14 @@ import type { ComponentType } from 'react';
 
 import type { Api } from './api';
 import type { Billing } from './billing';
+import type { Camera, ShrinkPicture } from './camera';
 import type { Database } from './database';
+import type { DayPickerProps, Dialogs } from './dialogs';
+import type { Files, Sharing } from './files';
 import type { LocationService } from './location';
 import type { Position } from './map';
 import type { MapViewProps } from './mapView';
+import type { Printer } from './report';
 import type { Preferences } from './settings';
 
 /** Hand-offs to other apps. Each rejects when the phone has no app for it. */
@@ -32,11 +36,19 @@ export interface Services {
   workDb: Database;
   preferences: Preferences;
   location: LocationService;
+  files: Files;
+  camera: Camera;
+  shrinkPicture: ShrinkPicture;
+  printer: Printer;
+  sharing: Sharing;
+  dialogs: Dialogs;
   links: Links;
   MapView: ComponentType<MapViewProps>;
+  DayPicker: ComponentType<DayPickerProps>;
   /** Returns the function that stops listening. */
   watchConnection: (listener: (isOnline: boolean) => void) => () => void;
   /** Language codes, the user's favorite first. */
   phoneLanguages: () => string[];
   now: () => Date;
+  newId: () => string;
 }

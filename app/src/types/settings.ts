@@ -1,9 +1,12 @@
 import type { Language } from './language';
+import type { ExposedActivity } from './lmra';
+import type { Sender } from './report';
 
 export type Units = 'metric' | 'imperial';
 
-export interface Settings {
+export interface Settings extends Sender {
   windLimitMs: number;
+  activityLimitsMs: Record<ExposedActivity, number>;
   units: Units;
   language: Language | 'system';
 }

@@ -1,10 +1,16 @@
-import { type Conditions, type ForecastHour, noCalmerThan, type Weather } from '@turmlog/contract';
+import {
+  noCalmerThan,
+  type Conditions,
+  type ForecastHour,
+  type Weather,
+  type WeatherSnapshot,
+} from '@turmlog/contract';
 
+import { judgeGust, judgeGustOfAge } from './verdict';
+import { warningsCheck } from './warnings';
 import type { WeatherStamps } from '../../types/weather';
 import type { Verdict } from '../../types/wind';
 import { HOUR_MS, isWithinLast, MINUTE_MS } from '../time';
-import { isWithinLimit, judgeGust } from './verdict';
-import { warningsCheck } from './warnings';
 
 export const GROUND_WIND_HEIGHT_M = 10;
 const FRESH_FOR_MS = 30 * MINUTE_MS;
@@ -44,18 +50,24 @@ export function currentWeather(weather: Weather, now: Date): CurrentWeather {
   const hour = weather.hours.find((candidate) => isThisHour(candidate, now));
 
   if (!isFresh(snapshot, now)) {
-    return hour ? { ...hour, basis: 'savedForecast', visibilityM: null } : NOTHING_KNOWN;
+    if (!hour) return NOTHING_KNOWN;
+
+    return { ...raisedBySnapshot(hour, snapshot), basis: 'savedForecast', visibilityM: null };
   }
 
   // A rougher hour may have begun since the snapshot was made.
   return { ...noCalmerThan(hour ?? snapshot, snapshot), basis: 'fresh' };
 }
 
-/** An old gust can still warn, but it cannot clear. */
-export function currentVerdict(current: CurrentWeather, limitMs: number): Verdict {
-  const verdict = judgeGust(current.gustHubMs, limitMs);
+/** The snapshot covers a quarter of its hour, so it can raise a gust but not fill in for one. */
+export function raisedBySnapshot(hour: ForecastHour, snapshot: WeatherSnapshot): ForecastHour {
+  const isRaised = isThisHour(hour, new Date(snapshot.fetchedAt)) && hour.gustHubMs !== null;
 
-  return isWithinLimit(verdict) && current.basis !== 'fresh' ? 'outdated' : verdict;
+  return isRaised ? noCalmerThan(snapshot, hour) : hour;
+}
+
+export function currentVerdict(current: CurrentWeather, limitMs: number): Verdict {
+  return judgeGustOfAge(current.gustHubMs, limitMs, current.basis === 'fresh');
 }
 
 export function isThisHour({ time }: ForecastHour, now: Date): boolean {
@@ -65,12 +77,17 @@ export function isThisHour({ time }: ForecastHour, now: Date): boolean {
 }
 
 /** The start of the first of the next six hours whose gust is above the limit. */
-export function limitCrossing(weather: Weather, limitMs: number, now: Date): string | null {
+export function limitCrossing(
+  weather: Weather,
+  limitMs: number,
+  now: Date,
+  gust: 'gustHubMs' | 'gustMs' = 'gustHubMs',
+): string | null {
   const crossing = weather.hours.find((hour) => {
     const startsInMs = Date.parse(hour.time) - now.getTime();
     const isAhead = startsInMs > 0 && startsInMs <= LOOK_AHEAD_MS;
 
-    return isAhead && judgeGust(hour.gustHubMs, limitMs) === 'above';
+    return isAhead && judgeGust(hour[gust], limitMs) === 'above';
   });
 
   return crossing?.time ?? null;

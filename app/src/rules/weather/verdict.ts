@@ -10,6 +10,13 @@ export function judgeGust(gustMs: number | null, limitMs: number): Exclude<Verdi
   return gustMs + NEAR_WITHIN_METRES_A_SECOND >= limitMs ? 'near' : 'below';
 }
 
+/** An old gust can still warn, but it cannot clear. */
+export function judgeGustOfAge(gustMs: number | null, limitMs: number, isFresh: boolean): Verdict {
+  const verdict = judgeGust(gustMs, limitMs);
+
+  return isWithinLimit(verdict) && !isFresh ? 'outdated' : verdict;
+}
+
 export function isWithinLimit(verdict: Verdict): boolean {
   return verdict === 'below' || verdict === 'near';
 }

@@ -1,4 +1,72 @@
 export const workMigrations: string[] = [
   `CREATE TABLE history (turbineId TEXT PRIMARY KEY, query TEXT NOT NULL, at TEXT NOT NULL);`,
   `CREATE TABLE favorites (turbineId TEXT PRIMARY KEY, turbine TEXT NOT NULL, addedAt TEXT NOT NULL);`,
+
+  `CREATE TABLE jobs (
+     id TEXT PRIMARY KEY,
+     turbineId TEXT NOT NULL,
+     turbineLabel TEXT NOT NULL,
+     title TEXT NOT NULL,
+     taskType TEXT NOT NULL,
+     date TEXT NOT NULL,
+     status TEXT NOT NULL,
+     stateLeft TEXT,
+     createdAt TEXT NOT NULL,
+     updatedAt TEXT NOT NULL,
+     customer TEXT NOT NULL,
+     orderNumber TEXT NOT NULL,
+     turbine TEXT NOT NULL,
+     notes TEXT NOT NULL
+   );
+   CREATE TRIGGER jobKeepsItsTurbine BEFORE UPDATE OF turbineId, turbineLabel, turbine ON jobs
+   BEGIN SELECT RAISE(ABORT, 'The turbine of a job cannot be changed.'); END;
+
+   CREATE TABLE photos (
+     id TEXT PRIMARY KEY,
+     jobId TEXT NOT NULL REFERENCES jobs ON DELETE CASCADE,
+     sequence INTEGER NOT NULL,
+     filePath TEXT NOT NULL UNIQUE,
+     caption TEXT NOT NULL,
+     finding TEXT,
+     takenAt TEXT,
+     addedAt TEXT NOT NULL,
+     lat REAL,
+     lon REAL,
+     UNIQUE (jobId, sequence)
+   );
+   CREATE TABLE awaitedPictures (jobId TEXT PRIMARY KEY REFERENCES jobs ON DELETE CASCADE);
+
+   CREATE TABLE lmraDrafts (
+     jobId TEXT PRIMARY KEY REFERENCES jobs ON DELETE CASCADE,
+     form TEXT NOT NULL,
+     touchedAt TEXT NOT NULL
+   );
+   CREATE TABLE lmras (
+     jobId TEXT NOT NULL REFERENCES jobs ON DELETE CASCADE,
+     sequence INTEGER NOT NULL,
+     result TEXT NOT NULL,
+     activity TEXT NOT NULL,
+     submittedAt TEXT NOT NULL,
+     record TEXT NOT NULL,
+     PRIMARY KEY (jobId, sequence)
+   ) WITHOUT ROWID;
+   CREATE INDEX lmraOutcomes ON lmras (jobId, sequence, result, activity, submittedAt);
+   CREATE TRIGGER lmraIsNotUpdated BEFORE UPDATE ON lmras
+   BEGIN SELECT RAISE(ABORT, 'A submitted LMRA cannot be altered.'); END;
+   CREATE TRIGGER lmraIsNotReplaced BEFORE INSERT ON lmras
+   WHEN EXISTS (SELECT 1 FROM lmras WHERE jobId = NEW.jobId AND sequence = NEW.sequence)
+   BEGIN SELECT RAISE(ABORT, 'A submitted LMRA cannot be altered.'); END;
+   CREATE TRIGGER lmraGoesOnlyWithItsJob BEFORE DELETE ON lmras
+   WHEN EXISTS (SELECT 1 FROM jobs WHERE id = OLD.jobId)
+   BEGIN SELECT RAISE(ABORT, 'A submitted LMRA cannot be altered.'); END;
+
+   CREATE TABLE reports (
+     id TEXT PRIMARY KEY,
+     jobId TEXT NOT NULL REFERENCES jobs ON DELETE CASCADE,
+     filePath TEXT NOT NULL UNIQUE,
+     sizeBytes INTEGER NOT NULL,
+     createdAt TEXT NOT NULL
+   );
+   CREATE INDEX reportsOfJob ON reports (jobId);
+   CREATE TABLE logo (dataUrl TEXT NOT NULL);`,
 ];

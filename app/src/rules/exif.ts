@@ -1,0 +1,48 @@
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import { z } from 'zod';
+
+import { ageMs } from './time';
+import type { Exif } from '../types/camera';
+import type { Position } from '../types/map';
+
+const timeSchema = z.object({
+  DateTimeOriginal: z.string(),
+  OffsetTimeOriginal: z
+    .string()
+    .regex(/^[+-]\d\d:\d\d$/)
+    .catch(''),
+});
+
+const positionSchema = z.object({
+  GPSLatitude: z.number().min(-90).max(90),
+  GPSLongitude: z.number().min(-180).max(180),
+  GPSLatitudeRef: z.string().optional(),
+  GPSLongitudeRef: z.string().optional(),
+});
+
+/** Without an offset the time is read in the phone's zone, which is what its camera writes. */
+export function exifTime(exif: Exif, now: Date): string | null {
+  const { data } = timeSchema.safeParse(exif);
+  if (!data) return null;
+
+  const { DateTimeOriginal: clock, OffsetTimeOriginal: offset } = data;
+  const time = parse(clock + offset, `yyyy:MM:dd HH:mm:ss${offset && 'XXX'}`, now);
+  if (!isValid(time)) return null;
+
+  const isInFuture = ageMs(time.toISOString(), now) === null;
+
+  return isInFuture ? null : time.toISOString();
+}
+
+export function exifPosition(exif: Exif): Position | null {
+  const { data } = positionSchema.safeParse(exif);
+  // Android writes zeros over a position that it withholds.
+  if (!data || (data.GPSLatitude === 0 && data.GPSLongitude === 0)) return null;
+
+  // Android's values have their sign already, and those of iOS do not.
+  return {
+    lat: data.GPSLatitudeRef === 'S' ? -Math.abs(data.GPSLatitude) : data.GPSLatitude,
+    lon: data.GPSLongitudeRef === 'W' ? -Math.abs(data.GPSLongitude) : data.GPSLongitude,
+  };
+}

@@ -1,0 +1,28 @@
+import slugify from 'slugify';
+
+import { siteOf } from './turbineLabels';
+import type { Job } from '../types/job';
+
+const LONGEST_PART = 40;
+
+/** Such as 2027-01-07_Windpark-Nordfeld_WEA-07_Flange-check.pdf, with _2 if that name is taken. */
+export function reportFileName({ date, turbine, title }: Job, taken: string[]): string {
+  const stem = [date, siteOf(turbine), turbine.name, title].map(harmless).filter(Boolean).join('_');
+  // The office's computer may not tell capitals apart.
+  const takenNames = new Set(taken.map((name) => name.toLowerCase()));
+
+  let name = `${stem}.pdf`;
+  for (let copy = 2; takenNames.has(name.toLowerCase()); copy++) name = `${stem}_${copy}.pdf`;
+
+  return name;
+}
+
+export function fileNameOf(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+function harmless(text: string): string {
+  const words = text.replace(/[\p{Punctuation}\p{Symbol}]/gu, ' ');
+
+  return slugify(words, { locale: 'de', strict: true }).slice(0, LONGEST_PART);
+}

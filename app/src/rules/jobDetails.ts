@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import { TASK_TYPES, type JobDetails } from '../types/job';
+
+export const LONGEST_JOB_TEXT = 80;
+
+const line = z.string().normalize().trim().max(LONGEST_JOB_TEXT);
+
+export const jobDetailsSchema = z.object({
+  title: line.min(1),
+  taskType: z.enum(TASK_TYPES),
+  date: z.iso.date(),
+  customer: line,
+  orderNumber: line,
+}) satisfies z.ZodType<JobDetails>;

@@ -1,0 +1,38 @@
+import type { Weather } from '@turmlog/contract';
+
+import { namedCrew } from './crew';
+import { limitFor, type Limits } from './limit';
+import { repliesOf } from './questions';
+import { weatherFor } from './weather';
+import { weighReading, windReasons } from './wind';
+import type { Assessment, LmraForm } from '../../types/lmra';
+
+/** All that decides an LMRA besides its form. */
+export interface Situation {
+  limits: Limits;
+  /** The latest that the phone has, however old. */
+  weather: Weather | null;
+  now: Date;
+}
+
+/** Null until an activity is chosen. Having no reason to stop is a go only once no gap is left. */
+export function assess(form: LmraForm, situation: Situation): Assessment | null {
+  const { activity } = form;
+  if (activity === null) return null;
+
+  const crew = namedCrew(form.crew);
+  const answers = repliesOf(form);
+  const limitMs = limitFor(activity, situation.limits, form.liftLimit);
+  const weather =
+    situation.weather && weatherFor(activity, situation.weather, limitMs, situation.now);
+  const expected = { activity, limitMs, weather };
+  const reading = weighReading(form.reading, expected);
+
+  const reasons = windReasons(reading, expected);
+  if (weather?.thunderstormWarning === 'inForce') reasons.push('thunderstormWarning');
+  if (weather?.thunder) reasons.push('thunderForecast');
+  if (answers.some(({ answer }) => answer === 'no')) reasons.push('answeredNo');
+  if (activity !== 'ground' && crew.length < 2) reasons.push('crewTooSmall');
+
+  return { ...expected, crew, answers, reading, windNote: form.reading.note.trim(), reasons };
+}

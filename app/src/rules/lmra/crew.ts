@@ -1,0 +1,11 @@
+/** The people who are named. A field without a letter names nobody, and a name counts once. */
+export function namedCrew(fields: string[]): string[] {
+  const names = fields
+    .map((field) => field.normalize().trim().replace(/\s+/g, ' '))
+    .filter((name) => /\p{Letter}/u.test(name));
+
+  return names.filter(
+    (name, index) =>
+      names.findIndex((other) => other.toLowerCase() === name.toLowerCase()) === index,
+  );
+}

@@ -1,0 +1,15 @@
+import type { Activity } from '../../types/lmra';
+import type { Settings } from '../../types/settings';
+import { parseLimit } from '../weather/limit';
+
+export type Limits = Pick<Settings, 'windLimitMs' | 'activityLimitsMs'>;
+
+/** Null for a lift, until the limit from its plan is typed. */
+export function limitFor(activity: Activity, limits: Limits, liftLimit: string): number | null {
+  if (activity === 'ground' || activity === 'tower') return limits.windLimitMs;
+
+  const ownMs =
+    activity === 'crane' ? parseLimit(liftLimit).value : limits.activityLimitsMs[activity];
+
+  return ownMs === null ? null : Math.min(limits.windLimitMs, ownMs);
+}

@@ -1,0 +1,17 @@
+import type { PictureSize } from '../types/camera';
+
+export const MOST_PHOTOS = 50;
+
+export const LONGEST_CAPTION = 200;
+
+export const PHOTO_SIZE: PictureSize = { longEdgePx: 1600, format: 'jpeg', quality: 0.8 };
+
+/** What fits, and how many characters the whole text has. An emoji is never cut in half. */
+export function fitCaption(text: string): { caption: string; length: number } {
+  const characters = Array.from(text.normalize().trim());
+
+  return {
+    caption: characters.slice(0, LONGEST_CAPTION).join(''),
+    length: characters.length,
+  };
+}

@@ -1,0 +1,52 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { Files } from '../types/files';
+
+/* eslint-disable @typescript-eslint/require-await -- Some calls of expo-file-system throw at once, and our callers expect a rejection. */
+
+export const files: Files = {
+  uriOf: (path) => new File(Paths.document, path).uri,
+
+  async keep(uri, path) {
+    const destination = new File(Paths.document, path);
+
+    destination.parentDirectory.create({ idempotent: true });
+    // A file that is in the way has no row. It is left from a write that failed.
+    await new File(uri).move(destination, { overwrite: true });
+  },
+
+  async list(folder) {
+    const directory = new Directory(Paths.document, folder);
+
+    return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
+  },
+
+  async remove(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
+  sizeOf: (uri) => new File(uri).size,
+  readBytes: (uri) => new File(uri).bytes(),
+  readBase64: (uri) => new File(uri).base64(),
+
+  // An export outlives its share sheet, because on Android the other app reads it afterwards.
+  async startExport(name) {
+    const directory = new Directory(Paths.cache, 'export');
+    if (directory.exists) directory.delete();
+    directory.create();
+
+    const file = new File(directory, name);
+    file.create();
+    const handle = file.open();
+
+    return {
+      append: (bytes) => handle.writeBytes(bytes),
+      async close() {
+        handle.close();
+
+        return file.uri;
+      },
+    };
+  },
+};

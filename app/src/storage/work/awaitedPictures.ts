@@ -1,0 +1,19 @@
+import type { Database, SqlReader } from '../../types/database';
+import type { Job } from '../../types/job';
+
+// Android may kill the app while the camera or the gallery is open. This note outlives that, and
+// tells the next start which job the pictures were meant for.
+
+/** Null when no job awaits any. */
+export async function setJobAwaitingPictures(db: Database, jobId: string | null): Promise<void> {
+  await db.write(async (transaction) => {
+    await transaction.execAsync('DELETE FROM awaitedPictures');
+    await transaction.runAsync('INSERT INTO awaitedPictures SELECT id FROM jobs WHERE id = ?', [
+      jobId,
+    ]);
+  });
+}
+
+export function findJobAwaitingPictures(db: SqlReader): Promise<Pick<Job, 'id' | 'title'> | null> {
+  return db.getFirstAsync('SELECT id, title FROM jobs JOIN awaitedPictures ON jobId = id', []);
+}

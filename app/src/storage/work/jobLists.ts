@@ -1,0 +1,43 @@
+import type { SqlReader } from '../../types/database';
+import type { JobSummary } from '../../types/job';
+import type { LmraOutcome } from '../../types/lmra';
+
+type SummaryRow = Omit<JobSummary, 'latestLmra'> & (LmraOutcome | Record<keyof LmraOutcome, null>);
+
+/** Open jobs before done ones, and the newest first. Without a turbine, those of all turbines. */
+export async function listJobs(
+  db: SqlReader,
+  turbineId: string | null = null,
+): Promise<JobSummary[]> {
+  const rows = await db.getAllAsync<SummaryRow>(
+    `SELECT id, title, taskType, date, status, turbineLabel, result, activity, submittedAt,
+            (SELECT count(*) FROM photos WHERE jobId = jobs.id) AS photoCount,
+            (SELECT count(*) FROM reports WHERE jobId = jobs.id) AS reportCount
+     FROM jobs
+     LEFT JOIN lmras ON lmras.jobId = jobs.id
+       AND sequence = (SELECT max(sequence) FROM lmras WHERE jobId = jobs.id)
+     WHERE $turbineId IS NULL OR turbineId = $turbineId
+     ORDER BY status = 'done', date DESC, createdAt DESC`,
+    { $turbineId: turbineId },
+  );
+
+  return rows.map(({ result, activity, submittedAt, ...job }) => ({
+    ...job,
+    latestLmra: result === null ? null : { result, activity, submittedAt },
+  }));
+}
+
+/** The turbines that have an open job, first those whose job is nearest to the day. */
+export async function listOpenJobTurbineIds(
+  db: SqlReader,
+  day: string,
+  most: number,
+): Promise<string[]> {
+  const rows = await db.getAllAsync<{ turbineId: string }>(
+    `SELECT turbineId FROM jobs WHERE status = 'open'
+     GROUP BY turbineId ORDER BY min(abs(julianday(date) - julianday(?))) LIMIT ?`,
+    [day, most],
+  );
+
+  return rows.map(({ turbineId }) => turbineId);
+}

@@ -1,0 +1,67 @@
+import { turbineSchema } from '@turmlog/contract';
+
+import { removeKeptFiles, type KeptFile, type WorkStore } from './keptFiles';
+import { listLmras } from './lmras';
+import { listPhotos } from './photos';
+import { insertRow, updateRow } from './rows';
+import { nameAndSite } from '../../rules/turbineLabels';
+import type { Database, SqlReader } from '../../types/database';
+import type { Job, JobDetails, JobProgress, WholeJob } from '../../types/job';
+
+export async function addJob(db: Database, job: Job): Promise<void> {
+  await db.write((transaction) =>
+    insertRow(transaction, 'jobs', {
+      ...job,
+      turbineId: job.turbine.id,
+      turbineLabel: nameAndSite(job.turbine),
+      turbine: JSON.stringify(job.turbine),
+    }),
+  );
+}
+
+export async function findJob(db: SqlReader, id: string): Promise<Job | null> {
+  const row = await db.getFirstAsync<Omit<Job, 'turbine'> & { turbine: string }>(
+    `SELECT id, turbine, title, taskType, date, customer, orderNumber, status, notes, stateLeft,
+            createdAt, updatedAt
+     FROM jobs WHERE id = ?`,
+    [id],
+  );
+
+  return row && { ...row, turbine: turbineSchema.parse(JSON.parse(row.turbine)) };
+}
+
+/** Waits for the writes before it, so that it has the last letter that was typed. */
+export function readWholeJob(db: Database, id: string): Promise<WholeJob> {
+  return db.write(async (transaction) => {
+    const job = await findJob(transaction, id);
+    if (job === null) throw new Error('The job has been deleted.');
+
+    return {
+      job,
+      lmras: await listLmras(transaction, id),
+      photos: await listPhotos(transaction, id),
+    };
+  });
+}
+
+export type JobChange = Partial<JobDetails & JobProgress>;
+
+export function changeJob(db: Database, id: string, change: JobChange, now: Date): Promise<void> {
+  return updateRow(db, 'jobs', id, { ...change, updatedAt: now.toISOString() });
+}
+
+/** Its photos, LMRAs and PDFs go with it. */
+export async function deleteJob({ workDb, files }: WorkStore, id: string): Promise<void> {
+  const kept = await workDb.write(async (transaction) => {
+    const ofJob = await transaction.getAllAsync<KeptFile>(
+      `SELECT filePath FROM photos WHERE jobId = $id
+       UNION ALL SELECT filePath FROM reports WHERE jobId = $id`,
+      { $id: id },
+    );
+    await transaction.runAsync('DELETE FROM jobs WHERE id = ?', [id]);
+
+    return ofJob;
+  });
+
+  await removeKeptFiles(files, kept);
+}

@@ -1,0 +1,40 @@
+import { removeKeptFiles, REPORT_FOLDER, type KeptFile, type WorkStore } from './keptFiles';
+import { insertRow } from './rows';
+import { fileNameOf, reportFileName } from '../../rules/fileNames';
+import type { SqlReader } from '../../types/database';
+import type { Job } from '../../types/job';
+import type { PdfReport } from '../../types/report';
+
+/** The newest first. */
+export function listReports(db: SqlReader, jobId: string): Promise<PdfReport[]> {
+  return db.getAllAsync<PdfReport>(
+    'SELECT id, jobId, filePath, sizeBytes, createdAt FROM reports WHERE jobId = ? ORDER BY createdAt DESC',
+    [jobId],
+  );
+}
+
+/** Takes over the temporary PDF at `uri`, under a name that no other report has. */
+export function addReport(
+  { workDb, files }: WorkStore,
+  { id, job, createdAt }: { id: string; job: Job; createdAt: string },
+  uri: string,
+): Promise<PdfReport> {
+  return workDb.write(async (transaction) => {
+    const others = await transaction.getAllAsync<KeptFile>('SELECT filePath FROM reports', []);
+    const taken = others.map(({ filePath }) => fileNameOf(filePath));
+    const filePath = `${REPORT_FOLDER}/${reportFileName(job, taken)}`;
+    const report = { id, jobId: job.id, filePath, sizeBytes: files.sizeOf(uri), createdAt };
+
+    await files.keep(uri, filePath);
+    await insertRow(transaction, 'reports', report);
+
+    return report;
+  });
+}
+
+export async function deleteReport({ workDb, files }: WorkStore, report: PdfReport): Promise<void> {
+  await workDb.write((transaction) =>
+    transaction.runAsync('DELETE FROM reports WHERE id = ?', [report.id]),
+  );
+  await removeKeptFiles(files, [report]);
+}

@@ -1,0 +1,42 @@
+import type { Database, SqlDriver, SqlReader, SqlValue } from '../../types/database';
+
+/** Its keys are names of columns. They come from the code, never from the user. */
+type Columns = Record<string, SqlValue>;
+
+type Table = 'jobs' | 'photos' | 'lmras' | 'reports';
+
+export async function insertRow(transaction: SqlDriver, table: Table, row: Columns): Promise<void> {
+  const names = Object.keys(row);
+
+  await transaction.runAsync(
+    `INSERT INTO ${table} (${names.join()}) VALUES (${names.map(() => '?').join()})`,
+    Object.values(row),
+  );
+}
+
+/** Writes only the given columns, so that two changes to one row never undo each other. */
+export async function updateRow(
+  db: Database,
+  table: Table,
+  id: string,
+  change: Columns,
+): Promise<void> {
+  const assignments = Object.keys(change).map((name) => `${name} = ?`);
+
+  await db.write((transaction) =>
+    transaction.runAsync(`UPDATE ${table} SET ${assignments.join()} WHERE id = ?`, [
+      ...Object.values(change),
+      id,
+    ]),
+  );
+}
+
+/** A job's rows are ordered by this and not by their time, because a phone's clock can be set back. */
+export async function nextSequence(db: SqlReader, table: Table, jobId: string): Promise<number> {
+  const row = await db.getFirstAsync<{ last: number | null }>(
+    `SELECT max(sequence) AS last FROM ${table} WHERE jobId = ?`,
+    [jobId],
+  );
+
+  return (row?.last ?? 0) + 1;
+}

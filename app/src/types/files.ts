@@ -1,0 +1,27 @@
+export interface FileWriter {
+  append: (bytes: Uint8Array) => Promise<void>;
+  /** Gives the file's URI. */
+  close: () => Promise<string>;
+}
+
+/** A path is relative to the documents folder and may be stored. A URI is absolute and may not. */
+export interface Files {
+  uriOf: (path: string) => string;
+  /** Moves a temporary file into the documents folder. */
+  keep: (uri: string, path: string) => Promise<void>;
+  /** The paths of the files that are kept in a folder. */
+  list: (folder: string) => Promise<string[]>;
+  /** Does nothing where there is no such file. */
+  remove: (uri: string) => Promise<void>;
+  sizeOf: (uri: string) => number;
+  readBytes: (uri: string) => Promise<Uint8Array>;
+  readBase64: (uri: string) => Promise<string>;
+  /** Begins a temporary file to share, and removes the one before it. */
+  startExport: (name: string) => Promise<FileWriter>;
+}
+
+export interface Sharing {
+  /** Rejects when the phone has no app that shows a PDF. */
+  preview: (uri: string) => Promise<void>;
+  share: (uri: string, kind: 'pdf' | 'zip') => Promise<void>;
+}

@@ -1,0 +1,107 @@
+import { z } from 'zod';
+
+export const ACTIVITIES = ['ground', 'tower', 'roof', 'hub', 'rope', 'crane'] as const;
+export type Activity = (typeof ACTIVITIES)[number];
+
+/** These have a wind limit of their own in Settings. */
+export const EXPOSED_ACTIVITIES = ['roof', 'hub', 'rope'] as const;
+export type ExposedActivity = (typeof EXPOSED_ACTIVITIES)[number];
+
+export const READING_SOURCES = ['turbine', 'controlRoom', 'crane', 'handHeld'] as const;
+export type ReadingSource = (typeof READING_SOURCES)[number];
+
+const answerSchema = z.enum(['yes', 'no', 'na']);
+export type Answer = z.infer<typeof answerSchema>;
+
+const replySchema = z.object({
+  questionId: z.string(),
+  answer: answerSchema.nullable(),
+  note: z.string(),
+});
+
+/** As the crew filled it in, with numbers still as they were typed. */
+export const lmraFormSchema = z.object({
+  activity: z.enum(ACTIVITIES).nullable(),
+  crew: z.array(z.string()),
+  liftLimit: z.string(),
+  reading: z.object({
+    gust: z.string(),
+    source: z.enum(READING_SOURCES).nullable(),
+    note: z.string(),
+  }),
+  /** By the question's id, like the notes. */
+  answers: z.record(z.string(), answerSchema),
+  notes: z.record(z.string(), z.string()),
+  confirmed: z.boolean(),
+});
+export type LmraForm = z.infer<typeof lmraFormSchema>;
+
+export interface LmraDraft {
+  form: LmraForm;
+  touchedAt: string;
+}
+
+const stopReasonSchema = z.enum([
+  'answeredNo',
+  'readingAboveLimit',
+  'forecastAboveLimit',
+  'gustUnknown',
+  'thunderstormWarning',
+  'thunderForecast',
+  'crewTooSmall',
+]);
+export type StopReason = z.infer<typeof stopReasonSchema>;
+
+/** What the phone knew about the weather of this hour. */
+const lmraWeatherSchema = z.object({
+  source: z.string(),
+  fetchedAt: z.string(),
+  isFresh: z.boolean(),
+  heightM: z.number(),
+  heightBasis: z.enum(['ground', 'calculated', 'estimated']),
+  /** At `heightM`, like the mean wind. */
+  gustMs: z.number().nullable(),
+  windMs: z.number().nullable(),
+  tempC: z.number().nullable(),
+  precipMm: z.number().nullable(),
+  visibilityM: z.number().nullable(),
+  icing: z.enum(['unlikely', 'possible', 'likely', 'unknown']),
+  thunder: z.boolean().nullable(),
+  thunderstormWarning: z.enum(['inForce', 'none', 'notChecked', 'notCovered']),
+  /** When the gust goes above the limit, if it does within six hours. */
+  limitCrossingAt: z.string().nullable(),
+});
+export type LmraWeather = z.infer<typeof lmraWeatherSchema>;
+
+const measuredGustSchema = z.object({
+  gustMs: z.number(),
+  source: z.enum(READING_SOURCES),
+  /** Whether it clears the wind, and otherwise why not. */
+  standing: z.enum(['clears', 'aboveLimit', 'wrongSource', 'iced', 'needsNote', 'noLimit']),
+});
+export type MeasuredGust = z.infer<typeof measuredGustSchema>;
+
+const assessmentSchema = z.object({
+  activity: z.enum(ACTIVITIES),
+  crew: z.array(z.string()),
+  /** Null for a lift without the limit from its plan. */
+  limitMs: z.number().nullable(),
+  weather: lmraWeatherSchema.nullable(),
+  reading: measuredGustSchema.nullable(),
+  windNote: z.string(),
+  answers: z.array(replySchema),
+  reasons: z.array(stopReasonSchema),
+});
+export type Assessment = z.infer<typeof assessmentSchema>;
+
+/** A submitted LMRA. Stored ones are never rewritten, so a new field here must be optional. */
+export const lmraSchema = assessmentSchema.extend({
+  id: z.string(),
+  jobId: z.string(),
+  answers: z.array(replySchema.extend({ wording: z.object({ en: z.string(), de: z.string() }) })),
+  result: z.enum(['go', 'stop']),
+  submittedAt: z.string(),
+});
+export type Lmra = z.infer<typeof lmraSchema>;
+
+export type LmraOutcome = Pick<Lmra, 'result' | 'activity' | 'submittedAt'>;
