@@ -12,7 +12,8 @@ const MAY_IMPORT = {
   contexts: ['types', 'rules'],
   services: ['types', 'rules', 'theme'],
   components: ['types', 'rules', 'i18n', 'theme'],
-  hooks: ['types', 'rules', 'i18n', 'storage', 'contexts'],
+  report: ['types', 'rules', 'i18n', 'theme'],
+  hooks: ['types', 'rules', 'i18n', 'storage', 'report', 'contexts'],
   screens: ['types', 'rules', 'i18n', 'theme', 'components', 'hooks', 'contexts'],
 };
 

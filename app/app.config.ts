@@ -46,10 +46,18 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Turmlog shows the turbines around you. Your position stays on this phone.',
+          'Turmlog shows the turbines around you and notes where a photo was taken. A position leaves this phone only in a report that you share.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Turmlog takes photos of your work for the job’s report.',
+        photosPermission: 'Turmlog adds the photos that you choose to a job.',
+        microphonePermission: false,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: settings.GOOGLE_MAPS_ANDROID_KEY }],

@@ -5,7 +5,7 @@ const [ignoredModules, ...otherIgnored] = transformIgnorePatterns;
 const common = {
   resolver: 'react-native-reanimated/jest/resolver',
   transformIgnorePatterns: [
-    ignoredModules.replace('(?!(', '(?!(@shopify/flash-list|p-timeout|p-map|'),
+    ignoredModules.replace('(?!(', '(?!(@shopify/flash-list|p-timeout|p-map|escape-goat|'),
     ...otherIgnored,
   ],
 };

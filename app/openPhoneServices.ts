@@ -1,11 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { camera } from './src/services/camera';
 import { watchConnection } from './src/services/connection';
+import { dialogs } from './src/services/dialogs';
+import { files } from './src/services/files';
 import { links } from './src/services/links';
 import { location } from './src/services/location';
 import { PhoneMap } from './src/services/map/PhoneMap';
+import { PhoneDayPicker } from './src/services/PhoneDayPicker';
+import { printer } from './src/services/printer';
+import { sharing } from './src/services/sharing';
+import { shrinkPicture } from './src/services/shrinkPicture';
 import { openDatabases } from './src/storage/openDatabases';
 import type { Services } from './src/types/services';
 
@@ -17,10 +25,18 @@ export async function openPhoneServices(): Promise<
     ...(await openDatabases(openDatabaseAsync)),
     preferences: AsyncStorage,
     location,
+    files,
+    camera,
+    shrinkPicture,
+    printer,
+    sharing,
+    dialogs,
     links,
     MapView: PhoneMap,
+    DayPicker: PhoneDayPicker,
     watchConnection,
     phoneLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
     now: () => new Date(),
+    newId: randomUUID,
   };
 }

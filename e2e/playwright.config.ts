@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-import { chromiumOptions } from './chromium.ts';
+import { requireChromium } from './chromium.ts';
 
 export default defineConfig({
   globalSetup: path.join(import.meta.dirname, 'prepare.ts'),
@@ -12,7 +12,7 @@ export default defineConfig({
   expect: { timeout: 60_000 },
   reporter: 'list',
   use: {
-    launchOptions: chromiumOptions(),
+    launchOptions: requireChromium(),
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-GB',

@@ -4,14 +4,23 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { useWatchEntitlement } from './hooks/useEntitlement';
+import { useRecovery } from './hooks/useRecovery';
 import { useWeatherAhead } from './hooks/useWeatherAhead';
 import { FavoritesScreen } from './screens/Favorites/FavoritesScreen';
 import { ForecastScreen } from './screens/Forecast/ForecastScreen';
 import { ScreenFrame } from './screens/Frame/ScreenFrame';
 import { TabBar } from './screens/Frame/TabBar';
+import { JobScreen } from './screens/Job/JobScreen';
+import { EditJobScreen } from './screens/JobForm/EditJobScreen';
+import { NewJobScreen } from './screens/JobForm/NewJobScreen';
+import { JobsScreen } from './screens/Jobs/JobsScreen';
+import { LmraFormScreen } from './screens/LmraForm/LmraFormScreen';
+import { LmraRecordScreen } from './screens/LmraRecord/LmraRecordScreen';
 import { ManufacturersScreen } from './screens/Manufacturers/ManufacturersScreen';
 import { MapScreen } from './screens/Map/MapScreen';
 import { PaywallScreen } from './screens/Paywall/PaywallScreen';
+import { PhotoScreen } from './screens/Photo/PhotoScreen';
+import { ReportScreen } from './screens/Report/ReportScreen';
 import { SearchScreen } from './screens/Search/SearchScreen';
 import { SettingsScreen } from './screens/Settings/SettingsScreen';
 import { SharedPositionScreen } from './screens/SharedPosition/SharedPositionScreen';
@@ -37,6 +46,13 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="SharedPosition" component={SharedPositionScreen} />
         <Stack.Screen name="Turbine" component={TurbineScreen} />
         <Stack.Screen name="Forecast" component={ForecastScreen} />
+        <Stack.Screen name="NewJob" component={NewJobScreen} />
+        <Stack.Screen name="EditJob" component={EditJobScreen} />
+        <Stack.Screen name="Job" component={JobScreen} />
+        <Stack.Screen name="Photo" component={PhotoScreen} />
+        <Stack.Screen name="LmraForm" component={LmraFormScreen} />
+        <Stack.Screen name="LmraRecord" component={LmraRecordScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Manufacturers" component={ManufacturersScreen} />
@@ -54,6 +70,7 @@ function Tabs(): ReactElement {
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Favorites" component={FavoritesScreen} />
+      <Tab.Screen name="Jobs" component={JobsScreen} />
     </Tab.Navigator>
   );
 }
@@ -62,6 +79,7 @@ function Tabs(): ReactElement {
 function BackgroundWork(): null {
   useWatchEntitlement();
   useWeatherAhead();
+  useRecovery();
 
   return null;
 }

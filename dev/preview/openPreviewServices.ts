@@ -1,16 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { BrowserDayPicker, browserDialogs } from './browserDialogs';
+import { openBrowserFiles } from './browserFiles';
+import { browserLinks } from './browserLinks';
+import { browserPrinting } from './browserPrinting';
+import { PreviewMap } from './map/PreviewMap';
+import { switchedBilling } from './switchedBilling';
+import { switchedCamera } from './switchedCamera';
+import { switchedLocation } from './switchedLocation';
+import { readSwitch, switches, watchSwitch } from './switches';
 import { createApi } from '../../app/src/services/api';
 import { openDatabases } from '../../app/src/storage/openDatabases';
 import type { SqlDriver } from '../../app/src/types/database';
 import type { Services } from '../../app/src/types/services';
 import { PORTS } from '../ports';
-import { browserLinks } from './browserLinks';
-import { PreviewMap } from './map/PreviewMap';
-import { switchedBilling } from './switchedBilling';
-import { switchedLocation } from './switchedLocation';
-import { readSwitch, switches, watchSwitch } from './switches';
 import { samplePublisher } from '../stand-ins/samplePublisher';
 
 const serverUrl = `http://${window.location.hostname}:${switches.getState().port ?? PORTS.server}`;
@@ -21,18 +25,26 @@ export async function openPreviewServices(): Promise<Services> {
   await switchServer('weather', readSwitch('weather'));
   await switchServer('fault', readSwitch('network'));
 
+  const files = await openBrowserFiles();
+
   return {
     ...(await openDatabases(openBrowserSqlite)),
+    ...switchedCamera(files),
+    ...browserPrinting(serverUrl, files),
+    files,
     api: createApi(serverUrl),
     billing: switchedBilling(),
     publisher: samplePublisher,
     preferences: AsyncStorage,
     location: switchedLocation,
     links: browserLinks,
+    dialogs: browserDialogs,
     MapView: PreviewMap,
+    DayPicker: BrowserDayPicker,
     watchConnection,
     phoneLanguages: () => [readSwitch('language') ?? '', ...navigator.language.split('-')],
     now: () => new Date(),
+    newId: () => crypto.randomUUID(),
   };
 }
 

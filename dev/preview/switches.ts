@@ -6,6 +6,8 @@ export const SWITCHES = {
   entitlement: ['none', 'trial', 'active', 'expired'],
   store: ['works', 'fails', 'has a purchase', 'nothing on sale'],
   location: ['granted', 'denied', 'unavailable'],
+  camera: ['granted', 'denied'],
+  storage: ['free', 'full'],
   language: ['browser', 'en', 'de'],
 };
 

@@ -50,6 +50,10 @@ export class Tour {
     return this.page.getByRole(role, { name }).first().click();
   }
 
+  fill(label: string, text: string): Promise<void> {
+    return this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
+  }
+
   async search(query: string): Promise<void> {
     await this.tap(this.texts.tabs.Search, 'tab');
     await this.page.getByRole('searchbox').fill(query);

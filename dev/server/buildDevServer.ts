@@ -7,6 +7,7 @@ import { findTurbine } from '../../server/src/db/turbines.ts';
 import { liveProviders } from '../../server/src/providers/liveProviders.ts';
 import { sampleProviders } from '../samples/providers.ts';
 import { addFaultSwitch } from '../stand-in-api/faults.ts';
+import { addPrinter } from '../stand-in-api/printer.ts';
 import { addWeatherSwitch } from '../stand-in-api/weatherSwitch.ts';
 
 /** These allow trying things out, but not an app in production. */
@@ -25,6 +26,7 @@ export function buildDevServer(databaseUrl: string, { live = false } = {}): Fast
     log: { level: 'warn', stream: process.stdout },
   });
   addFaultSwitch(server);
+  addPrinter(server);
   addWeatherSwitch(server, (id) => findTurbine(pool, id));
   server.addHook('onClose', () => pool.end());
 

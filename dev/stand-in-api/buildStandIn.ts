@@ -8,6 +8,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { addFaultSwitch } from './faults.ts';
+import { addPrinter } from './printer.ts';
 import { addWeatherSwitch, sampleTurbineWeather } from './weatherSwitch.ts';
 import { ROWS_PER_PAGE } from '../../server/src/db/turbinePages.ts';
 import type { TurbineFacts } from '../../server/src/db/turbines.ts';
@@ -22,6 +23,7 @@ export function buildStandIn(facts: TurbineFacts[]): FastifyInstance {
   const server = Fastify({ forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);
   addFaultSwitch(server);
+  addPrinter(server);
   addWeatherSwitch(server, (id) => Promise.resolve(findTurbine(id)));
 
   server.get('/turbines/version', () => ({ datasetVersion: DATASET_VERSION }));

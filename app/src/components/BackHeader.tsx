@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import type { ColorName } from '../theme/colors';
 import { size } from '../theme/metrics';
 
 interface Props extends PropsWithChildren {
@@ -11,10 +12,19 @@ interface Props extends PropsWithChildren {
   subtitle?: string;
   /** A sheet closes, where a page goes back. */
   isSheet?: boolean;
+  /** For a header on a coloured ground. */
+  color?: ColorName;
   onBack: () => void;
 }
 
-export function BackHeader({ title, subtitle, isSheet, onBack, children }: Props): ReactElement {
+export function BackHeader({
+  title,
+  subtitle,
+  isSheet,
+  color,
+  onBack,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -22,16 +32,17 @@ export function BackHeader({ title, subtitle, isSheet, onBack, children }: Props
       <IconButton
         icon={isSheet ? 'close' : 'arrow-left'}
         label={t(isSheet ? 'common.close' : 'common.back')}
+        color={color}
         onPress={onBack}
       />
       <Column grow>
         {title !== undefined && (
-          <Text role="heading" variant="label" numberOfLines={2}>
+          <Text role="heading" variant="label" color={color} numberOfLines={2}>
             {title}
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color={color ?? 'textMuted'} numberOfLines={1}>
             {subtitle}
           </Text>
         )}

@@ -1,14 +1,15 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { Row } from './Layout';
 import { useColors } from '../theme/colors';
-import { radius, size } from '../theme/metrics';
+import { radius, size, space } from '../theme/metrics';
 import { textStyles } from '../theme/typography';
 
 const BORDER = 1.5;
 
 export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInputInstance>;
   variant?: 'body' | 'figure';
   invalid?: boolean;
   before?: ReactNode;
@@ -39,7 +40,13 @@ export function Input({
       <TextInput
         placeholderTextColor={colors.textMuted}
         maxFontSizeMultiplier={1.6}
-        style={[styles.text, { fontFamily, fontSize, color: colors.text }]}
+        // It grows with its text, and the screen scrolls.
+        scrollEnabled={false}
+        style={[
+          styles.text,
+          props.multiline && styles.lines,
+          { fontFamily, fontSize, color: colors.text },
+        ]}
         onFocus={() => setHasFocus(true)}
         onBlur={(event) => {
           setHasFocus(false);
@@ -55,4 +62,5 @@ export function Input({
 const styles = StyleSheet.create({
   frame: { borderWidth: BORDER, borderRadius: radius.control },
   text: { flex: 1, minWidth: 0, minHeight: size.control - 2 * BORDER, paddingHorizontal: 0 },
+  lines: { minHeight: 96, paddingTop: space.m, paddingBottom: space.m, textAlignVertical: 'top' },
 });

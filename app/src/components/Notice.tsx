@@ -3,17 +3,19 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
-import { type Tone, TONES } from './tones';
-import { radius } from '../theme/metrics';
+import { TextButton } from './TextButton';
+import { TONES, type Tone } from './tones';
+import { radius, space } from '../theme/metrics';
 
 interface Props extends PropsWithChildren {
   tone: Tone;
   icon?: IconName;
   title: string;
   detail?: string;
+  action?: { label: string; onPress: () => void };
 }
 
-export function Notice({ tone, icon, title, detail, children }: Props): ReactElement {
+export function Notice({ tone, icon, title, detail, action, children }: Props): ReactElement {
   const { background, color, icon: toneIcon } = TONES[tone];
 
   return (
@@ -35,6 +37,11 @@ export function Notice({ tone, icon, title, detail, children }: Props): ReactEle
           </Text>
         )}
         {children}
+        {action && (
+          <Row style={{ marginBottom: -space.m }}>
+            <TextButton {...action} />
+          </Row>
+        )}
       </Column>
     </Row>
   );

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, Divider } from './Layout';
-import { type ColorName, useColors } from '../theme/colors';
+import { Column } from './Layout';
+import { useColors, type ColorName } from '../theme/colors';
 import { space } from '../theme/metrics';
 
 /** Keeps a field, and the error under it, clear of the dock that rides on the keyboard. */
@@ -35,21 +35,5 @@ export function ScrollBody({ children }: PropsWithChildren): ReactElement {
         {children}
       </Column>
     </KeyboardAwareScrollView>
-  );
-}
-
-/** Holds a screen's main action within reach of the thumb. */
-export function Dock({ children }: PropsWithChildren): ReactElement {
-  const { bottom } = useSafeAreaInsets();
-
-  return (
-    <KeyboardStickyView offset={{ opened: bottom }}>
-      <Column background="surface" style={{ paddingBottom: bottom }}>
-        <Divider />
-        <Column gap="s" paddingX="l" paddingY="m">
-          {children}
-        </Column>
-      </Column>
-    </KeyboardStickyView>
   );
 }

@@ -1,6 +1,8 @@
 import type { IconName } from './Icon';
+import { isPast } from '../rules/lmra/conclude';
 import type { DayPlan } from '../rules/weather/windows';
 import type { ColorName } from '../theme/colors';
+import type { LmraOutcome } from '../types/lmra';
 import type { Verdict } from '../types/wind';
 
 export type Tone = 'go' | 'caution' | 'stop' | 'unknown';
@@ -53,6 +55,11 @@ export const VERDICT_TONES: Record<Verdict, Tone> = {
   outdated: 'unknown',
   unknown: 'unknown',
 };
+
+/** A go from an earlier day is no longer green. */
+export function lmraTone(lmra: LmraOutcome, now: Date): Tone {
+  return lmra.result === 'go' && isPast(lmra, now) ? 'unknown' : lmra.result;
+}
 
 export const OUTLOOK_TONES: Record<DayPlan['outlook'], Tone> = {
   allDay: 'go',

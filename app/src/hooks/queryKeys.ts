@@ -4,6 +4,9 @@ import type { Bounds, Viewport } from '../types/map';
 /** All that reads the turbines begins with this, so that a sync can refresh it at once. */
 const directory = ['directory'];
 
+/** The same for all that reads jobs. */
+const jobs = ['jobs'];
+
 export const queryKeys = {
   directory,
   directoryState: [...directory, 'state'],
@@ -31,6 +34,18 @@ export const queryKeys = {
   ],
   manufacturers: (status: StatusFilter): unknown[] => [...directory, 'manufacturers', status],
 
+  jobs,
+  jobList: (turbineId: string | null): unknown[] => [...jobs, 'list', turbineId],
+  openJobTurbines: [...jobs, 'openTurbines'],
+  job: (id: string): unknown[] => [...jobs, 'job', id],
+  photos: (jobId: string): unknown[] => [...jobs, 'photos', jobId],
+  lmras: (jobId: string): unknown[] => [...jobs, 'lmras', jobId],
+  hasLmraDraft: (jobId: string): unknown[] => [...jobs, 'hasLmraDraft', jobId],
+  reports: (jobId: string): unknown[] => [...jobs, 'reports', jobId],
+
+  savedLmraDraft: (jobId: string): unknown[] => ['savedLmraDraft', jobId],
+  logo: ['logo'],
+  recovery: ['recovery'],
   directorySync: ['directorySync'],
   entitlement: ['entitlement'],
   offer: ['offer'],

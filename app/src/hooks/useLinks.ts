@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import type { Position } from '../types/map';
+import type { PdfReport } from '../types/report';
 import type { Publisher } from '../types/services';
 
 interface HandOffs {
@@ -10,12 +11,15 @@ interface HandOffs {
   openWebPage: (url: string) => void;
   openPublisherPage: (page: keyof Publisher) => void;
   openSystemSettings: () => void;
+  previewReport: (report: PdfReport) => void;
+  shareReport: (report: PdfReport) => void;
+  shareZip: (uri: string) => void;
 }
 
 /** Hand-offs to other apps, which say so when the phone has none for the job. */
 export function useLinks(): HandOffs {
   const { t } = useTranslation();
-  const { links, publisher } = useServices();
+  const { links, publisher, sharing, files } = useServices();
   const showToast = useShowToast();
 
   function reportFailure(opening: Promise<void>): void {
@@ -27,5 +31,8 @@ export function useLinks(): HandOffs {
     openWebPage: (url) => reportFailure(links.openWebPage(url)),
     openPublisherPage: (page) => reportFailure(links.openWebPage(publisher[page])),
     openSystemSettings: () => reportFailure(links.openSystemSettings()),
+    previewReport: ({ filePath }) => reportFailure(sharing.preview(files.uriOf(filePath))),
+    shareReport: ({ filePath }) => reportFailure(sharing.share(files.uriOf(filePath), 'pdf')),
+    shareZip: (uri) => reportFailure(sharing.share(uri, 'zip')),
   };
 }

@@ -1,8 +1,8 @@
 import {
   useMutation,
-  type UseMutationResult,
   useQuery,
   useQueryClient,
+  type UseMutationResult,
 } from '@tanstack/react-query';
 import pMap from 'p-map';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +12,19 @@ import { useFavorites } from './useFavorites';
 import { useWeatherDownload } from './useWeatherDownload';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { berlinDay } from '../rules/berlin';
 import { MINUTE_MS } from '../rules/time';
 import { isUpToDate } from '../rules/weather/current';
+import { findTurbines } from '../storage/directory/turbines';
 import { listSavedWeather, pruneWeather } from '../storage/directory/weather';
+import { listOpenJobTurbineIds } from '../storage/work/jobLists';
 
 const LOOK_AGAIN_AFTER_MS = MINUTE_MS;
 /** A few at a time, which leaves a weak signal free for the turbine that is on the screen. */
 const IN_TURN = { concurrency: 3, stopOnError: false };
+
+/** Jobs that nobody marked as done pile up, and must not use up the signal or the server's allowance. */
+const MOST_JOB_TURBINES = 100;
 
 /** Keeps the weather of the user's turbines fresh while there is a signal, for when there is none. */
 export function useWeatherAhead(): void {
@@ -62,12 +68,28 @@ export function useRefreshWeather(): UseMutationResult<unknown, Error, void> {
   });
 }
 
-/** Null until they are known. */
+/** Those of open jobs and the favorites, as far as the register has them. Null until they are known. */
 function useOwnTurbineIds(): string[] | null {
+  const { directoryDb, workDb, now } = useServices();
   const { data: favorites } = useFavorites();
-  if (!favorites) return null;
+  const { data: ofJobs } = useQuery({
+    queryKey: queryKeys.openJobTurbines,
+    queryFn: async () => {
+      const ids = await listOpenJobTurbineIds(workDb, berlinDay(now()), MOST_JOB_TURBINES);
+      const registered = await findTurbines(directoryDb, ids);
 
-  return favorites.filter((favorite) => favorite.isRegistered).map(({ turbine }) => turbine.id);
+      return ids.filter((id) => registered.has(id));
+    },
+    // The day and the register change without any write to a job.
+    refetchOnWindowFocus: 'always',
+  });
+  if (!favorites || !ofJobs) return null;
+
+  const starred = favorites
+    .filter((favorite) => favorite.isRegistered)
+    .map(({ turbine }) => turbine.id);
+
+  return [...new Set([...ofJobs, ...starred])];
 }
 
 function useDownloadAll(): (turbineIds: string[], signal?: AbortSignal) => Promise<unknown> {

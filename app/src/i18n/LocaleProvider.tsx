@@ -1,14 +1,9 @@
-import { createInstance, type i18n } from 'i18next';
-import { createContext, type PropsWithChildren, type ReactElement, use, useMemo } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { createContext, use, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 
-import { createDateFormat, type DateFormat } from './dateFormat';
-import { createNumberFormat, type NumberFormat } from './numberFormat';
-import { texts } from './texts';
+import { createLocale, type Format, type Wording } from './createLocale';
 import type { Language } from '../types/language';
 import type { Units } from '../types/settings';
-
-export type Format = NumberFormat & DateFormat;
 
 const FormatContext = createContext<Format | null>(null);
 
@@ -34,19 +29,8 @@ export function useFormat(): Format {
   return format;
 }
 
-function createLocale(language: Language, units: Units): { translator: i18n; format: Format } {
-  const translator = createInstance({
-    lng: language,
-    resources: { [language]: { translation: texts[language] } },
-    initAsync: false,
-    // Escaping is left to whatever draws the text.
-    interpolation: { escapeValue: false },
-  });
-  void translator.init();
+export function useWording(): Wording {
+  const { t } = useTranslation();
 
-  const format = {
-    ...createNumberFormat(language, units, translator.t),
-    ...createDateFormat(language, translator.t),
-  };
-  return { translator, format };
+  return { t, format: useFormat() };
 }

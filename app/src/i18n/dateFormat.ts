@@ -14,6 +14,10 @@ export interface DateFormat {
   /** With the weekday, and without the year. */
   day: Style;
   dayAndMonth: Style;
+  /** Without the year. */
+  dayAndTime: Style;
+  /** With the weekday and the year. */
+  dateAndTime: Style;
   weekday: Style;
   weekdayAndTime: Style;
   time: Style;
@@ -53,6 +57,8 @@ export function createDateFormat(language: Language, t: TFunction): DateFormat {
     date: style({ ...dayAndMonth, year: 'numeric' }),
     day: style({ ...dayAndMonth, weekday: 'short' }),
     dayAndMonth: style(dayAndMonth),
+    dayAndTime: style({ ...dayAndMonth, ...clock }),
+    dateAndTime: style({ ...dayAndMonth, ...clock, weekday: 'short', year: 'numeric' }),
     weekday: style({ weekday: 'short' }),
     weekdayAndTime: style({ ...clock, weekday: 'short' }),
     time: style(clock),

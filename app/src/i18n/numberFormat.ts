@@ -30,6 +30,7 @@ export interface NumberFormat {
   power: Measure;
   temperature: Measure;
   precipitation: Measure;
+  fileSize: Measure;
   numberProblem: (problem: NumberProblem) => string;
   direction: Measure;
   coordinates: (position: Position) => string;
@@ -60,6 +61,7 @@ export function createNumberFormat(language: Language, units: Units, t: TFunctio
     power: measure((kw) => (kw < 1000 ? [kw, 'kW', 2] : [kw / 1000, 'MW', 2])),
     temperature: measure(system.temperature),
     precipitation: measure(system.precipitation),
+    fileSize: measure((bytes) => (bytes < 1e6 ? [bytes / 1e3, 'kB', 0] : [bytes / 1e6, 'MB', 1])),
     numberProblem: ({ kind, ...values }) => t(`numberProblem.${kind}`, values),
     direction: orUnknown((deg) => t(`compass.${COMPASS_POINTS[Math.round(deg / 45)] ?? 'n'}`)),
     coordinates: ({ lat, lon }) =>

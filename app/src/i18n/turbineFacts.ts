@@ -1,7 +1,7 @@
 import type { Turbine } from '@turmlog/contract';
 import type { TFunction } from 'i18next';
 
-import type { Format } from './LocaleProvider';
+import type { Format } from './createLocale';
 import { dotted } from '../rules/turbineLabels';
 import type { Fact } from '../types/fact';
 

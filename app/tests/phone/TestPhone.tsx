@@ -1,13 +1,21 @@
+import { randomUUID } from 'node:crypto';
+
 import { render, screen } from '@testing-library/react-native';
 import type { Turbine } from '@turmlog/contract';
 
 import { memoryPreferences } from './memoryPreferences';
+import { TestCamera } from './TestCamera';
+import { TestDayPicker, TestDialogs } from './TestDialogs';
 import { TestMap } from './TestMap';
+import { TestPrinter } from './TestPrinter';
 import { TestServer } from './TestServer';
+import { TestSharing } from './TestSharing';
 import { settle } from './user';
 import { FakeBilling } from '../../../dev/FakeBilling';
+import { MemoryFiles } from '../../../dev/stand-ins/MemoryFiles';
 import { samplePublisher } from '../../../dev/stand-ins/samplePublisher';
 import { App } from '../../src/App';
+import type { PictureSize } from '../../src/types/camera';
 import type { Fix, NoFix } from '../../src/types/location';
 import type { Services } from '../../src/types/services';
 import { openEmptyDatabases, syncWith } from '../fixtures/directory';
@@ -18,10 +26,18 @@ type Databases = Pick<Services, 'directoryDb' | 'workDb'>;
 /** All that outlives the app: the phone's storage and surroundings, and the server. */
 export class TestPhone {
   language = 'en';
-  position: Fix | NoFix = 'unavailable';
+  position: Fix | NoFix | Promise<never> = 'unavailable';
   connectionListener: (isOnline: boolean) => void = () => undefined;
   readonly billing = new FakeBilling();
   readonly preferences = memoryPreferences();
+  readonly files = new MemoryFiles();
+  readonly camera = new TestCamera(this.files);
+  readonly printer = new TestPrinter(this.files);
+  readonly sharing = new TestSharing();
+  readonly dialogs = new TestDialogs();
+  readonly shrinkPicture = jest.fn<Promise<string>, [string, PictureSize]>((uri) =>
+    Promise.try(() => this.files.writeTemporary(this.files.read(uri))),
+  );
   readonly links = {
     openDirections: jest.fn(() => Promise.resolve()),
     openWebPage: jest.fn(() => Promise.resolve()),
@@ -58,13 +74,21 @@ export class TestPhone {
       preferences: this.preferences,
       location: { locate: () => Promise.resolve(this.position) },
       links: this.links,
+      files: this.files,
+      camera: this.camera,
+      shrinkPicture: this.shrinkPicture,
+      printer: this.printer,
+      sharing: this.sharing,
+      dialogs: this.dialogs,
       MapView: TestMap,
+      DayPicker: TestDayPicker,
       watchConnection: (listener) => {
         this.connectionListener = listener;
         return () => undefined;
       },
       phoneLanguages: () => [this.language],
       now: () => new Date(),
+      newId: randomUUID,
     };
   }
 }

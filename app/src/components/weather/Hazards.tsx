@@ -2,12 +2,12 @@ import type { Conditions, Turbine, Warnings } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import { HazardHints } from '../../components/weather/HazardHints';
-import { OfficialWarnings } from '../../components/weather/OfficialWarnings';
-import { WarningsStatus } from '../../components/weather/WarningsStatus';
+import { HazardHints } from './HazardHints';
+import { OfficialWarnings } from './OfficialWarnings';
+import { WarningsStatus } from './WarningsStatus';
 import { dotted } from '../../rules/turbineLabels';
+import { Card } from '../Card';
+import { Text } from '../Text';
 
 interface Props {
   turbine: Turbine;

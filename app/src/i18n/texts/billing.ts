@@ -11,14 +11,21 @@ const en = {
     headline: {
       all: 'Every tool for the tower.',
       forecast: 'The full 14-day forecast.',
+      lmra: 'An LMRA before every job.',
+      pdf: 'Reports, ready to send.',
+      export: 'All your jobs as PDFs.',
     },
     benefit: {
       forecast: '14-day forecast',
       favorites: 'The week at a glance',
+      lmra: 'LMRA',
+      pdf: 'PDF reports',
     },
     benefitDetail: {
       forecast: 'Work windows at hub height',
       favorites: 'Seven days for each of your favorites',
+      lmra: 'A locked record before every job',
+      pdf: 'Photos and findings, ready to sign',
     },
     trialTerms: '1 month free. It ends by itself.',
     jobsStay: 'Your jobs stay readable and exportable.',
@@ -53,14 +60,21 @@ const de: typeof en = {
     headline: {
       all: 'Alles für den Turm.',
       forecast: 'Die volle Prognose für 14 Tage.',
+      lmra: 'Eine LMRA vor jedem Auftrag.',
+      pdf: 'Berichte, fertig zum Senden.',
+      export: 'Alle Aufträge als PDF.',
     },
     benefit: {
       forecast: '14-Tage-Prognose',
       favorites: 'Die Woche auf einen Blick',
+      lmra: 'LMRA',
+      pdf: 'PDF-Berichte',
     },
     benefitDetail: {
       forecast: 'Arbeitsfenster auf Nabenhöhe',
       favorites: 'Sieben Tage für jeden Favoriten',
+      lmra: 'Ein fester Nachweis vor jedem Auftrag',
+      pdf: 'Fotos und Mängel zum Unterschreiben',
     },
     trialTerms: '1 Monat gratis. Er endet von selbst.',
     jobsStay: 'Deine Aufträge bleiben lesbar und exportierbar.',

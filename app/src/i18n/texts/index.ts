@@ -2,6 +2,12 @@ import { billing } from './billing';
 import { common } from './common';
 import { directory } from './directory';
 import { forecast } from './forecast';
+import { jobs } from './jobs';
+import { lmra } from './lmra';
+import { lmraForm } from './lmraForm';
+import { photos } from './photos';
+import { questions } from './questions';
+import { report } from './report';
 import { settings } from './settings';
 import { turbine } from './turbine';
 import { weather } from './weather';
@@ -14,6 +20,12 @@ function collect(language: Language) {
     ...turbine[language],
     ...weather[language],
     ...forecast[language],
+    ...jobs[language],
+    ...photos[language],
+    ...lmra[language],
+    ...lmraForm[language],
+    ...questions[language],
+    ...report[language],
     ...settings[language],
     ...billing[language],
   };

@@ -1,5 +1,5 @@
 import type { Turbine, Weather } from '@turmlog/contract';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayPager } from './DayPager';
@@ -8,9 +8,10 @@ import { HourView } from './HourView';
 import { LockedDays } from './LockedDays';
 import { WeekView } from './WeekView';
 import { Button } from '../../components/Button';
+import { Dock } from '../../components/Dock';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { Dock, ScrollBody } from '../../components/Screen';
+import { ScrollBody } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { SmallPrint } from '../../components/SmallPrint';
 import { OfficialWarnings } from '../../components/weather/OfficialWarnings';

@@ -13,6 +13,7 @@ const TABS: { name: keyof TabParams; icon: IconName; activeIcon: IconName }[] = 
   { name: 'Map', icon: 'map-outline', activeIcon: 'map' },
   { name: 'Search', icon: 'magnify', activeIcon: 'magnify' },
   { name: 'Favorites', icon: 'star-outline', activeIcon: 'star' },
+  { name: 'Jobs', icon: 'clipboard-text-outline', activeIcon: 'clipboard-text' },
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

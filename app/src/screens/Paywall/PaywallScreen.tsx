@@ -18,6 +18,8 @@ import type { ScreenProps } from '../../types/navigation';
 const BENEFITS = [
   { name: 'forecast', icon: 'chart-bar' },
   { name: 'favorites', icon: 'calendar-week' },
+  { name: 'lmra', icon: 'clipboard-check-outline' },
+  { name: 'pdf', icon: 'file-document-outline' },
 ] as const;
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {

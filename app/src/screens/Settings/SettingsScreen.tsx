@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DataSettings } from './DataSettings';
-import { LimitStepper } from './LimitStepper';
+import { LimitSettings } from './LimitSettings';
+import { ReportSettings } from './ReportSettings';
 import { Subscription } from './Subscription';
 import { BackHeader } from '../../components/BackHeader';
-import { ListCard } from '../../components/Card';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
@@ -23,16 +23,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <BackHeader title={t('settings.title')} onBack={() => navigation.goBack()} />
       <ScrollBody>
         <Subscription />
-        <Section title={t('settings.work')}>
-          <ListCard>
-            <LimitStepper
-              label={t('settings.windLimit')}
-              detail={t('settings.windLimitHint')}
-              limitMs={settings.windLimitMs}
-              onChange={(windLimitMs) => change({ windLimitMs })}
-            />
-          </ListCard>
-        </Section>
+        <LimitSettings />
         <Section title={t('settings.units')}>
           <Segments
             label={t('settings.units')}
@@ -51,6 +42,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onChange={(language) => change({ language })}
           />
         </Section>
+        <ReportSettings />
         <DataSettings />
       </ScrollBody>
     </Screen>

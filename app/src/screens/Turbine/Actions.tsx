@@ -20,6 +20,11 @@ export function Actions({ turbine }: { turbine: Turbine }): ReactElement {
         label={t('forecast.title')}
         onPress={() => navigation.navigate('Forecast', params)}
       />
+      <ActionTile
+        icon="clipboard-plus-outline"
+        label={t('jobs.new')}
+        onPress={() => navigation.navigate('NewJob', params)}
+      />
       {!turbine.offshore && (
         <ActionTile
           icon="navigation-variant-outline"

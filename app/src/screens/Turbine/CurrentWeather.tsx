@@ -2,11 +2,11 @@ import type { Turbine } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 
 import { ConditionsStrip } from './ConditionsStrip';
-import { Hazards } from './Hazards';
 import { HubWind } from './HubWind';
 import { Outlook } from './Outlook';
 import { Panel } from '../../components/Card';
 import { Column } from '../../components/Layout';
+import { Hazards } from '../../components/weather/Hazards';
 import { NoWeather } from '../../components/weather/NoWeather';
 import { WeatherCredit } from '../../components/weather/WeatherCredit';
 import { useSettings } from '../../contexts/SettingsContext';

@@ -6,6 +6,7 @@ import { CurrentWeather } from './CurrentWeather';
 import { Facts } from './Facts';
 import { FavoriteStar } from './FavoriteStar';
 import { Heading } from './Heading';
+import { TurbineJobs } from './TurbineJobs';
 import { Whereabouts } from './Whereabouts';
 import { WithTurbine } from './WithTurbine';
 import { BackHeader } from '../../components/BackHeader';
@@ -32,6 +33,7 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
             <Actions turbine={turbine} />
             <Facts turbine={turbine} />
             <Whereabouts turbine={turbine} />
+            <TurbineJobs turbineId={turbineId} />
             <SmallPrint>{t('turbine.credit')}</SmallPrint>
           </ScrollBody>
         )}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import type { ChoiceProps } from './Segments';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import type { ColorName } from '../theme/colors';
+import { size } from '../theme/metrics';
+import { useIsCramped } from '../theme/useIsCramped';
+
+interface Props<Value extends string> extends ChoiceProps<Value> {
+  /** Without it, all options share one row. */
+  inPairs?: boolean;
+  /** The option that shows in red once it is chosen. */
+  stopsAt?: Value;
+}
+
+/** Large buttons, for a choice that is made with gloves on and starts with nothing chosen. */
+export function Choices<Value extends string>({
+  label,
+  options,
+  nameOf,
+  value,
+  inPairs = false,
+  stopsAt,
+  onChange,
+}: Props<Value>): ReactElement {
+  const share = inPairs ? '40%' : '25%';
+  const flexBasis = useIsCramped() ? 'auto' : share;
+
+  return (
+    <Row wrap role="radiogroup" aria-label={label} align="stretch" gap="s">
+      {options.map((option) => {
+        const chosenLook = option === stopsAt ? STOP : CHOSEN;
+        const { icon, color, ...ground } = option === value ? chosenLook : OPEN;
+
+        return (
+          <Touchable
+            key={option}
+            {...ground}
+            role="radio"
+            aria-checked={option === value}
+            corners="control"
+            style={{ flexGrow: 1, flexBasis, maxWidth: '100%', minHeight: size.answer }}
+            onPress={() => onChange(option)}
+          >
+            <Row justify="center" gap="xs" padding="icon">
+              {icon && <Icon name={icon} color={color} />}
+              <Text variant="label" color={color} align="center">
+                {nameOf(option)}
+              </Text>
+            </Row>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+interface Look {
+  icon?: IconName;
+  color: ColorName;
+  background: ColorName;
+  border: ColorName;
+}
+
+const OPEN: Look = { color: 'text', background: 'surface', border: 'outline' };
+const CHOSEN: Look = {
+  icon: 'check-bold',
+  color: 'onPanel',
+  background: 'chosen',
+  border: 'chosen',
+};
+const STOP: Look = { icon: 'alert-octagon', color: 'onStop', background: 'stop', border: 'stop' };

@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './Button';
+import { Column, Divider } from './Layout';
+
+interface Props extends PropsWithChildren {
+  /** On an open keyboard it offers Done instead. A note or a number has no key for that on iOS. */
+  endsTyping?: boolean;
+}
+
+/** Holds a screen's main action within reach of the thumb. */
+export function Dock({ endsTyping = false, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }}>
+      <Column background="surface" style={{ paddingBottom: bottom }}>
+        <Divider />
+        <Column gap="s" paddingX="l" paddingY="m">
+          {endsTyping && isTyping ? (
+            <Button look="soft" label={t('common.done')} onPress={() => Keyboard.dismiss()} />
+          ) : (
+            children
+          )}
+        </Column>
+      </Column>
+    </KeyboardStickyView>
+  );
+}

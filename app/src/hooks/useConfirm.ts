@@ -1,0 +1,44 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../contexts/ServicesContext';
+
+interface Question {
+  title: string;
+  message: string;
+  action: 'delete' | 'discard';
+}
+
+/** Asks before something is destroyed. */
+export function useConfirm(): (question: Question, onConfirm: () => void) => void {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+
+  return ({ action, ...question }, onConfirm) => {
+    void dialogs
+      .confirm({
+        ...question,
+        confirmLabel: t(`common.${action}`),
+        cancelLabel: t('common.cancel'),
+      })
+      .then((isConfirmed) => isConfirmed && onConfirm());
+  };
+}
+
+/** Covers every way out of a screen: its own button, Android's back button and the swipe on iOS. */
+export function useAskBeforeLeaving(hasUnsavedChanges: boolean): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    confirm(
+      {
+        title: t('common.discardChanges'),
+        message: t('common.changesNotSaved'),
+        action: 'discard',
+      },
+      () => navigation.dispatch(data.action),
+    ),
+  );
+}

@@ -1,0 +1,88 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { Turbine } from '@turmlog/contract';
+import { useTranslation } from 'react-i18next';
+
+import { queryKeys } from './queryKeys';
+import { useSave, type Save } from './useSave';
+import { useSavedText, type SavedText } from './useSavedText';
+import { useTask, type Task } from './useTask';
+import { useServices } from '../contexts/ServicesContext';
+import { useShowToast } from '../contexts/ToastContext';
+import { listJobs } from '../storage/work/jobLists';
+import { addJob, changeJob, deleteJob, findJob, type JobChange } from '../storage/work/jobs';
+import type { Job, JobDetails, JobSummary } from '../types/job';
+
+/** Without a turbine, those of all turbines. */
+export function useJobs(turbineId: string | null = null): UseQueryResult<JobSummary[]> {
+  const { workDb } = useServices();
+
+  return useQuery({
+    queryKey: queryKeys.jobList(turbineId),
+    queryFn: () => listJobs(workDb, turbineId),
+  });
+}
+
+/** Its data is null for a job that has been deleted. */
+export function useJob(id: string): UseQueryResult<Job | null> {
+  const { workDb } = useServices();
+
+  return useQuery({ queryKey: queryKeys.job(id), queryFn: () => findJob(workDb, id) });
+}
+
+/** Its result is the new job's id. */
+export function useCreateJob(): Task<JobDetails & { turbine: Turbine }, string> {
+  const { t } = useTranslation();
+  const { workDb, newId, now } = useServices();
+  const client = useQueryClient();
+  const showToast = useShowToast();
+
+  return useTask({
+    mutationKey: ['createJob'],
+    mutationFn: async (details) => {
+      const id = newId();
+      const createdAt = now().toISOString();
+      await addJob(workDb, {
+        ...details,
+        id,
+        status: 'open',
+        notes: '',
+        stateLeft: null,
+        createdAt,
+        updatedAt: createdAt,
+      });
+
+      return id;
+    },
+    onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.jobs }),
+    onError: () => showToast({ message: t('common.saveFailed') }),
+  });
+}
+
+export function useChangeJob(id: string): Save<JobChange> {
+  const { workDb, now } = useServices();
+
+  return useSave({
+    write: (change) => changeJob(workDb, id, change, now()),
+    refreshes: queryKeys.jobs,
+  });
+}
+
+export function useJobNotes({ id, notes }: Job): SavedText {
+  const { workDb, now } = useServices();
+  const save = useSave({
+    write: (text: string) => changeJob(workDb, id, { notes: text }, now()),
+    refreshes: queryKeys.job(id),
+  });
+
+  return useSavedText(notes, save);
+}
+
+export function useDeleteJob(id: string, onDeleted: () => void): Save {
+  const services = useServices();
+
+  return useSave({
+    write: () => deleteJob(services, id),
+    refreshes: queryKeys.jobs,
+    onSaved: onDeleted,
+  });
+}

@@ -1,0 +1,72 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { queryKeys } from './queryKeys';
+import { useAccess } from './useEntitlement';
+import { useSave, type Save } from './useSave';
+import { useServices } from '../contexts/ServicesContext';
+import { useSettings } from '../contexts/SettingsContext';
+import { emptyForm } from '../rules/lmra/draft';
+import { discardLmraDraft, findLmraDraft, startLmraDraft } from '../storage/work/lmraDrafts';
+import { findLastCrew } from '../storage/work/lmras';
+import type { LmraDraft } from '../types/lmra';
+
+/** The draft as the form finds it when it opens. It is read anew each time. */
+export function useSavedLmraDraft(jobId: string): UseQueryResult<LmraDraft> {
+  const { workDb } = useServices();
+
+  return useQuery({
+    queryKey: queryKeys.savedLmraDraft(jobId),
+    queryFn: async () => {
+      const draft = await findLmraDraft(workDb, jobId);
+      if (draft === null) throw new Error('The job has no draft.');
+
+      return draft;
+    },
+    gcTime: 0,
+  });
+}
+
+interface LmraEntry {
+  hasDraft: boolean;
+  /** Calls back when the form can open. A new LMRA may show the paywall instead, a started one never. */
+  enter: (onReady: () => void) => void;
+}
+
+export function useLmraEntry(jobId: string): LmraEntry {
+  const { workDb, now } = useServices();
+  const { technician } = useSettings();
+  const access = useAccess('lmra');
+
+  const { data: hasDraft = false } = useQuery({
+    queryKey: queryKeys.hasLmraDraft(jobId),
+    queryFn: async () => (await findLmraDraft(workDb, jobId)) !== null,
+  });
+
+  const start = useSave({
+    write: async () => {
+      const lastCrew = await findLastCrew(workDb);
+      const form = emptyForm(lastCrew.length > 0 ? lastCrew : [technician]);
+      await startLmraDraft(workDb, jobId, { form, touchedAt: now().toISOString() });
+    },
+    refreshes: queryKeys.hasLmraDraft(jobId),
+  });
+
+  return {
+    hasDraft,
+    enter(onReady) {
+      if (hasDraft) onReady();
+      else if (access.isAllowed) start.mutate(undefined, { onSuccess: onReady });
+      else access.showPaywall();
+    },
+  };
+}
+
+export function useDiscardLmraDraft(jobId: string, onDiscarded: () => void): Save {
+  const { workDb } = useServices();
+
+  return useSave({
+    write: () => discardLmraDraft(workDb, jobId),
+    refreshes: queryKeys.hasLmraDraft(jobId),
+    onSaved: onDiscarded,
+  });
+}

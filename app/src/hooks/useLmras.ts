@@ -1,0 +1,65 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { queryKeys } from './queryKeys';
+import { useTask, type Task } from './useTask';
+import { useServices } from '../contexts/ServicesContext';
+import { useSettings } from '../contexts/SettingsContext';
+import { useShowToast } from '../contexts/ToastContext';
+import { withWording } from '../i18n/lmra/withWording';
+import { conclude } from '../rules/lmra/conclude';
+import { findWeather } from '../storage/directory/weather';
+import { listLmras, submitLmra } from '../storage/work/lmras';
+import type { Job } from '../types/job';
+import type { Lmra, LmraDraft } from '../types/lmra';
+
+/** The oldest first. */
+export function useLmras(jobId: string): UseQueryResult<Lmra[]> {
+  const { workDb } = useServices();
+
+  return useQuery({ queryKey: queryKeys.lmras(jobId), queryFn: () => listLmras(workDb, jobId) });
+}
+
+export interface Submission {
+  draft: LmraDraft;
+  /** What the form showed as the coming result. */
+  shownResult: Lmra['result'];
+}
+
+/** Works the result out again. If that is not the one shown, it locks nothing and gives null. */
+export function useSubmitLmra(job: Job): Task<Submission, Lmra | null> {
+  const { t } = useTranslation();
+  const { workDb, directoryDb, dialogs, newId, now } = useServices();
+  const limits = useSettings();
+  const client = useQueryClient();
+  const showToast = useShowToast();
+
+  async function submit({ draft, shownResult }: Submission): Promise<Lmra | null> {
+    const weather = await findWeather(directoryDb, job.turbine.id);
+    const conclusion = conclude(draft, { limits, weather, now: now() });
+
+    if (conclusion?.result !== shownResult) {
+      client.setQueryData(queryKeys.savedWeather(job.turbine.id), weather);
+      dialogs.tell({ title: t('lmraForm.changedTitle'), message: t('lmraForm.changedMessage') });
+
+      return null;
+    }
+
+    const lmra = {
+      ...conclusion,
+      id: newId(),
+      jobId: job.id,
+      answers: withWording(conclusion.answers),
+    };
+    await submitLmra(workDb, lmra);
+
+    return lmra;
+  }
+
+  return useTask({
+    mutationKey: ['submitLmra'],
+    mutationFn: submit,
+    onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.jobs }),
+    onError: () => showToast({ message: t('common.saveFailed') }),
+  });
+}

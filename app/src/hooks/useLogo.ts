@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { queryKeys } from './queryKeys';
+import { useSave } from './useSave';
+import { useTask } from './useTask';
+import { useServices } from '../contexts/ServicesContext';
+import { useShowToast } from '../contexts/ToastContext';
+import { findLogo, saveLogo } from '../storage/work/logo';
+import type { PictureSize } from '../types/camera';
+
+/** Sharp at the size that a report prints it in. PNG keeps a clear background clear. */
+const LOGO_SIZE: PictureSize = { longEdgePx: 400, format: 'png', quality: 1 };
+
+interface Logo {
+  dataUrl: string | null;
+  choose: () => void;
+  remove: () => void;
+}
+
+export function useLogo(): Logo {
+  const { t } = useTranslation();
+  const { workDb, camera, files, shrinkPicture } = useServices();
+  const showToast = useShowToast();
+
+  const { data: dataUrl = null } = useQuery({
+    queryKey: queryKeys.logo,
+    queryFn: () => findLogo(workDb),
+  });
+  const save = useSave({
+    write: (logo: string | null) => saveLogo(workDb, logo),
+    refreshes: queryKeys.logo,
+  });
+
+  const choose = useTask({
+    mutationKey: ['chooseLogo'],
+    mutationFn: async () => {
+      const [picture] = await camera.pickPictures('one');
+      if (picture === undefined) return;
+
+      const base64 = await files.readBase64(await shrinkPicture(picture.uri, LOGO_SIZE));
+      save.mutate(`data:image/png;base64,${base64}`);
+    },
+    onError: () => showToast({ message: t('settings.logoFailed') }),
+  });
+
+  return { dataUrl, choose: () => choose.start(), remove: () => save.mutate(null) };
+}

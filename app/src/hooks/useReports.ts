@@ -1,0 +1,65 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { queryKeys } from './queryKeys';
+import { useSave, type Save } from './useSave';
+import { useStationery } from './useStationery';
+import { useTask, type Task } from './useTask';
+import { useServices } from '../contexts/ServicesContext';
+import { printReport } from '../report/printReport';
+import { readWholeJob } from '../storage/work/jobs';
+import { addReport, deleteReport, listReports } from '../storage/work/reports';
+import type { PdfReport, Progress } from '../types/report';
+
+/** The newest first. */
+export function useReports(jobId: string): UseQueryResult<PdfReport[]> {
+  const { workDb } = useServices();
+
+  return useQuery({
+    queryKey: queryKeys.reports(jobId),
+    queryFn: () => listReports(workDb, jobId),
+  });
+}
+
+export function useCreateReport(
+  jobId: string,
+): Task<void, PdfReport> & { progress: Progress | null } {
+  const { t } = useTranslation();
+  const services = useServices();
+  const client = useQueryClient();
+  const readStationery = useStationery();
+  const [progress, setProgress] = useState<Progress | null>(null);
+
+  async function create(): Promise<PdfReport> {
+    const wholeJob = await readWholeJob(services.workDb, jobId);
+    const stationery = await readStationery();
+    const uri = await printReport(services, wholeJob, stationery, { onProgress: setProgress });
+
+    return addReport(
+      services,
+      { id: services.newId(), job: wholeJob.job, createdAt: stationery.createdAt },
+      uri,
+    );
+  }
+
+  const task = useTask({
+    mutationKey: ['createReport', jobId],
+    mutationFn: create,
+    onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.jobs }),
+    onError: () => services.dialogs.tell({ title: t('pdf.failed'), message: t('pdf.failedHint') }),
+    onSettled: () => setProgress(null),
+  });
+
+  return { ...task, progress };
+}
+
+export function useDeleteReport(report: PdfReport, onDeleted: () => void): Save {
+  const services = useServices();
+
+  return useSave({
+    write: () => deleteReport(services, report),
+    refreshes: queryKeys.jobs,
+    onSaved: onDeleted,
+  });
+}

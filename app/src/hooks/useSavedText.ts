@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useAskBeforeLeaving } from './useConfirm';
+import type { Save } from './useSave';
+
+export interface SavedText {
+  text: string;
+  type: (text: string) => void;
+  hasFailed: boolean;
+  retry: () => void;
+}
+
+/** A field that is saved with every letter, so that nothing is lost when the app is killed. */
+export function useSavedText(savedText: string, save: Save<string>): SavedText {
+  const navigation = useNavigation();
+  const [typed, setTyped] = useState<string | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const text = typed ?? savedText;
+
+  useAskBeforeLeaving(hasFailed);
+
+  // The same text may have been changed on another screen in the meantime.
+  useEffect(
+    () => (hasFailed ? undefined : navigation.addListener('focus', () => setTyped(null))),
+    [navigation, hasFailed],
+  );
+
+  function type(newText: string): void {
+    setTyped(newText);
+    save.mutate(newText, { onSettled: (_result, error) => setHasFailed(error !== null) });
+  }
+
+  return { text, type, hasFailed, retry: () => type(text) };
+}

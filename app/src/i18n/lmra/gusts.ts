@@ -1,0 +1,21 @@
+import { dotted } from '../../rules/turbineLabels';
+import type { LmraWeather } from '../../types/lmra';
+import type { Wording } from '../createLocale';
+
+export function gustText(
+  gustMs: number | null,
+  limitMs: number | null,
+  { t, format }: Wording,
+): string {
+  if (gustMs === null) return t('common.unknown');
+
+  return `${format.gust(gustMs, limitMs ?? Infinity)}\u00a0${format.windUnit}`;
+}
+
+/** Such as "At hub, 149 m · calculated". */
+export function heightText({ heightM, heightBasis }: LmraWeather, { t, format }: Wording): string {
+  const height = format.length(heightM);
+  if (heightBasis === 'ground') return t('weather.atHeight', { height });
+
+  return dotted(t('weather.atHub', { height }), t(`weather.${heightBasis}`));
+}

@@ -1,0 +1,63 @@
+import { gustText, heightText } from './gusts';
+import { dotted } from '../../rules/turbineLabels';
+import type { Fact } from '../../types/fact';
+import type { Lmra, LmraWeather } from '../../types/lmra';
+import type { Wording } from '../createLocale';
+
+/** The wind and weather of a submitted LMRA, for its screen and for the report. */
+export function windFacts({ limitMs, reading, windNote, weather }: Lmra, wording: Wording): Fact[] {
+  const { t, format } = wording;
+
+  const facts: Fact[] = [
+    { label: t('lmra.limit'), value: limitMs === null ? null : format.speed(limitMs) },
+  ];
+  if (reading) {
+    const value = dotted(
+      gustText(reading.gustMs, limitMs, wording),
+      t(`readingSources.${reading.source}`),
+      t(`lmra.standing.${reading.standing}`),
+    );
+    facts.push({ label: t('lmra.measured'), value });
+  }
+  if (windNote !== '') facts.push({ label: t('lmra.windNote'), value: windNote });
+
+  if (weather === null)
+    return [...facts, { label: t('lmra.forecast'), value: t('lmra.noWeather') }];
+
+  return [...facts, ...forecastFacts(weather, limitMs, wording)];
+}
+
+function forecastFacts(weather: LmraWeather, limitMs: number | null, wording: Wording): Fact[] {
+  const { t, format } = wording;
+
+  const gust = dotted(
+    gustText(weather.gustMs, limitMs, wording),
+    heightText(weather, wording),
+    t('lmra.fetched', { time: format.dayAndTime(weather.fetchedAt) }),
+    weather.isFresh ? null : t('lmra.savedForecast'),
+  );
+  const conditions = dotted(
+    t('weather.mean', { wind: format.speed(weather.windMs) }),
+    format.temperature(weather.tempC),
+    `${t('weather.precipitation')} ${format.precipitation(weather.precipMm)}`,
+    `${t('weather.visibility')} ${format.distance(weather.visibilityM)}`,
+  );
+  const hazards = dotted(
+    t(`lmra.thunderstormWarning.${weather.thunderstormWarning}`),
+    weather.thunder === true ? t('hazards.thunder') : null,
+    weather.thunder === null ? t('lmra.thunderUnknown') : null,
+    t(`hazards.icing.${weather.icing}`),
+  );
+
+  const facts: Fact[] = [
+    { label: t('lmra.forecastGust'), value: gust },
+    { label: t('lmra.conditions'), value: conditions },
+    { label: t('lmra.hazards'), value: hazards },
+  ];
+  if (weather.limitCrossingAt !== null) {
+    const value = t('lmra.crossing', { time: format.time(weather.limitCrossingAt) });
+    facts.push({ label: t('lmra.outlook'), value });
+  }
+
+  return facts;
+}

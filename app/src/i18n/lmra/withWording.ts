@@ -1,0 +1,13 @@
+import { QUESTIONS } from '../../rules/lmra/questions';
+import type { Assessment, Lmra } from '../../types/lmra';
+import { texts } from '../texts';
+
+/** A record keeps its questions in both languages, since its report may be printed in either. */
+export function withWording(answers: Assessment['answers']): Lmra['answers'] {
+  return QUESTIONS.flatMap(({ id }) => {
+    const reply = answers.find(({ questionId }) => questionId === id);
+    const wording = { en: texts.en.questions[id], de: texts.de.questions[id] };
+
+    return reply ? { ...reply, wording } : [];
+  });
+}

@@ -1,0 +1,81 @@
+const en = {
+  findings: { none: 'None', minor: 'Minor', major: 'Major' },
+  photos: {
+    title: 'Photos',
+    camera: 'Camera',
+    gallery: 'Gallery',
+    numbered: 'Photo {{number}}',
+    numberedOf: 'Photo {{number}} of {{total}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    saving: 'Saving photo {{number}} of {{total}}',
+    full: 'A job holds {{most}} photos. Delete one to add another.',
+    leftOut_one: '1 photo was not added',
+    leftOut_other: '{{count}} photos were not added',
+    failed_one: '1 photo could not be saved',
+    failed_other: '{{count}} photos could not be saved',
+    failedHint: 'The phone’s storage is full, or the file is damaged. Free some storage and retry.',
+    pickFailed: 'No photo arrived. Is the phone’s storage full?',
+    cameraDenied: 'Turmlog may not use the camera',
+    cameraDeniedHint:
+      'It needs the camera to photograph your work. Allow it in the phone’s settings, or add photos from the gallery.',
+    openSettings: 'Open phone settings',
+    recovered_one: 'Your photo was added to “{{title}}”.',
+    recovered_other: '{{count}} photos were added to “{{title}}”.',
+    lostTitle: 'A photo may be lost',
+    lostMessage:
+      'Turmlog was closed while you added photos to “{{title}}”. Check the job, and add again what is missing.',
+    caption: 'Caption',
+    captionPlaceholder: 'What does the photo show?',
+    captionTooLong: 'Only the first {{most}} characters are saved. This has {{excess}} too many.',
+    finding: 'Finding',
+    findingOf: { minor: 'Minor finding', major: 'Major finding' },
+    taken: 'Taken {{time}}',
+    added: 'Added {{time}}',
+    delete: 'Delete photo',
+    deleteTitle: 'Delete this photo?',
+  },
+};
+
+const de: typeof en = {
+  findings: { none: 'Keiner', minor: 'Gering', major: 'Erheblich' },
+  photos: {
+    title: 'Fotos',
+    camera: 'Kamera',
+    gallery: 'Galerie',
+    numbered: 'Foto {{number}}',
+    numberedOf: 'Foto {{number}} von {{total}}',
+    previous: 'Voriges Foto',
+    next: 'Nächstes Foto',
+    saving: 'Foto {{number}} von {{total}} wird gespeichert',
+    full: 'Ein Auftrag fasst {{most}} Fotos. Lösche eins, um ein anderes hinzuzufügen.',
+    leftOut_one: '1 Foto wurde nicht hinzugefügt',
+    leftOut_other: '{{count}} Fotos wurden nicht hinzugefügt',
+    failed_one: '1 Foto ließ sich nicht speichern',
+    failed_other: '{{count}} Fotos ließen sich nicht speichern',
+    failedHint:
+      'Der Speicher ist voll, oder die Datei ist beschädigt. Gib Speicher frei und versuche es erneut.',
+    pickFailed: 'Es ist kein Foto angekommen. Ist der Speicher voll?',
+    cameraDenied: 'Turmlog darf die Kamera nicht nutzen',
+    cameraDeniedHint:
+      'Die App braucht sie, um deine Arbeit zu fotografieren. Erlaube das in den Einstellungen des Handys, oder nimm Fotos aus der Galerie.',
+    openSettings: 'Handy-Einstellungen öffnen',
+    recovered_one: 'Dein Foto wurde zu „{{title}}“ hinzugefügt.',
+    recovered_other: '{{count}} Fotos wurden zu „{{title}}“ hinzugefügt.',
+    lostTitle: 'Ein Foto kann verloren sein',
+    lostMessage:
+      'Turmlog wurde beendet, während du Fotos zu „{{title}}“ hinzugefügt hast. Prüfe den Auftrag und ergänze, was fehlt.',
+    caption: 'Beschreibung',
+    captionPlaceholder: 'Was zeigt das Foto?',
+    captionTooLong:
+      'Nur die ersten {{most}} Zeichen werden gespeichert. Hier sind {{excess}} zu viel.',
+    finding: 'Mangel',
+    findingOf: { minor: 'Geringer Mangel', major: 'Erheblicher Mangel' },
+    taken: 'Aufgenommen {{time}}',
+    added: 'Hinzugefügt {{time}}',
+    delete: 'Foto löschen',
+    deleteTitle: 'Dieses Foto löschen?',
+  },
+};
+
+export const photos = { en, de };

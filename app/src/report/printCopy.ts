@@ -1,0 +1,42 @@
+import type { Photo } from '../types/photo';
+import type { Services } from '../types/services';
+
+export type PictureTools = Pick<Services, 'files' | 'shrinkPicture'>;
+
+/** `share` is about how much of a stored photo's bytes is left at that step. */
+const STEPS = [
+  { longEdgePx: 1280, quality: 0.7, share: 0.5 },
+  { longEdgePx: 1024, quality: 0.7, share: 0.32 },
+  { longEdgePx: 1024, quality: 0.5, share: 0.22 },
+  { longEdgePx: 800, quality: 0.5, share: 0.13 },
+  { longEdgePx: 640, quality: 0.4, share: 0 },
+];
+
+/** The photo in base64, at the first step down that fits into so many bytes, or else at the last. */
+export async function printCopy(
+  { files, shrinkPicture }: PictureTools,
+  photo: Photo,
+  mostBytes: number,
+): Promise<string> {
+  const storedUri = files.uriOf(photo.filePath);
+  const storedBytes = files.sizeOf(storedUri);
+  if (storedBytes <= mostBytes) return files.readBase64(storedUri);
+
+  // Every try takes a moment, so those that have no chance are left out.
+  const worthTrying = STEPS.filter(({ share }) => storedBytes * share <= mostBytes);
+
+  let base64 = '';
+  for (const { longEdgePx, quality } of worthTrying) {
+    const uri = await shrinkPicture(storedUri, { longEdgePx, quality, format: 'jpeg' });
+    base64 = await files.readBase64(uri);
+    await files.remove(uri);
+
+    if (bytesIn(base64) <= mostBytes) break;
+  }
+
+  return base64;
+}
+
+export function bytesIn(base64: string): number {
+  return (base64.length * 3) / 4;
+}

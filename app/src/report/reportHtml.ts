@@ -1,0 +1,38 @@
+import type { ReportContent } from './content';
+import { html } from './html';
+import { signaturesAndCredits } from './sections/closing';
+import { jobAndTurbine } from './sections/facts';
+import { heading } from './sections/heading';
+import { lmraOverview } from './sections/lmraOverview';
+import { lmraPages } from './sections/lmraPages';
+import { photoPages } from './sections/photoPages';
+import { findings, notes } from './sections/work';
+import { styles } from './styles';
+import { dotted, nameAndSite } from '../rules/turbineLabels';
+
+/** One document that needs nothing from outside: fonts, logo and photos are in it. */
+export function reportHtml(content: ReportContent): string {
+  const { job, language, fonts } = content;
+  const sections = [
+    heading(content),
+    jobAndTurbine(content),
+    findings(content),
+    notes(content),
+    lmraOverview(content),
+    signaturesAndCredits(content),
+    ...lmraPages(content),
+    ...photoPages(content),
+  ];
+
+  return html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <title>${dotted(job.title, nameAndSite(job.turbine))}</title>
+        ${styles(fonts)}
+      </head>
+      <body>
+        ${sections.filter((section) => section !== null)}
+      </body>
+    </html>`.markup;
+}

@@ -1,0 +1,50 @@
+import { turbineFacts } from '../../i18n/turbineFacts';
+import { namedCrew } from '../../rules/lmra/crew';
+import { dotted, makeOf } from '../../rules/turbineLabels';
+import type { Fact } from '../../types/fact';
+import type { ReportContent } from '../content';
+import { html, type Html } from '../html';
+import { factTable } from '../parts';
+
+export function jobAndTurbine(content: ReportContent): Html {
+  const { t } = content;
+
+  return html`<section class="halves">
+    <div>
+      <h2>${t('report.job')}</h2>
+      ${factTable(aboutJob(content), t)}
+    </div>
+    <div>
+      <h2>${t('report.turbine')}</h2>
+      ${factTable(aboutTurbine(content), t)}
+    </div>
+  </section>`;
+}
+
+/** Only what the job has. */
+function aboutJob({ job, lmras, photos, sender, t, format }: ReportContent): Fact[] {
+  return [
+    { label: t('jobForm.customer'), value: job.customer },
+    { label: t('jobForm.orderNumber'), value: job.orderNumber },
+    { label: t('jobForm.taskType'), value: t(`taskTypes.${job.taskType}`) },
+    { label: t('jobForm.date'), value: format.date(job.date) },
+    { label: t('settings.technician'), value: sender.technician.trim() },
+    { label: t('lmra.crew'), value: dotted(...namedCrew(lmras.flatMap(({ crew }) => crew))) },
+    { label: t('photos.title'), value: photos.length > 0 ? format.number(photos.length) : '' },
+  ].filter(({ value }) => value !== '');
+}
+
+function aboutTurbine({ job: { turbine }, t, format }: ReportContent): Fact[] {
+  const facts = turbineFacts(turbine, t, format);
+  const sizes = [facts.hubHeight, facts.rotor].map(({ value }) => value ?? t('common.unknown'));
+
+  return [
+    { label: t('report.make'), value: makeOf(turbine) },
+    facts.power,
+    { label: t('report.sizes'), value: sizes.join(' · ') },
+    facts.commissioning,
+    facts.registerNumber,
+    turbine.municipality === null ? facts.region : facts.location,
+    { ...facts.coordinates, label: t('report.position') },
+  ];
+}

@@ -1,0 +1,77 @@
+import type { TFunction } from 'i18next';
+
+import { dotted, nameAndSite } from '../../rules/turbineLabels';
+import type { StateLeft } from '../../types/job';
+import type { Photo } from '../../types/photo';
+import type { ReportContent } from '../content';
+import { SKYLINE } from '../drawings';
+import { html, type Html } from '../html';
+import { asTyped, FINDING_STATUS, shape, type Status } from '../parts';
+
+const STATE_STATUS: Record<StateLeft, Status> = {
+  running: 'go',
+  limited: 'caution',
+  stopped: 'stop',
+};
+
+export function heading(content: ReportContent): Html {
+  const { job, sender, logo, createdAt, t, format } = content;
+
+  return html`<header>
+      ${logo !== null && html`<img src="${logo}" alt="" />`}
+      <div>
+        <b>${sender.company}</b>
+        <p class="muted">${asTyped(sender.companyContact.trim())}</p>
+      </div>
+      <p class="muted">${t('pdf.created', { time: format.dateAndTime(createdAt) })}</p>
+    </header>
+    <div class="title">
+      <div>
+        <h1>${t(`report.titles.${job.taskType}`)}</h1>
+        <p>${dotted(job.title, nameAndSite(job.turbine))}</p>
+      </div>
+      ${SKYLINE}
+    </div>
+    ${summary(content)}`;
+}
+
+function summary({ job: { stateLeft, status }, photos, t }: ReportContent): Html {
+  const state =
+    stateLeft === null
+      ? statement('unknown', t('report.notStated'))
+      : statement(STATE_STATUS[stateLeft], t(`statesLeft.${stateLeft}`));
+  const progress = statement(status === 'done' ? 'go' : 'unknown', t(`jobs.status.${status}`));
+
+  return html`<div class="summary">
+    <div>
+      <p class="muted">${t('jobs.stateLeft')}</p>
+      ${state}
+    </div>
+    <div>
+      <p class="muted">${t('report.status')}</p>
+      ${progress}
+    </div>
+    <div>
+      <p class="muted">${t('report.findings')}</p>
+      ${findingCounts(photos, t)}
+    </div>
+  </div>`;
+}
+
+function findingCounts(photos: Photo[], t: TFunction): Html {
+  const major = photos.filter(({ finding }) => finding === 'major').length;
+  const minor = photos.filter(({ finding }) => finding === 'minor').length;
+  if (major + minor === 0) return statement('unknown', t('report.noFindings'));
+
+  return statement(
+    FINDING_STATUS[major > 0 ? 'major' : 'minor'],
+    dotted(
+      major > 0 ? t('report.findingCount.major', { count: major }) : null,
+      minor > 0 ? t('report.findingCount.minor', { count: minor }) : null,
+    ),
+  );
+}
+
+function statement(status: Status, text: string): Html {
+  return html`<b>${shape(status)}${text}</b>`;
+}

@@ -1,0 +1,55 @@
+import type { Wording } from '../../i18n/createLocale';
+import { gustText, heightText } from '../../i18n/lmra/gusts';
+import { reasonTexts } from '../../i18n/lmra/reasons';
+import type { Lmra } from '../../types/lmra';
+import type { ReportContent } from '../content';
+import { html, type Html } from '../html';
+import { badge, listTable } from '../parts';
+
+export function lmraOverview(content: ReportContent): Html {
+  const { lmras, t } = content;
+  const headings = [t('report.time'), t('report.result'), t('report.gust'), t('report.limit')];
+  const rows = lmras.map((lmra) => row(lmra, content));
+
+  return html`<section class="unbroken">
+    <h2>${t('lmra.longTitle')}</h2>
+    ${rows.length === 0 ? html`<p>${t('report.noLmra')}</p>` : listTable(headings, rows)}
+  </section>`;
+}
+
+function row(lmra: Lmra, wording: Wording): Html {
+  const { t, format } = wording;
+  const reasons = reasonTexts(lmra, wording).map(({ title }) => html`<p>${title}</p>`);
+
+  return html`<tr>
+    <td class="narrow">
+      <b>${format.dayAndTime(lmra.submittedAt)}</b>
+      <p class="muted">${t(`activities.${lmra.activity}`)}</p>
+    </td>
+    <td>${badge(lmra.result, t(`lmra.result.${lmra.result}`))}${reasons}</td>
+    <td class="narrow">${gusts(lmra, wording)}</td>
+    <td class="narrow">${format.speed(lmra.limitMs)}</td>
+  </tr>`;
+}
+
+/** Where there is a reading as well as a forecast, both are printed. */
+function gusts({ reading, weather, limitMs }: Lmra, wording: Wording): Html {
+  const { t, format } = wording;
+  if (reading === null && weather === null) return html`${t('common.unknown')}`;
+
+  const measured =
+    reading &&
+    html`<p>
+      <b>${gustText(reading.gustMs, limitMs, wording)}</b>
+      ${t('report.measuredBy', { source: t(`readingSources.${reading.source}`) })}
+    </p>`;
+  const forecast =
+    weather &&
+    html`<p>
+        <b>${gustText(weather.gustMs, limitMs, wording)}</b>
+        ${t('report.forecastOf', { time: format.dayAndTime(weather.fetchedAt) })}
+      </p>
+      <p class="muted">${heightText(weather, wording)}</p>`;
+
+  return html`${measured}${forecast}`;
+}

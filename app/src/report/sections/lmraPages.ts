@@ -1,0 +1,63 @@
+import type { Wording } from '../../i18n/createLocale';
+import { reasonTexts } from '../../i18n/lmra/reasons';
+import { windFacts } from '../../i18n/lmra/windFacts';
+import { dotted } from '../../rules/turbineLabels';
+import type { Answer, Lmra } from '../../types/lmra';
+import type { ReportContent } from '../content';
+import { html, type Html } from '../html';
+import { asTyped, badge, factTable, listTable, pageHead, type Status } from '../parts';
+
+const ANSWER_STATUS: Record<Answer | 'none', Status> = {
+  yes: 'go',
+  no: 'stop',
+  na: 'unknown',
+  none: 'unknown',
+};
+
+export function lmraPages(content: ReportContent): Html[] {
+  const { lmras, t, format } = content;
+
+  return lmras.map((lmra, index) => {
+    const facts = [
+      { label: t('lmra.activity'), value: t(`activities.${lmra.activity}`) },
+      { label: t('report.submitted'), value: format.dateAndTime(lmra.submittedAt) },
+      { label: t('lmra.crew'), value: dotted(...lmra.crew) },
+      ...windFacts(lmra, content),
+    ];
+
+    return html`<div class="page">
+      ${pageHead(t('report.lmraNumbered', { number: index + 1, total: lmras.length }), content)}
+      ${result(lmra, content)} ${factTable(facts, t)}
+      <section>${questionTable(lmra, content)}</section>
+      <p class="small-print muted">${t('report.confirmed')} ${t('lmra.disclaimer')}</p>
+    </div>`;
+  });
+}
+
+function result(lmra: Lmra, wording: Wording): Html {
+  const reasons = reasonTexts(lmra, wording).map(({ title }) => html`<li><b>${title}</b></li>`);
+
+  return html`<div class="result">
+    ${badge(lmra.result, wording.t(`lmra.result.${lmra.result}`))}
+    <ul>
+      ${reasons}
+    </ul>
+  </div>`;
+}
+
+function questionTable({ answers }: Lmra, { t, language }: ReportContent): Html {
+  const rows = answers.map(({ wording, answer, note }, index) => {
+    const given = answer ?? 'none';
+
+    return html`<tr>
+      <td class="narrow"><b>${index + 1}</b></td>
+      <td>
+        ${wording[language]}
+        ${note !== '' && html`<p class="muted">${asTyped(t('lmra.note', { note }))}</p>`}
+      </td>
+      <td class="narrow">${badge(ANSWER_STATUS[given], t(`answers.${given}`))}</td>
+    </tr>`;
+  });
+
+  return listTable([t('report.number'), t('report.question'), t('report.answer')], rows);
+}

@@ -1,0 +1,43 @@
+import type { Wording } from '../../i18n/createLocale';
+import { photoPosition, photoTime } from '../../i18n/photoFacts';
+import { dotted } from '../../rules/turbineLabels';
+import type { PrintedPhoto, ReportContent } from '../content';
+import { html, type Html } from '../html';
+import { badge, FINDING_STATUS, pageHead } from '../parts';
+
+const PHOTOS_PER_PAGE = 2;
+
+export function photoPages(content: ReportContent): Html[] {
+  const figures = content.photos.map((photo, index) => figure(photo, index + 1, content));
+  const head = pageHead(content.t('photos.title'), content);
+
+  const pages: Html[] = [];
+  for (let first = 0; first < figures.length; first += PHOTOS_PER_PAGE) {
+    pages.push(
+      html`<div class="page">${head}${figures.slice(first, first + PHOTOS_PER_PAGE)}</div>`,
+    );
+  }
+
+  return pages;
+}
+
+function figure(photo: PrintedPhoto, number: number, wording: Wording): Html {
+  const { t } = wording;
+  const { finding, caption } = photo;
+  // Base64 has nothing to escape, and looking through megabytes of it is slow on a phone.
+  const jpeg: Html = { markup: photo.jpegBase64 };
+
+  return html`<figure>
+    <div><img src="data:image/jpeg;base64,${jpeg}" alt="" /></div>
+    <figcaption>
+      <p class="photo-line">
+        <b>${t('photos.numbered', { number })}</b>
+        ${finding && badge(FINDING_STATUS[finding], t(`photos.findingOf.${finding}`))}
+        <span class="muted"
+          >${dotted(photoTime(photo, wording), photoPosition(photo, wording))}</span
+        >
+      </p>
+      <p>${caption}</p>
+    </figcaption>
+  </figure>`;
+}

@@ -1,0 +1,110 @@
+import type { Html } from './html';
+import { PAPER_MARGINS } from '../rules/paper';
+import { palettes } from '../theme/palettes';
+import type { ReportFonts } from '../types/report';
+
+const colors = palettes.light;
+const { top, right, bottom, left } = PAPER_MARGINS;
+
+/** Two of these and their captions leave room to spare, as iOS prints everything 7% larger. */
+const PHOTO_HEIGHT = '90mm';
+
+const PAGE = `
+  /* Only iOS knows this property, and there the margins come from the printer. */
+  @supports not (-webkit-touch-callout: none) {
+    @page {
+      margin: ${top}pt ${right}pt ${bottom}pt ${left}pt;
+      @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt Plex; color: ${colors.textMuted}; }
+    }
+  }
+  * { box-sizing: border-box; margin: 0; padding: 0; }
+  html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
+  body { font: 9pt/1.35 Plex, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; font-variant-ligatures: none; }
+  h1 { font-size: 22pt; line-height: 1.2; letter-spacing: -0.3pt; }
+  h2 { font-size: 10.5pt; margin-bottom: 3pt; break-after: avoid; }
+  h1, h2, b { font-weight: 600; }
+  section { margin-top: 13pt; }
+  .muted { color: ${colors.textMuted}; }
+  .typed { white-space: pre-wrap; }
+  .unbroken { break-inside: avoid; }
+  .halves { display: flex; gap: 20pt; }
+  .halves > * { flex: 1; min-width: 0; }
+  .page { break-before: page; }
+  .page-head { display: flex; align-items: baseline; justify-content: space-between; gap: 20pt; margin-bottom: 9pt; border-bottom: 0.75pt solid; white-space: nowrap; }
+  .page-head p { overflow: hidden; text-overflow: ellipsis; font-size: 8pt; }`;
+
+const TABLES = `
+  table { width: 100%; border-collapse: collapse; }
+  tr { break-inside: avoid; }
+  th { font-weight: 400; color: ${colors.textMuted}; white-space: nowrap; }
+  th, td { padding: 3.5pt 10pt 3.5pt 0; text-align: left; vertical-align: top; }
+  th:last-child, td:last-child { padding-right: 0; }
+  .facts tr { border-top: 0.5pt solid ${colors.divider}; }
+  .facts th { width: 84pt; }
+  .list th { font-size: 8pt; border-bottom: 0.75pt solid ${colors.text}; }
+  .list td { border-bottom: 0.5pt solid ${colors.divider}; }
+  .narrow { width: 1%; white-space: nowrap; }`;
+
+const STATUSES = `
+  .shape { flex: none; width: 1em; height: 1.35em; fill: currentColor; fill-rule: evenodd; }
+  .go { color: ${colors.go}; }
+  .caution { color: ${colors.caution}; }
+  .stop { color: ${colors.stop}; }
+  .unknown { color: ${colors.textMuted}; }
+  .badge { display: inline-flex; gap: 0.45em; padding: 0.5pt 6pt 0.5pt 5pt; border-radius: 4pt; font-weight: 600; vertical-align: top; }
+  .badge .shape { color: inherit; }
+  .badge.go { background: ${colors.goSoft}; }
+  .badge.caution { background: ${colors.cautionSoft}; }
+  .badge.stop { background: ${colors.stop}; color: ${colors.onStop}; }
+  .badge.unknown { background: ${colors.surfaceMuted}; }`;
+
+const OPENING = `
+  header { display: flex; align-items: flex-start; gap: 12pt; }
+  header img { max-width: 120pt; max-height: 40pt; }
+  header div { flex: 1; }
+  header b { font-size: 12.5pt; }
+  .title { display: flex; align-items: flex-end; justify-content: space-between; gap: 12pt; }
+  .title p { margin: 2pt 0 10pt; font-size: 12.5pt; }
+  .skyline { flex: none; width: 74pt; height: 68pt; margin-right: 12pt; }
+  .summary { display: flex; border: 0.75pt solid; border-radius: 8pt; }
+  .summary > div { flex: 1 1 auto; padding: 8pt 11pt; }
+  .summary > div + div { border-left: 0.5pt solid ${colors.divider}; }
+  .summary b { display: flex; gap: 5pt; margin-top: 2pt; font-size: 12pt; }
+  .signatures { padding-top: 44pt; }
+  .signatures div { padding-top: 4pt; border-top: 0.75pt solid; }
+  footer { display: flex; align-items: center; gap: 7pt; margin-top: 14pt; padding-top: 7pt; border-top: 0.5pt solid ${colors.divider}; font-size: 7.5pt; }
+  .mark { flex: none; width: 20pt; height: 20pt; }`;
+
+const LMRAS = `
+  .result .badge { display: flex; margin-bottom: 6pt; padding: 6pt 10pt; border-radius: 6pt; font-size: 13pt; }
+  .result li { margin: 0 0 4pt 14pt; }
+  .small-print { margin-top: 7pt; font-size: 8pt; break-before: avoid; }`;
+
+const PHOTOS = `
+  figure { break-inside: avoid; }
+  figure + figure { margin-top: 12pt; }
+  figure div { display: flex; align-items: center; justify-content: center; height: ${PHOTO_HEIGHT}; background: ${colors.background}; }
+  figure img { max-width: 100%; max-height: ${PHOTO_HEIGHT}; }
+  figcaption { margin-top: 5pt; }
+  .photo-line { display: flex; gap: 8pt; margin-bottom: 2pt; white-space: nowrap; }
+  .photo-line .muted { margin-left: auto; font-size: 8pt; }`;
+
+export function styles({ regular, semibold }: ReportFonts): Html {
+  const rules = [
+    fontFace(400, regular),
+    fontFace(600, semibold),
+    PAGE,
+    TABLES,
+    STATUSES,
+    OPENING,
+    LMRAS,
+    PHOTOS,
+  ];
+
+  return { markup: `<style>${rules.join('\n')}</style>` };
+}
+
+/** Without `swap`, a page that is printed before its font is ready would have no text. */
+function fontFace(weight: number, base64: string): string {
+  return `@font-face { font-family: Plex; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${base64}); }`;
+}

@@ -1,0 +1,46 @@
+import { Zip, ZipPassThrough } from 'fflate';
+
+import type { FileWriter } from '../types/files';
+
+/** fflate writes 32-bit offsets, so a larger zip would be broken. */
+export const LARGEST_ZIP_BYTES = 4_000_000_000;
+
+export interface ZipWriter {
+  add: (name: string, bytes: Uint8Array) => Promise<void>;
+  end: () => Promise<void>;
+}
+
+/** Holds one entry in memory at a time. Entries are stored as they are, since PDFs hardly shrink. */
+export function zipInto(file: FileWriter): ZipWriter {
+  const pending: Uint8Array[] = [];
+  let writtenBytes = 0;
+
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    pending.push(chunk);
+  });
+
+  async function writePending(): Promise<void> {
+    for (const chunk of pending.splice(0)) {
+      writtenBytes += chunk.length;
+      if (writtenBytes > LARGEST_ZIP_BYTES) throw new Error('The zip is too large.');
+
+      await file.append(chunk);
+    }
+  }
+
+  return {
+    add(name, bytes) {
+      const entry = new ZipPassThrough(name);
+      zip.add(entry);
+      entry.push(bytes, true);
+
+      return writePending();
+    },
+    end() {
+      zip.end();
+
+      return writePending();
+    },
+  };
+}

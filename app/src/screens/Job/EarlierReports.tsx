@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ActionRow } from '../../components/ActionRow';
+import { ListCard } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { useReports } from '../../hooks/useReports';
+import { useWording } from '../../i18n/LocaleProvider';
+import { dotted } from '../../rules/turbineLabels';
+
+export function EarlierReports({ jobId }: { jobId: string }): ReactElement | null {
+  const { t, format } = useWording();
+  const navigation = useNavigation();
+  const { data: reports = [] } = useReports(jobId);
+  if (reports.length === 0) return null;
+
+  return (
+    <Section title={t('pdf.list')}>
+      <ListCard>
+        {reports.map(({ id, createdAt, sizeBytes }) => (
+          <ActionRow
+            key={id}
+            icon="file-document-outline"
+            title={format.dateAndTime(createdAt)}
+            detail={dotted(t('pdf.title'), format.fileSize(sizeBytes))}
+            onPress={() => navigation.navigate('Report', { jobId, reportId: id })}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionRow } from '../../components/ActionRow';
+import { ListCard } from '../../components/Card';
+import { Column } from '../../components/Layout';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useChangeJob, useDeleteJob } from '../../hooks/useJobs';
+import { useLmras } from '../../hooks/useLmras';
+import { usePhotos } from '../../hooks/usePhotos';
+import { useReports } from '../../hooks/useReports';
+import type { Job } from '../../types/job';
+
+export function JobActions({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const change = useChangeJob(job.id);
+  const remove = useDeleteJob(job.id, () => navigation.goBack());
+  const { data: photos } = usePhotos(job.id);
+  const { data: lmras } = useLmras(job.id);
+  const { data: reports } = useReports(job.id);
+  const isDone = job.status === 'done';
+
+  function askToDelete(): void {
+    if (!photos || !lmras || !reports) return;
+
+    const message = t('jobs.deleteMessage', {
+      photos: t('jobs.photoCount', { count: photos.length }),
+      lmras: t('jobs.lmraCount', { count: lmras.length }),
+      pdfs: t('jobs.pdfCount', { count: reports.length }),
+    });
+    confirm(
+      { title: t('jobs.deleteTitle', { title: job.title }), message, action: 'delete' },
+      remove.mutate,
+    );
+  }
+
+  return (
+    <Column paddingY="s">
+      <ListCard>
+        <ActionRow
+          kind="acts"
+          icon={isDone ? 'restore' : 'check'}
+          title={t(isDone ? 'jobs.reopen' : 'jobs.markDone')}
+          onPress={() => change.mutate({ status: isDone ? 'open' : 'done' })}
+        />
+        <ActionRow
+          kind="deletes"
+          icon="trash-can-outline"
+          title={t('jobs.delete')}
+          onPress={askToDelete}
+        />
+      </ListCard>
+    </Column>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useWording } from '../../i18n/LocaleProvider';
+import { dotted, nameAndSite } from '../../rules/turbineLabels';
+import type { Job } from '../../types/job';
+
+export function JobHeading({ job }: { job: Job }): ReactElement {
+  const { t, format } = useWording();
+  const navigation = useNavigation();
+  const order = dotted(job.customer, job.orderNumber);
+
+  return (
+    <Column>
+      <Text role="heading" variant="title">
+        {job.title}
+      </Text>
+      <Touchable
+        role="link"
+        onPress={() => navigation.navigate('Turbine', { turbineId: job.turbine.id })}
+      >
+        <Row>
+          <Text variant="label" color="primary">
+            {nameAndSite(job.turbine)}
+          </Text>
+          <Icon name="chevron-right" color="primary" />
+        </Row>
+      </Touchable>
+      <Row wrap justify="space-between" gap="s">
+        <Text variant="caption" color="textMuted">
+          {dotted(
+            t(`taskTypes.${job.taskType}`),
+            `${format.weekday(job.date)} ${format.date(job.date)}`,
+          )}
+        </Text>
+        <Badge
+          tone={job.status === 'done' ? 'go' : 'unknown'}
+          label={t(`jobs.status.${job.status}`)}
+        />
+      </Row>
+      {order !== '' && (
+        <Text variant="caption" color="textMuted">
+          {order}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CreatePdf } from './CreatePdf';
+import { EarlierReports } from './EarlierReports';
+import { JobActions } from './JobActions';
+import { JobHeading } from './JobHeading';
+import { LmraSection } from './LmraSection';
+import { Notes } from './Notes';
+import { PhotoSection } from './PhotoSection';
+import { StateLeftChoice } from './StateLeftChoice';
+import { WithJob } from './WithJob';
+import { BackHeader } from '../../components/BackHeader';
+import { IconButton } from '../../components/IconButton';
+import { Screen, ScrollBody } from '../../components/Screen';
+import type { ScreenProps } from '../../types/navigation';
+
+export function JobScreen({ navigation, route }: ScreenProps<'Job'>): ReactElement {
+  const { t } = useTranslation();
+  const { jobId } = route.params;
+
+  return (
+    <Screen>
+      <BackHeader onBack={() => navigation.goBack()}>
+        <IconButton
+          icon="pencil-outline"
+          label={t('jobs.edit')}
+          onPress={() => navigation.navigate('EditJob', { jobId })}
+        />
+      </BackHeader>
+      <WithJob jobId={jobId}>
+        {(job) => (
+          <>
+            <ScrollBody>
+              <JobHeading job={job} />
+              <LmraSection job={job} />
+              <PhotoSection jobId={jobId} />
+              <Notes job={job} />
+              <StateLeftChoice job={job} />
+              <EarlierReports jobId={jobId} />
+              <JobActions job={job} />
+            </ScrollBody>
+            <CreatePdf jobId={jobId} />
+          </>
+        )}
+      </WithJob>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { LmraResult } from '../../components/jobs/LmraResult';
+import { Row } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { Section } from '../../components/Section';
+import { lmraTone, TONES } from '../../components/tones';
+import { Touchable } from '../../components/Touchable';
+import { TwoLines } from '../../components/TwoLines';
+import { useLmraEntry } from '../../hooks/useLmraDraft';
+import { useLmras } from '../../hooks/useLmras';
+import { useNow } from '../../hooks/useNow';
+import type { Job } from '../../types/job';
+import type { Lmra } from '../../types/lmra';
+
+export function LmraSection({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const query = useLmras(job.id);
+  const { hasDraft, enter } = useLmraEntry(job.id);
+  const newLabel = query.data?.length ? t('lmra.new') : t('lmra.start');
+
+  const renderLmra = (lmra: Lmra) => (
+    <Touchable
+      key={lmra.id}
+      onPress={() => navigation.navigate('LmraRecord', { jobId: job.id, lmraId: lmra.id })}
+    >
+      <LmraResult lmra={lmra} now={now}>
+        <Icon name="chevron-right" color={TONES[lmraTone(lmra, now)].color} />
+      </LmraResult>
+    </Touchable>
+  );
+
+  return (
+    <Section title={t('lmra.title')}>
+      <Loaded query={query}>
+        {(lmras) => (
+          <ListCard>
+            {lmras.length === 0 && (
+              <Row gap="m" paddingX="l" paddingY="m">
+                <Icon name={TONES.unknown.icon} color="textMuted" />
+                <TwoLines title={t(`lmra.none.${job.status}`)} detail={t('lmra.noneHint')} />
+              </Row>
+            )}
+            {lmras.map(renderLmra).reverse()}
+          </ListCard>
+        )}
+      </Loaded>
+      <Button
+        look="soft"
+        icon={hasDraft ? 'progress-pencil' : 'plus'}
+        label={hasDraft ? t('lmra.continue') : newLabel}
+        onPress={() => enter(() => navigation.navigate('LmraForm', { jobId: job.id }))}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import type { AddPhotos } from '../../hooks/useAddPhotos';
+import { useLinks } from '../../hooks/useLinks';
+import { MOST_PHOTOS } from '../../rules/photos';
+
+/** How adding photos is going, or how it went. */
+export function PhotoNotices({ add, isFull }: { add: AddPhotos; isFull: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { openSystemSettings } = useLinks();
+  const { progress, result, failed } = add;
+  const leftOut = result === 'denied' ? 0 : (result?.leftOut ?? 0);
+  const full = t('photos.full', { most: MOST_PHOTOS });
+
+  if (progress) {
+    return (
+      <ProgressBar
+        share={progress.done / progress.total}
+        label={t('photos.saving', { number: progress.done + 1, total: progress.total })}
+      />
+    );
+  }
+
+  return (
+    <>
+      {result === 'denied' && (
+        <Notice
+          tone="caution"
+          icon="camera-off-outline"
+          title={t('photos.cameraDenied')}
+          detail={t('photos.cameraDeniedHint')}
+          action={{ label: t('photos.openSettings'), onPress: openSystemSettings }}
+        />
+      )}
+      {failed.length > 0 && (
+        <Notice
+          tone="caution"
+          title={t('photos.failed', { count: failed.length })}
+          detail={t('photos.failedHint')}
+          action={{ label: t('common.retry'), onPress: () => add.start(failed) }}
+        />
+      )}
+      {isFull && leftOut > 0 && (
+        <Notice tone="caution" title={t('photos.leftOut', { count: leftOut })} detail={full} />
+      )}
+      {isFull && leftOut === 0 && (
+        <Text variant="caption" color="textMuted">
+          {full}
+        </Text>
+      )}
+    </>
+  );
+}

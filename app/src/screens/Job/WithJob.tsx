@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
+import { useJob } from '../../hooks/useJobs';
+import type { Job } from '../../types/job';
+
+interface Props {
+  jobId: string;
+  children: (job: Job) => ReactNode;
+}
+
+/** The body of a screen about one job, or the news that it has been deleted. */
+export function WithJob({ jobId, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const query = useJob(jobId);
+
+  return (
+    <Loaded query={query}>
+      {(job) =>
+        job ? children(job) : <EmptyState icon="trash-can-outline" title={t('jobs.gone')} />
+      }
+    </Loaded>
+  );
+}

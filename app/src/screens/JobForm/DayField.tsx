@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { Section } from '../../components/Section';
+import { useServices } from '../../contexts/ServicesContext';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useWording } from '../../i18n/LocaleProvider';
+import { dayAfter } from '../../rules/berlin';
+
+interface Props {
+  day: string;
+  onChange: (day: string) => void;
+}
+
+/** The arrows are for gloves, and the phone's calendar for a day that is further off. */
+export function DayField({ day, onChange }: Props): ReactElement {
+  const { t, format } = useWording();
+  const { DayPicker } = useServices();
+  const language = useLanguage();
+  const [isPicking, setIsPicking] = useState(false);
+
+  function pick(picked: string): void {
+    setIsPicking(false);
+    onChange(picked);
+  }
+
+  return (
+    <Section title={t('jobForm.date')}>
+      <Row align="stretch" gap="s">
+        <IconButton
+          icon="chevron-left"
+          label={t('common.previousDay')}
+          color="primary"
+          background="primarySoft"
+          onPress={() => pick(dayAfter(day, -1))}
+        />
+        <Column grow>
+          <Button
+            look="outline"
+            icon="calendar-outline"
+            label={`${format.weekday(day)} ${format.date(day)}`}
+            onPress={() => {
+              Keyboard.dismiss();
+              setIsPicking(!isPicking);
+            }}
+          />
+        </Column>
+        <IconButton
+          icon="chevron-right"
+          label={t('common.nextDay')}
+          color="primary"
+          background="primarySoft"
+          onPress={() => pick(dayAfter(day, 1))}
+        />
+      </Row>
+      {isPicking && (
+        <DayPicker
+          day={day}
+          language={language}
+          onPick={pick}
+          onCancel={() => setIsPicking(false)}
+        />
+      )}
+    </Section>
+  );
+}

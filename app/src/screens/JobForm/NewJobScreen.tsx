@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { JobFields } from './JobFields';
+import { TurbinePicker } from './TurbinePicker';
+import { ActionRow } from '../../components/ActionRow';
+import { BackHeader } from '../../components/BackHeader';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { Dock } from '../../components/Dock';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAskBeforeLeaving } from '../../hooks/useConfirm';
+import { useCreateJob } from '../../hooks/useJobs';
+import { berlinDay } from '../../rules/berlin';
+import { jobDetailsSchema } from '../../rules/jobDetails';
+import { nameAndSite } from '../../rules/turbineLabels';
+import type { JobDetails } from '../../types/job';
+import type { ScreenProps } from '../../types/navigation';
+import { WithTurbine } from '../Turbine/WithTurbine';
+
+export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): ReactElement {
+  const { t } = useTranslation();
+  const { now } = useServices();
+  const create = useCreateJob();
+  const [turbineId, setTurbineId] = useState(route.params.turbineId ?? null);
+  const { control, formState, handleSubmit } = useForm<JobDetails>({
+    resolver: zodResolver(jobDetailsSchema),
+    defaultValues: {
+      title: '',
+      taskType: 'service',
+      date: berlinDay(now()),
+      customer: '',
+      orderNumber: '',
+    },
+  });
+
+  const jobId = create.result;
+  useAskBeforeLeaving(formState.isDirty && jobId === undefined);
+  useEffect(() => {
+    if (jobId !== undefined) navigation.replace('Job', { jobId });
+  }, [jobId, navigation]);
+
+  return (
+    <Screen>
+      <BackHeader
+        title={t('jobs.new')}
+        subtitle={turbineId === null ? t('jobForm.whichTurbine') : undefined}
+        onBack={() => navigation.goBack()}
+      />
+      {turbineId === null ? (
+        <TurbinePicker onPick={setTurbineId} />
+      ) : (
+        <WithTurbine turbineId={turbineId}>
+          {(turbine) => (
+            <>
+              <ScrollBody>
+                <ListCard>
+                  <ActionRow
+                    icon="wind-turbine"
+                    title={nameAndSite(turbine)}
+                    detail={t('jobForm.changeTurbine')}
+                    onPress={() => setTurbineId(null)}
+                  />
+                </ListCard>
+                <JobFields control={control} />
+              </ScrollBody>
+              <Dock>
+                <Button
+                  label={t('jobForm.create')}
+                  busy={create.isRunning}
+                  onPress={() =>
+                    void handleSubmit((details) => create.start({ ...details, turbine }))()
+                  }
+                />
+              </Dock>
+            </>
+          )}
+        </WithTurbine>
+      )}
+    </Screen>
+  );
+}

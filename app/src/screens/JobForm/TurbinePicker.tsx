@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Column, Divider } from '../../components/Layout';
+import { RowList } from '../../components/RowList';
+import { SearchField } from '../../components/SearchField';
+import { Section } from '../../components/Section';
+import { TurbineRow } from '../../components/TurbineRow';
+import { useFavorites } from '../../hooks/useFavorites';
+import { useTurbineSearch } from '../../hooks/useTurbineSearch';
+import { Results } from '../Search/Results';
+
+export function TurbinePicker({ onPick }: { onPick: (turbineId: string) => void }): ReactElement {
+  const [text, setText] = useState('');
+  const search = useTurbineSearch(text);
+  const isSearching = text.trim() !== '' && search.data?.term !== '';
+
+  return (
+    <>
+      <SearchField value={text} onChange={setText} />
+      {isSearching ? (
+        <Results search={search} onOpen={(id) => onPick(id)} />
+      ) : (
+        <Favorites onPick={onPick} />
+      )}
+    </>
+  );
+}
+
+function Favorites({ onPick }: { onPick: (turbineId: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const favorites = useFavorites().data?.filter(({ isRegistered }) => isRegistered) ?? [];
+
+  if (favorites.length === 0) {
+    return (
+      <EmptyState icon="wind-turbine" title={t('search.start')} hint={t('jobForm.pickHint')} />
+    );
+  }
+
+  return (
+    <>
+      <Column paddingX="l" paddingY="s">
+        <Section title={t('tabs.Favorites')} />
+      </Column>
+      <Divider />
+      <RowList
+        data={favorites}
+        keyExtractor={({ turbine }) => turbine.id}
+        renderItem={({ item: { turbine } }) => (
+          <TurbineRow turbine={turbine} onPress={() => onPick(turbine.id)} />
+        )}
+      />
+    </>
+  );
+}

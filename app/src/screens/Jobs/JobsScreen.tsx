@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { JobList } from './JobList';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Column } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { useJobs } from '../../hooks/useJobs';
+import { space } from '../../theme/metrics';
+import type { TabScreenProps } from '../../types/navigation';
+import { TabHeader } from '../Frame/TabHeader';
+
+export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement {
+  const { t } = useTranslation();
+  const jobs = useJobs();
+
+  return (
+    <Screen>
+      <TabHeader tab="Jobs" />
+      <Loaded query={jobs}>
+        {(data) =>
+          data.length === 0 ? (
+            <EmptyState
+              icon="clipboard-text-outline"
+              title={t('jobs.empty')}
+              hint={t('jobs.emptyHint')}
+            />
+          ) : (
+            <JobList jobs={data} onOpen={(jobId) => navigation.navigate('Job', { jobId })} />
+          )
+        }
+      </Loaded>
+      <Column style={styles.floating}>
+        <Button
+          label={t('jobs.new')}
+          icon="plus"
+          onPress={() => navigation.navigate('NewJob', {})}
+        />
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  floating: { position: 'absolute', right: space.l, bottom: space.m },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../components/IconButton';
+import { Input } from '../../components/Input';
+import { Column, Row } from '../../components/Layout';
+import { Section } from '../../components/Section';
+import { TextButton } from '../../components/TextButton';
+
+/** The form always has fields for so many. */
+const USUAL_CREW = 2;
+
+interface Props {
+  names: string[];
+  onChange: (names: string[]) => void;
+}
+
+export function CrewFields({ names, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Section title={t('lmra.crew')} aside={t('lmraForm.oneNameEach')}>
+      {names.map((name, index) => (
+        <Row key={index} gap="xs">
+          <Column grow>
+            <Input
+              aria-label={t('lmraForm.name', { number: index + 1 })}
+              placeholder={t('lmraForm.name', { number: index + 1 })}
+              autoCapitalize="words"
+              autoCorrect={false}
+              value={name}
+              onChangeText={(text) =>
+                onChange(names.map((other, at) => (at === index ? text : other)))
+              }
+            />
+          </Column>
+          {names.length > USUAL_CREW && (
+            <IconButton
+              icon="close"
+              color="textMuted"
+              label={t('lmraForm.removeName', { number: index + 1 })}
+              onPress={() => onChange(names.filter((_name, at) => at !== index))}
+            />
+          )}
+        </Row>
+      ))}
+      <Row>
+        <TextButton
+          icon="plus"
+          label={t('lmraForm.addName')}
+          onPress={() => onChange([...names, ''])}
+        />
+      </Row>
+    </Section>
+  );
+}

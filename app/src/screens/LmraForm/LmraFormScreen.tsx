@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Form } from './Form';
+import { BackHeader } from '../../components/BackHeader';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { useJob } from '../../hooks/useJobs';
+import { useSavedLmraDraft } from '../../hooks/useLmraDraft';
+import { nameAndSite } from '../../rules/turbineLabels';
+import type { ScreenProps } from '../../types/navigation';
+
+export function LmraFormScreen({ navigation, route }: ScreenProps<'LmraForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { jobId } = route.params;
+  const { data: job } = useJob(jobId);
+  const savedDraft = useSavedLmraDraft(jobId);
+
+  return (
+    <Screen>
+      <BackHeader
+        title={t('lmra.title')}
+        subtitle={job ? nameAndSite(job.turbine) : undefined}
+        onBack={() => navigation.goBack()}
+      />
+      <Loaded query={savedDraft}>
+        {(saved) =>
+          job && (
+            <Form
+              job={job}
+              saved={saved}
+              onSubmitted={(lmraId) => navigation.replace('LmraRecord', { jobId, lmraId })}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

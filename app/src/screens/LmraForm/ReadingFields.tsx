@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SpeedField } from './SpeedField';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Choices } from '../../components/Choices';
+import { Field } from '../../components/Field';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import type { Tone } from '../../components/tones';
+import type { SetField } from '../../hooks/useLmraForm';
+import { parseReading } from '../../rules/lmra/wind';
+import { parseLimit } from '../../rules/weather/limit';
+import {
+  READING_SOURCES,
+  type Assessment,
+  type LmraForm,
+  type MeasuredGust,
+} from '../../types/lmra';
+
+interface Props {
+  form: LmraForm;
+  assessment: Assessment;
+  set: SetField;
+}
+
+/** Folded away while the forecast is enough. */
+export function ReadingFields({ form, assessment, set }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [wasOpened, setWasOpened] = useState(false);
+  const { gust, source, note } = form.reading;
+  const isLift = form.activity === 'crane';
+  const isOpen =
+    wasOpened || isLift || gust !== '' || note !== '' || assessment.reasons.includes('gustUnknown');
+
+  if (!isOpen) {
+    return (
+      <Button
+        look="soft"
+        icon="speedometer"
+        label={t('lmraForm.enterReading')}
+        onPress={() => setWasOpened(true)}
+      />
+    );
+  }
+
+  function type(field: 'reading.gust' | 'reading.note', text: string): void {
+    setWasOpened(true);
+    set(field, text);
+  }
+
+  return (
+    <Card gap="s" padding="l">
+      {isLift && (
+        <SpeedField
+          label={t('lmraForm.liftLimit')}
+          text={form.liftLimit}
+          parse={parseLimit}
+          onChange={(text) => set('liftLimit', text)}
+        />
+      )}
+      <SpeedField
+        label={t('lmra.measured')}
+        text={gust}
+        parse={parseReading}
+        onChange={(text) => type('reading.gust', text)}
+      />
+      <Section title={t('lmraForm.source')}>
+        <Choices
+          inPairs
+          label={t('lmraForm.source')}
+          options={READING_SOURCES}
+          nameOf={(option) => t(`readingSources.${option}`)}
+          value={source}
+          onChange={(option) => set('reading.source', option)}
+        />
+      </Section>
+      {assessment.reading && (
+        <Notice
+          tone={STANDING_TONES[assessment.reading.standing]}
+          title={t(`lmra.standing.${assessment.reading.standing}`)}
+        />
+      )}
+      <Field
+        multiline
+        label={t('lmra.windNote')}
+        value={note}
+        onChangeText={(text) => type('reading.note', text)}
+      />
+    </Card>
+  );
+}
+
+const STANDING_TONES: Record<MeasuredGust['standing'], Tone> = {
+  clears: 'go',
+  aboveLimit: 'stop',
+  wrongSource: 'caution',
+  iced: 'caution',
+  needsNote: 'caution',
+  noLimit: 'unknown',
+};

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../components/Badge';
+import { ListCard } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { Tone } from '../../components/tones';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useIsCramped } from '../../theme/useIsCramped';
+import type { Answer, Lmra } from '../../types/lmra';
+
+const ANSWER_TONES: Record<Answer | 'none', Tone> = {
+  yes: 'go',
+  no: 'stop',
+  na: 'unknown',
+  none: 'unknown',
+};
+
+/** In the wording that the crew saw. What was answered "No" comes first. */
+export function Answers({ answers }: Pick<Lmra, 'answers'>): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isCramped = useIsCramped();
+  const numbered = answers.map((reply, index) => ({ ...reply, number: index + 1 }));
+  const denied = numbered.filter(({ answer }) => answer === 'no');
+  const others = numbered.filter(({ answer }) => answer !== 'no');
+
+  return (
+    <ListCard>
+      {[...denied, ...others].map(({ number, wording, answer, note }) => {
+        const badge = (
+          <Badge tone={ANSWER_TONES[answer ?? 'none']} label={t(`answers.${answer ?? 'none'}`)} />
+        );
+
+        return (
+          <Row key={number} accessible align="flex-start" gap="s" padding="m">
+            <Text
+              variant="caption"
+              weight="medium"
+              color="textMuted"
+              style={{ minWidth: 20, flexShrink: 0 }}
+            >
+              {number}
+            </Text>
+            <Column grow gap="xs">
+              <Text variant="caption" weight={answer === 'no' ? 'semibold' : 'regular'}>
+                {wording[language]}
+              </Text>
+              {note !== '' && (
+                <Text variant="caption" color="textMuted">
+                  {t('lmra.note', { note })}
+                </Text>
+              )}
+              {isCramped && badge}
+            </Column>
+            {!isCramped && badge}
+          </Row>
+        );
+      })}
+    </ListCard>
+  );
+}

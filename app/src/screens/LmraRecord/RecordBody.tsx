@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { Answers } from './Answers';
+import { ListCard } from '../../components/Card';
+import { FactRow } from '../../components/FactRow';
+import { IconLine } from '../../components/IconLine';
+import { Column } from '../../components/Layout';
+import { Section } from '../../components/Section';
+import { SmallPrint } from '../../components/SmallPrint';
+import { windFacts } from '../../i18n/lmra/windFacts';
+import { useWording } from '../../i18n/LocaleProvider';
+import { dotted } from '../../rules/turbineLabels';
+import type { Lmra } from '../../types/lmra';
+
+export function RecordBody({ lmra }: { lmra: Lmra }): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+
+  return (
+    <Column gap="m" padding="l">
+      <IconLine icon="lock">
+        {dotted(t('lmra.locked', { time: format.dayAndTime(lmra.submittedAt) }), ...lmra.crew)}
+      </IconLine>
+      <Answers answers={lmra.answers} />
+      <Section title={t('lmra.wind')}>
+        <ListCard>
+          {windFacts(lmra, wording).map((fact) => (
+            <FactRow key={fact.label} facts={[fact]} />
+          ))}
+        </ListCard>
+      </Section>
+      {lmra.weather && (
+        <SmallPrint>{t('weather.credit', { source: lmra.weather.source })}</SmallPrint>
+      )}
+      <SmallPrint>{t('lmra.disclaimer')}</SmallPrint>
+    </Column>
+  );
+}

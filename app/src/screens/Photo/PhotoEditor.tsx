@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CaptionField } from './CaptionField';
+import { LargePhoto } from './LargePhoto';
+import { Button } from '../../components/Button';
+import { Dock } from '../../components/Dock';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { ScrollBody } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Segments } from '../../components/Segments';
+import { TextButton } from '../../components/TextButton';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useCaption, useDeletePhoto, useSetFinding, type ShownPhoto } from '../../hooks/usePhotos';
+import { FINDINGS, type Photo } from '../../types/photo';
+
+interface Props {
+  photo: ShownPhoto;
+  previous: Photo | undefined;
+  next: Photo | undefined;
+  onShow: (photo: Photo) => void;
+  onLeave: () => void;
+}
+
+export function PhotoEditor({ photo, previous, next, onShow, onLeave }: Props): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const caption = useCaption(photo);
+  const setFinding = useSetFinding(photo);
+  const remove = useDeletePhoto(photo, onLeave);
+
+  return (
+    <>
+      <ScrollBody>
+        <LargePhoto photo={photo} />
+        <CaptionField caption={caption} />
+        <Section title={t('photos.finding')}>
+          <Segments
+            label={t('photos.finding')}
+            options={['none', ...FINDINGS]}
+            nameOf={(finding) => t(`findings.${finding}`)}
+            value={photo.finding ?? 'none'}
+            onChange={(finding) => setFinding.mutate(finding === 'none' ? null : finding)}
+          />
+        </Section>
+        <TextButton
+          icon="trash-can-outline"
+          color="stop"
+          label={t('photos.delete')}
+          onPress={() =>
+            confirm(
+              {
+                title: t('photos.deleteTitle'),
+                message: t('common.cannotBeUndone'),
+                action: 'delete',
+              },
+              remove.mutate,
+            )
+          }
+        />
+      </ScrollBody>
+      <Dock>
+        <Row align="stretch" gap="s">
+          {previous && (
+            <IconButton
+              icon="chevron-left"
+              label={t('photos.previous')}
+              color="primary"
+              background="primarySoft"
+              disabled={caption.hasFailed}
+              onPress={() => onShow(previous)}
+            />
+          )}
+          <Column grow>
+            {next ? (
+              <Button
+                label={t('photos.next')}
+                disabled={caption.hasFailed}
+                onPress={() => onShow(next)}
+              />
+            ) : (
+              <Button label={t('common.done')} onPress={onLeave} />
+            )}
+          </Column>
+        </Row>
+      </Dock>
+    </>
+  );
+}

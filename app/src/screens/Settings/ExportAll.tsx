@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { ActionRow } from '../../components/ActionRow';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { useAccess } from '../../hooks/useEntitlement';
+import { useExportJobs } from '../../hooks/useExportJobs';
+import { useWording } from '../../i18n/LocaleProvider';
+import { dotted } from '../../rules/turbineLabels';
+import type { JobSummary } from '../../types/job';
+
+export function ExportAll(): ReactElement {
+  const { t, format } = useWording();
+  const access = useAccess('export');
+  const { start, cancel, isRunning, progress, result } = useExportJobs();
+  const nameOf = (job: JobSummary) => dotted(job.title, job.turbineLabel, format.date(job.date));
+
+  return (
+    <>
+      <ListCard>
+        <ActionRow
+          kind="acts"
+          icon="folder-zip-outline"
+          title={t('export.start')}
+          detail={t('export.hint')}
+          busy={isRunning}
+          onPress={access.isAllowed ? start : access.showPaywall}
+        />
+        {progress && (
+          <Column gap="s" padding="l">
+            <ProgressBar
+              share={progress.done / progress.total}
+              label={t('export.progress', { ...progress })}
+            />
+            <Button look="outline" label={t('common.cancel')} onPress={cancel} />
+          </Column>
+        )}
+      </ListCard>
+      {result && result.failed.length > 0 && (
+        <Notice
+          tone="caution"
+          title={t('export.partly', {
+            done: result.exported,
+            total: result.exported + result.failed.length,
+          })}
+          detail={[t('export.missing'), ...result.failed.map(nameOf)].join('\n')}
+        />
+      )}
+    </>
+  );
+}

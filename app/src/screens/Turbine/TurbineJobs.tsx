@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { JobCard } from '../../components/jobs/JobCard';
+import { Section } from '../../components/Section';
+import { TextButton } from '../../components/TextButton';
+import { useJobs } from '../../hooks/useJobs';
+import { useNow } from '../../hooks/useNow';
+
+const SHOWN_AT_FIRST = 5;
+
+export function TurbineJobs({ turbineId }: { turbineId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { data: jobs = [] } = useJobs(turbineId);
+  const [showsAll, setShowsAll] = useState(false);
+  if (jobs.length === 0) return null;
+
+  const shown = showsAll ? jobs : jobs.slice(0, SHOWN_AT_FIRST);
+
+  return (
+    <Section title={t('jobs.ofTurbine')}>
+      {shown.map((job) => (
+        <JobCard
+          key={job.id}
+          job={job}
+          now={now}
+          onPress={() => navigation.navigate('Job', { jobId: job.id })}
+        />
+      ))}
+      {shown.length < jobs.length && (
+        <TextButton
+          label={t('jobs.showAll', { count: jobs.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </Section>
+  );
+}

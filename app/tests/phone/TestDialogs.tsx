@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { TextInput } from 'react-native';
+
+import type { DayPickerProps, Dialogs } from '../../src/types/dialogs';
+
+export class TestDialogs implements Dialogs {
+  userConfirms = true;
+  /** The title and message of each dialog so far. */
+  readonly shown: string[] = [];
+
+  tell: Dialogs['tell'] = ({ title, message }) => {
+    this.shown.push(`${title} ${message}`);
+  };
+
+  confirm: Dialogs['confirm'] = (question) => {
+    this.tell(question);
+
+    return Promise.resolve(this.userConfirms);
+  };
+}
+
+export function TestDayPicker({ day, onPick }: DayPickerProps): ReactElement {
+  return <TextInput aria-label="Calendar" value={day} onChangeText={onPick} />;
+}

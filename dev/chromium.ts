@@ -1,0 +1,29 @@
+import { chromium, type LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function chromiumOptions(): LaunchOptions {
+  const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : NAMES;
+  const executablePath = candidates
+    .map((name) => which.sync(name, { nothrow: true }))
+    .find(Boolean);
+  if (!executablePath)
+    throw new Error('Cannot find Chromium. Put it on PATH, or set CHROMIUM_PATH.');
+
+  return { executablePath, args: ['--disable-background-networking'] };
+}
+
+/** Prints as Android's web view does. The page can neither run a script nor reach the network. */
+export async function printWithChromium(html: string): Promise<Buffer> {
+  const browser = await chromium.launch(chromiumOptions());
+
+  try {
+    const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+    await page.setContent(html, { timeout: 0 });
+
+    return await page.pdf({ format: 'A4' });
+  } finally {
+    await browser.close();
+  }
+}

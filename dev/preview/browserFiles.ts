@@ -1,0 +1,70 @@
+import { fileNameOf } from '../../app/src/rules/fileNames';
+import type { Files } from '../../app/src/types/files';
+
+export interface BrowserFiles extends Files {
+  writeTemporary: (blob: Blob, name?: string) => string;
+  nameOf: (uri: string) => string;
+}
+
+/** Files are object URLs. Those that are kept also go into the browser's cache, and outlive a reload. */
+export async function openBrowserFiles(): Promise<BrowserFiles> {
+  const documents = await caches.open('documents');
+  const files = new Map<string, File>();
+  const uris = new Map<string, string>();
+
+  function writeTemporary(blob: Blob, name = ''): string {
+    const uri = URL.createObjectURL(blob);
+    files.set(uri, new File([blob], name, { type: blob.type }));
+
+    return uri;
+  }
+
+  function read(uri: string): File {
+    const file = files.get(uri);
+    if (!file) throw new Error(`There is no file ${uri}.`);
+
+    return file;
+  }
+
+  for (const request of await documents.keys()) {
+    const path = new URL(request.url).pathname.slice(1);
+    const blob = await (await documents.match(request))?.blob();
+    if (blob) uris.set(path, writeTemporary(blob, path));
+  }
+
+  return {
+    writeTemporary,
+    nameOf: (uri) => fileNameOf(read(uri).name),
+    uriOf: (path) => uris.get(path) ?? path,
+    async keep(uri, path) {
+      await documents.put(`/${path}`, new Response(read(uri)));
+      uris.set(path, writeTemporary(read(uri), path));
+    },
+    list: (folder) => Promise.resolve([...uris.keys()].filter((path) => path.startsWith(folder))),
+    async remove(uri) {
+      const path = files.get(uri)?.name ?? '';
+      await documents.delete(`/${path}`);
+      uris.delete(path);
+      files.delete(uri);
+    },
+    sizeOf: (uri) => read(uri).size,
+    readBytes: (uri) => bytesOf(read(uri)),
+    readBase64: (uri) => base64Of(read(uri)),
+    startExport(name) {
+      const parts: BlobPart[] = [];
+
+      return Promise.resolve({
+        append: (bytes) => Promise.try(() => void parts.push(bytes.slice())),
+        close: () => Promise.resolve(writeTemporary(new Blob(parts), name)),
+      });
+    },
+  };
+}
+
+async function bytesOf(content: Blob | Response): Promise<Uint8Array> {
+  return new Uint8Array(await content.arrayBuffer());
+}
+
+export async function base64Of(content: Blob | Response): Promise<string> {
+  return (await bytesOf(content)).toBase64();
+}

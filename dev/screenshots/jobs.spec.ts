@@ -1,0 +1,142 @@
+import type { Page } from '@playwright/test';
+
+import { test, type Tour } from './tour';
+
+async function createJob(tour: Tour, page: Page, title: string, shootsAs?: string): Promise<void> {
+  const { texts } = tour;
+
+  await tour.tap(texts.tabs.Jobs, 'tab');
+  await tour.tap(texts.jobs.new);
+  await page.getByRole('searchbox').fill('WEA 07');
+  await page.getByRole('button', { name: /[kM]W/ }).first().waitFor();
+  if (shootsAs) await tour.shoot(`${shootsAs}-turbine`);
+  await tour.tap(/[kM]W/);
+  await tour.fill(texts.jobForm.title, title);
+  await tour.fill(texts.jobForm.customer, 'Beispiel Energie GmbH');
+  await tour.fill(texts.jobForm.orderNumber, 'A-2027-0142');
+  if (shootsAs) await tour.shootFrom(tour.text(texts.jobForm.changeTurbine), shootsAs);
+  await tour.tap(texts.jobForm.create);
+  await tour.text(texts.lmra.noneHint).waitFor();
+}
+
+async function startLmra(tour: Tour, activity: string): Promise<void> {
+  await tour.tap(tour.texts.lmra.start);
+  await tour.tap(activity, 'radio');
+  await tour.fill('Name 1', 'Jana Brandt');
+  await tour.fill('Name 2', 'Murat Yilmaz');
+}
+
+async function answerYes(tour: Tour, page: Page, count: number): Promise<void> {
+  const yes = page.getByRole('radio', { name: tour.texts.answers.yes, exact: true });
+
+  for (let index = 0; index < count; index++) await yes.nth(index).click();
+}
+
+test('a job from its LMRA to its PDF', async ({ tour, page }) => {
+  const { texts } = tour;
+  await tour.start({ entitlement: 'active', weather: 'calm' });
+  await tour.tap(texts.tabs.Jobs, 'tab');
+  await tour.shoot('jobs-empty');
+  await createJob(tour, page, 'Flanschschrauben prüfen', 'job-new');
+  await tour.shoot('job-empty');
+
+  await startLmra(tour, texts.activities.tower);
+  await tour.shootFrom(tour.text(texts.lmra.activity), 'lmra-start');
+  await tour.shootFrom(tour.text(texts.lmra.wind), 'lmra-wind');
+  await answerYes(tour, page, 9);
+  await tour.shootFrom(tour.text(texts.lmraForm.groups.securing), 'lmra-questions');
+  await answerYes(tour, page, 16);
+  await tour.tap(texts.lmraForm.confirm, 'checkbox');
+  await tour.shootFrom(tour.text(texts.lmraForm.coming), 'lmra-coming-go');
+  await tour.tap(texts.lmraForm.submit.go);
+  await tour.shoot('lmra-go');
+  await tour.back();
+
+  for (const number of [1, 2, 3]) {
+    await tour.tap(texts.photos.camera);
+    await page.getByRole('button', { name: new RegExp(`oto ${number}$`) }).waitFor();
+  }
+  await tour.tap(/oto 3$/);
+  await tour.fill(texts.photos.caption, 'Flugrost an der Scheibe von Schraube 41');
+  await tour.tap(texts.findings.minor, 'radio');
+  await tour.shoot('photo');
+  await tour.back();
+  await tour.fill(texts.jobs.notes, 'Flansch 1 und 2 geprüft, alle Markierungen fluchten.');
+  await tour.tap(texts.statesLeft.running, 'radio');
+
+  await tour.tap(texts.pdf.create);
+  await tour.text(texts.pdf.asItWas).waitFor();
+  await page.bringToFront();
+  await tour.shoot('report');
+  await tour.back();
+  await tour.shootFrom(tour.text('Flanschschrauben prüfen'), 'job');
+  await tour.shootFrom(tour.text(texts.jobs.delete), 'job-end');
+});
+
+test('a stop, and a list of jobs', async ({ tour, page }) => {
+  const { texts } = tour;
+  await tour.start({ entitlement: 'active', weather: 'storm' });
+  await createJob(tour, page, 'Getriebeölprobe');
+  await tour.tap(texts.photos.camera);
+  await tour.tap(texts.jobs.markDone);
+  await tour.back();
+  await createJob(tour, page, 'Blattinspektion');
+  await tour.back();
+
+  await createJob(tour, page, 'Azimutbremse instand setzen');
+  await startLmra(tour, texts.activities.roof);
+  await tour.shootFrom(tour.text(texts.lmra.wind), 'lmra-storm');
+  await answerYes(tour, page, 4);
+  await page.getByRole('radio', { name: texts.answers.no, exact: true }).nth(4).click();
+  await page.getByRole('button', { name: texts.lmraForm.addNote }).nth(4).click();
+  await page.keyboard.type('Wind nimmt zu.');
+  await tour.shoot('lmra-no');
+  await tour.tap(texts.lmraForm.confirm, 'checkbox');
+  await tour.shootFrom(tour.text(texts.lmraForm.coming), 'lmra-coming-stop');
+  await tour.tap(texts.lmraForm.submit.stop);
+  await tour.shoot('lmra-stop');
+  await tour.shootFrom(tour.text(texts.lmra.wind), 'lmra-stop-wind');
+  await tour.back();
+  await tour.back();
+  await tour.shoot('jobs');
+
+  await tour.tap(/Blattinspektion/);
+  await page.getByRole('link').click();
+  await tour.shootFrom(tour.text(texts.turbine.navigate), 'turbine-actions');
+  await tour.shootFrom(tour.text(texts.jobs.ofTurbine), 'turbine-jobs');
+});
+
+test('a lift with no signal, no camera and no storage', async ({ tour, page, preview }) => {
+  const { texts } = tour;
+  await tour.start({ entitlement: 'active', storage: 'full' });
+  await preview.setSwitch('network', 'drop');
+  await createJob(tour, page, 'Generatortausch');
+  await tour.tap(texts.photos.camera);
+  await tour.text(texts.photos.failedHint).waitFor();
+  await preview.setSwitch('camera', 'denied');
+  await tour.tap(texts.photos.camera);
+  await tour.shootFrom(tour.text(texts.lmra.start), 'job-photo-problems');
+
+  await startLmra(tour, texts.activities.tower);
+  await answerYes(tour, page, 2);
+  await tour.tap(texts.activities.crane, 'radio');
+  await tour.shoot('lmra-cleared');
+  await tour.tap(new RegExp(`^${texts.common.close}`));
+  await tour.fill(texts.lmraForm.liftLimit, '9');
+  await tour.fill(texts.lmra.measured, '7,5');
+  await tour.tap(texts.readingSources.handHeld, 'radio');
+  await tour.shootFrom(tour.text(texts.lmra.wind), 'lmra-lift');
+  await tour.shootFrom(tour.text(texts.lmraForm.source), 'lmra-reading');
+});
+
+test('the settings for reports', async ({ tour }) => {
+  const { texts } = tour;
+  await tour.start();
+  await tour.tap(texts.tabs.Jobs, 'tab');
+  await tour.tap(texts.settings.title);
+  await tour.shootFrom(tour.text(texts.settings.windLimit), 'settings-limits');
+  await tour.fill(texts.settings.company, 'Muster Windservice GmbH');
+  await tour.shootFrom(tour.text(new RegExp(`^${texts.settings.reports}$`)), 'settings-reports');
+  await tour.tap(texts.export.start);
+  await tour.shoot('paywall-export');
+});

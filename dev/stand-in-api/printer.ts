@@ -1,0 +1,16 @@
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+import { printWithChromium } from '../chromium.ts';
+
+const LARGEST_REPORT_BYTES = 20_000_000;
+
+/** Adds `PUT /dev/print`, the preview's printer: HTML in, a PDF out. */
+export function addPrinter(server: FastifyInstance): void {
+  server.put(
+    '/dev/print',
+    { schema: { hide: true }, bodyLimit: LARGEST_REPORT_BYTES },
+    async (request, reply) =>
+      reply.type('application/pdf').send(await printWithChromium(z.string().parse(request.body))),
+  );
+}

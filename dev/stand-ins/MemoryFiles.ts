@@ -1,0 +1,84 @@
+import type { Files, FileWriter } from '../../app/src/types/files';
+
+const CACHE = 'file:///cache/';
+
+/** A phone's files in memory. */
+export class MemoryFiles implements Files {
+  /** Nothing new can be written. */
+  isFull = false;
+  private documents = 'file:///documents/';
+  private contents = new Map<string, Buffer>();
+  private temporaryCount = 0;
+
+  /** The paths of all that is in the documents folder. */
+  get kept(): string[] {
+    return this.within(this.documents);
+  }
+
+  get temporary(): string[] {
+    return this.within(CACHE);
+  }
+
+  writeTemporary(content: string | Uint8Array): string {
+    return this.write(`${CACHE}${++this.temporaryCount}`, Buffer.from(content));
+  }
+
+  read(uri: string): Buffer {
+    const content = this.contents.get(uri);
+    if (content === undefined) throw new Error(`There is no file ${uri}.`);
+
+    return content;
+  }
+
+  /** As an update on iOS does. The cache does not move along. */
+  moveDocuments(): void {
+    const kept = this.kept.map((path) => [path, this.read(this.uriOf(path))] as const);
+
+    this.documents = 'file:///moved-documents/';
+    this.contents = new Map(kept.map(([path, content]) => [this.uriOf(path), content]));
+  }
+
+  uriOf = (path: string): string => this.documents + path;
+
+  keep = (uri: string, path: string): Promise<void> =>
+    Promise.try(() => {
+      this.contents.set(this.uriOf(path), this.read(uri));
+      this.contents.delete(uri);
+    });
+
+  list = (folder: string): Promise<string[]> =>
+    Promise.resolve(this.kept.filter((path) => path.startsWith(`${folder}/`)));
+
+  remove = (uri: string): Promise<void> => Promise.try(() => void this.contents.delete(uri));
+
+  sizeOf = (uri: string): number => this.read(uri).length;
+
+  readBytes = (uri: string): Promise<Uint8Array> => Promise.try(() => this.read(uri));
+
+  readBase64 = (uri: string): Promise<string> =>
+    Promise.try(() => this.read(uri).toString('base64'));
+
+  startExport = (name: string): Promise<FileWriter> =>
+    Promise.try(() => {
+      const uri = this.write(CACHE + name, Buffer.alloc(0));
+
+      return {
+        append: (bytes) =>
+          Promise.try(() => void this.write(uri, Buffer.concat([this.read(uri), bytes]))),
+        close: () => Promise.resolve(uri),
+      };
+    });
+
+  private write(uri: string, content: Buffer): string {
+    if (this.isFull) throw new Error('No space left on device');
+    this.contents.set(uri, content);
+
+    return uri;
+  }
+
+  private within(folder: string): string[] {
+    return [...this.contents.keys()]
+      .filter((uri) => uri.startsWith(folder))
+      .map((uri) => uri.slice(folder.length));
+  }
+}

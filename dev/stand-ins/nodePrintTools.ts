@@ -1,0 +1,34 @@
+import { readFile } from 'node:fs/promises';
+
+import sharp from 'sharp';
+
+import type { MemoryFiles } from './MemoryFiles';
+import type { PrintTools } from '../../app/src/report/printReport';
+import { printWithChromium } from '../chromium.ts';
+
+/** From the repository's root, where its scripts run. */
+const FONTS = 'node_modules/@expo-google-fonts/ibm-plex-sans';
+
+/** Makes real JPEGs with sharp, and real PDFs with Chromium. */
+export function nodePrintTools(files: MemoryFiles): PrintTools {
+  return {
+    files,
+
+    async shrinkPicture(uri, { longEdgePx, format, quality }) {
+      const picture = sharp(files.read(uri))
+        .autoOrient()
+        .resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true })
+        .toFormat(format, { quality: Math.round(quality * 100) });
+
+      return files.writeTemporary(await picture.toBuffer());
+    },
+
+    printer: {
+      readFonts: async () => ({
+        regular: await readFile(`${FONTS}/400Regular/IBMPlexSans_400Regular.ttf`, 'base64'),
+        semibold: await readFile(`${FONTS}/600SemiBold/IBMPlexSans_600SemiBold.ttf`, 'base64'),
+      }),
+      print: async (html) => files.writeTemporary(await printWithChromium(html)),
+    },
+  };
+}
