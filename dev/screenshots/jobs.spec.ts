@@ -14,7 +14,8 @@ async function createJob(tour: Tour, page: Page, title: string, shootsAs?: strin
   await tour.fill(texts.jobForm.title, title);
   await tour.fill(texts.jobForm.customer, 'Beispiel Energie GmbH');
   await tour.fill(texts.jobForm.orderNumber, 'A-2027-0142');
-  if (shootsAs) await tour.shootFrom(tour.text(texts.jobForm.changeTurbine), shootsAs);
+  if (shootsAs)
+    await tour.shootFrom(page.getByRole('button', { name: texts.jobForm.changeTurbine }), shootsAs);
   await tour.tap(texts.jobForm.create);
   await tour.text(texts.lmra.noneHint).waitFor();
 }

@@ -9,6 +9,10 @@ const FOLDER = path.join(import.meta.dirname, '../../screenshots');
 const SAFE_AREA = { top: 50, bottom: 34 };
 const SETTLE_MS = 500;
 
+export function projectFolder(): string {
+  return path.join(FOLDER, base.info().project.name);
+}
+
 /** Walks through the app in one language, and takes its pictures. */
 export class Tour {
   readonly texts: typeof texts.en;
@@ -29,7 +33,7 @@ export class Tour {
   async shoot(name: string): Promise<void> {
     await this.page.waitForTimeout(SETTLE_MS);
     await this.page.screenshot({
-      path: path.join(FOLDER, base.info().project.name, `${name}.png`),
+      path: path.join(projectFolder(), `${name}.png`),
     });
   }
 

@@ -10,7 +10,7 @@ import { size } from '../theme/metrics';
 import { useIsCramped } from '../theme/useIsCramped';
 
 interface Props<Value extends string> extends ChoiceProps<Value> {
-  /** Without it, all options share one row. */
+  /** For longer names: two to a row, with no icon to take their room. */
   inPairs?: boolean;
   /** The option that shows in red once it is chosen. */
   stopsAt?: Value;
@@ -46,7 +46,7 @@ export function Choices<Value extends string>({
             onPress={() => onChange(option)}
           >
             <Row justify="center" gap="xs" padding="icon">
-              {icon && <Icon name={icon} color={color} />}
+              {icon && !inPairs && <Icon name={icon} color={color} />}
               <Text variant="label" color={color} align="center">
                 {nameOf(option)}
               </Text>

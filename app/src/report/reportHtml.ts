@@ -18,8 +18,8 @@ export function reportHtml(content: ReportContent): string {
     jobAndTurbine(content),
     findings(content),
     notes(content),
-    lmraOverview(content),
-    signaturesAndCredits(content),
+    // Nobody should sign a page that holds nothing else.
+    html`<div class="unbroken">${lmraOverview(content)}${signaturesAndCredits(content)}</div>`,
     ...lmraPages(content),
     ...photoPages(content),
   ];

@@ -7,7 +7,10 @@ export function dotted(...parts: (string | null | undefined)[]): string {
 
 /** Hundreds of turbines are called "WEA 1", so a name never stands without this. */
 export function siteOf(turbine: Turbine): string {
-  return turbine.windFarm ?? turbine.municipality ?? turbine.district ?? turbine.id;
+  // Some operators enter the turbine's own name as its farm.
+  const farm = turbine.windFarm === turbine.name ? null : turbine.windFarm;
+
+  return farm ?? turbine.municipality ?? turbine.district ?? turbine.id;
 }
 
 export function nameAndSite(turbine: Turbine): string {

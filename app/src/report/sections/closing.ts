@@ -9,7 +9,7 @@ export function signaturesAndCredits({ sender, lmras, t }: ReportContent): Html 
     ({ weather }) => weather && t('weather.credit', { source: weather.source }),
   );
 
-  return html`<div class="unbroken">
+  return html`<div>
     <div class="halves signatures">
       <div>
         <b>${t('report.forContractor')}</b>

@@ -1,6 +1,6 @@
 import type { Wording } from '../../i18n/createLocale';
 import { gustText, heightText } from '../../i18n/lmra/gusts';
-import { reasonTexts } from '../../i18n/lmra/reasons';
+import { dotted } from '../../rules/turbineLabels';
 import type { Lmra } from '../../types/lmra';
 import type { ReportContent } from '../content';
 import { html, type Html } from '../html';
@@ -11,7 +11,7 @@ export function lmraOverview(content: ReportContent): Html {
   const headings = [t('report.time'), t('report.result'), t('report.gust'), t('report.limit')];
   const rows = lmras.map((lmra) => row(lmra, content));
 
-  return html`<section class="unbroken">
+  return html`<section>
     <h2>${t('lmra.longTitle')}</h2>
     ${rows.length === 0 ? html`<p>${t('report.noLmra')}</p>` : listTable(headings, rows)}
   </section>`;
@@ -19,14 +19,17 @@ export function lmraOverview(content: ReportContent): Html {
 
 function row(lmra: Lmra, wording: Wording): Html {
   const { t, format } = wording;
-  const reasons = reasonTexts(lmra, wording).map(({ title }) => html`<p>${title}</p>`);
+  const reasons = dotted(...lmra.reasons.map((reason) => t(`report.briefReasons.${reason}`)));
 
   return html`<tr>
     <td class="narrow">
       <b>${format.dayAndTime(lmra.submittedAt)}</b>
       <p class="muted">${t(`activities.${lmra.activity}`)}</p>
     </td>
-    <td>${badge(lmra.result, t(`lmra.result.${lmra.result}`))}${reasons}</td>
+    <td>
+      ${badge(lmra.result, t(`lmra.result.${lmra.result}`))}
+      <p>${reasons}</p>
+    </td>
     <td class="narrow">${gusts(lmra, wording)}</td>
     <td class="narrow">${format.speed(lmra.limitMs)}</td>
   </tr>`;

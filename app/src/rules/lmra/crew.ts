@@ -1,3 +1,8 @@
+/** "Brandt, Jana" is one person and "Jana, Murat" are two, so a field is never split. The form asks. */
+export function mayNameSeveral(field: string): boolean {
+  return /\S\s*([,;/&+]|\s(und|and)\s)\s*\S/i.test(field);
+}
+
 /** The people who are named. A field without a letter names nobody, and a name counts once. */
 export function namedCrew(fields: string[]): string[] {
   const names = fields

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Input } from '../../components/Input';
 import { Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
+import { mayNameSeveral, namedCrew } from '../../rules/lmra/crew';
 
 /** The form always has fields for so many. */
 const USUAL_CREW = 2;
@@ -44,6 +46,9 @@ export function CrewFields({ names, onChange }: Props): ReactElement {
           )}
         </Row>
       ))}
+      {names.some(mayNameSeveral) && namedCrew(names).length < USUAL_CREW && (
+        <Notice tone="caution" title={t('lmraForm.countsAsOne')} />
+      )}
       <Row>
         <TextButton
           icon="plus"

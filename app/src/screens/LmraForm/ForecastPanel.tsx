@@ -23,7 +23,7 @@ interface Props {
 
 /** The forecast gust at the height of the work, against the limit of the activity. */
 export function ForecastPanel({
-  assessment: { weather, limitMs },
+  assessment: { activity, weather, limitMs },
   weatherState,
   now,
 }: Props): ReactElement {
@@ -39,7 +39,9 @@ export function ForecastPanel({
           <TwoLines
             color="onPanel"
             title={t(isLoading ? 'weather.loading' : 'weather.unavailable')}
-            detail={t('weather.unavailableHint')}
+            detail={t(
+              activity === 'crane' ? 'lmra.reasons.needsCraneReading' : 'weather.unavailableHint',
+            )}
           />
         )}
         <IconButton

@@ -18,9 +18,14 @@ export function RecordBody({ lmra }: { lmra: Lmra }): ReactElement {
 
   return (
     <Column gap="m" padding="l">
-      <IconLine icon="lock">
-        {dotted(t('lmra.locked', { time: format.dayAndTime(lmra.submittedAt) }), ...lmra.crew)}
-      </IconLine>
+      <Column gap="xs">
+        <IconLine icon="lock" weight="semibold">
+          {t('lmra.locked', { time: format.dayAndTime(lmra.submittedAt) })}
+        </IconLine>
+        <IconLine icon="account-multiple" color="textMuted">
+          {dotted(...lmra.crew)}
+        </IconLine>
+      </Column>
       <Answers answers={lmra.answers} />
       <Section title={t('lmra.wind')}>
         <ListCard>

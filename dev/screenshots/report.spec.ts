@@ -1,0 +1,86 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { test } from '@playwright/test';
+
+import { ALL_YES, anLmra, aReading } from '../../app/tests/fixtures/lmra';
+import { aWeather, minutesLater, warningsWith } from '../../app/tests/fixtures/weather';
+import { printSample, type Sample } from '../../e2e/report/print';
+import { projectFolder } from './tour';
+
+const NOTES =
+  'Sicht- und Markierungsprüfung der Schrauben an den Turmflanschen 1 und 2. Die Arbeit wurde nach der Pause wegen zunehmenden Windes nicht wieder aufgenommen.';
+
+const GO = anLmra(
+  { answers: { ...ALL_YES, electrician: 'na' } },
+  { weather: aWeather({ inHour: { 11: { gustHubMs: 14 } } }) },
+);
+
+const STOP = anLmra(
+  {
+    activity: 'roof',
+    reading: aReading('12,9'),
+    answers: { rightTurbine: 'yes', wind: 'no' },
+    notes: { wind: 'Nimmt zu. Flansch 3 verschoben.' },
+  },
+  {
+    now: minutesLater(330),
+    weather: aWeather({
+      inHour: { 11: { gustHubMs: 14 } },
+      warnings: warningsWith({ thunderstorm: true }),
+    }),
+  },
+);
+
+const LIFT = anLmra(
+  { activity: 'crane', liftLimit: '9', reading: aReading('7', 'crane') },
+  { now: minutesLater(500), weather: null },
+);
+
+const USUAL = {
+  hasLogo: true,
+  sender: {
+    company: 'Muster Windservice GmbH',
+    companyContact: 'Musterstraße 12 · 38640 Goslar',
+    technician: 'Jana Brandt',
+  },
+  job: {
+    title: 'Prüfung der Flanschschrauben',
+    customer: 'Beispiel Energie GmbH',
+    orderNumber: 'A-2027-0142',
+    stateLeft: 'running',
+    status: 'done',
+    notes: NOTES,
+  },
+  lmras: [GO, STOP],
+  photos: [
+    { caption: 'Turmtür', lat: 53.91, lon: 9.12 },
+    { caption: 'Spalt <b & >0,2 mm am Flansch 2', finding: 'major', lat: 53.91, lon: 9.12 },
+    { caption: 'Flugrost an der Scheibe von Schraube 41', finding: 'minor', takenAt: null },
+  ],
+} satisfies Sample;
+
+const SAMPLES: Record<string, Sample> = {
+  bare: {},
+  usual: USUAL,
+  long: {
+    ...USUAL,
+    job: {
+      ...USUAL.job,
+      title: NOTES.slice(0, 80),
+      stateLeft: 'limited',
+      notes: `${NOTES}\n\n`.repeat(16),
+    },
+    lmras: [GO, STOP, LIFT],
+    photos: USUAL.photos.map((photo) => ({ ...photo, caption: NOTES.repeat(2).slice(0, 200) })),
+  },
+};
+
+for (const [name, sample] of Object.entries(SAMPLES)) {
+  test(`a ${name} report`, async ({ locale }) => {
+    const pdf = await printSample({ ...sample, language: locale === 'de-DE' ? 'de' : 'en' });
+
+    await mkdir(projectFolder(), { recursive: true });
+    await writeFile(path.join(projectFolder(), `report-${name}.pdf`), pdf);
+  });
+}

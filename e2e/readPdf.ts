@@ -1,0 +1,66 @@
+import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
+import { z } from 'zod';
+
+/** In points from the page's lower left corner. */
+interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export interface PdfPage {
+  width: number;
+  height: number;
+  /** With every run of white space as one space. */
+  text: string;
+  pictures: Box[];
+}
+
+type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
+type Page = Awaited<ReturnType<PdfDocument['getPage']>>;
+
+export async function readPdf(bytes: Uint8Array): Promise<PdfPage[]> {
+  const pdf = await getDocumentProxy(new Uint8Array(bytes));
+  const numbers = Array.from({ length: pdf.numPages }, (_, index) => index + 1);
+
+  return Promise.all(numbers.map(async (number) => readPage(await pdf.getPage(number))));
+}
+
+async function readPage(page: Page): Promise<PdfPage> {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const { items } = await page.getTextContent();
+  const text = items
+    .map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : ''))
+    .join('');
+
+  return { width, height, text: text.replace(/\s+/g, ' '), pictures: await picturesOn(page) };
+}
+
+/** A PDF draws a picture into the unit square, so the current transform is the picture's box. */
+async function picturesOn(page: Page): Promise<Box[]> {
+  const { OPS } = await getResolvedPDFJS();
+  const { fnArray, argsArray } = await page.getOperatorList();
+  const pictures: Box[] = [];
+  const saved: Box[] = [];
+  let box: Box = { x: 0, y: 0, width: 1, height: 1 };
+
+  for (const [index, operation] of fnArray.entries()) {
+    if (operation === OPS.save) saved.push(box);
+    if (operation === OPS.restore) box = saved.pop() ?? box;
+    if (operation === OPS.transform)
+      box = transformed(box, z.array(z.number()).parse(argsArray[index]));
+    if (operation === OPS.paintImageXObject) pictures.push(box);
+  }
+
+  return pictures;
+}
+
+function transformed(box: Box, [scaleX = 1, , , scaleY = 1, x = 0, y = 0]: number[]): Box {
+  return {
+    x: box.x + x * box.width,
+    y: box.y + y * box.height,
+    width: box.width * scaleX,
+    height: box.height * scaleY,
+  };
+}

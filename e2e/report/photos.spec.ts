@@ -1,0 +1,60 @@
+import { expect, test } from '@playwright/test';
+
+import { pagesOf } from './print';
+import { PAPER, PAPER_MARGINS } from '../../app/src/rules/paper';
+import { LONGEST_CAPTION } from '../../app/src/rules/photos';
+import type { Photo } from '../../app/src/types/photo';
+
+/** Captions of 200 characters in the widest letter, each ending in its number. */
+function withLongCaptions(count: number): Partial<Photo>[] {
+  return Array.from({ length: count }, (_, index) => ({
+    caption: ` caption-${index + 1}.`.padStart(LONGEST_CAPTION, 'W'),
+    lat: 53.91,
+    lon: 9.12,
+  }));
+}
+
+const PICTURES_BY_PAGE = { 0: [0], 1: [0, 1], 3: [0, 2, 1], 50: [0, ...Array<number>(25).fill(2)] };
+
+for (const [count, expected] of Object.entries(PICTURES_BY_PAGE)) {
+  test(`${count} photos go two to a page, with no empty page`, async () => {
+    const pages = await pagesOf({ photos: withLongCaptions(Number(count)) });
+
+    expect(pages.map(({ pictures }) => pictures.length)).toEqual(expected);
+  });
+}
+
+test('each photo has its number and caption on its own page', async () => {
+  const [, second, third] = await pagesOf({ photos: withLongCaptions(3) });
+
+  expect(second?.text).toMatch(/Photo 1.*caption-1\..*Photo 2.*caption-2\./);
+  expect(third?.text).toMatch(/Photo 3.*caption-3\./);
+});
+
+test('an upright and a wide photo keep their proportions', async () => {
+  const [, page] = await pagesOf({ photos: [{}, {}] });
+
+  expect(page?.pictures.map(({ width, height }) => width / height)).toEqual([
+    expect.closeTo(3 / 4, 1),
+    expect.closeTo(4 / 3, 1),
+  ]);
+});
+
+test('a photo lies whole within the margins', async () => {
+  const [, page] = await pagesOf({ photos: withLongCaptions(2) });
+
+  const inside = page?.pictures.filter(
+    ({ x, y, width, height }) =>
+      x >= PAPER_MARGINS.left &&
+      y >= PAPER_MARGINS.bottom &&
+      x + width <= PAPER.width - PAPER_MARGINS.right &&
+      y + height <= PAPER.height - PAPER_MARGINS.top,
+  );
+  expect(inside).toHaveLength(2);
+});
+
+test('a photo without a time says when it was added', async () => {
+  const [, page] = await pagesOf({ photos: [{ takenAt: null }] });
+
+  expect(page?.text).toContain('Added Thu, 7 Jan 2027, 06:00');
+});

@@ -1,0 +1,83 @@
+import sharp from 'sharp';
+
+import { createLocale } from '../../app/src/i18n/createLocale';
+import { printReport } from '../../app/src/report/printReport';
+import { PHOTO_SIZE } from '../../app/src/rules/photos';
+import { readSettings } from '../../app/src/rules/settings';
+import type { Job } from '../../app/src/types/job';
+import type { Language } from '../../app/src/types/language';
+import type { Lmra } from '../../app/src/types/lmra';
+import type { Photo } from '../../app/src/types/photo';
+import type { Sender } from '../../app/src/types/report';
+import { aJob, aPhoto } from '../../app/tests/fixtures/job';
+import { minutesLater } from '../../app/tests/fixtures/weather';
+import { drawnPhoto } from '../../dev/stand-ins/drawnPhotos';
+import { MemoryFiles } from '../../dev/stand-ins/MemoryFiles';
+import { nodePrintTools } from '../../dev/stand-ins/nodePrintTools';
+import { readPdf, type PdfPage } from '../readPdf.ts';
+
+export interface Sample {
+  job?: Partial<Job>;
+  lmras?: Lmra[];
+  /** Upright, wide, wide, upright, and so on. */
+  photos?: Partial<Photo>[];
+  language?: Language;
+  sender?: Partial<Sender>;
+  hasLogo?: boolean;
+}
+
+export async function printSample({
+  job,
+  lmras = [],
+  photos = [],
+  language = 'en',
+  sender,
+  hasLogo,
+}: Sample): Promise<Buffer> {
+  const files = new MemoryFiles();
+  const stored = await Promise.all(photos.map((photo, index) => storePhoto(files, photo, index)));
+  const { translator, format } = createLocale(language, 'metric');
+  const tools = nodePrintTools(files);
+
+  const uri = await printReport(
+    tools,
+    { job: aJob(job), lmras, photos: stored },
+    {
+      t: translator.t,
+      format,
+      language,
+      sender: { ...readSettings(), ...sender },
+      logo: hasLogo ? await aLogo() : null,
+      fonts: await tools.printer.readFonts(),
+      createdAt: minutesLater(600).toISOString(),
+    },
+  );
+
+  return files.read(uri);
+}
+
+export async function pagesOf(sample: Sample): Promise<PdfPage[]> {
+  return readPdf(await printSample(sample));
+}
+
+async function storePhoto(
+  files: MemoryFiles,
+  overrides: Partial<Photo>,
+  index: number,
+): Promise<Photo> {
+  const photo = aPhoto({ id: `photo-${index}`, ...overrides });
+  const jpeg = await sharp(Buffer.from(drawnPhoto(index, PHOTO_SIZE.longEdgePx)))
+    .jpeg()
+    .toBuffer();
+  await files.keep(files.writeTemporary(jpeg), photo.filePath);
+
+  return photo;
+}
+
+async function aLogo(): Promise<string> {
+  const png = await sharp({ create: { width: 400, height: 200, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+
+  return `data:image/png;base64,${png.toString('base64')}`;
+}

@@ -1,0 +1,112 @@
+import { expect, test } from '@playwright/test';
+
+import { pagesOf } from './print';
+import { anLmra, aReading } from '../../app/tests/fixtures/lmra';
+import { aWeather } from '../../app/tests/fixtures/weather';
+
+const STOP = anLmra({ answers: { wind: 'no' }, notes: { wind: 'Rising fast' } });
+
+test('every page is A4', async () => {
+  const pages = await pagesOf({ lmras: [anLmra()], photos: [{}] });
+
+  const inMillimetres = (points: number) => Math.round((points / 72) * 25.4);
+  expect(pages.map(({ width, height }) => [width, height].map(inMillimetres))).toEqual(
+    Array(3).fill([210, 297]),
+  );
+});
+
+test('the first page runs from the company to the signature lines', async () => {
+  const [first] = await pagesOf({
+    sender: { company: 'Muster Windservice GmbH' },
+    job: {
+      customer: 'Beispiel Energie',
+      orderNumber: 'A-142',
+      stateLeft: 'limited',
+      notes: 'Flange 3 is left.',
+    },
+    photos: [{ caption: 'Rust on bolt 41', finding: 'minor' }],
+  });
+
+  expect(first?.text).toMatch(
+    /Muster Windservice GmbH.*Flange bolt check.*Limited.*Beispiel Energie.*A-142.*Enercon E-115.*Rust on bolt 41.*Flange 3 is left.*For the customer/,
+  );
+});
+
+test('the first page has the facts of the turbine', async () => {
+  const [first] = await pagesOf({});
+
+  expect(first?.text).toMatch(
+    /3 MW.*149 m · 115.7 m.*1 Jun 2017.*SEE900000000007.*25524 Itzehoe.*53.91000° N/,
+  );
+});
+
+test('the logo is on the first page', async () => {
+  const [first] = await pagesOf({ hasLogo: true });
+
+  expect(first?.pictures).toHaveLength(1);
+});
+
+test('the register and the weather are credited', async () => {
+  const [first] = await pagesOf({ lmras: [anLmra()] });
+
+  expect(first?.text).toMatch(/Marktstammdatenregister.*dl-de\/by-2-0.*Test weather/);
+});
+
+test('a job without an LMRA says so', async () => {
+  const [first] = await pagesOf({});
+
+  expect(first?.text).toContain('No LMRA was submitted for this job.');
+});
+
+test('an LMRA has a page with its result, its wind and all its questions', async () => {
+  const [, lmra] = await pagesOf({ lmras: [anLmra()] });
+
+  expect(lmra?.text).toMatch(
+    /No reason to stop found.*12 m\/s.*9.4 m\/s · At hub, 149 m.*right turbine.*emergency call/,
+  );
+});
+
+test('a stop is printed although a go came after it', async () => {
+  const [, stop] = await pagesOf({ lmras: [STOP, anLmra()] });
+
+  expect(stop?.text).toMatch(/Do not start work.*Question 5 was answered No.*Rising fast/);
+});
+
+test('a reading that overruled the forecast is printed with it, and with its note', async () => {
+  const lmra = anLmra(
+    { reading: aReading('8', 'turbine', 'Front is late') },
+    { weather: aWeather({ always: { gustHubMs: 15 } }) },
+  );
+
+  const [, page] = await pagesOf({ lmras: [lmra] });
+
+  expect(page?.text).toMatch(/8.0 m\/s · Turbine.*Front is late.*15.0 m\/s/);
+});
+
+test('a German report has German words and numbers', async () => {
+  const [, lmra] = await pagesOf({ language: 'de', lmras: [STOP] });
+
+  expect(lmra?.text).toMatch(/Arbeit nicht beginnen.*9,4 m\/s.*richtigen Anlage/);
+});
+
+test('long notes run on over the next pages', async () => {
+  const lines = Array.from({ length: 150 }, (_, index) => `Bolt ${index + 1} is tight.`);
+
+  const pages = await pagesOf({ job: { notes: lines.join('\n') } });
+
+  expect(pages.flatMap(({ text }) => text.match(/Bolt \d+ is tight\./g) ?? [])).toEqual(lines);
+});
+
+test('a caption that looks like markup is printed as typed', async () => {
+  const [, photos] = await pagesOf({ photos: [{ caption: 'Spalt <b & >0,2 mm' }] });
+
+  expect(photos?.text).toContain('Spalt <b & >0,2 mm');
+});
+
+test('a note that looks like a placeholder is printed as typed', async () => {
+  const note = '{{note}} $t(lmra.title) $& ${x}';
+
+  const [, lmra] = await pagesOf({ lmras: [anLmra({ notes: { wind: note } })] });
+
+  expect(lmra?.text).toContain(note);
+});
