@@ -5,7 +5,10 @@ const [ignoredModules, ...otherIgnored] = transformIgnorePatterns;
 const common = {
   resolver: 'react-native-reanimated/jest/resolver',
   transformIgnorePatterns: [
-    ignoredModules.replace('(?!(', '(?!(@shopify/flash-list|p-timeout|p-map|escape-goat|'),
+    ignoredModules.replace(
+      '(?!(',
+      '(?!(@shopify/flash-list|p-timeout|p-map|escape-goat|fast-check|pure-rand|',
+    ),
     ...otherIgnored,
   ],
 };

@@ -1,6 +1,5 @@
 import sharp from 'sharp';
 
-import { createLocale } from '../../app/src/i18n/createLocale';
 import { printReport } from '../../app/src/report/printReport';
 import { PHOTO_SIZE } from '../../app/src/rules/photos';
 import { readSettings } from '../../app/src/rules/settings';
@@ -10,7 +9,7 @@ import type { Lmra } from '../../app/src/types/lmra';
 import type { Photo } from '../../app/src/types/photo';
 import type { Sender } from '../../app/src/types/report';
 import { aJob, aPhoto } from '../../app/tests/fixtures/job';
-import { minutesLater } from '../../app/tests/fixtures/weather';
+import { aStationery } from '../../app/tests/fixtures/stationery';
 import { drawnPhoto } from '../../dev/stand-ins/drawnPhotos';
 import { MemoryFiles } from '../../dev/stand-ins/MemoryFiles';
 import { nodePrintTools } from '../../dev/stand-ins/nodePrintTools';
@@ -36,22 +35,15 @@ export async function printSample({
 }: Sample): Promise<Buffer> {
   const files = new MemoryFiles();
   const stored = await Promise.all(photos.map((photo, index) => storePhoto(files, photo, index)));
-  const { translator, format } = createLocale(language, 'metric');
   const tools = nodePrintTools(files);
+  const stationery = aStationery({
+    language,
+    sender: { ...readSettings(), ...sender },
+    logo: hasLogo ? await aLogo() : null,
+    fonts: await tools.printer.readFonts(),
+  });
 
-  const uri = await printReport(
-    tools,
-    { job: aJob(job), lmras, photos: stored },
-    {
-      t: translator.t,
-      format,
-      language,
-      sender: { ...readSettings(), ...sender },
-      logo: hasLogo ? await aLogo() : null,
-      fonts: await tools.printer.readFonts(),
-      createdAt: minutesLater(600).toISOString(),
-    },
-  );
+  const uri = await printReport(tools, { job: aJob(job), lmras, photos: stored }, stationery);
 
   return files.read(uri);
 }

@@ -40,6 +40,7 @@ export function Choices<Value extends string>({
             key={option}
             {...ground}
             role="radio"
+            aria-label={nameOf(option)}
             aria-checked={option === value}
             corners="control"
             style={{ flexGrow: 1, flexBasis, maxWidth: '100%', minHeight: size.answer }}

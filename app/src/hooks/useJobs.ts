@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Turbine } from '@turmlog/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
@@ -29,17 +30,18 @@ export function useJob(id: string): UseQueryResult<Job | null> {
   return useQuery({ queryKey: queryKeys.job(id), queryFn: () => findJob(workDb, id) });
 }
 
-/** Its result is the new job's id. */
+/** One form makes one job, however often it is sent. The result is that job's id. */
 export function useCreateJob(): Task<JobDetails & { turbine: Turbine }, string> {
   const { t } = useTranslation();
   const { workDb, newId, now } = useServices();
   const client = useQueryClient();
   const showToast = useShowToast();
+  const [id] = useState(newId);
 
   return useTask({
     mutationKey: ['createJob'],
     mutationFn: async (details) => {
-      const id = newId();
+      if (await findJob(workDb, id)) return id;
       const createdAt = now().toISOString();
       await addJob(workDb, {
         ...details,

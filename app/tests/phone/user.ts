@@ -21,6 +21,21 @@ export async function tap(name: string | RegExp, role: Role = 'button'): Promise
   await settle();
 }
 
+export async function tapFirst(name: string): Promise<void> {
+  const [first] = screen.getAllByRole('button', { name });
+  if (first) await fireEvent.press(first);
+  await settle();
+}
+
+/** So quickly that nothing settles in between. */
+export async function tapTwice(name: string): Promise<void> {
+  const button = screen.getByRole('button', { name });
+
+  await fireEvent.press(button);
+  await fireEvent.press(button);
+  await settle();
+}
+
 export async function type(label: string, text: string): Promise<void> {
   await fireEvent.changeText(screen.getByLabelText(label), text);
   await settle();

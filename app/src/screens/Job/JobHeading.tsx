@@ -22,6 +22,7 @@ export function JobHeading({ job }: { job: Job }): ReactElement {
       </Text>
       <Touchable
         role="link"
+        aria-label={nameAndSite(job.turbine)}
         onPress={() => navigation.navigate('Turbine', { turbineId: job.turbine.id })}
       >
         <Row>

@@ -18,6 +18,7 @@ import { Section } from '../../components/Section';
 import { SmallPrint } from '../../components/SmallPrint';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useLmraForm } from '../../hooks/useLmraForm';
+import { useSubmitLmra } from '../../hooks/useLmras';
 import { useNow } from '../../hooks/useNow';
 import { useWeather } from '../../hooks/useWeather';
 import { assess } from '../../rules/lmra/assess';
@@ -36,6 +37,7 @@ export function Form({ job, saved, onSubmitted }: Props): ReactElement {
   const now = useNow();
   const weatherState = useWeather(job.turbine.id);
   const editor = useLmraForm(job.id, saved);
+  const submit = useSubmitLmra(job);
 
   const { draft, set } = editor;
   const { form } = draft;
@@ -79,7 +81,14 @@ export function Form({ job, saved, onSubmitted }: Props): ReactElement {
         <SmallPrint>{t('lmra.disclaimer')}</SmallPrint>
         <DiscardDraft jobId={job.id} />
       </ScrollBody>
-      <Submit job={job} draft={draft} assessment={assessment} onSubmitted={onSubmitted} />
+      <Submit
+        form={form}
+        assessment={assessment}
+        busy={submit.isRunning}
+        onSubmit={(shownResult) =>
+          submit.start({ draft, shownResult }, (lmra) => lmra && onSubmitted(lmra.id))
+        }
+      />
     </>
   );
 }

@@ -4,27 +4,24 @@ import { Button } from '../../components/Button';
 import { Dock } from '../../components/Dock';
 import { IconLine } from '../../components/IconLine';
 import { TONES } from '../../components/tones';
-import { useSubmitLmra } from '../../hooks/useLmras';
 import { gapText } from '../../i18n/lmra/gapText';
 import { reasonTexts } from '../../i18n/lmra/reasons';
 import { useWording } from '../../i18n/LocaleProvider';
 import { gapsOf } from '../../rules/lmra/gaps';
-import type { Job } from '../../types/job';
-import type { Assessment, LmraDraft } from '../../types/lmra';
+import type { Assessment, Lmra, LmraForm } from '../../types/lmra';
 
 interface Props {
-  job: Job;
-  draft: LmraDraft;
+  form: LmraForm;
   assessment: Assessment | null;
-  onSubmitted: (lmraId: string) => void;
+  busy: boolean;
+  onSubmit: (shownResult: Lmra['result']) => void;
 }
 
 /** Says what is missing, and names a coming stop, so that nobody locks one by surprise. */
-export function Submit({ job, draft, assessment, onSubmitted }: Props): ReactElement {
+export function Submit({ form, assessment, busy, onSubmit }: Props): ReactElement {
   const wording = useWording();
   const { t } = wording;
-  const submit = useSubmitLmra(job);
-  const [gap] = gapsOf(draft.form);
+  const [gap] = gapsOf(form);
   const [reason] = assessment ? reasonTexts(assessment, wording) : [];
   const shownResult = reason ? 'stop' : 'go';
 
@@ -37,10 +34,10 @@ export function Submit({ job, draft, assessment, onSubmitted }: Props): ReactEle
       )}
       <Button
         icon="lock-outline"
-        label={gap ? gapText(gap, draft.form, t) : t(`lmraForm.submit.${shownResult}`)}
+        label={gap ? gapText(gap, form, t) : t(`lmraForm.submit.${shownResult}`)}
         disabled={gap !== undefined}
-        busy={submit.isRunning}
-        onPress={() => submit.start({ draft, shownResult }, (lmra) => lmra && onSubmitted(lmra.id))}
+        busy={busy}
+        onPress={() => onSubmit(shownResult)}
       />
     </Dock>
   );

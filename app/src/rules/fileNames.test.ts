@@ -1,0 +1,20 @@
+import { reportFileName } from './fileNames';
+import { aJob } from '../../tests/fixtures/job';
+
+const STEM = '2027-01-07_Windpark-Nordfeld_WEA-07';
+
+test.each([
+  ['Flange bolt check', '_Flange-bolt-check'],
+  ['Getriebeöl prüfen', '_Getriebeoel-pruefen'],
+  ['../../Flansch 1/2', '_Flansch-1-2'],
+  ['a\\b:c*d?"<e>|%20#', '_a-b-c-d-e-20'],
+  ['🔧', ''],
+])('the title %j gives a telling and harmless name', (title, part) => {
+  expect(reportFileName(aJob({ title }), [])).toBe(`${STEM}${part}.pdf`);
+});
+
+test('a name that is taken, in whichever case, gets a number', () => {
+  const taken = [`${STEM}_OIL.pdf`, `${STEM}_Oil_2.pdf`];
+
+  expect(reportFileName(aJob({ title: 'Oil' }), taken)).toBe(`${STEM}_Oil_3.pdf`);
+});

@@ -1,0 +1,51 @@
+import { File, Paths } from 'expo-file-system';
+
+import { files } from './files';
+
+// These run against the file system in memory that expo-file-system brings for tests.
+
+async function aTemporaryFile(text: string): Promise<string> {
+  const file = new File(Paths.cache, 'temporary');
+  await file.write(text);
+
+  return file.uri;
+}
+
+test('a kept file is listed by its relative path', async () => {
+  await files.keep(await aTemporaryFile('jpeg'), 'photos/1.jpg');
+
+  expect(await files.list('photos')).toEqual(['photos/1.jpg']);
+});
+
+test('a kept file replaces a stray one of the same name', async () => {
+  await files.keep(await aTemporaryFile('stray'), 'reports/a.pdf');
+
+  await files.keep(await aTemporaryFile('new'), 'reports/a.pdf');
+
+  expect(await files.readBase64(files.uriOf('reports/a.pdf'))).toBe(btoa('new'));
+});
+
+test('a folder that was never made is empty', async () => {
+  expect(await files.list('nothing')).toEqual([]);
+});
+
+test('removing a file that is gone is no error', async () => {
+  await expect(files.remove(files.uriOf('photos/gone.jpg'))).resolves.toBeUndefined();
+});
+
+test('an export holds its chunks in order', async () => {
+  const writer = await files.startExport('jobs.zip');
+
+  await writer.append(Uint8Array.of(1, 2));
+  await writer.append(Uint8Array.of(3));
+
+  expect([...(await files.readBytes(await writer.close()))]).toEqual([1, 2, 3]);
+});
+
+test('an export removes the one before it', async () => {
+  const earlier = await (await files.startExport('monday.zip')).close();
+
+  await files.startExport('friday.zip');
+
+  expect(new File(earlier).exists).toBe(false);
+});

@@ -1,0 +1,16 @@
+import { addFavorite, listFavorites } from './favorites';
+import { workMigrations } from './migrations';
+import { openNodeSqlite } from '../../../../dev/stand-ins/nodeSqlite';
+import { aTurbine } from '../../../tests/fixtures/turbine';
+import { MORNING } from '../../../tests/fixtures/weather';
+import { openDatabase } from '../openDatabase';
+
+test('a database from before there were jobs keeps its favorites', async () => {
+  const driver = openNodeSqlite();
+  const favorite = { turbine: aTurbine(), addedAt: MORNING.toISOString() };
+  await addFavorite(await openDatabase(driver, workMigrations.slice(0, 2)), favorite);
+
+  const db = await openDatabase(driver, workMigrations);
+
+  expect(await listFavorites(db)).toEqual([favorite]);
+});

@@ -1,0 +1,164 @@
+import { screen } from '@testing-library/react-native';
+
+import { aPhone } from './phone/TestPhone';
+import { tap } from './phone/user';
+import { goToJob, openJob } from './phone/work';
+
+test('a photo is stored as a JPEG of at most 1600 px', async () => {
+  const phone = await openJob();
+
+  await tap('Camera');
+
+  expect(phone.shrinkPicture.mock.lastCall?.[1]).toMatchObject({
+    longEdgePx: 1600,
+    format: 'jpeg',
+  });
+});
+
+test('the full-size picture does not stay behind', async () => {
+  const phone = await openJob();
+
+  await tap('Camera');
+
+  expect(phone.files.temporary).toEqual([]);
+});
+
+describe('acceptance 11: with the camera denied', () => {
+  async function tryCamera() {
+    const phone = await openJob();
+    phone.camera.state = 'denied';
+    await tap('Camera');
+
+    return phone;
+  }
+
+  test('an explanation appears', async () => {
+    await tryCamera();
+
+    expect(screen.getByText(/It needs the camera to photograph your work/)).toBeVisible();
+  });
+
+  test('a link opens the system’s settings', async () => {
+    const phone = await tryCamera();
+
+    await tap('Open phone settings');
+
+    expect(phone.links.openSystemSettings).toHaveBeenCalled();
+  });
+
+  test('the gallery still works', async () => {
+    await tryCamera();
+
+    await tap('Gallery');
+
+    expect(screen.getByText('1 of 50')).toBeVisible();
+  });
+});
+
+test('of five photos picked with 48 in the job, two are added and the user is told', async () => {
+  const phone = await openJob({ photos: Array<object>(48).fill({}) });
+  phone.camera.gallery = [{}, {}, {}, {}, {}];
+
+  await tap('Gallery');
+
+  expect(screen.getByText('50 of 50')).toBeVisible();
+  expect(screen.getByText('3 photos were not added')).toBeVisible();
+});
+
+describe('when the disk fills up', () => {
+  async function takePhotoOnFullDisk() {
+    const phone = await openJob();
+    phone.shrinkPicture.mockRejectedValueOnce(new Error('No space left on device'));
+    await tap('Camera');
+
+    return phone;
+  }
+
+  test('the error is clear', async () => {
+    await takePhotoOnFullDisk();
+
+    expect(screen.getByText('1 photo could not be saved')).toBeVisible();
+  });
+
+  test('there is no half-made photo', async () => {
+    const phone = await takePhotoOnFullDisk();
+
+    expect(screen.getByText('0 of 50')).toBeVisible();
+    expect(phone.files.kept).toEqual([]);
+  });
+
+  test('Retry saves the photo once there is room, even after another was taken', async () => {
+    await takePhotoOnFullDisk();
+    await tap('Camera');
+
+    await tap('Retry');
+
+    expect(screen.getByText('2 of 50')).toBeVisible();
+  });
+
+  test('a camera that cannot write its picture is reported', async () => {
+    const phone = await openJob();
+    phone.files.isFull = true;
+
+    await tap('Camera');
+
+    expect(screen.getByText(/No photo arrived/)).toBeVisible();
+  });
+});
+
+test('one damaged picture does not cost the others', async () => {
+  const phone = await openJob();
+  phone.camera.gallery = [{}, {}, {}];
+  phone.shrinkPicture.mockRejectedValueOnce(new Error('Cannot decode'));
+
+  await tap('Gallery');
+
+  expect(screen.getByText('2 of 50')).toBeVisible();
+});
+
+describe('when Android kills the app while the camera is open', () => {
+  async function beKilled({ hasPictureToRecover }: { hasPictureToRecover: boolean }) {
+    const phone = await openJob();
+    phone.camera.state = 'staysOpen';
+    await tap('Camera');
+    phone.camera.hasPictureToRecover = hasPictureToRecover;
+    await phone.restartApp();
+
+    return phone;
+  }
+
+  test('the photo lands in its job', async () => {
+    await beKilled({ hasPictureToRecover: true });
+
+    await goToJob();
+
+    expect(screen.getByText('1 of 50')).toBeVisible();
+  });
+
+  test('the user is told once if it is lost', async () => {
+    const phone = await beKilled({ hasPictureToRecover: false });
+
+    await phone.restartApp();
+
+    expect(phone.dialogs.shown).toEqual([expect.stringMatching(/lost.*Flange bolt check/)]);
+  });
+});
+
+test('a camera that was cancelled is no lost photo at the next start', async () => {
+  const phone = await openJob();
+  phone.camera.state = 'cancelled';
+  await tap('Camera');
+
+  await phone.restartApp();
+
+  expect(phone.dialogs.shown).toEqual([]);
+});
+
+test('a file without a row is cleared away at the next start', async () => {
+  const phone = await aPhone();
+  await phone.files.keep(phone.files.writeTemporary('jpeg'), 'photos/stray.jpg');
+
+  await phone.openApp();
+
+  expect(phone.files.kept).toEqual([]);
+});

@@ -1,0 +1,62 @@
+import { aPhone, type TestPhone } from './TestPhone';
+import { tap } from './user';
+import { addJob } from '../../src/storage/work/jobs';
+import { addPhoto } from '../../src/storage/work/photos';
+import type { Job } from '../../src/types/job';
+import type { Lmra } from '../../src/types/lmra';
+import type { Photo } from '../../src/types/photo';
+import { aJob, aPhoto } from '../fixtures/job';
+import { storeLmra } from '../fixtures/lmra';
+
+interface Work {
+  job?: Partial<Job>;
+  photos?: Partial<Photo>[];
+  lmras?: Lmra[];
+}
+
+export async function storeWork(
+  { databases: { workDb }, files }: TestPhone,
+  { job, photos = [], lmras = [] }: Work,
+): Promise<void> {
+  const jobId = aJob(job).id;
+  await addJob(workDb, aJob(job));
+
+  for (const lmra of lmras) await storeLmra(workDb, { ...lmra, jobId });
+  for (const [index, photo] of photos.entries()) {
+    await addPhoto(
+      { workDb, files },
+      aPhoto({ id: `${jobId}-${index}`, jobId, ...photo }),
+      files.writeTemporary('jpeg'),
+    );
+  }
+}
+
+/** A subscriber's phone that holds one job. */
+export async function aPhoneWithJob(work: Work = {}): Promise<TestPhone> {
+  const phone = await aPhone();
+  phone.billing.setStatus('active');
+  await storeWork(phone, work);
+
+  return phone;
+}
+
+export async function goToJob(title = aJob().title): Promise<void> {
+  await tap('Jobs', 'tab');
+  await tap(new RegExp(title));
+}
+
+/** Opens the app, and in it the job. */
+export async function openJob(work?: Work): Promise<TestPhone> {
+  const phone = await aPhoneWithJob(work);
+  await phone.openApp();
+  await goToJob();
+
+  return phone;
+}
+
+/** Until the returned function is called, as on a full disk. */
+export function failWrites({ databases }: TestPhone): () => void {
+  const write = jest.spyOn(databases.workDb, 'write').mockRejectedValue(new Error('Disk full'));
+
+  return () => write.mockRestore();
+}

@@ -1,0 +1,107 @@
+import { screen } from '@testing-library/react-native';
+
+import { aFix } from './fixtures/turbine';
+import { tap, type } from './phone/user';
+import { goToJob, openJob } from './phone/work';
+
+test('a photo from the camera has the phone’s position', async () => {
+  const phone = await openJob();
+  phone.position = aFix();
+
+  await tap('Camera');
+  await tap('Photo 1');
+
+  expect(screen.getByText(/53.90900° N/)).toBeVisible();
+});
+
+test('a photo is saved without a position when none ever arrives', async () => {
+  const phone = await openJob();
+  phone.position = new Promise(() => undefined);
+
+  await tap('Camera');
+  await tap('Photo 1');
+
+  expect(screen.getByText('Taken Thu, 7 Jan 2027, 06:00')).toBeVisible();
+  expect(screen.queryByText(/° N/)).toBeNull();
+});
+
+test('a picture from the gallery does not get the position that the phone has now', async () => {
+  const phone = await openJob();
+  phone.position = aFix();
+
+  await tap('Gallery');
+  await tap('Photo 1');
+
+  expect(screen.queryByText(/° N/)).toBeNull();
+});
+
+test.each([
+  [
+    'Taken Tue, 5 Jan 2027, 09:30',
+    { DateTimeOriginal: '2027:01:05 09:30:00', OffsetTimeOriginal: '+01:00' },
+  ],
+  ['Added Thu, 7 Jan 2027, 06:00', {}],
+])('a picture says "%s" when its EXIF is %j', async (text, exif) => {
+  const phone = await openJob();
+  phone.camera.gallery = [exif];
+
+  await tap('Gallery');
+  await tap('Photo 1');
+
+  expect(screen.getByText(text)).toBeVisible();
+});
+
+test('a caption and a finding are kept', async () => {
+  const phone = await openJob({ photos: [{}] });
+  await tap('Photo 1');
+
+  await type('Caption', 'Rust on bolt 41');
+  await tap('Major', 'radio');
+  await phone.restartApp();
+  await goToJob();
+
+  expect(
+    screen.getByRole('button', { name: 'Photo 1 · Major finding · Rust on bolt 41' }),
+  ).toBeVisible();
+});
+
+test('a caption that is too long says by how much', async () => {
+  await openJob({ photos: [{}] });
+  await tap('Photo 1');
+
+  await type('Caption', 'x'.repeat(212));
+
+  expect(screen.getByText(/This has 12 too many/)).toBeVisible();
+});
+
+test('the next photo shows its own caption', async () => {
+  await openJob({ photos: [{}, { caption: 'Flange' }] });
+  await tap('Photo 1');
+  await type('Caption', 'Door');
+
+  await tap('Next photo');
+
+  expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Flange');
+});
+
+test('deleting a photo removes its file and no other', async () => {
+  const phone = await openJob({ photos: [{ id: 'door' }, { id: 'flange' }] });
+  await tap('Photo 1');
+
+  await tap('Delete photo');
+
+  expect(phone.files.kept).toEqual(['photos/flange.jpg']);
+});
+
+test('a photo is shown from where iOS has moved the documents to', async () => {
+  const phone = await openJob({ photos: [{ id: 'door', caption: 'Door' }] });
+
+  phone.files.moveDocuments();
+  await phone.restartApp();
+  await goToJob();
+  await tap(/^Photo 1/);
+
+  expect(screen.getByLabelText('Door')).toHaveProp('source', [
+    { uri: 'file:///moved-documents/photos/door.jpg' },
+  ]);
+});
