@@ -7,7 +7,7 @@ async function createJob(tour: Tour, page: Page, title: string, shootsAs?: strin
 
   await tour.tap(texts.tabs.Jobs, 'tab');
   await tour.tap(texts.jobs.new);
-  await page.getByRole('searchbox').fill('WEA 07');
+  await page.getByRole('searchbox').fill('WEA 07 Windpark');
   await page.getByRole('button', { name: /[kM]W/ }).first().waitFor();
   if (shootsAs) await tour.shoot(`${shootsAs}-turbine`);
   await tour.tap(/[kM]W/);

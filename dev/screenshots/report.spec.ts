@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import { test } from '@playwright/test';
 
+import { projectFolder } from './tour';
 import { ALL_YES, anLmra, aReading } from '../../app/tests/fixtures/lmra';
 import { aWeather, minutesLater, warningsWith } from '../../app/tests/fixtures/weather';
 import { printSample, type Sample } from '../../e2e/report/print';
-import { projectFolder } from './tour';
 
 const NOTES =
   'Sicht- und Markierungsprüfung der Schrauben an den Turmflanschen 1 und 2. Die Arbeit wurde nach der Pause wegen zunehmenden Windes nicht wieder aufgenommen.';

@@ -63,7 +63,7 @@ const OPENING = `
   header img { max-width: 120pt; max-height: 40pt; }
   header div { flex: 1; }
   header b { font-size: 12.5pt; }
-  .title { display: flex; align-items: flex-end; justify-content: space-between; gap: 12pt; }
+  .title { margin-top: 8pt; display: flex; align-items: flex-end; justify-content: space-between; gap: 12pt; }
   .title p { margin: 2pt 0 10pt; font-size: 12.5pt; }
   .skyline { flex: none; width: 74pt; height: 68pt; margin-right: 12pt; }
   .summary { display: flex; border: 0.75pt solid; border-radius: 8pt; }
@@ -78,6 +78,7 @@ const OPENING = `
 const LMRAS = `
   .result .badge { display: flex; margin-bottom: 6pt; padding: 6pt 10pt; border-radius: 6pt; font-size: 13pt; }
   .result li { margin: 0 0 4pt 14pt; }
+  .questions td { padding-top: 2.5pt; padding-bottom: 2.5pt; }
   .small-print { margin-top: 7pt; font-size: 8pt; break-before: avoid; }`;
 
 const PHOTOS = `

@@ -1,13 +1,16 @@
 import slugify from 'slugify';
 
-import { siteOf } from './turbineLabels';
+import { siteBesideName } from './turbineLabels';
 import type { Job } from '../types/job';
 
 const LONGEST_PART = 40;
 
 /** Such as 2027-01-07_Windpark-Nordfeld_WEA-07_Flange-check.pdf, with _2 if that name is taken. */
 export function reportFileName({ date, turbine, title }: Job, taken: string[]): string {
-  const stem = [date, siteOf(turbine), turbine.name, title].map(harmless).filter(Boolean).join('_');
+  const stem = [date, siteBesideName(turbine) ?? '', turbine.name, title]
+    .map(harmless)
+    .filter(Boolean)
+    .join('_');
   // The office's computer may not tell capitals apart.
   const takenNames = new Set(taken.map((name) => name.toLowerCase()));
 

@@ -13,8 +13,15 @@ export function siteOf(turbine: Turbine): string {
   return farm ?? turbine.municipality ?? turbine.district ?? turbine.id;
 }
 
+/** Null where the name has it already, as in "WEA 7 Windpark Nordfeld". */
+export function siteBesideName(turbine: Turbine): string | null {
+  const site = siteOf(turbine);
+
+  return turbine.name.includes(site) ? null : site;
+}
+
 export function nameAndSite(turbine: Turbine): string {
-  return dotted(turbine.name, siteOf(turbine));
+  return dotted(turbine.name, siteBesideName(turbine));
 }
 
 /** "Vestas V90", also where the register's type already begins with the brand. */

@@ -21,10 +21,13 @@ export function windFacts({ limitMs, reading, windNote, weather }: Lmra, wording
   }
   if (windNote !== '') facts.push({ label: t('lmra.windNote'), value: windNote });
 
-  if (weather === null)
-    return [...facts, { label: t('lmra.forecast'), value: t('lmra.noWeather') }];
+  if (weather) return [...facts, ...forecastFacts(weather, limitMs, wording)];
 
-  return [...facts, ...forecastFacts(weather, limitMs, wording)];
+  return [
+    ...facts,
+    { label: t('lmra.forecast'), value: t('lmra.noWeather') },
+    { label: t('lmra.hazards'), value: t('lmra.thunderstormWarning.notChecked') },
+  ];
 }
 
 function forecastFacts(weather: LmraWeather, limitMs: number | null, wording: Wording): Fact[] {

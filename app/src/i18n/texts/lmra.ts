@@ -7,7 +7,7 @@ const en = {
     rope: 'Rope or platform',
     crane: 'Crane lift',
   },
-  answers: { yes: 'Yes', no: 'No', na: 'N/A', none: 'Open' },
+  answers: { yes: 'Yes', no: 'No', na: 'N/A', none: 'Skipped' },
   readingSources: {
     turbine: 'Turbine',
     controlRoom: 'Control room',
@@ -84,7 +84,7 @@ const de: typeof en = {
     rope: 'Seil oder Bühne',
     crane: 'Kranhub',
   },
-  answers: { yes: 'Ja', no: 'Nein', na: 'Entfällt', none: 'Offen' },
+  answers: { yes: 'Ja', no: 'Nein', na: 'Entfällt', none: 'Ausgelassen' },
   readingSources: {
     turbine: 'Anlage',
     controlRoom: 'Leitwarte',

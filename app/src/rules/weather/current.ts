@@ -22,7 +22,7 @@ export interface CurrentWeather extends Conditions {
   visibilityM: number | null;
 }
 
-const NOTHING_KNOWN: CurrentWeather = {
+export const NOTHING_KNOWN: CurrentWeather = {
   basis: 'none',
   windMs: null,
   gustMs: null,

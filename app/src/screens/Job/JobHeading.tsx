@@ -8,16 +8,18 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useWording } from '../../i18n/LocaleProvider';
 import { dotted, nameAndSite } from '../../rules/turbineLabels';
+import { useIsCramped } from '../../theme/useIsCramped';
 import type { Job } from '../../types/job';
 
 export function JobHeading({ job }: { job: Job }): ReactElement {
   const { t, format } = useWording();
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const order = dotted(job.customer, job.orderNumber);
 
   return (
     <Column>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={isCramped ? 'heading' : 'title'}>
         {job.title}
       </Text>
       <Touchable

@@ -63,9 +63,7 @@ export function Form({ job, saved, onSubmitted }: Props): ReactElement {
             <Section title={t('lmra.wind')}>
               <ForecastPanel assessment={assessment} weatherState={weatherState} now={now} />
               <ReadingFields form={form} assessment={assessment} set={set} />
-              {weatherState.weather && (
-                <WeatherHazards turbine={job.turbine} weather={weatherState.weather} now={now} />
-              )}
+              <WeatherHazards turbine={job.turbine} weather={weatherState.weather} now={now} />
             </Section>
             <Questions form={form} set={set} />
             <ComingResult form={form} assessment={assessment} />
