@@ -7,6 +7,7 @@ import { camera } from './src/services/camera';
 import { watchConnection } from './src/services/connection';
 import { dialogs } from './src/services/dialogs';
 import { files } from './src/services/files';
+import { keepAwakeDuring } from './src/services/keepAwake';
 import { links } from './src/services/links';
 import { location } from './src/services/location';
 import { PhoneMap } from './src/services/map/PhoneMap';
@@ -36,6 +37,7 @@ export async function openPhoneServices(): Promise<
     DayPicker: PhoneDayPicker,
     watchConnection,
     phoneLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
+    keepAwakeDuring,
     now: () => new Date(),
     newId: randomUUID,
   };

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { aPhone } from './phone/TestPhone';
-import { tap } from './phone/user';
+import { tap, waitMinutes } from './phone/user';
 import { goToJob, openJob } from './phone/work';
+import type { Exif } from '../src/types/camera';
 
 test('a photo is stored as a JPEG of at most 1600 px', async () => {
   const phone = await openJob();
@@ -80,8 +81,48 @@ describe('when the disk fills up', () => {
     expect(screen.getByText('1 photo could not be saved')).toBeVisible();
   });
 
-  test('there is no half-made photo', async () => {
+  test('the picture outlives a restart and an emptied cache, with its time', async () => {
     const phone = await takePhotoOnFullDisk();
+    await waitMinutes(90);
+    phone.files.moveDocuments();
+    await phone.restartApp();
+    await goToJob();
+
+    await tap('Retry');
+    await tap('Photo 1');
+
+    expect(screen.getByText('Taken Thu, 7 Jan 2027, 06:00')).toBeVisible();
+  });
+
+  test('the picture still waits after a Retry that found the job full', async () => {
+    const phone = await takePhotoOnFullDisk();
+    phone.camera.gallery = Array<Exif>(50).fill({});
+    await tap('Gallery');
+
+    await tap('Retry');
+
+    expect(screen.getByText(/It waits here/)).toBeVisible();
+  });
+
+  test.each(['Discard', 'Delete job'])('%s removes the picture', async (button) => {
+    const phone = await takePhotoOnFullDisk();
+
+    await tap(button);
+
+    expect(phone.files.kept).toEqual([]);
+  });
+
+  test('a photo whose row is refused is not half made', async () => {
+    const phone = await openJob();
+    await phone.databases.workDb.write((transaction) =>
+      transaction.execAsync(
+        `CREATE TRIGGER diskFull BEFORE INSERT ON photos BEGIN SELECT RAISE(ABORT, 'Full'); END`,
+      ),
+    );
+
+    await tap('Gallery');
+    await phone.restartApp();
+    await goToJob();
 
     expect(screen.getByText('0 of 50')).toBeVisible();
     expect(phone.files.kept).toEqual([]);

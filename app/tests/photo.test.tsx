@@ -74,6 +74,17 @@ test('a caption that is too long says by how much', async () => {
   expect(screen.getByText(/This has 12 too many/)).toBeVisible();
 });
 
+test('a caption that is too long is not cut without a yes', async () => {
+  const phone = await openJob({ photos: [{}] });
+  await tap('Photo 1');
+  await type('Caption', 'x'.repeat(212));
+  phone.dialogs.userConfirms = false;
+
+  await tap('Done');
+
+  expect(screen.getByDisplayValue('x'.repeat(212))).toBeVisible();
+});
+
 test('the next photo shows its own caption', async () => {
   await openJob({ photos: [{}, { caption: 'Flange' }] });
   await tap('Photo 1');

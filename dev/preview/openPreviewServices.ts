@@ -43,6 +43,7 @@ export async function openPreviewServices(): Promise<Services> {
     DayPicker: BrowserDayPicker,
     watchConnection,
     phoneLanguages: () => [readSwitch('language') ?? '', ...navigator.language.split('-')],
+    keepAwakeDuring: (work) => work(),
     now: () => new Date(),
     newId: () => crypto.randomUUID(),
   };

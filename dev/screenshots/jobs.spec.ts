@@ -113,7 +113,7 @@ test('a lift with no signal, no camera and no storage', async ({ tour, page, pre
   await preview.setSwitch('network', 'drop');
   await createJob(tour, page, 'Generatortausch');
   await tour.tap(texts.photos.camera);
-  await tour.text(texts.photos.failedHint).waitFor();
+  await tour.text(texts.photos.heldHint_one).waitFor();
   await preview.setSwitch('camera', 'denied');
   await tour.tap(texts.photos.camera);
   await tour.shootFrom(tour.text(texts.lmra.start), 'job-photo-problems');

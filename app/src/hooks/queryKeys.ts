@@ -39,6 +39,7 @@ export const queryKeys = {
   openJobTurbines: [...jobs, 'openTurbines'],
   job: (id: string): unknown[] => [...jobs, 'job', id],
   photos: (jobId: string): unknown[] => [...jobs, 'photos', jobId],
+  heldPictures: (jobId: string): unknown[] => [...jobs, 'heldPictures', jobId],
   lmras: (jobId: string): unknown[] => [...jobs, 'lmras', jobId],
   hasLmraDraft: (jobId: string): unknown[] => [...jobs, 'hasLmraDraft', jobId],
   reports: (jobId: string): unknown[] => [...jobs, 'reports', jobId],

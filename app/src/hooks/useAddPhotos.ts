@@ -4,63 +4,68 @@ import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
 import { useAddPosition } from './useAddPosition';
-import { useAskBeforeLeaving } from './useConfirm';
 import { useTask, type Task } from './useTask';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { readExif } from '../rules/exif';
 import { setJobAwaitingPictures } from '../storage/work/awaitedPictures';
-import {
-  importPictures,
-  type ImportOutcome,
-  type IncomingPicture,
-} from '../storage/work/importPictures';
+import { heldPicturesOf, holdPicture } from '../storage/work/heldPictures';
+import { importPictures, type ImportOutcome } from '../storage/work/importPictures';
 import type { Progress } from '../types/report';
 
-/** Where the pictures come from, or those that failed before. */
-type Source = 'camera' | 'gallery' | IncomingPicture[];
+/** "held" are those from the camera that could not be saved before. */
+type Source = 'camera' | 'gallery' | 'held';
 
-export interface AddPhotos extends Task<Source, 'denied' | ImportOutcome> {
+type Outcome = 'denied' | (ImportOutcome & { source: Source });
+
+export interface AddPhotos extends Task<Source, Outcome> {
   progress: Progress | null;
-  /** They wait for a retry, also while others are added. */
-  failed: IncomingPicture[];
 }
 
 export function useAddPhotos(jobId: string): AddPhotos {
   const { t } = useTranslation();
   const services = useServices();
-  const { camera, workDb, now } = services;
+  const { camera, files, workDb, now } = services;
   const client = useQueryClient();
   const showToast = useShowToast();
   const addPosition = useAddPosition(jobId);
   const [progress, setProgress] = useState<Progress | null>(null);
-  const [failed, setFailed] = useState<IncomingPicture[]>([]);
 
-  useAskBeforeLeaving(failed.length > 0);
-
-  async function picturesFrom(source: Source): Promise<IncomingPicture[] | 'denied'> {
-    if (source === 'gallery') return camera.pickPictures('several');
-    if (source !== 'camera') return source;
-
+  async function fromCamera(): Promise<Outcome> {
     const pictures = await camera.takePicture();
     if (pictures === 'denied') return pictures;
 
-    return pictures.map((picture) => ({ ...picture, takenAt: now().toISOString() }));
+    const takenAt = now().toISOString();
+    const held = await Promise.all(
+      pictures.map(({ uri }) => holdPicture(services, jobId, { uri, takenAt, position: null })),
+    );
+    const outcome = await importPictures(services, jobId, held, setProgress);
+    outcome.addedIds.forEach((id) => addPosition(id));
+
+    return { ...outcome, source: 'camera' };
   }
 
-  async function add(source: Source): Promise<'denied' | ImportOutcome> {
+  async function fromGallery(): Promise<Outcome> {
+    const pictures = (await camera.pickPictures('several')).map((picture) =>
+      readExif(picture, now()),
+    );
+    const outcome = await importPictures(services, jobId, pictures, setProgress);
+    // Those that were not added are still in the gallery.
+    await Promise.allSettled(pictures.map(({ uri }) => files.remove(uri)));
+
+    return { ...outcome, source: 'gallery' };
+  }
+
+  async function add(source: Source): Promise<Outcome> {
+    if (source === 'held') {
+      const held = await heldPicturesOf(files, jobId);
+
+      return { ...(await importPictures(services, jobId, held, setProgress)), source };
+    }
+
     await setJobAwaitingPictures(workDb, jobId);
 
-    const pictures = await picturesFrom(source);
-    if (pictures === 'denied') return pictures;
-
-    const outcome = await importPictures(services, jobId, pictures, setProgress);
-    setFailed((earlier) => [
-      ...earlier.filter((picture) => !pictures.includes(picture)),
-      ...outcome.failed,
-    ]);
-    if (source === 'camera') outcome.addedIds.forEach((id) => addPosition(id));
-
-    return outcome;
+    return source === 'camera' ? fromCamera() : fromGallery();
   }
 
   const task = useTask({
@@ -76,5 +81,5 @@ export function useAddPhotos(jobId: string): AddPhotos {
     },
   });
 
-  return { ...task, progress, failed };
+  return { ...task, progress };
 }

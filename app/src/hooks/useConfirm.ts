@@ -5,7 +5,8 @@ import { useServices } from '../contexts/ServicesContext';
 
 interface Question {
   title: string;
-  message: string;
+  /** Without one, it says that this cannot be undone. */
+  message?: string;
   action: 'delete' | 'discard';
 }
 
@@ -14,10 +15,11 @@ export function useConfirm(): (question: Question, onConfirm: () => void) => voi
   const { t } = useTranslation();
   const { dialogs } = useServices();
 
-  return ({ action, ...question }, onConfirm) => {
+  return ({ title, message = t('common.cannotBeUndone'), action }, onConfirm) => {
     void dialogs
       .confirm({
-        ...question,
+        title,
+        message,
         confirmLabel: t(`common.${action}`),
         cancelLabel: t('common.cancel'),
       })

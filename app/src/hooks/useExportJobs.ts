@@ -46,7 +46,7 @@ export function useExportJobs(): ExportJobs {
 
   const task = useTask({
     mutationKey: ['exportJobs'],
-    mutationFn: exportAll,
+    mutationFn: () => services.keepAwakeDuring(exportAll),
     onSuccess: (outcome) => {
       if (outcome === null) showToast({ message: t('export.nothing') });
       else if (outcome.exported > 0) shareZip(outcome.zipUri);

@@ -22,8 +22,8 @@ export function useLinks(): HandOffs {
   const { links, publisher, sharing, files } = useServices();
   const showToast = useShowToast();
 
-  function reportFailure(opening: Promise<void>): void {
-    opening.catch(() => showToast({ message: t('common.noAppForThis') }));
+  function reportFailure(opening: Promise<void>, message = t('common.noAppForThis')): void {
+    opening.catch(() => showToast({ message }));
   }
 
   return {
@@ -32,7 +32,8 @@ export function useLinks(): HandOffs {
     openPublisherPage: (page) => reportFailure(links.openWebPage(publisher[page])),
     openSystemSettings: () => reportFailure(links.openSystemSettings()),
     previewReport: ({ filePath }) => reportFailure(sharing.preview(files.uriOf(filePath))),
-    shareReport: ({ filePath }) => reportFailure(sharing.share(files.uriOf(filePath), 'pdf')),
-    shareZip: (uri) => reportFailure(sharing.share(uri, 'zip')),
+    shareReport: ({ filePath }) =>
+      reportFailure(sharing.share(files.uriOf(filePath), 'pdf'), t('common.shareFailed')),
+    shareZip: (uri) => reportFailure(sharing.share(uri, 'zip'), t('common.shareFailed')),
   };
 }

@@ -4,7 +4,7 @@ import { queryKeys } from './queryKeys';
 import { useSave, type Save } from './useSave';
 import { useSavedText, type SavedText } from './useSavedText';
 import { useServices } from '../contexts/ServicesContext';
-import { fitCaption } from '../rules/photos';
+import { fitCaption, LONGEST_CAPTION } from '../rules/photos';
 import { changePhoto, deletePhoto, listPhotos } from '../storage/work/photos';
 import type { Finding, Photo } from '../types/photo';
 
@@ -32,7 +32,7 @@ export function useCaption({ id, jobId, caption }: Photo): SavedText {
     refreshes: queryKeys.photos(jobId),
   });
 
-  return useSavedText(caption, save);
+  return useSavedText(caption, save, (text) => fitCaption(text).length <= LONGEST_CAPTION);
 }
 
 export function useSetFinding({ id, jobId }: Photo): Save<Finding | null> {

@@ -1,43 +1,59 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
+import { useSave, type Save } from './useSave';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { readExif } from '../rules/exif';
 import { findJobAwaitingPictures, setJobAwaitingPictures } from '../storage/work/awaitedPictures';
+import { holdPicture } from '../storage/work/heldPictures';
 import { importPictures } from '../storage/work/importPictures';
 import { clearAwayStrayFiles } from '../storage/work/keptFiles';
 
 /** Once at each start, deals with what a killed app or a failed write left behind. */
 export function useRecovery(): void {
+  const services = useServices();
+  const { mutate: recoverPictures } = useRecoverPictures();
+
+  useEffect(() => {
+    recoverPictures();
+    // What this cannot clear away now, it will at the next start.
+    clearAwayStrayFiles(services).catch(console.error);
+  }, [recoverPictures, services]);
+}
+
+function useRecoverPictures(): Save {
   const { t } = useTranslation();
   const services = useServices();
-  const { workDb, camera, dialogs } = services;
-  const client = useQueryClient();
+  const { workDb, camera, dialogs, now } = services;
   const showToast = useShowToast();
 
-  async function recoverPictures(): Promise<void> {
+  async function recover(): Promise<void> {
     const job = await findJobAwaitingPictures(workDb);
     if (job === null) return;
 
-    const pictures = await camera.recoverPictures().catch(() => []);
-    const { addedIds } = await importPictures(services, job.id, pictures);
-
-    if (addedIds.length > 0 && addedIds.length === pictures.length) {
-      showToast({ message: t('photos.recovered', { count: addedIds.length, title: job.title }) });
-    } else {
+    const count = await addRecovered(job.id).catch(() => 0);
+    if (count > 0) showToast({ message: t('photos.recovered', { count, title: job.title }) });
+    else
       dialogs.tell({
         title: t('photos.lostTitle'),
         message: t('photos.lostMessage', { title: job.title }),
       });
-    }
 
-    await client.invalidateQueries({ queryKey: queryKeys.jobs });
     await setJobAwaitingPictures(workDb, null);
   }
 
-  useQuery({
-    queryKey: queryKeys.recovery,
-    queryFn: () => Promise.allSettled([recoverPictures(), clearAwayStrayFiles(services)]),
-  });
+  /** How many became photos. The others are held for a retry. */
+  async function addRecovered(jobId: string): Promise<number> {
+    const pictures = await camera.recoverPictures();
+    const held = await Promise.all(
+      pictures.map((picture) => holdPicture(services, jobId, readExif(picture, now()))),
+    );
+    const { addedIds } = await importPictures(services, jobId, held);
+
+    return addedIds.length;
+  }
+
+  return useSave({ write: recover, refreshes: queryKeys.jobs });
 }

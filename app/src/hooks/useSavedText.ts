@@ -8,17 +8,24 @@ export interface SavedText {
   text: string;
   type: (text: string) => void;
   hasFailed: boolean;
+  /** A write has failed, or the text does not fit. */
+  isUnsaved: boolean;
   retry: () => void;
 }
 
 /** A field that is saved with every letter, so that nothing is lost when the app is killed. */
-export function useSavedText(savedText: string, save: Save<string>): SavedText {
+export function useSavedText(
+  savedText: string,
+  save: Save<string>,
+  fits: (text: string) => boolean = () => true,
+): SavedText {
   const navigation = useNavigation();
   const [typed, setTyped] = useState<string | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const text = typed ?? savedText;
 
-  useAskBeforeLeaving(hasFailed);
+  const isUnsaved = hasFailed || !fits(text);
+  useAskBeforeLeaving(isUnsaved);
 
   // The same text may have been changed on another screen in the meantime.
   useEffect(
@@ -31,5 +38,5 @@ export function useSavedText(savedText: string, save: Save<string>): SavedText {
     save.mutate(newText, { onSettled: (_result, error) => setHasFailed(error !== null) });
   }
 
-  return { text, type, hasFailed, retry: () => type(text) };
+  return { text, type, hasFailed, isUnsaved, retry: () => type(text) };
 }

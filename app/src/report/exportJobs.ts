@@ -9,7 +9,7 @@ import type { Progress } from '../types/report';
 /** The rest of the zip is left for text, fonts and logos. */
 const PHOTO_SHARE_OF_ZIP = 0.6;
 
-interface Export {
+interface ExportRequest {
   jobs: JobSummary[];
   readJob: (id: string) => Promise<WholeJob>;
   stationery: Stationery;
@@ -24,30 +24,37 @@ export interface ExportOutcome {
 }
 
 /** A job whose PDF fails is left out. When the zip itself fails or is cancelled, none of it stays. */
-export async function exportJobs(tools: PrintTools, order: Export): Promise<ExportOutcome> {
+export async function exportJobs(
+  tools: PrintTools,
+  request: ExportRequest,
+): Promise<ExportOutcome> {
   const file = await tools.files.startExport(
-    `Turmlog_${berlinDay(order.stationery.createdAt)}.zip`,
+    `Turmlog_${berlinDay(request.stationery.createdAt)}.zip`,
   );
 
   try {
-    const failed = await fill(zipInto(file), tools, order);
+    const failed = await fill(zipInto(file), tools, request);
 
-    return { zipUri: await file.close(), exported: order.jobs.length - failed.length, failed };
+    return { zipUri: await file.close(), exported: request.jobs.length - failed.length, failed };
   } catch (error) {
     await tools.files.remove(await file.close());
     throw error;
   }
 }
 
-async function fill(zip: ZipWriter, tools: PrintTools, order: Export): Promise<JobSummary[]> {
+async function fill(
+  zip: ZipWriter,
+  tools: PrintTools,
+  request: ExportRequest,
+): Promise<JobSummary[]> {
   const names: string[] = [];
   const failed: JobSummary[] = [];
 
-  for (const [done, summary] of order.jobs.entries()) {
-    order.onProgress({ done, total: order.jobs.length });
+  for (const [done, summary] of request.jobs.entries()) {
+    request.onProgress({ done, total: request.jobs.length });
 
-    const printed = await printJob(summary.id, tools, order).catch(() => null);
-    order.signal.throwIfAborted();
+    const printed = await printJob(summary.id, tools, request).catch(() => null);
+    request.signal.throwIfAborted();
 
     if (printed === null) {
       failed.push(summary);
@@ -65,7 +72,7 @@ async function fill(zip: ZipWriter, tools: PrintTools, order: Export): Promise<J
 async function printJob(
   id: string,
   tools: PrintTools,
-  { jobs, readJob, stationery, signal }: Export,
+  { jobs, readJob, stationery, signal }: ExportRequest,
 ) {
   const wholeJob = await readJob(id);
   const photoBudgetBytes = Math.min(

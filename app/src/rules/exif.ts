@@ -3,8 +3,9 @@ import { parse } from 'date-fns/parse';
 import { z } from 'zod';
 
 import { ageMs } from './time';
-import type { Exif } from '../types/camera';
+import type { Exif, Picture } from '../types/camera';
 import type { Position } from '../types/map';
+import type { IncomingPicture } from '../types/photo';
 
 const timeSchema = z.object({
   DateTimeOriginal: z.string(),
@@ -20,6 +21,10 @@ const positionSchema = z.object({
   GPSLatitudeRef: z.string().optional(),
   GPSLongitudeRef: z.string().optional(),
 });
+
+export function readExif({ uri, exif }: Picture, now: Date): IncomingPicture {
+  return { uri, takenAt: exifTime(exif, now), position: exifPosition(exif) };
+}
 
 /** Without an offset the time is read in the phone's zone, which is what its camera writes. */
 export function exifTime(exif: Exif, now: Date): string | null {

@@ -1,25 +1,50 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { useColors } from '../theme/colors';
 import type { DayPickerProps } from '../types/dialogs';
 
-/** A calendar in place on iOS, and a dialog on Android. Both count days in the phone's zone. */
-export function PhoneDayPicker({ day, language, onPick, onCancel }: DayPickerProps): ReactElement {
+/** Both kinds count days in the phone's zone. */
+export const PhoneDayPicker = Platform.OS === 'ios' ? CalendarInPlace : CalendarDialog;
+
+/** It stays open, since turning its wheel of months counts as a pick too. */
+function CalendarInPlace({ day, language, onPick }: DayPickerProps): ReactElement {
   const { primary } = useColors();
 
   return (
     <DateTimePicker
       mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
+      display="inline"
       locale={language}
       accentColor={primary}
       value={parseISO(day)}
-      onValueChange={(_event, date) => onPick(formatISO(date, { representation: 'date' }))}
-      onDismiss={onCancel}
+      onValueChange={(_event, date) => onPick(toDay(date))}
     />
   );
+}
+
+/** The library's own component would reset the open dialog with every render. */
+function CalendarDialog({ day, onPick, onClose }: DayPickerProps): null {
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      value: parseISO(day),
+      onDismiss: onClose,
+      onValueChange: (_event, date) => {
+        onPick(toDay(date));
+        onClose();
+      },
+    }),
+  );
+  useEffect(() => {
+    open();
+  }, []);
+
+  return null;
+}
+
+function toDay(date: Date): string {
+  return formatISO(date, { representation: 'date' });
 }

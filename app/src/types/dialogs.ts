@@ -17,5 +17,5 @@ export interface DayPickerProps {
   day: string;
   language: Language;
   onPick: (day: string) => void;
-  onCancel: () => void;
+  onClose: () => void;
 }

@@ -75,7 +75,7 @@ export type LmraWeather = z.infer<typeof lmraWeatherSchema>;
 
 const measuredGustSchema = z.object({
   gustMs: z.number(),
-  source: z.enum(READING_SOURCES),
+  source: z.enum([...READING_SOURCES, 'notGiven']),
   /** Whether it clears the wind, and otherwise why not. */
   standing: z.enum(['clears', 'aboveLimit', 'wrongSource', 'iced', 'needsNote', 'noLimit']),
 });

@@ -1,3 +1,5 @@
+import type { Position } from './map';
+
 export const FINDINGS = ['minor', 'major'] as const;
 export type Finding = (typeof FINDINGS)[number];
 
@@ -16,3 +18,9 @@ export interface Photo {
 }
 
 export type PhotoChange = Partial<Pick<Photo, 'caption' | 'finding' | 'lat' | 'lon'>>;
+
+/** A full-size picture on its way to becoming a photo. */
+export interface IncomingPicture extends Pick<Photo, 'takenAt'> {
+  uri: string;
+  position: Position | null;
+}

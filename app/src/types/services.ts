@@ -49,6 +49,8 @@ export interface Services {
   watchConnection: (listener: (isOnline: boolean) => void) => () => void;
   /** Language codes, the user's favorite first. */
   phoneLanguages: () => string[];
+  /** A phone that locks itself would suspend long work. */
+  keepAwakeDuring: <Result>(work: () => Promise<Result>) => Promise<Result>;
   now: () => Date;
   newId: () => string;
 }

@@ -87,6 +87,7 @@ export class TestPhone {
         return () => undefined;
       },
       phoneLanguages: () => [this.language],
+      keepAwakeDuring: (work) => work(),
       now: () => new Date(),
       newId: randomUUID,
     };

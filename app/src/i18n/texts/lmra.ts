@@ -13,6 +13,7 @@ const en = {
     controlRoom: 'Control room',
     crane: 'Crane',
     handHeld: 'Hand-held',
+    notGiven: 'Source not given',
   },
   lmra: {
     title: 'LMRA',
@@ -90,6 +91,7 @@ const de: typeof en = {
     controlRoom: 'Leitwarte',
     crane: 'Kran',
     handHeld: 'Handgerät',
+    notGiven: 'Quelle nicht angegeben',
   },
   lmra: {
     title: 'LMRA',

@@ -14,7 +14,11 @@ const en = {
     leftOut_other: '{{count}} photos were not added',
     failed_one: '1 photo could not be saved',
     failed_other: '{{count}} photos could not be saved',
-    failedHint: 'The phone’s storage is full, or the file is damaged. Free some storage and retry.',
+    failedHint: 'The phone’s storage is full, or the file is damaged. Your gallery is unchanged.',
+    heldHint_one: 'It waits here. Free some storage on the phone, and retry.',
+    heldHint_other: 'They wait here. Free some storage on the phone, and retry.',
+    discardHeld_one: 'Discard this photo?',
+    discardHeld_other: 'Discard these {{count}} photos?',
     pickFailed: 'No photo arrived. Is the phone’s storage full?',
     cameraDenied: 'Turmlog may not use the camera',
     cameraDeniedHint:
@@ -54,7 +58,11 @@ const de: typeof en = {
     failed_one: '1 Foto ließ sich nicht speichern',
     failed_other: '{{count}} Fotos ließen sich nicht speichern',
     failedHint:
-      'Der Speicher ist voll, oder die Datei ist beschädigt. Gib Speicher frei und versuche es erneut.',
+      'Der Speicher ist voll, oder die Datei ist beschädigt. Deine Galerie ist unverändert.',
+    heldHint_one: 'Es wartet hier. Gib Speicher auf dem Handy frei und versuche es erneut.',
+    heldHint_other: 'Sie warten hier. Gib Speicher auf dem Handy frei und versuche es erneut.',
+    discardHeld_one: 'Dieses Foto verwerfen?',
+    discardHeld_other: 'Diese {{count}} Fotos verwerfen?',
     pickFailed: 'Es ist kein Foto angekommen. Ist der Speicher voll?',
     cameraDenied: 'Turmlog darf die Kamera nicht nutzen',
     cameraDeniedHint:

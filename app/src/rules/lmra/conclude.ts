@@ -1,4 +1,4 @@
-import { assess, type Situation } from './assess';
+import { assess, comingResult, type Situation } from './assess';
 import { hasLapsed } from './draft';
 import { gapsOf } from './gaps';
 import type { Assessment, Lmra, LmraDraft, LmraOutcome } from '../../types/lmra';
@@ -15,7 +15,7 @@ export function conclude(draft: LmraDraft, situation: Situation): Conclusion | n
 
   return {
     ...assessment,
-    result: assessment.reasons.length === 0 ? 'go' : 'stop',
+    result: comingResult(assessment),
     submittedAt: situation.now.toISOString(),
   };
 }

@@ -1,3 +1,6 @@
+/** For anything but work on the ground, so that one can rescue the other. */
+export const SMALLEST_CREW = 2;
+
 /** "Brandt, Jana" is one person and "Jana, Murat" are two, so a field is never split. The form asks. */
 export function mayNameSeveral(field: string): boolean {
   return /\S\s*([,;/&+]|\s(und|and)\s)\s*\S/i.test(field);

@@ -17,6 +17,7 @@ test('many of the cases are a go, so the search below can find something', async
 
 test.each<[string, (example: LmraCase) => boolean]>([
   ['a No', ({ form }) => Object.values(form.answers).includes('no')],
+  ['thunder', ({ thunder }) => thunder],
   ['a missing answer', ({ form }) => Object.keys(form.answers).length < 16],
   [
     'an unknown gust',

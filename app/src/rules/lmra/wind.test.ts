@@ -1,6 +1,6 @@
-import type { Situation } from './assess';
+import { assess, type Situation } from './assess';
 import { limitFor } from './limit';
-import { aReading, conclusionOf } from '../../../tests/fixtures/lmra';
+import { aForm, aReading, aSituation, conclusionOf } from '../../../tests/fixtures/lmra';
 import { aWeather, minutesLater } from '../../../tests/fixtures/weather';
 import { ACTIVITIES, READING_SOURCES, type Activity, type ReadingSource } from '../../types/lmra';
 
@@ -89,6 +89,12 @@ describe('a reading', () => {
 
     expect(conclusionOf({ reading: aReading('8', 'turbine', ' ') }, situation)?.reasons).toEqual([
       'forecastAboveLimit',
+    ]);
+  });
+
+  test('above the limit shows as a stop before its source is chosen', () => {
+    expect(assess(aForm({ reading: aReading('14', null) }), aSituation())?.reasons).toEqual([
+      'readingAboveLimit',
     ]);
   });
 

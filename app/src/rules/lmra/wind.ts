@@ -19,23 +19,25 @@ const CLEARS: Record<ReadingSource, Activity[]> = {
   handHeld: ['ground'],
 };
 
-type Expected = Pick<Assessment, 'activity' | 'limitMs' | 'weather'>;
+type WindContext = Pick<Assessment, 'activity' | 'limitMs' | 'weather'>;
 
 export function parseReading(text: string): TypedNumber {
   return parseNumber(text, { max: HIGHEST_READING_MS });
 }
 
-/** Null until there is a number and its source. */
+/** Null until there is a number. One within the limit also waits for its source. */
 export function weighReading(
   { gust, source, note }: LmraForm['reading'],
-  { activity, limitMs, weather }: Expected,
+  { activity, limitMs, weather }: WindContext,
 ): MeasuredGust | null {
   const gustMs = parseReading(gust).value;
-  if (gustMs === null || source === null) return null;
+  if (gustMs === null) return null;
+  if (isAbove(gustMs, limitMs))
+    return { gustMs, source: source ?? 'notGiven', standing: 'aboveLimit' };
+  if (source === null) return null;
 
   const reading = { gustMs, source };
   if (limitMs === null) return { ...reading, standing: 'noLimit' };
-  if (isAbove(gustMs, limitMs)) return { ...reading, standing: 'aboveLimit' };
   if (!CLEARS[source].includes(activity)) return { ...reading, standing: 'wrongSource' };
 
   if (weather && isAbove(weather.gustMs, limitMs)) {
@@ -49,7 +51,7 @@ export function weighReading(
 
 export function windReasons(
   reading: MeasuredGust | null,
-  { activity, limitMs, weather }: Expected,
+  { activity, limitMs, weather }: WindContext,
 ): StopReason[] {
   if (reading?.standing === 'clears') return [];
 

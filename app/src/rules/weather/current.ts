@@ -1,10 +1,4 @@
-import {
-  noCalmerThan,
-  type Conditions,
-  type ForecastHour,
-  type Weather,
-  type WeatherSnapshot,
-} from '@turmlog/contract';
+import { noCalmerThan, type Conditions, type ForecastHour, type Weather } from '@turmlog/contract';
 
 import { judgeGust, judgeGustOfAge } from './verdict';
 import { warningsCheck } from './warnings';
@@ -52,18 +46,16 @@ export function currentWeather(weather: Weather, now: Date): CurrentWeather {
   if (!isFresh(snapshot, now)) {
     if (!hour) return NOTHING_KNOWN;
 
-    return { ...raisedBySnapshot(hour, snapshot), basis: 'savedForecast', visibilityM: null };
+    // What the snapshot reported earlier in this hour still warns.
+    const known = isThisHour(hour, new Date(snapshot.fetchedAt))
+      ? noCalmerThan(snapshot, hour)
+      : hour;
+
+    return { ...known, basis: 'savedForecast', visibilityM: null };
   }
 
   // A rougher hour may have begun since the snapshot was made.
   return { ...noCalmerThan(hour ?? snapshot, snapshot), basis: 'fresh' };
-}
-
-/** The snapshot covers a quarter of its hour, so it can raise a gust but not fill in for one. */
-export function raisedBySnapshot(hour: ForecastHour, snapshot: WeatherSnapshot): ForecastHour {
-  const isRaised = isThisHour(hour, new Date(snapshot.fetchedAt)) && hour.gustHubMs !== null;
-
-  return isRaised ? noCalmerThan(snapshot, hour) : hour;
 }
 
 export function currentVerdict(current: CurrentWeather, limitMs: number): Verdict {

@@ -12,8 +12,9 @@ import { MOST_PHOTOS } from '../../rules/photos';
 export function PhotoNotices({ add, isFull }: { add: AddPhotos; isFull: boolean }): ReactElement {
   const { t } = useTranslation();
   const { openSystemSettings } = useLinks();
-  const { progress, result, failed } = add;
-  const leftOut = result === 'denied' ? 0 : (result?.leftOut ?? 0);
+  const { progress, result } = add;
+  const outcome = result === 'denied' ? undefined : result;
+  const leftOut = outcome?.leftOut ?? 0;
   const full = t('photos.full', { most: MOST_PHOTOS });
 
   if (progress) {
@@ -36,12 +37,11 @@ export function PhotoNotices({ add, isFull }: { add: AddPhotos; isFull: boolean 
           action={{ label: t('photos.openSettings'), onPress: openSystemSettings }}
         />
       )}
-      {failed.length > 0 && (
+      {outcome?.source === 'gallery' && outcome.failed > 0 && (
         <Notice
           tone="caution"
-          title={t('photos.failed', { count: failed.length })}
+          title={t('photos.failed', { count: outcome.failed })}
           detail={t('photos.failedHint')}
-          action={{ label: t('common.retry'), onPress: () => add.start(failed) }}
         />
       )}
       {isFull && leftOut > 0 && (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HeldPictures } from './HeldPictures';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoNotices } from './PhotoNotices';
 import { Button } from '../../components/Button';
@@ -45,6 +46,7 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
         />
       </Row>
       <PhotoNotices add={add} isFull={count >= MOST_PHOTOS} />
+      {!add.isRunning && <HeldPictures jobId={jobId} onRetry={() => add.start('held')} />}
       <Loaded query={photos}>
         {(data) => (
           <PhotoGrid

@@ -22,11 +22,6 @@ export function DayField({ day, onChange }: Props): ReactElement {
   const language = useLanguage();
   const [isPicking, setIsPicking] = useState(false);
 
-  function pick(picked: string): void {
-    setIsPicking(false);
-    onChange(picked);
-  }
-
   return (
     <Section title={t('jobForm.date')}>
       <Row align="stretch" gap="s">
@@ -35,7 +30,7 @@ export function DayField({ day, onChange }: Props): ReactElement {
           label={t('common.previousDay')}
           color="primary"
           background="primarySoft"
-          onPress={() => pick(dayAfter(day, -1))}
+          onPress={() => onChange(dayAfter(day, -1))}
         />
         <Column grow>
           <Button
@@ -53,15 +48,15 @@ export function DayField({ day, onChange }: Props): ReactElement {
           label={t('common.nextDay')}
           color="primary"
           background="primarySoft"
-          onPress={() => pick(dayAfter(day, 1))}
+          onPress={() => onChange(dayAfter(day, 1))}
         />
       </Row>
       {isPicking && (
         <DayPicker
           day={day}
           language={language}
-          onPick={pick}
-          onCancel={() => setIsPicking(false)}
+          onPick={onChange}
+          onClose={() => setIsPicking(false)}
         />
       )}
     </Section>

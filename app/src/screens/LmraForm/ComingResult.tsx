@@ -9,6 +9,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
 import { gapText } from '../../i18n/lmra/gapText';
+import { comingResult } from '../../rules/lmra/assess';
 import { gapsOf } from '../../rules/lmra/gaps';
 import { radius } from '../../theme/metrics';
 import type { Assessment, LmraForm } from '../../types/lmra';
@@ -22,7 +23,7 @@ export function ComingResult({
   assessment: Assessment;
 }): ReactElement {
   const { t } = useTranslation();
-  const isStop = assessment.reasons.length > 0;
+  const isStop = comingResult(assessment) === 'stop';
   const gaps = gapsOf(form).filter((gap) => gap !== 'confirmation');
 
   return (

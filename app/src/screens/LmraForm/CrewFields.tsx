@@ -7,10 +7,7 @@ import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
-import { mayNameSeveral, namedCrew } from '../../rules/lmra/crew';
-
-/** The form always has fields for so many. */
-const USUAL_CREW = 2;
+import { mayNameSeveral, namedCrew, SMALLEST_CREW } from '../../rules/lmra/crew';
 
 interface Props {
   names: string[];
@@ -36,7 +33,7 @@ export function CrewFields({ names, onChange }: Props): ReactElement {
               }
             />
           </Column>
-          {names.length > USUAL_CREW && (
+          {names.length > SMALLEST_CREW && (
             <IconButton
               icon="close"
               color="textMuted"
@@ -46,7 +43,7 @@ export function CrewFields({ names, onChange }: Props): ReactElement {
           )}
         </Row>
       ))}
-      {names.some(mayNameSeveral) && namedCrew(names).length < USUAL_CREW && (
+      {names.some(mayNameSeveral) && namedCrew(names).length < SMALLEST_CREW && (
         <Notice tone="caution" title={t('lmraForm.countsAsOne')} />
       )}
       <Row>

@@ -7,6 +7,7 @@ import { TONES } from '../../components/tones';
 import { gapText } from '../../i18n/lmra/gapText';
 import { reasonTexts } from '../../i18n/lmra/reasons';
 import { useWording } from '../../i18n/LocaleProvider';
+import { comingResult } from '../../rules/lmra/assess';
 import { gapsOf } from '../../rules/lmra/gaps';
 import type { Assessment, Lmra, LmraForm } from '../../types/lmra';
 
@@ -23,7 +24,7 @@ export function Submit({ form, assessment, busy, onSubmit }: Props): ReactElemen
   const { t } = wording;
   const [gap] = gapsOf(form);
   const [reason] = assessment ? reasonTexts(assessment, wording) : [];
-  const shownResult = reason ? 'stop' : 'go';
+  const shownResult = assessment ? comingResult(assessment) : 'stop';
 
   return (
     <Dock endsTyping>

@@ -49,14 +49,7 @@ export function PhotoEditor({ photo, previous, next, onShow, onLeave }: Props): 
           color="stop"
           label={t('photos.delete')}
           onPress={() =>
-            confirm(
-              {
-                title: t('photos.deleteTitle'),
-                message: t('common.cannotBeUndone'),
-                action: 'delete',
-              },
-              remove.mutate,
-            )
+            confirm({ title: t('photos.deleteTitle'), action: 'delete' }, remove.mutate)
           }
         />
       </ScrollBody>
@@ -68,7 +61,7 @@ export function PhotoEditor({ photo, previous, next, onShow, onLeave }: Props): 
               label={t('photos.previous')}
               color="primary"
               background="primarySoft"
-              disabled={caption.hasFailed}
+              disabled={caption.isUnsaved}
               onPress={() => onShow(previous)}
             />
           )}
@@ -76,7 +69,7 @@ export function PhotoEditor({ photo, previous, next, onShow, onLeave }: Props): 
             {next ? (
               <Button
                 label={t('photos.next')}
-                disabled={caption.hasFailed}
+                disabled={caption.isUnsaved}
                 onPress={() => onShow(next)}
               />
             ) : (

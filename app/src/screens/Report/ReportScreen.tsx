@@ -76,14 +76,7 @@ function ReportFile({
             icon="trash-can-outline"
             title={t('pdf.delete')}
             onPress={() =>
-              confirm(
-                {
-                  title: t('pdf.deleteTitle'),
-                  message: t('common.cannotBeUndone'),
-                  action: 'delete',
-                },
-                remove.mutate,
-              )
+              confirm({ title: t('pdf.deleteTitle'), action: 'delete' }, remove.mutate)
             }
           />
         </ListCard>

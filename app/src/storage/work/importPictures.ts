@@ -1,27 +1,23 @@
 import type { WorkStore } from './keptFiles';
 import { addPhoto, roomForPhotos } from './photos';
-import { exifPosition, exifTime } from '../../rules/exif';
 import { PHOTO_SIZE } from '../../rules/photos';
-import type { Picture } from '../../types/camera';
+import type { IncomingPicture } from '../../types/photo';
 import type { Progress } from '../../types/report';
 import type { Services } from '../../types/services';
 
 type Tools = WorkStore & Pick<Services, 'shrinkPicture' | 'newId' | 'now'>;
 
-export interface IncomingPicture extends Picture {
-  /** Known when the picture has just come from the camera. */
-  takenAt?: string;
-}
-
 export interface ImportOutcome {
   addedIds: string[];
-  /** Their files are still there, so they can be tried again. */
-  failed: IncomingPicture[];
+  failed: number;
   /** How many found the job full. */
   leftOut: number;
 }
 
-/** One after the other, since a decoded picture takes a lot of memory. A failure costs only its own. */
+/**
+ * One after the other, since a decoded picture takes a lot of memory. A failure costs only its own,
+ * and a picture's file is removed only once it has become a photo.
+ */
 export async function importPictures(
   tools: Tools,
   jobId: string,
@@ -30,7 +26,7 @@ export async function importPictures(
 ): Promise<ImportOutcome> {
   const room = await roomForPhotos(tools.workDb, jobId);
   const addedIds: string[] = [];
-  const failed: IncomingPicture[] = [];
+  let failed = 0;
 
   for (const picture of pictures) {
     if (addedIds.length === room) break;
@@ -39,34 +35,32 @@ export async function importPictures(
     try {
       addedIds.push(await importPicture(tools, jobId, picture));
     } catch {
-      failed.push(picture);
+      failed++;
     }
   }
 
-  const settled = pictures.filter((picture) => !failed.includes(picture));
-  await Promise.allSettled(settled.map(({ uri }) => tools.files.remove(uri)));
-
-  return { addedIds, failed, leftOut: settled.length - addedIds.length };
+  return { addedIds, failed, leftOut: pictures.length - addedIds.length - failed };
 }
 
 async function importPicture(
   tools: Tools,
   jobId: string,
-  picture: IncomingPicture,
+  { uri, takenAt, position }: IncomingPicture,
 ): Promise<string> {
-  const position = exifPosition(picture.exif);
   const photo = {
     id: tools.newId(),
     jobId,
     caption: '',
     finding: null,
-    takenAt: picture.takenAt ?? exifTime(picture.exif, tools.now()),
+    takenAt,
     addedAt: tools.now().toISOString(),
     lat: position?.lat ?? null,
     lon: position?.lon ?? null,
   };
 
-  await addPhoto(tools, photo, await tools.shrinkPicture(picture.uri, PHOTO_SIZE));
+  await addPhoto(tools, photo, await tools.shrinkPicture(uri, PHOTO_SIZE));
+  // The photo is saved, whether or not its original can be removed.
+  await Promise.allSettled([tools.files.remove(uri)]);
 
   return photo.id;
 }

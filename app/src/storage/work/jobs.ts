@@ -1,5 +1,6 @@
 import { turbineSchema } from '@turmlog/contract';
 
+import { heldPicturesOf } from './heldPictures';
 import { removeKeptFiles, type KeptFile, type WorkStore } from './keptFiles';
 import { listLmras } from './lmras';
 import { listPhotos } from './photos';
@@ -63,5 +64,5 @@ export async function deleteJob({ workDb, files }: WorkStore, id: string): Promi
     return ofJob;
   });
 
-  await removeKeptFiles(files, kept);
+  await removeKeptFiles(files, [...kept, ...(await heldPicturesOf(files, id))]);
 }

@@ -1,3 +1,4 @@
+import { listHeldPictures } from './heldPictures';
 import type { Files } from '../../types/files';
 import type { Services } from '../../types/services';
 
@@ -28,11 +29,12 @@ export async function clearAwayStrayFiles({ workDb, files }: WorkStore): Promise
     const known = new Set(rows.map(({ filePath }) => filePath));
 
     const paths = [...(await files.list(PHOTO_FOLDER)), ...(await files.list(REPORT_FOLDER))];
-    const strays = paths.filter((path) => !known.has(path));
+    const strays = paths.filter((path) => !known.has(path)).map((filePath) => ({ filePath }));
 
-    await removeKeptFiles(
-      files,
-      strays.map((filePath) => ({ filePath })),
-    );
+    const jobs = await transaction.getAllAsync<{ id: string }>('SELECT id FROM jobs', []);
+    const held = await listHeldPictures(files);
+    const heldForNoJob = held.filter(({ jobId }) => !jobs.some(({ id }) => id === jobId));
+
+    await removeKeptFiles(files, [...strays, ...heldForNoJob]);
   });
 }

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { TextButton } from '../../components/TextButton';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useHeldPictures } from '../../hooks/useHeldPictures';
+import { space } from '../../theme/metrics';
+
+interface Props {
+  jobId: string;
+  onRetry: () => void;
+}
+
+export function HeldPictures({ jobId, onRetry }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { count, discard } = useHeldPictures(jobId);
+  if (count === 0) return null;
+
+  return (
+    <Notice
+      tone="caution"
+      title={t('photos.failed', { count })}
+      detail={t('photos.heldHint', { count })}
+    >
+      <Row wrap gap="xl" style={{ marginBottom: -space.m }}>
+        <TextButton label={t('common.retry')} onPress={onRetry} />
+        <TextButton
+          label={t('common.discard')}
+          color="stop"
+          onPress={() =>
+            confirm({ title: t('photos.discardHeld', { count }), action: 'discard' }, discard)
+          }
+        />
+      </Row>
+    </Notice>
+  );
+}
