@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { aJob } from './fixtures/job';
-import { anLmra } from './fixtures/lmra';
+import { anLmra, aReading } from './fixtures/lmra';
 import { minutesLater } from './fixtures/weather';
 import { answerQuestion, answerYes, confirmAndSubmit, confirmLmra, startLmra } from './phone/crew';
 import { tap, tapTwice, type, waitMinutes } from './phone/user';
@@ -58,6 +58,14 @@ test('a new LMRA has nothing chosen, whatever the last one said', async () => {
 
   expect(screen.queryAllByRole('radio', { checked: true })).toEqual([]);
   expect(screen.getByText('0 of 16 answered')).toBeVisible();
+});
+
+test('a new LMRA points to a stop earlier that day', async () => {
+  await openJob({ lmras: [anLmra({ reading: aReading('18') })] });
+
+  await tap('New LMRA');
+
+  expect(screen.getByText(/Measured gust 18.0 m\/s is above/)).toBeVisible();
 });
 
 test('a new LMRA remembers the names', async () => {

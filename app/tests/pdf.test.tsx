@@ -62,6 +62,24 @@ test('the PDF has the company and the logo from Settings', async () => {
   );
 });
 
+test('no PDF can be created while photos are still being added', async () => {
+  const phone = await openJob();
+  phone.shrinkPicture.mockReturnValue(new Promise(() => undefined));
+
+  await tap('Gallery');
+
+  expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
+});
+
+test('the job says that an unfinished LMRA is not printed', async () => {
+  await openJob();
+
+  await tap('Start LMRA');
+  await tap('Back');
+
+  expect(screen.getByText('The unfinished LMRA will not be in the PDF.')).toBeVisible();
+});
+
 test('a double tap creates one PDF', async () => {
   const phone = await openJob();
 

@@ -97,9 +97,26 @@ test('a stop, and a list of jobs', async ({ tour, page }) => {
   await tour.tap(texts.lmraForm.submit.stop);
   await tour.shoot('lmra-stop');
   await tour.shootFrom(tour.text(texts.lmra.wind), 'lmra-stop-wind');
+  await tour.tap(texts.lmra.new);
+  await tour.shoot('lmra-after-stop');
+  await tour.back();
+  await tour.shoot('job-with-draft');
+  await tour.tap(texts.jobs.edit);
+  await tour.shoot('job-edit');
   await tour.back();
   await tour.back();
   await tour.shoot('jobs');
+
+  await tour.tap(texts.settings.title);
+  const gallery = page.waitForEvent('filechooser');
+  await tour.tap(texts.settings.chooseLogo);
+  await (await gallery).setFiles('app/assets/icon.png');
+  await tour.tap(texts.export.start);
+  await tour.shootFrom(
+    page.getByRole('button', { name: texts.settings.removeLogo }),
+    'settings-export',
+  );
+  await tour.back();
 
   await tour.tap(/Blattinspektion/);
   await page.getByRole('link').click();

@@ -83,6 +83,18 @@ test('a reading that overruled the forecast is printed with it, and with its not
   expect(page?.text).toMatch(/8.0 m\/s · Turbine.*Front is late.*15.0 m\/s/);
 });
 
+test('the first page says when a reading did not count', async () => {
+  const [first] = await pagesOf({ lmras: [anLmra({ reading: aReading('2', 'handHeld') })] });
+
+  expect(first?.text).toMatch(/2.0 m\/s measured · Hand-held This reading did not count/);
+});
+
+test('signatures on a later page name their job', async () => {
+  const pages = await pagesOf({ job: { notes: 'Tight.\n'.repeat(60) } });
+
+  expect(pages.at(-1)?.text).toMatch(/Job: Flange bolt check · WEA 07.*For the customer/);
+});
+
 test('a German report has German words and numbers', async () => {
   const [, lmra] = await pagesOf({ language: 'de', lmras: [STOP] });
 

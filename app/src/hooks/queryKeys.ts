@@ -46,7 +46,7 @@ export const queryKeys = {
 
   savedLmraDraft: (jobId: string): unknown[] => ['savedLmraDraft', jobId],
   logo: ['logo'],
-  recovery: ['recovery'],
+
   directorySync: ['directorySync'],
   entitlement: ['entitlement'],
   offer: ['offer'],

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +20,12 @@ type Outcome = 'denied' | (ImportOutcome & { source: Source });
 
 export interface AddPhotos extends Task<Source, Outcome> {
   progress: Progress | null;
+}
+
+const ADD_PHOTOS = ['addPhotos'];
+
+export function useIsAddingPhotos(): boolean {
+  return useIsMutating({ mutationKey: ADD_PHOTOS }) > 0;
 }
 
 export function useAddPhotos(jobId: string): AddPhotos {
@@ -69,7 +75,7 @@ export function useAddPhotos(jobId: string): AddPhotos {
   }
 
   const task = useTask({
-    mutationKey: ['addPhotos'],
+    mutationKey: ADD_PHOTOS,
     mutationFn: add,
     onError: () => showToast({ message: t('photos.pickFailed') }),
     onSettled: async () => {

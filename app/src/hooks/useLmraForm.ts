@@ -60,6 +60,7 @@ export function useLmraForm(jobId: string, saved: LmraDraft): LmraEditor {
     set: (name, value) =>
       touch(() => {
         if (name === 'activity' && value !== getValues('activity')) clearChecks('activity');
+        if (name === 'reading.gust') setValue('reading.typedAt', now().toISOString());
         setValue(name, value);
       }),
     clearedBecause: showsLapsed ? 'lapsed' : clearedBecause,

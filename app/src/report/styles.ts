@@ -70,7 +70,8 @@ const OPENING = `
   .summary > div { flex: 1 1 auto; padding: 8pt 11pt; }
   .summary > div + div { border-left: 0.5pt solid ${colors.divider}; }
   .summary b { display: flex; gap: 5pt; margin-top: 2pt; font-size: 12pt; }
-  .signatures { padding-top: 40pt; break-inside: avoid; }
+  .subject { margin-top: 10pt; font-size: 8pt; }
+  .signatures { padding-top: 34pt; break-inside: avoid; }
   .signatures div { padding-top: 4pt; border-top: 0.75pt solid; }
   footer { display: flex; align-items: center; gap: 7pt; margin-top: 14pt; padding-top: 7pt; border-top: 0.5pt solid ${colors.divider}; font-size: 7.5pt; }
   .mark { flex: none; width: 20pt; height: 20pt; }`;

@@ -5,7 +5,7 @@ const STEM = '2027-01-07_Windpark-Nordfeld_WEA-07';
 
 test.each([
   ['Flange bolt check', '_Flange-bolt-check'],
-  ['Getriebeöl prüfen', '_Getriebeoel-pruefen'],
+  ['Öl prüfen, groß', '_Oel-pruefen-gross'],
   ['../../Flansch 1/2', '_Flansch-1-2'],
   ['a\\b:c*d?"<e>|%20#', '_a-b-c-d-e-20'],
   ['🔧', ''],

@@ -5,6 +5,9 @@ import type { Job } from '../types/job';
 
 const LONGEST_PART = 40;
 
+// The library's own German would make "OElprobe" of "Ölprobe".
+slugify.extend({ ä: 'ae', ö: 'oe', ü: 'ue', Ä: 'Ae', Ö: 'Oe', Ü: 'Ue' });
+
 /** Such as 2027-01-07_Windpark-Nordfeld_WEA-07_Flange-check.pdf, with _2 if that name is taken. */
 export function reportFileName({ date, turbine, title }: Job, taken: string[]): string {
   const stem = [date, siteBesideName(turbine) ?? '', turbine.name, title]
@@ -27,5 +30,5 @@ export function fileNameOf(path: string): string {
 function harmless(text: string): string {
   const words = text.replace(/[\p{Punctuation}\p{Symbol}]/gu, ' ');
 
-  return slugify(words, { locale: 'de', strict: true }).slice(0, LONGEST_PART);
+  return slugify(words, { strict: true }).slice(0, LONGEST_PART);
 }

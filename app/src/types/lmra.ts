@@ -26,8 +26,11 @@ export const lmraFormSchema = z.object({
   liftLimit: z.string(),
   reading: z.object({
     gust: z.string(),
+    typedAt: z.string().nullable(),
     source: z.enum(READING_SOURCES).nullable(),
     note: z.string(),
+    /** The note as it was when the last reading was cleared. It does not explain the next one. */
+    earlierNote: z.string(),
   }),
   /** By the question's id, like the notes. */
   answers: z.record(z.string(), answerSchema),
@@ -75,9 +78,18 @@ export type LmraWeather = z.infer<typeof lmraWeatherSchema>;
 
 const measuredGustSchema = z.object({
   gustMs: z.number(),
+  typedAt: z.string().nullable(),
   source: z.enum([...READING_SOURCES, 'notGiven']),
   /** Whether it clears the wind, and otherwise why not. */
-  standing: z.enum(['clears', 'aboveLimit', 'wrongSource', 'iced', 'needsNote', 'noLimit']),
+  standing: z.enum([
+    'clears',
+    'aboveLimit',
+    'wrongSource',
+    'outdated',
+    'iced',
+    'needsNote',
+    'noLimit',
+  ]),
 });
 export type MeasuredGust = z.infer<typeof measuredGustSchema>;
 

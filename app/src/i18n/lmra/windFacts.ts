@@ -15,6 +15,7 @@ export function windFacts({ limitMs, reading, windNote, weather }: Lmra, wording
     const value = dotted(
       gustText(reading.gustMs, limitMs, wording),
       t(`readingSources.${reading.source}`),
+      reading.typedAt && t('lmra.entered', { time: format.time(reading.typedAt) }),
       t(`lmra.standing.${reading.standing}`),
     );
     facts.push({ label: t('lmra.measured'), value });

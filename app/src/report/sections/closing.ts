@@ -1,15 +1,23 @@
-import { dotted } from '../../rules/turbineLabels';
+import { dotted, nameAndSite } from '../../rules/turbineLabels';
 import type { ReportContent } from '../content';
 import { MARK } from '../drawings';
 import { html, type Html } from '../html';
 
-export function signaturesAndCredits({ sender, lmras, t }: ReportContent): Html {
+export function signaturesAndCredits({ job, sender, lmras, t, format }: ReportContent): Html {
   const name = sender.technician.trim();
+  // The signatures may stand on a later page, so they say what they are for.
+  const subject = dotted(
+    job.title,
+    nameAndSite(job.turbine),
+    format.date(job.date),
+    job.orderNumber,
+  );
   const weatherCredits = lmras.map(
     ({ weather }) => weather && t('weather.credit', { source: weather.source }),
   );
 
   return html`<div>
+    <p class="subject muted">${t('report.job')}: ${subject}</p>
     <div class="halves signatures">
       <div>
         <b>${t('report.forContractor')}</b>

@@ -54,5 +54,8 @@ function gusts({ reading, weather, limitMs }: Lmra, wording: Wording): Html {
       </p>
       <p class="muted">${heightText(weather, wording)}</p>`;
 
-  return html`${measured}${forecast}`;
+  const isIgnored = reading !== null && !['clears', 'aboveLimit'].includes(reading.standing);
+  const ignored = isIgnored && html`<p class="muted">${t('report.didNotCount')}</p>`;
+
+  return html`${measured}${ignored}${forecast}`;
 }

@@ -31,7 +31,7 @@ export function assess(form: LmraForm, situation: Situation): Assessment | null 
   const weather =
     situation.weather && weatherFor(activity, situation.weather, limitMs, situation.now);
   const windContext = { activity, limitMs, weather };
-  const reading = weighReading(form.reading, windContext);
+  const reading = weighReading(form.reading, windContext, situation.now);
 
   const reasons = windReasons(reading, windContext);
   if (weather?.thunderstormWarning === 'inForce') reasons.push('thunderstormWarning');

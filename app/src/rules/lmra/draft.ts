@@ -9,7 +9,7 @@ export function emptyForm([first = '', second = '', ...others]: string[]): LmraF
     activity: null,
     crew: [first, second, ...others],
     liftLimit: '',
-    reading: { gust: '', source: null, note: '' },
+    reading: { gust: '', typedAt: null, source: null, note: '', earlierNote: '' },
     answers: {},
     notes: {},
     confirmed: false,
@@ -23,10 +23,11 @@ export function hasLapsed(touchedAt: string, now: Date): boolean {
 
 /** Clears all that holds only for one moment and one activity. Names and notes stay. */
 export function withoutChecks(form: LmraForm): LmraForm {
+  const { note } = form.reading;
   return {
     ...form,
     liftLimit: '',
-    reading: { ...form.reading, gust: '', source: null },
+    reading: { gust: '', typedAt: null, source: null, note, earlierNote: note },
     answers: {},
     confirmed: false,
   };

@@ -1,4 +1,5 @@
 import { assess, type Situation } from './assess';
+import { withoutChecks } from './draft';
 import { limitFor } from './limit';
 import { aForm, aReading, aSituation, conclusionOf } from '../../../tests/fixtures/lmra';
 import { aWeather, minutesLater } from '../../../tests/fixtures/weather';
@@ -96,6 +97,23 @@ describe('a reading', () => {
     expect(assess(aForm({ reading: aReading('14', null) }), aSituation())?.reasons).toEqual([
       'readingAboveLimit',
     ]);
+  });
+
+  test('that was typed 31 minutes ago leaves the gust unknown', () => {
+    const reading = { ...aReading('8'), typedAt: minutesLater(-31).toISOString() };
+
+    expect(conclusionOf({ reading }, { weather: null })?.reasons).toEqual(['gustUnknown']);
+  });
+
+  test('does not overrule the forecast with the note on an earlier reading', () => {
+    const { reading } = withoutChecks(aForm({ reading: aReading('19', 'turbine', 'We wait.') }));
+
+    const conclusion = conclusionOf(
+      { reading: { ...reading, gust: '9', source: 'turbine' } },
+      { weather: gusting(22) },
+    );
+
+    expect(conclusion?.reasons).toEqual(['forecastAboveLimit']);
   });
 
   test('overrules the forecast with a note', () => {

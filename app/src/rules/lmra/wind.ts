@@ -7,9 +7,10 @@ import type {
   StopReason,
 } from '../../types/lmra';
 import { parseNumber, type TypedNumber } from '../typedNumber';
+import { isFresh } from '../weather/current';
 import { judgeGust } from '../weather/verdict';
 
-const HIGHEST_READING_MS = 100;
+const READING_RANGE_MS = { min: 0.1, max: 100 };
 
 /** What a reading from each source can clear. A lift goes by the crane's anemometer alone. */
 const CLEARS: Record<ReadingSource, Activity[]> = {
@@ -19,51 +20,65 @@ const CLEARS: Record<ReadingSource, Activity[]> = {
   handHeld: ['ground'],
 };
 
+type TypedReading = LmraForm['reading'];
+
 type WindContext = Pick<Assessment, 'activity' | 'limitMs' | 'weather'>;
 
 export function parseReading(text: string): TypedNumber {
-  return parseNumber(text, { max: HIGHEST_READING_MS });
+  return parseNumber(text, READING_RANGE_MS);
 }
 
 /** Null until there is a number. One within the limit also waits for its source. */
 export function weighReading(
-  { gust, source, note }: LmraForm['reading'],
-  { activity, limitMs, weather }: WindContext,
+  typed: TypedReading,
+  context: WindContext,
+  now: Date,
 ): MeasuredGust | null {
-  const gustMs = parseReading(gust).value;
+  const { source, typedAt } = typed;
+  const gustMs = parseReading(typed.gust).value;
   if (gustMs === null) return null;
-  if (isAbove(gustMs, limitMs))
-    return { gustMs, source: source ?? 'notGiven', standing: 'aboveLimit' };
-  if (source === null) return null;
 
-  const reading = { gustMs, source };
-  if (limitMs === null) return { ...reading, standing: 'noLimit' };
-  if (!CLEARS[source].includes(activity)) return { ...reading, standing: 'wrongSource' };
+  if (isAbove(gustMs, context.limitMs))
+    return { gustMs, typedAt, source: source ?? 'notGiven', standing: 'aboveLimit' };
 
-  if (weather && isAbove(weather.gustMs, limitMs)) {
-    // An iced anemometer reads low.
-    if (weather.icing === 'likely') return { ...reading, standing: 'iced' };
-    if (note.trim() === '') return { ...reading, standing: 'needsNote' };
-  }
+  return source && { gustMs, typedAt, source, standing: standingOf(typed, source, context, now) };
+}
 
-  return { ...reading, standing: 'clears' };
+/** For a reading that is not above the limit. */
+function standingOf(
+  { typedAt, note, earlierNote }: TypedReading,
+  source: ReadingSource,
+  { activity, limitMs, weather }: WindContext,
+  now: Date,
+): MeasuredGust['standing'] {
+  if (limitMs === null) return 'noLimit';
+  if (!CLEARS[source].includes(activity)) return 'wrongSource';
+  if (typedAt === null || !isFresh({ fetchedAt: typedAt }, now)) return 'outdated';
+  if (weather === null || !isAbove(weather.gustMs, limitMs)) return 'clears';
+
+  // An iced anemometer reads low.
+  if (weather.icing === 'likely') return 'iced';
+
+  const hasOwnNote = note.trim() !== '' && note.trim() !== earlierNote.trim();
+
+  return hasOwnNote ? 'clears' : 'needsNote';
 }
 
 export function windReasons(
   reading: MeasuredGust | null,
   { activity, limitMs, weather }: WindContext,
 ): StopReason[] {
-  if (reading?.standing === 'clears') return [];
+  const standing = reading?.standing;
+  if (standing === 'clears') return [];
 
-  const isReadingAbove = reading?.standing === 'aboveLimit';
   const isForecastCurrent = activity !== 'crane' && weather?.isFresh && weather.gustMs !== null;
+  const isReadingCurrent =
+    reading !== null && standing !== 'wrongSource' && standing !== 'outdated';
 
   const reasons: StopReason[] = [];
-  if (isReadingAbove) reasons.push('readingAboveLimit');
+  if (standing === 'aboveLimit') reasons.push('readingAboveLimit');
   if (weather && isAbove(weather.gustMs, limitMs)) reasons.push('forecastAboveLimit');
-  if (!isForecastCurrent && (reading === null || reading.standing === 'wrongSource')) {
-    reasons.push('gustUnknown');
-  }
+  if (!isForecastCurrent && !isReadingCurrent) reasons.push('gustUnknown');
 
   return reasons;
 }

@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Dock } from '../../components/Dock';
+import { IconLine } from '../../components/IconLine';
 import { ProgressBar } from '../../components/ProgressBar';
+import { useIsAddingPhotos } from '../../hooks/useAddPhotos';
 import { useAccess } from '../../hooks/useEntitlement';
 import { useLinks } from '../../hooks/useLinks';
+import { useLmraEntry } from '../../hooks/useLmraDraft';
 import { useCreateReport } from '../../hooks/useReports';
 import type { PdfReport } from '../../types/report';
 
@@ -16,6 +19,8 @@ export function CreatePdf({ jobId }: { jobId: string }): ReactElement {
   const access = useAccess('pdf');
   const { start, isRunning, progress } = useCreateReport(jobId);
   const { previewReport } = useLinks();
+  const { hasDraft } = useLmraEntry(jobId);
+  const isAddingPhotos = useIsAddingPhotos();
 
   function show(report: PdfReport): void {
     if (!navigation.isFocused()) return;
@@ -27,9 +32,15 @@ export function CreatePdf({ jobId }: { jobId: string }): ReactElement {
   return (
     <Dock endsTyping>
       {progress && <ProgressBar share={progress.done / progress.total} label={t('pdf.creating')} />}
+      {hasDraft && (
+        <IconLine icon="alert" color="caution">
+          {t('pdf.withoutDraft')}
+        </IconLine>
+      )}
       <Button
         icon="file-document-outline"
         label={t('pdf.create')}
+        disabled={isAddingPhotos}
         busy={isRunning}
         onPress={access.isAllowed ? () => start(undefined, show) : access.showPaywall}
       />

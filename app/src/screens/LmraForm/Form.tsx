@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ComingResult } from './ComingResult';
 import { CrewFields } from './CrewFields';
 import { DiscardDraft } from './DiscardDraft';
+import { EarlierStop } from './EarlierStop';
 import { ForecastPanel } from './ForecastPanel';
 import { FormStatus } from './FormStatus';
 import { Questions } from './Questions';
@@ -47,6 +48,7 @@ export function Form({ job, saved, onSubmitted }: Props): ReactElement {
     <>
       <FormStatus editor={editor} />
       <ScrollBody>
+        <EarlierStop jobId={job.id} now={now} />
         <Section title={t('lmra.activity')}>
           <Choices
             inPairs

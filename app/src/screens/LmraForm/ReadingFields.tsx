@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SpeedField } from './SpeedField';
 import { Button } from '../../components/Button';
@@ -10,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import type { Tone } from '../../components/tones';
 import type { SetField } from '../../hooks/useLmraForm';
+import { useWording } from '../../i18n/LocaleProvider';
 import { parseReading } from '../../rules/lmra/wind';
 import { parseLimit } from '../../rules/weather/limit';
 import {
@@ -27,9 +27,9 @@ interface Props {
 
 /** Folded away while the forecast is enough. */
 export function ReadingFields({ form, assessment, set }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t, format } = useWording();
   const [wasOpened, setWasOpened] = useState(false);
-  const { gust, source, note } = form.reading;
+  const { gust, typedAt, source, note } = form.reading;
   const isLift = form.activity === 'crane';
   const isOpen =
     wasOpened || isLift || gust !== '' || note !== '' || assessment.reasons.includes('gustUnknown');
@@ -62,6 +62,9 @@ export function ReadingFields({ form, assessment, set }: Props): ReactElement {
       )}
       <SpeedField
         label={t('lmra.measured')}
+        aside={
+          typedAt && gust !== '' ? t('lmra.entered', { time: format.time(typedAt) }) : undefined
+        }
         text={gust}
         parse={parseReading}
         onChange={(text) => type('reading.gust', text)}
@@ -96,6 +99,7 @@ const STANDING_TONES: Record<MeasuredGust['standing'], Tone> = {
   clears: 'go',
   aboveLimit: 'stop',
   wrongSource: 'caution',
+  outdated: 'caution',
   iced: 'caution',
   needsNote: 'caution',
   noLimit: 'unknown',

@@ -7,19 +7,21 @@ import type { TypedNumber } from '../../rules/typedNumber';
 
 interface Props {
   label: string;
+  aside?: string;
   text: string;
   parse: (text: string) => TypedNumber;
   onChange: (text: string) => void;
 }
 
 /** Typed in m/s whatever the units, as control rooms give it. */
-export function SpeedField({ label, text, parse, onChange }: Props): ReactElement {
+export function SpeedField({ label, aside, text, parse, onChange }: Props): ReactElement {
   const format = useFormat();
   const { problem } = parse(text);
 
   return (
     <Field
       label={label}
+      aside={aside}
       variant="figure"
       inputMode="decimal"
       value={text}
