@@ -71,6 +71,6 @@ const CHOSEN: Look = {
   icon: 'check-bold',
   color: 'onPanel',
   background: 'chosen',
-  border: 'chosen',
+  border: 'primary',
 };
 const STOP: Look = { icon: 'alert-octagon', color: 'onStop', background: 'stop', border: 'stop' };

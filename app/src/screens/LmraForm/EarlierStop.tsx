@@ -24,7 +24,7 @@ export function EarlierStop({ jobId, now }: { jobId: string; now: Date }): React
         t(`activities.${stop.activity}`),
       )}
       detail={reasonTexts(stop, wording)
-        .map(({ title }) => title)
+        .map(({ title }) => `• ${title}`)
         .join('\n')}
     />
   );
