@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Forecast } from './Forecast';
 import { BackHeader } from '../../components/BackHeader';
-import { IconButton } from '../../components/IconButton';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { NoWeather } from '../../components/weather/NoWeather';
+import { RefreshWeather } from '../../components/weather/RefreshWeather';
 import { useTurbine } from '../../hooks/useTurbines';
 import { useWeather } from '../../hooks/useWeather';
 import { nameAndSite } from '../../rules/turbineLabels';
@@ -39,13 +39,7 @@ export function ForecastScreen({ navigation, route }: ScreenProps<'Forecast'>): 
         subtitle={known ? nameAndSite(known) : undefined}
         onBack={() => navigation.goBack()}
       >
-        <IconButton
-          icon="refresh"
-          color="primary"
-          label={t('weather.refresh')}
-          busy={isLoading}
-          onPress={refresh}
-        />
+        <RefreshWeather color="primary" busy={isLoading} onPress={refresh} />
       </BackHeader>
       <WithTurbine turbineId={turbineId}>{renderBody}</WithTurbine>
     </Screen>

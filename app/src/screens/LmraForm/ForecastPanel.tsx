@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Panel } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { IconLine } from '../../components/IconLine';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TONES, VERDICT_TONES } from '../../components/tones';
 import { TwoLines } from '../../components/TwoLines';
+import { RefreshWeather } from '../../components/weather/RefreshWeather';
 import type { WeatherState } from '../../hooks/useWeather';
 import { heightText } from '../../i18n/lmra/gusts';
 import { useWording } from '../../i18n/LocaleProvider';
@@ -44,13 +44,7 @@ export function ForecastPanel({
             )}
           />
         )}
-        <IconButton
-          icon="refresh"
-          color="panelAccent"
-          label={t('weather.refresh')}
-          busy={isLoading}
-          onPress={refresh}
-        />
+        <RefreshWeather color="panelAccent" busy={isLoading} onPress={refresh} />
       </Row>
       {limitMs !== null && (
         <Row

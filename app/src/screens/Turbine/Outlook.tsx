@@ -2,9 +2,9 @@ import type { Weather } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../components/IconButton';
 import { IconLine } from '../../components/IconLine';
 import { Column, Row } from '../../components/Layout';
+import { RefreshWeather } from '../../components/weather/RefreshWeather';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { currentVerdict, currentWeather, limitCrossing } from '../../rules/weather/current';
 import { space } from '../../theme/metrics';
@@ -44,13 +44,7 @@ export function Outlook({ weather, limitMs, now, isLoading, onRefresh }: Props):
         </IconLine>
       </Column>
       <Column style={{ margin: -space.m }}>
-        <IconButton
-          icon="refresh"
-          color="panelAccent"
-          label={t('weather.refresh')}
-          busy={isLoading}
-          onPress={onRefresh}
-        />
+        <RefreshWeather color="panelAccent" busy={isLoading} onPress={onRefresh} />
       </Column>
     </Row>
   );
