@@ -9,6 +9,7 @@ import { renderUnicodeCompact } from 'uqr';
 import { devDatabaseUrl, ensureDatabase } from './database.ts';
 import { EXPO_OFFLINE, ROOT } from './expo.ts';
 import { PORTS } from './ports.ts';
+import { samplePlaces } from './samples/places.ts';
 import { sampleTurbines } from './samples/turbines.ts';
 import { buildDevServer } from './server/buildDevServer.ts';
 import { fillDatabase } from './server/fillDatabase.ts';
@@ -17,6 +18,7 @@ import { describeError } from '../server/src/describeError.ts';
 
 interface Options {
   register?: string;
+  places?: string;
   live?: boolean;
   'stand-in'?: boolean;
 }
@@ -25,6 +27,7 @@ async function start(): Promise<void> {
   const { values: options } = parseArgs({
     options: {
       register: { type: 'string' },
+      places: { type: 'string' },
       live: { type: 'boolean' },
       'stand-in': { type: 'boolean' },
     },
@@ -39,16 +42,16 @@ async function start(): Promise<void> {
 }
 
 async function buildChosenServer(options: Options): Promise<FastifyInstance> {
-  const { register, live } = options;
+  const { register, places, live } = options;
 
   if (options['stand-in']) {
-    if (register !== undefined || live) throw new Error('--stand-in serves sample data only.');
-    return buildStandIn(sampleTurbines());
+    if (register ?? places ?? live) throw new Error('--stand-in serves sample data only.');
+    return buildStandIn(sampleTurbines(), samplePlaces());
   }
 
   const databaseUrl = devDatabaseUrl();
   await ensureDatabase(databaseUrl);
-  await fillDatabase(databaseUrl, register);
+  await fillDatabase(databaseUrl, { register, places });
   return buildDevServer(databaseUrl, { live });
 }
 

@@ -18,7 +18,7 @@ export default async function prepare(): Promise<() => Promise<void>> {
   const database = await createScratchDatabase();
   await Promise.all([
     runExpo('dev/preview', ['export', '--platform', 'web', '--no-minify', '--output-dir', folder]),
-    fillDatabase(database.url, process.env.REGISTER),
+    fillDatabase(database.url, { register: process.env.REGISTER, places: process.env.PLACES }),
   ]);
 
   const preview = Fastify().register(fastifyStatic, { root: folder });

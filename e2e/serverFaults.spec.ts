@@ -5,7 +5,9 @@ import { openTurbine } from './user.ts';
 import { sampleTurbines } from '../dev/samples/turbines.ts';
 import { buildStandIn } from '../dev/stand-in-api/buildStandIn.ts';
 
-const test = base.extend({ server: ({}, provide) => provide(buildStandIn(sampleTurbines(100))) });
+const test = base.extend({
+  server: ({}, provide) => provide(buildStandIn(sampleTurbines(100), [])),
+});
 
 for (const fault of ['delay', '503', 'drop']) {
   test(`on "${fault}" with nothing saved, the weather is unavailable`, async ({

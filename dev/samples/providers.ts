@@ -1,3 +1,5 @@
+import { sampleGeocoder } from './address.ts';
+import { sampleNews } from './news.ts';
 import { sampleWarnings } from './warnings.ts';
 import { sampleWeather, type Spell } from './weather.ts';
 import type { Providers } from '../../server/src/buildServer.ts';
@@ -5,5 +7,12 @@ import type { Providers } from '../../server/src/buildServer.ts';
 export function sampleProviders(now: () => Date, spell: Spell = 'changing'): Providers {
   const weather = sampleWeather(now, spell);
 
-  return { weather, warnings: sampleWarnings(weather, now) };
+  return {
+    weather,
+    warnings: sampleWarnings(weather, now),
+    geocoder: sampleGeocoder,
+    newsFeeds: [
+      { url: 'https://example.org/feed', fetchItems: () => Promise.resolve(sampleNews(now())) },
+    ],
+  };
 }

@@ -1,4 +1,5 @@
 import { base, Faker } from '@faker-js/faker';
+import type { Position } from '@turmlog/contract';
 
 import { isOnGermanLand } from './land.ts';
 import { placeName } from './placeName.ts';
@@ -12,7 +13,6 @@ const FARM_WORDS = ['Windpark', 'Windpark', 'WP', 'Bürgerwindpark', 'Windfeld']
 /** About 450 m each way. */
 const SPACING = { lat: 0.004, lon: 0.0066 };
 
-type Position = Pick<TurbineFacts, 'lat' | 'lon'>;
 type FarmFacts = Omit<TurbineFacts, 'id' | 'name' | 'temporarilyShutDown' | keyof Position>;
 
 /** Made-up turbines in farms. The same count always gives the same turbines. */

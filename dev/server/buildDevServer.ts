@@ -11,7 +11,10 @@ import { addPrinter } from '../stand-in-api/printer.ts';
 import { addWeatherSwitch } from '../stand-in-api/weatherSwitch.ts';
 
 /** These allow trying things out, but not an app in production. */
-const PUBLIC_PROVIDERS = { OPEN_METEO_URL: 'https://api.open-meteo.com' };
+const PUBLIC_PROVIDERS = {
+  OPEN_METEO_URL: 'https://api.open-meteo.com',
+  PHOTON_URL: 'https://photon.komoot.io',
+};
 
 /** The real server with the preview's switches. Its providers are samples unless it is live. */
 export function buildDevServer(databaseUrl: string, { live = false } = {}): FastifyInstance {

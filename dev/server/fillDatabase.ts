@@ -1,20 +1,36 @@
 import type { Pool } from 'pg';
 
 import { locateExport } from '../../server/src/commands/locateExport.ts';
+import { userPath } from '../../server/src/commands/userPath.ts';
 import { migrate } from '../../server/src/db/migrate.ts';
 import { openPool } from '../../server/src/db/pool.ts';
+import { replacePlaces } from '../../server/src/db/replacePlaces.ts';
 import { replaceTurbines } from '../../server/src/db/replaceTurbines.ts';
+import { describeImport } from '../../server/src/importReport.ts';
+import { importPlaces } from '../../server/src/places/importPlaces.ts';
+import { savedAnswer } from '../../server/src/places/savedAnswer.ts';
 import { importRegister } from '../../server/src/register/importRegister.ts';
-import { describeImport } from '../../server/src/register/importReport.ts';
+import { samplePlaces } from '../samples/places.ts';
 import { sampleTurbines } from '../samples/turbines.ts';
 
-/** `register` is a zip, a URL or "latest". Without one, the database gets the sample turbines. */
-export async function fillDatabase(databaseUrl: string, register?: string): Promise<void> {
+interface RealData {
+  /** A zip, a URL or "latest". */
+  register?: string;
+  /** A saved Overpass answer. */
+  places?: string;
+}
+
+/** Where no real data is given, the database gets samples. */
+export async function fillDatabase(
+  databaseUrl: string,
+  { register, places }: RealData,
+): Promise<void> {
   const pool = openPool(databaseUrl);
 
   try {
     await migrate(pool);
     console.log(await loadTurbines(pool, register));
+    console.log(await loadPlaces(pool, places));
   } finally {
     await pool.end();
   }
@@ -29,4 +45,14 @@ async function loadTurbines(pool: Pool, register: string | undefined): Promise<s
 
   const source = await locateExport(register);
   return describeImport(await importRegister(pool, source, { allowShrink: true }));
+}
+
+async function loadPlaces(pool: Pool, file: string | undefined): Promise<string> {
+  if (file === undefined) {
+    const { total } = await replacePlaces(pool, samplePlaces(), { allowShrink: true });
+    return `${total} sample places.`;
+  }
+
+  const source = savedAnswer(userPath(file));
+  return describeImport(await importPlaces(pool, source, { allowShrink: true }));
 }

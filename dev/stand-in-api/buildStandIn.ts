@@ -1,4 +1,6 @@
 import {
+  placesQuerySchema,
+  positionQuerySchema,
   turbinePageQuerySchema,
   weatherQuerySchema,
   type Turbine,
@@ -10,13 +12,17 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import { addFaultSwitch } from './faults.ts';
 import { addPrinter } from './printer.ts';
 import { addWeatherSwitch, sampleTurbineWeather } from './weatherSwitch.ts';
+import type { PlaceFacts } from '../../server/src/db/places.ts';
 import { ROWS_PER_PAGE } from '../../server/src/db/turbinePages.ts';
 import type { TurbineFacts } from '../../server/src/db/turbines.ts';
+import { sampleGeocoder } from '../samples/address.ts';
+import { sampleNews } from '../samples/news.ts';
+import { nearestByBruteForce } from '../samples/places.ts';
 
 const DATASET_VERSION = 'stand-in';
 
 /** Answers every route of the API from sample data, with no database. */
-export function buildStandIn(facts: TurbineFacts[]): FastifyInstance {
+export function buildStandIn(facts: TurbineFacts[], places: PlaceFacts[]): FastifyInstance {
   const turbines = facts.map((turbine) => ({ ...turbine, updatedAt: new Date().toISOString() }));
   const findTurbine = (id: string) => turbines.find((turbine) => turbine.id === id) ?? null;
 
@@ -42,6 +48,20 @@ export function buildStandIn(facts: TurbineFacts[]): FastifyInstance {
       return sampleTurbineWeather(turbine);
     },
   );
+
+  server.get(
+    '/geocode/reverse',
+    { schema: { querystring: positionQuerySchema } },
+    async ({ query }) => ({
+      address: await sampleGeocoder.fetchAddress(query),
+    }),
+  );
+
+  server.get('/poi', { schema: { querystring: placesQuerySchema } }, ({ query }) =>
+    nearestByBruteForce(places, query),
+  );
+
+  server.get('/news', () => sampleNews(new Date()));
 
   return server;
 }

@@ -13,8 +13,12 @@ import manifest from '../package.json' with { type: 'json' };
 import { DEFAULT_PROVIDER_CALLS_PER_DAY, DEFAULT_RATE_LIMIT_PER_MINUTE } from './config.ts';
 import { errorHandler } from './errorHandler.ts';
 import { anonymousLogger, type LogOptions } from './logger.ts';
+import type { NewsFeed } from './news/newsLookup.ts';
+import { addressRoutes, type Geocoder } from './routes/address.ts';
 import { healthRoutes } from './routes/health.ts';
+import { newsRoutes } from './routes/news.ts';
 import { openApiRoutes } from './routes/openApi.ts';
+import { placeRoutes } from './routes/places.ts';
 import { turbineRoutes } from './routes/turbines.ts';
 import { weatherRoutes } from './routes/weather.ts';
 import type { WeatherProvider } from './weather/forecast.ts';
@@ -26,6 +30,8 @@ const ANSWER_WITHIN_MS = 9_000;
 export interface Providers {
   weather: WeatherProvider;
   warnings: WarningsProvider;
+  geocoder: Geocoder | null;
+  newsFeeds: NewsFeed[];
 }
 
 export interface ServerOptions {
@@ -70,6 +76,9 @@ export function buildServer({
 
   server.register(turbineRoutes({ pool }));
   server.register(weatherRoutes({ pool, providers, now, providerCallsPerDay }));
+  server.register(addressRoutes({ pool, geocoder: providers.geocoder, now, providerCallsPerDay }));
+  server.register(placeRoutes({ pool }));
+  server.register(newsRoutes({ pool, feeds: providers.newsFeeds, now }));
   server.register(healthRoutes({ pool }));
   server.register(openApiRoutes);
 

@@ -18,8 +18,20 @@ test.each([
   ['TRUST_PROXY', 'everyone'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
   ['SCHEDULED_IMPORTS', 'maybe'],
+  ['PHOTON_URL', 'photon.example'],
+  ['OVERPASS_URL', 'ftp://overpass.example'],
+  ['NEWS_FEED_URLS', 'https://a.example/feed, b.example'],
 ])('a bad %s is named', (name, value) => {
   expect(() => readConfig({ ...REQUIRED, [name]: value })).toThrow(name);
+});
+
+test('news feeds are listed with commas', () => {
+  const NEWS_FEED_URLS = ' https://a.example/feed , https://b.example/feed,';
+
+  expect(readConfig({ ...REQUIRED, NEWS_FEED_URLS }).newsFeedUrls).toEqual([
+    'https://a.example/feed',
+    'https://b.example/feed',
+  ]);
 });
 
 test('the error does not repeat a password', () => {

@@ -8,6 +8,21 @@ export const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
 export const DEFAULT_PROVIDER_CALLS_PER_DAY = 2000;
 const DEFAULT_REGISTER_PAGE_URL = 'https://www.marktstammdatenregister.de/MaStR/Datendownload';
 
+const DEFAULT_NEWS_FEED_URLS = [
+  'https://www.offshorewind.biz/feed',
+  'https://windeurope.org/feed/',
+  'https://www.cleanenergywire.org/rss.xml',
+  'https://www.pv-magazine.de/feed/',
+  'https://www.solarserver.de/feed/',
+];
+
+const commaSeparated = z.string().transform((list) =>
+  list
+    .trim()
+    .split(/\s*,\s*/)
+    .filter(Boolean),
+);
+
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 
 function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
@@ -31,16 +46,17 @@ const databaseSettings = z.object({
 const serverSettings = databaseSettings.extend({
   PORT: wholeNumber(0, 65_535).default(3000),
   HOST: z.union([z.hostname(), z.ipv6()], { error: 'must be a host' }).default('0.0.0.0'),
-  TRUST_PROXY: z
-    .string()
-    .transform((list) => list.split(/\s*,\s*/))
-    .pipe(z.array(proxyAddress))
-    .default([]),
+  TRUST_PROXY: commaSeparated.pipe(z.array(proxyAddress)).default([]),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(DEFAULT_RATE_LIMIT_PER_MINUTE),
   PROVIDER_CALLS_PER_DAY: wholeNumber(1, 1_000_000_000).default(DEFAULT_PROVIDER_CALLS_PER_DAY),
   OPEN_METEO_URL: webAddress,
   OPEN_METEO_API_KEY: z.string().optional(),
   BRIGHT_SKY_URL: webAddress.default('https://api.brightsky.dev'),
+  PHOTON_URL: webAddress.optional(),
+  OVERPASS_URL: webAddress.optional(),
+  NEWS_FEED_URLS: commaSeparated
+    .pipe(z.array(webAddress).min(1, 'must list a feed'))
+    .default(DEFAULT_NEWS_FEED_URLS),
   REGISTER_PAGE_URL: webAddress.default(DEFAULT_REGISTER_PAGE_URL),
   SCHEDULED_IMPORTS: z.enum(['on', 'off'], { error: 'must be on or off' }).default('on'),
 });
@@ -54,6 +70,9 @@ export interface Config {
   providerCallsPerDay: number;
   openMeteo: { url: string; apiKey: string | undefined };
   brightSky: { url: string };
+  photonUrl: string | undefined;
+  overpassUrl: string | undefined;
+  newsFeedUrls: string[];
   registerPageUrl: string;
   scheduledImports: boolean;
 }
@@ -70,6 +89,9 @@ export function readConfig(env: Environment): Config {
     providerCallsPerDay: settings.PROVIDER_CALLS_PER_DAY,
     openMeteo: { url: settings.OPEN_METEO_URL, apiKey: settings.OPEN_METEO_API_KEY },
     brightSky: { url: settings.BRIGHT_SKY_URL },
+    photonUrl: settings.PHOTON_URL,
+    overpassUrl: settings.OVERPASS_URL,
+    newsFeedUrls: settings.NEWS_FEED_URLS,
     registerPageUrl: settings.REGISTER_PAGE_URL,
     scheduledImports: settings.SCHEDULED_IMPORTS === 'on',
   };
@@ -81,6 +103,10 @@ export function readDatabaseUrl(env: Environment): string {
 
 export function readRegisterPageUrl(env: Environment): string {
   return readSettings(serverSettings.pick({ REGISTER_PAGE_URL: true }), env).REGISTER_PAGE_URL;
+}
+
+export function readOverpassUrl(env: Environment): string | undefined {
+  return readSettings(serverSettings.pick({ OVERPASS_URL: true }), env).OVERPASS_URL;
 }
 
 /** The error names each bad setting but never its value, which may hold a password. */

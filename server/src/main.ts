@@ -29,6 +29,7 @@ async function start(): Promise<void> {
     ? await startScheduledImports({
         pool,
         registerPageUrl: config.registerPageUrl,
+        overpassUrl: config.overpassUrl,
         log: server.log,
       })
     : null;

@@ -45,7 +45,7 @@ test('a client over the rate limit is told when to come back', async () => {
   expect(`${statusCode} ${String(headers['retry-after'])}`).toMatch(/^429 \d+$/);
 });
 
-test('the log holds no client address and no turbine id', async () => {
+test('the log holds no client address, position or turbine id', async () => {
   const lines: string[] = [];
   const log = {
     level: 'info',
@@ -53,9 +53,14 @@ test('the log holds no client address and no turbine id', async () => {
   } as const;
   const server = buildTestServer({ pool: await openTestPool(), log });
 
-  for (const url of ['/weather?turbineId=SEE123', '/weather/SEE123']) {
+  for (const url of [
+    '/weather?turbineId=SEE123',
+    '/weather/SEE123',
+    '/poi?lat=53.0421&lon=9&category=fuel',
+    '/geocode/reverse?lat=53.0421&lon=9',
+  ]) {
     await server.inject({ url, remoteAddress: '203.0.113.9' });
   }
 
-  expect(lines.join()).toMatch(/^(?!.*(SEE123|203\.0\.113\.9)).*\/weather/s);
+  expect(lines.join()).toMatch(/^(?!.*(SEE123|53\.0421\b|203\.0\.113\.9)).*\/weather/s);
 });

@@ -1,21 +1,17 @@
 import type { Pool, PoolClient } from 'pg';
 
 import { findLatestDataset } from './datasets.ts';
+import { inBatches } from './inBatches.ts';
 import { inTransaction } from './inTransaction.ts';
+import { refuseShrinking } from './refuseShrinking.ts';
 import { FACT_COLUMNS, type TurbineFacts } from './turbines.ts';
-
-const BATCH_SIZE = 1000;
-const MOST_REMOVED_SHARE = 0.1;
+import type { Changes } from '../importReport.ts';
 
 const COLUMNS = Object.values(FACT_COLUMNS);
 
 type Turbines = AsyncIterable<TurbineFacts> | Iterable<TurbineFacts>;
 
-export interface TurbineChanges {
-  total: number;
-  added: number;
-  changed: number;
-  removed: number;
+export interface TurbineChanges extends Changes {
   /** Left out because an earlier turbine had the same id. */
   duplicates: number;
 }
@@ -35,12 +31,7 @@ export async function replaceTurbines(
     const { total, duplicates } = await stage(client, turbines);
 
     const removed = await removeMissing(client, revision);
-    if (!allowShrink && removed > before.turbineCount * MOST_REMOVED_SHARE) {
-      throw new Error(
-        `This would remove ${removed} of ${before.turbineCount} turbines, more than a tenth. ` +
-          'If that is right, pass --allow-shrink.',
-      );
-    }
+    if (!allowShrink) refuseShrinking(removed, before.turbineCount, 'turbines');
 
     const written = await writeNewAndChanged(client, revision);
     if (written + removed > 0) await publish(client, revision, total);
@@ -73,17 +64,6 @@ async function stage(client: PoolClient, turbines: Turbines) {
 
   await client.query('ANALYZE incoming (id)');
   return { total, duplicates: received - total };
-}
-
-async function* inBatches(turbines: Turbines): AsyncGenerator<TurbineFacts[]> {
-  const batch: TurbineFacts[] = [];
-
-  for await (const turbine of turbines) {
-    batch.push(turbine);
-    if (batch.length === BATCH_SIZE) yield batch.splice(0);
-  }
-
-  yield batch;
 }
 
 async function removeMissing(client: PoolClient, revision: number): Promise<number> {

@@ -2,10 +2,13 @@ import type { Pool } from 'pg';
 import { PgBoss } from 'pg-boss';
 
 import { findLatestDataset } from '../db/datasets.ts';
+import { hasPlaces } from '../db/places.ts';
 import { describeError } from '../describeError.ts';
+import { describeImport, type ImportReport } from '../importReport.ts';
+import { importPlaces } from '../places/importPlaces.ts';
+import { overpass } from '../providers/overpass.ts';
 import { findLatestExport } from '../register/findLatestExport.ts';
 import { importRegister } from '../register/importRegister.ts';
-import { describeImport } from '../register/importReport.ts';
 
 const HOUR_S = 60 * 60;
 /** Sources block addresses that keep asking, so a failed import rests this long. */
@@ -18,7 +21,6 @@ const QUEUE_OPTIONS = {
   policy: 'exclusive',
   retryLimit: 3,
   retryDelay: REST_S,
-  expireInSeconds: HOUR_S,
 };
 
 interface Log {
@@ -29,6 +31,8 @@ interface Log {
 interface Dependencies {
   pool: Pool;
   registerPageUrl: string;
+  /** Without one, places come only from the import command. */
+  overpassUrl?: string;
   log: Log;
 }
 
@@ -36,22 +40,24 @@ interface ScheduledImport {
   name: string;
   /** In Berlin time. */
   cron: string;
+  /** After this long, its process is taken for dead. */
+  expireInSeconds: number;
   hasData: () => Promise<boolean>;
-  /** Resolves to a line for the log. */
-  run: () => Promise<string>;
+  run: () => Promise<ImportReport>;
 }
 
 /** Runs each import on its schedule, and at once if it never ran. Every process may call this. */
 export async function startScheduledImports(
   dependencies: Dependencies,
 ): Promise<{ stop: () => Promise<void> }> {
-  const { pool, log } = dependencies;
+  const { pool, overpassUrl, log } = dependencies;
 
   const boss = new PgBoss({ db: { executeSql: (sql, values) => pool.query(sql, values) } });
   boss.on('error', (error) => log.error(`The import queue failed: ${describeError(error)}`));
   await boss.start();
 
   await schedule(boss, registerImport(dependencies), log);
+  if (overpassUrl) await schedule(boss, placesImport(pool, overpassUrl), log);
 
   return { stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }) };
 }
@@ -61,22 +67,31 @@ function registerImport({ pool, registerPageUrl }: Dependencies): ScheduledImpor
     name: 'import-register',
     // Sunday noon, so that the working week starts with fresh data.
     cron: '0 12 * * 0',
+    expireInSeconds: HOUR_S,
     hasData: async () => (await findLatestDataset(pool)) !== null,
-    run: async () => {
-      const source = await findLatestExport(registerPageUrl);
-      return describeImport(await importRegister(pool, source));
-    },
+    run: async () => importRegister(pool, await findLatestExport(registerPageUrl)),
+  };
+}
+
+function placesImport(pool: Pool, overpassUrl: string): ScheduledImport {
+  return {
+    name: 'import-places',
+    // The first night of each month.
+    cron: '0 4 1 * *',
+    expireInSeconds: 6 * HOUR_S,
+    hasData: () => hasPlaces(pool),
+    run: () => importPlaces(pool, overpass(overpassUrl)),
   };
 }
 
 async function schedule(boss: PgBoss, job: ScheduledImport, log: Log): Promise<void> {
-  await boss.createQueue(job.name, QUEUE_OPTIONS);
+  await boss.createQueue(job.name, { ...QUEUE_OPTIONS, expireInSeconds: job.expireInSeconds });
   await boss.schedule(job.name, job.cron, null, { tz: 'Europe/Berlin', missed: 'once' });
   if (!(await job.hasData())) await boss.send(job.name);
 
   await boss.work(job.name, async () => {
     try {
-      log.info(`${job.name}: ${await job.run()}`);
+      log.info(`${job.name}: ${describeImport(await job.run())}`);
     } catch (error) {
       log.error(`${job.name} failed: ${describeError(error)}`);
       throw error;

@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 
-import type { Counts, ImportReport } from './importReport.ts';
+import { countOne, type Counts, type ImportOptions, type ImportReport } from '../importReport.ts';
 import { readManufacturers } from './manufacturers.ts';
 import { openExport } from './openExport.ts';
 import type { XmlRecord } from './parseRecords.ts';
@@ -10,13 +10,7 @@ import { readUnit, UNIT_ELEMENTS, type Unit } from './unit.ts';
 import { replaceTurbines } from '../db/replaceTurbines.ts';
 import type { TurbineFacts } from '../db/turbines.ts';
 
-interface ImportOptions {
-  allowShrink?: boolean;
-  /** Hears how much of the wind units has been read, from 0 to 1. */
-  onProgress?: (share: number) => void;
-}
-
-type Faults = Pick<ImportReport, 'skipped' | 'unreadable'>;
+type Faults = Record<'skipped' | 'unreadable', Counts>;
 
 /** Makes the export at a path or an address the directory, all or nothing. */
 export async function importRegister(
@@ -31,7 +25,7 @@ export async function importRegister(
   const { duplicates, ...changes } = await replaceTurbines(pool, turbines, { allowShrink });
   if (duplicates > 0) faults.skipped['listed twice'] = duplicates;
 
-  return { ...changes, ...faults };
+  return { of: 'turbines', ...changes, ...faults };
 }
 
 async function* readExport(
@@ -89,8 +83,4 @@ async function* toTurbines(
   }
 
   if (isEmpty) throw new Error('The export holds no turbines.');
-}
-
-function countOne(counts: Counts, key: string): void {
-  counts[key] = (counts[key] ?? 0) + 1;
 }

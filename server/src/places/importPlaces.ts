@@ -1,0 +1,33 @@
+import type { Pool } from 'pg';
+
+import type { OsmElement } from './overpassAnswer.ts';
+import { toPlaces } from './toPlaces.ts';
+import type { PlaceFacts } from '../db/places.ts';
+import { replacePlaces } from '../db/replacePlaces.ts';
+import { countOne, type Counts, type ImportOptions, type ImportReport } from '../importReport.ts';
+
+export type PlaceSource = (onProgress: ImportOptions['onProgress']) => AsyncIterable<OsmElement>;
+
+/** Makes the source's places ours, all or nothing. */
+export async function importPlaces(
+  pool: Pool,
+  source: PlaceSource,
+  { allowShrink, onProgress }: ImportOptions = {},
+): Promise<ImportReport> {
+  const skipped: Counts = {};
+  const changes = await replacePlaces(pool, placesOf(source(onProgress), skipped), { allowShrink });
+
+  return { of: 'places', ...changes, skipped };
+}
+
+async function* placesOf(
+  elements: AsyncIterable<OsmElement>,
+  skipCounts: Counts,
+): AsyncGenerator<PlaceFacts> {
+  for await (const element of elements) {
+    const result = toPlaces(element);
+
+    if ('skipped' in result) countOne(skipCounts, result.skipped);
+    else yield* result;
+  }
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+/** An answer is read whole, and this is about the longest text that Node can hold. */
+export const MAX_ANSWER_BYTES = 500_000_000;
+
+const elementSchema = z.object({
+  type: z.enum(['node', 'way', 'relation', 'area', 'count']),
+  id: z.number(),
+  lat: z.number().optional(),
+  lon: z.number().optional(),
+  center: z.object({ lat: z.number(), lon: z.number() }).optional(),
+  tags: z.record(z.string(), z.string()).default({}),
+});
+export type OsmElement = z.infer<typeof elementSchema>;
+
+const answerSchema = z.object({ elements: z.array(elementSchema), remark: z.string().optional() });
+
+export function readOverpassAnswer(bytes: Uint8Array): OsmElement[] {
+  const { data: answer } = answerSchema.safeParse(parseJson(bytes));
+  if (!answer) throw new Error('This is not an Overpass answer with a list of elements.');
+
+  // After a timeout, Overpass still answers 200 with the elements that it had found by then.
+  if (answer.remark) throw new Error(`The Overpass answer is incomplete: ${answer.remark.trim()}`);
+
+  return answer.elements;
+}
+
+function parseJson(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch {
+    throw new Error('The Overpass answer is empty, cut off, or not JSON in UTF-8.');
+  }
+}

@@ -1,0 +1,47 @@
+import { MIMEType } from 'node:util';
+
+import { decodeBuffer } from 'encoding-sniffer';
+
+import { askProvider } from './askProvider.ts';
+import { ProviderError } from './ProviderError.ts';
+import type { NewsFeed } from '../news/newsLookup.ts';
+import { readFeed } from '../news/readFeed.ts';
+
+/** Short, because the other feeds wait for the slowest. */
+const TIMEOUT_MS = 4_000;
+const MAX_FEED_BYTES = 3_000_000;
+
+/** A publisher's RSS, RDF or Atom feed. */
+export function newsFeed({
+  url,
+  timeoutMs = TIMEOUT_MS,
+}: {
+  url: string;
+  timeoutMs?: number;
+}): NewsFeed {
+  const name = `The news feed of ${new URL(url).hostname}`;
+
+  return {
+    url,
+
+    async fetchItems() {
+      const { data, headers } = await askProvider<Buffer>(name, {
+        url,
+        headers: { Accept: 'application/rss+xml, application/atom+xml, */*' },
+        responseType: 'arraybuffer',
+        maxContentLength: MAX_FEED_BYTES,
+        signal: AbortSignal.timeout(timeoutMs),
+      });
+
+      try {
+        // The XML's own declaration comes first, since many servers call every file UTF-8.
+        const { params } = new MIMEType(String(headers['content-type'] ?? 'application/xml'));
+        const xml = decodeBuffer(data, { defaultEncoding: params.get('charset') ?? 'utf-8' });
+
+        return readFeed(xml, url);
+      } catch {
+        throw new ProviderError(`${name} sent something that is not RSS or Atom`);
+      }
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { askProvider } from './askProvider.ts';
+import { ProviderError } from './ProviderError.ts';
+import type { Geocoder } from '../routes/address.ts';
+
+const NAME = 'Photon';
+const TIMEOUT_MS = 5_000;
+/** Turbines stand far from houses. */
+const RADIUS_KM = 3;
+
+const text = z.string().optional();
+
+const findSchema = z.object({
+  type: text,
+  name: text,
+  street: text,
+  housenumber: text,
+  postcode: text,
+  district: text,
+  city: text,
+});
+
+const answerSchema = z.object({ features: z.array(z.object({ properties: findSchema })) });
+
+export function photon(url: string): Geocoder {
+  return {
+    name: NAME,
+
+    async fetchAddress({ lat, lon }) {
+      const { data } = await askProvider(NAME, {
+        baseURL: url,
+        url: '/reverse',
+        params: { lat, lon, lang: 'de', limit: 1, radius: RADIUS_KM },
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      });
+
+      const { data: answer } = answerSchema.safeParse(data);
+      if (!answer) throw new ProviderError(`${NAME} sent something that is not an address`);
+
+      const [nearest] = answer.features;
+      return nearest ? addressLine(nearest.properties) : null;
+    },
+  };
+}
+
+/** "Dorfstraße 4, 31195 Lamspringe (Sehlem)", or as much of it as is known. */
+function addressLine(find: z.infer<typeof findSchema>): string | null {
+  // A street, village or town has itself in `name`. Any other name is a bank's or a signpost's.
+  const part = (type: 'street' | 'district' | 'city') =>
+    find.type === type ? find.name : find[type];
+  const village = part('district');
+  const town = part('city') ?? village;
+
+  const street = part('street') && join([part('street'), find.housenumber], ' ');
+  const place = join([find.postcode, town, village && village !== town ? `(${village})` : ''], ' ');
+
+  return join([street, place], ', ') || null;
+}
+
+function join(parts: (string | undefined)[], separator: string): string {
+  return parts.filter(Boolean).join(separator);
+}

@@ -1,0 +1,26 @@
+import { errorSchema, newsSchema } from '@turmlog/contract';
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import type { Pool } from 'pg';
+
+import { createNewsLookup, type NewsFeed } from '../news/newsLookup.ts';
+
+interface Dependencies {
+  pool: Pool;
+  feeds: NewsFeed[];
+  now: () => Date;
+}
+
+const schema = {
+  summary: 'The latest news on renewable energy',
+  response: { 200: newsSchema, '5xx': errorSchema },
+};
+
+export function newsRoutes({ pool, feeds, now }: Dependencies): FastifyPluginCallbackZod {
+  return (server, _options, done) => {
+    const lookUp = createNewsLookup({ pool, now, log: server.log }, feeds);
+
+    server.get('/news', { schema }, lookUp);
+
+    done();
+  };
+}

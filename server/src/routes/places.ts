@@ -1,0 +1,29 @@
+import { errorSchema, placesQuerySchema, placesSchema } from '@turmlog/contract';
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import type { Pool } from 'pg';
+
+import { findNearestPlaces, hasPlaces } from '../db/places.ts';
+
+const NOT_IMPORTED = { message: 'No places of this category have been imported yet.' };
+
+const schema = {
+  summary: 'The places of a category that are nearest to a position',
+  querystring: placesQuerySchema,
+  response: { 200: placesSchema, 400: errorSchema, 503: errorSchema },
+};
+
+export function placeRoutes({ pool }: { pool: Pool }): FastifyPluginCallbackZod {
+  return (server, _options, done) => {
+    server.get('/poi', { schema }, async ({ query }, reply) => {
+      const places = await findNearestPlaces(pool, query);
+
+      // An empty list would tell a crew that there is no hospital.
+      if (places.length === 0 && !(await hasPlaces(pool, query.category))) {
+        return reply.code(503).send(NOT_IMPORTED);
+      }
+      return places;
+    });
+
+    done();
+  };
+}

@@ -1,0 +1,137 @@
+import type { RequestListener } from 'node:http';
+
+import { newsSchema } from '@turmlog/contract';
+import { addHours } from 'date-fns/addHours';
+import { expect, test, vi } from 'vitest';
+
+import { rssFeed } from './fixtures/feeds.ts';
+import { answerJson, localServer } from './localServer.ts';
+import { buildTestServer, openTestPool } from './testServer.ts';
+import { newsFeed } from '../src/providers/newsFeed.ts';
+
+function sending(body: string | Buffer, contentType = 'application/rss+xml'): RequestListener {
+  return (_request, response) => response.writeHead(200, { 'content-type': contentType }).end(body);
+}
+
+async function serverWith(...publishers: RequestListener[]) {
+  const sites = await Promise.all(publishers.map(localServer));
+  const newsFeeds = sites.map(({ url }) => newsFeed({ url, timeoutMs: 1500 }));
+  let now = new Date('2027-01-07T12:00:00Z');
+  const server = buildTestServer({
+    pool: await openTestPool(),
+    providers: { newsFeeds },
+    now: () => now,
+  });
+
+  return {
+    ask: () => server.inject('/news'),
+    titles: async () =>
+      newsSchema.parse((await server.inject('/news')).json()).map(({ title }) => title),
+    waitAnHour: () => (now = addHours(now, 1)),
+  };
+}
+
+test('feeds are merged newest first', async () => {
+  const { titles } = await serverWith(
+    sending(
+      rssFeed([
+        { title: 'Monday', date: '4 Jan 2027 10:00 GMT' },
+        { title: 'Wednesday', date: '6 Jan 2027 10:00 GMT' },
+      ]),
+    ),
+    sending(rssFeed([{ title: 'Tuesday', date: '5 Jan 2027 10:00 GMT' }])),
+  );
+
+  expect(await titles()).toEqual(['Wednesday', 'Tuesday', 'Monday']);
+});
+
+test('an item from the future does not stay on top', async () => {
+  const { titles } = await serverWith(
+    sending(rssFeed([{ title: 'Mistyped', date: '5 Jan 2072 10:00 GMT' }, { title: 'Real' }])),
+  );
+
+  expect(await titles()).toEqual(['Real', 'Mistyped']);
+});
+
+test.each([
+  ['link', { title: 'Another headline', link: 'http://news.example/a?utm_source=rss#top' }],
+  ['title on the same day', { title: 'Story', link: 'https://other.example/b' }],
+])('an item with the same %s is a repeat', async (_kind, repeat) => {
+  const { titles } = await serverWith(
+    sending(rssFeed([{ title: 'Story', link: 'https://news.example/a' }])),
+    sending(rssFeed([repeat])),
+  );
+
+  expect(await titles()).toEqual(['Story']);
+});
+
+test('a column with the same title on another day is no repeat', async () => {
+  const lastWeek = {
+    title: 'Weekly',
+    link: 'https://news.example/52',
+    date: '29 Dec 2026 10:00 GMT',
+  };
+  const { titles } = await serverWith(sending(rssFeed([{ title: 'Weekly' }, lastWeek])));
+
+  expect(await titles()).toEqual(['Weekly', 'Weekly']);
+});
+
+const latin1Feed = rssFeed([{ title: 'Förderung' }], 'ISO-8859-1');
+
+test.each([
+  ['the XML', latin1Feed, 'text/xml; charset=utf-8'],
+  ['the header', latin1Feed.replace(' encoding="ISO-8859-1"', ''), 'text/xml; charset=ISO-8859-1'],
+])('ISO-8859-1 that %s declares keeps its umlauts', async (_place, xml, contentType) => {
+  const { titles } = await serverWith(sending(Buffer.from(xml, 'latin1'), contentType));
+
+  expect(await titles()).toEqual(['Förderung']);
+});
+
+test.each<[string, RequestListener]>([
+  ['fails', answerJson({}, 500)],
+  ['sends a web page', sending('<html><body>We have moved</body></html>', 'text/html')],
+  ['is too large', sending(rssFeed([{ description: 'x'.repeat(4_000_000) }]))],
+  ['never finishes', (_request, response) => response.write('<rss>')],
+])('a feed that %s does not take the others with it', async (_fault, broken) => {
+  const { titles } = await serverWith(broken, sending(rssFeed([{ title: 'Story' }])));
+
+  expect(await titles()).toEqual(['Story']);
+});
+
+test('a failing feed is not asked again for each request', async () => {
+  const broken = vi.fn(answerJson({}, 500));
+  const { ask } = await serverWith(broken, sending(rssFeed([{}])));
+
+  await ask();
+  await ask();
+
+  expect(broken).toHaveBeenCalledOnce();
+});
+
+test('a feed is read again later', async () => {
+  const publisher = vi.fn(sending(rssFeed([{ title: 'Old' }])));
+  const { titles, waitAnHour } = await serverWith(publisher);
+  await titles();
+
+  publisher.mockImplementation(sending(rssFeed([{ title: 'New' }])));
+  waitAnHour();
+
+  expect(await titles()).toEqual(['New']);
+});
+
+test('a feed that breaks keeps its older items', async () => {
+  const publisher = vi.fn(sending(rssFeed([{ title: 'Old' }])));
+  const { titles, waitAnHour } = await serverWith(publisher);
+  await titles();
+
+  publisher.mockImplementation(answerJson({}, 500));
+  waitAnHour();
+
+  expect(await titles()).toEqual(['Old']);
+});
+
+test('with no feed to be had, the answer is an error, so that phones keep their news', async () => {
+  const { ask } = await serverWith(answerJson({}, 500), answerJson({}, 404));
+
+  expect((await ask()).statusCode).toBe(502);
+});
