@@ -10,6 +10,7 @@ import { QueryProvider } from './contexts/QueryProvider';
 import { ServicesContext } from './contexts/ServicesContext';
 import { SettingsProvider, useSettings } from './contexts/SettingsContext';
 import { ToastProvider } from './contexts/ToastContext';
+import { TorqueProvider } from './contexts/TorqueContext';
 import { useDirectorySync } from './hooks/useDirectorySync';
 import { useLanguage } from './hooks/useLanguage';
 import { LocaleProvider } from './i18n/LocaleProvider';
@@ -32,11 +33,13 @@ export function App({ services }: { services: Services }): ReactElement {
             <QueryProvider>
               <SettingsProvider>
                 <FiltersProvider>
-                  <ToastProvider>
-                    <KeyboardProvider>
-                      <Screens />
-                    </KeyboardProvider>
-                  </ToastProvider>
+                  <TorqueProvider>
+                    <ToastProvider>
+                      <KeyboardProvider>
+                        <Screens />
+                      </KeyboardProvider>
+                    </ToastProvider>
+                  </TorqueProvider>
                 </FiltersProvider>
               </SettingsProvider>
             </QueryProvider>

@@ -18,13 +18,17 @@ import { LmraFormScreen } from './screens/LmraForm/LmraFormScreen';
 import { LmraRecordScreen } from './screens/LmraRecord/LmraRecordScreen';
 import { ManufacturersScreen } from './screens/Manufacturers/ManufacturersScreen';
 import { MapScreen } from './screens/Map/MapScreen';
+import { NearbyScreen } from './screens/Nearby/NearbyScreen';
 import { PaywallScreen } from './screens/Paywall/PaywallScreen';
 import { PhotoScreen } from './screens/Photo/PhotoScreen';
 import { ReportScreen } from './screens/Report/ReportScreen';
 import { SearchScreen } from './screens/Search/SearchScreen';
 import { SettingsScreen } from './screens/Settings/SettingsScreen';
 import { SharedPositionScreen } from './screens/SharedPosition/SharedPositionScreen';
+import { ToolsScreen } from './screens/Tools/ToolsScreen';
+import { TorqueScreen } from './screens/Torque/TorqueScreen';
 import { TurbineScreen } from './screens/Turbine/TurbineScreen';
+import { WrenchScreen } from './screens/Wrench/WrenchScreen';
 import { useColors } from './theme/colors';
 import type { StackParams, TabParams } from './types/navigation';
 
@@ -46,6 +50,7 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="SharedPosition" component={SharedPositionScreen} />
         <Stack.Screen name="Turbine" component={TurbineScreen} />
         <Stack.Screen name="Forecast" component={ForecastScreen} />
+        <Stack.Screen name="Nearby" component={NearbyScreen} />
         <Stack.Screen name="NewJob" component={NewJobScreen} />
         <Stack.Screen name="EditJob" component={EditJobScreen} />
         <Stack.Screen name="Job" component={JobScreen} />
@@ -53,6 +58,8 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="LmraForm" component={LmraFormScreen} />
         <Stack.Screen name="LmraRecord" component={LmraRecordScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Torque" component={TorqueScreen} />
+        <Stack.Screen name="Wrench" component={WrenchScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Manufacturers" component={ManufacturersScreen} />
@@ -71,6 +78,7 @@ function Tabs(): ReactElement {
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Favorites" component={FavoritesScreen} />
       <Tab.Screen name="Jobs" component={JobsScreen} />
+      <Tab.Screen name="Tools" component={ToolsScreen} />
     </Tab.Navigator>
   );
 }

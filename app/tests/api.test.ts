@@ -53,3 +53,15 @@ test('a refusal is not tried again', async () => {
 
   expect(requestCount).toBe(1);
 });
+
+test('the client reads the places of a category', async () => {
+  expect(await api.getPlaces({ lat: 52, lon: 10 }, 'food')).not.toHaveLength(0);
+});
+
+test('the client reads an address', async () => {
+  expect((await api.getAddress({ lat: 52, lon: 10 })).address).toContain('Musterstadt');
+});
+
+test('the client reads the news', async () => {
+  expect(await api.getNews()).toContainEqual(expect.objectContaining({ source: 'Sample data' }));
+});

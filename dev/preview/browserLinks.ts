@@ -7,6 +7,7 @@ function tell(message: string): Promise<void> {
 
 export const browserLinks: Links = {
   openDirections: ({ lat, lon }) => tell(`A phone opens its maps app at ${lat}, ${lon}.`),
+  dial: (number) => tell(`A phone opens its dialler with ${number}.`),
   openWebPage: (url) => tell(`A phone opens ${url}.`),
   openSystemSettings: () => tell('A phone opens its settings.'),
 };

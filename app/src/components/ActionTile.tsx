@@ -16,7 +16,7 @@ interface Props {
 
 /** Up to four of these share a wrapping row. */
 export function ActionTile({ icon, label, color, onPress }: Props): ReactElement {
-  const flexBasis = useIsCramped() ? '40%' : '20%';
+  const flexBasis = useIsCramped() ? '40%' : 'auto';
 
   return (
     <Touchable
@@ -24,7 +24,14 @@ export function ActionTile({ icon, label, color, onPress }: Props): ReactElement
       background="surface"
       border="divider"
       corners="control"
-      style={{ flexGrow: 1, flexBasis, minHeight: size.tile, alignItems: 'center', gap: space.xs }}
+      style={{
+        flexGrow: 1,
+        flexBasis,
+        minWidth: size.answer,
+        minHeight: size.tile,
+        alignItems: 'center',
+        gap: space.xs,
+      }}
       onPress={() => onPress()}
     >
       <Icon name={icon} color={color ?? 'primary'} size="header" />

@@ -5,7 +5,7 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import type { ColorName } from '../theme/colors';
-import { size } from '../theme/metrics';
+import { size, space } from '../theme/metrics';
 
 interface Props extends PropsWithChildren {
   title?: string;
@@ -35,7 +35,7 @@ export function BackHeader({
         color={color}
         onPress={onBack}
       />
-      <Column grow>
+      <Column grow style={{ paddingRight: space.s }}>
         {title !== undefined && (
           <Text role="heading" variant="label" color={color} numberOfLines={2}>
             {title}

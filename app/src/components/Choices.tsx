@@ -9,24 +9,30 @@ import type { ColorName } from '../theme/colors';
 import { size } from '../theme/metrics';
 import { useIsCramped } from '../theme/useIsCramped';
 
+/** Only three to a row leave room for an icon: two have long names, and four are small. */
+const LAYOUTS = {
+  2: { share: '40%', minHeight: size.answer, hasIcon: false },
+  3: { share: '25%', minHeight: size.answer, hasIcon: true },
+  4: { share: '20%', minHeight: size.target, hasIcon: false },
+} as const;
+
 interface Props<Value extends string> extends ChoiceProps<Value> {
-  /** For longer names: two to a row, with no icon to take their room. */
-  inPairs?: boolean;
+  perRow?: keyof typeof LAYOUTS;
   /** The option that shows in red once it is chosen. */
   stopsAt?: Value;
 }
 
-/** Large buttons, for a choice that is made with gloves on and starts with nothing chosen. */
+/** Large buttons, for a choice that is made  with gloves on. */
 export function Choices<Value extends string>({
   label,
   options,
   nameOf,
   value,
-  inPairs = false,
+  perRow = 3,
   stopsAt,
   onChange,
 }: Props<Value>): ReactElement {
-  const share = inPairs ? '40%' : '25%';
+  const { share, minHeight, hasIcon } = LAYOUTS[perRow];
   const flexBasis = useIsCramped() ? 'auto' : share;
 
   return (
@@ -43,11 +49,11 @@ export function Choices<Value extends string>({
             aria-label={nameOf(option)}
             aria-checked={option === value}
             corners="control"
-            style={{ flexGrow: 1, flexBasis, maxWidth: '100%', minHeight: size.answer }}
+            style={{ flexGrow: 1, flexBasis, maxWidth: '100%', minHeight }}
             onPress={() => onChange(option)}
           >
             <Row justify="center" gap="xs" padding="icon">
-              {icon && !inPairs && <Icon name={icon} color={color} />}
+              {icon && hasIcon && <Icon name={icon} color={color} />}
               <Text variant="label" color={color} align="center">
                 {nameOf(option)}
               </Text>

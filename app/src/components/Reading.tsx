@@ -7,7 +7,7 @@ import type { ColorName } from '../theme/colors';
 /** More characters than this do not fit a small phone at full size. */
 const LONGEST_AT_FULL_SIZE = 6;
 
-interface Props {
+export interface ReadingProps {
   label: string;
   value: string;
   unit: string;
@@ -15,9 +15,9 @@ interface Props {
 }
 
 /** The one large figure of a panel. */
-export function Reading({ label, value, unit, color = 'onPanel' }: Props): ReactElement {
+export function Reading({ label, value, unit, color = 'onPanel' }: ReadingProps): ReactElement {
   return (
-    <Column accessible aria-label={`${label}: ${value} ${unit}`}>
+    <Column accessible aria-label={`${label}: ${value} ${unit}`} style={{ flexShrink: 1 }}>
       <Text variant="caption" weight="medium" color="onPanelMuted">
         {label}
       </Text>

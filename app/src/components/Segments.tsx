@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Row } from './Layout';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { radius } from '../theme/metrics';
+import { useIsCramped } from '../theme/useIsCramped';
 
 export interface ChoiceProps<Value extends string> {
   label: string;
@@ -13,13 +15,22 @@ export interface ChoiceProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
+interface Props<Value extends string> extends ChoiceProps<Value> {
+  /** With an icon above it a name can be small, so that five fit a row. */
+  icons?: Record<Value, IconName>;
+}
+
 export function Segments<Value extends string>({
   label,
   options,
+  icons,
   nameOf,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+}: Props<Value>): ReactElement {
+  // With large text they take two even rows, and the icons make way.
+  const takesTwoRows = useIsCramped() && icons !== undefined;
+  const flexBasis = takesTwoRows ? (`${90 / Math.ceil(options.length / 2)}%` as const) : 'auto';
   return (
     <Row
       wrap
@@ -31,27 +42,30 @@ export function Segments<Value extends string>({
     >
       {options.map((option) => {
         const isChosen = option === value;
+        const icon = takesTwoRows ? undefined : icons?.[option];
 
         return (
           <Touchable
             key={option}
             role="radio"
+            aria-label={nameOf(option)}
             aria-checked={isChosen}
             background={isChosen ? 'surface' : 'surfaceMuted'}
             border={isChosen ? 'outline' : 'surfaceMuted'}
             corners="tile"
-            style={{ flexGrow: 1 }}
+            style={{ flexGrow: 1, flexBasis }}
             onPress={() => onChange(option)}
           >
-            <Row justify="center" paddingX="icon">
+            <Column align="center" paddingX={icons ? 'hair' : 'icon'} paddingY="icon">
+              {icon && <Icon name={icon} color={isChosen ? 'primary' : 'textMuted'} />}
               <Text
-                variant="label"
+                variant={icons ? 'small' : 'label'}
                 weight={isChosen ? 'semibold' : 'medium'}
                 color={isChosen ? 'text' : 'textMuted'}
               >
                 {nameOf(option)}
               </Text>
-            </Row>
+            </Column>
           </Touchable>
         );
       })}

@@ -1,3 +1,5 @@
+import type { PlaceCategory, Position } from '@turmlog/contract';
+
 import type { Filters, StatusFilter } from '../types/directory';
 import type { Bounds, Viewport } from '../types/map';
 
@@ -46,6 +48,7 @@ export const queryKeys = {
 
   savedLmraDraft: (jobId: string): unknown[] => ['savedLmraDraft', jobId],
   logo: ['logo'],
+  wrenches: ['wrenches'],
 
   directorySync: ['directorySync'],
   entitlement: ['entitlement'],
@@ -53,4 +56,11 @@ export const queryKeys = {
   weatherAhead: (turbineIds: string[] | null): unknown[] => ['weatherAhead', turbineIds],
   savedWeather: (turbineId: string): unknown[] => ['savedWeather', turbineId],
   weatherDownload: (turbineId: string): unknown[] => ['weatherDownload', turbineId],
+  savedAnswer: (question: string): unknown[] => ['savedAnswer', question],
+  answerDownload: (question: string): unknown[] => ['answerDownload', question],
+  places: (position: Position, category: PlaceCategory): unknown[] => [
+    'places',
+    position,
+    category,
+  ],
 };

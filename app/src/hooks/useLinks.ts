@@ -1,13 +1,14 @@
+import type { Position } from '@turmlog/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
-import type { Position } from '../types/map';
 import type { PdfReport } from '../types/report';
 import type { Publisher } from '../types/services';
 
 interface HandOffs {
   openDirections: (destination: Position) => void;
+  dial: (number: string) => void;
   openWebPage: (url: string) => void;
   openPublisherPage: (page: keyof Publisher) => void;
   openSystemSettings: () => void;
@@ -28,6 +29,9 @@ export function useLinks(): HandOffs {
 
   return {
     openDirections: ({ lat, lon }) => reportFailure(links.openDirections({ lat, lon })),
+
+    // iOS reports a call that the user cancels just as it reports a tablet without a dialler.
+    dial: (number) => reportFailure(links.dial(number), t('common.noCall', { number })),
     openWebPage: (url) => reportFailure(links.openWebPage(url)),
     openPublisherPage: (page) => reportFailure(links.openWebPage(publisher[page])),
     openSystemSettings: () => reportFailure(links.openSystemSettings()),

@@ -1,11 +1,11 @@
+import type { Position } from '@turmlog/contract';
 import type { TFunction } from 'i18next';
 
 import { LOCALES } from './locales';
-import { type Amount, UNIT_SYSTEMS } from './units';
+import { UNIT_SYSTEMS, type Amount } from './units';
 import type { NumberProblem } from '../rules/typedNumber';
 import { roundGust } from '../rules/weather/verdict';
 import type { Language } from '../types/language';
-import type { Position } from '../types/map';
 import type { Units } from '../types/settings';
 
 const UNKNOWN = '–';
@@ -17,6 +17,10 @@ type Measure = (value: number | null) => string;
 export interface NumberFormat {
   /** With at most that many decimals. */
   number: (value: number, decimals?: number) => string;
+  /** As it would be typed. It has no thousands separator, which could pass for a decimal point. */
+  plainNumber: Measure;
+  /** Like a plain number, with one decimal. */
+  torque: Measure;
   /** At most four characters, for a cluster. */
   shortCount: (count: number) => string;
   windUnit: string;
@@ -37,7 +41,8 @@ export interface NumberFormat {
 }
 
 export function createNumberFormat(language: Language, units: Units, t: TFunction): NumberFormat {
-  const digits = createDigits(language);
+  const digits = createDigits(language, { useGrouping: true });
+  const plainDigits = createDigits(language, { useGrouping: false });
   const number = (value: number, decimals = 0) => digits(value, 0, decimals);
   const system = UNIT_SYSTEMS[units];
   const [, windUnit] = system.wind(0);
@@ -49,6 +54,8 @@ export function createNumberFormat(language: Language, units: Units, t: TFunctio
 
   return {
     number,
+    plainNumber: orUnknown((value) => plainDigits(value, 0, 6)),
+    torque: orUnknown((value) => (value < 0.05 ? `< ${number(0.1, 1)}` : plainDigits(value, 1, 1))),
     shortCount: (count) =>
       count < 1000 ? number(count) : `${number(count / 1000, count < 10_000 ? 1 : 0)}k`,
     windUnit,
@@ -77,14 +84,18 @@ function orUnknown(format: (value: number) => string): Measure {
 }
 
 /** Building an Intl format is slow on a phone, so each is built once. */
-function createDigits(language: Language) {
+function createDigits(language: Language, { useGrouping }: { useGrouping: boolean }) {
   const formats = new Map<string, Intl.NumberFormat>();
 
   return (value: number, minimumFractionDigits: number, maximumFractionDigits: number): string => {
     const key = `${minimumFractionDigits}-${maximumFractionDigits}`;
     const format =
       formats.get(key) ??
-      new Intl.NumberFormat(LOCALES[language], { minimumFractionDigits, maximumFractionDigits });
+      new Intl.NumberFormat(LOCALES[language], {
+        minimumFractionDigits,
+        maximumFractionDigits,
+        useGrouping,
+      });
     formats.set(key, format);
 
     return format.format(value).replace(/^-0$/, '0');

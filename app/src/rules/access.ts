@@ -8,6 +8,7 @@ const ALLOWED: Record<PaidFeature, EntitlementStatus[]> = {
   forecast: ['trial', 'active'],
   lmra: ['trial', 'active'],
   pdf: ['trial', 'active'],
+  nearby: ['trial', 'active'],
   export: ['trial', 'active', 'expired'],
 };
 

@@ -1,10 +1,10 @@
+import type { Position } from '@turmlog/contract';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { z } from 'zod';
 
 import { ageMs } from './time';
 import type { Exif, Picture } from '../types/camera';
-import type { Position } from '../types/map';
 import type { IncomingPicture } from '../types/photo';
 
 const timeSchema = z.object({

@@ -1,6 +1,11 @@
 import {
+  addressSchema,
   datasetVersionSchema,
+  MAX_PLACES,
+  newsSchema,
   OUTDATED_CURSOR_STATUS,
+  PLACE_RADIUS_KM,
+  placesSchema,
   turbinePageSchema,
   weatherSchema,
 } from '@turmlog/contract';
@@ -41,6 +46,19 @@ export function createApi(serverUrl: string, { timeoutMs, firstBackoffMs } = PAT
       }
     },
     getWeather: (turbineId) => get('/weather', weatherSchema, { turbineId }),
+
+    getAddress: ({ lat, lon }) => get('/geocode/reverse', addressSchema, { lat, lon }),
+
+    getPlaces: ({ lat, lon }, category) =>
+      get('/poi', placesSchema, {
+        lat,
+        lon,
+        category,
+        radiusKm: PLACE_RADIUS_KM,
+        limit: MAX_PLACES,
+      }),
+
+    getNews: () => get('/news', newsSchema),
   };
 }
 

@@ -14,3 +14,11 @@ test('directions open in the system’s maps app', async () => {
     }),
   );
 });
+
+test('a number opens in the dialler', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+
+  await links.dial('+49421123450');
+
+  expect(openURL).toHaveBeenCalledWith('tel:+49421123450');
+});

@@ -11,6 +11,10 @@ export const links: Links = {
       Platform.OS === 'ios' ? `https://maps.apple.com/?daddr=${place}` : `geo:${place}?q=${place}`,
     );
   },
+  async dial(number) {
+    await Linking.openURL(`tel:${number}`);
+  },
+
   async openWebPage(url) {
     await openBrowserAsync(url);
   },

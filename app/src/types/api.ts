@@ -1,8 +1,20 @@
-import type { TurbinePage, TurbinePageQuery, Weather } from '@turmlog/contract';
+import type {
+  AddressAnswer,
+  NewsItem,
+  Place,
+  PlaceCategory,
+  Position,
+  TurbinePage,
+  TurbinePageQuery,
+  Weather,
+} from '@turmlog/contract';
 
 export interface Api {
   getDatasetVersion(): Promise<string>;
   /** Answers 'outdatedCursor' when the server has imported since the download began. */
   getTurbinePage(query: TurbinePageQuery): Promise<TurbinePage | 'outdatedCursor'>;
   getWeather(turbineId: string): Promise<Weather>;
+  getAddress(position: Position): Promise<AddressAnswer>;
+  getPlaces(position: Position, category: PlaceCategory): Promise<Place[]>;
+  getNews(): Promise<NewsItem[]>;
 }

@@ -11,7 +11,7 @@ export interface Offer {
   period: 'month' | 'year';
 }
 
-export type PaidFeature = 'forecast' | 'lmra' | 'pdf' | 'export';
+export type PaidFeature = 'forecast' | 'lmra' | 'pdf' | 'export' | 'nearby';
 
 /** A call that fails rejects and changes nothing. A purchase that the user cancels does not fail. */
 export interface Billing {

@@ -1,4 +1,4 @@
-import type { Position } from './map';
+import type { Position } from '@turmlog/contract';
 
 export interface Fix extends Position {
   accuracyM: number | null;

@@ -1,9 +1,6 @@
-import type { TurbineStatus } from './directory';
+import type { Position } from '@turmlog/contract';
 
-export interface Position {
-  lat: number;
-  lon: number;
-}
+import type { TurbineStatus } from './directory';
 
 export interface Bounds {
   north: number;

@@ -1,6 +1,7 @@
+import type { Position } from '@turmlog/contract';
 import type { ReactElement, Ref } from 'react';
 
-import type { Bounds, Position, Viewport } from './map';
+import type { Bounds, Viewport } from './map';
 
 /** Something on the map, centred on its position. */
 export interface MapPin extends Position {

@@ -4,12 +4,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PaidFeature } from './billing';
 import type { Bounds } from './map';
+import type { Wrench } from './torque';
 
 export type TabParams = {
   Map: undefined;
   Search: undefined;
   Favorites: undefined;
   Jobs: undefined;
+  Tools: undefined;
 };
 
 export type StackParams = {
@@ -18,6 +20,7 @@ export type StackParams = {
   SharedPosition: { bounds: Bounds };
   Turbine: { turbineId: string };
   Forecast: { turbineId: string };
+  Nearby: { turbineId: string };
   NewJob: { turbineId?: string };
   EditJob: { jobId: string };
   Job: { jobId: string };
@@ -25,6 +28,8 @@ export type StackParams = {
   LmraForm: { jobId: string };
   LmraRecord: { jobId: string; lmraId: string };
   Report: { jobId: string; reportId: string };
+  Torque: undefined;
+  Wrench: { wrench?: Wrench };
   Settings: undefined;
   Paywall: { feature?: PaidFeature };
 };

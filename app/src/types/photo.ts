@@ -1,4 +1,4 @@
-import type { Position } from './map';
+import type { Position } from '@turmlog/contract';
 
 export const FINDINGS = ['minor', 'major'] as const;
 export type Finding = (typeof FINDINGS)[number];

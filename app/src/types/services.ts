@@ -1,3 +1,4 @@
+import type { Position } from '@turmlog/contract';
 import type { ComponentType } from 'react';
 
 import type { Api } from './api';
@@ -7,7 +8,6 @@ import type { Database } from './database';
 import type { DayPickerProps, Dialogs } from './dialogs';
 import type { Files, Sharing } from './files';
 import type { LocationService } from './location';
-import type { Position } from './map';
 import type { MapViewProps } from './mapView';
 import type { Printer } from './report';
 import type { Preferences } from './settings';
@@ -15,6 +15,8 @@ import type { Preferences } from './settings';
 /** Hand-offs to other apps. Each rejects when the phone has no app for it. */
 export interface Links {
   openDirections: (destination: Position) => Promise<void>;
+  /** Opens the dialler with the number filled in. It does not place the call. */
+  dial: (number: string) => Promise<void>;
   openWebPage: (url: string) => Promise<void>;
   openSystemSettings: () => Promise<void>;
 }

@@ -40,6 +40,7 @@ export class TestPhone {
   );
   readonly links = {
     openDirections: jest.fn(() => Promise.resolve()),
+    dial: jest.fn(() => Promise.resolve()),
     openWebPage: jest.fn(() => Promise.resolve()),
     openSystemSettings: jest.fn(() => Promise.resolve()),
   };

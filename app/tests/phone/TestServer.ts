@@ -1,4 +1,14 @@
-import type { Turbine, TurbinePage, TurbinePageQuery, Weather } from '@turmlog/contract';
+import type {
+  AddressAnswer,
+  NewsItem,
+  Place,
+  PlaceCategory,
+  Position,
+  Turbine,
+  TurbinePage,
+  TurbinePageQuery,
+  Weather,
+} from '@turmlog/contract';
 
 import type { Api } from '../../src/types/api';
 import { aWeather, type WeatherOptions } from '../fixtures/weather';
@@ -9,6 +19,9 @@ export class TestServer implements Api {
   /** The signal drops once this many more requests have been answered. */
   answersLeft = Infinity;
   weather: WeatherOptions = {};
+  address: string | null = null;
+  places: Partial<Record<PlaceCategory, Place[]>> = {};
+  news: NewsItem[] = [];
   readonly requests: string[] = [];
 
   private readonly versions: Turbine[][];
@@ -38,6 +51,18 @@ export class TestServer implements Api {
     const weather = aWeather({ turbineId, fetchedAt: new Date(), ...this.weather });
 
     return this.answer(`weather ${turbineId}`, weather);
+  }
+
+  getAddress({ lat, lon }: Position): Promise<AddressAnswer> {
+    return this.answer(`address ${lat},${lon}`, { address: this.address });
+  }
+
+  getPlaces({ lat, lon }: Position, category: PlaceCategory): Promise<Place[]> {
+    return this.answer(`${category} near ${lat},${lon}`, this.places[category] ?? []);
+  }
+
+  getNews(): Promise<NewsItem[]> {
+    return this.answer('news', this.news);
   }
 
   private get version(): string {

@@ -44,7 +44,8 @@ export function PreviewMap({
   return (
     <>
       <div ref={mount} className="map" />
-      {map && pins.map((pin) => <PreviewPin key={pin.key} map={map} pin={pin} />)}
+      {map &&
+        pins.map((pin, index) => <PreviewPin key={pin.key} map={map} pin={pin} layer={index} />)}
     </>
   );
 }

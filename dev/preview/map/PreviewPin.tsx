@@ -5,18 +5,35 @@ import { Image } from 'react-native';
 
 import type { MapPin } from '../../../app/src/types/mapView';
 
-export function PreviewPin({ map, pin }: { map: L.Map; pin: MapPin }): ReactElement {
+/** Leaflet stacks markers by their height on the screen, which this must outweigh. */
+const LAYER_PX = 10_000;
+
+interface Props {
+  map: L.Map;
+  pin: MapPin;
+  layer: number;
+}
+
+export function PreviewPin({ map, pin, layer }: Props): ReactElement {
   const { lat, lon, label, look } = pin;
   const [element] = useState(() => document.createElement('div'));
+  const [marker] = useState(() =>
+    L.marker([lat, lon], {
+      icon: L.divIcon({ html: element, className: '', iconSize: [0, 0] }),
+      keyboard: false,
+    }),
+  );
   const press = useEffectEvent(() => pin.onPress?.());
 
   useEffect(() => {
-    const icon = L.divIcon({ html: element, className: '', iconSize: [0, 0] });
-    const marker = L.marker([lat, lon], { icon, keyboard: false }).on('click', () => press());
-    marker.addTo(map);
+    marker.on('click', () => press()).addTo(map);
 
-    return () => void marker.remove();
-  }, [map, element, lat, lon]);
+    return () => void marker.off('click').remove();
+  }, [map, marker]);
+
+  useEffect(() => {
+    marker.setLatLng([lat, lon]).setZIndexOffset(layer * LAYER_PX);
+  }, [marker, lat, lon, layer]);
 
   return createPortal(
     <div role="button" aria-label={label} className="pin">

@@ -2,7 +2,7 @@ import { htmlEscape } from 'escape-goat';
 import { parseFeed, type AtomFeed, type RdfFeed, type RssFeed } from 'feedsmith';
 
 /** What RSS, RDF and Atom have in common, as the publisher wrote it. */
-export interface FeedEntry {
+interface FeedEntry {
   titleHtml?: string;
   summaryHtml?: string;
   link?: string;

@@ -5,10 +5,13 @@ import { forecast } from './forecast';
 import { jobs } from './jobs';
 import { lmra } from './lmra';
 import { lmraForm } from './lmraForm';
+import { nearby } from './nearby';
+import { news } from './news';
 import { photos } from './photos';
 import { questions } from './questions';
 import { report } from './report';
 import { settings } from './settings';
+import { torque } from './torque';
 import { turbine } from './turbine';
 import { weather } from './weather';
 import type { Language } from '../../types/language';
@@ -26,6 +29,9 @@ function collect(language: Language) {
     ...lmraForm[language],
     ...questions[language],
     ...report[language],
+    ...torque[language],
+    ...nearby[language],
+    ...news[language],
     ...settings[language],
     ...billing[language],
   };

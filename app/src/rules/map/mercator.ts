@@ -1,4 +1,6 @@
-import type { Bounds, Position, Viewport } from '../../types/map';
+import type { Position } from '@turmlog/contract';
+
+import type { Bounds, Viewport } from '../../types/map';
 
 /** A place on the Web Mercator square, in whole units from its north-west corner. */
 export interface Point {

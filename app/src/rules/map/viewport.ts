@@ -1,5 +1,7 @@
-import { type Point, toBounds, toBox, toPoint, unitsPerPt, zoomOf } from './mercator';
-import type { Bounds, ClusterMarker, Position, Size, Viewport } from '../../types/map';
+import type { Position } from '@turmlog/contract';
+
+import { toBounds, toBox, toPoint, unitsPerPt, zoomOf, type Point } from './mercator';
+import type { Bounds, ClusterMarker, Size, Viewport } from '../../types/map';
 
 /** With the farms at sea, and room above them for the filter bar. */
 export const GERMANY: Bounds = { north: 57.2, east: 15.2, south: 47.2, west: 5.5 };
@@ -15,6 +17,9 @@ const CLUSTER_FILL = 0.7;
 
 /** A cluster takes in the cells beside its own, so it can be about three cells across. */
 const CLUSTER_REACH: Size = { width: 200, height: 200 };
+/** A map that shares the screen with a list. */
+const SMALL_MAP: Size = { width: 360, height: 230 };
+const PIN_ROOM = 56;
 
 export function zoomedBy(viewport: Viewport, levels: number): Bounds {
   const current = zoomOf(viewport);
@@ -29,6 +34,25 @@ export function zoomedBy(viewport: Viewport, levels: number): Bounds {
 
 export function around(position: Position): Bounds {
   return boundsAt(toPoint(position), NEIGHBOURHOOD.zoom, NEIGHBOURHOOD.size);
+}
+
+/** Shows all of these, with room for their pins. It is never closer than a neighbourhood. */
+export function enclosing(positions: Position[]): Bounds {
+  const lats = positions.map(({ lat }) => lat);
+  const lons = positions.map(({ lon }) => lon);
+  const bounds = {
+    north: Math.max(...lats),
+    east: Math.max(...lons),
+    south: Math.min(...lats),
+    west: Math.min(...lons),
+  };
+  const fitting = zoomOf({
+    bounds,
+    width: SMALL_MAP.width - PIN_ROOM,
+    height: SMALL_MAP.height - PIN_ROOM,
+  });
+
+  return boundsAt(centreOf(bounds), Math.min(NEIGHBOURHOOD.zoom, fitting), SMALL_MAP);
 }
 
 export function zoomedInto(cluster: ClusterMarker, viewport: Viewport): Bounds {

@@ -14,6 +14,7 @@ const TABS: { name: keyof TabParams; icon: IconName; activeIcon: IconName }[] = 
   { name: 'Search', icon: 'magnify', activeIcon: 'magnify' },
   { name: 'Favorites', icon: 'star-outline', activeIcon: 'star' },
   { name: 'Jobs', icon: 'clipboard-text-outline', activeIcon: 'clipboard-text' },
+  { name: 'Tools', icon: 'wrench-outline', activeIcon: 'wrench' },
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

@@ -19,7 +19,7 @@ export function JobFields({ control }: { control: Control<JobDetails> }): ReactE
       <Line control={control} name="title" placeholder={t('jobForm.titlePlaceholder')} />
       <Section title={t('jobForm.taskType')}>
         <Choices
-          inPairs
+          perRow={2}
           label={t('jobForm.taskType')}
           options={TASK_TYPES}
           nameOf={(type) => t(`taskTypes.${type}`)}

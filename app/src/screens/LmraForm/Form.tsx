@@ -51,7 +51,7 @@ export function Form({ job, saved, onSubmitted }: Props): ReactElement {
         <EarlierStop jobId={job.id} now={now} />
         <Section title={t('lmra.activity')}>
           <Choices
-            inPairs
+            perRow={2}
             label={t('lmra.activity')}
             options={ACTIVITIES}
             nameOf={(activity) => t(`activities.${activity}`)}

@@ -71,7 +71,7 @@ export function ReadingFields({ form, assessment, set }: Props): ReactElement {
       />
       <Section title={t('lmraForm.source')}>
         <Choices
-          inPairs
+          perRow={2}
           label={t('lmraForm.source')}
           options={READING_SOURCES}
           nameOf={(option) => t(`readingSources.${option}`)}

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Field } from '../../components/Field';
-import { Text } from '../../components/Text';
-import { useFormat } from '../../i18n/LocaleProvider';
+import { NumberField } from '../../components/NumberField';
 import type { TypedNumber } from '../../rules/typedNumber';
 
 interface Props {
@@ -15,18 +13,13 @@ interface Props {
 
 /** Typed in m/s whatever the units, as control rooms give it. */
 export function SpeedField({ label, aside, text, parse, onChange }: Props): ReactElement {
-  const format = useFormat();
-  const { problem } = parse(text);
-
   return (
-    <Field
+    <NumberField
       label={label}
       aside={aside}
-      variant="figure"
-      inputMode="decimal"
+      unit="m/s"
       value={text}
-      error={problem && problem.kind !== 'empty' ? format.numberProblem(problem) : undefined}
-      after={<Text color="textMuted">m/s</Text>}
+      problem={parse(text).problem}
       onChangeText={onChange}
     />
   );

@@ -1,3 +1,4 @@
+import type { Position } from '@turmlog/contract';
 import { useTranslation } from 'react-i18next';
 
 import { ChosenPin } from './ChosenPin';
@@ -8,7 +9,7 @@ import existingLight from '../../../assets/pins/existing-light.png';
 import planned from '../../../assets/pins/planned.png';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { useScheme } from '../../theme/colors';
-import type { ClusterMarker, MapMarker, Position, TurbineMarker } from '../../types/map';
+import type { ClusterMarker, MapMarker, TurbineMarker } from '../../types/map';
 import type { MapPin } from '../../types/mapView';
 
 const IMAGES = {

@@ -20,6 +20,7 @@ const BENEFITS = [
   { name: 'favorites', icon: 'calendar-week' },
   { name: 'lmra', icon: 'clipboard-check-outline' },
   { name: 'pdf', icon: 'file-document-outline' },
+  { name: 'nearby', icon: 'store-marker-outline' },
 ] as const;
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {

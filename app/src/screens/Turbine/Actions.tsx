@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionTile } from '../../components/ActionTile';
 import { Row } from '../../components/Layout';
+import { useAccess } from '../../hooks/useEntitlement';
 import { useLinks } from '../../hooks/useLinks';
 
 export function Actions({ turbine }: { turbine: Turbine }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openDirections } = useLinks();
+  const nearby = useAccess('nearby');
   const params = { turbineId: turbine.id };
 
   return (
@@ -19,6 +21,13 @@ export function Actions({ turbine }: { turbine: Turbine }): ReactElement {
         icon="chart-bar"
         label={t('forecast.title')}
         onPress={() => navigation.navigate('Forecast', params)}
+      />
+      <ActionTile
+        icon="store-marker-outline"
+        label={t('nearby.title')}
+        onPress={
+          nearby.isAllowed ? () => navigation.navigate('Nearby', params) : nearby.showPaywall
+        }
       />
       <ActionTile
         icon="clipboard-plus-outline"

@@ -1,3 +1,4 @@
+import type { Turbine } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +11,13 @@ import { TurbineJobs } from './TurbineJobs';
 import { Whereabouts } from './Whereabouts';
 import { WithTurbine } from './WithTurbine';
 import { BackHeader } from '../../components/BackHeader';
+import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { OsmCredit } from '../../components/OsmCredit';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { SmallPrint } from '../../components/SmallPrint';
+import { useAddress } from '../../hooks/useAddress';
+import { useLinks } from '../../hooks/useLinks';
 import type { ScreenProps } from '../../types/navigation';
 
 export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): ReactElement {
@@ -34,10 +39,23 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
             <Facts turbine={turbine} />
             <Whereabouts turbine={turbine} />
             <TurbineJobs turbineId={turbineId} />
-            <SmallPrint>{t('turbine.credit')}</SmallPrint>
+            <Credits turbine={turbine} />
           </ScrollBody>
         )}
       </WithTurbine>
     </Screen>
+  );
+}
+
+function Credits({ turbine }: { turbine: Turbine }): ReactElement {
+  const { t } = useTranslation();
+  const { openWebPage } = useLinks();
+  const address = useAddress(turbine);
+
+  return (
+    <Column>
+      <SmallPrint>{t('turbine.credit')}</SmallPrint>
+      {address !== null && <OsmCredit of="address" onOpen={openWebPage} />}
+    </Column>
   );
 }

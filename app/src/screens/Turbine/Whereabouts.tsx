@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
+import { useAddress } from '../../hooks/useAddress';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { turbineFacts } from '../../i18n/turbineFacts';
 
@@ -11,7 +12,10 @@ import { turbineFacts } from '../../i18n/turbineFacts';
 export function Whereabouts({ turbine }: { turbine: Turbine }): ReactElement {
   const { t } = useTranslation();
   const facts = turbineFacts(turbine, t, useFormat());
-  const rows = [facts.location, facts.region, facts.coordinates];
+  const address = useAddress(turbine);
+  const location =
+    address === null ? facts.location : { label: t('turbine.address'), value: address };
+  const rows = [location, facts.region, facts.coordinates];
 
   return (
     <ListCard>

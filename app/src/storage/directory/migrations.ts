@@ -46,4 +46,8 @@ export const directoryMigrations: string[] = [
 
   CREATE TABLE weather (turbineId TEXT PRIMARY KEY, fetchedAt TEXT NOT NULL, body TEXT NOT NULL);
   `,
+  `
+  -- The server's latest word on the news, and on each address.
+  CREATE TABLE answers (question TEXT PRIMARY KEY, fetchedAt TEXT NOT NULL, body TEXT NOT NULL);
+  `,
 ];

@@ -1,6 +1,8 @@
 import { addFavorite, listFavorites } from './favorites';
+import { addJob, findJob } from './jobs';
 import { workMigrations } from './migrations';
 import { openNodeSqlite } from '../../../../dev/stand-ins/nodeSqlite';
+import { aJob } from '../../../tests/fixtures/job';
 import { aTurbine } from '../../../tests/fixtures/turbine';
 import { MORNING } from '../../../tests/fixtures/weather';
 import { openDatabase } from '../openDatabase';
@@ -13,4 +15,13 @@ test('a database from before there were jobs keeps its favorites', async () => {
   const db = await openDatabase(driver, workMigrations);
 
   expect(await listFavorites(db)).toEqual([favorite]);
+});
+
+test('a database from before there were wrenches keeps its jobs', async () => {
+  const driver = openNodeSqlite();
+  await addJob(await openDatabase(driver, workMigrations.slice(0, 3)), aJob());
+
+  const db = await openDatabase(driver, workMigrations);
+
+  expect(await findJob(db, aJob().id)).toEqual(aJob());
 });

@@ -69,4 +69,13 @@ export const workMigrations: string[] = [
    );
    CREATE INDEX reportsOfJob ON reports (jobId);
    CREATE TABLE logo (dataUrl TEXT NOT NULL);`,
+
+  `CREATE TABLE wrenches (
+     id TEXT PRIMARY KEY,
+     name TEXT NOT NULL,
+     pressureUnit TEXT NOT NULL,
+     torqueUnit TEXT NOT NULL,
+     chart TEXT NOT NULL,
+     updatedAt TEXT NOT NULL
+   );`,
 ];

@@ -1,0 +1,145 @@
+import type { ReactElement } from 'react';
+import { Circle, G, Line, Path, Rect } from 'react-native-svg';
+
+import { Canvas } from './Canvas';
+import { CanvasText } from './CanvasText';
+import { useWording } from '../i18n/LocaleProvider';
+import { useColors, type ColorName } from '../theme/colors';
+
+const HEIGHT = 128;
+const AXIS_Y = 68;
+const HAND_X = 31;
+/** From the axis to the lines that show L and E. */
+const MEASURE_Y = 32;
+/** E is drawn to scale as far as it fits between the ratchet and the edge. */
+const REACH = { shortest: 38, longest: 52 };
+const JAW_RADIUS = 16;
+
+interface Props {
+  lengthMm?: number | null;
+  extensionMm?: number | null;
+  angleDeg?: number | null;
+}
+
+/** A torque wrench with a crowfoot, which shows where L, E and the angle are measured. */
+export function WrenchDrawing({ lengthMm, extensionMm, angleDeg }: Props): ReactElement {
+  const { t, format } = useWording();
+  const angle = angleDeg ?? 0;
+  const labelOf = (letter: string, mm?: number | null) =>
+    mm ? `${letter} ${format.plainNumber(mm)} mm` : letter;
+
+  function draw(width: number): ReactElement {
+    const driveX = width - REACH.longest - JAW_RADIUS;
+    const toScale =
+      lengthMm && extensionMm ? ((driveX - HAND_X) * extensionMm) / lengthMm : REACH.longest;
+    const reach = Math.min(REACH.longest, Math.max(REACH.shortest, toScale));
+    const labelY = MEASURE_Y + 22;
+
+    return (
+      <G
+        transform={`translate(0 ${AXIS_Y})`}
+        fill="none"
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
+        <G transform={`translate(${driveX} 0)`}>
+          {angle > 0 && <AngleMark angle={angle} />}
+          <G transform={`rotate(${-angle})`}>
+            <Crowfoot reach={reach} />
+            <Measure from={0} to={reach} color="panelAccent" />
+          </G>
+        </G>
+        <Ratchet driveX={driveX} />
+        <Measure from={HAND_X} to={driveX} color="onPanel" />
+
+        <CanvasText x={HAND_X + 10} y={-28} anchor="start" color="onPanelMuted">
+          {t('torque.hand')}
+        </CanvasText>
+        <CanvasText x={(HAND_X + driveX) / 2} y={labelY} color="onPanel">
+          {labelOf('L', lengthMm)}
+        </CanvasText>
+        <CanvasText x={driveX + reach / 2} y={labelY} color="panelAccent">
+          {labelOf('E', extensionMm)}
+        </CanvasText>
+        {angle > 0 && (
+          <CanvasText
+            x={driveX - 22}
+            y={-28}
+            anchor="end"
+            color="panelCaution"
+          >{`${format.plainNumber(angle)}°`}</CanvasText>
+        )}
+      </G>
+    );
+  }
+
+  return <Canvas height={HEIGHT}>{draw}</Canvas>;
+}
+
+/** From the grip, with the hand's arrow above it, to the square drive. */
+function Ratchet({ driveX }: { driveX: number }): ReactElement {
+  const colors = useColors();
+  const knurling = [10, 17, 24, 31, 38, 45].map((x) => `M${x} 5l6 -10`).join('');
+  const scale = [70, 78, 86, 94, 102].map((x) => `M${x} -8v6`).join('');
+
+  return (
+    <G stroke={colors.onPanel} strokeWidth={1.5}>
+      <Path d={`M110 -5H${driveX - 34}l24 -5v20l-24 -5H110`} fill={colors.panel} />
+      <Rect x={60} y={-8} width={50} height={16} rx={2} />
+      <Rect x={1} y={-10} width={60} height={20} rx={7} fill={colors.panelRaised} />
+      <Circle cx={driveX} cy={0} r={15} fill={colors.panel} />
+      <Rect x={driveX - 5} y={-5} width={10} height={10} rx={1} />
+      <Path d={knurling + scale} stroke={colors.panelLine} strokeWidth={1} />
+      <Path d={`M${HAND_X} -40v23m-5 -5l5 5l5 -5`} stroke={colors.onPanelMuted} />
+    </G>
+  );
+}
+
+/** From the drive, at 0, to the bolt. */
+function Crowfoot({ reach }: { reach: number }): ReactElement {
+  const { panel, panelAccent, onPanel } = useColors();
+
+  return (
+    <>
+      <Rect x={0} y={-9} width={reach} height={18} fill={panelAccent} />
+      <Circle cx={reach} cy={0} r={JAW_RADIUS} fill={panelAccent} />
+      <Path d={`M${reach - 11} 0l5.5 -9.5h22v19h-22z`} fill={panel} />
+      <Path d={`M${reach - 8} 0l4 -7h8l4 7l-4 7h-8z`} stroke={onPanel} strokeWidth={1.5} />
+    </>
+  );
+}
+
+/** The wedge between the wrench's own line and the extension. */
+function AngleMark({ angle }: { angle: number }): ReactElement {
+  const { panelCaution } = useColors();
+  const radius = 28;
+  const radians = (angle * Math.PI) / 180;
+  const arcEnd = `${radius * Math.cos(radians)} ${-radius * Math.sin(radians)}`;
+
+  return (
+    <G stroke={panelCaution}>
+      <Path d={`M0 0H${radius}A${radius} ${radius} 0 0 0 ${arcEnd}z`} fill={panelCaution} />
+      <Line x1={radius} y1={0} x2={REACH.longest + JAW_RADIUS} y2={0} strokeDasharray="2 4" />
+    </G>
+  );
+}
+
+function Measure({
+  from,
+  to,
+  color,
+}: {
+  from: number;
+  to: number;
+  color: ColorName;
+}): ReactElement {
+  const colors = useColors();
+  const arrowHeads = `M${from + 5} -4l-5 4l5 4M${to - 5} -4l5 4l-5 4`;
+
+  return (
+    <G transform={`translate(0 ${MEASURE_Y})`}>
+      <Path d={`M${from} -13v19M${to} -13v19`} stroke={colors.panelLine} />
+      <Path d={`M${from} 0H${to}${arrowHeads}`} stroke={colors[color]} strokeWidth={1.5} />
+    </G>
+  );
+}

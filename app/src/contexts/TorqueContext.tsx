@@ -1,0 +1,33 @@
+import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+
+import { useProvided } from './useProvided';
+import type { TorqueEntries } from '../types/torque';
+
+const NO_ENTRIES: TorqueEntries = {
+  mode: 'convert',
+  torque: '',
+  unit: 'Nm',
+  length: '',
+  extension: '',
+  angle: '',
+  ratio: '',
+  wrenchId: null,
+};
+
+const TorqueContext = createContext<StoreApi<TorqueEntries> | null>(null);
+
+/** The converter keeps its entries while the user takes a photo, until the app is closed. */
+export function TorqueProvider({ children }: PropsWithChildren): ReactElement {
+  const [store] = useState(() => createStore(() => NO_ENTRIES));
+
+  return <TorqueContext value={store}>{children}</TorqueContext>;
+}
+
+export function useTorqueEntries(): TorqueEntries {
+  return useStore(useProvided(TorqueContext));
+}
+
+export function useChangeTorqueEntries(): (change: Partial<TorqueEntries>) => void {
+  return useProvided(TorqueContext).setState;
+}

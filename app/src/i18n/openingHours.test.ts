@@ -1,0 +1,12 @@
+import { createLocale } from './createLocale';
+import { openingHours } from './openingHours';
+
+const { t } = createLocale('de', 'metric').translator;
+
+test.each([
+  ['Tu-Sa 08:00-20:00; Su,PH off', 'Di-Sa 08:00-20:00; So, Feiertag geschlossen'],
+  ['24/7', 'Rund um die Uhr'],
+  ['Su "We open on request"', 'So "We open on request"'],
+])('%s reads %s in German', (notation, german) => {
+  expect(openingHours(notation, t)).toBe(german);
+});

@@ -1,0 +1,35 @@
+import { readChart, type ChartReading } from './chart';
+import { aWrench } from '../../../tests/fixtures/wrench';
+
+/** Each row is written "pressure=torque". */
+function read(...rows: string[]): ChartReading {
+  return readChart(
+    rows.map((row) => {
+      const [pressure = '', torque = ''] = row.split('=');
+      return { pressure, torque };
+    }),
+  );
+}
+
+test('rows are sorted, and empty ones are passed over', () => {
+  expect(read('400=3 090', ' = ', '300=2.310,0').chart).toEqual(aWrench().chart);
+});
+
+test('one row is no chart', () => {
+  expect(read('300=2310', '=').chart).toBeNull();
+});
+
+test.each([
+  ['500=', { column: 'torque', problem: { kind: 'empty' } }],
+  ['1.500=3870', { column: 'pressure', problem: { kind: 'ambiguous' } }],
+  ['400=3870', { kind: 'repeated' }],
+  ['500=3087', { kind: 'notRising' }],
+  ['500=38700', { kind: 'outOfLine' }],
+  ['200=153', { kind: 'outOfLine' }],
+  ['200=15300', { kind: 'outOfLine' }],
+])('only the row %s is marked, as %j', (row, problem) => {
+  expect(read('300=2310', '400=3090', row)).toMatchObject({
+    chart: null,
+    problems: [null, null, problem],
+  });
+});

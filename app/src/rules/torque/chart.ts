@@ -1,0 +1,67 @@
+import type { ChartRow, TypedChartRow } from '../../types/torque';
+import { parseNumber, type NumberProblem } from '../typedNumber';
+
+export const MOST_CHART_ROWS = 100;
+
+/** Torque is nearly proportional to pressure. A row that is off by this factor has a digit wrong. */
+const OUT_OF_LINE_FACTOR = 4;
+
+export type RowProblem =
+  | { kind: 'number'; column: keyof ChartRow; problem: NumberProblem }
+  | { kind: 'repeated' | 'notRising' | 'outOfLine'; column: keyof ChartRow };
+
+export interface ChartReading {
+  /** Null while a row has a problem, or fewer than two are filled in. */
+  chart: ChartRow[] | null;
+  /** One for each typed row. */
+  problems: (RowProblem | null)[];
+}
+
+/** Rows may be typed in any order, and empty ones are passed over. */
+export function readChart(typedRows: TypedChartRow[]): ChartReading {
+  const readings = typedRows.map(readRow);
+  const rows = readings.flatMap(({ row }) => row ?? []).sort((a, b) => a.pressure - b.pressure);
+  const problems = readings.map(({ row, problem }) => (row ? problemAmong(rows, row) : problem));
+
+  const isSound = rows.length >= 2 && problems.every((problem) => problem === null);
+  return { chart: isSound ? rows : null, problems };
+}
+
+function readRow(typed: TypedChartRow): { row: ChartRow | null; problem: RowProblem | null } {
+  if ((typed.pressure + typed.torque).trim() === '') return { row: null, problem: null };
+
+  const pressure = parseNumber(typed.pressure);
+  if (pressure.problem) {
+    return {
+      row: null,
+      problem: { kind: 'number', column: 'pressure', problem: pressure.problem },
+    };
+  }
+
+  const torque = parseNumber(typed.torque);
+  if (torque.problem) {
+    return { row: null, problem: { kind: 'number', column: 'torque', problem: torque.problem } };
+  }
+
+  return { row: { pressure: pressure.value, torque: torque.value }, problem: null };
+}
+
+function problemAmong(rows: ChartRow[], row: ChartRow): RowProblem | null {
+  if (isOutOfLine(rows, row)) return { kind: 'outOfLine', column: 'torque' };
+
+  const below = rows[rows.indexOf(row) - 1];
+  if (!below || isOutOfLine(rows, below)) return null;
+  if (row.pressure === below.pressure) return { kind: 'repeated', column: 'pressure' };
+
+  return row.torque > below.torque ? null : { kind: 'notRising', column: 'torque' };
+}
+
+/** True unless most rows have a similar torque for each unit of pressure. */
+function isOutOfLine(rows: ChartRow[], row: ChartRow): boolean {
+  const similar = rows.filter((other) => {
+    const factor = row.torque / row.pressure / (other.torque / other.pressure);
+
+    return Math.max(factor, 1 / factor) < OUT_OF_LINE_FACTOR;
+  });
+  return similar.length <= rows.length / 2;
+}

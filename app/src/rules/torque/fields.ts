@@ -1,0 +1,19 @@
+import type { TorqueFieldName } from '../../types/torque';
+import { parseNumber, type TypedNumber } from '../typedNumber';
+
+const ANGLE_RANGE = { min: 0, max: 90 };
+const RATIO_RANGE = { min: 1, max: 500 };
+/** Plates say "25:1" or "1:25". */
+const TO_ONE = /^1\s*:|:\s*1$/;
+
+export function readTorqueFields(
+  typed: Record<TorqueFieldName, string>,
+): Record<TorqueFieldName, TypedNumber> {
+  return {
+    torque: parseNumber(typed.torque),
+    length: parseNumber(typed.length),
+    extension: parseNumber(typed.extension),
+    angle: parseNumber(typed.angle.trim() || '0', ANGLE_RANGE),
+    ratio: parseNumber(typed.ratio.trim().replace(TO_ONE, ''), RATIO_RANGE),
+  };
+}

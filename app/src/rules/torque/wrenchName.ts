@@ -1,0 +1,19 @@
+import type { Wrench } from '../../types/torque';
+
+export const LONGEST_WRENCH_NAME = 60;
+
+export function cleanWrenchName(typed: string): string {
+  return typed.normalize().replace(/\s+/g, ' ').trim();
+}
+
+/** Two wrenches of one name could not be told apart, and each has its own chart. */
+export function wrenchNameProblem(
+  typed: string,
+  others: Wrench[],
+): 'missing' | 'tooLong' | 'taken' | null {
+  const name = cleanWrenchName(typed);
+  if (name === '') return 'missing';
+  if (name.length > LONGEST_WRENCH_NAME) return 'tooLong';
+
+  return others.some((other) => other.name.toLowerCase() === name.toLowerCase()) ? 'taken' : null;
+}

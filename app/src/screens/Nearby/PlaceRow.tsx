@@ -1,0 +1,65 @@
+import type { Place, PlaceCategory } from '@turmlog/contract';
+import type { ReactElement } from 'react';
+
+import { PlaceNumber } from './PlaceNumber';
+import { IconButton } from '../../components/IconButton';
+import { IconLine } from '../../components/IconLine';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useLinks } from '../../hooks/useLinks';
+import { useWording } from '../../i18n/LocaleProvider';
+import { openingHours } from '../../i18n/openingHours';
+import { dialable } from '../../rules/phoneNumber';
+import { dotted } from '../../rules/turbineLabels';
+
+interface Props {
+  place: Place;
+  category: PlaceCategory;
+  number: number;
+  isChosen: boolean;
+}
+
+export function PlaceRow({ place, category, number, isChosen }: Props): ReactElement {
+  const { t, format } = useWording();
+  const { openDirections, dial } = useLinks();
+
+  const name = place.name ?? t(`nearby.unnamed.${category}`);
+  const distance = format.distance(place.distanceKm * 1000);
+  const hours = place.openingHours === null ? null : openingHours(place.openingHours, t);
+  const phone = place.phone === null ? null : dialable(place.phone);
+
+  return (
+    <Row background={isChosen ? 'primarySoft' : 'surface'} gap="s" paddingX="l">
+      <Touchable
+        aria-label={dotted(`${number}. ${name}`, distance, hours, t('turbine.navigate'))}
+        style={{ flex: 1 }}
+        onPress={() => openDirections(place)}
+      >
+        <Row gap="m" paddingY="m">
+          <PlaceNumber number={number} isChosen={isChosen} />
+          <Column grow gap="hair">
+            <Text variant="label">{name}</Text>
+            {hours !== null && (
+              <Text variant="caption" color="textMuted">
+                {hours}
+              </Text>
+            )}
+            <IconLine icon="navigation-variant-outline" color="primary">
+              {dotted(distance, t('turbine.navigate'))}
+            </IconLine>
+          </Column>
+        </Row>
+      </Touchable>
+      {phone !== null && (
+        <IconButton
+          icon="phone"
+          color="primary"
+          background="primarySoft"
+          label={t('nearby.call', { name })}
+          onPress={() => dial(phone)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,34 @@
+import type { NewsItem } from '@turmlog/contract';
+import type { ReactElement } from 'react';
+
+import { Card } from '../../components/Card';
+import { Column } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useLinks } from '../../hooks/useLinks';
+import { useFormat } from '../../i18n/LocaleProvider';
+import { dotted } from '../../rules/turbineLabels';
+
+export function NewsCard({ item }: { item: NewsItem }): ReactElement {
+  const format = useFormat();
+  const { openWebPage } = useLinks();
+  const { title, source, publishedAt, summary, url } = item;
+
+  return (
+    <Column paddingX="l" paddingY="xs">
+      <Touchable role="link" onPress={() => openWebPage(url)}>
+        <Card gap="xs" padding="l">
+          <Text variant="small" color="textMuted">
+            {dotted(source, publishedAt && format.date(publishedAt))}
+          </Text>
+          <Text variant="label">{title}</Text>
+          {summary !== null && (
+            <Text variant="caption" color="textMuted">
+              {summary}
+            </Text>
+          )}
+        </Card>
+      </Touchable>
+    </Column>
+  );
+}

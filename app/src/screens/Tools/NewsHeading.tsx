@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import { useWording } from '../../i18n/LocaleProvider';
+
+interface Props {
+  fetchedAt: string | undefined;
+  isLoading: boolean;
+  onRefresh: () => void;
+}
+
+export function NewsHeading({ fetchedAt, isLoading, onRefresh }: Props): ReactElement {
+  const { t, format } = useWording();
+  const now = useNow();
+
+  return (
+    <Row gap="xs">
+      <Row grow wrap justify="space-between">
+        <Text role="heading" variant="heading">
+          {t('news.title')}
+        </Text>
+        {fetchedAt !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {t('news.updated', { age: format.age(fetchedAt, now) })}
+          </Text>
+        )}
+      </Row>
+      <IconButton
+        icon="refresh"
+        color="primary"
+        label={t('news.refresh')}
+        busy={isLoading}
+        onPress={onRefresh}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NewsCard } from './NewsCard';
+import { NewsHeading } from './NewsHeading';
+import { TorqueCard } from './TorqueCard';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Column, Row } from '../../components/Layout';
+import { RowList } from '../../components/RowList';
+import { Screen } from '../../components/Screen';
+import { TwoLines } from '../../components/TwoLines';
+import { useNews } from '../../hooks/useNews';
+import { TabHeader } from '../Frame/TabHeader';
+
+export function ToolsScreen(): ReactElement {
+  const { saved, isLoading, isRefreshing, refresh } = useNews();
+
+  return (
+    <Screen>
+      <TabHeader tab="Tools" />
+      <RowList
+        data={saved?.answer ?? []}
+        keyExtractor={({ id }) => id}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        ItemSeparatorComponent={null}
+        ListHeaderComponent={
+          <Column gap="s" paddingX="l">
+            <TorqueCard />
+            <NewsHeading fetchedAt={saved?.fetchedAt} isLoading={isLoading} onRefresh={refresh} />
+          </Column>
+        }
+        ListEmptyComponent={isLoading ? null : <NoNews />}
+        renderItem={({ item }) => <NewsCard item={item} />}
+      />
+    </Screen>
+  );
+}
+
+function NoNews(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Column paddingX="l" paddingY="xs">
+      <Card padding="l">
+        <Row gap="l">
+          <IconTile icon="newspaper-variant-outline" />
+          <TwoLines title={t('news.none')} detail={t('news.noneHint')} />
+        </Row>
+      </Card>
+    </Column>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import { SettingCalculator, type WrenchSetting } from './SettingCalculator';
+import { EntryField, TorqueAndUnit } from './TorqueFields';
+import { Hint } from '../../components/Hint';
+import { Column, Row } from '../../components/Layout';
+import { WrenchDrawing } from '../../components/WrenchDrawing';
+import { useTorqueEntries } from '../../contexts/TorqueContext';
+import type { Format } from '../../i18n/createLocale';
+import { useWording } from '../../i18n/LocaleProvider';
+import { readTorqueFields } from '../../rules/torque/fields';
+import { settingWithExtension } from '../../rules/torque/formulas';
+import { useIsCramped } from '../../theme/useIsCramped';
+import type { TorqueEntries } from '../../types/torque';
+
+export function ExtensionMode(): ReactElement {
+  const { t, format } = useWording();
+  const entries = useTorqueEntries();
+  const { length, extension, angle } = readTorqueFields(entries);
+  const half = { flexGrow: 1, flexBasis: useIsCramped() ? '100%' : '40%' } as const;
+
+  return (
+    <SettingCalculator
+      setting={settingOf(entries, format)}
+      drawing={
+        <WrenchDrawing
+          lengthMm={length.value}
+          extensionMm={extension.value}
+          angleDeg={angle.value}
+        />
+      }
+    >
+      <TorqueAndUnit label={t('torque.required')} />
+      <Row wrap align="flex-start" gap="s">
+        <Column style={half}>
+          <EntryField name="length" label={t('torque.length')} unit="mm" />
+        </Column>
+        <Column style={half}>
+          <EntryField name="extension" label={t('torque.extension')} unit="mm" />
+        </Column>
+      </Row>
+      <EntryField
+        name="angle"
+        label={t('torque.angle')}
+        aside={t('torque.angleHint')}
+        unit="°"
+        placeholder="0"
+      />
+      <Hint>{t('torque.extensionHint')}</Hint>
+    </SettingCalculator>
+  );
+}
+
+function settingOf(entries: TorqueEntries, { plainNumber }: Format): WrenchSetting | null {
+  const { torque, length, extension, angle } = readTorqueFields(entries);
+  if (torque.problem || length.problem || extension.problem || angle.problem) return null;
+
+  const lever = { lengthMm: length.value, extensionMm: extension.value, angleDeg: angle.value };
+  const cosine = angle.value === 0 ? '' : ` × cos ${plainNumber(angle.value)}°`;
+  const fullLength = `${plainNumber(length.value)} + ${plainNumber(extension.value)}${cosine}`;
+
+  return {
+    torque: settingWithExtension(torque.value, lever),
+    formula: `${plainNumber(torque.value)} ${entries.unit} × ${plainNumber(length.value)} ÷ (${fullLength})`,
+  };
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { Calculator } from './Calculator';
+import { TorqueAndUnit } from './TorqueFields';
+import { WrenchList } from './WrenchList';
+import { FieldError } from '../../components/FieldError';
+import { Loaded } from '../../components/Loaded';
+import { useTorqueEntries } from '../../contexts/TorqueContext';
+import { useWrenches } from '../../hooks/useWrenches';
+import { useWording } from '../../i18n/LocaleProvider';
+import { betweenRows, chartRange } from '../../i18n/wrenchFacts';
+import { readTorqueFields } from '../../rules/torque/fields';
+import { pumpSetting } from '../../rules/torque/pressure';
+import type { Wrench } from '../../types/torque';
+
+export function HydraulicMode(): ReactElement {
+  const query = useWrenches();
+
+  return <Loaded query={query}>{(wrenches) => <PumpCalculator wrenches={wrenches} />}</Loaded>;
+}
+
+function PumpCalculator({ wrenches }: { wrenches: Wrench[] }): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  const entries = useTorqueEntries();
+  const torque = readTorqueFields(entries).torque.value;
+
+  // Among several wrenches none is assumed: another's chart gives a pressure that only looks right.
+  const wrench =
+    wrenches.length === 1 ? wrenches[0] : wrenches.find(({ id }) => id === entries.wrenchId);
+  const setting = wrench && torque !== null ? pumpSetting(wrench, torque, entries.unit) : null;
+
+  function working(): string {
+    if (!wrench) return t(wrenches.length === 0 ? 'wrenches.addFirst' : 'wrenches.choose');
+    if (torque === null) return t('torque.fillIn');
+
+    return setting ? betweenRows(wrench, setting, wording) : t('wrenches.beyondChart');
+  }
+
+  return (
+    <Calculator
+      result={{
+        label: t('torque.setPump'),
+        value: format.plainNumber(setting?.pressure ?? null),
+        unit: wrench?.pressureUnit ?? 'bar',
+      }}
+      aside={wrench?.name}
+      working={working()}
+    >
+      <TorqueAndUnit label={t('torque.required')} />
+      {wrench && torque !== null && !setting && (
+        <FieldError
+          message={t('wrenches.coversOnly', { range: chartRange(wrench, entries.unit, wording) })}
+        />
+      )}
+      <WrenchList wrenches={wrenches} chosen={wrench} />
+    </Calculator>
+  );
+}

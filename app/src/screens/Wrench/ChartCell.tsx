@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Input } from '../../components/Input';
+import { Column } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { RowProblem } from '../../rules/torque/chart';
+import { useIsCramped } from '../../theme/useIsCramped';
+import type { ChartRow, TypedWrench } from '../../types/torque';
+
+interface Props {
+  control: Control<TypedWrench>;
+  index: number;
+  column: keyof ChartRow;
+  unit: string;
+  problem: RowProblem | null | undefined;
+}
+
+export function ChartCell({ control, index, column, unit, problem }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isCramped = useIsCramped();
+  const {
+    field: { ref, value, onChange },
+  } = useController({ control, name: `rows.${index}.${column}` });
+
+  return (
+    <Column grow>
+      <Input
+        ref={ref}
+        aria-label={t(`wrenches.cell.${column}`, { row: index + 1 })}
+        inputMode="decimal"
+        invalid={problem?.column === column}
+        // With large text the number needs all the room.
+        placeholder={isCramped ? unit : undefined}
+        after={
+          !isCramped && (
+            <Text variant="caption" color="textMuted">
+              {unit}
+            </Text>
+          )
+        }
+        value={value}
+        onChangeText={onChange}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useFieldArray, useWatch, type Control } from 'react-hook-form';
+
+import { ChartCell } from './ChartCell';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
+import { Hint } from '../../components/Hint';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { Section } from '../../components/Section';
+import { EMPTY_CHART_ROW } from '../../hooks/useWrenchForm';
+import { useWording } from '../../i18n/LocaleProvider';
+import { MOST_CHART_ROWS, type RowProblem } from '../../rules/torque/chart';
+import { dotted } from '../../rules/turbineLabels';
+import type { TypedWrench } from '../../types/torque';
+
+interface Props {
+  control: Control<TypedWrench>;
+  problems: (RowProblem | null)[];
+}
+
+export function ChartRows({ control, problems }: Props): ReactElement {
+  const { t, format } = useWording();
+  const { fields, append, remove } = useFieldArray({ control, name: 'rows' });
+  const [pressureUnit, torqueUnit] = useWatch({ control, name: ['pressureUnit', 'torqueUnit'] });
+  const isFull = fields.length >= MOST_CHART_ROWS;
+
+  const explain = (fault: RowProblem) =>
+    fault.kind === 'number'
+      ? format.numberProblem(fault.problem)
+      : t(`wrenches.rowProblem.${fault.kind}`);
+
+  return (
+    <Section title={t('wrenches.chart')} aside={dotted(pressureUnit, torqueUnit)}>
+      {fields.map(({ id }, index) => {
+        const problem = problems[index];
+        const cell = { control, index, problem };
+
+        return (
+          <Column key={id} gap="xs">
+            <Row gap="xs">
+              <Row grow wrap gap="s">
+                <ChartCell {...cell} column="pressure" unit={pressureUnit} />
+                <ChartCell {...cell} column="torque" unit={torqueUnit} />
+              </Row>
+              <IconButton
+                icon="close"
+                color="textMuted"
+                label={t('wrenches.removeRow', { row: index + 1 })}
+                onPress={() => remove(index)}
+              />
+            </Row>
+            {problem && <FieldError message={explain(problem)} />}
+          </Column>
+        );
+      })}
+      <Button
+        icon="plus"
+        look="soft"
+        label={isFull ? t('wrenches.mostRows', { most: MOST_CHART_ROWS }) : t('wrenches.addRow')}
+        disabled={isFull}
+        onPress={() => append(EMPTY_CHART_ROW)}
+      />
+      <Hint>{t('wrenches.chartHint')}</Hint>
+    </Section>
+  );
+}

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { openApp } from './phone/TestPhone';
+import { openTurbine, waitMinutes } from './phone/user';
+
+const ADDRESS = 'Moorweg 4, 25524 Itzehoe (Edendorf)';
+const FROM_REGISTER = '25524 Itzehoe';
+
+async function openWithAddress(address: string | null) {
+  const phone = await openApp();
+  phone.server.address = address;
+  await openTurbine();
+
+  return phone;
+}
+
+test('a turbine shows the nearest address with its credit', async () => {
+  await openWithAddress(ADDRESS);
+
+  expect(screen.getByText(ADDRESS)).toBeVisible();
+  expect(screen.getByText(/© OpenStreetMap contributors/)).toBeVisible();
+});
+
+test('where there is no address, the register’s postcode and municipality show', async () => {
+  await openWithAddress(null);
+
+  expect(screen.getByText(FROM_REGISTER)).toBeVisible();
+});
+
+test('offline, a turbine that was never opened shows its postcode and municipality', async () => {
+  const phone = await openApp();
+  await phone.setSignal('none');
+
+  await openTurbine();
+
+  expect(screen.getByText(FROM_REGISTER)).toBeVisible();
+});
+
+test('an address is asked for once', async () => {
+  const phone = await openWithAddress(ADDRESS);
+
+  await phone.restartApp();
+  await openTurbine();
+
+  expect(phone.server.requests.filter((request) => request.startsWith('address'))).toEqual([
+    'address 53.91,9.12',
+  ]);
+});
+
+test('a saved address still shows offline a year later', async () => {
+  const phone = await openWithAddress(ADDRESS);
+  await phone.restartApp();
+  await phone.setSignal('none');
+  await waitMinutes(365 * 24 * 60);
+
+  await openTurbine();
+
+  expect(screen.getByText(ADDRESS)).toBeVisible();
+});
