@@ -45,7 +45,7 @@ async function buildChosenServer(options: Options): Promise<FastifyInstance> {
   const { register, places, live } = options;
 
   if (options['stand-in']) {
-    if (register ?? places ?? live) throw new Error('--stand-in serves sample data only.');
+    if (register || places || live) throw new Error('--stand-in serves sample data only.');
     return buildStandIn(sampleTurbines(), samplePlaces());
   }
 

@@ -74,6 +74,14 @@ test('a place has a pin with the same number', async () => {
   expect(screen.getByRole('button', { name: 'Pin 1: Landgasthof Moorkamp' })).toBeVisible();
 });
 
+test('a tap on a pin chooses its place', async () => {
+  await openNearby();
+
+  await tap(/^Pin 1/);
+
+  expect(screen.getByRole('button', { name: 'Chosen: Landgasthof Moorkamp' })).toBeVisible();
+});
+
 test('a tap on a row hands the place to the maps app', async () => {
   const phone = await openNearby();
 
@@ -112,6 +120,7 @@ test('a place without a number has no Call', async () => {
 
   await tap('Fuel', 'radio');
 
+  expect(screen.getByRole('button', { name: /^1\. Fuel station/ })).toBeVisible();
   expect(screen.queryByRole('button', { name: /^Call/ })).toBeNull();
 });
 
@@ -130,6 +139,15 @@ test('offline, the screen says "Needs connection"', async () => {
   await tap('Nearby');
 
   expect(screen.getByText('Needs connection')).toBeVisible();
+});
+
+test('offline, whoever looks for a hospital is told to call 112', async () => {
+  const phone = await openNearby();
+  await phone.setSignal('none');
+
+  await tap('Hospital', 'radio');
+
+  expect(screen.getByText('In an emergency, call 112.')).toBeVisible();
 });
 
 test('the places load by themselves when the signal returns', async () => {

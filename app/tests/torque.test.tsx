@@ -8,16 +8,23 @@ import { tap, type } from './phone/user';
 const TORQUE = 'Torque to convert';
 const REQUIRED = 'Required torque at the bolt';
 
-test('acceptance 10: 100 Nm is 73.8 ft·lbf, and 83.3 Nm with L 500 and E 100', async () => {
-  await openTorque('Convert');
+describe('acceptance 10: 100 Nm', () => {
+  beforeEach(async () => {
+    await openTorque('Convert');
+    await type(TORQUE, '100');
+  });
 
-  await type(TORQUE, '100');
-  expect(screen.getByLabelText('That is: 73.8 ft·lbf')).toBeVisible();
+  test('is 73.8 ft·lbf', () => {
+    expect(screen.getByLabelText('That is: 73.8 ft·lbf')).toBeVisible();
+  });
 
-  await tap('Extension', 'radio');
-  await type('Wrench length L', '500');
-  await type('Extension E', '100');
-  expect(screen.getByLabelText('Set wrench to: 83.3 Nm')).toBeVisible();
+  test('is set as 83.3 Nm with L 500 and E 100', async () => {
+    await tap('Extension', 'radio');
+    await type('Wrench length L', '500');
+    await type('Extension E', '100');
+
+    expect(screen.getByLabelText('Set wrench to: 83.3 Nm')).toBeVisible();
+  });
 });
 
 describe('converting', () => {
@@ -122,6 +129,14 @@ describe('with an extension', () => {
 
     expect(screen.getByText(error)).toBeVisible();
     expect(screen.getByLabelText('Set wrench to: – Nm')).toBeVisible();
+  });
+
+  test('a length that looks like centimetres gets a question', async () => {
+    await fillIn();
+
+    await type('Wrench length L', '50');
+
+    expect(screen.getByText(/Are L and E in millimetres\?$/)).toBeVisible();
   });
 
   test('the entries are still there after leaving the screen', async () => {

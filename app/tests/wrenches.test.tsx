@@ -64,6 +64,16 @@ test('the chosen wrench’s chart gives the pressure, in its own unit', async ()
   expect(screen.getByLabelText('Set pump to: 1750 psi')).toBeVisible();
 });
 
+test('editing another wrench leaves the chosen one chosen', async () => {
+  await openTorque('Hydraulic', [aWrench(), LARGE_WRENCH]);
+  await tap(/^HS 3/, 'radio');
+
+  await tap('Edit HS 10');
+  await tap('Save wrench');
+
+  expect(screen.getByRole('radio', { name: /^HS 3/ })).toBeChecked();
+});
+
 test('an added row extends the chart', async () => {
   await openTorque('Hydraulic', [aWrench()]);
   await tap('Edit HS 3');

@@ -39,7 +39,7 @@ test.each([
   [{ type: 'street', name: 'Moorweg', ...TOWN }, 'Moorweg, 25524 Itzehoe'],
   [{ type: 'house', name: 'WEA 3', district: 'Edendorf', ...TOWN }, '25524 Itzehoe (Edendorf)'],
   [{ type: 'city', name: 'Itzehoe' }, 'Itzehoe'],
-  [{ type: 'house', name: 'Tonne 12', housenumber: '1' }, null],
+  [{ type: 'street', name: 'Feldweg' }, null],
 ])('%j reads %j', async (properties, address) => {
   const { server } = await withPhoton(finding(properties));
 

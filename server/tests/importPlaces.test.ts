@@ -77,7 +77,7 @@ describe('a saved answer', () => {
       [
         aFuelStation({}, 1),
         aFuelStation({ name: 'Renamed' }, 2),
-        aFuelStation({}, 4),
+        { type: 'way', id: 4, center: HERE, tags: { amenity: 'fuel' } },
         aFuelStation({ amenity: 'bench' }, 5),
         { type: 'way', id: 6, tags: { amenity: 'fuel' } },
       ],
@@ -87,6 +87,13 @@ describe('a saved answer', () => {
     expect(describeImport(report)).toBe(
       '3 places: 1 added, 1 changed, 1 removed, 2 skipped (1 in no category, 1 without a position).',
     );
+  });
+
+  test('one that lacks a small category is refused', async () => {
+    const stations = Array.from({ length: 20 }, (_, id) => aFuelStation({}, id));
+    await importElements([...stations, aFuelStation({ amenity: 'hospital' }, 20)]);
+
+    await expect(importElements(stations)).rejects.toThrow('most places of: hospital');
   });
 
   const newer = JSON.stringify({ elements: [aFuelStation({ name: 'Tankstelle Süd' })] });
@@ -102,6 +109,13 @@ describe('a saved answer', () => {
     ['an error page', '<html>Too many requests</html>', 'not JSON'],
     ['another encoding', Buffer.from(newer, 'latin1'), 'UTF-8'],
     ['other JSON', '{"features":[]}', 'not an Overpass answer'],
+    [
+      'no centres',
+      JSON.stringify({
+        elements: [aFuelStation(), { type: 'way', id: 2, tags: { amenity: 'hospital' } }],
+      }),
+      'out center',
+    ],
     ['no places', '{"elements":[]}', 'no places'],
     [
       'too few of the old places',
@@ -149,11 +163,19 @@ describe('an Overpass server', () => {
   ])('that %s halfway leaves the old places', async (_fault, fail, cause) => {
     await importElements([aFuelStation({ name: 'Old' })]);
     const { url, requests } = await localServer((request, response) =>
-      (requests.length === 40 ? fail : answerWithStation)(request, response),
+      (requests.length >= 40 ? fail : answerWithStation)(request, response),
     );
 
-    await expect(importPlaces(pool, overpass(url))).rejects.toThrow(cause);
+    await expect(importPlaces(pool, overpass(url, { pauseMs: 1 }))).rejects.toThrow(cause);
     expect(await served()).toMatchObject([{ name: 'Old' }]);
+  });
+
+  test('that is busy for a moment is asked again', async () => {
+    const { url, requests } = await localServer((request, response) =>
+      (requests.length === 40 ? answerJson({}, 429) : answerWithStation)(request, response),
+    );
+
+    expect(await importPlaces(pool, overpass(url, { pauseMs: 1 }))).toMatchObject({ total: 1 });
   });
 
   test('is asked at once by a server that has no places', async () => {

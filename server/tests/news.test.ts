@@ -54,7 +54,7 @@ test('an item from the future does not stay on top', async () => {
 });
 
 test.each([
-  ['link', { title: 'Another headline', link: 'http://news.example/a?utm_source=rss#top' }],
+  ['link', { title: 'Another headline', link: 'http://news.example/a?utm_source=rss' }],
   ['title on the same day', { title: 'Story', link: 'https://other.example/b' }],
 ])('an item with the same %s is a repeat', async (_kind, repeat) => {
   const { titles } = await serverWith(
@@ -119,12 +119,15 @@ test('a feed is read again later', async () => {
   expect(await titles()).toEqual(['New']);
 });
 
-test('a feed that breaks keeps its older items', async () => {
+test.each([
+  ['breaks', answerJson({}, 500)],
+  ['turns empty', sending(rssFeed([]))],
+])('a feed that %s keeps its older items', async (_fault, answer) => {
   const publisher = vi.fn(sending(rssFeed([{ title: 'Old' }])));
   const { titles, waitAnHour } = await serverWith(publisher);
   await titles();
 
-  publisher.mockImplementation(answerJson({}, 500));
+  publisher.mockImplementation(answer);
   waitAnHour();
 
   expect(await titles()).toEqual(['Old']);

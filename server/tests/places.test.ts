@@ -19,10 +19,13 @@ async function serverWith(places: PlaceFacts[]) {
   return buildTestServer({ pool });
 }
 
-test('the nearest 20 are those that a brute-force search finds', async () => {
+test.each([
+  ['the country', 1],
+  ['a city', 0.1],
+])('in %s, the nearest 20 are those that a brute-force search finds', async (_area, degrees) => {
   const places = samplePlaces(3000, ({ number }) => ({
-    lat: number.float({ min: 52.5, max: 53.5 }),
-    lon: number.float({ min: 8, max: 10 }),
+    lat: number.float({ min: 53, max: 53 + degrees }),
+    lon: number.float({ min: 8, max: 8 + 2 * degrees }),
   }));
   const server = await serverWith(places);
 

@@ -33,13 +33,13 @@ export function useSavedAnswer<Answer>({
   const { directoryDb, now } = useServices();
   const client = useQueryClient();
   const isFocused = useIsFocused();
-  const minute = useNow();
+  const currentTime = useNow();
 
   const { data: saved = null, isPending } = useQuery({
     queryKey: queryKeys.savedAnswer(question),
     queryFn: () => findAnswer(directoryDb, question, schema),
   });
-  const isFresh = saved !== null && isWithinLast(freshMs, saved.fetchedAt, minute);
+  const isFresh = saved !== null && isWithinLast(freshMs, saved.fetchedAt, currentTime);
 
   const download = useQuery({
     queryKey: queryKeys.answerDownload(question),

@@ -32,9 +32,12 @@ export function useWrenchForm(wrench: Wrench | undefined): WrenchForm {
   const saving = useSaveWrench();
   const deletion = useDeleteWrench();
 
-  const { control, formState, handleSubmit } = useForm({ defaultValues: toTyped(wrench, format) });
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    defaultValues: toTyped(wrench, format),
+  });
   const { isDirty, isSubmitted, errors } = formState;
-  const { chart, problems } = readChart(useWatch({ control, name: 'rows' }));
+  const [rows, pressureUnit] = useWatch({ control, name: ['rows', 'pressureUnit'] });
+  const { chart, problems } = readChart(rows, pressureUnit);
 
   const isFinished = saving.isSuccess || deletion.isSuccess;
   useAskBeforeLeaving(isDirty && !isFinished);
@@ -42,7 +45,10 @@ export function useWrenchForm(wrench: Wrench | undefined): WrenchForm {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
 
-  const submit = handleSubmit(({ name, pressureUnit, torqueUnit }) => {
+  const submit = handleSubmit(({ name, torqueUnit }) => {
+    // In a long chart the bad row may be far out of sight.
+    const problem = problems.find(Boolean);
+    if (problem) setFocus(`rows.${problems.indexOf(problem)}.${problem.column}`);
     if (chart) saving.mutate({ id, name: cleanWrenchName(name), pressureUnit, torqueUnit, chart });
   });
 
@@ -73,10 +79,13 @@ function toTyped(wrench: Wrench | undefined, { plainNumber }: Format): TypedWren
     };
   }
 
+  // "770.125" would be refused as ambiguous, where "770.1250" is not.
+  const asText = (value: number) => plainNumber(value).replace(/[.,]\d{3}$/, '$&0');
+
   const { name, pressureUnit, torqueUnit, chart } = wrench;
   const rows = chart.map(({ pressure, torque }) => ({
-    pressure: plainNumber(pressure),
-    torque: plainNumber(torque),
+    pressure: asText(pressure),
+    torque: asText(torque),
   }));
   return { name, pressureUnit, torqueUnit, rows };
 }

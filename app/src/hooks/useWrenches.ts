@@ -3,7 +3,6 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryKeys } from './queryKeys';
 import { useSave, type Save } from './useSave';
 import { useServices } from '../contexts/ServicesContext';
-import { useChangeTorqueEntries } from '../contexts/TorqueContext';
 import { deleteWrench, listWrenches, saveWrench } from '../storage/work/wrenches';
 import type { Wrench } from '../types/torque';
 
@@ -13,15 +12,12 @@ export function useWrenches(): UseQueryResult<Wrench[]> {
   return useQuery({ queryKey: queryKeys.wrenches, queryFn: () => listWrenches(workDb) });
 }
 
-/** The saved wrench becomes the chosen one. */
 export function useSaveWrench(): Save<Omit<Wrench, 'updatedAt'>> {
   const { workDb, now } = useServices();
-  const change = useChangeTorqueEntries();
 
   return useSave({
     write: (wrench) => saveWrench(workDb, { ...wrench, updatedAt: now().toISOString() }),
     refreshes: queryKeys.wrenches,
-    onSaved: (_result, { id }) => change({ wrenchId: id }),
   });
 }
 

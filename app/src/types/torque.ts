@@ -5,7 +5,7 @@ export const TORQUE_UNITS = ['Nm', 'ft·lbf', 'in·lbf', 'kgf·m'] as const;
 export type TorqueUnit = (typeof TORQUE_UNITS)[number];
 
 export const PRESSURE_UNITS = ['bar', 'psi'] as const;
-type PressureUnit = (typeof PRESSURE_UNITS)[number];
+export type PressureUnit = (typeof PRESSURE_UNITS)[number];
 
 export type TorqueFieldName = 'torque' | 'length' | 'extension' | 'angle' | 'ratio';
 

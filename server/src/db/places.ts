@@ -4,6 +4,9 @@ import type { Pool } from 'pg';
 const EARTH_RADIUS_KM = 6371.0088;
 const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 
+/** Near a city this much of the radius holds enough places, which spares measuring thousands. */
+const INNER_SHARE = 1 / 6;
+
 /** What OpenStreetMap says about a place. */
 export type PlaceFacts = Omit<Place, 'distanceKm'> & { category: PlaceCategory };
 
@@ -27,9 +30,8 @@ const NEAREST_PLACES = `
   WHERE km <= $6
   ORDER BY km, id`;
 
-/** Near a city a small circle holds enough places, which spares measuring thousands. */
 export async function findNearestPlaces(pool: Pool, query: PlacesQuery): Promise<Place[]> {
-  const close = await findInCircle(pool, { ...query, radiusKm: query.radiusKm / 6 });
+  const close = await findInCircle(pool, { ...query, radiusKm: query.radiusKm * INNER_SHARE });
 
   return close.length === query.limit ? close : findInCircle(pool, query);
 }

@@ -3,7 +3,7 @@ import type { Pool, PoolClient } from 'pg';
 import { inBatches } from './inBatches.ts';
 import { inTransaction } from './inTransaction.ts';
 import type { PlaceFacts } from './places.ts';
-import { refuseShrinking } from './refuseShrinking.ts';
+import { refuseShrinking, SHRINK_ADVICE } from './refuseShrinking.ts';
 import type { Changes } from '../importReport.ts';
 
 type Places = AsyncIterable<PlaceFacts> | Iterable<PlaceFacts>;
@@ -22,6 +22,7 @@ export async function replacePlaces(
     const total = await stage(client, places);
     if (total === 0) throw new Error('The answer holds no places of our categories.');
 
+    if (!allowShrink) await refuseLosingCategory(client);
     const removed = await removeMissing(client);
     if (!allowShrink) refuseShrinking(removed, before, 'places');
 
@@ -58,6 +59,18 @@ async function stage(client: PoolClient, places: Places): Promise<number> {
 
   await client.query('ANALYZE incoming (category, id)');
   return total;
+}
+
+/** Hospitals are so few that all of them could go without a tenth of the places going. */
+async function refuseLosingCategory(client: PoolClient): Promise<void> {
+  const { rows } = await client.query<{ category: string }>(
+    `SELECT category FROM places GROUP BY category
+     HAVING count(*) > 2 * (SELECT count(*) FROM incoming WHERE incoming.category = places.category)`,
+  );
+  if (rows.length === 0) return;
+
+  const categories = rows.map(({ category }) => category).join(', ');
+  throw new Error(`This would remove most places of: ${categories}. ${SHRINK_ADVICE}`);
 }
 
 async function removeMissing(client: PoolClient): Promise<number> {

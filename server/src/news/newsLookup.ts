@@ -3,9 +3,10 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { mergeNews } from './mergeNews.ts';
 import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
+import { ProviderError } from '../providers/ProviderError.ts';
 
 const FEED_FRESH_MS = 30 * millisecondsInMinute;
-/** So that a feed that hangs holds up one request in this time, and not every one. */
+/** A feed that hangs or fails is asked once in this time, and not for every request. */
 const MERGED_FRESH_MS = 5 * millisecondsInMinute;
 
 export interface NewsFeed {
@@ -23,10 +24,10 @@ export function createNewsLookup(
     provider: 'News feed',
     freshMs: FEED_FRESH_MS,
   });
-  let merged: { items: NewsItem[]; expiresAt: number } | null = null;
+  let merged: { items: Promise<NewsItem[]>; expiresAt: number } | null = null;
 
   async function readFeeds(): Promise<NewsItem[]> {
-    const readings = feeds.map((feed) => cachedItems(feed.url, feed.fetchItems));
+    const readings = feeds.map((feed) => cachedItems(feed.url, () => fetchSomeItems(feed)));
     const results = await Promise.allSettled(readings);
 
     const failures = results.filter((result) => result.status === 'rejected');
@@ -36,11 +37,20 @@ export function createNewsLookup(
     return results.flatMap((result) => (result.status === 'fulfilled' ? result.value.answer : []));
   }
 
-  return async () => {
+  return () => {
     if (!merged || now().getTime() >= merged.expiresAt) {
-      const items = mergeNews(await readFeeds(), now());
+      const items = readFeeds().then((all) => mergeNews(all, now()));
       merged = { items, expiresAt: now().getTime() + MERGED_FRESH_MS };
     }
     return merged.items;
   };
+}
+
+/** A feed that is empty for a while must not replace its older items. */
+async function fetchSomeItems({ url, fetchItems }: NewsFeed): Promise<NewsItem[]> {
+  const items = await fetchItems();
+  if (items.length === 0)
+    throw new ProviderError(`The news feed of ${new URL(url).hostname} is empty`);
+
+  return items;
 }

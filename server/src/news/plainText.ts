@@ -5,14 +5,22 @@ const MAX_LENGTH = 200;
 /** Some feeds carry whole articles, of which only the start matters. */
 const READ_HTML_LENGTH = 10_000;
 
+/** As in a title such as "P<Pmax". */
+const LONE_LESS_THAN = /<(?![^<]*>)/g;
+/** Drupal puts the title, the author and a time of day before the text. */
+const BYLINE = /\d\d:\d\d\s*$/;
+
 const toText = compile({
   wordwrap: false,
   limits: { maxDepth: 50 },
   selectors: [
-    ...['img', 'figure', 'hr'].map((selector) => ({ selector, format: 'skip' })),
+    ...['img', 'figure', 'hr', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({
+      selector,
+      format: 'skip',
+    })),
     { selector: 'a', format: 'inline' },
-    // By default these get capitals, bullets and quote marks.
-    ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6', 'ul', 'ol', 'li', 'blockquote'].map((selector) => ({
+    // By default these get bullets and quote marks.
+    ...['ul', 'ol', 'li', 'blockquote'].map((selector) => ({
       selector,
       format: 'block',
     })),
@@ -21,7 +29,8 @@ const toText = compile({
 
 /** The first paragraph as one short line. Later ones hold "The post … appeared first on …". */
 export function plainText(html = ''): string {
-  const [paragraph = ''] = toText(html.slice(0, READ_HTML_LENGTH)).trim().split('\n\n');
+  const text = toText(html.replace(LONE_LESS_THAN, '&lt;').slice(0, READ_HTML_LENGTH)).trim();
+  const paragraph = text.split('\n\n').find((candidate) => !BYLINE.test(candidate)) ?? text;
 
   return shortened(paragraph.replaceAll(/\s+/g, ' ').trim());
 }

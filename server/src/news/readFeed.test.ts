@@ -44,13 +44,15 @@ test.each([
     'Wind & Sonne',
   ],
   [
-    '<script>alert(1)</script><style>p{}</style><h2>B&ouml;en&nbsp;im\nNorden</h2>',
+    '<script>alert(1)</script><style>p{}</style><h2>Wetter</h2>B&ouml;en&nbsp;im\nNorden',
     'Böen im Norden',
   ],
   [
     '<p><img src="x"></p><p>The story.</p><p>The post appeared first on Windpost.</p>',
     'The story.',
   ],
+  ['<span>Story</span> <span>Mon, 01/04/2027 - 10:00</span><p>The story.</p>', 'The story.'],
+  ['Bei P<Pmax drosseln', 'Bei P<Pmax drosseln'],
 ])('the summary %j reads %j', (description, summary) => {
   expect(read(rssFeed([{ description }]))).toMatchObject([{ summary }]);
 });

@@ -21,7 +21,7 @@ export function readFeed(xml: string, feedUrl: string): NewsItem[] {
 
     const url = withoutTracking(link);
     const { data: item } = newsItemSchema.safeParse({
-      id: hash('sha1', url.host + url.pathname + url.search, 'base64url'),
+      id: hash('sha1', url.host + url.pathname + url.search + url.hash, 'base64url'),
       title: plainText(entry.titleHtml),
       source,
       publishedAt: isoTime(entry.date),

@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 
 import type { OsmElement } from './overpassAnswer.ts';
-import { toPlaces } from './toPlaces.ts';
+import { toPlaces, WITHOUT_POSITION } from './toPlaces.ts';
 import type { PlaceFacts } from '../db/places.ts';
 import { replacePlaces } from '../db/replacePlaces.ts';
 import { countOne, type Counts, type ImportOptions, type ImportReport } from '../importReport.ts';
@@ -24,10 +24,18 @@ async function* placesOf(
   elements: AsyncIterable<OsmElement>,
   skipCounts: Counts,
 ): AsyncGenerator<PlaceFacts> {
+  let hasCentres = false;
+
   for await (const element of elements) {
+    hasCentres ||= element.center !== undefined;
     const result = toPlaces(element);
 
     if ('skipped' in result) countOne(skipCounts, result.skipped);
     else yield* result;
+  }
+
+  // Most hospitals are buildings, and would all be missing.
+  if (skipCounts[WITHOUT_POSITION] && !hasCentres) {
+    throw new Error('Its buildings have no position. Ask Overpass with "out center".');
   }
 }

@@ -4,6 +4,8 @@ import { CATEGORY_TAGS } from './categories.ts';
 import type { OsmElement } from './overpassAnswer.ts';
 import type { PlaceFacts } from '../db/places.ts';
 
+export const WITHOUT_POSITION = 'without a position';
+
 type Tags = OsmElement['tags'];
 
 /** The element once for each of its categories. */
@@ -14,7 +16,7 @@ export function toPlaces(element: OsmElement): PlaceFacts[] | { skipped: string 
 
   // A building has a centre in place of a position.
   const { lat, lon } = element.center ?? element;
-  if (lat === undefined || lon === undefined) return { skipped: 'without a position' };
+  if (lat === undefined || lon === undefined) return { skipped: WITHOUT_POSITION };
 
   const place = {
     id: `${element.type}/${element.id}`,

@@ -1,9 +1,12 @@
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axiosRetry from 'axios-retry';
 
 import { USER_AGENT } from '../userAgent.ts';
 import { ProviderError } from './ProviderError.ts';
 
 const http = axios.create({ headers: { 'User-Agent': USER_AGENT }, maxContentLength: 1_000_000 });
+// A call is tried again only if it asks for that.
+axiosRetry(http, { retries: 0 });
 
 /** The signal is the call's deadline. Unlike axios's timeout, it also ends a body that trickles. */
 export async function askProvider<Body = unknown>(

@@ -1,5 +1,3 @@
-import { MIMEType } from 'node:util';
-
 import { decodeBuffer } from 'encoding-sniffer';
 
 import { askProvider } from './askProvider.ts';
@@ -35,8 +33,8 @@ export function newsFeed({
 
       try {
         // The XML's own declaration comes first, since many servers call every file UTF-8.
-        const { params } = new MIMEType(String(headers['content-type'] ?? 'application/xml'));
-        const xml = decodeBuffer(data, { defaultEncoding: params.get('charset') ?? 'utf-8' });
+        const charset = /charset="?([\w-]+)/i.exec(String(headers['content-type']))?.[1];
+        const xml = decodeBuffer(data, { defaultEncoding: charset ?? 'utf-8' });
 
         return readFeed(xml, url);
       } catch {

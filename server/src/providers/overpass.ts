@@ -1,4 +1,5 @@
 import { PLACE_CATEGORIES, type PlaceCategory } from '@turmlog/contract';
+import { linearDelay } from 'axios-retry';
 
 import { askProvider } from './askProvider.ts';
 import { CATEGORY_TAGS } from '../places/categories.ts';
@@ -7,6 +8,8 @@ import { MAX_ANSWER_BYTES, readOverpassAnswer, type OsmElement } from '../places
 
 const QUERY_TIMEOUT_S = 600;
 const DOWNLOAD_TIMEOUT_S = 60;
+const BUSY_STATUSES = [429, 504];
+const PAUSE_WHEN_BUSY_MS = 10_000;
 
 // prettier-ignore
 const STATES = [
@@ -14,42 +17,44 @@ const STATES = [
 ];
 
 /** All of Germany, asked for a state and a category at a time, so that each answer is small. */
-export function overpass(url: string): PlaceSource {
+export function overpass(url: string, { pauseMs = PAUSE_WHEN_BUSY_MS } = {}): PlaceSource {
   const parts = STATES.flatMap((state) =>
     PLACE_CATEGORIES.map((category) => ({ state, category })),
   );
 
   return async function* (onProgress) {
     for (const [index, { state, category }] of parts.entries()) {
-      yield* await fetchElements(url, state, category);
+      const elements = await fetchElements(url, queryFor(state, category), pauseMs);
+
+      // Every state has places of every category. A server without its areas finds none and says nothing.
+      if (elements.length === 0) {
+        throw new Error(
+          `Overpass found nothing for ${category} in DE-${state}. Has it built its areas?`,
+        );
+      }
+      yield* elements;
       onProgress?.((index + 1) / parts.length);
     }
   };
 }
 
-async function fetchElements(
-  url: string,
-  state: string,
-  category: PlaceCategory,
-): Promise<OsmElement[]> {
+async function fetchElements(url: string, query: string, pauseMs: number): Promise<OsmElement[]> {
   const { data } = await askProvider<Buffer>('Overpass', {
     method: 'POST',
     baseURL: url,
     url: '/api/interpreter',
-    data: new URLSearchParams({ data: queryFor(state, category) }),
+    data: new URLSearchParams({ data: query }),
     responseType: 'arraybuffer',
     maxContentLength: MAX_ANSWER_BYTES,
     signal: AbortSignal.timeout((QUERY_TIMEOUT_S + DOWNLOAD_TIMEOUT_S) * 1000),
+    'axios-retry': {
+      retries: 2,
+      retryCondition: ({ status = 0 }) => BUSY_STATUSES.includes(status),
+      retryDelay: linearDelay(pauseMs),
+    },
   });
 
-  // Every state has places of every category. A server without its areas finds none and says nothing.
-  const elements = readOverpassAnswer(data);
-  if (elements.length === 0) {
-    throw new Error(
-      `Overpass found nothing for ${category} in DE-${state}. Has it built its areas?`,
-    );
-  }
-  return elements;
+  return readOverpassAnswer(data);
 }
 
 function queryFor(state: string, category: PlaceCategory): string {

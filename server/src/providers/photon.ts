@@ -51,11 +51,13 @@ function addressLine(find: z.infer<typeof findSchema>): string | null {
     find.type === type ? find.name : find[type];
   const village = part('district');
   const town = part('city') ?? village;
+  // The register's postcode and municipality say more than a lone "Feldweg".
+  if (!town) return null;
 
   const street = part('street') && join([part('street'), find.housenumber], ' ');
   const place = join([find.postcode, town, village && village !== town ? `(${village})` : ''], ' ');
 
-  return join([street, place], ', ') || null;
+  return join([street, place], ', ');
 }
 
 function join(parts: (string | undefined)[], separator: string): string {

@@ -18,14 +18,12 @@ const en = {
     },
     benefit: {
       forecast: '14-day forecast',
-      favorites: 'The week at a glance',
       lmra: 'LMRA',
       pdf: 'PDF reports',
       nearby: 'Nearby places',
     },
     benefitDetail: {
       forecast: 'Work windows at hub height',
-      favorites: 'Seven days for each of your favorites',
       lmra: 'A locked record before every job',
       pdf: 'Photos and findings, ready to sign',
       nearby: 'Hotels, fuel and food around the site',
@@ -70,14 +68,12 @@ const de: typeof en = {
     },
     benefit: {
       forecast: '14-Tage-Prognose',
-      favorites: 'Die Woche auf einen Blick',
       lmra: 'LMRA',
       pdf: 'PDF-Berichte',
       nearby: 'Umgebung',
     },
     benefitDetail: {
       forecast: 'Arbeitsfenster auf Nabenhöhe',
-      favorites: 'Sieben Tage für jeden Favoriten',
       lmra: 'Ein fester Nachweis vor jedem Auftrag',
       pdf: 'Fotos und Mängel zum Unterschreiben',
       nearby: 'Hotels, Tankstellen und Essen',

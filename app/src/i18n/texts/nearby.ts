@@ -17,6 +17,7 @@ const en = {
       hospital: 'Hospital',
     },
     pin: 'Pin {{number}}: {{name}}',
+    chosenPin: 'Chosen: {{name}}',
     call: 'Call {{name}}',
     needsConnection: 'Needs connection',
     needsConnectionHint: 'The places could not be loaded. Check your signal, or try again later.',
@@ -59,6 +60,7 @@ const de: typeof en = {
       hospital: 'Krankenhaus',
     },
     pin: 'Markierung {{number}}: {{name}}',
+    chosenPin: 'Ausgewählt: {{name}}',
     call: '{{name}} anrufen',
     needsConnection: 'Verbindung nötig',
     needsConnectionHint:

@@ -19,6 +19,7 @@ const en = {
     unit: 'Unit of torque',
     length: 'Wrench length L',
     extension: 'Extension E',
+    shortWrench: 'That is a very short wrench. Are L and E in millimetres?',
     hand: 'Hand',
     angle: 'Angle',
     angleHint: '0° is in line with the wrench',
@@ -61,9 +62,10 @@ const en = {
     mostRows: 'At most {{most}} rows',
     removeRow: 'Remove row {{row}}',
     rowProblem: {
+      tooHigh: 'This pressure is too high for a wrench. Check the unit and the columns.',
       repeated: 'Another row has this pressure.',
       notRising: 'A lower pressure already gives this much torque. Check both rows.',
-      outOfLine: 'This row is far out of line with the rest. Is a digit missing or doubled?',
+      outOfLine: 'This row is far out of line with the rest. Check its digits.',
     },
     fault: { fields: 'Check the marked fields.', tooFewRows: 'The chart needs at least two rows.' },
   },
@@ -90,6 +92,7 @@ const de: typeof en = {
     unit: 'Einheit des Drehmoments',
     length: 'Schlüssellänge L',
     extension: 'Hebelversatz E',
+    shortWrench: 'Das ist ein sehr kurzer Schlüssel. Sind L und E in Millimetern?',
     hand: 'Hand',
     angle: 'Winkel',
     angleHint: '0° ist in Flucht mit dem Schlüssel',
@@ -132,10 +135,10 @@ const de: typeof en = {
     mostRows: 'Höchstens {{most}} Zeilen',
     removeRow: 'Zeile {{row}} entfernen',
     rowProblem: {
+      tooHigh: 'Dieser Druck ist für einen Schrauber zu hoch. Prüfe Einheit und Spalten.',
       repeated: 'Dieser Druck steht schon in einer anderen Zeile.',
       notRising: 'Ein kleinerer Druck ergibt schon so viel Drehmoment. Prüfe beide Zeilen.',
-      outOfLine:
-        'Diese Zeile passt nicht zu den übrigen. Fehlt eine Ziffer, oder ist eine zu viel?',
+      outOfLine: 'Diese Zeile passt nicht zu den übrigen. Prüfe ihre Ziffern.',
     },
     fault: {
       fields: 'Prüfe die markierten Felder.',

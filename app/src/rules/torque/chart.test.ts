@@ -8,6 +8,7 @@ function read(...rows: string[]): ChartReading {
       const [pressure = '', torque = ''] = row.split('=');
       return { pressure, torque };
     }),
+    'bar',
   );
 }
 
@@ -22,6 +23,8 @@ test('one row is no chart', () => {
 test.each([
   ['500=', { column: 'torque', problem: { kind: 'empty' } }],
   ['1.500=3870', { column: 'pressure', problem: { kind: 'ambiguous' } }],
+  ['3870=500', { kind: 'tooHigh' }],
+  ['500=8370', { kind: 'outOfLine' }],
   ['400=3870', { kind: 'repeated' }],
   ['500=3087', { kind: 'notRising' }],
   ['500=38700', { kind: 'outOfLine' }],

@@ -1,14 +1,17 @@
-import type { ChartRow, TypedChartRow } from '../../types/torque';
+import type { ChartRow, PressureUnit, TypedChartRow } from '../../types/torque';
 import { parseNumber, type NumberProblem } from '../typedNumber';
 
 export const MOST_CHART_ROWS = 100;
 
+/** Wrench pumps reach 700 to 800 bar. Far more means the wrong unit, or swapped columns. */
+const HIGHEST_PRESSURE: Record<PressureUnit, number> = { bar: 1000, psi: 15_000 };
+
 /** Torque is nearly proportional to pressure. A row that is off by this factor has a digit wrong. */
-const OUT_OF_LINE_FACTOR = 4;
+const OUT_OF_LINE_FACTOR = 2;
 
 export type RowProblem =
   | { kind: 'number'; column: keyof ChartRow; problem: NumberProblem }
-  | { kind: 'repeated' | 'notRising' | 'outOfLine'; column: keyof ChartRow };
+  | { kind: 'tooHigh' | 'repeated' | 'notRising' | 'outOfLine'; column: keyof ChartRow };
 
 export interface ChartReading {
   /** Null while a row has a problem, or fewer than two are filled in. */
@@ -18,8 +21,8 @@ export interface ChartReading {
 }
 
 /** Rows may be typed in any order, and empty ones are passed over. */
-export function readChart(typedRows: TypedChartRow[]): ChartReading {
-  const readings = typedRows.map(readRow);
+export function readChart(typedRows: TypedChartRow[], unit: PressureUnit): ChartReading {
+  const readings = typedRows.map((typed) => readRow(typed, unit));
   const rows = readings.flatMap(({ row }) => row ?? []).sort((a, b) => a.pressure - b.pressure);
   const problems = readings.map(({ row, problem }) => (row ? problemAmong(rows, row) : problem));
 
@@ -27,7 +30,10 @@ export function readChart(typedRows: TypedChartRow[]): ChartReading {
   return { chart: isSound ? rows : null, problems };
 }
 
-function readRow(typed: TypedChartRow): { row: ChartRow | null; problem: RowProblem | null } {
+function readRow(
+  typed: TypedChartRow,
+  unit: PressureUnit,
+): { row: ChartRow | null; problem: RowProblem | null } {
   if ((typed.pressure + typed.torque).trim() === '') return { row: null, problem: null };
 
   const pressure = parseNumber(typed.pressure);
@@ -36,6 +42,10 @@ function readRow(typed: TypedChartRow): { row: ChartRow | null; problem: RowProb
       row: null,
       problem: { kind: 'number', column: 'pressure', problem: pressure.problem },
     };
+  }
+
+  if (pressure.value > HIGHEST_PRESSURE[unit]) {
+    return { row: null, problem: { kind: 'tooHigh', column: 'pressure' } };
   }
 
   const torque = parseNumber(typed.torque);

@@ -1,6 +1,9 @@
 import type { TorqueFieldName } from '../../types/torque';
 import { parseNumber, type TypedNumber } from '../typedNumber';
 
+/** A shorter length was probably typed in centimetres or inches. */
+export const SHORTEST_USUAL_WRENCH_MM = 150;
+
 const ANGLE_RANGE = { min: 0, max: 90 };
 const RATIO_RANGE = { min: 1, max: 500 };
 /** Plates say "25:1" or "1:25". */

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ChosenPin } from './ChosenPin';
 import { ClusterBubble } from './ClusterBubble';
-import { OwnPositionPin } from './OwnPositionPin';
 import existingDark from '../../../assets/pins/existing-dark.png';
 import existingLight from '../../../assets/pins/existing-light.png';
 import planned from '../../../assets/pins/planned.png';
+import { IconPin } from '../../components/IconPin';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { useScheme } from '../../theme/colors';
 import type { ClusterMarker, MapMarker, TurbineMarker } from '../../types/map';
@@ -64,7 +64,7 @@ export function usePins({ markers, chosenId, ownPosition, onPress }: Options): M
   const own = {
     key: `own:${scheme}`,
     label: t('map.yourPosition'),
-    look: { view: <OwnPositionPin /> },
+    look: { view: <IconPin icon="account-hard-hat" /> },
   };
   return [{ ...ownPosition, ...own }, ...pins];
 }

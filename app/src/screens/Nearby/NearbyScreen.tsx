@@ -1,24 +1,14 @@
-import {
-  PLACE_CATEGORIES,
-  PLACE_RADIUS_KM,
-  type PlaceCategory,
-  type Turbine,
-} from '@turmlog/contract';
+import { PLACE_CATEGORIES, type PlaceCategory } from '@turmlog/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Places } from './Places';
+import { PlaceSearch } from './PlaceSearch';
 import { BackHeader } from '../../components/BackHeader';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
 import { Column } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
-import { usePlaces } from '../../hooks/usePlaces';
 import { useTurbine } from '../../hooks/useTurbines';
-import { useWording } from '../../i18n/LocaleProvider';
 import { nameAndSite } from '../../rules/turbineLabels';
 import { space } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/navigation';
@@ -56,50 +46,8 @@ export function NearbyScreen({ navigation, route }: ScreenProps<'Nearby'>): Reac
         />
       </Column>
       <WithTurbine turbineId={turbineId}>
-        {(turbine) => <Search key={category} turbine={turbine} category={category} />}
+        {(turbine) => <PlaceSearch key={category} turbine={turbine} category={category} />}
       </WithTurbine>
     </Screen>
-  );
-}
-
-function Search({
-  turbine,
-  category,
-}: {
-  turbine: Turbine;
-  category: PlaceCategory;
-}): ReactElement {
-  const { t, format } = useWording();
-  const query = usePlaces(turbine, category);
-
-  if (query.isError) {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        title={t('nearby.needsConnection')}
-        hint={t('nearby.needsConnectionHint')}
-      >
-        <Button
-          look="soft"
-          icon="refresh"
-          label={t('common.retry')}
-          onPress={() => void query.refetch()}
-        />
-      </EmptyState>
-    );
-  }
-
-  if (query.data?.length === 0) {
-    const title = t('nearby.nothing', { radius: format.distance(PLACE_RADIUS_KM * 1000) });
-
-    return (
-      <EmptyState icon={CATEGORY_ICONS[category]} title={title} hint={t('nearby.nothingHint')} />
-    );
-  }
-
-  return (
-    <Loaded query={query}>
-      {(places) => <Places turbine={turbine} category={category} places={places} />}
-    </Loaded>
   );
 }

@@ -3,15 +3,14 @@ import type { Place, PlaceCategory, Turbine } from '@turmlog/contract';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmergencyNotice } from './EmergencyNotice';
 import { PlaceRow } from './PlaceRow';
 import { PlacesMap } from './PlacesMap';
 import { Column, Divider } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
 import { OsmCredit } from '../../components/OsmCredit';
 import { RowList } from '../../components/RowList';
 import { SmallPrint } from '../../components/SmallPrint';
 import { useLinks } from '../../hooks/useLinks';
-import { space } from '../../theme/metrics';
 
 interface Props {
   turbine: Turbine;
@@ -50,17 +49,7 @@ export function Places({ turbine, category, places }: Props): ReactElement {
           ref={list}
           data={places}
           keyExtractor={({ id }) => id}
-          ListHeaderComponent={
-            category === 'hospital' ? (
-              <Column paddingX="l" style={{ paddingTop: space.m }}>
-                <Notice
-                  tone="caution"
-                  title={t('nearby.emergency')}
-                  detail={t('nearby.emergencyHint')}
-                />
-              </Column>
-            ) : null
-          }
+          ListHeaderComponent={<EmergencyNotice category={category} />}
           ListFooterComponent={
             <Column padding="l">
               <SmallPrint>{t('nearby.smallPrint')}</SmallPrint>

@@ -17,7 +17,6 @@ import type { ScreenProps } from '../../types/navigation';
 
 const BENEFITS = [
   { name: 'forecast', icon: 'chart-bar' },
-  { name: 'favorites', icon: 'calendar-week' },
   { name: 'lmra', icon: 'clipboard-check-outline' },
   { name: 'pdf', icon: 'file-document-outline' },
   { name: 'nearby', icon: 'store-marker-outline' },

@@ -4,11 +4,12 @@ import { SettingCalculator, type WrenchSetting } from './SettingCalculator';
 import { EntryField, TorqueAndUnit } from './TorqueFields';
 import { Hint } from '../../components/Hint';
 import { Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { WrenchDrawing } from '../../components/WrenchDrawing';
 import { useTorqueEntries } from '../../contexts/TorqueContext';
 import type { Format } from '../../i18n/createLocale';
 import { useWording } from '../../i18n/LocaleProvider';
-import { readTorqueFields } from '../../rules/torque/fields';
+import { readTorqueFields, SHORTEST_USUAL_WRENCH_MM } from '../../rules/torque/fields';
 import { settingWithExtension } from '../../rules/torque/formulas';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { TorqueEntries } from '../../types/torque';
@@ -39,6 +40,9 @@ export function ExtensionMode(): ReactElement {
           <EntryField name="extension" label={t('torque.extension')} unit="mm" />
         </Column>
       </Row>
+      {length.value !== null &&
+        length.value < SHORTEST_USUAL_WRENCH_MM &&
+        extension.value !== null && <Notice tone="caution" title={t('torque.shortWrench')} />}
       <EntryField
         name="angle"
         label={t('torque.angle')}

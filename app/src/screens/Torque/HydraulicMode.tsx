@@ -11,15 +11,11 @@ import { useWording } from '../../i18n/LocaleProvider';
 import { betweenRows, chartRange } from '../../i18n/wrenchFacts';
 import { readTorqueFields } from '../../rules/torque/fields';
 import { pumpSetting } from '../../rules/torque/pressure';
-import type { Wrench } from '../../types/torque';
 
 export function HydraulicMode(): ReactElement {
   const query = useWrenches();
 
-  return <Loaded query={query}>{(wrenches) => <PumpCalculator wrenches={wrenches} />}</Loaded>;
-}
-
-function PumpCalculator({ wrenches }: { wrenches: Wrench[] }): ReactElement {
+  const wrenches = query.data ?? [];
   const wording = useWording();
   const { t, format } = wording;
   const entries = useTorqueEntries();
@@ -53,7 +49,7 @@ function PumpCalculator({ wrenches }: { wrenches: Wrench[] }): ReactElement {
           message={t('wrenches.coversOnly', { range: chartRange(wrench, entries.unit, wording) })}
         />
       )}
-      <WrenchList wrenches={wrenches} chosen={wrench} />
+      <Loaded query={query}>{(saved) => <WrenchList wrenches={saved} chosen={wrench} />}</Loaded>
     </Calculator>
   );
 }
