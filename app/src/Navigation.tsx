@@ -6,6 +6,9 @@ import type { ReactElement } from 'react';
 import { useWatchEntitlement } from './hooks/useEntitlement';
 import { useRecovery } from './hooks/useRecovery';
 import { useWeatherAhead } from './hooks/useWeatherAhead';
+import { EmergencyScreen } from './screens/Emergency/EmergencyScreen';
+import { EmergencyTurbineScreen } from './screens/Emergency/EmergencyTurbineScreen';
+import { FarmPlanScreen } from './screens/FarmPlan/FarmPlanScreen';
 import { FavoritesScreen } from './screens/Favorites/FavoritesScreen';
 import { ForecastScreen } from './screens/Forecast/ForecastScreen';
 import { ScreenFrame } from './screens/Frame/ScreenFrame';
@@ -25,6 +28,7 @@ import { ReportScreen } from './screens/Report/ReportScreen';
 import { SearchScreen } from './screens/Search/SearchScreen';
 import { SettingsScreen } from './screens/Settings/SettingsScreen';
 import { SharedPositionScreen } from './screens/SharedPosition/SharedPositionScreen';
+import { SiteNotesScreen } from './screens/SiteNotes/SiteNotesScreen';
 import { ToolsScreen } from './screens/Tools/ToolsScreen';
 import { TorqueScreen } from './screens/Torque/TorqueScreen';
 import { TurbineScreen } from './screens/Turbine/TurbineScreen';
@@ -51,6 +55,19 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Turbine" component={TurbineScreen} />
         <Stack.Screen name="Forecast" component={ForecastScreen} />
         <Stack.Screen name="Nearby" component={NearbyScreen} />
+        <Stack.Screen name="SiteNotes" component={SiteNotesScreen} />
+        {/* On iOS a drag of the plan would count as the swipe that goes back. */}
+        <Stack.Screen
+          name="FarmPlan"
+          component={FarmPlanScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="Emergency"
+          component={EmergencyScreen}
+          options={{ animation: 'none' }}
+        />
+        <Stack.Screen name="EmergencyTurbine" component={EmergencyTurbineScreen} />
         <Stack.Screen name="NewJob" component={NewJobScreen} />
         <Stack.Screen name="EditJob" component={EditJobScreen} />
         <Stack.Screen name="Job" component={JobScreen} />

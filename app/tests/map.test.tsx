@@ -13,7 +13,7 @@ const shownMarkers = () =>
 
 async function openAtOwnPosition() {
   const phone = await openApp([aTurbine(), PLANNED_VESTAS]);
-  phone.position = aFix();
+  phone.location.position = aFix();
   await tap('My location');
 
   return phone;
@@ -70,7 +70,7 @@ test('"My location" shows the turbines around the phone', async () => {
 test('a denied position centres the map on Germany', async () => {
   const phone = await openAtOwnPosition();
 
-  phone.position = 'denied';
+  phone.location.position = 'denied';
   await tap('My location');
 
   expect(shownMarkers()).toEqual([IN_THE_NORTH, IN_THE_SOUTH]);
@@ -78,7 +78,7 @@ test('a denied position centres the map on Germany', async () => {
 
 test('a denied position leads to the system’s settings', async () => {
   const phone = await openApp();
-  phone.position = 'denied';
+  phone.location.position = 'denied';
   await tap('My location');
 
   await tap('Allow');

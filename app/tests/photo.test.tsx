@@ -6,7 +6,7 @@ import { goToJob, openJob } from './phone/work';
 
 test('a photo from the camera has the phone’s position', async () => {
   const phone = await openJob();
-  phone.position = aFix();
+  phone.location.position = aFix();
 
   await tap('Camera');
   await tap('Photo 1');
@@ -16,7 +16,7 @@ test('a photo from the camera has the phone’s position', async () => {
 
 test('a photo is saved without a position when none ever arrives', async () => {
   const phone = await openJob();
-  phone.position = new Promise(() => undefined);
+  phone.location.position = 'silent';
 
   await tap('Camera');
   await tap('Photo 1');
@@ -27,7 +27,7 @@ test('a photo is saved without a position when none ever arrives', async () => {
 
 test('a picture from the gallery does not get the position that the phone has now', async () => {
   const phone = await openJob();
-  phone.position = aFix();
+  phone.location.position = aFix();
 
   await tap('Gallery');
   await tap('Photo 1');

@@ -1,14 +1,31 @@
 import { readSwitch } from './switches';
-import type { LocationService } from '../../app/src/types/location';
+import type { Fix, LocationService, NoFix } from '../../app/src/types/location';
 
 /** A field track near Schladen in Lower Saxony. */
 const POSITION = { lat: 51.9974, lon: 10.527, accuracyM: 5 };
 
-export const switchedLocation: LocationService = {
-  locate() {
-    const state = readSwitch('location');
-    if (state === 'denied' || state === 'unavailable') return Promise.resolve(state);
+function report(): Fix | NoFix {
+  const state = readSwitch('location');
 
-    return Promise.resolve({ ...POSITION, at: new Date().toISOString() });
+  return state === 'denied' || state === 'unavailable'
+    ? state
+    : { ...POSITION, at: new Date().toISOString() };
+}
+
+export const switchedLocation: LocationService = {
+  locate: () => Promise.resolve(report()),
+
+  lastKnown() {
+    const known = report();
+
+    return Promise.resolve(typeof known === 'object' ? known : null);
   },
+
+  watch(listener) {
+    const timer = setInterval(() => listener(report()), 300);
+
+    return () => clearInterval(timer);
+  },
+
+  askPermission: () => Promise.resolve('blocked'),
 };

@@ -9,11 +9,12 @@ import type { ColorName } from '../theme/colors';
 import { size } from '../theme/metrics';
 import { useIsCramped } from '../theme/useIsCramped';
 
-/** Only three to a row leave room for an icon: two have long names, and four are small. */
+/** Only three to a row leave room for an icon: two have long names, and more are small. */
 const LAYOUTS = {
   2: { share: '40%', minHeight: size.answer, hasIcon: false },
   3: { share: '25%', minHeight: size.answer, hasIcon: true },
   4: { share: '20%', minHeight: size.target, hasIcon: false },
+  5: { share: 'auto', minHeight: size.control, hasIcon: false },
 } as const;
 
 interface Props<Value extends string> extends ChoiceProps<Value> {
@@ -36,7 +37,7 @@ export function Choices<Value extends string>({
   const flexBasis = useIsCramped() ? 'auto' : share;
 
   return (
-    <Row wrap role="radiogroup" aria-label={label} align="stretch" gap="s">
+    <Row wrap role="radiogroup" aria-label={label} align="stretch" gap={perRow === 5 ? 'xs' : 's'}>
       {options.map((option) => {
         const chosenLook = option === stopsAt ? STOP : CHOSEN;
         const { icon, color, ...ground } = option === value ? chosenLook : OPEN;
@@ -54,7 +55,12 @@ export function Choices<Value extends string>({
           >
             <Row justify="center" gap="xs" padding="icon">
               {icon && hasIcon && <Icon name={icon} color={color} />}
-              <Text variant="label" color={color} align="center">
+              <Text
+                variant={perRow === 5 ? 'caption' : 'label'}
+                weight="semibold"
+                color={color}
+                align="center"
+              >
                 {nameOf(option)}
               </Text>
             </Row>

@@ -1,4 +1,4 @@
-import type { Turbine } from '@turmlog/contract';
+import type { Position, Turbine } from '@turmlog/contract';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Column, Row } from './Layout';
@@ -6,6 +6,7 @@ import { StatusLabel } from './StatusLabel';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useFormat } from '../i18n/LocaleProvider';
+import { distanceM } from '../rules/geo';
 import { highlight } from '../rules/search/highlight';
 import { dotted, makeOf, siteOf } from '../rules/turbineLabels';
 
@@ -15,10 +16,12 @@ interface Props {
   turbine: Turbine;
   /** The search whose words stand out. */
   term?: string;
+  /** With a position, the row shows how far away the turbine is. */
+  seenFrom?: Position | null;
   onPress: () => void;
 }
 
-export function TurbineRow({ turbine, term = '', onPress }: Props): ReactElement {
+export function TurbineRow({ turbine, term = '', seenFrom, onPress }: Props): ReactElement {
   const format = useFormat();
   const site = siteOf(turbine);
   const facts = dotted(
@@ -38,9 +41,16 @@ export function TurbineRow({ turbine, term = '', onPress }: Props): ReactElement
           </Text>
           <StatusLabel status={turbine.status} />
         </Row>
-        <Text variant="caption" color="textMuted">
-          {withMatchesBold(facts, term)}
-        </Text>
+        <Row gap="s" align="flex-start">
+          <Text variant="caption" color="textMuted" grow>
+            {withMatchesBold(facts, term)}
+          </Text>
+          {seenFrom && (
+            <Text variant="caption" weight="medium">
+              {format.distance(distanceM(seenFrom, turbine))}
+            </Text>
+          )}
+        </Row>
       </Column>
     </Touchable>
   );

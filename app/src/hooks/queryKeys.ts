@@ -1,5 +1,6 @@
 import type { PlaceCategory, Position } from '@turmlog/contract';
 
+import type { Reach } from '../storage/directory/nearest';
 import type { Filters, StatusFilter } from '../types/directory';
 import type { Bounds, Viewport } from '../types/map';
 
@@ -15,12 +16,20 @@ export const queryKeys = {
   directorySummary: [...directory, 'summary'],
   favorites: [...directory, 'favorites'],
   history: [...directory, 'history'],
-  turbine: (id: string): unknown[] => [...directory, 'turbine', id],
-  turbineSearch: (term: string, filters: Filters): unknown[] => [
+  turbine: (id: string | undefined): unknown[] => [...directory, 'turbine', id],
+  turbineSearch: (term: string, filters: Filters, near: Position | null): unknown[] => [
     ...directory,
     'search',
     term,
     filters,
+    near,
+  ],
+  nearestTurbines: (position: Position | null, reach: Reach): unknown[] => [
+    ...directory,
+    'nearest',
+    position?.lat,
+    position?.lon,
+    reach,
   ],
   turbinesWithin: (bounds: Bounds, filters: Filters): unknown[] => [
     ...directory,
@@ -48,6 +57,8 @@ export const queryKeys = {
 
   savedLmraDraft: (jobId: string): unknown[] => ['savedLmraDraft', jobId],
   logo: ['logo'],
+  siteNotes: ['siteNotes'],
+  knownPosition: ['knownPosition'],
   wrenches: ['wrenches'],
 
   directorySync: ['directorySync'],

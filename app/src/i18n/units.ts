@@ -32,3 +32,16 @@ export const UNIT_SYSTEMS: Record<Units, UnitSystem> = {
     precipitation: (mm) => [mm / INCH_MM, 'in', mm < 1 ? 3 : 2],
   },
 };
+
+const ROUND_LENGTHS_M: Record<Units, number[]> = {
+  metric: [50, 100, 200, 500, 1000, 2000, 5000, 10_000],
+  imperial: [
+    ...[100, 200, 500, 1000, 2000].map((feet) => feet * FOOT_M),
+    ...[1, 2, 5].map((miles) => miles * MILE_M),
+  ],
+};
+
+/** The longest length for a scale bar that is a round number in the user's units. */
+export function roundLengthWithin(longestM: number, units: Units): number {
+  return Math.max(...ROUND_LENGTHS_M[units].filter((lengthM) => lengthM <= longestM));
+}

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import pTimeout from 'p-timeout';
 
-import type { Fix, LocationService } from '../types/location';
+import type { Fix, LocationService, NoFix } from '../types/location';
 
 /** Inside a steel tower a position never arrives, and expo-location would wait for ever. */
 const GIVE_UP_AFTER_MS = 20_000;
@@ -22,7 +22,50 @@ export const location: LocationService = {
       return 'unavailable';
     }
   },
+
+  async lastKnown() {
+    // It rejects without the permission.
+    const known = await Location.getLastKnownPositionAsync().catch(() => null);
+
+    return known && toFix(known);
+  },
+
+  watch(listener) {
+    const watching = startWatching(listener).catch(() => listener('unavailable'));
+
+    return () => void watching.then((subscription) => subscription?.remove());
+  },
+
+  async askPermission() {
+    const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    if (!granted && !canAskAgain) return 'blocked';
+
+    await Location.requestForegroundPermissionsAsync();
+    return 'answered';
+  },
 };
+
+async function startWatching(
+  listener: (report: Fix | NoFix) => void,
+): Promise<Location.LocationSubscription | null> {
+  if (!(await Location.getForegroundPermissionsAsync()).granted) {
+    listener('denied');
+    return null;
+  }
+  // The watch starts all the same, and delivers once the location is switched on.
+  if (!(await Location.hasServicesEnabledAsync())) listener('unavailable');
+
+  return Location.watchPositionAsync(
+    {
+      accuracy: Location.Accuracy.High,
+      timeInterval: 2000,
+      distanceInterval: 0,
+      mayShowUserSettingsDialog: false,
+    },
+    (position) => listener(toFix(position)),
+    () => listener('unavailable'),
+  );
+}
 
 function toFix({ coords, timestamp }: Location.LocationObject): Fix {
   return {

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Turbine } from '@turmlog/contract';
 
 import type { PaidFeature } from './billing';
 import type { Bounds } from './map';
@@ -21,6 +22,10 @@ export type StackParams = {
   Turbine: { turbineId: string };
   Forecast: { turbineId: string };
   Nearby: { turbineId: string };
+  SiteNotes: { turbine: Turbine };
+  FarmPlan: { turbine: Turbine };
+  Emergency: { turbine?: Turbine };
+  EmergencyTurbine: undefined;
   NewJob: { turbineId?: string };
   EditJob: { jobId: string };
   Job: { jobId: string };

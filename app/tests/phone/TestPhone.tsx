@@ -6,6 +6,7 @@ import type { Turbine } from '@turmlog/contract';
 import { memoryPreferences } from './memoryPreferences';
 import { TestCamera } from './TestCamera';
 import { TestDayPicker, TestDialogs } from './TestDialogs';
+import { TestLocation } from './TestLocation';
 import { TestMap } from './TestMap';
 import { TestPrinter } from './TestPrinter';
 import { TestServer } from './TestServer';
@@ -16,7 +17,6 @@ import { MemoryFiles } from '../../../dev/stand-ins/MemoryFiles';
 import { samplePublisher } from '../../../dev/stand-ins/samplePublisher';
 import { App } from '../../src/App';
 import type { PictureSize } from '../../src/types/camera';
-import type { Fix, NoFix } from '../../src/types/location';
 import type { Services } from '../../src/types/services';
 import { openEmptyDatabases, syncWith } from '../fixtures/directory';
 import { aTurbine } from '../fixtures/turbine';
@@ -26,8 +26,9 @@ type Databases = Pick<Services, 'directoryDb' | 'workDb'>;
 /** All that outlives the app: the phone's storage and surroundings, and the server. */
 export class TestPhone {
   language = 'en';
-  position: Fix | NoFix | Promise<never> = 'unavailable';
+
   connectionListener: (isOnline: boolean) => void = () => undefined;
+  readonly location = new TestLocation();
   readonly billing = new FakeBilling();
   readonly preferences = memoryPreferences();
   readonly files = new MemoryFiles();
@@ -73,7 +74,7 @@ export class TestPhone {
       billing: this.billing,
       publisher: samplePublisher,
       preferences: this.preferences,
-      location: { locate: () => Promise.resolve(this.position) },
+      location: this.location,
       links: this.links,
       files: this.files,
       camera: this.camera,

@@ -1,6 +1,7 @@
 import { billing } from './billing';
 import { common } from './common';
 import { directory } from './directory';
+import { emergency } from './emergency';
 import { forecast } from './forecast';
 import { jobs } from './jobs';
 import { lmra } from './lmra';
@@ -11,6 +12,7 @@ import { photos } from './photos';
 import { questions } from './questions';
 import { report } from './report';
 import { settings } from './settings';
+import { site } from './site';
 import { torque } from './torque';
 import { turbine } from './turbine';
 import { weather } from './weather';
@@ -32,6 +34,8 @@ function collect(language: Language) {
     ...torque[language],
     ...nearby[language],
     ...news[language],
+    ...emergency[language],
+    ...site[language],
     ...settings[language],
     ...billing[language],
   };

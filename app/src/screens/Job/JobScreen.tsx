@@ -13,15 +13,19 @@ import { WithJob } from './WithJob';
 import { BackHeader } from '../../components/BackHeader';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScrollBody } from '../../components/Screen';
+import { useJob } from '../../hooks/useJobs';
 import type { ScreenProps } from '../../types/navigation';
+import { EmergencyPill } from '../Frame/EmergencyPill';
 
 export function JobScreen({ navigation, route }: ScreenProps<'Job'>): ReactElement {
   const { t } = useTranslation();
   const { jobId } = route.params;
+  const turbine = useJob(jobId).data?.turbine;
 
   return (
     <Screen>
       <BackHeader onBack={() => navigation.goBack()}>
+        <EmergencyPill turbine={turbine} />
         <IconButton
           icon="pencil-outline"
           label={t('jobs.edit')}

@@ -51,7 +51,7 @@ export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): Reac
         onBack={() => navigation.goBack()}
       />
       {turbineId === null ? (
-        <TurbinePicker onPick={setTurbineId} />
+        <TurbinePicker onPick={({ id }) => setTurbineId(id)} />
       ) : (
         <WithTurbine turbineId={turbineId}>
           {(turbine) => (

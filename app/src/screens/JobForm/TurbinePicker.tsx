@@ -1,3 +1,4 @@
+import type { Turbine } from '@turmlog/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +12,7 @@ import { useFavorites } from '../../hooks/useFavorites';
 import { useTurbineSearch } from '../../hooks/useTurbineSearch';
 import { Results } from '../Search/Results';
 
-export function TurbinePicker({ onPick }: { onPick: (turbineId: string) => void }): ReactElement {
+export function TurbinePicker({ onPick }: { onPick: (turbine: Turbine) => void }): ReactElement {
   const [text, setText] = useState('');
   const search = useTurbineSearch(text);
   const isSearching = text.trim() !== '' && search.data?.term !== '';
@@ -20,7 +21,7 @@ export function TurbinePicker({ onPick }: { onPick: (turbineId: string) => void 
     <>
       <SearchField value={text} onChange={setText} />
       {isSearching ? (
-        <Results search={search} onOpen={(id) => onPick(id)} />
+        <Results search={search} onOpen={(turbine) => onPick(turbine)} />
       ) : (
         <Favorites onPick={onPick} />
       )}
@@ -28,7 +29,7 @@ export function TurbinePicker({ onPick }: { onPick: (turbineId: string) => void 
   );
 }
 
-function Favorites({ onPick }: { onPick: (turbineId: string) => void }): ReactElement {
+function Favorites({ onPick }: { onPick: (turbine: Turbine) => void }): ReactElement {
   const { t } = useTranslation();
   const favorites = useFavorites().data?.filter(({ isRegistered }) => isRegistered) ?? [];
 
@@ -48,7 +49,7 @@ function Favorites({ onPick }: { onPick: (turbineId: string) => void }): ReactEl
         data={favorites}
         keyExtractor={({ turbine }) => turbine.id}
         renderItem={({ item: { turbine } }) => (
-          <TurbineRow turbine={turbine} onPress={() => onPick(turbine.id)} />
+          <TurbineRow turbine={turbine} onPress={() => onPick(turbine)} />
         )}
       />
     </>

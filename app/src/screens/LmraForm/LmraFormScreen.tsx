@@ -9,6 +9,7 @@ import { useJob } from '../../hooks/useJobs';
 import { useSavedLmraDraft } from '../../hooks/useLmraDraft';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { ScreenProps } from '../../types/navigation';
+import { EmergencyPill } from '../Frame/EmergencyPill';
 
 export function LmraFormScreen({ navigation, route }: ScreenProps<'LmraForm'>): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +23,9 @@ export function LmraFormScreen({ navigation, route }: ScreenProps<'LmraForm'>): 
         title={t('lmra.title')}
         subtitle={job ? nameAndSite(job.turbine) : undefined}
         onBack={() => navigation.goBack()}
-      />
+      >
+        <EmergencyPill turbine={job?.turbine} />
+      </BackHeader>
       <Loaded query={savedDraft}>
         {(saved) =>
           job && (

@@ -18,6 +18,7 @@ import { useNow } from '../../hooks/useNow';
 import { nameAndSite } from '../../rules/turbineLabels';
 import { useScheme } from '../../theme/colors';
 import type { ScreenProps } from '../../types/navigation';
+import { EmergencyPill } from '../Frame/EmergencyPill';
 
 export function LmraRecordScreen({ navigation, route }: ScreenProps<'LmraRecord'>): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +39,9 @@ export function LmraRecordScreen({ navigation, route }: ScreenProps<'LmraRecord'
         subtitle={job ? nameAndSite(job.turbine) : undefined}
         color={color}
         onBack={() => navigation.goBack()}
-      />
+      >
+        <EmergencyPill turbine={job?.turbine} />
+      </BackHeader>
       <Column grow background="background">
         {lmra && (
           <ScrollView bounces={false}>

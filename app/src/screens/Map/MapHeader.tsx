@@ -6,6 +6,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Column } from '../../components/Layout';
 import { useColors } from '../../theme/colors';
 import { size } from '../../theme/metrics';
+import { EmergencyPill } from '../Frame/EmergencyPill';
 import { TabHeader } from '../Frame/TabHeader';
 import { SharedFilterBar } from '../Manufacturers/SharedFilterBar';
 
@@ -25,7 +26,9 @@ export function MapHeader({ children }: PropsWithChildren): ReactElement {
         </Defs>
         <Rect width="100%" height="100%" fill="url(#veil)" />
       </Svg>
-      <TabHeader tab="Map" />
+      <TabHeader tab="Map">
+        <EmergencyPill />
+      </TabHeader>
       <SharedFilterBar />
       {children}
     </Column>

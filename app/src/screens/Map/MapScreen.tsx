@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MapControls } from './MapControls';
@@ -7,13 +7,17 @@ import { MarkersNotice } from './MarkersNotice';
 import { TurbineCard } from './TurbineCard';
 import { usePins } from './usePins';
 import { Column } from '../../components/Layout';
+import { useFilters } from '../../contexts/FiltersContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useLocate } from '../../hooks/useLocate';
+import { useNearestTurbines } from '../../hooks/useNearestTurbines';
 import { useMarkers } from '../../hooks/useTurbines';
 import { around, GERMANY, zoomCanSplit, zoomedBy, zoomedInto } from '../../rules/map/viewport';
 import type { MapMarker, Viewport } from '../../types/map';
 import type { MapHandle } from '../../types/mapView';
 import type { TabScreenProps } from '../../types/navigation';
+
+const NEAREST = { radiusM: 100_000, most: 1 };
 
 export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
   const { MapView } = useServices();
@@ -23,10 +27,17 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
   const markers = useMarkers(viewport);
   const locate = useLocate();
 
+  const ownPosition = typeof locate.data === 'object' ? locate.data : null;
+
+  const [offersNearest, setOffersNearest] = useState(false);
+  const [nearest] =
+    useNearestTurbines(offersNearest ? ownPosition : null, { ...NEAREST, filters: useFilters() })
+      .data ?? [];
+
   const pins = usePins({
     markers: markers.data ?? [],
-    chosenId,
-    ownPosition: typeof locate.data === 'object' ? locate.data : null,
+    chosenId: nearest?.id ?? chosenId,
+    ownPosition,
     onPress: pressMarker,
   });
 
@@ -35,8 +46,15 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
     ?.filter((marker) => marker.kind === 'turbine')
     .find((marker) => marker.turbineId === chosenId);
 
+  const cardId = nearest?.id ?? chosen?.turbineId;
+
+  function choose(turbineId: string | null): void {
+    setChosenId(turbineId);
+    setOffersNearest(false);
+  }
+
   function pressMarker(marker: MapMarker): void {
-    if (marker.kind === 'turbine') setChosenId(marker.turbineId);
+    if (marker.kind === 'turbine') choose(marker.turbineId);
     else if (viewport && zoomCanSplit(marker)) map.current?.show(zoomedInto(marker, viewport));
     else navigation.navigate('SharedPosition', { bounds: marker.bounds });
   }
@@ -46,6 +64,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
   }
 
   function showOwnPosition(): void {
+    setOffersNearest(true);
     locate.mutate(undefined, {
       onSuccess: (fix) => {
         if (fix !== 'unavailable') map.current?.show(fix === 'denied' ? GERMANY : around(fix));
@@ -60,17 +79,18 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
         initialBounds={GERMANY}
         pins={pins}
         onViewportChange={setViewport}
-        onPress={() => setChosenId(null)}
+        onPress={() => choose(null)}
       />
       <MapHeader>
         <MarkersNotice markers={markers} />
       </MapHeader>
       <Column gap="m" paddingX="l" style={styles.bottom}>
         <MapControls isLocating={locate.isPending} onZoom={zoom} onLocate={showOwnPosition} />
-        {chosen && (
+        {cardId !== undefined && (
           <TurbineCard
-            turbineId={chosen.turbineId}
-            onPress={() => navigation.navigate('Turbine', { turbineId: chosen.turbineId })}
+            turbineId={cardId}
+            nearestTo={nearest ? ownPosition : null}
+            onPress={() => navigation.navigate('Turbine', { turbineId: cardId })}
           />
         )}
       </Column>

@@ -1,3 +1,4 @@
+import type { Position } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 
 import { Icon } from '../../components/Icon';
@@ -7,16 +8,19 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { TurbineDrawing } from '../../components/TurbineDrawing';
 import { useTurbine } from '../../hooks/useTurbines';
-import { useFormat } from '../../i18n/LocaleProvider';
+import { useWording } from '../../i18n/LocaleProvider';
+import { wayTo } from '../../i18n/positionFacts';
 import { dotted, makeOf, siteOf } from '../../rules/turbineLabels';
 
 interface Props {
   turbineId: string;
+  /** Set when the card offers the turbine as the nearest one. */
+  nearestTo: Position | null;
   onPress: () => void;
 }
 
-export function TurbineCard({ turbineId, onPress }: Props): ReactElement | null {
-  const format = useFormat();
+export function TurbineCard({ turbineId, nearestTo, onPress }: Props): ReactElement | null {
+  const { t, format } = useWording();
   const { data: turbine } = useTurbine(turbineId);
   if (!turbine) return null;
 
@@ -28,6 +32,11 @@ export function TurbineCard({ turbineId, onPress }: Props): ReactElement | null 
           <TurbineDrawing hubHeight={54} rotorRadius={25} />
         </Column>
         <Column grow paddingY="m">
+          {nearestTo && (
+            <Text variant="small" weight="semibold" color="panelAccent">
+              {dotted(t('map.nearest'), wayTo(nearestTo, turbine, format))}
+            </Text>
+          )}
           <Row wrap gap="s" style={{ rowGap: 0 }}>
             <Text variant="heading" color="onPanel" numberOfLines={2}>
               {turbine.name}

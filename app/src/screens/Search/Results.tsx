@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { Turbine } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,7 @@ import type { TurbineSearch } from '../../hooks/useTurbineSearch';
 
 interface Props {
   search: UseQueryResult<TurbineSearch>;
-  onOpen: (turbineId: string, query: string) => void;
+  onOpen: (turbine: Turbine, query: string) => void;
 }
 
 export function Results({ search, onOpen }: Props): ReactElement {
@@ -21,7 +22,7 @@ export function Results({ search, onOpen }: Props): ReactElement {
 
   return (
     <Loaded query={search}>
-      {({ term, turbines, capped, hiddenByFilters }) => (
+      {({ term, near, turbines, capped, hiddenByFilters }) => (
         <>
           {hiddenByFilters > 0 && <HiddenByFilters count={hiddenByFilters} />}
           {turbines.length === 0 ? (
@@ -32,7 +33,7 @@ export function Results({ search, onOpen }: Props): ReactElement {
             />
           ) : (
             <>
-              <Summary count={turbines.length} capped={capped} />
+              <Summary count={turbines.length} capped={capped} isByDistance={near !== null} />
               <Divider />
               <RowList
                 // New results start at the top.
@@ -40,7 +41,12 @@ export function Results({ search, onOpen }: Props): ReactElement {
                 data={turbines}
                 keyExtractor={(turbine) => turbine.id}
                 renderItem={({ item }) => (
-                  <TurbineRow turbine={item} term={term} onPress={() => onOpen(item.id, term)} />
+                  <TurbineRow
+                    turbine={item}
+                    term={term}
+                    seenFrom={near}
+                    onPress={() => onOpen(item, term)}
+                  />
                 )}
               />
             </>
@@ -51,7 +57,13 @@ export function Results({ search, onOpen }: Props): ReactElement {
   );
 }
 
-function Summary({ count, capped }: { count: number; capped: boolean }): ReactElement {
+interface SummaryProps {
+  count: number;
+  capped: boolean;
+  isByDistance: boolean;
+}
+
+function Summary({ count, capped, isByDistance }: SummaryProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -60,7 +72,9 @@ function Summary({ count, capped }: { count: number; capped: boolean }): ReactEl
         {capped ? t('search.capped', { cap: count }) : t('search.count', { count })}
       </Text>
       <Text variant="caption" color="textMuted">
-        {t(capped ? 'search.cappedHint' : 'search.bestFirst')}
+        {isByDistance
+          ? t('search.nearestFirst')
+          : t(capped ? 'search.cappedHint' : 'search.bestFirst')}
       </Text>
     </Row>
   );

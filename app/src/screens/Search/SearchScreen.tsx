@@ -28,7 +28,11 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>): ReactEle
       <TabHeader tab="Search" />
       <SearchField value={text} onChange={setText} />
       <SharedFilterBar />
-      {showsHistory ? <History onOpen={open} /> : <Results search={search} onOpen={open} />}
+      {showsHistory ? (
+        <History onOpen={open} />
+      ) : (
+        <Results search={search} onOpen={({ id }, query) => open(id, query)} />
+      )}
     </Screen>
   );
 }

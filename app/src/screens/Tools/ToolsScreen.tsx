@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmergencyRow } from './EmergencyRow';
 import { NewsCard } from './NewsCard';
 import { NewsHeading } from './NewsHeading';
 import { TorqueCard } from './TorqueCard';
@@ -28,6 +29,7 @@ export function ToolsScreen(): ReactElement {
         ListHeaderComponent={
           <Column gap="s" paddingX="l">
             <TorqueCard />
+            <EmergencyRow />
             <NewsHeading fetchedAt={saved?.fetchedAt} isLoading={isLoading} onRefresh={refresh} />
           </Column>
         }

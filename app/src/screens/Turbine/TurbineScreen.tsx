@@ -7,6 +7,7 @@ import { CurrentWeather } from './CurrentWeather';
 import { Facts } from './Facts';
 import { FavoriteStar } from './FavoriteStar';
 import { Heading } from './Heading';
+import { SiteNotesCard } from './SiteNotesCard';
 import { TurbineJobs } from './TurbineJobs';
 import { Whereabouts } from './Whereabouts';
 import { WithTurbine } from './WithTurbine';
@@ -16,28 +17,41 @@ import { Notice } from '../../components/Notice';
 import { OsmCredit } from '../../components/OsmCredit';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { SmallPrint } from '../../components/SmallPrint';
+import { TextButton } from '../../components/TextButton';
 import { useAddress } from '../../hooks/useAddress';
 import { useLinks } from '../../hooks/useLinks';
+import { useTurbine } from '../../hooks/useTurbines';
 import type { ScreenProps } from '../../types/navigation';
+import { EmergencyPill } from '../Frame/EmergencyPill';
 
 export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): ReactElement {
   const { t } = useTranslation();
   const { turbineId } = route.params;
+  const registered = useTurbine(turbineId).data ?? undefined;
 
   return (
     <Screen>
       <BackHeader onBack={() => navigation.goBack()}>
+        {registered && (
+          <TextButton
+            icon="map-marker-radius-outline"
+            label={t('plan.title')}
+            onPress={() => navigation.navigate('FarmPlan', { turbine: registered })}
+          />
+        )}
+        <EmergencyPill turbine={registered} />
         <FavoriteStar turbineId={turbineId} />
       </BackHeader>
       <WithTurbine turbineId={turbineId}>
         {(turbine) => (
-          <ScrollBody>
+          <ScrollBody key={turbineId}>
             <Heading turbine={turbine} />
             {turbine.temporarilyShutDown && <Notice tone="caution" title={t('turbine.shutDown')} />}
             <CurrentWeather turbine={turbine} />
             <Actions turbine={turbine} />
             <Facts turbine={turbine} />
             <Whereabouts turbine={turbine} />
+            <SiteNotesCard turbine={turbine} />
             <TurbineJobs turbineId={turbineId} />
             <Credits turbine={turbine} />
           </ScrollBody>

@@ -1,7 +1,8 @@
-import type { Turbine } from '@turmlog/contract';
+import type { Position, Turbine } from '@turmlog/contract';
 
 import { filterParams, PASSES_FILTERS } from './filters';
-import { type Bind, matchesSql, rankSql } from './searchSql';
+import { NEARNESS, nearnessParams } from './nearest';
+import { matchesSql, rankSql, type Bind } from './searchSql';
 import { NATURAL_ORDER, selectTurbines } from './turbines';
 import { isFiltering } from '../../rules/filters';
 import { SEARCH_CAP } from '../../rules/search/cap';
@@ -13,11 +14,12 @@ export async function searchTurbines(
   db: SqlReader,
   text: string,
   filters: Filters,
+  near: Position | null = null,
 ): Promise<SearchResult> {
   const query = parseQuery(text);
   if (query === null) return { turbines: [], capped: false, hiddenByFilters: 0 };
 
-  const best = await findBest(db, query, filters);
+  const best = await findBest(db, query, filters, near);
 
   return {
     turbines: best.slice(0, SEARCH_CAP),
@@ -27,12 +29,17 @@ export async function searchTurbines(
 }
 
 /** One more than the cap, which tells that there are more. */
-function findBest(db: SqlReader, query: SearchQuery, filters: Filters): Promise<Turbine[]> {
-  const params = filterParams(filters);
+function findBest(
+  db: SqlReader,
+  query: SearchQuery,
+  filters: Filters,
+  near: Position | null,
+): Promise<Turbine[]> {
+  const params = { ...filterParams(filters), ...(near && nearnessParams(near)) };
   const bind = bindInto(params);
   const clauses = `
     WHERE ${matchesSql(query, bind)} AND ${PASSES_FILTERS}
-    ORDER BY ${rankSql(query, bind)}, ${NATURAL_ORDER}
+    ORDER BY ${rankSql(query, bind, near && NEARNESS)}, ${NATURAL_ORDER}
     LIMIT ${SEARCH_CAP + 1}`;
 
   return selectTurbines(db, clauses, params);

@@ -16,7 +16,7 @@ export function matchesSql(query: SearchQuery, bind: Bind): string {
 }
 
 /** The keys of ORDER BY. Each one only breaks the ties of those before it. */
-export function rankSql({ words }: SearchQuery, bind: Bind): string {
+export function rankSql({ words }: SearchQuery, bind: Bind, nearness: string | null): string {
   const distinct = [...new Set(words)];
   const phrase = bind(spaced(words));
 
@@ -27,8 +27,7 @@ export function rankSql({ words }: SearchQuery, bind: Bind): string {
   const wholeWordsOfName = distinct.map((word) => isWordOf('nameWords', word, bind)).join(' + ');
   const typedInFull = (column: string) => `(instr(${phrase}, ${column}) > 0) * length(${column})`;
 
-  return [
-    isExactName,
+  const lesserMatches = [
     isNamePrefix,
     wholeWords,
     `${typedInFull('nameWords')} + ${typedInFull('farmWords')}`,
@@ -36,6 +35,10 @@ export function rankSql({ words }: SearchQuery, bind: Bind): string {
   ]
     .map((key) => `${key} DESC`)
     .join(', ');
+  if (nearness === null) return `${isExactName} DESC, ${lesserMatches}`;
+
+  // Among turbines of the very name that was typed, nothing counts but the distance.
+  return `${isExactName} DESC, iif(${isExactName}, ${nearness}, 0), ${lesserMatches}, ${nearness}`;
 }
 
 function matchesTerm({ kind, words }: SearchTerm, bind: Bind): string {

@@ -78,4 +78,12 @@ export const workMigrations: string[] = [
      chart TEXT NOT NULL,
      updatedAt TEXT NOT NULL
    );`,
+
+  `CREATE TABLE siteNotes (
+     turbineId TEXT NOT NULL,
+     field TEXT NOT NULL,
+     text TEXT NOT NULL,
+     updatedAt TEXT NOT NULL,
+     PRIMARY KEY (turbineId, field)
+   );`,
 ];

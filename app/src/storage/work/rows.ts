@@ -5,11 +5,24 @@ type Columns = Record<string, SqlValue>;
 
 type Table = 'jobs' | 'photos' | 'lmras' | 'reports';
 
-export async function insertRow(transaction: SqlDriver, table: Table, row: Columns): Promise<void> {
+export function insertRow(transaction: SqlDriver, table: Table, row: Columns): Promise<void> {
+  return writeRow(transaction, `INSERT INTO ${table}`, row);
+}
+
+/** Only for tables that no other refers to, since replacing deletes the old row. */
+export function replaceRow(
+  transaction: SqlDriver,
+  table: 'siteNotes' | 'wrenches',
+  row: Columns,
+): Promise<void> {
+  return writeRow(transaction, `REPLACE INTO ${table}`, row);
+}
+
+async function writeRow(transaction: SqlDriver, command: string, row: Columns): Promise<void> {
   const names = Object.keys(row);
 
   await transaction.runAsync(
-    `INSERT INTO ${table} (${names.join()}) VALUES (${names.map(() => '?').join()})`,
+    `${command} (${names.join()}) VALUES (${names.map(() => '?').join()})`,
     Object.values(row),
   );
 }

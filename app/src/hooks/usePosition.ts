@@ -1,0 +1,80 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { Position } from '@turmlog/contract';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { queryKeys } from './queryKeys';
+import { useLinks } from './useLinks';
+import { useServices } from '../contexts/ServicesContext';
+import { HOUR_MS, isWithinLast } from '../rules/time';
+import type { Fix, NoFix } from '../types/location';
+
+/** An older position is probably the hotel's. */
+const KNOWN_FOR_MS = HOUR_MS;
+
+export interface LivePosition {
+  /** The latest, however old. */
+  fix: Fix | null;
+  /** Why no newer one is coming. */
+  problem: NoFix | null;
+  allow: () => void;
+}
+
+/** Follows the phone while the screen shows. No question covers the screen until `allow` is called. */
+export function useLivePosition(): LivePosition {
+  const { location } = useServices();
+  const { openSystemSettings } = useLinks();
+  const isFocused = useIsFocused();
+  const [fix, setFix] = useState<Fix | null>(null);
+  const [problem, setProblem] = useState<NoFix | null>(null);
+  const [attempt, setAttempt] = useState(0);
+
+  // The user may come back from the system's settings with the location switched on.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') setAttempt((count) => count + 1);
+    });
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+
+    // Inside a steel tower the last known position is the only one.
+    void location.lastKnown().then((known) => setFix((current) => current ?? known));
+
+    return location.watch((report) => {
+      if (typeof report === 'object') setFix(report);
+      setProblem(typeof report === 'object' ? null : report);
+    });
+  }, [location, isFocused, attempt]);
+
+  async function allow(): Promise<void> {
+    if ((await location.askPermission()) === 'blocked') openSystemSettings();
+
+    setProblem(null);
+    setAttempt((count) => count + 1);
+  }
+
+  return { fix, problem, allow: () => void allow() };
+}
+
+/** A recent position that the phone already has. */
+export function useKnownPosition(): Position | null {
+  const { location, now } = useServices();
+
+  const { data = null } = useQuery({
+    queryKey: queryKeys.knownPosition,
+    queryFn: async () => {
+      const fix = await location.lastKnown();
+
+      return fix && isWithinLast(KNOWN_FOR_MS, fix.at, now())
+        ? { lat: fix.lat, lon: fix.lon }
+        : null;
+    },
+    enabled: useIsFocused(),
+    staleTime: 0,
+  });
+  return data;
+}

@@ -1,0 +1,18 @@
+import type { Position } from '@turmlog/contract';
+
+import type { Format, Wording } from './createLocale';
+import { bearingDeg, distanceM } from '../rules/geo';
+import type { Fix } from '../types/location';
+
+/** "±5 m, 2 min ago" */
+export function fixQuality({ accuracyM, at }: Fix, now: Date, { t, format }: Wording): string {
+  const accuracy =
+    accuracyM === null ? t('position.accuracyUnknown') : `±${format.distance(accuracyM)}`;
+
+  return `${accuracy}, ${format.age(at, now)}`;
+}
+
+/** "460 m NE" */
+export function wayTo(from: Position, to: Position, format: Format): string {
+  return `${format.distance(distanceM(from, to))} ${format.direction(bearingDeg(from, to))}`;
+}

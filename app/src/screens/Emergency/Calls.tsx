@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card';
+import { FactRow } from '../../components/FactRow';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useLinks } from '../../hooks/useLinks';
+import { dialable } from '../../rules/phoneNumber';
+import { size } from '../../theme/metrics';
+
+interface Props {
+  controlRoom: string;
+  isOffshore: boolean;
+}
+
+/** At sea the farm's control room runs the rescue, so it comes first. */
+export function Calls({ controlRoom, isOffshore }: Props): ReactElement {
+  const { t } = useTranslation();
+  const controlRoomCall = controlRoom !== '' && <ControlRoomCall number={controlRoom} />;
+
+  return isOffshore ? (
+    <Column gap="s">
+      <Notice tone="caution" title={t('emergency.offshore')} detail={t('emergency.offshoreHint')} />
+      {controlRoomCall}
+      <Call112 />
+    </Column>
+  ) : (
+    <Column gap="s">
+      <Call112 />
+      {controlRoomCall}
+    </Column>
+  );
+}
+
+function Call112(): ReactElement {
+  const { t } = useTranslation();
+  const { dial } = useLinks();
+
+  return (
+    <Touchable
+      aria-label={t('emergency.call')}
+      background="stop"
+      corners="card"
+      style={{ minHeight: size.tile }}
+      onPress={() => dial('112')}
+    >
+      <Row justify="center" gap="m" padding="s">
+        <Icon name="phone" color="onStop" size="header" />
+        <Text variant="title" color="onStop">
+          {t('emergency.call')}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+/** A note that is not clearly one number still shows, to be dialled by hand. */
+function ControlRoomCall({ number }: { number: string }): ReactElement {
+  const { t } = useTranslation();
+  const { dial } = useLinks();
+  const toDial = dialable(number);
+
+  if (toDial === null) {
+    return (
+      <Card>
+        <FactRow facts={[{ label: t('siteNotes.fields.controlRoom'), value: number }]} />
+      </Card>
+    );
+  }
+
+  return (
+    <Touchable
+      aria-label={t('siteNotes.callControlRoom')}
+      background="surface"
+      border="outline"
+      corners="control"
+      style={{ minHeight: size.answer }}
+      onPress={() => dial(toDial)}
+    >
+      <Row wrap justify="space-between" gap="s" paddingX="l" paddingY="s">
+        <Row gap="s">
+          <Icon name="headset" />
+          <Text variant="label">{t('emergency.controlRoom')}</Text>
+        </Row>
+        <Text>{number}</Text>
+      </Row>
+    </Touchable>
+  );
+}

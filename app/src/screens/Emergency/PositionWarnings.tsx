@@ -1,0 +1,35 @@
+import type { Turbine } from '@turmlog/contract';
+import type { ReactElement } from 'react';
+
+import { Notice } from '../../components/Notice';
+import { useNow } from '../../hooks/useNow';
+import { useWording } from '../../i18n/LocaleProvider';
+import { isOldFix, worryingGapM } from '../../rules/emergency';
+import type { Fix } from '../../types/location';
+
+interface Props {
+  turbine: Turbine | undefined;
+  fix: Fix | null;
+}
+
+export function PositionWarnings({ turbine, fix }: Props): ReactElement | null {
+  const { t, format } = useWording();
+  const now = useNow();
+  if (fix === null) return null;
+
+  const gapM = turbine ? worryingGapM(turbine, fix) : null;
+  const oldFix = isOldFix(fix, now)
+    ? t('emergency.oldFix', { age: format.age(fix.at, now) })
+    : null;
+
+  if (gapM !== null) {
+    return (
+      <Notice
+        tone="caution"
+        title={t('emergency.apart', { distance: format.distance(gapM) })}
+        detail={oldFix ?? t('emergency.apartHint')}
+      />
+    );
+  }
+  return oldFix !== null && !turbine ? <Notice tone="caution" title={oldFix} /> : null;
+}

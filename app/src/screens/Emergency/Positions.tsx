@@ -1,0 +1,45 @@
+import type { Turbine } from '@turmlog/contract';
+import type { ReactElement } from 'react';
+
+import { ActionRow } from '../../components/ActionRow';
+import { ListCard } from '../../components/Card';
+import { FactRow } from '../../components/FactRow';
+import { useNow } from '../../hooks/useNow';
+import type { LivePosition } from '../../hooks/usePosition';
+import { useWording } from '../../i18n/LocaleProvider';
+import { fixQuality } from '../../i18n/positionFacts';
+import { turbineFacts } from '../../i18n/turbineFacts';
+
+interface Props {
+  turbine?: Turbine;
+  access?: string;
+  position: LivePosition;
+}
+
+/** The register's position and the phone's stand apart, since either can be wrong. */
+export function Positions({ turbine, access, position }: Props): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  const now = useNow();
+  const { fix, problem, allow } = position;
+
+  const phone = fix
+    ? {
+        label: t('emergency.phoneFix', { quality: fixQuality(fix, now, wording) }),
+        value: format.coordinates(fix),
+      }
+    : { label: t('emergency.phone'), value: t(`position.${problem ?? 'searching'}`) };
+
+  return (
+    <ListCard>
+      {turbine && <FactRow facts={[turbineFacts(turbine, t, format).coordinates]} />}
+      <FactRow facts={[phone]} />
+      {problem === 'denied' && (
+        <ActionRow kind="acts" icon="crosshairs-gps" title={t('position.allow')} onPress={allow} />
+      )}
+      {turbine && (
+        <FactRow facts={[{ label: t('siteNotes.fields.access'), value: access || null }]} />
+      )}
+    </ListCard>
+  );
+}

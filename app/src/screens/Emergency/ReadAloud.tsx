@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Panel } from '../../components/Card';
+import { IconLine } from '../../components/IconLine';
+import { Column, Divider, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { createLocale } from '../../i18n/createLocale';
+import { callText, type CallText, type Emergency } from '../../i18n/emergencyCall';
+import { useIsCramped } from '../../theme/useIsCramped';
+
+const inGerman = createLocale('de', 'metric').translator.t;
+const LABEL_WIDTH = 96;
+
+/** The dispatcher speaks German, so the text is always there in German too. */
+export function ReadAloud(emergency: Emergency): ReactElement {
+  const { t, i18n } = useTranslation();
+  const isGerman = i18n.language === 'de';
+
+  return (
+    <Panel>
+      <Script title={t('emergency.readAloud')} text={callText(emergency, inGerman)} />
+      {!isGerman && (
+        <>
+          <Divider color="panelLine" />
+          <Script title={t('emergency.translation')} text={callText(emergency, t)} />
+        </>
+      )}
+      <Column background="panelRaised" paddingX="xl" paddingY="m">
+        <Text variant="caption" color="onPanel">
+          {t('emergency.then')}
+        </Text>
+      </Column>
+    </Panel>
+  );
+}
+
+function Script({ title, text }: { title: string; text: CallText }): ReactElement {
+  const { t } = useTranslation();
+  const Line = useIsCramped() ? Column : Row;
+
+  return (
+    <Column gap="s" paddingX="xl" paddingY="l">
+      <IconLine icon="account-voice" color="onPanelMuted">
+        {title}
+      </IconLine>
+      <Text color="onPanel">{text.opening}</Text>
+      <Column gap="hair">
+        {text.facts.map(({ label, value }, index) => (
+          <Line key={label} accessible align="baseline" gap="hair">
+            <Text
+              variant="caption"
+              color="onPanel"
+              style={{ minWidth: LABEL_WIDTH, flexShrink: 0 }}
+            >
+              {label}
+            </Text>
+            {value === null ? (
+              <Text variant="label" color="panelCaution">
+                {t('emergency.noTowerId')}
+              </Text>
+            ) : (
+              <Text variant={index === 0 ? 'title' : 'label'} color="panelAccent">
+                {value}
+              </Text>
+            )}
+          </Line>
+        ))}
+      </Column>
+      <Text color="onPanel">{text.request}</Text>
+    </Column>
+  );
+}

@@ -1,0 +1,118 @@
+import type { Turbine } from '@turmlog/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../../components/Button';
+import { Panel } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { StatusLabel } from '../../components/StatusLabel';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { useLinks } from '../../hooks/useLinks';
+import { useNow } from '../../hooks/useNow';
+import type { LivePosition } from '../../hooks/usePosition';
+import { useWording } from '../../i18n/LocaleProvider';
+import { fixQuality } from '../../i18n/positionFacts';
+import { isOldFix } from '../../rules/emergency';
+import { bearingDeg, distanceM } from '../../rules/geo';
+import { radius, size, space } from '../../theme/metrics';
+import { useIsCramped } from '../../theme/useIsCramped';
+import type { Fix } from '../../types/location';
+
+const DIAL = 52;
+
+interface Props {
+  turbine: Turbine;
+  position: LivePosition;
+  onDetails: () => void;
+}
+
+export function ChosenCard({ turbine, position, onDetails }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { openDirections } = useLinks();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Column background="surface" paddingX="l" style={{ paddingBottom: bottom + space.s }}>
+      <Panel gap="s" paddingX="l" paddingY="m">
+        <Row justify="space-between" gap="s">
+          <Text role="heading" variant="label" color="onPanel" numberOfLines={2}>
+            {turbine.name}
+          </Text>
+          <StatusLabel status={turbine.status} on="panel" />
+        </Row>
+        <Column justify="center" style={{ minHeight: size.control }}>
+          {position.fix ? <Way fix={position.fix} turbine={turbine} /> : <NoWay {...position} />}
+        </Column>
+        <Row gap="s">
+          <Button grow look="onPanel" label={t('plan.details')} onPress={onDetails} />
+          {!turbine.offshore && (
+            <Button
+              grow
+              look="soft"
+              label={t('turbine.navigate')}
+              onPress={() => openDirections(turbine)}
+            />
+          )}
+        </Row>
+      </Panel>
+    </Column>
+  );
+}
+
+/** The arrow is drawn like the plan, with north up. It is not a compass. */
+function Way({ fix, turbine }: { fix: Fix; turbine: Turbine }): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  const now = useNow();
+  const isCramped = useIsCramped();
+  const bearing = bearingDeg(fix, turbine);
+
+  return (
+    <Row accessible gap="m">
+      {!isCramped && (
+        <Column
+          background="panelRaised"
+          align="center"
+          justify="center"
+          style={{
+            width: DIAL,
+            height: DIAL,
+            borderRadius: radius.full,
+            transform: [{ rotate: `${bearing}deg` }],
+          }}
+        >
+          <Icon name="navigation" color="panelAccent" size="header" />
+        </Column>
+      )}
+      <Column grow>
+        <Row wrap align="baseline" style={{ columnGap: space.s }}>
+          <Text variant="title" color="onPanel">
+            {format.distance(distanceM(fix, turbine))}
+          </Text>
+          <Text color="onPanelMuted">{`${format.direction(bearing)} ${bearing}°`}</Text>
+        </Row>
+        <Text variant="small" color={isOldFix(fix, now) ? 'panelCaution' : 'onPanelMuted'}>
+          {t('plan.gps', { quality: fixQuality(fix, now, wording) })}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+function NoWay({ problem, allow }: LivePosition): ReactElement {
+  const { t } = useTranslation();
+
+  return problem === 'denied' ? (
+    <TextButton
+      icon="crosshairs-gps"
+      color="panelAccent"
+      label={t('position.allow')}
+      onPress={allow}
+    />
+  ) : (
+    <Text color="onPanelMuted">{t(`position.${problem ?? 'searching'}`)}</Text>
+  );
+}

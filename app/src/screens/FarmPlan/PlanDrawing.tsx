@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+
+import { SpotDrawing } from './SpotDrawing';
+import { CanvasText } from '../../components/CanvasText';
+import type { Spot } from '../../rules/plan/spots';
+import type { Offset } from '../../rules/plan/view';
+import { useColors } from '../../theme/colors';
+import type { Size } from '../../types/map';
+
+const GRID_PT = 56;
+
+interface Props {
+  size: Size;
+  metresPerPt: number;
+  originAt: Offset;
+  spots: Spot[];
+  chosenId: string;
+  /** From the phone to the chosen turbine. */
+  way: { from: Offset; to: Offset } | null;
+}
+
+export function PlanDrawing({
+  size,
+  metresPerPt,
+  originAt,
+  spots,
+  chosenId,
+  way,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+
+  return (
+    <Svg aria-hidden width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
+      <Path d={gridPath(originAt, size)} stroke={colors.divider} strokeOpacity={0.5} />
+      {spots.map(({ x, y, turbine: { id, rotorDiameterM, status } }) => (
+        <Circle
+          key={id}
+          cx={x}
+          cy={y}
+          r={(rotorDiameterM ?? 0) / 2 / metresPerPt}
+          fill={status === 'planned' ? colors.cautionSoft : colors.primarySoft}
+        />
+      ))}
+      {way && (
+        <Line
+          x1={way.from.x}
+          y1={way.from.y}
+          x2={way.to.x}
+          y2={way.to.y}
+          stroke={colors.text}
+          strokeWidth={2}
+          strokeDasharray="1 6"
+          strokeLinecap="round"
+        />
+      )}
+      {way && (
+        <G transform={`translate(${way.from.x} ${way.from.y})`}>
+          <Circle r={17} fill={colors.text} stroke={colors.surface} strokeWidth={2} />
+          <CanvasText x={0} y={4.5} color="surface">
+            {t('plan.you')}
+          </CanvasText>
+        </G>
+      )}
+      {spots.map((spot) => (
+        <SpotDrawing key={spot.turbine.id} spot={spot} isChosen={spot.turbine.id === chosenId} />
+      ))}
+    </Svg>
+  );
+}
+
+/** It moves with the ground, which shows a drag even where there are no turbines. */
+function gridPath({ x, y }: Offset, { width, height }: Size): string {
+  const steps = (start: number, length: number) =>
+    Array.from(
+      { length: Math.ceil(length / GRID_PT) + 1 },
+      (_, index) => (start % GRID_PT) + index * GRID_PT,
+    );
+
+  return [
+    ...steps(x, width).map((at) => `M${at} 0V${height}`),
+    ...steps(y, height).map((at) => `M0 ${at}H${width}`),
+  ].join('');
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, type ViewStyle } from 'react-native';
+
+import type { LabelBox, Spot } from '../../rules/plan/spots';
+import { dotted } from '../../rules/turbineLabels';
+import { size } from '../../theme/metrics';
+
+interface Props {
+  spots: Spot[];
+  onPress: (spot: Spot) => void;
+}
+
+/** Clear buttons over the drawing's names and symbols. */
+export function SpotButtons({ spots, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+
+  const nameOf = ({ turbine, others }: Spot) =>
+    dotted(
+      turbine.name,
+      others.length === 0
+        ? t(`status.${turbine.status}`)
+        : t('plan.group', { count: others.length + 1 }),
+    );
+
+  return (
+    <>
+      {spots.map(
+        (spot) =>
+          spot.label && (
+            <Pressable
+              key={spot.turbine.id}
+              aria-hidden
+              style={placed(spot, spot.label.box)}
+              onPress={() => onPress(spot)}
+            />
+          ),
+      )}
+      {spots.map((spot) => (
+        <Pressable
+          key={spot.turbine.id}
+          role="button"
+          aria-label={nameOf(spot)}
+          style={placed(spot, targetOf(spot, spots))}
+          onPress={() => onPress(spot)}
+        />
+      ))}
+    </>
+  );
+}
+
+/** Large enough for a glove, but reaching no further than halfway to a neighbour. */
+function targetOf(spot: Spot, spots: Spot[]): LabelBox {
+  const gaps = spots
+    .filter((other) => other !== spot)
+    .map(({ x, y }) => Math.hypot(x - spot.x, y - spot.y));
+  const side = Math.min(size.control, ...gaps);
+
+  return { x: -side / 2, y: -side / 2, width: side, height: side };
+}
+
+function placed(spot: Spot, { x, y, width, height }: LabelBox): ViewStyle {
+  return { position: 'absolute', left: spot.x + x, top: spot.y + y, width, height };
+}

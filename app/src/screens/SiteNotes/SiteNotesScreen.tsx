@@ -1,0 +1,90 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackHeader } from '../../components/BackHeader';
+import { Button } from '../../components/Button';
+import { Dock } from '../../components/Dock';
+import { Field } from '../../components/Field';
+import { Hint } from '../../components/Hint';
+import { Loaded } from '../../components/Loaded';
+import { NotSaved } from '../../components/NotSaved';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { useSiteNotes, useSiteNoteText } from '../../hooks/useSiteNotes';
+import { isRegisterNumber } from '../../rules/emergency';
+import { dialable } from '../../rules/phoneNumber';
+import { nameAndSite } from '../../rules/turbineLabels';
+import type { ScreenProps } from '../../types/navigation';
+import type { SiteNoteField, SiteNotes } from '../../types/siteNotes';
+
+export function SiteNotesScreen({ navigation, route }: ScreenProps<'SiteNotes'>): ReactElement {
+  const { t } = useTranslation();
+  const { turbine } = route.params;
+  const query = useSiteNotes(turbine.id);
+
+  return (
+    <Screen>
+      <BackHeader
+        title={t('siteNotes.title')}
+        subtitle={nameAndSite(turbine)}
+        onBack={() => navigation.goBack()}
+      />
+      <Loaded query={query}>
+        {(notes) => <NoteFields turbineId={turbine.id} notes={notes} />}
+      </Loaded>
+      <Dock>
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      </Dock>
+    </Screen>
+  );
+}
+
+interface Site {
+  turbineId: string;
+  notes: SiteNotes;
+}
+
+function NoteFields(site: Site): ReactElement {
+  const { t } = useTranslation();
+  const { controlRoom, towerId } = site.notes;
+  const toDial = dialable(controlRoom);
+
+  return (
+    <ScrollBody>
+      <NoteField
+        {...site}
+        field="towerId"
+        aside={t('common.savedAsTyped')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        error={isRegisterNumber(towerId) ? t('siteNotes.registerNumber') : undefined}
+      />
+      <Hint>{t('siteNotes.towerIdHint')}</Hint>
+      <NoteField {...site} field="controlRoom" inputMode="tel" />
+      <Hint>
+        {toDial === null ? t('siteNotes.numberHint') : t('siteNotes.dials', { number: toDial })}
+      </Hint>
+      <NoteField
+        {...site}
+        field="access"
+        multiline
+        placeholder={t('siteNotes.accessPlaceholder')}
+      />
+    </ScrollBody>
+  );
+}
+
+interface NoteFieldProps extends Site, Omit<ComponentProps<typeof Field>, 'label'> {
+  field: SiteNoteField;
+}
+
+function NoteField({ turbineId, notes, field, ...input }: NoteFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { text, type, hasFailed, retry } = useSiteNoteText(turbineId, field, notes[field]);
+
+  return (
+    <>
+      <Field label={t(`siteNotes.fields.${field}`)} value={text} onChangeText={type} {...input} />
+      {hasFailed && <NotSaved onRetry={retry} />}
+    </>
+  );
+}

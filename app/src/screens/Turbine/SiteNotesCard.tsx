@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Turbine } from '@turmlog/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionRow } from '../../components/ActionRow';
+import { ListCard } from '../../components/Card';
+import { FactRow } from '../../components/FactRow';
+import { Loaded } from '../../components/Loaded';
+import { Section } from '../../components/Section';
+import { useLinks } from '../../hooks/useLinks';
+import { useSiteNotes } from '../../hooks/useSiteNotes';
+import { dialable } from '../../rules/phoneNumber';
+import { SITE_NOTE_FIELDS, type SiteNotes } from '../../types/siteNotes';
+
+export function SiteNotesCard({ turbine }: { turbine: Turbine }): ReactElement {
+  const { t } = useTranslation();
+  const query = useSiteNotes(turbine.id);
+
+  return (
+    <Section title={t('siteNotes.title')}>
+      <Loaded query={query}>{(notes) => <NoteRows turbine={turbine} notes={notes} />}</Loaded>
+    </Section>
+  );
+}
+
+function NoteRows({ turbine, notes }: { turbine: Turbine; notes: SiteNotes }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { dial } = useLinks();
+  const noted = SITE_NOTE_FIELDS.filter((field) => notes[field] !== '');
+  const controlRoom = dialable(notes.controlRoom);
+
+  return (
+    <ListCard>
+      {noted.map((field) => (
+        <FactRow
+          key={field}
+          facts={[{ label: t(`siteNotes.fields.${field}`), value: notes[field] }]}
+        />
+      ))}
+      {controlRoom !== null && (
+        <ActionRow
+          kind="acts"
+          icon="phone"
+          title={t('siteNotes.callControlRoom')}
+          onPress={() => dial(controlRoom)}
+        />
+      )}
+      <ActionRow
+        icon="pencil-outline"
+        title={t(noted.length === 0 ? 'siteNotes.add' : 'siteNotes.edit')}
+        detail={noted.length === 0 ? t('siteNotes.summary') : undefined}
+        onPress={() => navigation.navigate('SiteNotes', { turbine })}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Position, Turbine } from '@turmlog/contract';
+
+import { filterParams, PASSES_FILTERS } from './filters';
+import { NATURAL_ORDER, selectTurbines } from './turbines';
+import { NO_FILTERS } from '../../rules/filters';
+import { boundsAround, distanceM, toRadians } from '../../rules/geo';
+import { toBox } from '../../rules/map/mercator';
+import type { SqlReader } from '../../types/database';
+import type { Filters } from '../../types/directory';
+
+/**
+ * Orders turbines as their distance does, without the trigonometry that a phone's SQLite lacks.
+ * A degree of longitude counts as much as it does halfway between the two latitudes.
+ */
+export const NEARNESS = `(lat - $lat) * (lat - $lat)
+  + (lon - $lon) * (lon - $lon) * ($lonWeight + $lonWeightSlope * (lat - $lat))`;
+
+export function nearnessParams({ lat, lon }: Position): Record<string, number> {
+  const cos = Math.cos(toRadians(lat));
+  const sin = Math.sin(toRadians(lat));
+
+  return {
+    $lat: lat,
+    $lon: lon,
+    $lonWeight: cos * cos,
+    $lonWeightSlope: -cos * sin * toRadians(1),
+  };
+}
+
+export interface Reach {
+  radiusM: number;
+  most: number;
+  filters?: Filters;
+}
+
+/** Nearest first. */
+export async function findNearestTurbines(
+  db: SqlReader,
+  position: Position,
+  { radiusM, most, filters = NO_FILTERS }: Reach,
+): Promise<Turbine[]> {
+  const { minX, minY, maxX, maxY } = toBox(boundsAround(position, radiusM));
+
+  const turbines = await selectTurbines(
+    db,
+    `WHERE x BETWEEN $minX AND $maxX AND y BETWEEN $minY AND $maxY AND ${PASSES_FILTERS}
+     ORDER BY ${NEARNESS}, ${NATURAL_ORDER} LIMIT $most`,
+    {
+      ...nearnessParams(position),
+      ...filterParams(filters),
+      $minX: minX,
+      $minY: minY,
+      $maxX: maxX,
+      $maxY: maxY,
+      $most: most,
+    },
+  );
+  return turbines.filter((turbine) => distanceM(position, turbine) <= radiusM);
+}

@@ -1,0 +1,38 @@
+import { METRES_PER_DEGREE } from '../../src/rules/geo';
+import type { Fix, LocationService, NoFix } from '../../src/types/location';
+import { aTurbine } from '../fixtures/turbine';
+
+export class TestLocation implements LocationService {
+  /** 'silent' is a steel tower, where nothing ever arrives. */
+  position: Fix | NoFix | 'silent' = 'unavailable';
+  earlierFix: Fix | null = null;
+  readonly watchers = new Set<(report: Fix | NoFix) => void>();
+
+  askPermission = jest.fn<ReturnType<LocationService['askPermission']>, []>(() =>
+    Promise.resolve('answered'),
+  );
+
+  locate(): Promise<Fix | NoFix> {
+    return this.position === 'silent'
+      ? new Promise(() => undefined)
+      : Promise.resolve(this.position);
+  }
+
+  lastKnown(): Promise<Fix | null> {
+    return Promise.resolve(typeof this.position === 'object' ? this.position : this.earlierFix);
+  }
+
+  watch(listener: (report: Fix | NoFix) => void): () => void {
+    this.watchers.add(listener);
+    void this.locate().then(listener);
+
+    return () => void this.watchers.delete(listener);
+  }
+}
+
+/** A position this far south of the usual test turbine. */
+export function aFix(metresSouth = 0, at = new Date()): Fix {
+  const { lat, lon } = aTurbine();
+
+  return { lat: lat - metresSouth / METRES_PER_DEGREE, lon, accuracyM: 5, at: at.toISOString() };
+}

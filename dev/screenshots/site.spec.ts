@@ -1,0 +1,35 @@
+import { test } from './tour.ts';
+
+test('site notes, emergency card and farm plan', async ({ tour, preview }) => {
+  const { emergency, siteNotes, plan, map, common } = tour.texts;
+  await tour.start();
+  await tour.tap(emergency.card);
+  await tour.shoot('emergency-from-map');
+  await tour.back();
+
+  await tour.tap(map.myLocation);
+  await tour.shoot('map-nearest');
+  await tour.tap(new RegExp(map.nearest));
+  await tour.tap(siteNotes.add);
+  await tour.fill(siteNotes.fields.towerId, 'V 248107');
+  await tour.fill(siteNotes.fields.controlRoom, '040 66969 210');
+  await tour.fill(siteNotes.fields.access, 'Feldweg ab Ortsausgang, hinter der Schranke links');
+  await tour.shoot('site-notes');
+  await tour.tap(common.done);
+  await tour.shootFrom(tour.text(siteNotes.title), 'turbine-site-notes');
+
+  await tour.tap(emergency.card);
+  await tour.tap(emergency.places.nacelle, 'radio');
+  await tour.shoot('emergency');
+  await tour.shootFrom(tour.text(siteNotes.fields.access), 'emergency-end');
+  await tour.back();
+
+  await tour.tap(plan.title);
+  await tour.shoot('farm-plan');
+  await tour.back();
+
+  await preview.setSwitch('location', 'denied');
+  await tour.tap(emergency.card);
+  await tour.tap(emergency.change);
+  await tour.shoot('emergency-no-location');
+});
