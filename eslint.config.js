@@ -12,8 +12,10 @@ const MAY_IMPORT = {
   contexts: ['types', 'rules'],
   services: ['types', 'rules', 'theme'],
   components: ['types', 'rules', 'i18n', 'theme'],
-  report: ['types', 'rules', 'i18n', 'theme'],
-  hooks: ['types', 'rules', 'i18n', 'storage', 'report', 'contexts'],
+  zip: ['types'],
+  report: ['types', 'rules', 'i18n', 'theme', 'zip'],
+  backup: ['types', 'rules', 'storage', 'zip'],
+  hooks: ['types', 'rules', 'i18n', 'storage', 'report', 'backup', 'contexts'],
   screens: ['types', 'rules', 'i18n', 'theme', 'components', 'hooks', 'contexts'],
 };
 

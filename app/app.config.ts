@@ -46,7 +46,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Turmlog shows the turbines around you and notes where a photo was taken. A position leaves this phone only in a report that you share.',
+          'Turmlog finds the turbines around you, shows your position for an emergency call, and notes where a photo was taken.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

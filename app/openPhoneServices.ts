@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
 
@@ -39,6 +39,7 @@ export async function openPhoneServices(): Promise<
     phoneLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
     keepAwakeDuring,
     now: () => new Date(),
+    sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes.slice()),
     newId: randomUUID,
   };
 }

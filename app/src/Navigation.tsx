@@ -25,6 +25,7 @@ import { NearbyScreen } from './screens/Nearby/NearbyScreen';
 import { PaywallScreen } from './screens/Paywall/PaywallScreen';
 import { PhotoScreen } from './screens/Photo/PhotoScreen';
 import { ReportScreen } from './screens/Report/ReportScreen';
+import { RestoreScreen } from './screens/Restore/RestoreScreen';
 import { SearchScreen } from './screens/Search/SearchScreen';
 import { SettingsScreen } from './screens/Settings/SettingsScreen';
 import { SharedPositionScreen } from './screens/SharedPosition/SharedPositionScreen';
@@ -78,6 +79,7 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Torque" component={TorqueScreen} />
         <Stack.Screen name="Wrench" component={WrenchScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Manufacturers" component={ManufacturersScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />

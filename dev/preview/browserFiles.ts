@@ -26,6 +26,11 @@ export async function openBrowserFiles(): Promise<BrowserFiles> {
     return file;
   }
 
+  async function store(path: string, content: Blob): Promise<void> {
+    await documents.put(`/${path}`, new Response(content));
+    uris.set(path, writeTemporary(content, path));
+  }
+
   for (const request of await documents.keys()) {
     const path = new URL(request.url).pathname.slice(1);
     const blob = await (await documents.match(request))?.blob();
@@ -36,9 +41,18 @@ export async function openBrowserFiles(): Promise<BrowserFiles> {
     writeTemporary,
     nameOf: (uri) => fileNameOf(read(uri).name),
     uriOf: (path) => uris.get(path) ?? path,
-    async keep(uri, path) {
-      await documents.put(`/${path}`, new Response(read(uri)));
-      uris.set(path, writeTemporary(read(uri), path));
+    keep: async (uri, path) => store(path, read(uri)),
+    write: (path, bytes) => store(path, new Blob([bytes.slice()])),
+
+    async pick() {
+      const file = await chooseFile();
+      if (!file) return null;
+
+      return {
+        sizeBytes: file.size,
+        read: (offset, length) => bytesOf(file.slice(offset, offset + length)),
+        close: () => undefined,
+      };
     },
     list: (folder) => Promise.resolve([...uris.keys()].filter((path) => path.startsWith(folder))),
     async remove(uri) {
@@ -59,6 +73,17 @@ export async function openBrowserFiles(): Promise<BrowserFiles> {
       });
     },
   };
+}
+
+function chooseFile(): Promise<File | undefined> {
+  const input = document.createElement('input');
+  input.type = 'file';
+
+  return new Promise((resolve) => {
+    input.onchange = () => resolve(input.files?.[0]);
+    input.oncancel = () => resolve(undefined);
+    input.click();
+  });
 }
 
 async function bytesOf(content: Blob | Response): Promise<Uint8Array> {

@@ -45,6 +45,7 @@ export async function openPreviewServices(): Promise<Services> {
     phoneLanguages: () => [readSwitch('language') ?? '', ...navigator.language.split('-')],
     keepAwakeDuring: (work) => work(),
     now: () => new Date(),
+    sha256: (bytes) => crypto.subtle.digest('SHA-256', bytes.slice()),
     newId: () => crypto.randomUUID(),
   };
 }

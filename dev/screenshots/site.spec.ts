@@ -33,3 +33,37 @@ test('site notes, emergency card and farm plan', async ({ tour, preview }) => {
   await tour.tap(emergency.change);
   await tour.shoot('emergency-no-location');
 });
+
+test('backup and restore', async ({ tour, page }) => {
+  const { backup, settings, tabs, favorites } = tour.texts;
+  async function choose(file: string): Promise<void> {
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      tour.tap(backup.choose),
+    ]);
+    await chooser.setFiles(file);
+  }
+  async function openSettingsAfter(starButton: string): Promise<void> {
+    await tour.openTurbine('wea 07 v162');
+    await tour.tap(starButton);
+    await tour.back();
+    await tour.tap(tabs.Tools, 'tab');
+    await tour.tap(settings.title);
+  }
+  await tour.start();
+
+  await openSettingsAfter(favorites.add);
+  const [download] = await Promise.all([page.waitForEvent('download'), tour.tap(backup.make)]);
+  await tour.shootFrom(tour.text(backup.make), 'settings-backup');
+  await tour.back();
+
+  await openSettingsAfter(favorites.remove);
+  await tour.tap(backup.restore);
+  await tour.shoot('restore');
+  await choose(import.meta.filename);
+  await tour.shoot('restore-refused');
+  await choose(await download.path());
+  await tour.shoot('restore-offer');
+  await page.getByRole('button', { name: backup.confirm, exact: true }).click();
+  await tour.shoot('restore-done');
+});

@@ -1,11 +1,21 @@
-import type { Files, FileWriter } from '../../app/src/types/files';
+import type { Files, FileWriter, PickedFile } from '../../app/src/types/files';
 
 const CACHE = 'file:///cache/';
+
+export function asPickedFile(bytes: Uint8Array): PickedFile {
+  return {
+    sizeBytes: bytes.length,
+    read: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),
+    close: () => undefined,
+  };
+}
 
 /** A phone's files in memory. */
 export class MemoryFiles implements Files {
   /** Nothing new can be written. */
   isFull = false;
+  /** What the user chooses in the file picker. */
+  toPick: Uint8Array | null = null;
   private documents = 'file:///documents/';
   private contents = new Map<string, Buffer>();
   private temporaryCount = 0;
@@ -20,7 +30,7 @@ export class MemoryFiles implements Files {
   }
 
   writeTemporary(content: string | Uint8Array): string {
-    return this.write(`${CACHE}${++this.temporaryCount}`, Buffer.from(content));
+    return this.store(`${CACHE}${++this.temporaryCount}`, Buffer.from(content));
   }
 
   read(uri: string): Buffer {
@@ -46,6 +56,12 @@ export class MemoryFiles implements Files {
       this.contents.delete(uri);
     });
 
+  write = (path: string, bytes: Uint8Array): Promise<void> =>
+    Promise.try(() => void this.store(this.uriOf(path), Buffer.from(bytes)));
+
+  pick = (): Promise<PickedFile | null> =>
+    Promise.resolve(this.toPick && asPickedFile(this.toPick));
+
   list = (folder: string): Promise<string[]> =>
     Promise.resolve(this.kept.filter((path) => path.startsWith(`${folder}/`)));
 
@@ -60,16 +76,16 @@ export class MemoryFiles implements Files {
 
   startExport = (name: string): Promise<FileWriter> =>
     Promise.try(() => {
-      const uri = this.write(CACHE + name, Buffer.alloc(0));
+      const uri = this.store(CACHE + name, Buffer.alloc(0));
 
       return {
         append: (bytes) =>
-          Promise.try(() => void this.write(uri, Buffer.concat([this.read(uri), bytes]))),
+          Promise.try(() => void this.store(uri, Buffer.concat([this.read(uri), bytes]))),
         close: () => Promise.resolve(uri),
       };
     });
 
-  private write(uri: string, content: Buffer): string {
+  private store(uri: string, content: Buffer): string {
     if (this.isFull) throw new Error('No space left on device');
     this.contents.set(uri, content);
 

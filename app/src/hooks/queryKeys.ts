@@ -57,6 +57,7 @@ export const queryKeys = {
 
   savedLmraDraft: (jobId: string): unknown[] => ['savedLmraDraft', jobId],
   logo: ['logo'],
+  lastBackup: ['lastBackup'],
   siteNotes: ['siteNotes'],
   knownPosition: ['knownPosition'],
   wrenches: ['wrenches'],

@@ -11,7 +11,7 @@ import { readExif } from '../rules/exif';
 import { setJobAwaitingPictures } from '../storage/work/awaitedPictures';
 import { heldPicturesOf, holdPicture } from '../storage/work/heldPictures';
 import { importPictures, type ImportOutcome } from '../storage/work/importPictures';
-import type { Progress } from '../types/report';
+import type { Progress } from '../types/running';
 
 /** "held" are those from the camera that could not be saved before. */
 type Source = 'camera' | 'gallery' | 'held';

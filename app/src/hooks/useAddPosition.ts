@@ -20,7 +20,7 @@ export function useAddPosition(jobId: string): (photoId: string) => void {
       if (fix === 'denied' || fix === 'unavailable') return;
 
       if (isWithinLast(SAME_PLACE_FOR_MS, askedAt, now())) {
-        await changePhoto(workDb, photoId, { lat: fix.lat, lon: fix.lon });
+        await changePhoto(workDb, photoId, { lat: fix.lat, lon: fix.lon }, now());
       }
     },
     onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.photos(jobId) }),

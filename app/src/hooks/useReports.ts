@@ -10,7 +10,8 @@ import { useServices } from '../contexts/ServicesContext';
 import { printReport } from '../report/printReport';
 import { readWholeJob } from '../storage/work/jobs';
 import { addReport, deleteReport, listReports } from '../storage/work/reports';
-import type { PdfReport, Progress } from '../types/report';
+import type { PdfReport } from '../types/report';
+import type { Progress } from '../types/running';
 
 /** The newest first. */
 export function useReports(jobId: string): UseQueryResult<PdfReport[]> {

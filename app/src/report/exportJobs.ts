@@ -1,20 +1,18 @@
 import type { Stationery } from './content';
 import { PHOTO_BUDGET_BYTES, printReport, type PrintTools } from './printReport';
-import { LARGEST_ZIP_BYTES, zipInto, type ZipWriter } from './zipWriter';
 import { berlinDay } from '../rules/berlin';
 import { reportFileName } from '../rules/fileNames';
 import type { JobSummary, WholeJob } from '../types/job';
-import type { Progress } from '../types/report';
+import type { Running } from '../types/running';
+import { LARGEST_ZIP_BYTES, writeZip, type ZipWriter } from '../zip/zipWriter';
 
 /** The rest of the zip is left for text, fonts and logos. */
 const PHOTO_SHARE_OF_ZIP = 0.6;
 
-interface ExportRequest {
+interface ExportRequest extends Running {
   jobs: JobSummary[];
   readJob: (id: string) => Promise<WholeJob>;
   stationery: Stationery;
-  onProgress: (progress: Progress) => void;
-  signal: AbortSignal;
 }
 
 export interface ExportOutcome {
@@ -23,23 +21,17 @@ export interface ExportOutcome {
   failed: JobSummary[];
 }
 
-/** A job whose PDF fails is left out. When the zip itself fails or is cancelled, none of it stays. */
+/** A job whose PDF fails is left out.  */
 export async function exportJobs(
   tools: PrintTools,
   request: ExportRequest,
 ): Promise<ExportOutcome> {
-  const file = await tools.files.startExport(
-    `Turmlog_${berlinDay(request.stationery.createdAt)}.zip`,
+  const name = `Turmlog_${berlinDay(request.stationery.createdAt)}.zip`;
+  const { uri, result: failed } = await writeZip(tools.files, name, (zip) =>
+    fill(zip, tools, request),
   );
 
-  try {
-    const failed = await fill(zipInto(file), tools, request);
-
-    return { zipUri: await file.close(), exported: request.jobs.length - failed.length, failed };
-  } catch (error) {
-    await tools.files.remove(await file.close());
-    throw error;
-  }
+  return { zipUri: uri, exported: request.jobs.length - failed.length, failed };
 }
 
 async function fill(
@@ -64,7 +56,6 @@ async function fill(
       await zip.add(name, printed.pdf);
     }
   }
-  await zip.end();
 
   return failed;
 }

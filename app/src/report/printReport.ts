@@ -2,7 +2,7 @@ import type { PrintedPhoto, Stationery } from './content';
 import { bytesIn, printCopy, type PictureTools } from './printCopy';
 import { reportHtml } from './reportHtml';
 import type { WholeJob } from '../types/job';
-import type { Progress } from '../types/report';
+import type { Progress } from '../types/running';
 import type { Services } from '../types/services';
 
 /** With its text, fonts and logo a report stays under 7.5 MB, which a mail of 10 MB can carry. */

@@ -14,9 +14,11 @@ export function reportFileName({ date, turbine, title }: Job, taken: string[]): 
     .map(harmless)
     .filter(Boolean)
     .join('_');
-  // The office's computer may not tell capitals apart.
-  const takenNames = new Set(taken.map((name) => name.toLowerCase()));
+  return freePdfName(stem, new Set(taken.map((name) => name.toLowerCase())));
+}
 
+/** The taken names are in lower case, since the office's computer may not tell capitals apart. */
+export function freePdfName(stem: string, takenNames: Set<string>): string {
   let name = `${stem}.pdf`;
   for (let copy = 2; takenNames.has(name.toLowerCase()); copy++) name = `${stem}_${copy}.pdf`;
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import type { Settings } from '../types/settings';
 import { DEFAULT_LIMIT_MS, HIGHEST_LIMIT_MS, LOWEST_LIMIT_MS } from './weather/limit';
+import { SETTING_NAMES, type Settings } from '../types/settings';
 
 const limit = z.number().min(LOWEST_LIMIT_MS).max(HIGHEST_LIMIT_MS).catch(DEFAULT_LIMIT_MS);
 
 /** Each setting falls back to its default by itself, so one that is missing costs no other. */
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   windLimitMs: limit,
   activityLimitsMs: z
     .object({ roof: limit, hub: limit, rope: limit })
@@ -16,6 +16,7 @@ const settingsSchema = z.object({
   company: z.string().catch(''),
   companyContact: z.string().catch(''),
   technician: z.string().catch(''),
+  changedAt: z.partialRecord(z.enum(SETTING_NAMES), z.iso.datetime()).catch({}),
 });
 
 export function readSettings(saved: unknown = {}): Settings {

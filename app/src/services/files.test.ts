@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { files } from './files';
 
@@ -48,4 +49,35 @@ test('an export removes the one before it', async () => {
   await files.startExport('friday.zip');
 
   expect(new File(earlier).exists).toBe(false);
+});
+
+test('bytes can be written into a folder that is not there yet', async () => {
+  await files.write('held/1.jpg', Uint8Array.of(1, 2));
+
+  expect([...(await files.readBytes(files.uriOf('held/1.jpg')))]).toEqual([1, 2]);
+});
+
+describe('a picked file', () => {
+  async function pickFile() {
+    const file = new File(await aTemporaryFile('abcdef'));
+    jest
+      .spyOn(File, 'pickFileAsync')
+      .mockImplementation(jest.fn().mockResolvedValue({ canceled: false, result: file }));
+
+    return { file, picked: await files.pick() };
+  }
+
+  test('is read from any offset', async () => {
+    const { picked } = await pickFile();
+
+    expect(new TextDecoder().decode(await picked?.read(2, 3))).toBe('cde');
+  });
+
+  test('is removed afterwards only on iOS, where it is a copy', async () => {
+    const { file, picked } = await pickFile();
+
+    picked?.close();
+
+    expect(file.exists).toBe(Platform.OS !== 'ios');
+  });
 });

@@ -1,4 +1,5 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { Files } from '../types/files';
 
@@ -13,6 +14,33 @@ export const files: Files = {
     destination.parentDirectory.create({ idempotent: true });
     // A file that is in the way has no row. It is left from a write that failed.
     await new File(uri).move(destination, { overwrite: true });
+  },
+
+  async write(path, bytes) {
+    const file = new File(Paths.document, path);
+    file.create({ intermediates: true, overwrite: true });
+
+    await file.write(bytes);
+  },
+
+  // Any type may be picked, because mail and cloud apps give a zip many different ones.
+  async pick() {
+    const { result: file } = await File.pickFileAsync({ multipleFiles: false });
+    if (file === null) return null;
+
+    const handle = file.open(FileMode.ReadOnly);
+    return {
+      sizeBytes: handle.size ?? 0,
+      async read(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+      close() {
+        handle.close();
+        // iOS hands over a copy. On Android it is the user's own file.
+        if (Platform.OS === 'ios' && file.exists) file.delete();
+      },
+    };
   },
 
   async list(folder) {

@@ -4,11 +4,21 @@ export interface FileWriter {
   close: () => Promise<string>;
 }
 
+export interface PickedFile {
+  sizeBytes: number;
+  /** Gives fewer bytes at the end of the file. One read must finish before the next. */
+  read: (offset: number, length: number) => Promise<Uint8Array>;
+  close: () => void;
+}
+
 /** A path is relative to the documents folder and may be stored. A URI is absolute and may not. */
 export interface Files {
   uriOf: (path: string) => string;
   /** Moves a temporary file into the documents folder. */
   keep: (uri: string, path: string) => Promise<void>;
+  write: (path: string, bytes: Uint8Array) => Promise<void>;
+  /** Shows the system's file picker. Null if the user cancels. */
+  pick: () => Promise<PickedFile | null>;
   /** The paths of the files that are kept in a folder. */
   list: (folder: string) => Promise<string[]>;
   /** Does nothing where there is no such file. */

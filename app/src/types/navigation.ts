@@ -36,6 +36,7 @@ export type StackParams = {
   Torque: undefined;
   Wrench: { wrench?: Wrench };
   Settings: undefined;
+  Restore: undefined;
   Paywall: { feature?: PaidFeature };
 };
 

@@ -13,6 +13,7 @@ export interface Photo {
   /** Null when the picture does not tell. */
   takenAt: string | null;
   addedAt: string;
+  updatedAt: string;
   lat: number | null;
   lon: number | null;
 }

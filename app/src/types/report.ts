@@ -25,8 +25,3 @@ export interface Sender {
   companyContact: string;
   technician: string;
 }
-
-export interface Progress {
-  done: number;
-  total: number;
-}

@@ -53,6 +53,7 @@ export interface Services {
   phoneLanguages: () => string[];
   /** A phone that locks itself would suspend long work. */
   keepAwakeDuring: <Result>(work: () => Promise<Result>) => Promise<Result>;
+  sha256: (bytes: Uint8Array) => Promise<ArrayBuffer>;
   now: () => Date;
   newId: () => string;
 }

@@ -9,7 +9,20 @@ export interface Settings extends Sender {
   activityLimitsMs: Record<ExposedActivity, number>;
   units: Units;
   language: Language | 'system';
+  /** By these a restore tells which value is the newer one. */
+  changedAt: Partial<Record<SettingName, string>>;
 }
+
+export const SETTING_NAMES = [
+  'windLimitMs',
+  'activityLimitsMs',
+  'units',
+  'language',
+  'company',
+  'companyContact',
+  'technician',
+] as const;
+export type SettingName = (typeof SETTING_NAMES)[number];
 
 /** The methods of AsyncStorage that the app uses. */
 export interface Preferences {

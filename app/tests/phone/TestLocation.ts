@@ -31,7 +31,7 @@ export class TestLocation implements LocationService {
 }
 
 /** A position this far south of the usual test turbine. */
-export function aFix(metresSouth = 0, at = new Date()): Fix {
+export function southOfTurbine(metresSouth: number, at = new Date()): Fix {
   const { lat, lon } = aTurbine();
 
   return { lat: lat - metresSouth / METRES_PER_DEGREE, lon, accuracyM: 5, at: at.toISOString() };

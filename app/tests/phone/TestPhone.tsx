@@ -14,6 +14,7 @@ import { TestSharing } from './TestSharing';
 import { settle } from './user';
 import { FakeBilling } from '../../../dev/FakeBilling';
 import { MemoryFiles } from '../../../dev/stand-ins/MemoryFiles';
+import { nodeSha256 } from '../../../dev/stand-ins/nodeSha256';
 import { samplePublisher } from '../../../dev/stand-ins/samplePublisher';
 import { App } from '../../src/App';
 import type { PictureSize } from '../../src/types/camera';
@@ -91,6 +92,7 @@ export class TestPhone {
       phoneLanguages: () => [this.language],
       keepAwakeDuring: (work) => work(),
       now: () => new Date(),
+      sha256: nodeSha256,
       newId: randomUUID,
     };
   }

@@ -1,3 +1,4 @@
+import { backup } from './backup';
 import { billing } from './billing';
 import { common } from './common';
 import { directory } from './directory';
@@ -37,6 +38,7 @@ function collect(language: Language) {
     ...emergency[language],
     ...site[language],
     ...settings[language],
+    ...backup[language],
     ...billing[language],
   };
 }

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ActionRow } from '../../components/ActionRow';
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
-import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
+import { TaskProgress } from '../../components/TaskProgress';
 import { useAccess } from '../../hooks/useEntitlement';
 import { useExportJobs } from '../../hooks/useExportJobs';
 import { useWording } from '../../i18n/LocaleProvider';
@@ -30,13 +28,11 @@ export function ExportAll(): ReactElement {
           onPress={access.isAllowed ? start : access.showPaywall}
         />
         {progress && (
-          <Column gap="s" padding="l">
-            <ProgressBar
-              share={progress.done / progress.total}
-              label={t('export.progress', { ...progress })}
-            />
-            <Button look="outline" label={t('common.cancel')} onPress={cancel} />
-          </Column>
+          <TaskProgress
+            progress={progress}
+            label={t('export.progress', { ...progress })}
+            onCancel={cancel}
+          />
         )}
       </ListCard>
       {result && result.failed.length > 0 && (

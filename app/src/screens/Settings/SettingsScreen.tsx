@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupSettings } from './BackupSettings';
 import { DataSettings } from './DataSettings';
 import { LimitSettings } from './LimitSettings';
 import { ReportSettings } from './ReportSettings';
@@ -43,6 +44,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
         </Section>
         <ReportSettings />
+        <BackupSettings />
         <DataSettings />
       </ScrollBody>
     </Screen>

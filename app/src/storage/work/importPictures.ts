@@ -2,7 +2,7 @@ import type { WorkStore } from './keptFiles';
 import { addPhoto, roomForPhotos } from './photos';
 import { PHOTO_SIZE } from '../../rules/photos';
 import type { IncomingPicture } from '../../types/photo';
-import type { Progress } from '../../types/report';
+import type { Progress } from '../../types/running';
 import type { Services } from '../../types/services';
 
 type Tools = WorkStore & Pick<Services, 'shrinkPicture' | 'newId' | 'now'>;
@@ -54,6 +54,7 @@ async function importPicture(
     finding: null,
     takenAt,
     addedAt: tools.now().toISOString(),
+    updatedAt: tools.now().toISOString(),
     lat: position?.lat ?? null,
     lon: position?.lon ?? null,
   };

@@ -6,29 +6,41 @@ import { listLmras } from './lmras';
 import { listPhotos } from './photos';
 import { insertRow, updateRow } from './rows';
 import { nameAndSite } from '../../rules/turbineLabels';
-import type { Database, SqlReader } from '../../types/database';
+import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import type { Job, JobDetails, JobProgress, WholeJob } from '../../types/job';
 
-export async function addJob(db: Database, job: Job): Promise<void> {
-  await db.write((transaction) =>
-    insertRow(transaction, 'jobs', {
-      ...job,
-      turbineId: job.turbine.id,
-      turbineLabel: nameAndSite(job.turbine),
-      turbine: JSON.stringify(job.turbine),
-    }),
-  );
+type JobRow = Omit<Job, 'turbine'> & { turbine: string };
+
+const SELECT_JOBS = `
+  SELECT id, turbine, title, taskType, date, customer, orderNumber, status, notes, stateLeft,
+    createdAt, updatedAt
+  FROM jobs`;
+
+export function addJob(db: Database, job: Job): Promise<void> {
+  return db.write((transaction) => insertJob(transaction, job));
+}
+
+export function insertJob(transaction: SqlDriver, job: Job): Promise<void> {
+  return insertRow(transaction, 'jobs', {
+    ...job,
+    turbineId: job.turbine.id,
+    turbineLabel: nameAndSite(job.turbine),
+    turbine: JSON.stringify(job.turbine),
+  });
 }
 
 export async function findJob(db: SqlReader, id: string): Promise<Job | null> {
-  const row = await db.getFirstAsync<Omit<Job, 'turbine'> & { turbine: string }>(
-    `SELECT id, turbine, title, taskType, date, customer, orderNumber, status, notes, stateLeft,
-            createdAt, updatedAt
-     FROM jobs WHERE id = ?`,
-    [id],
-  );
+  const row = await db.getFirstAsync<JobRow>(`${SELECT_JOBS} WHERE id = ?`, [id]);
 
-  return row && { ...row, turbine: turbineSchema.parse(JSON.parse(row.turbine)) };
+  return row && toJob(row);
+}
+
+export async function listAllJobs(db: SqlReader): Promise<Job[]> {
+  return (await db.getAllAsync<JobRow>(`${SELECT_JOBS} ORDER BY id`, [])).map(toJob);
+}
+
+function toJob(row: JobRow): Job {
+  return { ...row, turbine: turbineSchema.parse(JSON.parse(row.turbine)) };
 }
 
 /** Waits for the writes before it, so that it has the last letter that was typed. */
@@ -48,7 +60,9 @@ export function readWholeJob(db: Database, id: string): Promise<WholeJob> {
 export type JobChange = Partial<JobDetails & JobProgress>;
 
 export function changeJob(db: Database, id: string, change: JobChange, now: Date): Promise<void> {
-  return updateRow(db, 'jobs', id, { ...change, updatedAt: now.toISOString() });
+  return db.write((transaction) =>
+    updateRow(transaction, 'jobs', id, { ...change, updatedAt: now.toISOString() }),
+  );
 }
 
 /** Its photos, LMRAs and PDFs go with it. */

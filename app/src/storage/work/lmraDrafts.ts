@@ -1,3 +1,4 @@
+import type { Work } from '../../types/backup';
 import type { Database, SqlReader } from '../../types/database';
 import { lmraFormSchema, type LmraDraft } from '../../types/lmra';
 
@@ -8,6 +9,15 @@ export async function findLmraDraft(db: SqlReader, jobId: string): Promise<LmraD
   );
 
   return row && { form: lmraFormSchema.parse(JSON.parse(row.form)), touchedAt: row.touchedAt };
+}
+
+export async function listLmraDrafts(db: SqlReader): Promise<Work['lmraDrafts']> {
+  const rows = await db.getAllAsync<{ jobId: string; form: string; touchedAt: string }>(
+    'SELECT * FROM lmraDrafts ORDER BY jobId',
+    [],
+  );
+
+  return rows.map((row) => ({ ...row, form: lmraFormSchema.parse(JSON.parse(row.form)) }));
 }
 
 /** A job has one draft at most, and one that is already there stays as it is. */

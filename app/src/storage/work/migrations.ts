@@ -85,5 +85,7 @@ export const workMigrations: string[] = [
      text TEXT NOT NULL,
      updatedAt TEXT NOT NULL,
      PRIMARY KEY (turbineId, field)
-   );`,
+   );
+   ALTER TABLE photos ADD COLUMN updatedAt TEXT NOT NULL DEFAULT '';
+   UPDATE photos SET updatedAt = addedAt;`,
 ];

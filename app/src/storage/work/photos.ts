@@ -4,13 +4,20 @@ import { MOST_PHOTOS } from '../../rules/photos';
 import type { Database, SqlReader } from '../../types/database';
 import type { Photo, PhotoChange } from '../../types/photo';
 
+const SELECT_PHOTOS =
+  'SELECT id, jobId, filePath, caption, finding, takenAt, addedAt, updatedAt, lat, lon FROM photos';
+
+export function photoPath(id: string): string {
+  return `${PHOTO_FOLDER}/${id}.jpg`;
+}
+
+export function listAllPhotos(db: SqlReader): Promise<Photo[]> {
+  return db.getAllAsync<Photo>(`${SELECT_PHOTOS} ORDER BY jobId, sequence`, []);
+}
+
 /** In the order in which they were added. */
 export function listPhotos(db: SqlReader, jobId: string): Promise<Photo[]> {
-  return db.getAllAsync<Photo>(
-    `SELECT id, jobId, filePath, caption, finding, takenAt, addedAt, lat, lon
-     FROM photos WHERE jobId = ? ORDER BY sequence`,
-    [jobId],
-  );
+  return db.getAllAsync<Photo>(`${SELECT_PHOTOS} WHERE jobId = ? ORDER BY sequence`, [jobId]);
 }
 
 /** Takes over the temporary JPEG at `uri`. */
@@ -22,7 +29,7 @@ export function addPhoto(
   return workDb.write(async (transaction) => {
     if ((await roomForPhotos(transaction, photo.jobId)) === 0) throw new Error('The job is full.');
 
-    const filePath = `${PHOTO_FOLDER}/${photo.id}.jpg`;
+    const filePath = photoPath(photo.id);
     const sequence = await nextSequence(transaction, 'photos', photo.jobId);
 
     await files.keep(uri, filePath);
@@ -36,11 +43,19 @@ export async function roomForPhotos(db: SqlReader, jobId: string): Promise<numbe
     [jobId],
   );
 
-  return MOST_PHOTOS - (row?.count ?? 0);
+  // A restore can bring a job above the limit.
+  return Math.max(0, MOST_PHOTOS - (row?.count ?? 0));
 }
 
-export function changePhoto(db: Database, id: string, change: PhotoChange): Promise<void> {
-  return updateRow(db, 'photos', id, change);
+export function changePhoto(
+  db: Database,
+  id: string,
+  change: PhotoChange,
+  now: Date,
+): Promise<void> {
+  return db.write((transaction) =>
+    updateRow(transaction, 'photos', id, { ...change, updatedAt: now.toISOString() }),
+  );
 }
 
 export async function deletePhoto({ workDb, files }: WorkStore, photo: Photo): Promise<void> {

@@ -1,9 +1,9 @@
-import type { Database, SqlDriver, SqlReader, SqlValue } from '../../types/database';
+import type { SqlDriver, SqlReader, SqlValue } from '../../types/database';
 
 /** Its keys are names of columns. They come from the code, never from the user. */
 type Columns = Record<string, SqlValue>;
 
-type Table = 'jobs' | 'photos' | 'lmras' | 'reports';
+type Table = 'jobs' | 'photos' | 'lmras' | 'reports' | 'lmraDrafts' | 'favorites' | 'logo';
 
 export function insertRow(transaction: SqlDriver, table: Table, row: Columns): Promise<void> {
   return writeRow(transaction, `INSERT INTO ${table}`, row);
@@ -29,19 +29,17 @@ async function writeRow(transaction: SqlDriver, command: string, row: Columns): 
 
 /** Writes only the given columns, so that two changes to one row never undo each other. */
 export async function updateRow(
-  db: Database,
+  transaction: SqlDriver,
   table: Table,
   id: string,
   change: Columns,
 ): Promise<void> {
   const assignments = Object.keys(change).map((name) => `${name} = ?`);
 
-  await db.write((transaction) =>
-    transaction.runAsync(`UPDATE ${table} SET ${assignments.join()} WHERE id = ?`, [
-      ...Object.values(change),
-      id,
-    ]),
-  );
+  await transaction.runAsync(`UPDATE ${table} SET ${assignments.join()} WHERE id = ?`, [
+    ...Object.values(change),
+    id,
+  ]);
 }
 
 /** A job's rows are ordered by this and not by their time, because a phone's clock can be set back. */

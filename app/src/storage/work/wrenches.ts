@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import type { Database, SqlReader } from '../../types/database';
+import { replaceRow } from './rows';
+import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import type { Wrench } from '../../types/torque';
 
 type WrenchRow = Omit<Wrench, 'chart'> & { chart: string };
 
-const chartSchema = z.array(z.object({ pressure: z.number(), torque: z.number() }));
+export const chartSchema = z.array(z.object({ pressure: z.number(), torque: z.number() }));
 
 export async function listWrenches(db: SqlReader): Promise<Wrench[]> {
   const rows = await db.getAllAsync<WrenchRow>(
@@ -16,16 +17,12 @@ export async function listWrenches(db: SqlReader): Promise<Wrench[]> {
   return rows.map((row) => ({ ...row, chart: chartSchema.parse(JSON.parse(row.chart)) }));
 }
 
-export async function saveWrench(db: Database, wrench: Wrench): Promise<void> {
-  const { id, name, pressureUnit, torqueUnit, chart, updatedAt } = wrench;
+export function saveWrench(db: Database, wrench: Wrench): Promise<void> {
+  return db.write((transaction) => writeWrench(transaction, wrench));
+}
 
-  await db.write((transaction) =>
-    transaction.runAsync(
-      `REPLACE INTO wrenches (id, name, pressureUnit, torqueUnit, chart, updatedAt)
-       VALUES (?, ?, ?, ?, ?, ?)`,
-      [id, name, pressureUnit, torqueUnit, JSON.stringify(chart), updatedAt],
-    ),
-  );
+export function writeWrench(transaction: SqlDriver, wrench: Wrench): Promise<void> {
+  return replaceRow(transaction, 'wrenches', { ...wrench, chart: JSON.stringify(wrench.chart) });
 }
 
 export async function deleteWrench(db: Database, id: string): Promise<void> {

@@ -1,17 +1,39 @@
 import { Zip, ZipPassThrough } from 'fflate';
 
-import type { FileWriter } from '../types/files';
+import type { Files, FileWriter } from '../types/files';
 
 /** fflate writes 32-bit offsets, so a larger zip would be broken. */
 export const LARGEST_ZIP_BYTES = 4_000_000_000;
+/** It counts the entries in 16 bits. */
+export const MOST_ZIP_ENTRIES = 65_000;
 
 export interface ZipWriter {
   add: (name: string, bytes: Uint8Array) => Promise<void>;
   end: () => Promise<void>;
 }
 
-/** Holds one entry in memory at a time. Entries are stored as they are, since PDFs hardly shrink. */
-export function zipInto(file: FileWriter): ZipWriter {
+/** Makes a temporary zip to share. If filling it fails or is cancelled, none of it stays. */
+export async function writeZip<Result>(
+  files: Files,
+  name: string,
+  fill: (zip: ZipWriter) => Promise<Result>,
+): Promise<{ uri: string; result: Result }> {
+  const file = await files.startExport(name);
+
+  try {
+    const zip = zipInto(file);
+    const result = await fill(zip);
+    await zip.end();
+
+    return { uri: await file.close(), result };
+  } catch (error) {
+    await files.remove(await file.close());
+    throw error;
+  }
+}
+
+/** Holds one entry in memory at a time. Entries are stored as they are, since PDFs and photos hardly shrink. */
+function zipInto(file: FileWriter): ZipWriter {
   const pending: Uint8Array[] = [];
   let writtenBytes = 0;
 

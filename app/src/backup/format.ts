@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import type { BackupProblem } from '../types/backup';
+import type { Services } from '../types/services';
+
+export const FORMAT = 'turmlog-backup';
+/** Raise it whenever an older app could not restore all of a backup. */
+export const FORMAT_VERSION = 1;
+
+export const MANIFEST_PATH = 'manifest.json';
+export const CONTENT_PATH = 'content.json';
+
+/** An entry is read whole. */
+export const LARGEST_ENTRY_BYTES = 200_000_000;
+
+export type BackupTools = Pick<Services, 'workDb' | 'files' | 'sha256' | 'now'>;
+
+/** What every version of the manifest has. */
+export const manifestHeadSchema = z.object({ format: z.literal(FORMAT), version: z.int() });
+
+export const manifestSchema = manifestHeadSchema.extend({
+  createdAt: z.iso.datetime(),
+  /** Each file's SHA-256 in hex, by its path. */
+  checksums: z.record(z.string(), z.string()),
+});
+export type Manifest = z.infer<typeof manifestSchema>;
+
+export class BackupError extends Error {
+  constructor(readonly problem: BackupProblem) {
+    super(`The backup was refused: ${problem}`);
+  }
+}
+
+export function problemOf(error: Error): BackupProblem | 'storage' {
+  return error instanceof BackupError ? error.problem : 'storage';
+}
+
+export async function checksumOf(bytes: Uint8Array, { sha256 }: BackupTools): Promise<string> {
+  const digest = new Uint8Array(await sha256(bytes));
+
+  return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}

@@ -1,0 +1,72 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+
+import { contentSchema } from './contentSchema';
+import { openBackup } from './openBackup';
+import { asPickedFile } from '../../../dev/stand-ins/MemoryFiles';
+import {
+  aFullStore,
+  anEmptyStore,
+  backUp,
+  everythingIn,
+  restore,
+} from '../../tests/fixtures/backup';
+import { readAllWork } from '../storage/work/allWork';
+import type { BackupProblem } from '../types/backup';
+
+function withEntry(zip: Uint8Array, path: string, change: (text: string) => string): Uint8Array {
+  const entries = unzipSync(zip);
+  const changed = strToU8(change(strFromU8(entries[path] ?? new Uint8Array())));
+
+  return zipSync({ ...entries, [path]: changed }, { level: 0 });
+}
+
+test.each<[string, BackupProblem, (zip: Uint8Array) => Uint8Array]>([
+  ['an empty file', 'foreign', () => new Uint8Array()],
+  ['a PDF', 'foreign', () => strToU8('%PDF-1.7')],
+  ['another zip', 'foreign', () => zipSync({ 'report.pdf': strToU8('%PDF-1.7') })],
+  [
+    'another app’s manifest',
+    'foreign',
+    (zip) => withEntry(zip, 'manifest.json', () => '{"version":1}'),
+  ],
+  [
+    'a later format',
+    'newerFormat',
+    (zip) => withEntry(zip, 'manifest.json', () => '{"format":"turmlog-backup","version":2}'),
+  ],
+  ['half a backup', 'damaged', (zip) => zip.subarray(0, zip.length / 2)],
+  ['a backup without its last byte', 'damaged', (zip) => zip.subarray(0, -1)],
+  ['a changed photo', 'damaged', (zip) => withEntry(zip, 'photos/first.jpg', () => 'other')],
+  [
+    'a changed record',
+    'damaged',
+    (zip) => withEntry(zip, 'content.json', (json) => json.replace('Gate', 'Gait')),
+  ],
+  ['a path upwards', 'unsafePath', (zip) => withEntry(zip, 'photos/../../work.db', () => '')],
+  ['an absolute path', 'unsafePath', (zip) => withEntry(zip, '/work.db', () => '')],
+])('%s is refused as %s, and nothing changes', async (_file, problem, spoil) => {
+  const store = await anEmptyStore();
+  const before = await everythingIn(store);
+
+  await expect(restore(store, spoil(await backUp(await aFullStore())))).rejects.toMatchObject({
+    problem,
+  });
+  expect(await everythingIn(store)).toEqual(before);
+});
+
+test('a record whose path leaves its folder is not accepted', async () => {
+  const { workDb, files } = await aFullStore();
+  const json = JSON.stringify({ work: await readAllWork(workDb, files), settings: {} });
+
+  expect(() => contentSchema.parse(JSON.parse(json.replace('reports/', 'reports/../')))).toThrow(
+    'filePath',
+  );
+});
+
+test('a file of more than 4 GB is refused unread', async () => {
+  const file = { ...asPickedFile(new Uint8Array()), sizeBytes: 4_000_000_001 };
+
+  await expect(openBackup(await anEmptyStore(), file)).rejects.toMatchObject({
+    problem: 'tooLarge',
+  });
+});

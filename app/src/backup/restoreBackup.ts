@@ -1,0 +1,60 @@
+import { forEachFile } from './forEachFile';
+import type { BackupTools } from './format';
+import type { Backup } from './openBackup';
+import { planRestore } from '../rules/restore/planRestore';
+import { readAllWork } from '../storage/work/allWork';
+import { clearAwayStrayFiles } from '../storage/work/keptFiles';
+import { writeRestoredRows } from '../storage/work/restoredRows';
+import type { RestorePlan } from '../types/backup';
+import type { Running } from '../types/running';
+import type { Settings } from '../types/settings';
+
+export function planFor(
+  { workDb, files }: BackupTools,
+  backup: Backup,
+  settings: Settings,
+): Promise<RestorePlan> {
+  return workDb.write(async (transaction) =>
+    planRestore({ work: await readAllWork(transaction, files), settings }, backup),
+  );
+}
+
+/** All or nothing: the files come first, and the rows that point to them follow in one transaction. */
+export async function restoreWork(
+  tools: BackupTools,
+  backup: Backup,
+  plan: RestorePlan,
+  running: Running,
+): Promise<void> {
+  const { workDb, files } = tools;
+
+  try {
+    await workDb.write(async (transaction) => {
+      await forEachFile(filesToCopy(backup, plan), running, async ({ from, to }) =>
+        files.write(to, await backup.readFile(from)),
+      );
+      await writeRestoredRows(transaction, plan);
+    });
+  } catch (error) {
+    // If this fails too, the next start clears them away.
+    await clearAwayStrayFiles(tools).catch(() => undefined);
+    throw error;
+  }
+}
+
+/** A PDF gets another name if its own is taken. */
+function filesToCopy({ work }: Backup, { added }: RestorePlan): { from: string; to: string }[] {
+  const newPaths = new Map(added.reports.map(({ id, filePath }) => [id, filePath]));
+
+  return [
+    ...[...added.photos, ...added.heldPictures].map(({ filePath }) => ({
+      from: filePath,
+      to: filePath,
+    })),
+    ...work.reports.flatMap(({ id, filePath }) => {
+      const to = newPaths.get(id);
+
+      return to === undefined ? [] : { from: filePath, to };
+    }),
+  ];
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { Column } from './Layout';
+import { ProgressBar } from './ProgressBar';
+import type { Progress } from '../types/running';
+
+interface Props {
+  progress: Progress;
+  label: string;
+  onCancel: () => void;
+}
+
+export function TaskProgress({ progress, label, onCancel }: Props): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Column gap="s" padding="l">
+      <ProgressBar share={progress.done / progress.total} label={label} />
+      <Button look="outline" label={t('common.cancel')} onPress={onCancel} />
+    </Column>
+  );
+}

@@ -1,0 +1,116 @@
+const en = {
+  backup: {
+    title: 'Backup',
+    make: 'Make a backup',
+    last: 'Last made {{time}}',
+    never: 'None made on this phone yet',
+    hint: 'Keep the file somewhere other than this phone. It is not encrypted, and holds your photos and notes.',
+    notMade: 'No backup was made',
+    restore: 'Restore a backup',
+    start: 'Bring your work onto this phone',
+    startHint:
+      'Choose the zip that Turmlog made, on an iPhone or on Android. You see what it adds before anything changes.',
+    choose: 'Choose a file',
+    madeOn: 'Backup of {{time}}',
+    keeps: 'Nothing is deleted, and what is newer on this phone stays.',
+    adds: 'Will be added',
+    updates: 'Newer in the backup, will be updated',
+    takesSettings: 'Settings from the backup',
+    kinds: {
+      jobs: 'Jobs',
+      photos: 'Photos',
+      lmras: 'LMRAs',
+      reports: 'PDFs',
+      favorites: 'Favorites',
+      siteNotes: 'Site notes',
+      wrenches: 'Wrenches',
+    },
+    settings: {
+      windLimitMs: 'Wind limit',
+      activityLimitsMs: 'Limits for roof, hub and rope',
+      units: 'Units',
+      language: 'Language',
+      company: 'Company',
+      companyContact: 'Address and contact',
+      technician: 'Technician',
+      logo: 'Logo',
+    },
+    nothingNew: 'This phone already has all of it',
+    confirm: 'Restore',
+    progress: '{{done}} of {{total}} files',
+    restored: 'Your work is restored',
+    notRestored: 'Nothing was changed',
+    problem: {
+      foreign:
+        'This file is not a Turmlog backup. Choose the zip as Turmlog made it, without unpacking it.',
+      newerFormat: 'A newer version of Turmlog made this backup. Update the app first.',
+      tooLarge: 'This file is larger than 4 GB, which no Turmlog backup is.',
+      unsafePath: 'This zip has paths that lead out of its folder, which no Turmlog backup has.',
+      damaged: 'The file is cut off or damaged. Copy it to this phone again.',
+      tooMuchWork:
+        'A backup holds at most 4 GB and 65,000 files. Export your jobs as PDFs, then delete old ones.',
+      storage: 'A file could not be read or written. Is the phone’s storage full?',
+    },
+  },
+};
+
+const de: typeof en = {
+  backup: {
+    title: 'Sicherung',
+    make: 'Sicherung erstellen',
+    last: 'Zuletzt {{time}}',
+    never: 'Auf diesem Handy noch keine',
+    hint: 'Leg die Datei außerhalb dieses Handys ab. Sie ist unverschlüsselt und enthält deine Fotos und Notizen.',
+    notMade: 'Keine Sicherung erstellt',
+    restore: 'Sicherung einspielen',
+    start: 'Hol deine Arbeit auf dieses Handy',
+    startHint:
+      'Wähle die ZIP-Datei von Turmlog, egal ob vom iPhone oder von Android. Du siehst vorher, was dazukommt.',
+    choose: 'Datei wählen',
+    madeOn: 'Sicherung vom {{time}}',
+    keeps: 'Nichts wird gelöscht. Was auf diesem Handy neuer ist, bleibt.',
+    adds: 'Kommt dazu',
+    updates: 'In der Sicherung neuer, wird aktualisiert',
+    takesSettings: 'Einstellungen aus der Sicherung',
+    kinds: {
+      jobs: 'Aufträge',
+      photos: 'Fotos',
+      lmras: 'LMRAs',
+      reports: 'PDFs',
+      favorites: 'Favoriten',
+      siteNotes: 'Standortnotizen',
+      wrenches: 'Schrauber',
+    },
+    settings: {
+      windLimitMs: 'Windgrenzwert',
+      activityLimitsMs: 'Grenzwerte für Dach, Nabe und Seil',
+      units: 'Einheiten',
+      language: 'Sprache',
+      company: 'Firma',
+      companyContact: 'Anschrift und Kontakt',
+      technician: 'Techniker',
+      logo: 'Logo',
+    },
+    nothingNew: 'Alles ist schon auf diesem Handy',
+    confirm: 'Einspielen',
+    progress: '{{done}} von {{total}} Dateien',
+    restored: 'Deine Arbeit ist wieder da',
+    notRestored: 'Nichts wurde geändert',
+    problem: {
+      foreign:
+        'Diese Datei ist keine Turmlog-Sicherung. Wähle die ZIP-Datei so, wie Turmlog sie erstellt hat, ohne sie zu entpacken.',
+      newerFormat:
+        'Diese Sicherung stammt aus einer neueren Version von Turmlog. Aktualisiere zuerst die App.',
+      tooLarge: 'Diese Datei ist größer als 4 GB. So groß ist keine Turmlog-Sicherung.',
+      unsafePath:
+        'Diese ZIP-Datei enthält Pfade, die aus ihrem Ordner führen. Die hat keine Turmlog-Sicherung.',
+      damaged:
+        'Die Datei ist unvollständig oder beschädigt. Kopiere sie noch einmal auf dieses Handy.',
+      tooMuchWork:
+        'Eine Sicherung fasst höchstens 4 GB und 65.000 Dateien. Exportiere deine Aufträge als PDF und lösche dann alte.',
+      storage: 'Eine Datei ließ sich nicht lesen oder schreiben. Ist der Speicher voll?',
+    },
+  },
+};
+
+export const backup = { en, de };

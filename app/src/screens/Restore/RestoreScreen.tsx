@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Changes } from './Changes';
+import { BackHeader } from '../../components/BackHeader';
+import { Button } from '../../components/Button';
+import { Dock } from '../../components/Dock';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { TaskProgress } from '../../components/TaskProgress';
+import { useRestore } from '../../hooks/useRestore';
+import { restoreChanges } from '../../i18n/restoreChanges';
+import type { ScreenProps } from '../../types/navigation';
+
+export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {
+  const { t } = useTranslation();
+  const { step, isReading, isRestoring, progress, chooseFile, confirm, cancel } = useRestore();
+  const changes = step.name === 'offer' ? restoreChanges(step.plan, t) : [];
+
+  function mainAction(): ReactElement {
+    if (progress) {
+      return (
+        <TaskProgress
+          progress={progress}
+          label={t('backup.progress', { ...progress })}
+          onCancel={cancel}
+        />
+      );
+    }
+    if (step.name === 'done')
+      return <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
+    if (changes.length > 0)
+      return <Button label={t('backup.confirm')} busy={isRestoring} onPress={confirm} />;
+
+    return (
+      <Button
+        icon="folder-zip-outline"
+        label={t('backup.choose')}
+        busy={isReading}
+        onPress={chooseFile}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <BackHeader title={t('backup.restore')} onBack={() => navigation.goBack()} />
+      {step.name === 'choose' && (
+        <EmptyState icon="tray-arrow-down" title={t('backup.start')} hint={t('backup.startHint')} />
+      )}
+      {step.name === 'refused' && (
+        <EmptyState
+          icon="file-alert-outline"
+          title={t('backup.notRestored')}
+          hint={t(`backup.problem.${step.problem}`)}
+        />
+      )}
+      {step.name === 'offer' && <Changes createdAt={step.backup.createdAt} changes={changes} />}
+      {step.name === 'done' && (
+        <EmptyState icon="check-circle-outline" title={t('backup.restored')} />
+      )}
+      <Dock>{mainAction()}</Dock>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { findNearestTurbines } from './nearest';
+import { searchTurbines } from './search';
+import { aDirectoryOf } from '../../../tests/fixtures/directory';
+import { aTurbine } from '../../../tests/fixtures/turbine';
+import { NO_FILTERS } from '../../rules/filters';
+
+const HERE = { lat: 52, lon: 10 };
+
+test('of more namesakes than the list shows, the nearest comes first', async () => {
+  const namesakes = Array.from({ length: 250 }, (_, index) =>
+    aTurbine({ id: `far-${index}`, name: 'WEA 1', windFarm: 'WEA 1' }),
+  );
+  const db = await aDirectoryOf([...namesakes, aTurbine({ id: 'here', name: 'WEA01', ...HERE })]);
+
+  expect((await searchTurbines(db, 'WEA 1', NO_FILTERS, HERE)).turbines[0]?.id).toBe('here');
+});
+
+test('a better match comes before a nearer one', async () => {
+  const db = await aDirectoryOf([
+    aTurbine({ id: 'near', name: 'Bergen', ...HERE }),
+    aTurbine({ id: 'exact', name: 'Berg' }),
+  ]);
+
+  expect((await searchTurbines(db, 'Berg', NO_FILTERS, HERE)).turbines).toMatchObject([
+    { id: 'exact' },
+    { id: 'near' },
+  ]);
+});
+
+test('the nearest turbines are those in a circle, by distance on the ground', async () => {
+  const db = await aDirectoryOf([
+    aTurbine({ id: '890 m north', lat: 52.008, lon: 10 }),
+    aTurbine({ id: '820 m east', lat: 52, lon: 10.012 }),
+    aTurbine({ id: '1210 m north-east', lat: 52.008, lon: 10.012 }),
+  ]);
+
+  expect(await findNearestTurbines(db, HERE, { radiusM: 1000, most: 5 })).toMatchObject([
+    { id: '820 m east' },
+    { id: '890 m north' },
+  ]);
+});

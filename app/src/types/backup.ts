@@ -1,0 +1,40 @@
+import type { Turbine } from '@turmlog/contract';
+
+import type { Job } from './job';
+import type { Lmra, LmraDraft } from './lmra';
+import type { Photo } from './photo';
+import type { PdfReport } from './report';
+import type { SettingName, Settings } from './settings';
+import type { SiteNote } from './siteNotes';
+import type { Wrench } from './torque';
+
+/** All that the user has made, apart from settings and the content of files. */
+export interface Work {
+  jobs: Job[];
+  /** Each job's in their order, as are its LMRAs. */
+  photos: Photo[];
+  lmras: Lmra[];
+  reports: PdfReport[];
+  lmraDrafts: (LmraDraft & { jobId: string })[];
+  heldPictures: { jobId: string; filePath: string }[];
+  favorites: { turbine: Turbine; addedAt: string }[];
+  siteNotes: SiteNote[];
+  wrenches: Wrench[];
+  logo: string | null;
+}
+
+export interface BackupContent {
+  work: Work;
+  settings: Settings;
+}
+
+/** What a restore would do to this phone. */
+export interface RestorePlan {
+  added: Work;
+  /** What the backup has in a later state. */
+  updated: Pick<Work, 'jobs' | 'photos' | 'siteNotes' | 'wrenches'>;
+  settings: SettingName[];
+}
+
+export type BackupProblem =
+  'foreign' | 'newerFormat' | 'tooLarge' | 'unsafePath' | 'damaged' | 'tooMuchWork';

@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+
+import { aTurbine } from './fixtures/turbine';
+import { southOfTurbine } from './phone/TestLocation';
+import { openApp } from './phone/TestPhone';
+import { search, tap } from './phone/user';
+import { HOUR_MS } from '../src/rules/time';
+
+const FAR = aTurbine({ id: 'far', name: 'WEA 07', windFarm: 'Alpenblick', lat: 48 });
+
+test('"My location" offers the nearest turbine', async () => {
+  const phone = await openApp([FAR, aTurbine()]);
+  phone.location.position = southOfTurbine(4000);
+
+  await tap('My location');
+  await tap(/^Nearest · 4\skm N/);
+
+  expect(screen.getByText(aTurbine().id)).toBeVisible();
+});
+
+test.each([
+  ['a known position', 0, /Nordfeld.*300 m$/],
+  ['a position from hours ago', 3 * HOUR_MS, /Alpenblick.*Itzehoe$/],
+])(
+  'with %s, the first of two equal matches is the right one',
+  async (_position, ageMs, firstRow) => {
+    const phone = await openApp([FAR, aTurbine()]);
+    phone.location.earlierFix = southOfTurbine(300, new Date(Date.now() - ageMs));
+
+    await search('wea 7');
+
+    expect(screen.getAllByRole('button', { name: /^WEA 07/ })[0]).toHaveTextContent(firstRow);
+  },
+);

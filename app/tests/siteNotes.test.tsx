@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import { syncWith } from './fixtures/directory';
+import { aTurbine } from './fixtures/turbine';
+import { openApp } from './phone/TestPhone';
+import { openTurbine, tap, type } from './phone/user';
+import { failWrites } from './phone/work';
+import { findSiteNotes } from '../src/storage/work/siteNotes';
+
+async function note(label: string, text: string) {
+  const phone = await openApp([aTurbine(), aTurbine({ id: 'other', name: 'Other' })]);
+  await openTurbine();
+  await tap(/^Add site notes/);
+  await type(label, text);
+
+  return phone;
+}
+
+test('a note outlives an app that is killed right after the last letter', async () => {
+  const phone = await note('Tower ID', 'V 248107');
+
+  await phone.restartApp();
+  await openTurbine();
+
+  expect(screen.getByText('V 248107')).toBeVisible();
+});
+
+test('a note outlives its turbine leaving the register and coming back', async () => {
+  const { server, databases } = await note('Access', 'Gate 3');
+
+  for (const turbines of [[], [aTurbine()]]) {
+    server.publish(turbines);
+    await syncWith(server, databases.directoryDb);
+  }
+
+  expect(await findSiteNotes(databases.workDb, aTurbine().id)).toMatchObject({ access: 'Gate 3' });
+});
+
+test('a note is on no other turbine', async () => {
+  const phone = await note('Tower ID', 'V 248107');
+
+  await phone.restartApp();
+  await openTurbine('Other');
+
+  expect(screen.getByRole('button', { name: /^Add site notes/ })).toBeVisible();
+});
+
+test('the control room is called from the turbine', async () => {
+  const phone = await note('Control room’s number', '040/66969-210');
+  await tap('Done');
+
+  await tap('Call the control room');
+
+  expect(phone.links.dial).toHaveBeenCalledWith('+494066969210');
+});
+
+test('a note that could not be saved is saved by Retry', async () => {
+  const phone = await note('Access', 'Gate');
+  const mend = failWrites(phone);
+  await type('Access', 'Gate 3');
+  mend();
+
+  await tap('Retry');
+  await tap('Done');
+
+  expect(screen.getByText('Gate 3')).toBeVisible();
+});
