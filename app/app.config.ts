@@ -46,7 +46,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Turmlog finds the turbines around you, shows your position for an emergency call, and notes where a photo was taken.',
+          'Turmlog finds the turbines around you, shows your position for an emergency call, and notes where a photo was taken. A position leaves this phone only in a report or backup that you share.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

@@ -5,7 +5,7 @@ import { anLmra } from './fixtures/lmra';
 import { aTurbine } from './fixtures/turbine';
 import { MORNING } from './fixtures/weather';
 import { southOfTurbine, type TestLocation } from './phone/TestLocation';
-import { aPhone } from './phone/TestPhone';
+import { aPhone, openApp } from './phone/TestPhone';
 import { openTurbine, settle, tap, type } from './phone/user';
 import { aPhoneWithJob, goToJob, openJob } from './phone/work';
 import { HOUR_MS } from '../src/rules/time';
@@ -98,7 +98,7 @@ test('an English phone has the text in German too, and it asks for height rescue
 });
 
 test('the phone’s position stands apart from the register’s, with its accuracy and age', async () => {
-  await openCard(southOfTurbine(100));
+  await openCard(southOfTurbine(100), { towerId: 'V 248107' });
 
   expect(screen.getAllByText(/^53\.9\d+°/)).toHaveLength(2);
   expect(screen.getByText('Position of the phone, ±5 m, just now')).toBeVisible();
@@ -113,7 +113,16 @@ test.each([
   expect(screen.queryAllByText(/from this turbine\.$/)).toHaveLength(count);
 });
 
-test('the permission is asked for only on a tap', async () => {
+test('opening the card asks for no permission', async () => {
+  const { location } = await openApp();
+  const locate = jest.spyOn(location, 'locate');
+
+  await tap('Emergency card');
+
+  expect([...locate.mock.calls, ...location.askPermission.mock.calls]).toEqual([]);
+});
+
+test('"Allow location" asks, and the position follows', async () => {
   const phone = await openCard('denied');
   phone.location.position = southOfTurbine(0);
 
@@ -140,6 +149,16 @@ test.each([
   expect(screen.getAllByRole('button', { name: /^Call/ })).toEqual(
     order.map((name) => screen.getByRole('button', { name })),
   );
+});
+
+test('a neighbour in the same farm has the control room’s number too', async () => {
+  const phone = await openCard(southOfTurbine(500), { controlRoom: '040 66969 210' });
+  await tap('Change');
+  await tap(/^WEA 08/);
+
+  await tap('Call the control room');
+
+  expect(phone.links.dial).toHaveBeenCalledWith('+494066969210');
 });
 
 describe('from the map, after another turbine was viewed', () => {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { settingsSchema } from '../rules/settings';
 import { photoPath } from '../storage/work/photos';
 import { chartSchema } from '../storage/work/wrenches';
-import type { BackupContent, Work } from '../types/backup';
+import { changeTimesSchema, type BackupContent, type Work } from '../types/backup';
 import { STATES_LEFT, TASK_TYPES } from '../types/job';
 import { lmraFormSchema, lmraSchema } from '../types/lmra';
 import { FINDINGS } from '../types/photo';
@@ -27,6 +27,7 @@ const jobSchema = z.object({
   stateLeft: z.enum(STATES_LEFT).nullable(),
   createdAt: time,
   updatedAt: time,
+  changedAt: changeTimesSchema,
 });
 
 const photoSchema = z
@@ -38,7 +39,7 @@ const photoSchema = z
     finding: z.enum(FINDINGS).nullable(),
     takenAt: time.nullable(),
     addedAt: time,
-    updatedAt: time,
+    changedAt: changeTimesSchema,
     lat: z.number().nullable(),
     lon: z.number().nullable(),
   })

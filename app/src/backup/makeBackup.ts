@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import { filePathsOf } from './contentSchema';
+import { contentSchema, filePathsOf } from './contentSchema';
 import { forEachFile } from './forEachFile';
 import {
   BackupError,
@@ -15,7 +15,6 @@ import {
 } from './format';
 import { berlinDay } from '../rules/berlin';
 import { readAllWork } from '../storage/work/allWork';
-import type { BackupContent } from '../types/backup';
 import type { Running } from '../types/running';
 import type { Settings } from '../types/settings';
 import { LARGEST_ZIP_BYTES, MOST_ZIP_ENTRIES, writeZip, type ZipWriter } from '../zip/zipWriter';
@@ -31,7 +30,8 @@ export async function makeBackup(
 ): Promise<string> {
   const { files, now } = tools;
   const work = await tools.workDb.write((transaction) => readAllWork(transaction, files));
-  const content = strToU8(JSON.stringify({ work, settings } satisfies BackupContent));
+  // Checked as a restore will check it, while the phone still has the work.
+  const content = strToU8(JSON.stringify(contentSchema.parse({ work, settings })));
   const paths = filePathsOf(work);
   requireRestorableSize([content.length, ...paths.map((path) => files.sizeOf(files.uriOf(path)))]);
 
@@ -57,7 +57,6 @@ export async function makeBackup(
   return uri;
 }
 
-/** No backup is made that a restore would refuse. */
 function requireRestorableSize(fileSizes: number[]): void {
   const totalBytes = fileSizes.reduce((sum, bytes) => sum + bytes + OVERHEAD_PER_FILE_BYTES, 0);
   const fits =

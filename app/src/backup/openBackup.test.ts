@@ -2,7 +2,6 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { contentSchema } from './contentSchema';
 import { openBackup } from './openBackup';
-import { asPickedFile } from '../../../dev/stand-ins/MemoryFiles';
 import {
   aFullStore,
   anEmptyStore,
@@ -64,7 +63,11 @@ test('a record whose path leaves its folder is not accepted', async () => {
 });
 
 test('a file of more than 4 GB is refused unread', async () => {
-  const file = { ...asPickedFile(new Uint8Array()), sizeBytes: 4_000_000_001 };
+  const file = {
+    read: () => Promise.reject(new Error('It was read')),
+    close: jest.fn(),
+    sizeBytes: 4_000_000_001,
+  };
 
   await expect(openBackup(await anEmptyStore(), file)).rejects.toMatchObject({
     problem: 'tooLarge',

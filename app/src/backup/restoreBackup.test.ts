@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import {
   aFullStore,
   anEmptyStore,
@@ -11,7 +13,7 @@ import { aJob } from '../../tests/fixtures/job';
 import { anLmra, storeLmra } from '../../tests/fixtures/lmra';
 import { MORNING } from '../../tests/fixtures/weather';
 import { aWrench } from '../../tests/fixtures/wrench';
-import { addJob, changeJob, findJob } from '../storage/work/jobs';
+import { addJob, changeJob, findJob, readWholeJob } from '../storage/work/jobs';
 import { listLmras, submitLmra } from '../storage/work/lmras';
 import { changePhoto, listPhotos } from '../storage/work/photos';
 import { addReport, listReports } from '../storage/work/reports';
@@ -38,6 +40,16 @@ describe('on an empty phone', () => {
     await restore(newPhone, await backUp(oldPhone));
 
     expect(await everythingIn(newPhone)).toEqual(await everythingIn(oldPhone));
+  });
+
+  test('a file of format 1, kept as it was made, is restored', async () => {
+    await restore(newPhone, readFileSync(`${__dirname}/../../tests/fixtures/backupFormat1.zip`));
+
+    expect(await readWholeJob(newPhone.workDb, jobId)).toMatchObject({
+      job: { notes: 'Öl geprüft 👍' },
+      lmras: [{ result: 'go' }],
+      photos: [{ caption: 'second' }, { caption: 'first' }],
+    });
   });
 
   test('restoring twice makes no duplicates', async () => {
@@ -106,7 +118,12 @@ test('work that was done after the backup stays as it is', async () => {
   await changeJob(workDb, jobId, { notes: 'Rewritten' }, EVENING);
   await changePhoto(workDb, 'first', { caption: '' }, EVENING);
   await submitLmra(workDb, { ...anLmra(), id: 'from-the-draft' });
-  await saveSiteNote(workDb, { turbineId: turbine.id, field: 'access', text: '', updatedAt });
+  await saveSiteNote(workDb, {
+    turbineId: turbine.id,
+    field: 'access',
+    text: 'No gate',
+    updatedAt,
+  });
   await saveWrench(workDb, aWrench({ name: 'Renamed', updatedAt }));
   await addJob(workDb, aJob({ id: 'job-2' }));
   const before = await everythingIn(oldPhone);
@@ -136,7 +153,45 @@ describe('on a second phone with the same job', () => {
 
     expect(await findJob(secondPhone.workDb, jobId)).toMatchObject({
       status: 'done',
-      notes: 'Flange 1\nFlange 2\nLadder',
+      notes: 'Flange 1\nFlange 2\n---\nLadder',
+    });
+  });
+
+  test('a line is kept even if a later line contains it', async () => {
+    await changeJob(secondPhone.workDb, jobId, { notes: 'oil leak' }, MORNING);
+    await changeJob(oldPhone.workDb, jobId, { notes: 'no oil leak' }, EVENING);
+
+    await restore(secondPhone, await backUp(oldPhone));
+
+    expect(await findJob(secondPhone.workDb, jobId)).toMatchObject({
+      notes: 'no oil leak\n---\noil leak',
+    });
+  });
+
+  test('a later state does not clear a finding that only this phone has', async () => {
+    await changePhoto(secondPhone.workDb, 'first', { finding: 'major' }, MORNING);
+    await changePhoto(oldPhone.workDb, 'first', { caption: 'Crack' }, EVENING);
+
+    await restore(secondPhone, await backUp(oldPhone));
+
+    expect(await listPhotos(secondPhone.workDb, jobId)).toMatchObject([{}, { finding: 'major' }]);
+  });
+
+  test('each field of a job keeps its own latest value', async () => {
+    await changeJob(oldPhone.workDb, jobId, { stateLeft: 'running' }, MORNING);
+    await changeJob(
+      secondPhone.workDb,
+      jobId,
+      { stateLeft: 'stopped' },
+      new Date('2027-01-07T12:00:00Z'),
+    );
+    await changeJob(oldPhone.workDb, jobId, { customer: 'Nordwind' }, EVENING);
+
+    await restore(secondPhone, await backUp(oldPhone));
+
+    expect(await findJob(secondPhone.workDb, jobId)).toMatchObject({
+      stateLeft: 'stopped',
+      customer: 'Nordwind',
     });
   });
 
@@ -166,7 +221,7 @@ describe('on a second phone with the same job', () => {
     await restore(secondPhone, await backUp(oldPhone));
 
     expect(await listLmras(secondPhone.workDb, jobId)).toMatchObject([
-      { submittedAt: anLmra().submittedAt },
+      { id: 'morning' },
       { id: 'noon' },
       { id: 'evening' },
     ]);

@@ -34,6 +34,7 @@ export async function restoreWork(
         files.write(to, await backup.readFile(from)),
       );
       await writeRestoredRows(transaction, plan);
+      running.signal.throwIfAborted();
     });
   } catch (error) {
     // If this fails too, the next start clears them away.

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { MutationKey } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { useTask, type Task } from './useTask';
 import { useServices } from '../contexts/ServicesContext';
@@ -35,7 +36,7 @@ export function useLongTask<Input, Result>({
   const [progress, setProgress] = useState<Progress | null>(null);
   const running = useRef<AbortController>(null);
 
-  useEffect(() => () => running.current?.abort(), []);
+  useFocusEffect(useCallback(() => () => running.current?.abort(), []));
 
   function onProgress({ done, total }: Progress): void {
     if (done % Math.ceil(total / PROGRESS_STEPS) === 0) setProgress({ done, total });

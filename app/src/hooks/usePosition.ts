@@ -42,7 +42,11 @@ export function useLivePosition(): LivePosition {
     if (!isFocused) return undefined;
 
     // Inside a steel tower the last known position is the only one.
-    void location.lastKnown().then((known) => setFix((current) => current ?? known));
+    void location
+      .lastKnown()
+      .then((known) =>
+        setFix((current) => (known && known.at > (current?.at ?? '') ? known : current)),
+      );
 
     return location.watch((report) => {
       if (typeof report === 'object') setFix(report);

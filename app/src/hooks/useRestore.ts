@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { queryKeys } from './queryKeys';
-import { useChangeSettings } from './useChangeSettings';
+import { useSaveSettings } from './useChangeSettings';
 import { useLongTask } from './useLongTask';
 import { useTask } from './useTask';
 import { problemOf } from '../backup/format';
@@ -48,7 +48,7 @@ export interface Restore {
 export function useRestore(): Restore {
   const services = useServices();
   const settings = useSettings();
-  const changeSettings = useChangeSettings();
+  const saveSettings = useSaveSettings();
   const client = useQueryClient();
   const [step, setStep] = useState<Step>({ name: 'choose' });
   const refuse = (error: Error) => setStep({ name: 'refused', problem: problemOf(error) });
@@ -80,7 +80,7 @@ export function useRestore(): Restore {
     mutationKey: ['restore'],
     run: async ({ backup, plan }: Offer, running) => {
       await restoreWork(services, backup, plan, running);
-      changeSettings(withRestoredSettings(settings, backup.settings));
+      saveSettings(withRestoredSettings(settings, backup.settings));
     },
     onSuccess: () => {
       for (const queryKey of RESTORED_QUERIES) void client.invalidateQueries({ queryKey });

@@ -1,12 +1,15 @@
 import type { Turbine } from '@turmlog/contract';
 import type { TFunction } from 'i18next';
 
+import type { Wording } from './createLocale';
 import { casualtyHeightM, isRegisterNumber, type CasualtyPlace } from '../rules/emergency';
 import type { Fact } from '../types/fact';
+import type { Fix } from '../types/location';
 
 export interface Emergency {
   turbine: Turbine | undefined;
   towerId: string;
+  fix: Fix | null;
   place: CasualtyPlace | null;
 }
 
@@ -17,7 +20,10 @@ export interface CallText {
 }
 
 /** What to tell the dispatcher. They look a turbine up by its tower ID, so nothing stands in for that. */
-export function callText({ turbine, towerId, place }: Emergency, t: TFunction): CallText {
+export function callText(
+  { turbine, towerId, fix, place }: Emergency,
+  { t, format }: Wording,
+): CallText {
   const heightM = casualtyHeightM(place, turbine);
   const where =
     place &&
@@ -25,19 +31,21 @@ export function callText({ turbine, towerId, place }: Emergency, t: TFunction): 
       place: t(`call.places.${place}`),
       heightM,
     });
+  const knownId = towerId === '' || isRegisterNumber(towerId) ? null : towerId;
+  const turbineFacts = turbine
+    ? [{ label: t('call.towerId'), value: knownId }, ...siteFacts(turbine, t)]
+    : [];
+  // Without a tower ID, only coordinates tell the dispatcher where to go.
+  const position = knownId === null ? (turbine ?? fix) : null;
+  const positionFacts = position
+    ? [{ label: t('call.position'), value: format.coordinates(position) }]
+    : [];
+
   const need = t(place === 'ground' ? 'call.needAmbulance' : 'call.needHeightRescue');
 
   return {
     opening: t(turbine?.offshore ? 'call.openingOffshore' : 'call.opening'),
-    facts: turbine
-      ? [
-          {
-            label: t('call.towerId'),
-            value: towerId === '' || isRegisterNumber(towerId) ? null : towerId,
-          },
-          ...siteFacts(turbine, t),
-        ]
-      : [],
+    facts: [...turbineFacts, ...positionFacts],
     request: where ? `${where} ${need}` : need,
   };
 }

@@ -34,5 +34,5 @@ export function casualtyHeightM(
 }
 
 export function isRegisterNumber(text: string): boolean {
-  return /^SEE\d{12}$/i.test(text.replace(/\s/g, ''));
+  return /SEE\d{12}/i.test(text.replace(/\s/g, ''));
 }

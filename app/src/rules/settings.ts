@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { DEFAULT_LIMIT_MS, HIGHEST_LIMIT_MS, LOWEST_LIMIT_MS } from './weather/limit';
-import { SETTING_NAMES, type Settings } from '../types/settings';
+import { SETTING_NAMES, type SettingName, type Settings } from '../types/settings';
 
 const limit = z.number().min(LOWEST_LIMIT_MS).max(HIGHEST_LIMIT_MS).catch(DEFAULT_LIMIT_MS);
 
@@ -21,4 +21,13 @@ export const settingsSchema = z.object({
 
 export function readSettings(saved: unknown = {}): Settings {
   return settingsSchema.parse(saved);
+}
+
+/** Each activity's limit counts as a setting of its own. */
+export function settingValues(settings: Settings): Record<SettingName, string | number> {
+  return { ...settings, ...settings.activityLimitsMs };
+}
+
+export function differingSettings(a: Settings, b: Settings): SettingName[] {
+  return SETTING_NAMES.filter((name) => settingValues(a)[name] !== settingValues(b)[name]);
 }

@@ -52,7 +52,7 @@ async function startWatching(
     listener('denied');
     return null;
   }
-  // The watch starts all the same, and delivers once the location is switched on.
+  // Android then delivers once the location is switched on. On iOS the caller must watch again.
   if (!(await Location.hasServicesEnabledAsync())) listener('unavailable');
 
   return Location.watchPositionAsync(

@@ -1,4 +1,5 @@
 import type { Turbine } from '@turmlog/contract';
+import { z } from 'zod';
 
 import type { Job } from './job';
 import type { Lmra, LmraDraft } from './lmra';
@@ -8,11 +9,16 @@ import type { SettingName, Settings } from './settings';
 import type { SiteNote } from './siteNotes';
 import type { Wrench } from './torque';
 
+export const changeTimesSchema = z.record(z.string(), z.iso.datetime());
+/** When each field was last changed. One that never was has no time. */
+export type ChangeTimes = z.infer<typeof changeTimesSchema>;
+export type Edited<Item> = Item & { changedAt: ChangeTimes };
+
 /** All that the user has made, apart from settings and the content of files. */
 export interface Work {
-  jobs: Job[];
+  jobs: Edited<Job>[];
   /** Each job's in their order, as are its LMRAs. */
-  photos: Photo[];
+  photos: Edited<Photo>[];
   lmras: Lmra[];
   reports: PdfReport[];
   lmraDrafts: (LmraDraft & { jobId: string })[];

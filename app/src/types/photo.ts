@@ -13,7 +13,6 @@ export interface Photo {
   /** Null when the picture does not tell. */
   takenAt: string | null;
   addedAt: string;
-  updatedAt: string;
   lat: number | null;
   lon: number | null;
 }

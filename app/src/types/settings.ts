@@ -15,7 +15,9 @@ export interface Settings extends Sender {
 
 export const SETTING_NAMES = [
   'windLimitMs',
-  'activityLimitsMs',
+  'roof',
+  'hub',
+  'rope',
   'units',
   'language',
   'company',

@@ -6,9 +6,25 @@ import type { PickedFile } from '../types/files';
 // a photo can contain by chance. So entries are found through the directory at the zip's end.
 // The offsets are those of sections 4.3.7, 4.3.12 and 4.3.16 of the zip specification.
 
-const END = { signature: 0x06054b50, length: 22, longestComment: 0xffff };
-const DIRECTORY_ENTRY = { signature: 0x02014b50, length: 46 };
-const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
+const END = {
+  signature: 0x06054b50,
+  length: 22,
+  longestComment: 0xffff,
+  countAt: 10,
+  sizeAt: 12,
+  offsetAt: 16,
+};
+const ENTRY = {
+  signature: 0x02014b50,
+  length: 46,
+  methodAt: 10,
+  sizeAt: 20,
+  nameLengthAt: 28,
+  extraLengthAt: 30,
+  commentLengthAt: 32,
+  offsetAt: 42,
+};
+const HEADER = { signature: 0x04034b50, length: 30, nameLengthAt: 26, extraLengthAt: 28 };
 /** Far more than the most entries with our longest names take. */
 const LARGEST_DIRECTORY_BYTES = 32_000_000;
 
@@ -20,7 +36,7 @@ export interface ZipEntry {
 }
 
 export async function startsLikeZip(file: PickedFile): Promise<boolean> {
-  return file.sizeBytes >= 4 && uint32(await file.read(0, 4), 0) === LOCAL_HEADER.signature;
+  return file.sizeBytes >= 4 && uint32(await file.read(0, 4), 0) === HEADER.signature;
 }
 
 /** Null without a whole directory, as in a file that was cut off. */
@@ -29,26 +45,26 @@ export async function listZipEntries(file: PickedFile): Promise<ZipEntry[] | nul
   if (end === null) return null;
 
   const directory = await file.read(
-    uint32(end, 16),
-    Math.min(uint32(end, 12), LARGEST_DIRECTORY_BYTES),
+    uint32(end, END.offsetAt),
+    Math.min(uint32(end, END.sizeAt), LARGEST_DIRECTORY_BYTES),
   );
   const entries: ZipEntry[] = [];
 
-  for (let rest = directory; entries.length < uint16(end, 10);) {
-    if (rest.length < DIRECTORY_ENTRY.length || uint32(rest, 0) !== DIRECTORY_ENTRY.signature)
-      return null;
+  for (let rest = directory; entries.length < uint16(end, END.countAt);) {
+    if (rest.length < ENTRY.length || uint32(rest, 0) !== ENTRY.signature) return null;
 
-    const nameEnd = DIRECTORY_ENTRY.length + uint16(rest, 28);
+    const nameEnd = ENTRY.length + uint16(rest, ENTRY.nameLengthAt);
     entries.push({
-      name: strFromU8(rest.subarray(DIRECTORY_ENTRY.length, nameEnd), true),
-      isCompressed: uint16(rest, 10) !== 0,
-      sizeBytes: uint32(rest, 20),
-      headerOffset: uint32(rest, 42),
+      name: strFromU8(rest.subarray(ENTRY.length, nameEnd), true),
+      isCompressed: uint16(rest, ENTRY.methodAt) !== 0,
+      sizeBytes: uint32(rest, ENTRY.sizeAt),
+      headerOffset: uint32(rest, ENTRY.offsetAt),
     });
-    rest = rest.subarray(nameEnd + uint16(rest, 30) + uint16(rest, 32));
+    rest = rest.subarray(
+      nameEnd + uint16(rest, ENTRY.extraLengthAt) + uint16(rest, ENTRY.commentLengthAt),
+    );
   }
-  const isInFile = ({ headerOffset }: ZipEntry) =>
-    headerOffset + LOCAL_HEADER.length <= file.sizeBytes;
+  const isInFile = ({ headerOffset }: ZipEntry) => headerOffset + HEADER.length <= file.sizeBytes;
   return entries.every(isInFile) ? entries : null;
 }
 
@@ -57,10 +73,13 @@ export async function readZipEntry(
   file: PickedFile,
   { headerOffset, sizeBytes }: ZipEntry,
 ): Promise<Uint8Array> {
-  const header = await file.read(headerOffset, LOCAL_HEADER.length);
+  const header = await file.read(headerOffset, HEADER.length);
 
   return file.read(
-    headerOffset + LOCAL_HEADER.length + uint16(header, 26) + uint16(header, 28),
+    headerOffset +
+      HEADER.length +
+      uint16(header, HEADER.nameLengthAt) +
+      uint16(header, HEADER.extraLengthAt),
     sizeBytes,
   );
 }

@@ -24,7 +24,7 @@ export class TestLocation implements LocationService {
 
   watch(listener: (report: Fix | NoFix) => void): () => void {
     this.watchers.add(listener);
-    void this.locate().then(listener);
+    if (this.position !== 'silent') listener(this.position);
 
     return () => void this.watchers.delete(listener);
   }

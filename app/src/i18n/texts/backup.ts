@@ -27,7 +27,9 @@ const en = {
     },
     settings: {
       windLimitMs: 'Wind limit',
-      activityLimitsMs: 'Limits for roof, hub and rope',
+      roof: 'Limit for the nacelle roof',
+      hub: 'Limit for the hub',
+      rope: 'Limit for rope or platform',
       units: 'Units',
       language: 'Language',
       company: 'Company',
@@ -83,7 +85,9 @@ const de: typeof en = {
     },
     settings: {
       windLimitMs: 'Windgrenzwert',
-      activityLimitsMs: 'Grenzwerte für Dach, Nabe und Seil',
+      roof: 'Grenzwert fürs Gondeldach',
+      hub: 'Grenzwert für die Nabe',
+      rope: 'Grenzwert für Seil oder Bühne',
       units: 'Einheiten',
       language: 'Sprache',
       company: 'Firma',

@@ -1,7 +1,30 @@
 import type { Turbine } from '@turmlog/contract';
 
+import { distanceM } from '../geo';
+
 const LONGEST_LINE = 13;
 const FARM_WORD = /^(wp|\S*windpark|windfeld|gmbh|&|co\.?|(co\.?)?kg)$/i;
+const NEIGHBOURS_WITHIN_M = 2000;
+
+/** Like `nameLines`, but a turbine keeps its farm's words if a neighbour would else read the same. */
+export function distinctNames(turbines: Turbine[]): (turbine: Turbine) => string[] {
+  const byLabel = new Map<string, Turbine[]>();
+  for (const turbine of turbines) {
+    const label = nameLines(turbine).join();
+    byLabel.set(label, [...(byLabel.get(label) ?? []), turbine]);
+  }
+
+  return (turbine) => {
+    const lines = nameLines(turbine);
+    const isMistakable = byLabel
+      .get(lines.join())
+      ?.some(
+        (other) => other.name !== turbine.name && distanceM(turbine, other) <= NEIGHBOURS_WITHIN_M,
+      );
+
+    return isMistakable ? inTwoLines(turbine.name) : lines;
+  };
+}
 
 /** A name in one or two short lines. A long one first loses what it shares with its farm. */
 export function nameLines({ name, windFarm }: Turbine): string[] {

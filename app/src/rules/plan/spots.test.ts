@@ -49,3 +49,16 @@ test('north is up, and distances are to scale', () => {
   expect([Math.sign(x), Math.sign(y)]).toEqual([1, -1]);
   expect(Math.hypot(x, y)).toBeCloseTo(distanceM(origin, northEast), 0);
 });
+
+test('neighbours keep their farms’ names where nothing else tells them apart', () => {
+  const turbines = [
+    aTurbine({ name: 'Nordfeld WEA 1' }),
+    aTurbine({ id: 'other', name: 'Südacker WEA 1', windFarm: 'Südacker', lon: origin.lon + 0.01 }),
+  ];
+
+  expect(
+    layOutSpots(turbines, { origin, chosenId: origin.id, metresPerPt: 2 }).map(({ label }) =>
+      label?.lines.join(' '),
+    ),
+  ).toEqual(['Nordfeld WEA 1', 'Südacker WEA 1']);
+});

@@ -1,6 +1,6 @@
 import type { Position, Turbine } from '@turmlog/contract';
 
-import { nameLines } from './names';
+import { distinctNames } from './names';
 import { metresFrom, type Offset } from './view';
 import type { Size } from '../../types/map';
 
@@ -27,18 +27,23 @@ interface Layout {
   origin: Position;
   chosenId: string;
   metresPerPt: number;
+  /** Labels keep clear of its marker. */
+  phone?: Position | null;
 }
 
 /** No label covers a symbol or another label. The chosen turbine is served first, then the others in order. */
 export function layOutSpots(turbines: Turbine[], layout: Layout): Spot[] {
   const spots = gather(turbines, layout);
   const side = 2 * SYMBOL_RADIUS_PT;
-  const taken = spots.map((spot) =>
+  const { origin, metresPerPt, phone } = layout;
+  const symbols = phone ? [...spots, pointsFrom(origin, phone, metresPerPt)] : spots;
+  const namesOf = distinctNames(spots.map(({ turbine }) => turbine));
+  const taken = symbols.map((spot) =>
     movedTo(spot, { x: -side / 2, y: -side / 2, width: side, height: side }),
   );
 
   for (const spot of spots) {
-    const lines = labelLines(spot);
+    const lines = withCount(namesOf(spot.turbine), spot.others);
     const box = boxesAround(lines).find((candidate) => isFree(movedTo(spot, candidate), taken));
     if (!box) continue;
 
@@ -55,9 +60,7 @@ function gather(turbines: Turbine[], { origin, chosenId, metresPerPt }: Layout):
   const spots: Spot[] = [];
 
   for (const turbine of chosenFirst) {
-    const metres = metresFrom(origin, turbine);
-    const x = metres.x / metresPerPt;
-    const y = metres.y / metresPerPt;
+    const { x, y } = pointsFrom(origin, turbine, metresPerPt);
 
     const shared = spots.find((spot) => Math.hypot(spot.x - x, spot.y - y) < APART_PT);
     if (shared) shared.others.push(turbine);
@@ -66,9 +69,13 @@ function gather(turbines: Turbine[], { origin, chosenId, metresPerPt }: Layout):
   return spots;
 }
 
-function labelLines({ turbine, others }: Spot): string[] {
-  const lines = nameLines(turbine);
+function pointsFrom(origin: Position, position: Position, metresPerPt: number): Offset {
+  const { x, y } = metresFrom(origin, position);
 
+  return { x: x / metresPerPt, y: y / metresPerPt };
+}
+
+function withCount(lines: string[], others: Turbine[]): string[] {
   return others.length === 0 ? lines : [...lines.slice(0, -1), `${lines.at(-1)} +${others.length}`];
 }
 

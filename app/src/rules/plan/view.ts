@@ -22,7 +22,7 @@ const WIDEST_M_PER_PT = 100;
 /** A lone turbine still gets some country around it. */
 const CLOSEST_FIT_M_PER_PT = 2;
 /** Room for names and buttons, on both sides together. */
-const MARGIN: Size = { width: 100, height: 150 };
+const MARGIN: Size = { width: 100, height: 180 };
 
 /** A farm is small enough to take the ground as flat. */
 export function metresFrom(origin: Position, { lat, lon }: Position): Offset {

@@ -1,7 +1,7 @@
 import type { PdfReport } from '../../types/report';
 import type { Wrench } from '../../types/torque';
 import { freePdfName } from '../fileNames';
-import { wrenchNameProblem } from '../torque/wrenchName';
+import { isWrenchNameTaken } from '../torque/wrenchName';
 
 /** Another PDF of the same job may have been made on this phone. */
 export function withFreePaths(reports: PdfReport[], own: PdfReport[]): PdfReport[] {
@@ -16,12 +16,15 @@ export function withFreePaths(reports: PdfReport[], own: PdfReport[]): PdfReport
 }
 
 /** The same wrench may have been typed in again on this phone. */
-export function withFreeName(wrench: Wrench, own: Wrench[]): Wrench {
-  const others = own.filter(({ id }) => id !== wrench.id);
+export function withFreeNames(wrenches: Wrench[], own: Wrench[]): Wrench[] {
+  const named: Wrench[] = [];
 
-  let { name } = wrench;
-  for (let copy = 2; wrenchNameProblem(name, others) === 'taken'; copy++)
-    name = `${wrench.name} (${copy})`;
+  for (const wrench of wrenches) {
+    const others = [...own, ...named].filter(({ id }) => id !== wrench.id);
 
-  return { ...wrench, name };
+    let { name } = wrench;
+    for (let copy = 2; isWrenchNameTaken(name, others); copy++) name = `${wrench.name} (${copy})`;
+    named.push({ ...wrench, name });
+  }
+  return named;
 }

@@ -1,7 +1,7 @@
-import { withFreeName, withFreePaths } from './freeNames';
+import { withFreeNames, withFreePaths } from './freeNames';
+import { mergedJob, mergedSiteNote, mergedWrench, withLaterFields } from './merge';
 import { settingsToRestore } from './settings';
 import type { BackupContent, RestorePlan, Work } from '../../types/backup';
-import type { Job } from '../../types/job';
 import type { SiteNote } from '../../types/siteNotes';
 
 const idOf = ({ id }: { id: string }) => id;
@@ -15,11 +15,12 @@ export function planRestore(phone: BackupContent, backup: BackupContent): Restor
   return {
     added: missingWork(own, theirs),
     updated: {
-      jobs: later(own.jobs, theirs.jobs, idOf, withBothNotes),
-      photos: later(own.photos, theirs.photos, idOf),
-      siteNotes: later(own.siteNotes, theirs.siteNotes, noteKeyOf),
-      wrenches: later(own.wrenches, theirs.wrenches, idOf).map((wrench) =>
-        withFreeName(wrench, own.wrenches),
+      jobs: later(own.jobs, theirs.jobs, idOf, mergedJob),
+      photos: later(own.photos, theirs.photos, idOf, withLaterFields),
+      siteNotes: later(own.siteNotes, theirs.siteNotes, noteKeyOf, mergedSiteNote),
+      wrenches: withFreeNames(
+        later(own.wrenches, theirs.wrenches, idOf, mergedWrench),
+        own.wrenches,
       ),
     },
     settings: settingsToRestore(phone.settings, backup.settings),
@@ -41,9 +42,7 @@ function missingWork(own: Work, theirs: Work): Work {
     heldPictures: theirs.heldPictures.filter(isOfNewJob),
     favorites: missing(own.favorites, theirs.favorites, ({ turbine }) => turbine.id),
     siteNotes: missing(own.siteNotes, theirs.siteNotes, noteKeyOf),
-    wrenches: missing(own.wrenches, theirs.wrenches, idOf).map((wrench) =>
-      withFreeName(wrench, own.wrenches),
-    ),
+    wrenches: withFreeNames(missing(own.wrenches, theirs.wrenches, idOf), own.wrenches),
     logo: own.logo === null ? theirs.logo : null,
   };
 }
@@ -54,24 +53,18 @@ function missing<Item>(own: Item[], theirs: Item[], keyOf: (item: Item) => strin
   return theirs.filter((item) => !ownKeys.has(keyOf(item)));
 }
 
-function later<Item extends { updatedAt: string }>(
+function later<Item>(
   own: Item[],
   theirs: Item[],
   keyOf: (item: Item) => string,
-  merge: (newer: Item, older: Item) => Item = (newer) => newer,
+  merge: (own: Item, theirs: Item) => Item | null,
 ): Item[] {
   const ownByKey = new Map(own.map((item) => [keyOf(item), item]));
 
   return theirs.flatMap((item) => {
     const ownItem = ownByKey.get(keyOf(item));
+    const merged = ownItem && merge(ownItem, item);
 
-    return ownItem && item.updatedAt > ownItem.updatedAt ? [merge(item, ownItem)] : [];
+    return merged ? [merged] : [];
   });
-}
-
-/** Two phones may each have added to the notes. */
-function withBothNotes(newer: Job, older: Job): Job {
-  const onlyInOlder = older.notes.split('\n').filter((line) => !newer.notes.includes(line));
-
-  return { ...newer, notes: [newer.notes, ...onlyInOlder].filter(Boolean).join('\n') };
 }

@@ -25,3 +25,14 @@ test.each([
 ])('%s', (_case, own, theirs, expected) => {
   expect(withRestoredSettings(own, theirs).windLimitMs).toBe(expected);
 });
+
+test('a later limit for the roof leaves this phone’s limit for ropes', () => {
+  const own = readSettings({ activityLimitsMs: { rope: 9 }, changedAt: { rope: MONDAY } });
+  const theirs = readSettings({ activityLimitsMs: { roof: 11 }, changedAt: { roof: FRIDAY } });
+
+  expect(withRestoredSettings(own, theirs).activityLimitsMs).toEqual({
+    roof: 11,
+    hub: 12,
+    rope: 9,
+  });
+});

@@ -15,5 +15,9 @@ export function wrenchNameProblem(
   if (name === '') return 'missing';
   if (name.length > LONGEST_WRENCH_NAME) return 'tooLong';
 
-  return others.some((other) => other.name.toLowerCase() === name.toLowerCase()) ? 'taken' : null;
+  return isWrenchNameTaken(name, others) ? 'taken' : null;
+}
+
+export function isWrenchNameTaken(name: string, others: Wrench[]): boolean {
+  return others.some((other) => other.name.toLowerCase() === name.toLowerCase());
 }

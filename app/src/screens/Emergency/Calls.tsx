@@ -1,3 +1,4 @@
+import type { Turbine } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,25 +7,34 @@ import { FactRow } from '../../components/FactRow';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { SmallPrint } from '../../components/SmallPrint';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useControlRoom } from '../../hooks/useControlRoom';
 import { useLinks } from '../../hooks/useLinks';
 import { dialable } from '../../rules/phoneNumber';
 import { size } from '../../theme/metrics';
 
-interface Props {
-  controlRoom: string;
-  isOffshore: boolean;
-}
-
 /** At sea the farm's control room runs the rescue, so it comes first. */
-export function Calls({ controlRoom, isOffshore }: Props): ReactElement {
+export function Calls({ turbine }: { turbine: Turbine | undefined }): ReactElement {
   const { t } = useTranslation();
-  const controlRoomCall = controlRoom !== '' && <ControlRoomCall number={controlRoom} />;
+  const controlRoom = useControlRoom(turbine);
+  const controlRoomCall = controlRoom && (
+    <>
+      <ControlRoomCall number={controlRoom.number} />
+      {controlRoom.notedAt.id !== turbine?.id && (
+        <SmallPrint>{t('emergency.notedAt', { name: controlRoom.notedAt.name })}</SmallPrint>
+      )}
+    </>
+  );
 
-  return isOffshore ? (
+  return turbine?.offshore ? (
     <Column gap="s">
-      <Notice tone="caution" title={t('emergency.offshore')} detail={t('emergency.offshoreHint')} />
+      <Notice
+        tone="caution"
+        title={t('emergency.offshore')}
+        detail={t(controlRoom ? 'emergency.offshoreHint' : 'emergency.offshoreNoNumber')}
+      />
       {controlRoomCall}
       <Call112 />
     </Column>

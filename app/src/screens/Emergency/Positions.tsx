@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
+import { Notice } from '../../components/Notice';
 import { useNow } from '../../hooks/useNow';
 import type { LivePosition } from '../../hooks/usePosition';
 import { useWording } from '../../i18n/LocaleProvider';
@@ -34,6 +35,9 @@ export function Positions({ turbine, access, position }: Props): ReactElement {
     <ListCard>
       {turbine && <FactRow facts={[turbineFacts(turbine, t, format).coordinates]} />}
       <FactRow facts={[phone]} />
+      {fix && problem === 'unavailable' && (
+        <Notice tone="caution" title={t('position.unavailable')} />
+      )}
       {problem === 'denied' && (
         <ActionRow kind="acts" icon="crosshairs-gps" title={t('position.allow')} onPress={allow} />
       )}

@@ -7,14 +7,17 @@ import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { createLocale } from '../../i18n/createLocale';
 import { callText, type CallText, type Emergency } from '../../i18n/emergencyCall';
+import { useWording } from '../../i18n/LocaleProvider';
 import { useIsCramped } from '../../theme/useIsCramped';
 
-const inGerman = createLocale('de', 'metric').translator.t;
+const { translator, format } = createLocale('de', 'metric');
+const inGerman = { t: translator.t, format };
 const LABEL_WIDTH = 96;
 
 /** The dispatcher speaks German, so the text is always there in German too. */
 export function ReadAloud(emergency: Emergency): ReactElement {
   const { t, i18n } = useTranslation();
+  const wording = useWording();
   const isGerman = i18n.language === 'de';
 
   return (
@@ -23,7 +26,7 @@ export function ReadAloud(emergency: Emergency): ReactElement {
       {!isGerman && (
         <>
           <Divider color="panelLine" />
-          <Script title={t('emergency.translation')} text={callText(emergency, t)} />
+          <Script title={t('emergency.translation')} text={callText(emergency, wording)} />
         </>
       )}
       <Column background="panelRaised" paddingX="xl" paddingY="m">

@@ -51,7 +51,7 @@ export function ChosenCard({ turbine, position, onDetails }: Props): ReactElemen
           {!turbine.offshore && (
             <Button
               grow
-              look="soft"
+              look="outline"
               label={t('turbine.navigate')}
               onPress={() => openDirections(turbine)}
             />

@@ -59,8 +59,8 @@ export function Plan({ origin, turbines, chosen, fix, size, onPressSpot }: Props
 
   // The layout does not depend on the centre, so names keep their places during a drag.
   const laidOut = useMemo(
-    () => layOutSpots(turbines, { origin, chosenId: chosen.id, metresPerPt }),
-    [turbines, origin, chosen.id, metresPerPt],
+    () => layOutSpots(turbines, { origin, chosenId: chosen.id, metresPerPt, phone: fix }),
+    [turbines, origin, chosen.id, metresPerPt, fix],
   );
   const originAt = onScreen({ x: 0, y: 0 }, view, size);
   const spots = laidOut

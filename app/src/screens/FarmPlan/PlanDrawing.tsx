@@ -57,17 +57,17 @@ export function PlanDrawing({
           strokeLinecap="round"
         />
       )}
+      {spots.map((spot) => (
+        <SpotDrawing key={spot.turbine.id} spot={spot} isChosen={spot.turbine.id === chosenId} />
+      ))}
       {way && (
         <G transform={`translate(${way.from.x} ${way.from.y})`}>
-          <Circle r={17} fill={colors.text} stroke={colors.surface} strokeWidth={2} />
+          <Circle r={15} fill={colors.text} stroke={colors.surface} strokeWidth={2} />
           <CanvasText x={0} y={4.5} color="surface">
             {t('plan.you')}
           </CanvasText>
         </G>
       )}
-      {spots.map((spot) => (
-        <SpotDrawing key={spot.turbine.id} spot={spot} isChosen={spot.turbine.id === chosenId} />
-      ))}
     </Svg>
   );
 }

@@ -11,6 +11,7 @@ import { useTurbine } from '../../hooks/useTurbines';
 import { useWording } from '../../i18n/LocaleProvider';
 import { wayTo } from '../../i18n/positionFacts';
 import { dotted, makeOf, siteOf } from '../../rules/turbineLabels';
+import { useIsCramped } from '../../theme/useIsCramped';
 
 interface Props {
   turbineId: string;
@@ -21,6 +22,7 @@ interface Props {
 
 export function TurbineCard({ turbineId, nearestTo, onPress }: Props): ReactElement | null {
   const { t, format } = useWording();
+  const isCramped = useIsCramped();
   const { data: turbine } = useTurbine(turbineId);
   if (!turbine) return null;
 
@@ -28,9 +30,11 @@ export function TurbineCard({ turbineId, nearestTo, onPress }: Props): ReactElem
   return (
     <Touchable background="panel" corners="card" onPress={onPress}>
       <Row gap="m" paddingX="m">
-        <Column style={{ alignSelf: 'flex-end' }}>
-          <TurbineDrawing hubHeight={54} rotorRadius={25} />
-        </Column>
+        {!isCramped && (
+          <Column style={{ alignSelf: 'flex-end' }}>
+            <TurbineDrawing hubHeight={54} rotorRadius={25} />
+          </Column>
+        )}
         <Column grow paddingY="m">
           {nearestTo && (
             <Text variant="small" weight="semibold" color="panelAccent">

@@ -12,6 +12,7 @@ import { TurbineJobs } from './TurbineJobs';
 import { Whereabouts } from './Whereabouts';
 import { WithTurbine } from './WithTurbine';
 import { BackHeader } from '../../components/BackHeader';
+import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { OsmCredit } from '../../components/OsmCredit';
@@ -21,20 +22,23 @@ import { TextButton } from '../../components/TextButton';
 import { useAddress } from '../../hooks/useAddress';
 import { useLinks } from '../../hooks/useLinks';
 import { useTurbine } from '../../hooks/useTurbines';
+import { useIsCramped } from '../../theme/useIsCramped';
 import type { ScreenProps } from '../../types/navigation';
 import { EmergencyPill } from '../Frame/EmergencyPill';
 
 export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): ReactElement {
   const { t } = useTranslation();
   const { turbineId } = route.params;
+  const PlanButton = useIsCramped() ? IconButton : TextButton;
   const registered = useTurbine(turbineId).data ?? undefined;
 
   return (
     <Screen>
       <BackHeader onBack={() => navigation.goBack()}>
         {registered && (
-          <TextButton
+          <PlanButton
             icon="map-marker-radius-outline"
+            color="primary"
             label={t('plan.title')}
             onPress={() => navigation.navigate('FarmPlan', { turbine: registered })}
           />

@@ -23,8 +23,9 @@ export async function readAllWork(db: SqlReader, files: Files): Promise<Work> {
     lmraDrafts: await listLmraDrafts(db),
     heldPictures: held.map(({ jobId, filePath }) => ({ jobId, filePath })),
     favorites: await listFavorites(db),
+    // An emptied note counts as deleted, so that it never wipes out a tower ID.
     siteNotes: await db.getAllAsync<SiteNote>(
-      'SELECT * FROM siteNotes ORDER BY turbineId, field',
+      "SELECT * FROM siteNotes WHERE text <> '' ORDER BY turbineId, field",
       [],
     ),
     wrenches: await listWrenches(db),

@@ -54,7 +54,6 @@ async function importPicture(
     finding: null,
     takenAt,
     addedAt: tools.now().toISOString(),
-    updatedAt: tools.now().toISOString(),
     lat: position?.lat ?? null,
     lon: position?.lon ?? null,
   };

@@ -4,39 +4,48 @@ import { heldPicturesOf } from './heldPictures';
 import { removeKeptFiles, type KeptFile, type WorkStore } from './keptFiles';
 import { listLmras } from './lmras';
 import { listPhotos } from './photos';
-import { insertRow, updateRow } from './rows';
+import { insertRow, readChangeTimes, updateRow } from './rows';
 import { nameAndSite } from '../../rules/turbineLabels';
+import type { ChangeTimes, Edited } from '../../types/backup';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import type { Job, JobDetails, JobProgress, WholeJob } from '../../types/job';
 
 type JobRow = Omit<Job, 'turbine'> & { turbine: string };
 
-const SELECT_JOBS = `
-  SELECT id, turbine, title, taskType, date, customer, orderNumber, status, notes, stateLeft,
-    createdAt, updatedAt
-  FROM jobs`;
+const COLUMNS = `id, turbine, title, taskType, date, customer, orderNumber, status, notes,
+  stateLeft, createdAt, updatedAt`;
 
 export function addJob(db: Database, job: Job): Promise<void> {
   return db.write((transaction) => insertJob(transaction, job));
 }
 
-export function insertJob(transaction: SqlDriver, job: Job): Promise<void> {
+export function insertJob(
+  transaction: SqlDriver,
+  job: Job,
+  changedAt: ChangeTimes = {},
+): Promise<void> {
   return insertRow(transaction, 'jobs', {
     ...job,
     turbineId: job.turbine.id,
     turbineLabel: nameAndSite(job.turbine),
     turbine: JSON.stringify(job.turbine),
+    changedAt: JSON.stringify(changedAt),
   });
 }
 
 export async function findJob(db: SqlReader, id: string): Promise<Job | null> {
-  const row = await db.getFirstAsync<JobRow>(`${SELECT_JOBS} WHERE id = ?`, [id]);
+  const row = await db.getFirstAsync<JobRow>(`SELECT ${COLUMNS} FROM jobs WHERE id = ?`, [id]);
 
   return row && toJob(row);
 }
 
-export async function listAllJobs(db: SqlReader): Promise<Job[]> {
-  return (await db.getAllAsync<JobRow>(`${SELECT_JOBS} ORDER BY id`, [])).map(toJob);
+export async function listAllJobs(db: SqlReader): Promise<Edited<Job>[]> {
+  const rows = await db.getAllAsync<JobRow & { changedAt: string }>(
+    `SELECT ${COLUMNS}, changedAt FROM jobs ORDER BY id`,
+    [],
+  );
+
+  return rows.map((row) => ({ ...toJob(row), changedAt: readChangeTimes(row) }));
 }
 
 function toJob(row: JobRow): Job {
@@ -60,9 +69,7 @@ export function readWholeJob(db: Database, id: string): Promise<WholeJob> {
 export type JobChange = Partial<JobDetails & JobProgress>;
 
 export function changeJob(db: Database, id: string, change: JobChange, now: Date): Promise<void> {
-  return db.write((transaction) =>
-    updateRow(transaction, 'jobs', id, { ...change, updatedAt: now.toISOString() }),
-  );
+  return updateRow(db, 'jobs', id, { ...change, updatedAt: now.toISOString() }, now);
 }
 
 /** Its photos, LMRAs and PDFs go with it. */

@@ -33,7 +33,48 @@ export function submitLmra(db: Database, lmra: Lmra): Promise<void> {
   });
 }
 
-export function insertLmra(transaction: SqlDriver, lmra: Lmra, sequence: number): Promise<void> {
+/**
+ * Puts each before the first LMRA of its job that was submitted later, so that an earlier go cannot
+ * hide a later stop. Locked rows cannot be renumbered, so such a sequence is a fraction.
+ */
+export async function insertLmrasByTime(transaction: SqlDriver, lmras: Lmra[]): Promise<void> {
+  // Looked up before any is inserted, so that the given order holds whatever its clock said.
+  const placed = [];
+  for (const lmra of lmras)
+    placed.push({ lmra, follower: await firstLaterSequence(transaction, lmra) });
+
+  for (const { lmra, follower } of placed) {
+    const sequence =
+      follower === null
+        ? await nextSequence(transaction, 'lmras', lmra.jobId)
+        : await sequenceJustBefore(transaction, lmra.jobId, follower);
+
+    await insertLmra(transaction, lmra, sequence);
+  }
+}
+
+async function firstLaterSequence(
+  db: SqlReader,
+  { jobId, submittedAt }: Lmra,
+): Promise<number | null> {
+  const row = await db.getFirstAsync<{ first: number | null }>(
+    'SELECT min(sequence) AS first FROM lmras WHERE jobId = ? AND submittedAt > ?',
+    [jobId, submittedAt],
+  );
+
+  return row?.first ?? null;
+}
+
+async function sequenceJustBefore(db: SqlReader, jobId: string, follower: number): Promise<number> {
+  const row = await db.getFirstAsync<{ last: number | null }>(
+    'SELECT max(sequence) AS last FROM lmras WHERE jobId = ? AND sequence < ?',
+    [jobId, follower],
+  );
+
+  return ((row?.last ?? 0) + follower) / 2;
+}
+
+function insertLmra(transaction: SqlDriver, lmra: Lmra, sequence: number): Promise<void> {
   const { jobId, result, activity, submittedAt } = lmra;
   const row = {
     jobId,

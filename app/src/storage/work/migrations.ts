@@ -85,7 +85,8 @@ export const workMigrations: string[] = [
      text TEXT NOT NULL,
      updatedAt TEXT NOT NULL,
      PRIMARY KEY (turbineId, field)
-   );
-   ALTER TABLE photos ADD COLUMN updatedAt TEXT NOT NULL DEFAULT '';
-   UPDATE photos SET updatedAt = addedAt;`,
+   );`,
+
+  `ALTER TABLE jobs ADD COLUMN changedAt TEXT NOT NULL DEFAULT '{}';
+   ALTER TABLE photos ADD COLUMN changedAt TEXT NOT NULL DEFAULT '{}';`,
 ];

@@ -1,23 +1,30 @@
 import { PHOTO_FOLDER, removeKeptFiles, type WorkStore } from './keptFiles';
-import { insertRow, nextSequence, updateRow } from './rows';
+import { insertRow, nextSequence, readChangeTimes, updateRow } from './rows';
 import { MOST_PHOTOS } from '../../rules/photos';
+import type { Edited } from '../../types/backup';
 import type { Database, SqlReader } from '../../types/database';
 import type { Photo, PhotoChange } from '../../types/photo';
 
-const SELECT_PHOTOS =
-  'SELECT id, jobId, filePath, caption, finding, takenAt, addedAt, updatedAt, lat, lon FROM photos';
+const COLUMNS = 'id, jobId, filePath, caption, finding, takenAt, addedAt, lat, lon';
 
 export function photoPath(id: string): string {
   return `${PHOTO_FOLDER}/${id}.jpg`;
 }
 
-export function listAllPhotos(db: SqlReader): Promise<Photo[]> {
-  return db.getAllAsync<Photo>(`${SELECT_PHOTOS} ORDER BY jobId, sequence`, []);
+export async function listAllPhotos(db: SqlReader): Promise<Edited<Photo>[]> {
+  const rows = await db.getAllAsync<Photo & { changedAt: string }>(
+    `SELECT ${COLUMNS}, changedAt FROM photos ORDER BY jobId, sequence`,
+    [],
+  );
+
+  return rows.map((row) => ({ ...row, changedAt: readChangeTimes(row) }));
 }
 
 /** In the order in which they were added. */
 export function listPhotos(db: SqlReader, jobId: string): Promise<Photo[]> {
-  return db.getAllAsync<Photo>(`${SELECT_PHOTOS} WHERE jobId = ? ORDER BY sequence`, [jobId]);
+  return db.getAllAsync<Photo>(`SELECT ${COLUMNS} FROM photos WHERE jobId = ? ORDER BY sequence`, [
+    jobId,
+  ]);
 }
 
 /** Takes over the temporary JPEG at `uri`. */
@@ -53,9 +60,7 @@ export function changePhoto(
   change: PhotoChange,
   now: Date,
 ): Promise<void> {
-  return db.write((transaction) =>
-    updateRow(transaction, 'photos', id, { ...change, updatedAt: now.toISOString() }),
-  );
+  return updateRow(db, 'photos', id, change, now);
 }
 
 export async function deletePhoto({ workDb, files }: WorkStore, photo: Photo): Promise<void> {

@@ -1,27 +1,31 @@
 import { insertJob, type JobChange } from './jobs';
-import { insertLmra } from './lmras';
-import { insertRow, nextSequence, replaceRow, updateRow } from './rows';
+import { insertLmrasByTime } from './lmras';
+import { insertRow, nextSequence, replaceRow, setColumns } from './rows';
 import { writeWrench } from './wrenches';
-import type { RestorePlan } from '../../types/backup';
-import type { SqlDriver, SqlParams } from '../../types/database';
+import type { Edited, RestorePlan } from '../../types/backup';
+import type { SqlDriver } from '../../types/database';
 import type { Job } from '../../types/job';
-import type { Lmra } from '../../types/lmra';
 
 export async function writeRestoredRows(
   transaction: SqlDriver,
   { added, updated }: RestorePlan,
 ): Promise<void> {
-  for (const job of added.jobs) await insertJob(transaction, job);
+  for (const job of added.jobs) await insertJob(transaction, job, job.changedAt);
   for (const job of updated.jobs) await updateJob(transaction, job);
 
   for (const photo of added.photos) {
     await insertRow(transaction, 'photos', {
       ...photo,
+      changedAt: JSON.stringify(photo.changedAt),
       sequence: await nextSequence(transaction, 'photos', photo.jobId),
     });
   }
-  for (const { id, caption, finding, lat, lon, updatedAt } of updated.photos) {
-    await updateRow(transaction, 'photos', id, { caption, finding, lat, lon, updatedAt });
+  for (const { id, caption, finding, lat, lon, changedAt } of updated.photos) {
+    await setColumns(transaction, 'photos', {
+      id,
+      change: { caption, finding, lat, lon },
+      times: changedAt,
+    });
   }
 
   await insertLmrasByTime(transaction, added.lmras);
@@ -44,7 +48,7 @@ export async function writeRestoredRows(
   if (added.logo !== null) await insertRow(transaction, 'logo', { dataUrl: added.logo });
 }
 
-function updateJob(transaction: SqlDriver, job: Job): Promise<void> {
+function updateJob(transaction: SqlDriver, job: Edited<Job>): Promise<void> {
   const { id, title, taskType, date, customer, orderNumber, status, notes, stateLeft, updatedAt } =
     job;
   const change = {
@@ -58,37 +62,9 @@ function updateJob(transaction: SqlDriver, job: Job): Promise<void> {
     stateLeft,
   } satisfies Required<JobChange>;
 
-  return updateRow(transaction, 'jobs', id, { ...change, updatedAt });
-}
-
-/** An older "go" from a backup must not become the latest LMRA of a job that has since had a stop. */
-async function insertLmrasByTime(transaction: SqlDriver, lmras: Lmra[]): Promise<void> {
-  const sequenceOf = async (sql: string, params: SqlParams) =>
-    (await transaction.getFirstAsync<{ sequence: number | null }>(sql, params))?.sequence ?? null;
-
-  // Looked up before any is inserted, so that the backup's own order holds whatever its clock said.
-  const followers = [];
-  for (const { jobId, submittedAt } of lmras) {
-    followers.push(
-      await sequenceOf(
-        'SELECT min(sequence) AS sequence FROM lmras WHERE jobId = ? AND submittedAt > ?',
-        [jobId, submittedAt],
-      ),
-    );
-  }
-
-  for (const [index, lmra] of lmras.entries()) {
-    const follower = followers[index] ?? null;
-    if (follower === null) {
-      await insertLmra(transaction, lmra, await nextSequence(transaction, 'lmras', lmra.jobId));
-      continue;
-    }
-
-    // Locked rows cannot be renumbered, so it gets a fraction between its neighbours.
-    const before = await sequenceOf(
-      'SELECT max(sequence) AS sequence FROM lmras WHERE jobId = ? AND sequence < ?',
-      [lmra.jobId, follower],
-    );
-    await insertLmra(transaction, lmra, ((before ?? 0) + follower) / 2);
-  }
+  return setColumns(transaction, 'jobs', {
+    id,
+    change: { ...change, updatedAt },
+    times: job.changedAt,
+  });
 }

@@ -1,4 +1,5 @@
-import type { SqlDriver, SqlReader, SqlValue } from '../../types/database';
+import { changeTimesSchema, type ChangeTimes } from '../../types/backup';
+import type { Database, SqlDriver, SqlReader, SqlValue } from '../../types/database';
 
 /** Its keys are names of columns. They come from the code, never from the user. */
 type Columns = Record<string, SqlValue>;
@@ -27,19 +28,37 @@ async function writeRow(transaction: SqlDriver, command: string, row: Columns): 
   );
 }
 
-/** Writes only the given columns, so that two changes to one row never undo each other. */
+/**
+ * Writes only the given columns, so that two changes to one row never undo each other. Each
+ * column's time goes into `changedAt`, for a restore to compare.
+ */
 export async function updateRow(
-  transaction: SqlDriver,
-  table: Table,
+  db: Database,
+  table: 'jobs' | 'photos',
   id: string,
   change: Columns,
+  now: Date,
+): Promise<void> {
+  const times = Object.fromEntries(Object.keys(change).map((name) => [name, now.toISOString()]));
+
+  await db.write((transaction) => setColumns(transaction, table, { id, change, times }));
+}
+
+export async function setColumns(
+  transaction: SqlDriver,
+  table: 'jobs' | 'photos',
+  { id, change, times }: { id: string; change: Columns; times: ChangeTimes },
 ): Promise<void> {
   const assignments = Object.keys(change).map((name) => `${name} = ?`);
 
-  await transaction.runAsync(`UPDATE ${table} SET ${assignments.join()} WHERE id = ?`, [
-    ...Object.values(change),
-    id,
-  ]);
+  await transaction.runAsync(
+    `UPDATE ${table} SET ${assignments.join()}, changedAt = json_patch(changedAt, ?) WHERE id = ?`,
+    [...Object.values(change), JSON.stringify(times), id],
+  );
+}
+
+export function readChangeTimes({ changedAt }: { changedAt: string }): ChangeTimes {
+  return changeTimesSchema.parse(JSON.parse(changedAt));
 }
 
 /** A job's rows are ordered by this and not by their time, because a phone's clock can be set back. */

@@ -18,3 +18,13 @@ export async function findSiteNotes(db: SqlReader, turbineId: string): Promise<S
 export function saveSiteNote(db: Database, note: SiteNote): Promise<void> {
   return db.write((transaction) => replaceRow(transaction, 'siteNotes', { ...note }));
 }
+
+/** By turbine id. */
+export async function listControlRoomNumbers(db: SqlReader): Promise<Map<string, string>> {
+  const notes = await db.getAllAsync<SiteNote>(
+    "SELECT * FROM siteNotes WHERE field = 'controlRoom'",
+    [],
+  );
+
+  return new Map(notes.map(({ turbineId, text }) => [turbineId, text]));
+}
