@@ -22,7 +22,7 @@ export function distinctNames(turbines: Turbine[]): (turbine: Turbine) => string
         (other) => other.name !== turbine.name && distanceM(turbine, other) <= NEIGHBOURS_WITHIN_M,
       );
 
-    return isMistakable ? inTwoLines(turbine.name) : lines;
+    return isMistakable ? nameLines({ ...turbine, windFarm: null }) : lines;
   };
 }
 
