@@ -4,7 +4,10 @@ import type { Locator, Page } from '@playwright/test';
 export async function openTurbine(page: Page, query: string): Promise<void> {
   await page.getByRole('tab', { name: 'Search' }).click();
   await page.getByRole('searchbox').fill(query);
-  await page.getByText(/Best match|First 200 shown/).waitFor();
+  await page
+    .getByText(/Best match|First 200 shown/)
+    .first()
+    .waitFor();
   await page.getByRole('button', { name: /[kM]W/ }).first().click();
 }
 
