@@ -1,4 +1,4 @@
-import type { Turbine } from '@turmlog/contract';
+import type { Position, Turbine } from '@turmlog/contract';
 import type { TFunction } from 'i18next';
 
 import type { Wording } from './createLocale';
@@ -19,35 +19,41 @@ export interface CallText {
   request: string;
 }
 
-/** What to tell the dispatcher. They look a turbine up by its tower ID, so nothing stands in for that. */
-export function callText(
-  { turbine, towerId, fix, place }: Emergency,
-  { t, format }: Wording,
-): CallText {
-  const heightM = casualtyHeightM(place, turbine);
-  const where =
-    place &&
-    t(heightM === null ? 'call.personIs' : 'call.personIsAtHeight', {
-      place: t(`call.places.${place}`),
-      heightM,
-    });
-  const knownId = towerId === '' || isRegisterNumber(towerId) ? null : towerId;
-  const turbineFacts = turbine
-    ? [{ label: t('call.towerId'), value: knownId }, ...siteFacts(turbine, t)]
-    : [];
-  // Without a tower ID, only coordinates tell the dispatcher where to go.
-  const position = knownId === null ? (turbine ?? fix) : null;
-  const positionFacts = position
-    ? [{ label: t('call.position'), value: format.coordinates(position) }]
-    : [];
-
-  const need = t(place === 'ground' ? 'call.needAmbulance' : 'call.needHeightRescue');
+/** What to tell the dispatcher. */
+export function callText(emergency: Emergency, wording: Wording): CallText {
+  const { t } = wording;
 
   return {
-    opening: t(turbine?.offshore ? 'call.openingOffshore' : 'call.opening'),
-    facts: [...turbineFacts, ...positionFacts],
-    request: where ? `${where} ${need}` : need,
+    opening: t(emergency.turbine?.offshore ? 'call.openingOffshore' : 'call.opening'),
+    facts: whereabouts(emergency, wording),
+    request: request(emergency, t),
   };
+}
+
+/** Dispatchers look a turbine up by its tower ID. Without one, only coordinates tell them where to go. */
+function whereabouts({ turbine, towerId, fix }: Emergency, { t, format }: Wording): Fact[] {
+  const coordinatesOf = (position: Position) => ({
+    label: t('call.position'),
+    value: format.coordinates(position),
+  });
+  if (!turbine) return fix ? [coordinatesOf(fix)] : [];
+
+  const label = t('call.towerId');
+  if (towerId === '' || isRegisterNumber(towerId)) {
+    return [{ label, value: null }, ...siteFacts(turbine, t), coordinatesOf(turbine)];
+  }
+  return [{ label, value: towerId }, ...siteFacts(turbine, t)];
+}
+
+function request({ turbine, place }: Emergency, t: TFunction): string {
+  const need = t(place === 'ground' ? 'call.needAmbulance' : 'call.needHeightRescue');
+  if (place === null) return need;
+
+  const heightM = casualtyHeightM(place, turbine);
+  const sentence = heightM === null ? 'call.personIs' : 'call.personIsAtHeight';
+  const where = t(sentence, { place: t(`call.places.${place}`), heightM });
+
+  return `${where} ${need}`;
 }
 
 function siteFacts(
