@@ -13,7 +13,7 @@ export function BackupSettings(): ReactElement {
   const { t, format } = useWording();
   const navigation = useNavigation();
   const lastBackupAt = useLastBackupAt();
-  const { start, cancel, isRunning, progress } = useBackup();
+  const { start, cancel, progress } = useBackup();
 
   return (
     <Section title={t('backup.title')}>
@@ -27,7 +27,7 @@ export function BackupSettings(): ReactElement {
               ? t('backup.last', { time: format.dateAndTime(lastBackupAt) })
               : t('backup.never')
           }
-          busy={isRunning}
+          busy={progress !== null}
           onPress={start}
         />
         {progress ? (

@@ -13,7 +13,7 @@ import type { JobSummary } from '../../types/job';
 export function ExportAll(): ReactElement {
   const { t, format } = useWording();
   const access = useAccess('export');
-  const { start, cancel, isRunning, progress, result } = useExportJobs();
+  const { start, cancel, progress, result } = useExportJobs();
   const nameOf = (job: JobSummary) => dotted(job.title, job.turbineLabel, format.date(job.date));
 
   return (
@@ -24,7 +24,7 @@ export function ExportAll(): ReactElement {
           icon="folder-zip-outline"
           title={t('export.start')}
           detail={t('export.hint')}
-          busy={isRunning}
+          busy={progress !== null}
           onPress={access.isAllowed ? start : access.showPaywall}
         />
         {progress && (
