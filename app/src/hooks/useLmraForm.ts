@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormSetValue } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 
 import { useAskBeforeLeaving } from './useConfirm';
 import { useNow } from './useNow';
@@ -55,14 +56,17 @@ export function useLmraForm(jobId: string, saved: LmraDraft): LmraEditor {
     save.mutate(draft);
   }
 
+  const set = useLatestCallback<SetField>((name, value) =>
+    touch(() => {
+      if (name === 'activity' && value !== getValues('activity')) clearChecks('activity');
+      if (name === 'reading.gust') setValue('reading.typedAt', now().toISOString());
+      setValue(name, value);
+    }),
+  );
+
   return {
     draft: { form: showsLapsed ? withoutChecks(form) : form, touchedAt },
-    set: (name, value) =>
-      touch(() => {
-        if (name === 'activity' && value !== getValues('activity')) clearChecks('activity');
-        if (name === 'reading.gust') setValue('reading.typedAt', now().toISOString());
-        setValue(name, value);
-      }),
+    set,
     clearedBecause: showsLapsed ? 'lapsed' : clearedBecause,
     dismissCleared: () => touch(() => setClearedBecause(null)),
     hasFailed,

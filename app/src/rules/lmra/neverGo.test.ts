@@ -3,16 +3,16 @@ import * as fc from 'fast-check';
 import { conclusionOf } from '../../../tests/fixtures/lmra';
 import { lmraCases, type LmraCase } from '../../../tests/fixtures/lmraCases';
 
-const RUNS = { seed: 20270107, numRuns: 4000 };
+let goes: LmraCase[];
 
-function isGo({ form, situation }: LmraCase): boolean {
-  return conclusionOf(form, situation)?.result === 'go';
-}
+beforeAll(async () => {
+  const cases = await fc.sample(lmraCases, { seed: 20270107, numRuns: 4000 });
 
-test('many of the cases are a go, so the search below can find something', async () => {
-  const cases = await fc.sample(lmraCases, RUNS);
+  goes = cases.filter(({ form, situation }) => conclusionOf(form, situation)?.result === 'go');
+});
 
-  expect(cases.filter(isGo).length).toBeGreaterThan(200);
+test('many of the cases are a go, so the search below can find something', () => {
+  expect(goes.length).toBeGreaterThan(200);
 });
 
 test.each<[string, (example: LmraCase) => boolean]>([
@@ -33,10 +33,6 @@ test.each<[string, (example: LmraCase) => boolean]>([
     ({ forecastMs, form, limitMs }) =>
       (forecastMs ?? 0) > limitMs && form.reading.note.trim() === '',
   ],
-])('no input gives a go with %s', async (_what, applies) => {
-  const neverGo = fc.property(lmraCases, (example) => {
-    expect(applies(example) && isGo(example)).toBe(false);
-  });
-
-  await fc.assert(neverGo, RUNS);
+])('no input gives a go with %s', (_what, applies) => {
+  expect(goes.find(applies)).toBeUndefined();
 });

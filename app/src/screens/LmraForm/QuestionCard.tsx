@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
@@ -10,19 +10,27 @@ import { TextButton } from '../../components/TextButton';
 import type { SetField } from '../../hooks/useLmraForm';
 import { offeredAnswers, QUESTIONS, type Question } from '../../rules/lmra/questions';
 import { space } from '../../theme/metrics';
-import type { LmraForm } from '../../types/lmra';
+import type { Answer, LmraForm } from '../../types/lmra';
 
 interface Props {
   question: Question;
-  form: LmraForm;
+  activity: LmraForm['activity'];
+  answer: Answer | null;
+  note: string;
   set: SetField;
 }
 
-export function QuestionCard({ question, form, set }: Props): ReactElement {
+/** Memoized, or each key that is typed anywhere in the form would draw all sixteen cards again. */
+export const QuestionCard = memo(function QuestionCard({
+  question,
+  activity,
+  answer,
+  note,
+  set,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { id } = question;
   const number = QUESTIONS.indexOf(question) + 1;
-  const note = form.notes[id] ?? '';
   const [showsNote, setShowsNote] = useState(note !== '');
 
   return (
@@ -35,11 +43,11 @@ export function QuestionCard({ question, form, set }: Props): ReactElement {
       </Text>
       <Choices
         label={t('lmraForm.questionLabel', { number })}
-        options={offeredAnswers(question, form.activity)}
-        nameOf={(answer) => t(`answers.${answer}`)}
-        value={form.answers[id] ?? null}
+        options={offeredAnswers(question, activity)}
+        nameOf={(option) => t(`answers.${option}`)}
+        value={answer}
         stopsAt="no"
-        onChange={(answer) => set(`answers.${id}`, answer)}
+        onChange={(chosen) => set(`answers.${id}`, chosen)}
       />
       {showsNote ? (
         <Input
@@ -61,4 +69,4 @@ export function QuestionCard({ question, form, set }: Props): ReactElement {
       )}
     </Card>
   );
-}
+});

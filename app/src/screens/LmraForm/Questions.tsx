@@ -23,7 +23,14 @@ export function Questions({ form, set }: { form: LmraForm; set: SetField }): Rea
         </Text>
       </Row>
       {QUESTIONS.filter((question) => question.group === group).map((question) => (
-        <QuestionCard key={question.id} question={question} form={form} set={set} />
+        <QuestionCard
+          key={question.id}
+          question={question}
+          activity={form.activity}
+          answer={form.answers[question.id] ?? null}
+          note={form.notes[question.id] ?? ''}
+          set={set}
+        />
       ))}
     </Column>
   ));
