@@ -2,7 +2,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 
 import { databaseAnswers } from './db/pool.ts';
-import { AllowanceSpentError } from './providers/callAllowance.ts';
+import { AllowanceSpentError } from './callAllowance.ts';
 import { ProviderError } from './providers/ProviderError.ts';
 
 type ErrorHandler = (

@@ -1,2 +1,4 @@
+import manifest from '../package.json' with { type: 'json' };
+
 /** Providers ask their clients to say who they are. */
-export const USER_AGENT = 'Turmlog/1.0 (server of an app for wind turbine technicians)';
+export const USER_AGENT = `Turmlog/${manifest.version}`;

@@ -8,7 +8,7 @@ import { buildServer, type Providers, type ServerOptions } from '../src/buildSer
 import { migrate } from '../src/db/migrate.ts';
 import { openPool } from '../src/db/pool.ts';
 
-interface TestOptions extends Partial<Omit<ServerOptions, 'providers'>> {
+export interface TestOptions extends Partial<Omit<ServerOptions, 'providers'>> {
   pool: Pool;
   providers?: Partial<Providers>;
 }

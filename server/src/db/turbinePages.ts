@@ -9,7 +9,9 @@ import { TURBINE_JSON } from './turbines.ts';
 /** Under 200 kB gzipped, which a weak signal still carries inside the app's timeout. */
 export const ROWS_PER_PAGE = 4000;
 
-interface PageRequest {
+export type NoPage = 'notImported' | 'outdatedCursor';
+
+export interface PageRequest {
   since: string | undefined;
   cursor: TurbineCursor | undefined;
 }
@@ -24,7 +26,7 @@ interface Row {
 export async function readTurbinePage(
   pool: Pool,
   request: PageRequest,
-): Promise<TurbinePage | 'notImported' | 'outdatedCursor'> {
+): Promise<TurbinePage | NoPage> {
   return inTransaction(pool, async (client) => {
     // One snapshot, so that an import cannot come between the version and its rows.
     await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ READ ONLY');

@@ -11,16 +11,17 @@ import { findLatestExport } from '../register/findLatestExport.ts';
 import { importRegister } from '../register/importRegister.ts';
 
 const HOUR_S = 60 * 60;
-/** Sources block addresses that keep asking, so a failed import rests this long. */
-const REST_S = 6 * HOUR_S;
+
 /** An import that a shutdown cuts short changes nothing, so it is not worth a long wait. */
 const STOP_TIMEOUT_MS = 5_000;
 
-const QUEUE_OPTIONS = {
-  // At most one job, waiting or running, among all processes.
-  policy: 'exclusive',
-  retryLimit: 3,
-  retryDelay: REST_S,
+const RETRIES = {
+  // Without it, nobody would notice a killed import before its time is up.
+  heartbeatSeconds: 120,
+  // Sources block addresses that keep asking, so each rest is twice the last.
+  retryLimit: 5,
+  retryBackoff: true,
+  retryDelay: HOUR_S / 4,
 };
 
 interface Log {
@@ -40,7 +41,7 @@ interface ScheduledImport {
   name: string;
   /** In Berlin time. */
   cron: string;
-  /** After this long, its process is taken for dead. */
+  /** After this long it counts as failed. */
   expireInSeconds: number;
   hasData: () => Promise<boolean>;
   run: () => Promise<ImportReport>;
@@ -85,9 +86,16 @@ function placesImport(pool: Pool, overpassUrl: string): ScheduledImport {
 }
 
 async function schedule(boss: PgBoss, job: ScheduledImport, log: Log): Promise<void> {
-  await boss.createQueue(job.name, { ...QUEUE_OPTIONS, expireInSeconds: job.expireInSeconds });
-  await boss.schedule(job.name, job.cron, null, { tz: 'Europe/Berlin', missed: 'once' });
-  if (!(await job.hasData())) await boss.send(job.name);
+  const options = { ...RETRIES, expireInSeconds: job.expireInSeconds };
+
+  // At most one job, waiting or running, among all processes.
+  await boss.createQueue(job.name, { policy: 'exclusive' });
+  await boss.schedule(job.name, job.cron, null, {
+    ...options,
+    tz: 'Europe/Berlin',
+    missed: 'once',
+  });
+  if (!(await job.hasData())) await boss.send(job.name, null, options);
 
   await boss.work(job.name, async () => {
     try {

@@ -2,6 +2,7 @@ import type { NewsItem } from '@turmlog/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { mergeNews } from './mergeNews.ts';
+import { freshOrKept } from '../freshOrKept.ts';
 import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 import { ProviderError } from '../providers/ProviderError.ts';
 
@@ -25,6 +26,7 @@ export function createNewsLookup(
     freshMs: FEED_FRESH_MS,
   });
   let merged: { items: Promise<NewsItem[]>; expiresAt: number } | null = null;
+  let lastNews: NewsItem[] | undefined;
 
   async function readFeeds(): Promise<NewsItem[]> {
     const readings = feeds.map((feed) => cachedItems(feed.url, () => fetchSomeItems(feed)));
@@ -37,10 +39,16 @@ export function createNewsLookup(
     return results.flatMap((result) => (result.status === 'fulfilled' ? result.value.answer : []));
   }
 
+  async function readNews(): Promise<NewsItem[]> {
+    const fresh = readFeeds().then((all) => mergeNews(all, now()));
+    lastNews = await freshOrKept(fresh, lastNews);
+
+    return lastNews;
+  }
+
   return () => {
     if (!merged || now().getTime() >= merged.expiresAt) {
-      const items = readFeeds().then((all) => mergeNews(all, now()));
-      merged = { items, expiresAt: now().getTime() + MERGED_FRESH_MS };
+      merged = { items: readNews(), expiresAt: now().getTime() + MERGED_FRESH_MS };
     }
     return merged.items;
   };

@@ -1,7 +1,7 @@
 import type { Warning } from '@turmlog/contract';
 import { z } from 'zod';
 
-import { askProvider } from './askProvider.ts';
+import { providerClient } from './providerClient.ts';
 import { ProviderError } from './ProviderError.ts';
 import type { WarningsProvider } from '../weather/warnings.ts';
 
@@ -44,10 +44,11 @@ export function brightSky({
   url: string;
   timeoutMs?: number;
 }): WarningsProvider {
+  const ask = providerClient(NAME);
   return {
     name: NAME,
     async fetchWarnings({ lat, lon }) {
-      const { status, data } = await askProvider(NAME, {
+      const { status, data } = await ask({
         baseURL: url,
         url: '/alerts',
         params: { lat, lon },

@@ -1,6 +1,6 @@
 import { decodeBuffer } from 'encoding-sniffer';
 
-import { askProvider } from './askProvider.ts';
+import { providerClient } from './providerClient.ts';
 import { ProviderError } from './ProviderError.ts';
 import type { NewsFeed } from '../news/newsLookup.ts';
 import { readFeed } from '../news/readFeed.ts';
@@ -18,12 +18,13 @@ export function newsFeed({
   timeoutMs?: number;
 }): NewsFeed {
   const name = `The news feed of ${new URL(url).hostname}`;
+  const ask = providerClient(name);
 
   return {
     url,
 
     async fetchItems() {
-      const { data, headers } = await askProvider<Buffer>(name, {
+      const { data, headers } = await ask<Buffer>({
         url,
         headers: { Accept: 'application/rss+xml, application/atom+xml, */*' },
         responseType: 'arraybuffer',

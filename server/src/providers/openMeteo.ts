@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { askProvider } from './askProvider.ts';
+import { providerClient } from './providerClient.ts';
 import { readAnswer, VARIABLES } from './openMeteoAnswer.ts';
 import type { Forecast, Place, WeatherProvider } from '../weather/forecast.ts';
 
@@ -19,6 +19,7 @@ export function openMeteo({
   apiKey,
   timeoutMs = TIMEOUT_MS,
 }: OpenMeteoOptions): WeatherProvider {
+  const ask = providerClient('Open-Meteo');
   const inTurn = pLimit(CALLS_AT_A_TIME);
 
   async function fetchForecast(place: Place): Promise<Forecast> {
@@ -32,7 +33,7 @@ export function openMeteo({
       // The time in the queue counts, or a long queue would outlast the app's patience.
       signal: AbortSignal.timeout(timeoutMs),
     };
-    const { data } = await inTurn(() => askProvider('Open-Meteo', request));
+    const { data } = await inTurn(() => ask(request));
 
     return readAnswer(data);
   }

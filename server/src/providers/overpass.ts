@@ -1,7 +1,7 @@
 import { PLACE_CATEGORIES, type PlaceCategory } from '@turmlog/contract';
 import { linearDelay } from 'axios-retry';
 
-import { askProvider } from './askProvider.ts';
+import { providerClient, type AskProvider } from './providerClient.ts';
 import { CATEGORY_TAGS } from '../places/categories.ts';
 import type { PlaceSource } from '../places/importPlaces.ts';
 import { MAX_ANSWER_BYTES, readOverpassAnswer, type OsmElement } from '../places/overpassAnswer.ts';
@@ -18,13 +18,14 @@ const STATES = [
 
 /** All of Germany, asked for a state and a category at a time, so that each answer is small. */
 export function overpass(url: string, { pauseMs = PAUSE_WHEN_BUSY_MS } = {}): PlaceSource {
+  const ask = providerClient('Overpass');
   const parts = STATES.flatMap((state) =>
     PLACE_CATEGORIES.map((category) => ({ state, category })),
   );
 
   return async function* (onProgress) {
     for (const [index, { state, category }] of parts.entries()) {
-      const elements = await fetchElements(url, queryFor(state, category), pauseMs);
+      const elements = await fetchElements(ask, url, queryFor(state, category), pauseMs);
 
       // Every state has places of every category. A server without its areas finds none and says nothing.
       if (elements.length === 0) {
@@ -38,8 +39,13 @@ export function overpass(url: string, { pauseMs = PAUSE_WHEN_BUSY_MS } = {}): Pl
   };
 }
 
-async function fetchElements(url: string, query: string, pauseMs: number): Promise<OsmElement[]> {
-  const { data } = await askProvider<Buffer>('Overpass', {
+async function fetchElements(
+  ask: AskProvider,
+  url: string,
+  query: string,
+  pauseMs: number,
+): Promise<OsmElement[]> {
+  const { data } = await ask<Buffer>({
     method: 'POST',
     baseURL: url,
     url: '/api/interpreter',

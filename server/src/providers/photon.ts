@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { askProvider } from './askProvider.ts';
+import { providerClient } from './providerClient.ts';
 import { ProviderError } from './ProviderError.ts';
 import type { Geocoder } from '../routes/address.ts';
 
@@ -24,11 +24,12 @@ const findSchema = z.object({
 const answerSchema = z.object({ features: z.array(z.object({ properties: findSchema })) });
 
 export function photon(url: string): Geocoder {
+  const ask = providerClient(NAME);
   return {
     name: NAME,
 
     async fetchAddress({ lat, lon }) {
-      const { data } = await askProvider(NAME, {
+      const { data } = await ask({
         baseURL: url,
         url: '/reverse',
         params: { lat, lon, lang: 'de', limit: 1, radius: RADIUS_KM },

@@ -9,7 +9,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 
-import { createCallAllowance } from '../providers/callAllowance.ts';
+import { createCallAllowance } from '../callAllowance.ts';
 import { createProviderCache } from '../providers/providerCache.ts';
 
 const ADDRESS_FRESH_MS = 30 * millisecondsInDay;

@@ -4,54 +4,67 @@ import {
   OUTDATED_CURSOR_STATUS,
   turbinePageQuerySchema,
   turbinePageSchema,
+  type TurbinePageQuery,
 } from '@turmlog/contract';
-import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import type { FastifyPluginCallback, RouteShorthandOptions } from 'fastify';
 import type { Pool } from 'pg';
 
-import { findLatestDataset } from '../db/datasets.ts';
+import { createCallAllowance } from '../callAllowance.ts';
 import { decodeCursor } from '../db/turbineCursor.ts';
-import { readTurbinePage } from '../db/turbinePages.ts';
+import { createCachedDirectory } from '../directory/cachedDirectory.ts';
+import { sendGzippedJson, SENDS_GZIPPED_JSON } from '../gzippedJson.ts';
+
+/** A phone needs about ten pages, and has one built only if it is the first to ask for it. */
+const PAGES_BUILT_PER_DAY = 300;
 
 const NOT_IMPORTED = { message: 'The turbine register has not been imported yet.' };
 const GARBLED_CURSOR = { message: 'cursor must be the nextCursor of the page before.' };
 const OUTDATED_CURSOR = { message: 'The turbines changed during the download. Start it again.' };
 
-const versionSchema = {
-  summary: 'The version of the turbine directory',
-  response: { 200: datasetVersionSchema, 503: errorSchema },
-};
+interface PageRoute {
+  Querystring: TurbinePageQuery;
+}
 
-const pageSchema = {
-  summary: 'A page of the turbine directory, or of its changes since a version',
-  querystring: turbinePageQuerySchema,
-  response: {
-    200: turbinePageSchema,
-    400: errorSchema,
-    [OUTDATED_CURSOR_STATUS]: errorSchema,
-    503: errorSchema,
+const versionOptions: RouteShorthandOptions = {
+  schema: {
+    summary: 'The version of the turbine directory',
+    response: { 200: datasetVersionSchema, 503: errorSchema },
   },
 };
 
-export function turbineRoutes({ pool }: { pool: Pool }): FastifyPluginCallbackZod {
-  return (server, _options, done) => {
-    server.get('/turbines/version', { schema: versionSchema }, async (_request, reply) => {
-      const dataset = await findLatestDataset(pool);
-      if (!dataset) return reply.code(503).send(NOT_IMPORTED);
+const pageOptions: RouteShorthandOptions = {
+  ...SENDS_GZIPPED_JSON,
+  schema: {
+    summary: 'A page of the turbine directory, or of its changes since a version',
+    querystring: turbinePageQuerySchema,
+    response: { 200: turbinePageSchema, '4xx': errorSchema, 503: errorSchema },
+  },
+};
 
-      return { datasetVersion: dataset.version };
+export function turbineRoutes({ pool }: { pool: Pool }): FastifyPluginCallback {
+  return (server, _options, done) => {
+    const directory = createCachedDirectory(pool);
+    const chargeTo = createCallAllowance(server, PAGES_BUILT_PER_DAY);
+
+    server.get('/turbines/version', versionOptions, async (_request, reply) => {
+      const datasetVersion = await directory.version();
+      if (!datasetVersion) return reply.code(503).send(NOT_IMPORTED);
+
+      return { datasetVersion };
     });
 
-    server.get('/turbines', { schema: pageSchema }, async ({ query }, reply) => {
+    server.get<PageRoute>('/turbines', pageOptions, async (request, reply) => {
+      const { query } = request;
       const cursor = query.cursor ? decodeCursor(query.cursor) : undefined;
       if (cursor === null) return reply.code(400).send(GARBLED_CURSOR);
 
-      const page = await readTurbinePage(pool, { since: query.since, cursor });
+      const page = await directory.page({ since: query.since, cursor }, chargeTo(request));
       if (page === 'notImported') return reply.code(503).send(NOT_IMPORTED);
       if (page === 'outdatedCursor') {
         return reply.code(OUTDATED_CURSOR_STATUS).send(OUTDATED_CURSOR);
       }
 
-      return page;
+      return sendGzippedJson(reply, page);
     });
 
     done();

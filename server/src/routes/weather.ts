@@ -3,7 +3,8 @@ import type { FastifyPluginCallback, RouteShorthandOptions } from 'fastify';
 import type { Pool } from 'pg';
 import type { z } from 'zod';
 
-import { createCallAllowance } from '../providers/callAllowance.ts';
+import { createCallAllowance } from '../callAllowance.ts';
+import { sendGzippedJson, SENDS_GZIPPED_JSON } from '../gzippedJson.ts';
 import { createAnswerCache } from '../weather/answerCache.ts';
 import { createWeatherLookup, type WeatherProviders } from '../weather/weatherLookup.ts';
 
@@ -18,14 +19,16 @@ interface WeatherRequest {
   Querystring: z.infer<typeof weatherQuerySchema>;
 }
 
+/** A forecast serves a whole cell, but warnings are checked for each turbine in it. */
+const WARNING_CHECKS_PER_FORECAST = 5;
+
 const options: RouteShorthandOptions = {
+  ...SENDS_GZIPPED_JSON,
   schema: {
     summary: "A turbine's current weather, 14 days of hours, and official warnings",
     querystring: weatherQuerySchema,
     response: { 200: weatherSchema, '4xx': errorSchema, '5xx': errorSchema },
   },
-  // Answers are kept gzipped. They go out as they are, or unpacked for a client without gzip.
-  compress: { encodings: ['gzip'], inflateIfDeflated: true, threshold: 0, syncThreshold: Infinity },
 };
 
 export function weatherRoutes({
@@ -37,14 +40,22 @@ export function weatherRoutes({
   return (server, _options, done) => {
     const lookUp = createWeatherLookup({ pool, now, log: server.log }, providers);
     const cachedAnswer = createAnswerCache(now);
-    const chargeTo = createCallAllowance(server, providerCallsPerDay);
+    const forecastAllowance = createCallAllowance(server, providerCallsPerDay);
+    const warningsAllowance = createCallAllowance(
+      server,
+      providerCallsPerDay * WARNING_CHECKS_PER_FORECAST,
+    );
 
     server.get<WeatherRequest>('/weather', options, async (request, reply) => {
       const { turbineId } = request.query;
-      const gzippedJson = await cachedAnswer(turbineId, () => lookUp(turbineId, chargeTo(request)));
+      const charges = {
+        forecast: forecastAllowance(request),
+        warnings: warningsAllowance(request),
+      };
+      const gzippedJson = await cachedAnswer(turbineId, () => lookUp(turbineId, charges));
       if (!gzippedJson) return reply.code(404).send({ message: 'No turbine has this id' });
 
-      return reply.type('application/json; charset=utf-8').send(gzippedJson);
+      return sendGzippedJson(reply, gzippedJson);
     });
 
     done();

@@ -1,6 +1,3 @@
-import { promisify } from 'node:util';
-import zlib from 'node:zlib';
-
 import type { Weather } from '@turmlog/contract';
 import { millisecondsInHour } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
@@ -8,12 +5,12 @@ import { LRUCache } from 'lru-cache';
 import { startOfBerlinHour } from './berlinHours.ts';
 import { WARNINGS_FRESH_MS } from './warnings.ts';
 import { FORECAST_FRESH_MS } from './weatherLookup.ts';
+import { freshOrKept } from '../freshOrKept.ts';
+import { toGzippedJson } from '../gzippedJson.ts';
 
 const MAX_ANSWERS = 5_000;
 /** Gives a provider that has just failed a rest. */
 const KEPT_AT_LEAST_MS = 20_000;
-
-const gzip = promisify(zlib.gzip);
 
 interface Answer {
   gzippedJson: Buffer;
@@ -35,18 +32,16 @@ export function createAnswerCache(now: () => Date): AnswerCache {
     const kept = answers.get(turbineId);
     if (kept && askedAt.getTime() < kept.expiresAt) return kept.gzippedJson;
 
-    try {
-      const weather = await lookUp();
+    const fresh = lookUp().then(async (weather) => {
       if (!weather) return null;
 
-      const gzippedJson = await gzip(JSON.stringify(weather));
+      const gzippedJson = await toGzippedJson(weather);
       answers.set(turbineId, { gzippedJson, expiresAt: expiryOf(weather, askedAt) });
       return gzippedJson;
-    } catch (error) {
-      // An answer carries its own times, so an old one cannot pass for fresh.
-      if (kept) return kept.gzippedJson;
-      throw error;
-    }
+    });
+
+    // An answer carries its own times, so an old one cannot pass for fresh.
+    return freshOrKept(fresh, kept?.gzippedJson);
   };
 }
 

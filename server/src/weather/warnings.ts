@@ -2,6 +2,7 @@ import type { Warning, Warnings } from '@turmlog/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Place } from './forecast.ts';
+import type { Charge } from '../callAllowance.ts';
 import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 
 export const WARNINGS_FRESH_MS = 5 * millisecondsInMinute;
@@ -18,17 +19,17 @@ export interface WarningsProvider {
 export function createWarningsCheck(
   dependencies: CacheDependencies,
   provider: WarningsProvider,
-): (place: Place) => Promise<Warnings> {
+): (place: Place, charge: Charge) => Promise<Warnings> {
   const cached = createProviderCache<Answer>(dependencies, {
     provider: provider.name,
     freshMs: WARNINGS_FRESH_MS,
   });
 
-  return async (place) => {
+  return async (place, charge) => {
     try {
       // Warnings go by municipality, so neighbours in one cell may have different ones.
       const { answer, fetchedAt } = await cached(`${place.lat} ${place.lon}`, () =>
-        provider.fetchWarnings(place),
+        charge(() => provider.fetchWarnings(place)),
       );
 
       return toWarnings(answer, fetchedAt, dependencies.now());

@@ -6,7 +6,7 @@ import type { Forecast, WeatherProvider } from './forecast.ts';
 import { turbineWeather } from './turbineWeather.ts';
 import { createWarningsCheck, type WarningsProvider } from './warnings.ts';
 import { findTurbine } from '../db/turbines.ts';
-import type { Charge } from '../providers/callAllowance.ts';
+import type { Charge } from '../callAllowance.ts';
 import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 
 export const FORECAST_FRESH_MS = 10 * millisecondsInMinute;
@@ -17,7 +17,10 @@ export interface WeatherProviders {
 }
 
 /** Null for an unknown turbine. */
-export type WeatherLookup = (turbineId: string, charge: Charge) => Promise<Weather | null>;
+export type WeatherLookup = (
+  turbineId: string,
+  charges: Record<'forecast' | 'warnings', Charge>,
+) => Promise<Weather | null>;
 
 export function createWeatherLookup(
   dependencies: CacheDependencies,
@@ -30,14 +33,14 @@ export function createWeatherLookup(
   });
   const checkWarnings = createWarningsCheck(dependencies, providers.warnings);
 
-  return async (turbineId, charge) => {
+  return async (turbineId, charges) => {
     const turbine = await findTurbine(dependencies.pool, turbineId);
     if (!turbine) return null;
 
     const cell = cellOf(turbine);
     const [forecast, warnings] = await Promise.all([
-      cachedForecast(cell.id, () => charge(() => fetchForecast(cell))),
-      checkWarnings(turbine),
+      cachedForecast(cell.id, () => charges.forecast(() => fetchForecast(cell))),
+      checkWarnings(turbine, charges.warnings),
     ]);
 
     return { ...turbineWeather(turbine, forecast, dependencies.now()), warnings, source };

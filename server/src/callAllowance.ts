@@ -5,7 +5,7 @@ export class AllowanceSpentError extends Error {
   readonly retryAfterSeconds: number;
 
   constructor(retryAfterSeconds: number) {
-    super('This address has asked for too many different places today');
+    super('This address has asked for too many different things today');
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }
@@ -13,7 +13,7 @@ export class AllowanceSpentError extends Error {
 /** Makes the call at a client's expense, or refuses to. */
 export type Charge = <Answer>(call: () => Promise<Answer>) => Promise<Answer>;
 
-/** Counts the provider calls that each address causes, so that no one client can spend our quota. */
+/** Counts the costly calls that each address causes, so that no one client spends what all share. */
 export function createCallAllowance(
   server: FastifyInstance,
   callsPerDay: number,

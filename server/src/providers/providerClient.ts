@@ -8,16 +8,35 @@ const http = axios.create({ headers: { 'User-Agent': USER_AGENT }, maxContentLen
 // A call is tried again only if it asks for that.
 axiosRetry(http, { retries: 0 });
 
+const TOO_MANY_REQUESTS = 429;
+const USUAL_REST_S = 60;
+const LONGEST_REST_S = 600;
+
 /** The signal is the call's deadline. Unlike axios's timeout, it also ends a body that trickles. */
-export async function askProvider<Body = unknown>(
-  name: string,
+export type AskProvider = <Body = unknown>(
   request: AxiosRequestConfig & { signal: AbortSignal },
-): Promise<AxiosResponse<Body>> {
-  try {
-    return await http.request<Body>(request);
-  } catch (error) {
-    throw new ProviderError(`${name} ${describeFailure(error)}`);
-  }
+) => Promise<AxiosResponse<Body>>;
+
+/** Rejects with a ProviderError. After a 429 it leaves the provider alone for a while. */
+export function providerClient(name: string): AskProvider {
+  let restsUntil = 0;
+
+  return async (request) => {
+    if (Date.now() < restsUntil) throw new ProviderError(`${name} has asked us to wait`);
+
+    try {
+      return await http.request(request);
+    } catch (error) {
+      if (isAxiosError(error) && error.response?.status === TOO_MANY_REQUESTS) {
+        restsUntil = Date.now() + restSeconds(error.response) * 1000;
+      }
+      throw new ProviderError(`${name} ${describeFailure(error)}`);
+    }
+  };
+}
+
+function restSeconds({ headers }: AxiosResponse): number {
+  return Math.min(Number(headers['retry-after']) || USUAL_REST_S, LONGEST_REST_S);
 }
 
 /** Leaves out the provider's own reason, which can quote a position or a key. */

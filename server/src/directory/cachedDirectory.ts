@@ -1,0 +1,61 @@
+import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
+import type { Pool } from 'pg';
+
+import type { Charge } from '../callAllowance.ts';
+import { findLatestDataset } from '../db/datasets.ts';
+import { readTurbinePage, type NoPage, type PageRequest } from '../db/turbinePages.ts';
+import { freshOrKept } from '../freshOrKept.ts';
+import { toGzippedJson } from '../gzippedJson.ts';
+
+/** The whole register is under 2 MB. */
+const MAX_KEPT_BYTES = 40_000_000;
+
+interface CachedDirectory {
+  /** Undefined before the first import. */
+  version: () => Promise<string | undefined>;
+  /** The page as gzipped JSON. Only a page that has to be built is charged. */
+  page: (request: PageRequest, charge: Charge) => Promise<Buffer | NoPage>;
+}
+
+/** All phones ask for the same few pages, so each is built once. */
+export function createCachedDirectory(pool: Pool): CachedDirectory {
+  const pages = new LRUCache<string, Buffer>({
+    maxSize: MAX_KEPT_BYTES,
+    sizeCalculation: (page, key) => page.length + key.length,
+  });
+  // One at a time, which leaves the database's other connections to the weather.
+  const inTurn = pLimit(1);
+  let lastKnownVersion: string | undefined;
+
+  async function version(): Promise<string | undefined> {
+    const latest = findLatestDataset(pool).then((dataset) => dataset?.version);
+    lastKnownVersion = await freshOrKept(latest, lastKnownVersion);
+
+    return lastKnownVersion;
+  }
+
+  async function build(request: PageRequest): Promise<Buffer | NoPage> {
+    const page = await readTurbinePage(pool, request);
+    if (typeof page === 'string') return page;
+
+    const gzippedJson = await toGzippedJson(page);
+    pages.set(keyOf(page.datasetVersion, request), gzippedJson);
+
+    return gzippedJson;
+  }
+
+  return {
+    version,
+    async page(request, charge) {
+      const key = keyOf(await version(), request);
+
+      // The request ahead in the queue may have built it meanwhile.
+      return pages.get(key) ?? inTurn(() => pages.get(key) ?? charge(() => build(request)));
+    },
+  };
+}
+
+function keyOf(version: string | undefined, request: PageRequest): string {
+  return JSON.stringify([version, request]);
+}

@@ -1,0 +1,17 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+
+import type { FastifyReply, RouteShorthandOptions } from 'fastify';
+
+/** For a route that keeps its answers gzipped. They are unpacked only for a client without gzip. */
+export const SENDS_GZIPPED_JSON = {
+  compress: { encodings: ['gzip'], inflateIfDeflated: true, threshold: 0, syncThreshold: Infinity },
+} satisfies RouteShorthandOptions;
+
+export function toGzippedJson(answer: unknown): Promise<Buffer> {
+  return promisify(gzip)(JSON.stringify(answer));
+}
+
+export function sendGzippedJson(reply: FastifyReply, gzippedJson: Buffer): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(gzippedJson);
+}

@@ -1,0 +1,73 @@
+import { expect, onTestFinished, test } from 'vitest';
+
+import { busyServer, TRACE_OF_A_REQUEST, weatherOf } from './busyServer.ts';
+import { databaseLine } from './databaseLine.ts';
+import { createTestDatabase, openTestPool } from '../testServer.ts';
+
+async function serverOnALine() {
+  const database = await databaseLine(await createTestDatabase());
+  const server = await busyServer({ pool: await openTestPool(database.url) });
+  onTestFinished(database.cut);
+
+  return { database, ...server };
+}
+
+test.each([weatherOf(1), '/turbines/version', '/turbines', '/news'])(
+  'without the database, %s still gives its last answer',
+  async (url) => {
+    const { database, ask, waitMinutes } = await serverOnALine();
+    const { body } = await ask(url);
+
+    database.cut();
+    waitMinutes(90);
+
+    expect(await ask(url)).toMatchObject({ statusCode: 200, body });
+  },
+);
+
+test.each(['/health', '/turbines', weatherOf(1), '/poi?lat=53&lon=9&category=fuel'])(
+  'without the database and a last answer, %s is 503',
+  async (url) => {
+    const { database, statusOf } = await serverOnALine();
+
+    database.cut();
+
+    expect(await statusOf(url)).toBe(503);
+  },
+);
+
+test('while the database hangs, the last weather goes out', async () => {
+  const { database, ask, statusOf, waitMinutes } = await serverOnALine();
+  await ask(weatherOf(1));
+
+  database.stall();
+  waitMinutes(90);
+
+  expect(await statusOf(weatherOf(1))).toBe(200);
+});
+
+test.each(['/health', '/turbines', weatherOf(1), '/news'])(
+  'when the database is back, %s works again without a restart',
+  async (url) => {
+    const { database, ask, statusOf, waitMinutes } = await serverOnALine();
+    database.cut();
+    await ask(url);
+
+    database.mend();
+    waitMinutes(5);
+
+    expect(await statusOf(url)).toBe(200);
+  },
+);
+
+test('the log tells of a lost database, and not of who asked for what', async () => {
+  const { database, ask, log } = await serverOnALine();
+
+  database.cut();
+  await ask(weatherOf(1));
+  await ask('/poi?lat=53.0421&lon=9&category=fuel');
+  await ask('/geocode/reverse?lat=53.0421&lon=9');
+
+  expect(log()).toContain('The database is unavailable');
+  expect(log()).not.toMatch(TRACE_OF_A_REQUEST);
+});

@@ -1,0 +1,76 @@
+import type { RequestListener } from 'node:http';
+
+import { weatherSchema } from '@turmlog/contract';
+import { describe, expect, test } from 'vitest';
+
+import { ALL_WEATHER, busyServer, TRACE_OF_A_REQUEST, weatherOf } from './busyServer.ts';
+import { brightSky } from '../../src/providers/brightSky.ts';
+import { openMeteo } from '../../src/providers/openMeteo.ts';
+import { anOpenMeteoAnswer } from '../fixtures/openMeteo.ts';
+import { answerJson, localServer } from '../localServer.ts';
+
+const TIMEOUT_MS = 1_500;
+
+const tooManyRequests = answerJson({ error: true, reason: 'Limit exceeded for 53.0421' }, 429);
+
+const FAULTS: [string, RequestListener][] = [
+  ['hang', () => undefined],
+  ['send garbage', (request, response) => response.end(`<h1>Maintenance</h1> ${request.url}`)],
+  ['answer 429', tooManyRequests],
+];
+
+/** Open-Meteo and Bright Sky answer for one turbine. Half an hour later both have the fault. */
+async function serverWhoseProviders(fault: RequestListener) {
+  let answer = answerJson({ ...anOpenMeteoAnswer(), alerts: [] });
+  const { url, requests } = await localServer((request, response) => answer(request, response));
+  const settings = { url, timeoutMs: TIMEOUT_MS };
+  const server = await busyServer({
+    providers: { weather: openMeteo(settings), warnings: brightSky(settings) },
+  });
+  const knownWeather = async () => weatherSchema.parse((await server.ask(weatherOf(0))).json());
+  const before = await knownWeather();
+
+  answer = fault;
+  server.waitMinutes(30);
+
+  return { ...server, knownWeather, before, requests };
+}
+
+describe.each(FAULTS)('when the providers %s', (_name, fault) => {
+  test('the older forecast goes out with its true age', async () => {
+    const { knownWeather, before } = await serverWhoseProviders(fault);
+
+    expect((await knownWeather()).snapshot.fetchedAt).toBe(before.snapshot.fetchedAt);
+  });
+
+  test('the warnings do not pass for checked', async () => {
+    const { knownWeather } = await serverWhoseProviders(fault);
+
+    expect((await knownWeather()).warnings.status).toBe('unavailable');
+  });
+
+  test('a turbine without an older forecast is 502', async () => {
+    const { statusOf } = await serverWhoseProviders(fault);
+
+    expect(await statusOf(weatherOf(1))).toBe(502);
+  });
+
+  test('the log names the provider, and not who asked for what', async () => {
+    const { ask, log } = await serverWhoseProviders(fault);
+
+    await ask(weatherOf(1));
+
+    expect(log()).toContain('Open-Meteo');
+    expect(log()).not.toMatch(TRACE_OF_A_REQUEST);
+  });
+});
+
+test('providers that have answered 429 are left alone', async () => {
+  const { ask, requests } = await serverWhoseProviders(tooManyRequests);
+  await ask(weatherOf(0));
+  const callsSoFar = requests.length;
+
+  for (const url of ALL_WEATHER) await ask(url);
+
+  expect(requests).toHaveLength(callsSoFar);
+});
