@@ -3,7 +3,8 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const [ignoredModules, ...otherIgnored] = transformIgnorePatterns;
 
 const common = {
-  resolver: 'react-native-reanimated/jest/resolver',
+  // Looking up a global is slow in Jest's sandbox, and React looks up these for every element.
+  sandboxInjectedGlobals: ['Object', 'Array', 'Error', 'Math', 'Reflect', 'Boolean', 'String'],
   transformIgnorePatterns: [
     ignoredModules.replace(
       '(?!(',

@@ -1,4 +1,4 @@
-import { chromium, type LaunchOptions } from '@playwright/test';
+import { chromium, type Browser, type LaunchOptions } from '@playwright/test';
 import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -15,14 +15,18 @@ export function chromiumOptions(): LaunchOptions {
 }
 
 /** Prints as Android's web view does. The page can neither run a script nor reach the network. */
+export async function printIn(browser: Browser, html: string): Promise<Buffer> {
+  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+  await page.setContent(html, { timeout: 0 });
+
+  return page.pdf({ format: 'A4' }).finally(() => page.close());
+}
+
 export async function printWithChromium(html: string): Promise<Buffer> {
   const browser = await chromium.launch(chromiumOptions());
 
   try {
-    const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-    await page.setContent(html, { timeout: 0 });
-
-    return await page.pdf({ format: 'A4' });
+    return await printIn(browser, html);
   } finally {
     await browser.close();
   }

@@ -5,7 +5,7 @@ import { openTurbine, swipeLeft } from './user.ts';
 
 test('a swipe removes a favorite', async ({ page, preview }) => {
   await preview.open();
-  await openTurbine(page, 'nordfeld wea 7');
+  await openTurbine(page, 'haselhorst wea 7');
   await page.getByRole('button', { name: 'Add to favorites' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Favorites' }).click();

@@ -10,16 +10,16 @@ test('a technician finds a turbine, sees its hub gust, and still has it offline 
   await expect(page.getByRole('button', { name: /turbines, .* planned/ }).first()).toBeVisible();
 
   await page.getByRole('tab', { name: 'Search' }).click();
-  await page.getByRole('searchbox').fill('nordfeld wea 7');
+  await page.getByRole('searchbox').fill('haselhorst wea 7');
   await page
-    .getByRole('button', { name: /^WEA 0?7 .*Nordfeld/ })
+    .getByRole('button', { name: /^WEA 0?7 .*Haselhorst/ })
     .first()
     .click();
   await expect(page.getByText(/^(Below|Near|Above) limit$/)).toBeVisible();
 
   await preview.open({ network: 'drop' });
   await page.getByRole('tab', { name: 'Search' }).click();
-  await page.getByRole('button', { name: /^WEA 0?7 .*Nordfeld/ }).click();
+  await page.getByRole('button', { name: /^WEA 0?7 .*Haselhorst/ }).click();
   await expect(page.getByText(/^Gust at hub/)).toBeVisible();
 });
 

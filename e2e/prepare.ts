@@ -3,22 +3,31 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import fastifyStatic from '@fastify/static';
+import type { FullConfig } from '@playwright/test';
 import Fastify from 'fastify';
+import { z } from 'zod';
 
 import { createScratchDatabase } from '../dev/database.ts';
 import { runExpo } from '../dev/expo.ts';
 import requirePostgres from '../dev/requirePostgres.ts';
 import { fillDatabase } from '../dev/server/fillDatabase.ts';
 
+const metadataSchema = z.object({ sampleCount: z.number().optional() });
+
 /** Builds and serves the preview, and fills a database of this run's own. */
-export default async function prepare(): Promise<() => Promise<void>> {
+export default async function prepare({ metadata }: FullConfig): Promise<() => Promise<void>> {
+  const { sampleCount } = metadataSchema.parse(metadata);
   await requirePostgres();
 
   const folder = await mkdtemp(path.join(tmpdir(), 'turmlog-preview-'));
   const database = await createScratchDatabase();
   await Promise.all([
     runExpo('dev/preview', ['export', '--platform', 'web', '--no-minify', '--output-dir', folder]),
-    fillDatabase(database.url, { register: process.env.REGISTER, places: process.env.PLACES }),
+    fillDatabase(database.url, {
+      register: process.env.REGISTER,
+      places: process.env.PLACES,
+      sampleCount,
+    }),
   ]);
 
   const preview = Fastify().register(fastifyStatic, { root: folder });

@@ -5,9 +5,11 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { MORNING } from './fixtures/weather';
 
-jest.mock('react-native-worklets', () =>
-  jest.requireActual<object>('react-native-worklets/src/mock'),
-);
+// Reanimated is a thousand modules for each test file to load. Only the swipe on a favorite uses it,
+// and that takes a finger, so it is tested in the browser.
+jest.mock('react-native-reanimated', () => undefined);
+jest.mock('react-native-worklets', () => ({}));
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );
@@ -15,6 +17,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+
+// React reads this clock for every component that it draws, and the preset's mock records each call.
+performance.now = () => 0;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: MORNING });

@@ -77,8 +77,11 @@ const SAMPLES: Record<string, Sample> = {
 };
 
 for (const [name, sample] of Object.entries(SAMPLES)) {
-  test(`a ${name} report`, async ({ locale }) => {
-    const pdf = await printSample({ ...sample, language: locale === 'de-DE' ? 'de' : 'en' });
+  test(`a ${name} report`, async ({ browser, locale }) => {
+    const pdf = await printSample(browser, {
+      ...sample,
+      language: locale === 'de-DE' ? 'de' : 'en',
+    });
 
     await mkdir(projectFolder(), { recursive: true });
     await writeFile(path.join(projectFolder(), `report-${name}.pdf`), pdf);

@@ -13,33 +13,34 @@ import { importRegister } from '../../server/src/register/importRegister.ts';
 import { samplePlaces } from '../samples/places.ts';
 import { sampleTurbines } from '../samples/turbines.ts';
 
-interface RealData {
+interface Contents {
   /** A zip, a URL or "latest". */
   register?: string;
   /** A saved Overpass answer. */
   places?: string;
+  /** How many samples there are of each kind. By default about as many as there are real ones. */
+  sampleCount?: number;
 }
 
 /** Where no real data is given, the database gets samples. */
-export async function fillDatabase(
-  databaseUrl: string,
-  { register, places }: RealData,
-): Promise<void> {
+export async function fillDatabase(databaseUrl: string, contents: Contents): Promise<void> {
   const pool = openPool(databaseUrl);
 
   try {
     await migrate(pool);
-    console.log(await loadTurbines(pool, register));
-    console.log(await loadPlaces(pool, places));
+    console.log(await loadTurbines(pool, contents));
+    console.log(await loadPlaces(pool, contents));
   } finally {
     await pool.end();
   }
 }
 
 /** Changing between the samples and the real register replaces every turbine. */
-async function loadTurbines(pool: Pool, register: string | undefined): Promise<string> {
+async function loadTurbines(pool: Pool, { register, sampleCount }: Contents): Promise<string> {
   if (register === undefined) {
-    const { total } = await replaceTurbines(pool, sampleTurbines(), { allowShrink: true });
+    const { total } = await replaceTurbines(pool, sampleTurbines(sampleCount), {
+      allowShrink: true,
+    });
     return `${total} sample turbines.`;
   }
 
@@ -47,12 +48,12 @@ async function loadTurbines(pool: Pool, register: string | undefined): Promise<s
   return describeImport(await importRegister(pool, source, { allowShrink: true }));
 }
 
-async function loadPlaces(pool: Pool, file: string | undefined): Promise<string> {
-  if (file === undefined) {
-    const { total } = await replacePlaces(pool, samplePlaces(), { allowShrink: true });
+async function loadPlaces(pool: Pool, { places, sampleCount }: Contents): Promise<string> {
+  if (places === undefined) {
+    const { total } = await replacePlaces(pool, samplePlaces(sampleCount), { allowShrink: true });
     return `${total} sample places.`;
   }
 
-  const source = savedAnswer(userPath(file));
+  const source = savedAnswer(userPath(places));
   return describeImport(await importPlaces(pool, source, { allowShrink: true }));
 }

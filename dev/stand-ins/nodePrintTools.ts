@@ -10,7 +10,7 @@ import { printWithChromium } from '../chromium.ts';
 const FONTS = 'node_modules/@expo-google-fonts/ibm-plex-sans';
 
 /** Makes real JPEGs with sharp, and real PDFs with Chromium. */
-export function nodePrintTools(files: MemoryFiles): PrintTools {
+export function nodePrintTools(files: MemoryFiles, print = printWithChromium): PrintTools {
   return {
     files,
 
@@ -28,7 +28,7 @@ export function nodePrintTools(files: MemoryFiles): PrintTools {
         regular: await readFile(`${FONTS}/400Regular/IBMPlexSans_400Regular.ttf`, 'base64'),
         semibold: await readFile(`${FONTS}/600SemiBold/IBMPlexSans_600SemiBold.ttf`, 'base64'),
       }),
-      print: async (html) => files.writeTemporary(await printWithChromium(html)),
+      print: async (html) => files.writeTemporary(await print(html)),
     },
   };
 }

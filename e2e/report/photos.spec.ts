@@ -1,6 +1,6 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { pagesOf } from './print';
+import { test } from './print';
 import { PAPER, PAPER_MARGINS } from '../../app/src/rules/paper';
 import { LONGEST_CAPTION } from '../../app/src/rules/photos';
 import type { Photo } from '../../app/src/types/photo';
@@ -17,21 +17,21 @@ function withLongCaptions(count: number): Partial<Photo>[] {
 const PICTURES_BY_PAGE = { 0: [0], 1: [0, 1], 3: [0, 2, 1], 50: [0, ...Array<number>(25).fill(2)] };
 
 for (const [count, expected] of Object.entries(PICTURES_BY_PAGE)) {
-  test(`${count} photos go two to a page, with no empty page`, async () => {
+  test(`${count} photos go two to a page, with no empty page`, async ({ pagesOf }) => {
     const pages = await pagesOf({ photos: withLongCaptions(Number(count)) });
 
     expect(pages.map(({ pictures }) => pictures.length)).toEqual(expected);
   });
 }
 
-test('each photo has its number and caption on its own page', async () => {
+test('each photo has its number and caption on its own page', async ({ pagesOf }) => {
   const [, second, third] = await pagesOf({ photos: withLongCaptions(3) });
 
   expect(second?.text).toMatch(/Photo 1.*caption-1\..*Photo 2.*caption-2\./);
   expect(third?.text).toMatch(/Photo 3.*caption-3\./);
 });
 
-test('an upright and a wide photo keep their proportions', async () => {
+test('an upright and a wide photo keep their proportions', async ({ pagesOf }) => {
   const [, page] = await pagesOf({ photos: [{}, {}] });
 
   expect(page?.pictures.map(({ width, height }) => width / height)).toEqual([
@@ -40,7 +40,7 @@ test('an upright and a wide photo keep their proportions', async () => {
   ]);
 });
 
-test('a photo lies whole within the margins', async () => {
+test('a photo lies whole within the margins', async ({ pagesOf }) => {
   const [, page] = await pagesOf({ photos: withLongCaptions(2) });
 
   const inside = page?.pictures.filter(
@@ -53,7 +53,7 @@ test('a photo lies whole within the margins', async () => {
   expect(inside).toHaveLength(2);
 });
 
-test('a photo without a time says when it was added', async () => {
+test('a photo without a time says when it was added', async ({ pagesOf }) => {
   const [, page] = await pagesOf({ photos: [{ takenAt: null }] });
 
   expect(page?.text).toContain('Added Thu, 7 Jan 2027, 06:00');

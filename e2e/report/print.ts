@@ -1,3 +1,4 @@
+import { test as base, type Browser } from '@playwright/test';
 import sharp from 'sharp';
 
 import { printReport } from '../../app/src/report/printReport';
@@ -10,6 +11,7 @@ import type { Photo } from '../../app/src/types/photo';
 import type { Sender } from '../../app/src/types/report';
 import { aJob, aPhoto } from '../../app/tests/fixtures/job';
 import { aStationery } from '../../app/tests/fixtures/stationery';
+import { printIn } from '../../dev/chromium.ts';
 import { drawnPhoto } from '../../dev/stand-ins/drawnPhotos';
 import { MemoryFiles } from '../../dev/stand-ins/MemoryFiles';
 import { nodePrintTools } from '../../dev/stand-ins/nodePrintTools';
@@ -25,17 +27,13 @@ export interface Sample {
   hasLogo?: boolean;
 }
 
-export async function printSample({
-  job,
-  lmras = [],
-  photos = [],
-  language = 'en',
-  sender,
-  hasLogo,
-}: Sample): Promise<Buffer> {
+export async function printSample(
+  browser: Browser,
+  { job, lmras = [], photos = [], language = 'en', sender, hasLogo }: Sample,
+): Promise<Buffer> {
   const files = new MemoryFiles();
   const stored = await Promise.all(photos.map((photo, index) => storePhoto(files, photo, index)));
-  const tools = nodePrintTools(files);
+  const tools = nodePrintTools(files, (html) => printIn(browser, html));
   const stationery = aStationery({
     language,
     sender: { ...readSettings(), ...sender },
@@ -48,9 +46,10 @@ export async function printSample({
   return files.read(uri);
 }
 
-export async function pagesOf(sample: Sample): Promise<PdfPage[]> {
-  return readPdf(await printSample(sample));
-}
+export const test = base.extend<{ pagesOf: (sample: Sample) => Promise<PdfPage[]> }>({
+  pagesOf: ({ browser }, provide) =>
+    provide(async (sample) => readPdf(await printSample(browser, sample))),
+});
 
 async function storePhoto(
   files: MemoryFiles,

@@ -1,12 +1,12 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { pagesOf } from './print';
+import { test } from './print';
 import { anLmra, aReading } from '../../app/tests/fixtures/lmra';
 import { aWeather } from '../../app/tests/fixtures/weather';
 
 const STOP = anLmra({ answers: { wind: 'no' }, notes: { wind: 'Rising fast' } });
 
-test('every page is A4', async () => {
+test('every page is A4', async ({ pagesOf }) => {
   const pages = await pagesOf({ lmras: [anLmra()], photos: [{}] });
 
   const inMillimetres = (points: number) => Math.round((points / 72) * 25.4);
@@ -15,7 +15,7 @@ test('every page is A4', async () => {
   );
 });
 
-test('the first page runs from the company to the signature lines', async () => {
+test('the first page runs from the company to the signature lines', async ({ pagesOf }) => {
   const [first] = await pagesOf({
     sender: { company: 'Muster Windservice GmbH' },
     job: {
@@ -32,7 +32,7 @@ test('the first page runs from the company to the signature lines', async () => 
   );
 });
 
-test('the first page has the facts of the turbine', async () => {
+test('the first page has the facts of the turbine', async ({ pagesOf }) => {
   const [first] = await pagesOf({});
 
   expect(first?.text).toMatch(
@@ -40,25 +40,25 @@ test('the first page has the facts of the turbine', async () => {
   );
 });
 
-test('the logo is on the first page', async () => {
+test('the logo is on the first page', async ({ pagesOf }) => {
   const [first] = await pagesOf({ hasLogo: true });
 
   expect(first?.pictures).toHaveLength(1);
 });
 
-test('the register and the weather are credited', async () => {
+test('the register and the weather are credited', async ({ pagesOf }) => {
   const [first] = await pagesOf({ lmras: [anLmra()] });
 
   expect(first?.text).toMatch(/Marktstammdatenregister.*dl-de\/by-2-0.*Test weather/);
 });
 
-test('a job without an LMRA says so', async () => {
+test('a job without an LMRA says so', async ({ pagesOf }) => {
   const [first] = await pagesOf({});
 
   expect(first?.text).toContain('No LMRA was submitted for this job.');
 });
 
-test('an LMRA has a page with its result, its wind and all its questions', async () => {
+test('an LMRA has a page with its result, its wind and all its questions', async ({ pagesOf }) => {
   const [, lmra] = await pagesOf({ lmras: [anLmra()] });
 
   expect(lmra?.text).toMatch(
@@ -66,13 +66,15 @@ test('an LMRA has a page with its result, its wind and all its questions', async
   );
 });
 
-test('a stop is printed although a go came after it', async () => {
+test('a stop is printed although a go came after it', async ({ pagesOf }) => {
   const [, stop] = await pagesOf({ lmras: [STOP, anLmra()] });
 
   expect(stop?.text).toMatch(/Do not start work.*Question 5 was answered No.*Rising fast/);
 });
 
-test('a reading that overruled the forecast is printed with it, and with its note', async () => {
+test('a reading that overruled the forecast is printed with it, and with its note', async ({
+  pagesOf,
+}) => {
   const lmra = anLmra(
     { reading: aReading('8', 'turbine', 'Front is late') },
     { weather: aWeather({ always: { gustHubMs: 15 } }) },
@@ -83,25 +85,25 @@ test('a reading that overruled the forecast is printed with it, and with its not
   expect(page?.text).toMatch(/8.0 m\/s · Turbine.*Front is late.*15.0 m\/s/);
 });
 
-test('the first page says when a reading did not count', async () => {
+test('the first page says when a reading did not count', async ({ pagesOf }) => {
   const [first] = await pagesOf({ lmras: [anLmra({ reading: aReading('2', 'handHeld') })] });
 
   expect(first?.text).toMatch(/2.0 m\/s measured · Hand-held This reading did not count/);
 });
 
-test('signatures on a later page name their job', async () => {
+test('signatures on a later page name their job', async ({ pagesOf }) => {
   const pages = await pagesOf({ job: { notes: 'Tight.\n'.repeat(60) } });
 
   expect(pages.at(-1)?.text).toMatch(/Job: Flange bolt check · WEA 07.*For the customer/);
 });
 
-test('a German report has German words and numbers', async () => {
+test('a German report has German words and numbers', async ({ pagesOf }) => {
   const [, lmra] = await pagesOf({ language: 'de', lmras: [STOP] });
 
   expect(lmra?.text).toMatch(/Arbeit nicht beginnen.*9,4 m\/s.*richtigen Anlage/);
 });
 
-test('long notes run on over the next pages', async () => {
+test('long notes run on over the next pages', async ({ pagesOf }) => {
   const lines = Array.from({ length: 150 }, (_, index) => `Bolt ${index + 1} is tight.`);
 
   const pages = await pagesOf({ job: { notes: lines.join('\n') } });
@@ -109,13 +111,13 @@ test('long notes run on over the next pages', async () => {
   expect(pages.flatMap(({ text }) => text.match(/Bolt \d+ is tight\./g) ?? [])).toEqual(lines);
 });
 
-test('a caption that looks like markup is printed as typed', async () => {
+test('a caption that looks like markup is printed as typed', async ({ pagesOf }) => {
   const [, photos] = await pagesOf({ photos: [{ caption: 'Spalt <b & >0,2 mm' }] });
 
   expect(photos?.text).toContain('Spalt <b & >0,2 mm');
 });
 
-test('a note that looks like a placeholder is printed as typed', async () => {
+test('a note that looks like a placeholder is printed as typed', async ({ pagesOf }) => {
   const note = '{{note}} $t(lmra.title) $& ${x}';
 
   const [, lmra] = await pagesOf({ lmras: [anLmra({ notes: { wind: note } })] });
