@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { z } from 'zod';
 
+import english from './assets/locales/en.json';
 import manifest from './package.json';
 
 const https = z.url({ protocol: /^https$/, error: 'must be an https address' });
@@ -8,10 +9,11 @@ const https = z.url({ protocol: /^https$/, error: 'must be an https address' });
 const { data: settings, error } = z
   .object({
     TURMLOG_SERVER_URL: https,
+    TURMLOG_LEGAL_NOTICE_URL: https,
     TURMLOG_TERMS_URL: https,
     TURMLOG_PRIVACY_URL: https,
     // Without it the app crashes on Android as soon as the map opens.
-    GOOGLE_MAPS_ANDROID_KEY: z.string({ error: 'must be set' }).min(1),
+    GOOGLE_MAPS_ANDROID_KEY: z.string({ error: 'must be set' }).trim().min(1),
   })
   .safeParse(process.env);
 
@@ -31,13 +33,27 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  locales: { de: './assets/locales/de.json' },
-  ios: { bundleIdentifier: IDENTIFIER },
+  locales: { en: './assets/locales/en.json', de: './assets/locales/de.json' },
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    config: { usesNonExemptEncryption: false },
+    // An iPhone backs up the jobs. Restored without the settings, they would come with default limits.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
   android: {
     package: IDENTIFIER,
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: NAVY,
+    },
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
   },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 160, backgroundColor: NAVY }],
@@ -45,8 +61,8 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Turmlog finds the turbines around you, shows your position for an emergency call, and notes where a photo was taken. A position leaves this phone only in a report or backup that you share.',
+        locationWhenInUsePermission: english.ios.NSLocationWhenInUseUsageDescription,
+        locationFullAccuracyPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -55,8 +71,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Turmlog takes photos of your work for the job’s report.',
-        photosPermission: 'Turmlog adds the photos that you choose to a job.',
+        cameraPermission: english.ios.NSCameraUsageDescription,
+        photosPermission: english.ios.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
@@ -64,6 +80,7 @@ const config: ExpoConfig = {
   ],
   extra: {
     serverUrl: settings.TURMLOG_SERVER_URL,
+    legalNoticeUrl: settings.TURMLOG_LEGAL_NOTICE_URL,
     termsUrl: settings.TURMLOG_TERMS_URL,
     privacyUrl: settings.TURMLOG_PRIVACY_URL,
   },

@@ -7,7 +7,7 @@ import { TrialOnlyBilling } from './src/services/TrialOnlyBilling';
 import { startApp } from './src/startApp';
 
 const { serverUrl, ...publisher } = z
-  .object({ serverUrl: z.url(), termsUrl: z.url(), privacyUrl: z.url() })
+  .object({ serverUrl: z.url(), legalNoticeUrl: z.url(), termsUrl: z.url(), privacyUrl: z.url() })
   .parse(Constants.expoConfig?.extra);
 
 startApp(async () => {

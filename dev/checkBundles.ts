@@ -5,6 +5,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { runExpo, SAMPLE_BUILD_SETTINGS } from './expo.ts';
+import libraries from '../app/licences/collected.json' with { type: 'json' };
 
 const PLATFORMS = ['ios', 'android'];
 /** Finding this proves that the source map was read, and how it writes our paths. */
@@ -19,6 +20,15 @@ function readSources(file: string): string[] {
   const { sources, sections } = sourceMapSchema.parse(JSON.parse(readFileSync(file, 'utf8')));
 
   return [...sources, ...sections.flatMap((section) => section.map.sources)];
+}
+
+function librariesWithoutLicence(sources: string[]): string[] {
+  const bundled = sources.flatMap(
+    (source) => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? [],
+  );
+  const listed = libraries.map(({ name }) => name);
+
+  return [...new Set(bundled)].filter((name) => !listed.includes(name));
 }
 
 using output = mkdtempDisposableSync(path.join(tmpdir(), 'turmlog-bundles-'));
@@ -37,5 +47,9 @@ for (const platform of PLATFORMS) {
   const fromDev = sources.filter((source) => source.startsWith('/dev/'));
   if (fromDev.length > 0) throw new Error(`The ${platform} bundle holds ${fromDev.join(', ')}.`);
 
-  console.log(`${platform}: ${sources.length} sources, none from dev/`);
+  const unlisted = librariesWithoutLicence(sources);
+  if (unlisted.length > 0)
+    throw new Error(`Add to app/licences/indirect.json: ${unlisted.join(', ')}.`);
+
+  console.log(`${platform}: ${sources.length} sources, none from dev/, all with their licence`);
 }

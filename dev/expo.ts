@@ -14,6 +14,7 @@ export const EXPO_OFFLINE = {
 /** What the app's configuration demands before it lets anything be built. */
 export const SAMPLE_BUILD_SETTINGS = {
   TURMLOG_SERVER_URL: 'https://example.com/api',
+  TURMLOG_LEGAL_NOTICE_URL: 'https://example.com/legal-notice',
   TURMLOG_TERMS_URL: 'https://example.com/terms',
   TURMLOG_PRIVACY_URL: 'https://example.com/privacy',
   GOOGLE_MAPS_ANDROID_KEY: 'sample-key',

@@ -2,12 +2,18 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
 import { useWatchEntitlement } from './hooks/useEntitlement';
 import { useRecovery } from './hooks/useRecovery';
 import { useWeatherAhead } from './hooks/useWeatherAhead';
+import { LibrariesScreen } from './screens/About/LibrariesScreen';
+import { LicenceScreen } from './screens/About/LicenceScreen';
+import { PrivacyScreen } from './screens/About/PrivacyScreen';
+import { SourcesScreen } from './screens/About/SourcesScreen';
 import { EmergencyScreen } from './screens/Emergency/EmergencyScreen';
 import { EmergencyTurbineScreen } from './screens/Emergency/EmergencyTurbineScreen';
+import { CrashScreen } from './screens/Failure/CrashScreen';
 import { FarmPlanScreen } from './screens/FarmPlan/FarmPlanScreen';
 import { FavoritesScreen } from './screens/Favorites/FavoritesScreen';
 import { ForecastScreen } from './screens/Forecast/ForecastScreen';
@@ -80,6 +86,10 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Wrench" component={WrenchScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Sources" component={SourcesScreen} />
+        <Stack.Screen name="Libraries" component={LibrariesScreen} />
+        <Stack.Screen name="Licence" component={LicenceScreen} />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Manufacturers" component={ManufacturersScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
@@ -92,7 +102,14 @@ export function Navigation(): ReactElement {
 
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+      // A tab that crashes must not take the tab bar with it.
+      screenLayout={({ children }) => (
+        <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+      )}
+    >
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Favorites" component={FavoritesScreen} />

@@ -8,12 +8,19 @@ import { TwoLines } from './TwoLines';
 import { dotted } from '../rules/turbineLabels';
 import { size } from '../theme/metrics';
 
+const TRAILING_ICONS = {
+  opens: 'chevron-right',
+  leaves: 'open-in-new',
+  acts: null,
+  deletes: null,
+} as const;
+
 interface Props {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   detail?: string;
-  /** A row opens something, does something in place, or deletes something. */
-  kind?: 'opens' | 'acts' | 'deletes';
+  /** A row opens a screen, leaves for a web page, does something in place, or deletes something. */
+  kind?: keyof typeof TRAILING_ICONS;
   busy?: boolean;
   onPress: () => void;
 }
@@ -27,9 +34,11 @@ export function ActionRow({
   onPress,
 }: Props): ReactElement {
   const deletes = kind === 'deletes';
+  const trailingIcon = TRAILING_ICONS[kind];
 
   return (
     <Touchable
+      role={kind === 'leaves' ? 'link' : 'button'}
       aria-label={dotted(title, detail)}
       aria-busy={busy}
       disabled={busy}
@@ -37,9 +46,9 @@ export function ActionRow({
       onPress={() => onPress()}
     >
       <Row gap="m" paddingX="l" paddingY="m">
-        <Icon name={icon} color={deletes ? 'stop' : 'textMuted'} />
+        {icon && <Icon name={icon} color={deletes ? 'stop' : 'textMuted'} />}
         <TwoLines title={title} detail={detail} color={deletes ? 'stop' : 'text'} />
-        {busy ? <Spinner /> : kind === 'opens' && <Icon name="chevron-right" color="outline" />}
+        {busy ? <Spinner /> : trailingIcon && <Icon name={trailingIcon} color="outline" />}
       </Row>
     </Touchable>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const LICENCE_URL = 'https://www.openstreetmap.org/copyright';
+export const OSM_LICENCE_URL = 'https://www.openstreetmap.org/copyright';
 
 interface Props {
   of: 'places' | 'address';
@@ -16,7 +16,7 @@ export function OsmCredit({ of, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Touchable role="link" onPress={() => onOpen(LICENCE_URL)}>
+    <Touchable role="link" onPress={() => onOpen(OSM_LICENCE_URL)}>
       <Text variant="small" weight="regular" color="primary" align="center">
         {t(`osmCredit.${of}`)}
       </Text>

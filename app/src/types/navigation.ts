@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Turbine } from '@turmlog/contract';
 
 import type { PaidFeature } from './billing';
+import type { Library } from './library';
 import type { Bounds } from './map';
 import type { Wrench } from './torque';
 
@@ -37,6 +38,10 @@ export type StackParams = {
   Wrench: { wrench?: Wrench };
   Settings: undefined;
   Restore: undefined;
+  Privacy: undefined;
+  Sources: undefined;
+  Libraries: undefined;
+  Licence: { library: Library };
   Paywall: { feature?: PaidFeature };
 };
 

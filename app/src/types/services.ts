@@ -23,6 +23,7 @@ export interface Links {
 
 /** The legal pages of whoever publishes the app. */
 export interface Publisher {
+  legalNoticeUrl: string;
   termsUrl: string;
   privacyUrl: string;
 }

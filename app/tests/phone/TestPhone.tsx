@@ -27,6 +27,7 @@ type Databases = Pick<Services, 'directoryDb' | 'workDb'>;
 /** All that outlives the app: the phone's storage and surroundings, and the server. */
 export class TestPhone {
   language = 'en';
+  MapView = TestMap;
 
   connectionListener: (isOnline: boolean) => void = () => undefined;
   readonly location = new TestLocation();
@@ -83,7 +84,7 @@ export class TestPhone {
       printer: this.printer,
       sharing: this.sharing,
       dialogs: this.dialogs,
-      MapView: TestMap,
+      MapView: this.MapView,
       DayPicker: TestDayPicker,
       watchConnection: (listener) => {
         this.connectionListener = listener;

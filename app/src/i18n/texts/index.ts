@@ -1,3 +1,5 @@
+import { about } from './about';
+import { privacy } from './privacy';
 import { backup } from './backup';
 import { billing } from './billing';
 import { common } from './common';
@@ -40,6 +42,8 @@ function collect(language: Language) {
     ...settings[language],
     ...backup[language],
     ...billing[language],
+    ...about[language],
+    ...privacy[language],
   };
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { About } from './About';
 import { BackupSettings } from './BackupSettings';
 import { DataSettings } from './DataSettings';
 import { LimitSettings } from './LimitSettings';
@@ -46,6 +47,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ReportSettings />
         <BackupSettings />
         <DataSettings />
+        <About />
       </ScrollBody>
     </Screen>
   );

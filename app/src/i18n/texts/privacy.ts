@@ -1,0 +1,64 @@
+// These are promises. Whoever adds a request, a log line or a permission must check them again.
+const en = {
+  privacy: {
+    title: 'Privacy',
+    phone: {
+      title: 'Your work stays on this phone',
+      text: 'Jobs, LMRAs, names, photos, notes and searches are stored only here. They leave in a PDF, export or backup that you share. There is no account, and Turmlog has no advertising and does not track how you use it.',
+    },
+    sees: {
+      title: 'What our server sees',
+      text: 'With each request it sees your IP address. For weather, addresses and nearby places it sees which turbine is meant. The app also asks by itself for the weather of your favorites and open jobs. Your own position is never sent.',
+    },
+    keeps: {
+      title: 'What our server keeps',
+      text: 'Its log has the time and kind of a request, without IP address, turbine or position. Against abuse it counts requests for each IP address, in memory only. It stores the weather and address of a place for the next request, but not who asked.',
+    },
+    map: {
+      title: 'The base map is Apple’s or Google’s',
+      text: 'Apple on an iPhone, and Google on Android, see your IP address, details of your phone and the area on your map, under their own privacy terms. Navigate hands its destination to your maps app, and a news item opens its publisher’s site.',
+    },
+    location: {
+      title: 'Location and photos',
+      text: 'Your location is used only while Turmlog is open: for turbines nearby, for the emergency card, and to note where a photo was taken. A photo’s place and time go with it into reports and backups. From your library, Turmlog gets only the photos that you choose.',
+    },
+    cloud: {
+      title: 'The phone’s own backup',
+      text: 'An iPhone includes Turmlog in its iCloud backup, unless you turn that off there. On Android, Turmlog is left out of the cloud backup. Deleting the app deletes its data on this phone.',
+    },
+    policy: 'The publisher’s privacy policy',
+  },
+};
+
+const de: typeof en = {
+  privacy: {
+    title: 'Datenschutz',
+    phone: {
+      title: 'Deine Arbeit bleibt auf diesem Handy',
+      text: 'Aufträge, LMRAs, Namen, Fotos, Notizen und Suchen sind nur hier gespeichert. Sie verlassen das Handy in einem PDF, einem Export oder einer Sicherung, die du teilst. Es gibt kein Konto, und Turmlog zeigt keine Werbung und wertet deine Nutzung nicht aus.',
+    },
+    sees: {
+      title: 'Was unser Server sieht',
+      text: 'Bei jeder Anfrage sieht er deine IP-Adresse. Für Wetter, Adressen und Orte in der Nähe sieht er, um welche Anlage es geht. Das Wetter für deine Favoriten und offenen Aufträge fragt die App auch von selbst ab. Dein eigener Standort wird nie gesendet.',
+    },
+    keeps: {
+      title: 'Was unser Server behält',
+      text: 'In seinem Protokoll stehen Zeit und Art einer Anfrage, ohne IP-Adresse, Anlage oder Position. Gegen Missbrauch zählt er Anfragen je IP-Adresse, nur im Arbeitsspeicher. Wetter und Adresse eines Ortes speichert er für die nächste Anfrage, aber nicht, wer gefragt hat.',
+    },
+    map: {
+      title: 'Die Karte kommt von Apple oder Google',
+      text: 'Auf dem iPhone sieht Apple, auf Android Google deine IP-Adresse, Angaben zu deinem Handy und deinen Kartenausschnitt, nach ihren eigenen Datenschutzregeln. Navigieren gibt das Ziel an deine Karten-App, und eine Nachricht öffnet die Seite ihres Verlags.',
+    },
+    location: {
+      title: 'Standort und Fotos',
+      text: 'Dein Standort wird nur genutzt, solange Turmlog offen ist: für Anlagen in der Nähe, für die Notfallkarte und um zu vermerken, wo ein Foto entstand. Ort und Zeit eines Fotos stehen auch in Berichten und Sicherungen. Aus deiner Mediathek bekommt Turmlog nur die Fotos, die du auswählst.',
+    },
+    cloud: {
+      title: 'Das Backup des Handys',
+      text: 'Ein iPhone nimmt Turmlog in sein iCloud-Backup auf, wenn du das dort nicht abschaltest. Auf Android ist Turmlog vom Cloud-Backup ausgenommen. Wenn du die App löschst, löschst du auch ihre Daten auf diesem Handy.',
+    },
+    policy: 'Datenschutzerklärung des Anbieters',
+  },
+};
+
+export const privacy = { en, de };
