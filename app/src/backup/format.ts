@@ -20,6 +20,7 @@ export const manifestHeadSchema = z.object({ format: z.literal(FORMAT), version:
 
 export const manifestSchema = manifestHeadSchema.extend({
   createdAt: z.iso.datetime(),
+  part: z.object({ number: z.int(), total: z.int() }).default({ number: 1, total: 1 }),
   /** Each file's SHA-256 in hex, by its path. */
   checksums: z.record(z.string(), z.string()),
 });

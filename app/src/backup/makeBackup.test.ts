@@ -1,10 +1,9 @@
 import { unzipSync } from 'fflate';
 
+import { LARGEST_ENTRY_BYTES } from './format';
 import { makeBackup } from './makeBackup';
 import { aFullStore, backUp } from '../../tests/fixtures/backup';
-import { aPhoto } from '../../tests/fixtures/job';
 import { readSettings } from '../rules/settings';
-import { addPhoto } from '../storage/work/photos';
 
 test('a backup is a zip that another reader opens', async () => {
   expect(Object.keys(unzipSync(await backUp(await aFullStore())))).toEqual([
@@ -26,11 +25,9 @@ test('a cancelled backup leaves no file', async () => {
   expect(store.files.temporary).toEqual([]);
 });
 
-test('no backup is made that would be too large to restore', async () => {
+test('no backup is made with a file that would be too large to restore', async () => {
   const store = await aFullStore();
-  for (let id = 0; id < 40; id++)
-    await addPhoto(store, aPhoto({ id: `${id}` }), store.files.writeTemporary(''));
-  store.files.sizeOf = () => 100_000_000;
+  store.files.readBytes = () => Promise.resolve(new Uint8Array(LARGEST_ENTRY_BYTES + 1));
 
-  await expect(backUp(store)).rejects.toMatchObject({ problem: 'tooMuchWork' });
+  await expect(backUp(store)).rejects.toMatchObject({ problem: 'fileTooLarge' });
 });

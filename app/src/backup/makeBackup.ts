@@ -13,56 +13,73 @@ import {
   type BackupTools,
   type Manifest,
 } from './format';
+import { splitIntoParts, withJobs } from './parts';
 import { berlinDay } from '../rules/berlin';
 import { readAllWork } from '../storage/work/allWork';
+import type { BackupContent, BackupPart, MadeBackup } from '../types/backup';
 import type { Running } from '../types/running';
 import type { Settings } from '../types/settings';
-import { LARGEST_ZIP_BYTES, MOST_ZIP_ENTRIES, writeZip, type ZipWriter } from '../zip/zipWriter';
+import { writeZip, type ZipWriter } from '../zip/zipWriter';
 
-/** More than a file's two headers and its line in the manifest take. */
-const OVERHEAD_PER_FILE_BYTES = 1000;
-
-/** Gives the URI of the zip.  */
+/** Makes one zip. Work that needs several takes a call for each, with the result of the one before. */
 export async function makeBackup(
   tools: BackupTools,
   settings: Settings,
   running: Running,
+  before: MadeBackup | null = null,
+): Promise<MadeBackup> {
+  const { files } = tools;
+  const savedBefore = new Set(before?.savedJobIds);
+  const partsBefore = before?.part.number ?? 0;
+
+  const allWork = await tools.workDb.write((transaction) => readAllWork(transaction, files));
+  const unsaved = withJobs(allWork, (id) => !savedBefore.has(id));
+  const partsLeft = splitIntoParts(unsaved, (path) => files.sizeOf(files.uriOf(path)));
+
+  const jobIds = new Set(partsLeft[0]);
+  const work = withJobs(unsaved, (id) => jobIds.has(id));
+  const part = { number: partsBefore + 1, total: partsBefore + partsLeft.length };
+  const uri = await writePart(tools, { work, settings }, part, running);
+
+  return { uri, part, savedJobIds: [...savedBefore, ...jobIds] };
+}
+
+async function writePart(
+  tools: BackupTools,
+  content: BackupContent,
+  part: BackupPart,
+  running: Running,
 ): Promise<string> {
   const { files, now } = tools;
-  const work = await tools.workDb.write((transaction) => readAllWork(transaction, files));
-  // Checked as a restore will check it, while the phone still has the work.
-  const content = strToU8(JSON.stringify(contentSchema.parse({ work, settings })));
-  const paths = filePathsOf(work);
-  requireRestorableSize([content.length, ...paths.map((path) => files.sizeOf(files.uriOf(path)))]);
-
   const manifest: Manifest = {
     format: FORMAT,
     version: FORMAT_VERSION,
     createdAt: now().toISOString(),
+    part,
     checksums: {},
   };
 
   async function add(zip: ZipWriter, path: string, bytes: Uint8Array): Promise<void> {
+    if (bytes.length > LARGEST_ENTRY_BYTES) throw new BackupError('fileTooLarge');
+
     manifest.checksums[path] = await checksumOf(bytes, tools);
     await zip.add(path, bytes);
   }
 
-  const { uri } = await writeZip(files, `Turmlog-Backup_${berlinDay(now())}.zip`, async (zip) => {
-    await add(zip, CONTENT_PATH, content);
-    await forEachFile(paths, running, async (path) =>
+  const { uri } = await writeZip(files, fileNameFor(now(), part), async (zip) => {
+    // Checked as a restore will check it, while the phone still has the work.
+    await add(zip, CONTENT_PATH, strToU8(JSON.stringify(contentSchema.parse(content))));
+    await forEachFile(filePathsOf(content.work), running, async (path) =>
       add(zip, path, await files.readBytes(files.uriOf(path))),
     );
     await zip.add(MANIFEST_PATH, strToU8(JSON.stringify(manifest)));
   });
+
   return uri;
 }
 
-function requireRestorableSize(fileSizes: number[]): void {
-  const totalBytes = fileSizes.reduce((sum, bytes) => sum + bytes + OVERHEAD_PER_FILE_BYTES, 0);
-  const fits =
-    totalBytes <= LARGEST_ZIP_BYTES &&
-    fileSizes.length < MOST_ZIP_ENTRIES &&
-    fileSizes.every((bytes) => bytes <= LARGEST_ENTRY_BYTES);
+function fileNameFor(now: Date, { number, total }: BackupPart): string {
+  const whichPart = total > 1 ? `_${number}-of-${total}` : '';
 
-  if (!fits) throw new BackupError('tooMuchWork');
+  return `Turmlog-Backup_${berlinDay(now)}${whichPart}.zip`;
 }

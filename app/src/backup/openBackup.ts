@@ -14,7 +14,7 @@ import {
   type BackupTools,
   type Manifest,
 } from './format';
-import type { BackupContent, BackupProblem } from '../types/backup';
+import type { BackupContent, BackupPart, BackupProblem } from '../types/backup';
 import type { PickedFile } from '../types/files';
 import { listZipEntries, readZipEntry, startsLikeZip, type ZipEntry } from '../zip/zipReader';
 import { LARGEST_ZIP_BYTES } from '../zip/zipWriter';
@@ -24,6 +24,7 @@ const LEAVES_ITS_FOLDER = /^[/\\]|^[a-z]:|(^|[/\\])\.\.([/\\]|$)/i;
 
 export interface Backup extends BackupContent {
   createdAt: string;
+  part: BackupPart;
   /** Rejects unless the bytes have the manifest's checksum. */
   readFile: (path: string) => Promise<Uint8Array>;
 }
@@ -39,7 +40,7 @@ export async function openBackup(tools: BackupTools, file: PickedFile): Promise<
     return isAsWeWriteIt ? readZipEntry(file, entry) : null;
   }
 
-  const { createdAt, checksums } = readManifest(await readStored(MANIFEST_PATH));
+  const { createdAt, part, checksums } = readManifest(await readStored(MANIFEST_PATH));
 
   async function readFile(path: string): Promise<Uint8Array> {
     const bytes = await readStored(path);
@@ -53,7 +54,7 @@ export async function openBackup(tools: BackupTools, file: PickedFile): Promise<
   if (!filePathsOf(content.work).every((path) => entries.has(path)))
     throw new BackupError('damaged');
 
-  return { ...content, createdAt, readFile };
+  return { ...content, createdAt, part, readFile };
 }
 
 async function listEntries(file: PickedFile): Promise<Map<string, ZipEntry>> {

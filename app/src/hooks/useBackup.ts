@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
@@ -9,6 +10,7 @@ import { problemOf } from '../backup/format';
 import { makeBackup } from '../backup/makeBackup';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
+import type { MadeBackup } from '../types/backup';
 
 const LAST_BACKUP = 'lastBackupAt';
 
@@ -21,23 +23,32 @@ export function useLastBackupAt(): string | null | undefined {
   }).data;
 }
 
-export function useBackup(): LongTask<void, string> {
+interface BackupTask extends LongTask<void, MadeBackup> {
+  /** The part that was made last, while more are to come. `start` then makes the next. */
+  unfinished: MadeBackup | null;
+}
+
+export function useBackup(): BackupTask {
   const { t } = useTranslation();
   const services = useServices();
   const settings = useSettings();
   const { shareZip } = useLinks();
 
+  const [unfinished, setUnfinished] = useState<MadeBackup | null>(null);
   const noteTime = useSave({
     write: () => services.preferences.setItem(LAST_BACKUP, services.now().toISOString()),
     refreshes: queryKeys.lastBackup,
   });
 
-  return useLongTask({
+  const task: LongTask<void, MadeBackup> = useLongTask({
     mutationKey: ZIP_TASK,
-    run: (_input, running) => makeBackup(services, settings, running),
-    onSuccess: (uri) => {
-      noteTime.mutate();
-      shareZip(uri);
+    run: (_input, running) => makeBackup(services, settings, running, unfinished),
+    onSuccess: (made) => {
+      const isComplete = made.part.number === made.part.total;
+
+      if (isComplete) noteTime.mutate();
+      setUnfinished(isComplete ? null : made);
+      shareZip(made.uri);
     },
     onFailure: (error) =>
       services.dialogs.tell({
@@ -45,4 +56,6 @@ export function useBackup(): LongTask<void, string> {
         message: t(`backup.problem.${problemOf(error)}`),
       }),
   });
+
+  return { ...task, unfinished };
 }

@@ -11,7 +11,7 @@ import { planFor, restoreWork } from '../backup/restoreBackup';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
 import { withRestoredSettings } from '../rules/restore/settings';
-import type { BackupProblem, RestorePlan } from '../types/backup';
+import type { BackupPart, BackupProblem, RestorePlan } from '../types/backup';
 import type { PickedFile } from '../types/files';
 import type { Progress } from '../types/running';
 
@@ -30,7 +30,8 @@ interface Offer {
 }
 
 type Step =
-  | { name: 'choose' | 'done' }
+  | { name: 'choose' }
+  | { name: 'done'; part: BackupPart }
   | { name: 'refused'; problem: BackupProblem | 'storage' }
   | ({ name: 'offer' } & Offer);
 
@@ -81,10 +82,12 @@ export function useRestore(): Restore {
     run: async ({ backup, plan }: Offer, running) => {
       await restoreWork(services, backup, plan, running);
       saveSettings(withRestoredSettings(settings, backup.settings));
+
+      return backup.part;
     },
-    onSuccess: () => {
+    onSuccess: (part) => {
       for (const queryKey of RESTORED_QUERIES) void client.invalidateQueries({ queryKey });
-      setStep({ name: 'done' });
+      setStep({ name: 'done', part });
     },
     onFailure: refuse,
   });

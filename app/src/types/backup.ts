@@ -34,6 +34,19 @@ export interface BackupContent {
   settings: Settings;
 }
 
+/** Which of a backup's zips. Most backups are 1 of 1. */
+export interface BackupPart {
+  number: number;
+  total: number;
+}
+
+export interface MadeBackup {
+  uri: string;
+  part: BackupPart;
+  /** In this part and those before it. */
+  savedJobIds: string[];
+}
+
 /** What a restore would do to this phone. */
 export interface RestorePlan {
   added: Work;
@@ -43,4 +56,4 @@ export interface RestorePlan {
 }
 
 export type BackupProblem =
-  'foreign' | 'newerFormat' | 'tooLarge' | 'unsafePath' | 'damaged' | 'tooMuchWork';
+  'foreign' | 'newerFormat' | 'tooLarge' | 'unsafePath' | 'damaged' | 'fileTooLarge';

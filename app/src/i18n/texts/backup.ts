@@ -2,6 +2,14 @@ const en = {
   backup: {
     title: 'Backup',
     make: 'Make a backup',
+    makePart: 'Make part {{number}} of {{total}}',
+    sharePart: 'Share part {{number}} again',
+    incomplete: 'The backup is not complete yet',
+    incompleteHint:
+      'Your work needs {{total}} files. Wait until part {{number}} is saved, then make the next one. Stay on this screen until the last.',
+    partRestored: 'Part {{number}} of {{total}} is restored',
+    partRestoredHint:
+      'Your work is complete once you have restored all {{total}} parts, in any order.',
     last: 'Last made {{time}}',
     never: 'None made on this phone yet',
     hint: 'Keep the file somewhere other than this phone. It is not encrypted, and holds your photos and notes.',
@@ -49,8 +57,8 @@ const en = {
       tooLarge: 'This file is larger than 4 GB, which no Turmlog backup is.',
       unsafePath: 'This zip has paths that lead out of its folder, which no Turmlog backup has.',
       damaged: 'The file is cut off or damaged. Copy it to this phone again.',
-      tooMuchWork:
-        'A backup holds at most 4 GB and 65,000 files. Export your jobs as PDFs, then delete old ones.',
+      fileTooLarge:
+        'A backup cannot hold a file of more than 200 MB. Share that PDF, then delete it.',
       storage: 'A file could not be read or written. Is the phone’s storage full?',
     },
   },
@@ -60,6 +68,14 @@ const de: typeof en = {
   backup: {
     title: 'Sicherung',
     make: 'Sicherung erstellen',
+    makePart: 'Teil {{number}} von {{total}} erstellen',
+    sharePart: 'Teil {{number}} erneut teilen',
+    incomplete: 'Die Sicherung ist noch nicht vollständig',
+    incompleteHint:
+      'Deine Arbeit braucht {{total}} Dateien. Warte, bis Teil {{number}} abgelegt ist, und erstelle dann den nächsten. Bleib bis zum letzten in dieser Ansicht.',
+    partRestored: 'Teil {{number}} von {{total}} ist eingespielt',
+    partRestoredHint:
+      'Deine Arbeit ist vollständig, wenn du alle {{total}} Teile eingespielt hast. Die Reihenfolge ist egal.',
     last: 'Zuletzt {{time}}',
     never: 'Auf diesem Handy noch keine',
     hint: 'Leg die Datei außerhalb dieses Handys ab. Sie ist unverschlüsselt und enthält deine Fotos und Notizen.',
@@ -110,8 +126,8 @@ const de: typeof en = {
         'Diese ZIP-Datei enthält Pfade, die aus ihrem Ordner führen. Die hat keine Turmlog-Sicherung.',
       damaged:
         'Die Datei ist unvollständig oder beschädigt. Kopiere sie noch einmal auf dieses Handy.',
-      tooMuchWork:
-        'Eine Sicherung fasst höchstens 4 GB und 65.000 Dateien. Exportiere deine Aufträge als PDF und lösche dann alte.',
+      fileTooLarge:
+        'Eine Sicherung fasst keine Datei über 200 MB. Teile dieses PDF und lösche es dann.',
       storage: 'Eine Datei ließ sich nicht lesen oder schreiben. Ist der Speicher voll?',
     },
   },

@@ -27,7 +27,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
         />
       );
     }
-    if (step.name === 'done')
+    if (step.name === 'done' && step.part.total === 1)
       return <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
     if (changes.length > 0)
       return <Button label={t('backup.confirm')} busy={isRestoring} onPress={confirm} />;
@@ -56,7 +56,14 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
         />
       )}
       {step.name === 'offer' && <Changes createdAt={step.backup.createdAt} changes={changes} />}
-      {step.name === 'done' && (
+      {step.name === 'done' && step.part.total > 1 && (
+        <EmptyState
+          icon="progress-check"
+          title={t('backup.partRestored', { ...step.part })}
+          hint={t('backup.partRestoredHint', { ...step.part })}
+        />
+      )}
+      {step.name === 'done' && step.part.total === 1 && (
         <EmptyState icon="check-circle-outline" title={t('backup.restored')} />
       )}
       <Dock>{mainAction()}</Dock>

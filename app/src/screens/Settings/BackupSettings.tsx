@@ -4,24 +4,45 @@ import type { ReactElement } from 'react';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Hint } from '../../components/Hint';
+import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { TaskProgress } from '../../components/TaskProgress';
+import { TextButton } from '../../components/TextButton';
 import { useBackup, useLastBackupAt } from '../../hooks/useBackup';
+import { useLinks } from '../../hooks/useLinks';
 import { useWording } from '../../i18n/LocaleProvider';
 
 export function BackupSettings(): ReactElement {
   const { t, format } = useWording();
   const navigation = useNavigation();
   const lastBackupAt = useLastBackupAt();
-  const { start, cancel, progress } = useBackup();
+  const { start, cancel, progress, unfinished } = useBackup();
+  const { shareZip } = useLinks();
 
   return (
     <Section title={t('backup.title')}>
+      {unfinished && (
+        <Notice
+          tone="caution"
+          title={t('backup.incomplete')}
+          detail={t('backup.incompleteHint', { ...unfinished.part })}
+        >
+          <TextButton
+            color="caution"
+            label={t('backup.sharePart', { ...unfinished.part })}
+            onPress={() => shareZip(unfinished.uri)}
+          />
+        </Notice>
+      )}
       <ListCard>
         <ActionRow
           kind="acts"
           icon="tray-arrow-up"
-          title={t('backup.make')}
+          title={
+            unfinished
+              ? t('backup.makePart', { ...unfinished.part, number: unfinished.part.number + 1 })
+              : t('backup.make')
+          }
           detail={
             lastBackupAt
               ? t('backup.last', { time: format.dateAndTime(lastBackupAt) })

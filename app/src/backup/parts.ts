@@ -1,0 +1,57 @@
+import type { Work } from '../types/backup';
+import { LARGEST_ZIP_BYTES } from '../zip/zipWriter';
+
+/** The rest of the zip is left for the records, the headers and the manifest. */
+const MOST_BYTES = 0.95 * LARGEST_ZIP_BYTES;
+/** These keep the records small enough to be read whole. */
+const MOST_JOBS = 2_000;
+const MOST_FILES = 40_000;
+
+interface Part {
+  jobIds: string[];
+  files: number;
+  bytes: number;
+}
+
+/** The ids of the jobs in each zip. A job is never split, and work without jobs is one part too. */
+export function splitIntoParts(work: Work, sizeOf: (filePath: string) => number): string[][] {
+  const fileSizes = new Map<string, number[]>(work.jobs.map(({ id }) => [id, []]));
+  for (const { jobId, filePath } of [...work.photos, ...work.reports, ...work.heldPictures]) {
+    fileSizes.get(jobId)?.push(sizeOf(filePath));
+  }
+
+  let part: Part = { jobIds: [], files: 0, bytes: 0 };
+  const parts = [part];
+
+  for (const [jobId, sizes] of fileSizes) {
+    const bytes = sizes.reduce((sum, size) => sum + size, 0);
+    const fits =
+      part.jobIds.length < MOST_JOBS &&
+      part.files + sizes.length <= MOST_FILES &&
+      part.bytes + bytes <= MOST_BYTES;
+    if (!fits && part.jobIds.length > 0) {
+      part = { jobIds: [], files: 0, bytes: 0 };
+      parts.push(part);
+    }
+    part.jobIds.push(jobId);
+    part.files += sizes.length;
+    part.bytes += bytes;
+  }
+
+  return parts.map(({ jobIds }) => jobIds);
+}
+
+/** What belongs to no job stays, so each part can be restored by itself. */
+export function withJobs(work: Work, isWanted: (jobId: string) => boolean): Work {
+  const isOfWantedJob = ({ jobId }: { jobId: string }) => isWanted(jobId);
+
+  return {
+    ...work,
+    jobs: work.jobs.filter(({ id }) => isWanted(id)),
+    photos: work.photos.filter(isOfWantedJob),
+    lmras: work.lmras.filter(isOfWantedJob),
+    reports: work.reports.filter(isOfWantedJob),
+    lmraDrafts: work.lmraDrafts.filter(isOfWantedJob),
+    heldPictures: work.heldPictures.filter(isOfWantedJob),
+  };
+}

@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+
+import { everythingIn } from './fixtures/backup';
+import { aPhone, openApp, type TestPhone } from './phone/TestPhone';
+import { tap } from './phone/user';
+import { storeWork } from './phone/work';
+
+/** Two jobs that claim 3 GB each, where one zip holds 4. */
+async function makeFirstPart(): Promise<TestPhone> {
+  const phone = await aPhone();
+  await storeWork(phone, { job: { id: 'spring' }, photos: [{}] });
+  await storeWork(phone, { job: { id: 'summer' }, photos: [{}] });
+  phone.files.sizeOf = () => 3_000_000_000;
+  await phone.openApp();
+  await tap('Settings');
+  await tap(/^Make a backup/);
+
+  return phone;
+}
+
+function lastSharedZip({ files, sharing }: TestPhone): Buffer {
+  return files.read(sharing.shared.at(-1) ?? '');
+}
+
+async function restoreOnNewPhone(zips: Buffer[]): Promise<TestPhone> {
+  await screen.unmount();
+  const phone = await openApp();
+  await tap('Settings');
+  await tap('Restore a backup');
+
+  for (const zip of zips) {
+    phone.files.toPick = zip;
+    await tap('Choose a file');
+    await tap('Restore');
+  }
+
+  return phone;
+}
+
+const workOn = ({ databases: { workDb }, files }: TestPhone) => everythingIn({ workDb, files });
+
+test('work that is too much for one zip is shared in numbered parts', async () => {
+  const phone = await makeFirstPart();
+
+  await tap(/^Make part 2 of 2/);
+
+  expect(phone.sharing.shared).toEqual([
+    expect.stringContaining('2027-01-07_1-of-2.zip'),
+    expect.stringContaining('2027-01-07_2-of-2.zip'),
+  ]);
+});
+
+test('a first part alone does not count as a backup', async () => {
+  const phone = await makeFirstPart();
+
+  await phone.restartApp();
+  await tap('Settings');
+
+  expect(screen.getByText('None made on this phone yet')).toBeVisible();
+});
+
+test('a part whose share sheet was closed too soon can be shared again', async () => {
+  const { sharing } = await makeFirstPart();
+
+  await tap('Share part 1 again');
+
+  expect(sharing.shared[1]).toContain('1-of-2.zip');
+});
+
+test('the parts bring all work to a new phone, in any order', async () => {
+  const oldPhone = await makeFirstPart();
+  const first = lastSharedZip(oldPhone);
+  await tap(/^Make part 2 of 2/);
+
+  const newPhone = await restoreOnNewPhone([lastSharedZip(oldPhone), first]);
+
+  expect(await workOn(newPhone)).toEqual(await workOn(oldPhone));
+});
+
+test('a restored part does not pass for the whole', async () => {
+  await restoreOnNewPhone([lastSharedZip(await makeFirstPart())]);
+
+  expect(screen.getByText('Part 1 of 2 is restored')).toBeVisible();
+});
