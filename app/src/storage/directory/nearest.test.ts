@@ -39,3 +39,24 @@ test('the nearest turbines are those in a circle, by distance on the ground', as
     { id: '890 m north' },
   ]);
 });
+
+test.each(['Lochtum WEA 7', 'WKA7', 'WEA-07/1150546'])(
+  'on site, "WEA 07" finds %s before a namesake far away',
+  async (name) => {
+    const db = await aDirectoryOf([
+      aTurbine({ id: 'far', name: 'WEA 07' }),
+      aTurbine({ id: 'here', name, ...HERE }),
+    ]);
+
+    expect((await searchTurbines(db, 'WEA 07', NO_FILTERS, HERE)).turbines[0]?.id).toBe('here');
+  },
+);
+
+test.each(['WEA 70', 'WEA 3 N149/5.7'])('on site, %s is not taken for "WEA 07"', async (name) => {
+  const db = await aDirectoryOf([
+    aTurbine({ id: 'far', name: 'WEA 07' }),
+    aTurbine({ id: 'here', name, ...HERE }),
+  ]);
+
+  expect((await searchTurbines(db, 'WEA 07', NO_FILTERS, HERE)).turbines[0]?.id).toBe('far');
+});

@@ -3,7 +3,7 @@ import type { Position, Turbine } from '@turmlog/contract';
 import { filterParams, PASSES_FILTERS } from './filters';
 import { NATURAL_ORDER, selectTurbines } from './turbines';
 import { NO_FILTERS } from '../../rules/filters';
-import { boundsAround, distanceM, toRadians } from '../../rules/geo';
+import { boundsAround, distanceM, METRES_PER_DEGREE, toRadians } from '../../rules/geo';
 import { toBox } from '../../rules/map/mercator';
 import type { SqlReader } from '../../types/database';
 import type { Filters } from '../../types/directory';
@@ -14,6 +14,9 @@ import type { Filters } from '../../types/directory';
  */
 export const NEARNESS = `(lat - $lat) * (lat - $lat)
   + (lon - $lon) * (lon - $lon) * ($lonWeight + $lonWeightSlope * (lat - $lat))`;
+
+/** The NEARNESS of a turbine 10 km away. */
+export const ON_SITE_NEARNESS = (10_000 / METRES_PER_DEGREE) ** 2;
 
 export function nearnessParams({ lat, lon }: Position): Record<string, number> {
   const cos = Math.cos(toRadians(lat));

@@ -1,5 +1,6 @@
+import { ON_SITE_NEARNESS } from './nearest';
 import { FIELD_END } from './rows';
-import { type SearchQuery, type SearchTerm, spellingsOf } from '../../rules/search/query';
+import { spellingsOf, type SearchQuery, type SearchTerm } from '../../rules/search/query';
 import { compact, spaced } from '../../rules/search/words';
 
 /** Hands a text to SQLite as a parameter, and returns the name to write in its place. */
@@ -37,8 +38,18 @@ export function rankSql({ words }: SearchQuery, bind: Bind, nearness: string | n
     .join(', ');
   if (nearness === null) return `${isExactName} DESC, ${lesserMatches}`;
 
-  // Among turbines of the very name that was typed, nothing counts but the distance.
-  return `${isExactName} DESC, iif(${isExactName}, ${nearness}, 0), ${lesserMatches}, ${nearness}`;
+  // On site, "WEA 7" also means the one that is registered as "Lochtum WKA 07 (1150546)".
+  const isOnSite = `${nearness} < ${ON_SITE_NEARNESS}`;
+  const isCalledSo = `(${isExactName} OR (${isOnSite} AND ${isPhraseOfName(words, bind)}))`;
+
+  // Among turbines that are called so, nothing counts but the distance.
+  return `${isCalledSo} DESC, iif(${isCalledSo}, ${nearness}, 0), ${lesserMatches}, ${nearness}`;
+}
+
+function isPhraseOfName([first = '', ...rest]: string[], bind: Bind): string {
+  const phrases = spellingsOf(first).map((spelling) => spaced([spelling, ...rest]));
+
+  return `(${phrases.map((phrase) => `instr(nameWords, ${bind(phrase)})`).join(' OR ')})`;
 }
 
 function matchesTerm({ kind, words }: SearchTerm, bind: Bind): string {
