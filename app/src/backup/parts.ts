@@ -3,7 +3,7 @@ import { LARGEST_ZIP_BYTES } from '../zip/zipWriter';
 
 /** The rest of the zip is left for the records, the headers and the manifest. */
 const MOST_BYTES = 0.95 * LARGEST_ZIP_BYTES;
-/** These keep the records small enough to be read whole. */
+/** These keep the records small enough to be read whole, and the entries under a zip's 65,535. */
 const MOST_JOBS = 2_000;
 const MOST_FILES = 40_000;
 

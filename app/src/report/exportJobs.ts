@@ -1,7 +1,7 @@
 import type { Stationery } from './content';
 import { PHOTO_BUDGET_BYTES, printReport, type PrintTools } from './printReport';
 import { berlinDay } from '../rules/berlin';
-import { reportFileName } from '../rules/fileNames';
+import { createReportNamer } from '../rules/fileNames';
 import type { JobSummary, WholeJob } from '../types/job';
 import type { Running } from '../types/running';
 import { LARGEST_ZIP_BYTES, writeZip, type ZipWriter } from '../zip/zipWriter';
@@ -39,7 +39,7 @@ async function fill(
   tools: PrintTools,
   request: ExportRequest,
 ): Promise<JobSummary[]> {
-  const names: string[] = [];
+  const nameFor = createReportNamer();
   const failed: JobSummary[] = [];
 
   for (const [done, summary] of request.jobs.entries()) {
@@ -51,9 +51,7 @@ async function fill(
     if (printed === null) {
       failed.push(summary);
     } else {
-      const name = reportFileName(printed.job, names);
-      names.push(name);
-      await zip.add(name, printed.pdf);
+      await zip.add(nameFor(printed.job), printed.pdf);
     }
   }
 

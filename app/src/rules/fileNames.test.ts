@@ -1,4 +1,4 @@
-import { reportFileName } from './fileNames';
+import { createReportNamer } from './fileNames';
 import { aJob } from '../../tests/fixtures/job';
 
 const STEM = '2027-01-07_Windpark-Nordfeld_WEA-07';
@@ -10,11 +10,11 @@ test.each([
   ['a\\b:c*d?"<e>|%20#', '_a-b-c-d-e-20'],
   ['🔧', ''],
 ])('the title %j gives a telling and harmless name', (title, part) => {
-  expect(reportFileName(aJob({ title }), [])).toBe(`${STEM}${part}.pdf`);
+  expect(createReportNamer()(aJob({ title }))).toBe(`${STEM}${part}.pdf`);
 });
 
 test('a name that is taken, in whichever case, gets a number', () => {
   const taken = [`${STEM}_OIL.pdf`, `${STEM}_Oil_2.pdf`];
 
-  expect(reportFileName(aJob({ title: 'Oil' }), taken)).toBe(`${STEM}_Oil_3.pdf`);
+  expect(createReportNamer(taken)(aJob({ title: 'Oil' }))).toBe(`${STEM}_Oil_3.pdf`);
 });

@@ -8,13 +8,23 @@ const LONGEST_PART = 40;
 // The library's own German would make "OElprobe" of "Ölprobe".
 slugify.extend({ ä: 'ae', ö: 'oe', ü: 'ue', Ä: 'Ae', Ö: 'Oe', Ü: 'Ue' });
 
-/** Such as 2027-01-07_Windpark-Nordfeld_WEA-07_Flange-check.pdf, with _2 if that name is taken. */
-export function reportFileName({ date, turbine, title }: Job, taken: string[]): string {
-  const stem = [date, siteBesideName(turbine) ?? '', turbine.name, title]
-    .map(harmless)
-    .filter(Boolean)
-    .join('_');
-  return freePdfName(stem, new Set(taken.map((name) => name.toLowerCase())));
+/**
+ * The namer gives names such as 2027-01-07_Windpark-Nordfeld_WEA-07_Flange-check.pdf, with _2 if
+ * that name is taken or it has given it before.
+ */
+export function createReportNamer(taken: string[] = []): (job: Job) => string {
+  const takenNames = new Set(taken.map((name) => name.toLowerCase()));
+
+  return ({ date, turbine, title }) => {
+    const stem = [date, siteBesideName(turbine) ?? '', turbine.name, title]
+      .map(harmless)
+      .filter(Boolean)
+      .join('_');
+    const name = freePdfName(stem, takenNames);
+    takenNames.add(name.toLowerCase());
+
+    return name;
+  };
 }
 
 /** The taken names are in lower case, since the office's computer may not tell capitals apart. */

@@ -1,9 +1,14 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { files } from './files';
 
 // These run against the file system in memory that expo-file-system brings for tests.
+const mockNamesIn = (uri: string) =>
+  Promise.resolve(new Directory(uri).list().map(({ name }) => name));
+jest.mock('expo-file-system/legacy', () => ({
+  readDirectoryAsync: (uri: string) => mockNamesIn(uri),
+}));
 
 async function aTemporaryFile(text: string): Promise<string> {
   const file = new File(Paths.cache, 'temporary');

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import type { Files } from '../types/files';
@@ -46,7 +47,10 @@ export const files: Files = {
   async list(folder) {
     const directory = new Directory(Paths.document, folder);
 
-    return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
+    // `directory.list()` would block the app while it makes a native object for each photo.
+    const names = directory.exists ? await readDirectoryAsync(directory.uri) : [];
+
+    return names.map((name) => `${folder}/${name}`);
   },
 
   async remove(uri) {

@@ -4,8 +4,6 @@ import type { Files, FileWriter } from '../types/files';
 
 /** fflate writes 32-bit offsets, so a larger zip would be broken. */
 export const LARGEST_ZIP_BYTES = 4_000_000_000;
-/** It counts the entries in 16 bits. */
-export const MOST_ZIP_ENTRIES = 65_000;
 
 export interface ZipWriter {
   add: (name: string, bytes: Uint8Array) => Promise<void>;

@@ -22,18 +22,17 @@ export async function removeKeptFiles(files: Files, kept: KeptFile[]): Promise<v
 /** A file and its row are added within one write, and since writes take turns, this never comes between them. */
 export async function clearAwayStrayFiles({ workDb, files }: WorkStore): Promise<void> {
   await workDb.write(async (transaction) => {
-    const rows = await transaction.getAllAsync<KeptFile>(
-      'SELECT filePath FROM photos UNION ALL SELECT filePath FROM reports',
-      [],
-    );
-    const known = new Set(rows.map(({ filePath }) => filePath));
-
     const paths = [...(await files.list(PHOTO_FOLDER)), ...(await files.list(REPORT_FOLDER))];
-    const strays = paths.filter((path) => !known.has(path)).map((filePath) => ({ filePath }));
-
-    const jobs = await transaction.getAllAsync<{ id: string }>('SELECT id FROM jobs', []);
-    const held = await listHeldPictures(files);
-    const heldForNoJob = held.filter(({ jobId }) => !jobs.some(({ id }) => id === jobId));
+    const strays = await transaction.getAllAsync<KeptFile>(
+      `SELECT value AS filePath FROM json_each(?)
+       WHERE value NOT IN (SELECT filePath FROM photos) AND value NOT IN (SELECT filePath FROM reports)`,
+      [JSON.stringify(paths)],
+    );
+    const heldForNoJob = await transaction.getAllAsync<KeptFile>(
+      `SELECT value ->> 'filePath' AS filePath FROM json_each(?)
+       WHERE value ->> 'jobId' NOT IN (SELECT id FROM jobs)`,
+      [JSON.stringify(await listHeldPictures(files))],
+    );
 
     await removeKeptFiles(files, [...strays, ...heldForNoJob]);
   });

@@ -1,6 +1,6 @@
 import { removeKeptFiles, REPORT_FOLDER, type KeptFile, type WorkStore } from './keptFiles';
 import { insertRow } from './rows';
-import { fileNameOf, reportFileName } from '../../rules/fileNames';
+import { createReportNamer, fileNameOf } from '../../rules/fileNames';
 import type { SqlReader } from '../../types/database';
 import type { Job } from '../../types/job';
 import type { PdfReport } from '../../types/report';
@@ -21,8 +21,8 @@ export function addReport(
 ): Promise<PdfReport> {
   return workDb.write(async (transaction) => {
     const others = await transaction.getAllAsync<KeptFile>('SELECT filePath FROM reports', []);
-    const taken = others.map(({ filePath }) => fileNameOf(filePath));
-    const filePath = `${REPORT_FOLDER}/${reportFileName(job, taken)}`;
+    const nameFor = createReportNamer(others.map(({ filePath }) => fileNameOf(filePath)));
+    const filePath = `${REPORT_FOLDER}/${nameFor(job)}`;
     const report = { id, jobId: job.id, filePath, sizeBytes: files.sizeOf(uri), createdAt };
 
     await files.keep(uri, filePath);
