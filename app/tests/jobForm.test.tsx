@@ -4,7 +4,7 @@ import { aTurbine } from './fixtures/turbine';
 import { MORNING } from './fixtures/weather';
 import { aPhone, openApp } from './phone/TestPhone';
 import { openTurbine, tap, tapTwice, type } from './phone/user';
-import { failWrites, openJob } from './phone/work';
+import { aPhoneWithJob, failWrites, openJob } from './phone/work';
 import { addFavorite } from '../src/storage/work/favorites';
 import { listJobs } from '../src/storage/work/jobLists';
 
@@ -24,7 +24,7 @@ test('a job that is created from a turbine opens with that turbine and today', a
   await tap('Create job');
 
   expect(screen.getByRole('link', { name: 'WEA 07 · Windpark Nordfeld' })).toBeVisible();
-  expect(screen.getByText('Repair · Thu 7 Jan 2027')).toBeVisible();
+  expect(screen.getByText('Repair · Thu, 7 Jan 2027')).toBeVisible();
 });
 
 test('a job can be opened with no signal, on a turbine found by searching', async () => {
@@ -70,10 +70,10 @@ test.each([
 test('the date can be picked from the calendar', async () => {
   await openNewJob();
 
-  await tap('Thu 7 Jan 2027');
+  await tap('Thu, 7 Jan 2027');
   await type('Calendar', '2027-03-28');
 
-  expect(screen.getByRole('button', { name: 'Sun 28 Mar 2027' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Sun, 28 Mar 2027' })).toBeVisible();
 });
 
 test('a double tap creates one job', async () => {
@@ -115,4 +115,37 @@ test('an edit shows on the job', async () => {
   await tap('Save');
 
   expect(screen.getByText('Beispiel Energie · A-142')).toBeVisible();
+});
+
+describe('like the last job', () => {
+  async function openSecondJob(): Promise<void> {
+    const job = {
+      title: 'Blade check',
+      taskType: 'inspection',
+      customer: 'Nordwind',
+      orderNumber: 'A-17',
+    } as const;
+    await (await aPhoneWithJob({ job })).openApp();
+    await openTurbine();
+    await tap('New job');
+  }
+
+  test('one tap fills in the work and the customer, but no order number', async () => {
+    await openSecondJob();
+
+    await tap(/^Like the last job/);
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Blade check');
+    expect(screen.getByRole('radio', { name: 'Inspection' })).toBeChecked();
+    expect(screen.getByLabelText('Customer')).toHaveDisplayValue('Nordwind');
+    expect(screen.queryByDisplayValue('A-17')).toBeNull();
+  });
+
+  test('it is not offered where it would replace typed text', async () => {
+    await openSecondJob();
+
+    await type('Title', 'Yaw brake');
+
+    expect(screen.queryByText('Like the last job')).toBeNull();
+  });
 });

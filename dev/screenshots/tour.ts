@@ -68,6 +68,7 @@ export class Tour {
     await this.search(query);
     await this.page.getByRole('button', { name: /[kM]W/ }).nth(index).click();
     await this.text(this.texts.turbine.hubHeight).waitFor();
+    await this.text(this.texts.weather.loading).waitFor({ state: 'hidden' });
   }
 
   back(): Promise<void> {

@@ -47,6 +47,7 @@ export const queryKeys = {
 
   jobs,
   jobList: (turbineId: string | null): unknown[] => [...jobs, 'list', turbineId],
+  lastJob: [...jobs, 'last'],
   openJobTurbines: [...jobs, 'openTurbines'],
   job: (id: string): unknown[] => [...jobs, 'job', id],
   photos: (jobId: string): unknown[] => [...jobs, 'photos', jobId],

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Turbine } from '@turmlog/contract';
 import { useState } from 'react';
@@ -10,7 +11,14 @@ import { useTask, type Task } from './useTask';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { listJobs } from '../storage/work/jobLists';
-import { addJob, changeJob, deleteJob, findJob, type JobChange } from '../storage/work/jobs';
+import {
+  addJob,
+  changeJob,
+  deleteJob,
+  findJob,
+  findLastJob,
+  type JobChange,
+} from '../storage/work/jobs';
 import type { Job, JobDetails, JobSummary } from '../types/job';
 
 /** Without a turbine, those of all turbines. */
@@ -20,7 +28,16 @@ export function useJobs(turbineId: string | null = null): UseQueryResult<JobSumm
   return useQuery({
     queryKey: queryKeys.jobList(turbineId),
     queryFn: () => listJobs(workDb, turbineId),
+    // Or each photo that is added would wait for a list that nobody sees.
+    subscribed: useIsFocused(),
   });
+}
+
+/** The job that was created last. Its data is null while there is none. */
+export function useLastJob(): UseQueryResult<Job | null> {
+  const { workDb } = useServices();
+
+  return useQuery({ queryKey: queryKeys.lastJob, queryFn: () => findLastJob(workDb) });
 }
 
 /** Its data is null for a job that has been deleted. */

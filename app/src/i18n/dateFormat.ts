@@ -18,6 +18,8 @@ export interface DateFormat {
   dayAndTime: Style;
   /** With the weekday and the year. */
   dateAndTime: Style;
+  /** The same without the time. */
+  weekdayAndDate: Style;
   weekday: Style;
   weekdayAndTime: Style;
   time: Style;
@@ -59,6 +61,7 @@ export function createDateFormat(language: Language, t: TFunction): DateFormat {
     dayAndMonth: style(dayAndMonth),
     dayAndTime: style({ ...dayAndMonth, ...clock }),
     dateAndTime: style({ ...dayAndMonth, ...clock, weekday: 'short', year: 'numeric' }),
+    weekdayAndDate: style({ ...dayAndMonth, weekday: 'short', year: 'numeric' }),
     weekday: style({ weekday: 'short' }),
     weekdayAndTime: style({ ...clock, weekday: 'short' }),
     time: style(clock),

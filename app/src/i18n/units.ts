@@ -45,3 +45,15 @@ const ROUND_LENGTHS_M: Record<Units, number[]> = {
 export function roundLengthWithin(longestM: number, units: Units): number {
   return Math.max(...ROUND_LENGTHS_M[units].filter((lengthM) => lengthM <= longestM));
 }
+
+const AXIS_STEPS = [5, 10, 20, 50];
+const MOST_AXIS_STEPS = 4;
+
+/** The marks on an axis of wind speeds, each with its round value in the user's units. */
+export function roundSpeedsUpTo(topMs: number, units: Units): { speedMs: number; value: number }[] {
+  const [top] = UNIT_SYSTEMS[units].wind(topMs);
+  const step = Math.min(...AXIS_STEPS.filter((size) => top / size <= MOST_AXIS_STEPS));
+  const values = Array.from({ length: Math.floor(top / step) }, (_, index) => (index + 1) * step);
+
+  return values.map((value) => ({ speedMs: (value / top) * topMs, value }));
+}

@@ -22,6 +22,7 @@ const en = {
     noneHint: 'Do it on site, just before the work.',
     start: 'Start LMRA',
     new: 'New LMRA',
+    toJob: 'To the job',
     continue: 'Continue LMRA',
     result: { go: 'No reason to stop found. The crew decides.', stop: 'Do not start work.' },
     pastResult: {
@@ -102,6 +103,7 @@ const de: typeof en = {
     noneHint: 'Mach sie vor Ort, direkt vor der Arbeit.',
     start: 'LMRA starten',
     new: 'Neue LMRA',
+    toJob: 'Zum Auftrag',
     continue: 'LMRA fortsetzen',
     result: {
       go: 'Kein Stopp-Grund festgestellt. Das Team entscheidet.',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Rect } from 'react-native-svg';
 
+import { SpeedAxis } from './SpeedAxis';
 import { Canvas } from '../../components/Canvas';
 import { CanvasText } from '../../components/CanvasText';
 import { Hatch } from '../../components/Hatch';
@@ -16,6 +17,7 @@ import type { Verdict } from '../../types/wind';
 const HEIGHT = 196;
 const PLOT = { top: 26, bottom: 174 };
 const BAR_GAP = 3;
+const AXIS_WIDTH = 26;
 const LABEL_EVERY_HOURS = 6;
 /** The label "Now" needs the room of this many bars to each side. */
 const ROOM_FOR_NOW = 3;
@@ -43,11 +45,13 @@ export function HourChart({ hours, nowIndex, limitMs }: Props): ReactElement {
       : '';
   }
 
-  function draw(width: number): ReactElement {
+  function draw(canvasWidth: number): ReactElement {
+    const width = canvasWidth - AXIS_WIDTH;
     const step = (width + BAR_GAP) / hours.length;
 
     return (
       <>
+        <SpeedAxis topMs={topMs} yOf={yOf} lineWidth={width} labelX={canvasWidth} />
         {hours.map(({ time, gustHubMs }, index) => {
           const label = labelAt(index, time);
           const margin = label.length * 4;
@@ -77,7 +81,7 @@ export function HourChart({ hours, nowIndex, limitMs }: Props): ReactElement {
         <CanvasText x={20} y={14} anchor="start" color="onPanel">
           {t('forecast.limit', { limit: format.speed(limitMs) })}
         </CanvasText>
-        <CanvasText x={width} y={14} anchor="end" color="onPanelMuted">
+        <CanvasText x={canvasWidth} y={14} anchor="end" color="onPanelMuted">
           {t('forecast.gusts')}
         </CanvasText>
       </>

@@ -36,10 +36,7 @@ export function JobHeading({ job }: { job: Job }): ReactElement {
       </Touchable>
       <Row wrap justify="space-between" gap="s">
         <Text variant="caption" color="textMuted">
-          {dotted(
-            t(`taskTypes.${job.taskType}`),
-            `${format.weekday(job.date)} ${format.date(job.date)}`,
-          )}
+          {dotted(t(`taskTypes.${job.taskType}`), format.weekdayAndDate(job.date))}
         </Text>
         <Badge
           tone={job.status === 'done' ? 'go' : 'unknown'}

@@ -36,7 +36,7 @@ export function DayField({ day, onChange }: Props): ReactElement {
           <Button
             look="outline"
             icon="calendar-outline"
-            label={`${format.weekday(day)} ${format.date(day)}`}
+            label={format.weekdayAndDate(day)}
             onPress={() => {
               Keyboard.dismiss();
               setIsPicking(!isPicking);

@@ -13,11 +13,11 @@ import { Dock } from '../../components/Dock';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAskBeforeLeaving } from '../../hooks/useConfirm';
-import { useCreateJob } from '../../hooks/useJobs';
+import { useCreateJob, useLastJob } from '../../hooks/useJobs';
 import { berlinDay } from '../../rules/berlin';
 import { jobDetailsSchema } from '../../rules/jobDetails';
-import { nameAndSite } from '../../rules/turbineLabels';
-import type { JobDetails } from '../../types/job';
+import { dotted, nameAndSite } from '../../rules/turbineLabels';
+import type { Job, JobDetails } from '../../types/job';
 import type { ScreenProps } from '../../types/navigation';
 import { WithTurbine } from '../Turbine/WithTurbine';
 
@@ -25,8 +25,9 @@ export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): Reac
   const { t } = useTranslation();
   const { now } = useServices();
   const create = useCreateJob();
+  const { data: lastJob } = useLastJob();
   const [turbineId, setTurbineId] = useState(route.params.turbineId ?? null);
-  const { control, formState, handleSubmit } = useForm<JobDetails>({
+  const { control, formState, handleSubmit, setValue } = useForm<JobDetails>({
     resolver: zodResolver(jobDetailsSchema),
     defaultValues: {
       title: '',
@@ -42,6 +43,15 @@ export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): Reac
   useEffect(() => {
     if (jobId !== undefined) navigation.replace('Job', { jobId });
   }, [jobId, navigation]);
+
+  /** A crew often does the same work on turbine after turbine, each under an order number of its own. */
+  function copyFrom(job: Job): void {
+    for (const field of ['title', 'taskType', 'customer'] as const)
+      setValue(field, job[field], { shouldDirty: true, shouldValidate: true });
+  }
+
+  const hasTypedText =
+    formState.dirtyFields.title === true || formState.dirtyFields.customer === true;
 
   return (
     <Screen>
@@ -64,6 +74,15 @@ export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): Reac
                     detail={t('jobForm.changeTurbine')}
                     onPress={() => setTurbineId(null)}
                   />
+                  {lastJob && !hasTypedText && (
+                    <ActionRow
+                      kind="acts"
+                      icon="content-copy"
+                      title={t('jobForm.likeLast')}
+                      detail={dotted(lastJob.title, lastJob.customer)}
+                      onPress={() => copyFrom(lastJob)}
+                    />
+                  )}
                 </ListCard>
                 <JobFields control={control} />
               </ScrollBody>

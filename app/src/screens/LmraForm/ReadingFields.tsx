@@ -65,6 +65,7 @@ export function ReadingFields({ form, assessment, set }: Props): ReactElement {
         aside={
           typedAt && gust !== '' ? t('lmra.entered', { time: format.time(typedAt) }) : undefined
         }
+        autoFocus={wasOpened && gust === '' && note === ''}
         text={gust}
         parse={parseReading}
         onChange={(text) => type('reading.gust', text)}

@@ -6,17 +6,26 @@ import type { TypedNumber } from '../../rules/typedNumber';
 interface Props {
   label: string;
   aside?: string;
+  autoFocus?: boolean;
   text: string;
   parse: (text: string) => TypedNumber;
   onChange: (text: string) => void;
 }
 
 /** Typed in m/s whatever the units, as control rooms give it. */
-export function SpeedField({ label, aside, text, parse, onChange }: Props): ReactElement {
+export function SpeedField({
+  label,
+  aside,
+  autoFocus,
+  text,
+  parse,
+  onChange,
+}: Props): ReactElement {
   return (
     <NumberField
       label={label}
       aside={aside}
+      autoFocus={autoFocus}
       unit="m/s"
       value={text}
       problem={parse(text).problem}

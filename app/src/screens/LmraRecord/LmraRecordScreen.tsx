@@ -8,7 +8,7 @@ import { RecordBody } from './RecordBody';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { Dock } from '../../components/Dock';
-import { Column } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { lmraTone, TONES } from '../../components/tones';
 import { useJob } from '../../hooks/useJobs';
@@ -51,12 +51,15 @@ export function LmraRecordScreen({ navigation, route }: ScreenProps<'LmraRecord'
         )}
       </Column>
       <Dock>
-        <Button
-          look="outline"
-          icon="plus"
-          label={t(hasDraft ? 'lmra.continue' : 'lmra.new')}
-          onPress={() => enter(() => navigation.replace('LmraForm', { jobId }))}
-        />
+        <Row wrap gap="s">
+          <Button
+            grow
+            look="outline"
+            label={t(hasDraft ? 'lmra.continue' : 'lmra.new')}
+            onPress={() => enter(() => navigation.replace('LmraForm', { jobId }))}
+          />
+          <Button grow label={t('lmra.toJob')} onPress={() => navigation.goBack()} />
+        </Row>
       </Dock>
     </Screen>
   );

@@ -39,6 +39,15 @@ export async function findJob(db: SqlReader, id: string): Promise<Job | null> {
   return row && toJob(row);
 }
 
+export async function findLastJob(db: SqlReader): Promise<Job | null> {
+  const row = await db.getFirstAsync<JobRow>(
+    `SELECT ${COLUMNS} FROM jobs WHERE createdAt = (SELECT max(createdAt) FROM jobs)`,
+    [],
+  );
+
+  return row && toJob(row);
+}
+
 export async function listAllJobs(db: SqlReader): Promise<Edited<Job>[]> {
   const rows = await db.getAllAsync<JobRow & { changedAt: string }>(
     `SELECT ${COLUMNS}, changedAt FROM jobs ORDER BY id`,
