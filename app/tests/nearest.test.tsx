@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { aTurbine } from './fixtures/turbine';
 import { southOfTurbine } from './phone/TestLocation';
 import { openApp } from './phone/TestPhone';
-import { search, tap } from './phone/user';
+import { search, settle, tap } from './phone/user';
 import { HOUR_MS } from '../src/rules/time';
 
 const FAR = aTurbine({ id: 'far', name: 'WEA 07', windFarm: 'Alpenblick', lat: 48 });
@@ -32,3 +32,13 @@ test.each([
     expect(screen.getAllByRole('button', { name: /^WEA 07/ })[0]).toHaveTextContent(firstRow);
   },
 );
+
+test('a position that arrives during a search is used', async () => {
+  const phone = await openApp();
+  await search('WEA 07');
+
+  await act(() => phone.location.watchers.forEach((report) => report(southOfTurbine(300))));
+  await settle();
+
+  expect(screen.getByText('300 m')).toBeVisible();
+});

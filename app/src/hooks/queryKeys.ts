@@ -60,7 +60,6 @@ export const queryKeys = {
   logo: ['logo'],
   lastBackup: ['lastBackup'],
   siteNotes: ['siteNotes'],
-  knownPosition: ['knownPosition'],
   wrenches: ['wrenches'],
 
   directorySync: ['directorySync'],

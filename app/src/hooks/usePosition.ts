@@ -1,17 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import type { Position } from '@turmlog/contract';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { queryKeys } from './queryKeys';
 import { useLinks } from './useLinks';
 import { useServices } from '../contexts/ServicesContext';
+import { distanceM } from '../rules/geo';
 import { HOUR_MS, isWithinLast } from '../rules/time';
 import type { Fix, NoFix } from '../types/location';
 
 /** An older position is probably the hotel's. */
 const KNOWN_FOR_MS = HOUR_MS;
+const STEP_M = 100;
 
 export interface LivePosition {
   /** The latest, however old. */
@@ -64,21 +64,14 @@ export function useLivePosition(): LivePosition {
   return { fix, problem, allow: () => void allow() };
 }
 
-/** A recent position that the phone already has. */
-export function useKnownPosition(): Position | null {
-  const { location, now } = useServices();
+/** A recent position for sorting a list. It follows the phone in steps, so that the rows hold still. */
+export function useRoughPosition(): Position | null {
+  const { now } = useServices();
+  const { fix } = useLivePosition();
+  const [position, setPosition] = useState<Position | null>(null);
 
-  const { data = null } = useQuery({
-    queryKey: queryKeys.knownPosition,
-    queryFn: async () => {
-      const fix = await location.lastKnown();
+  if (!fix || !isWithinLast(KNOWN_FOR_MS, fix.at, now())) return null;
+  if (!position || distanceM(position, fix) > STEP_M) setPosition({ lat: fix.lat, lon: fix.lon });
 
-      return fix && isWithinLast(KNOWN_FOR_MS, fix.at, now())
-        ? { lat: fix.lat, lon: fix.lon }
-        : null;
-    },
-    enabled: useIsFocused(),
-    staleTime: 0,
-  });
-  return data;
+  return position;
 }
