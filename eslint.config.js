@@ -51,7 +51,7 @@ export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'screenshots', 'test-results']),
   expo,
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     extends: [typescript.strictTypeChecked],
     languageOptions: {
       parserOptions: {

@@ -1,8 +1,8 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 
-import { databaseAnswers } from './db/pool.ts';
 import { AllowanceSpentError } from './callAllowance.ts';
+import { databaseAnswers } from './db/pool.ts';
 import { ProviderError } from './providers/ProviderError.ts';
 
 type ErrorHandler = (

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
-import { providerClient } from './providerClient.ts';
 import { readAnswer, VARIABLES } from './openMeteoAnswer.ts';
+import { providerClient } from './providerClient.ts';
 import type { Forecast, Place, WeatherProvider } from '../weather/forecast.ts';
 
 const TIMEOUT_MS = 6_000;

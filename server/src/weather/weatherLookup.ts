@@ -5,8 +5,8 @@ import { cellOf } from './cell.ts';
 import type { Forecast, WeatherProvider } from './forecast.ts';
 import { turbineWeather } from './turbineWeather.ts';
 import { createWarningsCheck, type WarningsProvider } from './warnings.ts';
-import { findTurbine } from '../db/turbines.ts';
 import type { Charge } from '../callAllowance.ts';
+import { findTurbine } from '../db/turbines.ts';
 import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 
 export const FORECAST_FRESH_MS = 10 * millisecondsInMinute;

@@ -3,12 +3,12 @@ import type { RequestListener, ServerResponse } from 'node:http';
 
 import { expect, onTestFinished, test } from 'vitest';
 
+import { startServerProcess } from '../../../dev/server/serverProcess.ts';
+import { replaceTurbines } from '../../src/db/replaceTurbines.ts';
 import { anOpenMeteoAnswer } from '../fixtures/openMeteo.ts';
 import { aTurbine } from '../fixtures/turbine.ts';
 import { answerJson, localServer } from '../localServer.ts';
 import { createTestDatabase, openTestPool } from '../testServer.ts';
-import { startServerProcess } from '../../../dev/server/serverProcess.ts';
-import { replaceTurbines } from '../../src/db/replaceTurbines.ts';
 
 /** Ten turbines, which stand in two cells. */
 const FARM = Array.from({ length: 10 }, (_, index) =>

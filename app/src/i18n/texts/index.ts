@@ -1,5 +1,4 @@
 import { about } from './about';
-import { privacy } from './privacy';
 import { backup } from './backup';
 import { billing } from './billing';
 import { common } from './common';
@@ -12,6 +11,7 @@ import { lmraForm } from './lmraForm';
 import { nearby } from './nearby';
 import { news } from './news';
 import { photos } from './photos';
+import { privacy } from './privacy';
 import { questions } from './questions';
 import { report } from './report';
 import { settings } from './settings';
