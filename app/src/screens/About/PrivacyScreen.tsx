@@ -28,7 +28,6 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
         ))}
         <Card>
           <ActionRow
-            icon="file-document-outline"
             kind="leaves"
             title={t('privacy.policy')}
             onPress={() => openPublisherPage('privacyUrl')}

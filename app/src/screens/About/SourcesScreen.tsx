@@ -17,7 +17,7 @@ const SOURCES = [
     id: 'register',
     links: [
       {
-        name: 'Marktstammdatenregister',
+        name: 'Bundesnetzagentur',
         url: 'https://www.marktstammdatenregister.de/MaStR/Datendownload',
       },
       { name: 'dl-de/by-2-0', url: 'https://www.govdata.de/dl-de/by-2-0' },

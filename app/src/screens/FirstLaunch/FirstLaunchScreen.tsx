@@ -13,11 +13,13 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import type { DirectorySync } from '../../hooks/useDirectorySync';
 import { space } from '../../theme/metrics';
+import { useIsCramped } from '../../theme/useIsCramped';
 import type { DownloadProgress } from '../../types/directory';
 
 export function FirstLaunchScreen({ sync }: { sync: DirectorySync }): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const isCramped = useIsCramped();
   const download = sync.state?.download ?? null;
 
   return (
@@ -25,7 +27,7 @@ export function FirstLaunchScreen({ sync }: { sync: DirectorySync }): ReactEleme
       <StatusBar style="light" />
       <ScrollView contentContainerStyle={styles.page}>
         <Column align="center" justify="center" gap="s" style={styles.brand}>
-          <Image source={mark} style={styles.mark} />
+          {!isCramped && <Image source={mark} style={styles.mark} />}
           <Text role="heading" variant="display" color="onPanel">
             Turmlog
           </Text>

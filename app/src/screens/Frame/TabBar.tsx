@@ -1,12 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Icon, type IconName } from '../../components/Icon';
 import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { radius, size } from '../../theme/metrics';
+import { textStyles } from '../../theme/typography';
 import type { TabParams } from '../../types/navigation';
 
 const TABS: { name: keyof TabParams; icon: IconName; activeIcon: IconName }[] = [
@@ -17,8 +19,13 @@ const TABS: { name: keyof TabParams; icon: IconName; activeIcon: IconName }[] = 
   { name: 'Tools', icon: 'wrench-outline', activeIcon: 'wrench' },
 ];
 
+/** Five German labels need this much at their full size. */
+const FULL_SIZE_FROM_DP = 350;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const fontSize = textStyles.small.fontSize * Math.min(1, width / FULL_SIZE_FROM_DP);
 
   return (
     <Column background="surface" style={{ paddingBottom: insets.bottom }}>
@@ -50,6 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 weight={isActive ? 'semibold' : 'medium'}
                 color={color}
                 allowFontScaling={false}
+                style={{ fontSize }}
               >
                 {t(`tabs.${name}`)}
               </Text>

@@ -17,6 +17,7 @@ import { useLmras } from '../../hooks/useLmras';
 import { useNow } from '../../hooks/useNow';
 import { nameAndSite } from '../../rules/turbineLabels';
 import { useScheme } from '../../theme/colors';
+import { useIsCramped } from '../../theme/useIsCramped';
 import type { ScreenProps } from '../../types/navigation';
 import { EmergencyPill } from '../Frame/EmergencyPill';
 
@@ -25,6 +26,7 @@ export function LmraRecordScreen({ navigation, route }: ScreenProps<'LmraRecord'
   const { jobId, lmraId } = route.params;
   const now = useNow();
   const scheme = useScheme();
+  const isCramped = useIsCramped();
   const { data: job } = useJob(jobId);
   const lmra = useLmras(jobId).data?.find(({ id }) => id === lmraId);
   const { hasDraft, enter } = useLmraEntry(jobId);
@@ -58,7 +60,10 @@ export function LmraRecordScreen({ navigation, route }: ScreenProps<'LmraRecord'
             label={t(hasDraft ? 'lmra.continue' : 'lmra.new')}
             onPress={() => enter(() => navigation.replace('LmraForm', { jobId }))}
           />
-          <Button grow label={t('lmra.toJob')} onPress={() => navigation.goBack()} />
+          {/* A second line of buttons would cover the reasons for a stop. */}
+          {!isCramped && (
+            <Button grow label={t('lmra.toJob')} onPress={() => navigation.goBack()} />
+          )}
         </Row>
       </Dock>
     </Screen>
