@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 /** The sixteen federal states, and AWZ for the exclusive economic zone at sea. */
 // prettier-ignore
-const stateSchema = z.enum([
+export const stateSchema = z.enum([
   'BB', 'BE', 'BW', 'BY', 'HB', 'HE', 'HH', 'MV', 'NI', 'NW', 'RP', 'SH', 'SL', 'SN', 'ST', 'TH', 'AWZ',
 ]);
 export type State = z.infer<typeof stateSchema>;

@@ -4,7 +4,7 @@ import { createNoise3D } from 'simplex-noise';
 import { berlinHours } from '../../server/src/weather/berlinHours.ts';
 import {
   UNKNOWN_READING,
-  type Place,
+  type Site,
   type Reading,
   type WeatherProvider,
 } from '../../server/src/weather/forecast.ts';
@@ -39,40 +39,40 @@ const SPELL_READINGS: Record<Spell, (hours: number) => Partial<Reading>> = {
 
 /** Made-up weather in spells of a day or two, which drift across the country. */
 export function sampleWeather(now: () => Date, spell: Spell): WeatherProvider {
-  function readingAt(place: Place, time: number): Reading {
+  function readingAt(site: Site, time: number): Reading {
     const hours = (time - now().getTime()) / millisecondsInHour;
 
-    return { ...changingReading(place, time), ...(hours < 12 && SPELL_READINGS[spell](hours)) };
+    return { ...changingReading(site, time), ...(hours < 12 && SPELL_READINGS[spell](hours)) };
   }
   return {
     source: { name: 'Sample data', url: null },
-    fetchForecast: (place) => {
+    fetchForecast: (site) => {
       const time = now().getTime();
       const firstDay = new Date(time - PAST_DAYS * millisecondsInDay);
       const hours = berlinHours(firstDay, PAST_DAYS + FORECAST_DAYS).map((startsAt) => ({
-        ...readingAt(place, startsAt),
+        ...readingAt(site, startsAt),
         startsAt,
       }));
 
-      return Promise.resolve({ current: readingAt(place, time), hours });
+      return Promise.resolve({ current: readingAt(site, time), hours });
     },
   };
 }
 
-function changingReading(place: Place, time: number): Reading {
+function changingReading(site: Site, time: number): Reading {
   /** Wanders between 0 and 1 in about that many hours. Each length has a course of its own. */
   const drift = (hours: number): number =>
-    (noise(time / millisecondsInHour / hours, place.lat / 8 + hours, place.lon / 12) + 1) / 2;
+    (noise(time / millisecondsInHour / hours, site.lat / 8 + hours, site.lon / 12) + 1) / 2;
 
   const storm = drift(90) ** 2.5;
   const damp = drift(50);
   const afternoon = cycle(time - 13 * millisecondsInHour, millisecondsInDay);
   const summer = cycle(time - 200 * millisecondsInDay, YEAR_MS);
 
-  const exposure = place.offshore ? 1.4 : 0.8 + (place.lat - 47) / 30;
+  const exposure = site.offshore ? 1.4 : 0.8 + (site.lat - 47) / 30;
   const windMs = (1 + 13 * storm + 1.2 * drift(7) + 0.4 * afternoon) * exposure;
   // At night the air settles, and the wind aloft parts from the wind at the ground.
-  const shear = place.offshore ? 0.1 : 0.2 - 0.06 * afternoon;
+  const shear = site.offshore ? 0.1 : 0.2 - 0.06 * afternoon;
 
   const tempC = tenths(10 + 8 * summer + 3 * afternoon + 12 * (drift(130) - 0.5) + 3 * storm);
   const precipMm = tenths(Math.max(0, damp + 0.4 * storm - 0.8) * 10 * drift(5));

@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import pg from 'pg';
+import type pg from 'pg';
 
 import { AllowanceSpentError } from './callAllowance.ts';
 import { databaseAnswers } from './db/pool.ts';
@@ -31,7 +31,7 @@ async function explain(error: FastifyError, pool: pg.Pool): Promise<Failure> {
   if (error instanceof ProviderError) return { status: 502, message: error.message };
 
   // pg reports a lost connection as a plain Error, so only asking again tells it from a bug.
-  if (error instanceof pg.DatabaseError || !(await databaseAnswers(pool))) {
+  if (!(await databaseAnswers(pool))) {
     return { status: 503, message: 'The database is unavailable' };
   }
 

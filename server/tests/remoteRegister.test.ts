@@ -52,8 +52,8 @@ test('a remote import outlasts a dropped connection', async () => {
   expect(await importRegister(await openTestPool(), url + EXPORT_PATH)).toMatchObject({ total: 1 });
 });
 
-test('a server without range requests is not asked for the whole export', async () => {
-  const { url } = await localServer((_request, response) => response.end(ZIP));
+test('a server without range requests is refused before its export has arrived', async () => {
+  const { url } = await localServer((_request, response) => response.write(ZIP));
 
   await expect(importRegister(await openTestPool(), url)).rejects.toThrow('byte ranges');
 });

@@ -5,10 +5,6 @@ const CONNECT_TIMEOUT_MS = 3_000;
 const STATEMENT_TIMEOUT_MS = 60_000;
 
 export function openPool(databaseUrl: string): pg.Pool {
-  // pg would turn a date into local midnight, which is the day before in UTC.
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.DATE, (date) => date);
-
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
@@ -16,7 +12,6 @@ export function openPool(databaseUrl: string): pg.Pool {
     // A database that has vanished cannot enforce the statement timeout.
     query_timeout: STATEMENT_TIMEOUT_MS + CONNECT_TIMEOUT_MS,
     keepAlive: true,
-    types,
   });
 
   // A lost connection is emitted as an error, which ends the process unless someone listens.

@@ -34,9 +34,6 @@ export const TURBINE_JSON = `json_build_object(
 )`;
 
 export async function findTurbine(pool: Pool, id: string): Promise<Turbine | null> {
-  // PostgreSQL refuses this character in any text, so no turbine has it.
-  if (id.includes('\0')) return null;
-
   const { rows } = await pool.query<{ turbine: Turbine }>(
     `SELECT ${TURBINE_JSON} AS turbine FROM turbines WHERE id = $1 AND NOT removed`,
     [id],

@@ -41,6 +41,10 @@ export function createNewsLookup(
 
   async function readNews(): Promise<NewsItem[]> {
     const fresh = readFeeds().then((all) => mergeNews(all, now()));
+    // Only the feeds need a rest. After a failure of the database the next request tries again.
+    fresh.catch((error: unknown) => {
+      if (!(error instanceof ProviderError)) merged = null;
+    });
     lastNews = await freshOrKept(fresh, lastNews);
 
     return lastNews;

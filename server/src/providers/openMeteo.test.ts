@@ -64,7 +64,7 @@ test.each<[string, RequestListener]>([
     'a body that breaks off',
     (_, response) => response.end(JSON.stringify(anOpenMeteoAnswer()).slice(0, 900)),
   ],
-  ['a body without end', (_, response) => response.end(' '.repeat(2_000_000))],
+  ['a body of over 1 MB', answerJson({ ...anOpenMeteoAnswer(), padding: ' '.repeat(1_000_000) })],
   ['no answer at all', () => undefined],
 ])('%s is a provider error', async (_name, answer) => {
   await expect(fetchFrom(answer)).rejects.toThrow(ProviderError);

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import { readAnswer, VARIABLES } from './openMeteoAnswer.ts';
 import { providerClient } from './providerClient.ts';
-import type { Forecast, Place, WeatherProvider } from '../weather/forecast.ts';
+import type { Forecast, Site, WeatherProvider } from '../weather/forecast.ts';
 
 const TIMEOUT_MS = 6_000;
 /** What Open-Meteo allows one key. */
@@ -22,11 +22,11 @@ export function openMeteo({
   const ask = providerClient('Open-Meteo');
   const inTurn = pLimit(CALLS_AT_A_TIME);
 
-  async function fetchForecast(place: Place): Promise<Forecast> {
+  async function fetchForecast(site: Site): Promise<Forecast> {
     const request = {
       baseURL: url,
       url: '/v1/forecast',
-      params: parametersFor(place),
+      params: parametersFor(site),
       headers: { 'X-Api-Key': apiKey },
       // A redirect would carry the key to another host.
       maxRedirects: 0,
@@ -44,7 +44,7 @@ export function openMeteo({
   };
 }
 
-function parametersFor({ lat, lon, offshore }: Place): Record<string, string | number> {
+function parametersFor({ lat, lon, offshore }: Site): Record<string, string | number> {
   return {
     latitude: lat,
     longitude: lon,

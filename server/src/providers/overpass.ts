@@ -1,4 +1,4 @@
-import { PLACE_CATEGORIES, type PlaceCategory } from '@turmlog/contract';
+import { PLACE_CATEGORIES, stateSchema, type PlaceCategory } from '@turmlog/contract';
 import { linearDelay } from 'axios-retry';
 
 import { providerClient, type AskProvider } from './providerClient.ts';
@@ -11,10 +11,8 @@ const DOWNLOAD_TIMEOUT_S = 60;
 const BUSY_STATUSES = [429, 504];
 const PAUSE_WHEN_BUSY_MS = 10_000;
 
-// prettier-ignore
-const STATES = [
-  'BB', 'BE', 'BW', 'BY', 'HB', 'HE', 'HH', 'MV', 'NI', 'NW', 'RP', 'SH', 'SL', 'SN', 'ST', 'TH',
-];
+/** Without the sea. */
+const STATES = stateSchema.exclude(['AWZ']).options;
 
 /** All of Germany, asked for a state and a category at a time, so that each answer is small. */
 export function overpass(url: string, { pauseMs = PAUSE_WHEN_BUSY_MS } = {}): PlaceSource {

@@ -4,6 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 
 import { ProviderError } from './ProviderError.ts';
+import { AllowanceSpentError } from '../callAllowance.ts';
 import {
   claimQuestion,
   findAnswer,
@@ -24,7 +25,7 @@ export interface CacheDependencies {
   log: FastifyBaseLogger;
 }
 
-/** Gives a fresh answer, or else an older one. It rejects only when it has neither. */
+/** Gives a fresh answer, or else an older one. It rejects when it has neither, or `ask` is refused. */
 type ProviderCache<Answer> = (
   question: string,
   ask: () => Promise<Answer>,
@@ -45,7 +46,8 @@ export function createProviderCache<Answer>(
     try {
       return await refresh(key, ask);
     } catch (error) {
-      if (!saved) throw error;
+      // An older answer would be kept for everyone, though only this client may not have a new one.
+      if (!saved || error instanceof AllowanceSpentError) throw error;
 
       log.warn({ err: error }, 'Sending an older answer');
       return saved;
@@ -76,11 +78,20 @@ export function createProviderCache<Answer>(
   }
 
   return (question, ask) => {
-    const shared =
-      loading.get(question) ??
-      load([provider, question], ask).finally(() => loading.delete(question));
-    loading.set(question, shared);
+    const key: AnswerKey = [provider, question];
+    const shared = loading.get(question);
 
-    return shared;
+    if (shared) {
+      return shared.catch((error: unknown) => {
+        // That was another client's allowance.
+        if (error instanceof AllowanceSpentError) return load(key, ask);
+        throw error;
+      });
+    }
+
+    const own = load(key, ask).finally(() => loading.delete(question));
+    loading.set(question, own);
+
+    return own;
   };
 }

@@ -1,6 +1,6 @@
 import type { Turbine, Weather } from '@turmlog/contract';
 
-export type Place = Pick<Turbine, 'lat' | 'lon' | 'offshore'>;
+export type Site = Pick<Turbine, 'lat' | 'lon' | 'offshore'>;
 
 /** What a weather model says about one span of time. It knows nothing of a turbine. */
 export interface Reading {
@@ -33,7 +33,7 @@ export interface Forecast {
 export interface WeatherProvider {
   source: Weather['source'];
   /** Rejects with a ProviderError. */
-  fetchForecast: (place: Place) => Promise<Forecast>;
+  fetchForecast: (site: Site) => Promise<Forecast>;
 }
 
 export const UNKNOWN_READING: Reading = {

@@ -1,8 +1,8 @@
 import type { Warning, Warnings } from '@turmlog/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import type { Place } from './forecast.ts';
-import type { Charge } from '../callAllowance.ts';
+import type { Site } from './forecast.ts';
+import { AllowanceSpentError, type Charge } from '../callAllowance.ts';
 import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 
 export const WARNINGS_FRESH_MS = 5 * millisecondsInMinute;
@@ -12,28 +12,29 @@ type Answer = Warning[] | 'notCovered';
 export interface WarningsProvider {
   name: string;
   /** Rejects with a ProviderError. */
-  fetchWarnings: (place: Place) => Promise<Answer>;
+  fetchWarnings: (site: Site) => Promise<Answer>;
 }
 
-/** The check never rejects, because the weather must go out without the warnings too. */
+/** The weather must go out without the warnings too, so the check rejects only for a spent allowance. */
 export function createWarningsCheck(
   dependencies: CacheDependencies,
   provider: WarningsProvider,
-): (place: Place, charge: Charge) => Promise<Warnings> {
+): (site: Site, charge: Charge) => Promise<Warnings> {
   const cached = createProviderCache<Answer>(dependencies, {
     provider: provider.name,
     freshMs: WARNINGS_FRESH_MS,
   });
 
-  return async (place, charge) => {
+  return async (site, charge) => {
     try {
       // Warnings go by municipality, so neighbours in one cell may have different ones.
-      const { answer, fetchedAt } = await cached(`${place.lat} ${place.lon}`, () =>
-        charge(() => provider.fetchWarnings(place)),
+      const { answer, fetchedAt } = await cached(`${site.lat} ${site.lon}`, () =>
+        charge(() => provider.fetchWarnings(site)),
       );
 
       return toWarnings(answer, fetchedAt, dependencies.now());
     } catch (error) {
+      if (error instanceof AllowanceSpentError) throw error;
       dependencies.log.warn({ err: error }, 'Sending weather without warnings');
       return { status: 'unavailable', checkedAt: null, items: [] };
     }

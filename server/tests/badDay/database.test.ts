@@ -49,12 +49,11 @@ test('while the database hangs, the last weather goes out', async () => {
 test.each(['/health', '/turbines', weatherOf(1), '/news'])(
   'when the database is back, %s works again without a restart',
   async (url) => {
-    const { database, ask, statusOf, waitMinutes } = await serverOnALine();
+    const { database, ask, statusOf } = await serverOnALine();
     database.cut();
     await ask(url);
 
     database.mend();
-    waitMinutes(5);
 
     expect(await statusOf(url)).toBe(200);
   },

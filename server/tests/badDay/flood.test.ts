@@ -66,6 +66,17 @@ describe('a client that walks through every turbine', () => {
     expect(await (await walkedServer()).statusOf(weatherOf(0))).toBe(200);
   });
 
+  test('does not leave the others with unchecked warnings', async () => {
+    const { ask, waitMinutes } = await walkedServer();
+    waitMinutes(6);
+    await ask(weatherOf(0));
+
+    expect((await ask(weatherOf(0), OTHER_CLIENT)).json()).toHaveProperty(
+      'warnings.status',
+      'checked',
+    );
+  });
+
   test('leaves the others their allowance', async () => {
     expect(await (await walkedServer()).statusOf(weatherOf(19), OTHER_CLIENT)).toBe(200);
   });
