@@ -70,7 +70,7 @@ test('iOS asks only for what Turmlog uses', () => {
   ]);
 });
 
-test('each of its reasons is also there in German', () => {
+test('each reason that iOS shows is also there in German', () => {
   expect(Object.keys(german.ios).sort()).toEqual(usageKeys);
 });
 

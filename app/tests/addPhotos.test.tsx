@@ -24,7 +24,7 @@ test('the full-size picture does not stay behind', async () => {
   expect(phone.files.temporary).toEqual([]);
 });
 
-describe('acceptance 11: with the camera denied', () => {
+describe('with the camera denied', () => {
   async function tryCamera() {
     const phone = await openJob();
     phone.camera.state = 'denied';

@@ -1,20 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import type { WeatherOptions } from './fixtures/weather';
 import { openApp } from './phone/TestPhone';
 import { openTurbine, tap, waitMinutes } from './phone/user';
-
-async function openWith(weather: WeatherOptions) {
-  const phone = await openApp();
-  phone.server.weather = weather;
-  await openTurbine();
-
-  return phone;
-}
+import { openTurbineWith } from './phone/weather';
 
 /** Fetches at 06:00, and comes back to the turbine at 14:00 with one bar of signal. */
 async function reopenInTheAfternoon(gustHubMs: number) {
-  const phone = await openWith({ inHour: { 14: { gustHubMs } } });
+  const phone = await openTurbineWith({ inHour: { 14: { gustHubMs } } });
   phone.server.signal = 'hanging';
   await waitMinutes(8 * 60);
   await phone.restartApp();
@@ -35,31 +27,33 @@ test.each([
   [12.01, 'Above limit'],
   [null, 'Gust unknown'],
 ])('a hub gust of %s m/s reads "%s"', async (gustHubMs, verdict) => {
-  await openWith({ always: { gustHubMs } });
+  await openTurbineWith({ always: { gustHubMs } });
 
   expect(screen.getByText(verdict)).toBeVisible();
 });
 
 test('a gust just above the limit is not shown as equal to it', async () => {
-  await openWith({ always: { gustHubMs: 12.01 } });
+  await openTurbineWith({ always: { gustHubMs: 12.01 } });
 
   expect(screen.getByText('12.1')).toBeVisible();
 });
 
 test('an assumed hub height is labelled "estimated"', async () => {
-  await openWith({ hubHeightM: 100, hubHeightEstimated: true });
+  await openTurbineWith({ hubHeightM: 100, hubHeightEstimated: true });
 
   expect(screen.getByText(/estimated/)).toBeVisible();
 });
 
 test('the turbine says from when the limit will be crossed', async () => {
-  await openWith({ inHour: { 10: { gustHubMs: 13 } } });
+  await openTurbineWith({ inHour: { 10: { gustHubMs: 13 } } });
 
   expect(screen.getByText('Above your limit from 10:00')).toBeVisible();
 });
 
 test('the credit links to the provider', async () => {
-  const phone = await openWith({ source: { name: 'Provider', url: 'https://provider.example/' } });
+  const phone = await openTurbineWith({
+    source: { name: 'Provider', url: 'https://provider.example/' },
+  });
 
   await tap(/^Provider/, 'link');
 
@@ -67,7 +61,7 @@ test('the credit links to the provider', async () => {
 });
 
 test('weather is not fetched again within 30 minutes', async () => {
-  const phone = await openWith({});
+  const phone = await openTurbineWith({});
 
   await waitMinutes(29);
   await phone.restartApp();
@@ -77,7 +71,7 @@ test('weather is not fetched again within 30 minutes', async () => {
 });
 
 test('an open turbine gets new weather after 30 minutes', async () => {
-  const phone = await openWith({});
+  const phone = await openTurbineWith({});
 
   phone.server.weather = { always: { gustHubMs: 14.2 } };
   await waitMinutes(31);

@@ -8,7 +8,7 @@ import { openTurbine, tap, type } from './phone/user';
 import { aPhoneWithJob, failWrites, goToJob, openJob, storeWork } from './phone/work';
 import { findJob } from '../src/storage/work/jobs';
 
-test('acceptance 1: after a fresh install, Jobs is empty with a hint', async () => {
+test('after a fresh install, Jobs is empty with a hint', async () => {
   await (await aNewPhone()).openApp();
 
   await tap('Jobs', 'tab');
@@ -136,7 +136,7 @@ test.each([
   expect(phone.server.requests).toEqual(requests);
 });
 
-describe('acceptance 12: deleting a job', () => {
+describe('deleting a job', () => {
   test('asks first, and says what goes with it', async () => {
     const phone = await openJob({ photos: [{}, {}, {}], lmras: [anLmra()] });
 

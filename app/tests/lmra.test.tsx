@@ -9,7 +9,7 @@ import { aPhoneWithJob, goToJob, openJob } from './phone/work';
 import { listLmras } from '../src/storage/work/lmras';
 import { palettes } from '../src/theme/palettes';
 
-describe('acceptance 8: an LMRA with one No', () => {
+describe('an LMRA with one No', () => {
   async function submitWithNo(): Promise<void> {
     await openJob();
     await startLmra();

@@ -15,7 +15,7 @@ function previewed({ sharing, files }: TestPhone): string {
   return sharing.previewed.map((uri) => files.read(uri).toString()).join();
 }
 
-describe('acceptance 9: the PDF of a job with 3 photos', () => {
+describe('the PDF of a job with 3 photos', () => {
   async function createPdf() {
     const phone = await openJob({
       lmras: [anLmra()],

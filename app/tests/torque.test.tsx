@@ -8,7 +8,7 @@ import { tap, type } from './phone/user';
 const TORQUE = 'Torque to convert';
 const REQUIRED = 'Required torque at the bolt';
 
-describe('acceptance 10: 100 Nm', () => {
+describe('100 Nm', () => {
   beforeEach(async () => {
     await openTorque('Convert');
     await type(TORQUE, '100');

@@ -31,6 +31,7 @@ test.each([4, 10, 16, 25, 60])(
 test('turbines that are too close to draw apart are counted, and none is lost', () => {
   const spots = layOutSpots(FARM_OF_80, { origin, chosenId: '35', metresPerPt: 60 });
 
+  expect(spots.length).toBeLessThan(80);
   expect(spots.flatMap(({ turbine, others }) => [turbine, ...others])).toHaveLength(80);
 });
 

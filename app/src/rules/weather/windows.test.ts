@@ -29,7 +29,7 @@ test.each([
 });
 
 test.each([{ gustHubMs: 12 }, { icing: 'possible' as const }])(
-  'an hour with %j does not',
+  'an hour with %j is in no window',
   (hour) => {
     expect(windowsToday({ 10: hour })).toEqual(['6-18']);
   },
