@@ -149,3 +149,14 @@ describe('like the last job', () => {
     expect(screen.queryByText('Like the last job')).toBeNull();
   });
 });
+
+test('the map’s filter hides no turbine from the picker', async () => {
+  await openApp();
+  await tap('Planned', 'radio');
+  await tap('Jobs', 'tab');
+  await tap('New job');
+
+  await type('Search turbines', 'nordfeld');
+
+  expect(screen.getByRole('button', { name: /^WEA 07 / })).toBeVisible();
+});

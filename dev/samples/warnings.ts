@@ -6,7 +6,7 @@ import type { WeatherProvider } from '../../server/src/weather/forecast.ts';
 import { hasThunder } from '../../server/src/weather/thunder.ts';
 import type { WarningsProvider } from '../../server/src/weather/warnings.ts';
 
-const GALE_FROM_MS = 14;
+const GALE_FROM_M_PER_S = 14;
 
 type Wording = Pick<Warning, 'id' | 'thunderstorm' | 'de' | 'en'>;
 
@@ -50,7 +50,7 @@ export function sampleWarnings(weather: WeatherProvider, now: () => Date): Warni
       const { current } = await weather.fetchForecast(place);
       const wordings = [];
       if (hasThunder(current.weatherCodes)) wordings.push(THUNDER);
-      if ((current.gust10Ms ?? 0) >= GALE_FROM_MS) wordings.push(GALE);
+      if ((current.gust10Ms ?? 0) >= GALE_FROM_M_PER_S) wordings.push(GALE);
 
       const onset = new Date(startOfBerlinHour(now()));
       const span = { onset: onset.toISOString(), expires: addHours(onset, 3).toISOString() };

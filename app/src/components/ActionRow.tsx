@@ -5,7 +5,7 @@ import { Row } from './Layout';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 import { TwoLines } from './TwoLines';
-import { dotted } from '../rules/turbineLabels';
+import { dotted } from '../rules/dotted';
 import { size } from '../theme/metrics';
 
 const TRAILING_ICONS = {

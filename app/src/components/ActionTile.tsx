@@ -3,19 +3,17 @@ import type { ReactElement } from 'react';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import type { ColorName } from '../theme/colors';
 import { size, space } from '../theme/metrics';
 import { useIsCramped } from '../theme/useIsCramped';
 
 interface Props {
   icon: IconName;
   label: string;
-  color?: ColorName;
   onPress: () => void;
 }
 
 /** Up to four of these share a wrapping row. */
-export function ActionTile({ icon, label, color, onPress }: Props): ReactElement {
+export function ActionTile({ icon, label, onPress }: Props): ReactElement {
   const flexBasis = useIsCramped() ? '40%' : 'auto';
 
   return (
@@ -34,8 +32,8 @@ export function ActionTile({ icon, label, color, onPress }: Props): ReactElement
       }}
       onPress={() => onPress()}
     >
-      <Icon name={icon} color={color ?? 'primary'} size="header" />
-      <Text variant="small" weight="semibold" color={color}>
+      <Icon name={icon} color="primary" size="header" />
+      <Text variant="small" weight="semibold">
         {label}
       </Text>
     </Touchable>

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import { IconLine } from './IconLine';
 import { Row } from './Layout';
-import { type Tone, TONES } from './tones';
+import { TONES } from './tones';
 import { radius, size } from '../theme/metrics';
+import type { Tone } from '../types/tone';
 
 export function Badge({ tone, label }: { tone: Tone; label: string }): ReactElement {
   const { icon, background, color } = TONES[tone];

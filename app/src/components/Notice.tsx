@@ -4,8 +4,9 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
-import { TONES, type Tone } from './tones';
+import { TONES } from './tones';
 import { radius, space } from '../theme/metrics';
+import type { Tone } from '../types/tone';
 
 interface Props extends PropsWithChildren {
   tone: Tone;

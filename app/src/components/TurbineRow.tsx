@@ -6,9 +6,10 @@ import { StatusLabel } from './StatusLabel';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useFormat } from '../i18n/LocaleProvider';
+import { dotted } from '../rules/dotted';
 import { distanceM } from '../rules/geo';
 import { highlight } from '../rules/search/highlight';
-import { dotted, makeOf, siteOf } from '../rules/turbineLabels';
+import { makeOf, siteOf } from '../rules/turbineLabels';
 
 const MIN_HEIGHT = 74;
 

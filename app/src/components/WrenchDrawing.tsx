@@ -4,6 +4,7 @@ import { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { Canvas } from './Canvas';
 import { CanvasText } from './CanvasText';
 import { useWording } from '../i18n/LocaleProvider';
+import { toRadians } from '../rules/geo';
 import { useColors, type ColorName } from '../theme/colors';
 
 const HEIGHT = 128;
@@ -113,7 +114,7 @@ function Crowfoot({ reach }: { reach: number }): ReactElement {
 function AngleMark({ angle }: { angle: number }): ReactElement {
   const { panelCaution } = useColors();
   const radius = 28;
-  const radians = (angle * Math.PI) / 180;
+  const radians = toRadians(angle);
   const arcEnd = `${radius * Math.cos(radians)} ${-radius * Math.sin(radians)}`;
 
   return (

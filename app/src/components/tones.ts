@@ -3,9 +3,8 @@ import { isPast } from '../rules/lmra/conclude';
 import type { DayPlan } from '../rules/weather/windows';
 import type { ColorName } from '../theme/colors';
 import type { LmraOutcome } from '../types/lmra';
+import type { Tone } from '../types/tone';
 import type { Verdict } from '../types/wind';
-
-export type Tone = 'go' | 'caution' | 'stop' | 'unknown';
 
 interface ToneLook {
   icon: IconName;

@@ -55,7 +55,9 @@ export function useAddPhotos(jobId: string): AddPhotos {
     const pictures = (await camera.pickPictures('several')).map((picture) =>
       readExif(picture, now()),
     );
-    const outcome = await importPictures(services, jobId, pictures, setProgress);
+    const outcome = await services.keepAwakeDuring(() =>
+      importPictures(services, jobId, pictures, setProgress),
+    );
     // Those that were not added are still in the gallery.
     await Promise.allSettled(pictures.map(({ uri }) => files.remove(uri)));
 

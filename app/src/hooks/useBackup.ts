@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
-import { useLinks } from './useLinks';
 import { useLongTask, ZIP_TASK, type LongTask } from './useLongTask';
 import { useSave } from './useSave';
+import { useSharing } from './useSharing';
 import { problemOf } from '../backup/format';
 import { makeBackup } from '../backup/makeBackup';
 import { useServices } from '../contexts/ServicesContext';
@@ -32,7 +32,7 @@ export function useBackup(): BackupTask {
   const { t } = useTranslation();
   const services = useServices();
   const settings = useSettings();
-  const { shareZip } = useLinks();
+  const { shareZip } = useSharing();
 
   const [unfinished, setUnfinished] = useState<MadeBackup | null>(null);
   const noteTime = useSave({

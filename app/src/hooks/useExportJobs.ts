@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLinks } from './useLinks';
 import { useLongTask, ZIP_TASK, type LongTask } from './useLongTask';
+import { useSharing } from './useSharing';
 import { useStationery } from './useStationery';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
@@ -14,7 +14,7 @@ export function useExportJobs(): LongTask<void, ExportOutcome | null> {
   const services = useServices();
   const showToast = useShowToast();
   const readStationery = useStationery();
-  const { shareZip } = useLinks();
+  const { shareZip } = useSharing();
 
   return useLongTask({
     mutationKey: ZIP_TASK,

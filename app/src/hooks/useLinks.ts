@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
-import type { PdfReport } from '../types/report';
 import type { Publisher } from '../types/services';
 
 interface HandOffs {
@@ -12,15 +11,12 @@ interface HandOffs {
   openWebPage: (url: string) => void;
   openPublisherPage: (page: keyof Publisher) => void;
   openSystemSettings: () => void;
-  previewReport: (report: PdfReport) => void;
-  shareReport: (report: PdfReport) => void;
-  shareZip: (uri: string) => void;
 }
 
 /** Hand-offs to other apps, which say so when the phone has none for the job. */
 export function useLinks(): HandOffs {
   const { t } = useTranslation();
-  const { links, publisher, sharing, files } = useServices();
+  const { links, publisher } = useServices();
   const showToast = useShowToast();
 
   function reportFailure(opening: Promise<void>, message = t('common.noAppForThis')): void {
@@ -35,9 +31,5 @@ export function useLinks(): HandOffs {
     openWebPage: (url) => reportFailure(links.openWebPage(url)),
     openPublisherPage: (page) => reportFailure(links.openWebPage(publisher[page])),
     openSystemSettings: () => reportFailure(links.openSystemSettings()),
-    previewReport: ({ filePath }) => reportFailure(sharing.preview(files.uriOf(filePath))),
-    shareReport: ({ filePath }) =>
-      reportFailure(sharing.share(files.uriOf(filePath), 'pdf'), t('common.shareFailed')),
-    shareZip: (uri) => reportFailure(sharing.share(uri, 'zip'), t('common.shareFailed')),
   };
 }

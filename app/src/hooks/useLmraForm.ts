@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch, type UseFormSetValue } from 'react-hook-form';
 import useLatestCallback from 'use-latest-callback';
 
-import { useAskBeforeLeaving } from './useConfirm';
+import { useAskBeforeLeaving } from './useAskBeforeLeaving';
 import { useNow } from './useNow';
 import { useServices } from '../contexts/ServicesContext';
 import { hasChecks, hasLapsed, withoutChecks } from '../rules/lmra/draft';

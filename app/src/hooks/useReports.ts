@@ -46,7 +46,7 @@ export function useCreateReport(
 
   const task = useTask({
     mutationKey: ['createReport', jobId],
-    mutationFn: create,
+    mutationFn: () => services.keepAwakeDuring(create),
     onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.jobs }),
     onError: () => services.dialogs.tell({ title: t('pdf.failed'), message: t('pdf.failedHint') }),
     onSettled: () => setProgress(null),

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useAskBeforeLeaving } from './useConfirm';
+import { useAskBeforeLeaving } from './useAskBeforeLeaving';
 import type { Save } from './useSave';
 
 export interface SavedText {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
-import { useAskBeforeLeaving } from './useConfirm';
+import { useAskBeforeLeaving } from './useAskBeforeLeaving';
 import { useDeleteWrench, useSaveWrench } from './useWrenches';
 import { useServices } from '../contexts/ServicesContext';
 import type { Format } from '../i18n/createLocale';

@@ -2,7 +2,7 @@ import type { Turbine } from '@turmlog/contract';
 import type { TFunction } from 'i18next';
 
 import type { Format } from './createLocale';
-import { dotted } from '../rules/turbineLabels';
+import { dotted } from '../rules/dotted';
 import type { Fact } from '../types/fact';
 
 type Machine = 'hubHeight' | 'rotor' | 'power' | 'manufacturer' | 'model' | 'commissioning';

@@ -11,7 +11,7 @@ type UnitSystem = Record<
 
 const FOOT_M = 0.3048;
 const MILE_M = 1609.344;
-const MPH_MS = 0.44704;
+const MPH_M_PER_S = 0.44704;
 const INCH_MM = 25.4;
 
 const far = (value: number, unit: string): Amount => [value, unit, value < 10 ? 1 : 0];
@@ -25,7 +25,7 @@ export const UNIT_SYSTEMS: Record<Units, UnitSystem> = {
     precipitation: (mm) => [mm, 'mm', 1],
   },
   imperial: {
-    wind: (ms) => [ms / MPH_MS, 'mph', 1],
+    wind: (ms) => [ms / MPH_M_PER_S, 'mph', 1],
     length: (m) => [m / FOOT_M, 'ft', 0],
     distance: (m) => (m < MILE_M / 2 ? [m / FOOT_M, 'ft', 0] : far(m / MILE_M, 'mi')),
     temperature: (celsius) => [celsius * 1.8 + 32, '°F', 0],

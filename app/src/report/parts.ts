@@ -2,30 +2,30 @@ import type { TFunction } from 'i18next';
 
 import type { ReportContent } from './content';
 import { html, type Html } from './html';
-import { dotted, nameAndSite } from '../rules/turbineLabels';
+import { dotted } from '../rules/dotted';
+import { nameAndSite } from '../rules/turbineLabels';
 import type { Fact } from '../types/fact';
 import type { Finding } from '../types/photo';
+import type { Tone } from '../types/tone';
 
-export type Status = 'go' | 'caution' | 'stop' | 'unknown';
-
-/** A status is a shape as well as a colour, since reports get printed in grey. */
-const SHAPES: Record<Status, string> = {
+/** A tone is a shape as well as a colour, since reports get printed in grey. */
+const SHAPES: Record<Tone, string> = {
   go: 'M8 0a8 8 0 1 0 0 16A8 8 0 0 0 8 0ZM6.7 11.9 3.2 8.4l1.3-1.3 2.2 2.2 4.8-4.8 1.3 1.3Z',
   caution: 'M8 .5 16 15H0ZM7.1 5.5v5h1.8v-5Zm0 6v1.8h1.8v-1.8Z',
   stop: 'M4.7 0h6.6L16 4.7v6.6L11.3 16H4.7L0 11.3V4.7ZM7 3.5v5.8h2V3.5Zm0 7.2v2h2v-2Z',
   unknown: 'M8 0a8 8 0 1 0 0 16A8 8 0 0 0 8 0Zm0 1.6a6.4 6.4 0 1 1 0 12.8A6.4 6.4 0 0 1 8 1.6Z',
 };
 
-export const FINDING_STATUS: Record<Finding, Status> = { minor: 'caution', major: 'stop' };
+export const FINDING_TONES: Record<Finding, Tone> = { minor: 'caution', major: 'stop' };
 
-export function shape(status: Status): Html {
-  return html`<svg class="shape ${status}" viewBox="0 0 16 16">
-    <path d="${SHAPES[status]}" />
+export function shape(tone: Tone): Html {
+  return html`<svg class="shape ${tone}" viewBox="0 0 16 16">
+    <path d="${SHAPES[tone]}" />
   </svg>`;
 }
 
-export function badge(status: Status, label: string): Html {
-  return html`<span class="badge ${status}">${shape(status)}${label}</span>`;
+export function badge(tone: Tone, label: string): Html {
+  return html`<span class="badge ${tone}">${shape(tone)}${label}</span>`;
 }
 
 /** Keeps the line breaks that the user typed. */

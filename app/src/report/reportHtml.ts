@@ -8,7 +8,8 @@ import { lmraPages } from './sections/lmraPages';
 import { photoPages } from './sections/photoPages';
 import { findings, notes } from './sections/work';
 import { styles } from './styles';
-import { dotted, nameAndSite } from '../rules/turbineLabels';
+import { dotted } from '../rules/dotted';
+import { nameAndSite } from '../rules/turbineLabels';
 
 /** One document that needs nothing from outside: fonts, logo and photos are in it. */
 export function reportHtml(content: ReportContent): string {

@@ -1,16 +1,28 @@
 import { z } from 'zod';
 
-import { DEFAULT_LIMIT_MS, HIGHEST_LIMIT_MS, LOWEST_LIMIT_MS } from './weather/limit';
+import {
+  DEFAULT_LIMIT_M_PER_S,
+  HIGHEST_LIMIT_M_PER_S,
+  LOWEST_LIMIT_M_PER_S,
+} from './weather/limit';
 import { SETTING_NAMES, type SettingName, type Settings } from '../types/settings';
 
-const limit = z.number().min(LOWEST_LIMIT_MS).max(HIGHEST_LIMIT_MS).catch(DEFAULT_LIMIT_MS);
+const limit = z
+  .number()
+  .min(LOWEST_LIMIT_M_PER_S)
+  .max(HIGHEST_LIMIT_M_PER_S)
+  .catch(DEFAULT_LIMIT_M_PER_S);
 
 /** Each setting falls back to its default by itself, so one that is missing costs no other. */
 export const settingsSchema = z.object({
   windLimitMs: limit,
   activityLimitsMs: z
     .object({ roof: limit, hub: limit, rope: limit })
-    .catch({ roof: DEFAULT_LIMIT_MS, hub: DEFAULT_LIMIT_MS, rope: DEFAULT_LIMIT_MS }),
+    .catch({
+      roof: DEFAULT_LIMIT_M_PER_S,
+      hub: DEFAULT_LIMIT_M_PER_S,
+      rope: DEFAULT_LIMIT_M_PER_S,
+    }),
   units: z.enum(['metric', 'imperial']).catch('metric'),
   language: z.enum(['system', 'de', 'en']).catch('system'),
   company: z.string().catch(''),

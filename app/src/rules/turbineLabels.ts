@@ -1,9 +1,6 @@
 import type { Turbine } from '@turmlog/contract';
 
-/** Joins the parts that are known, each once. */
-export function dotted(...parts: (string | null | undefined)[]): string {
-  return [...new Set(parts)].filter(Boolean).join(' · ');
-}
+import { dotted } from './dotted';
 
 /** Hundreds of turbines are called "WEA 1", so a name never stands without this. */
 export function siteOf(turbine: Turbine): string {

@@ -9,7 +9,7 @@ import {
   type Reading,
 } from '../weather/forecast.ts';
 
-const MAX_WIND_MS = 100;
+const MAX_WIND_M_PER_S = 100;
 
 const WIND_VARIABLES = [
   'wind_speed_10m',
@@ -87,11 +87,11 @@ function readRow(valueOf: (variable: Variable) => Value, units: Answer['hourly_u
   const precipProb = plausible(valueOf('precipitation_probability'), 0, 100);
 
   return {
-    wind10Ms: plausible(valueOf('wind_speed_10m'), 0, MAX_WIND_MS),
-    wind80Ms: plausible(valueOf('wind_speed_80m'), 0, MAX_WIND_MS),
-    wind120Ms: plausible(valueOf('wind_speed_120m'), 0, MAX_WIND_MS),
-    wind180Ms: plausible(valueOf('wind_speed_180m'), 0, MAX_WIND_MS),
-    gust10Ms: plausible(valueOf('wind_gusts_10m'), 0, MAX_WIND_MS),
+    wind10Ms: plausible(valueOf('wind_speed_10m'), 0, MAX_WIND_M_PER_S),
+    wind80Ms: plausible(valueOf('wind_speed_80m'), 0, MAX_WIND_M_PER_S),
+    wind120Ms: plausible(valueOf('wind_speed_120m'), 0, MAX_WIND_M_PER_S),
+    wind180Ms: plausible(valueOf('wind_speed_180m'), 0, MAX_WIND_M_PER_S),
+    gust10Ms: plausible(valueOf('wind_gusts_10m'), 0, MAX_WIND_M_PER_S),
     windDirectionDeg: plausible(valueOf('wind_direction_10m'), 0, 360),
     tempC: plausible(valueOf('temperature_2m'), -60, 60),
     humidityPercent: plausible(valueOf('relative_humidity_2m'), 0, 100),

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { HazardHints } from './HazardHints';
 import { OfficialWarnings } from './OfficialWarnings';
 import { WarningsStatus } from './WarningsStatus';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import { Card } from '../Card';
 import { Text } from '../Text';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import { hasBegun, standingWarnings, warningsCheck } from '../../rules/weather/warnings';
 import { Notice } from '../Notice';
 import { Text } from '../Text';

@@ -1,4 +1,4 @@
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import type { LmraWeather } from '../../types/lmra';
 import type { Wording } from '../createLocale';
 

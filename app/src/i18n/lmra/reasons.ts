@@ -1,5 +1,5 @@
 import { gustText, heightText } from './gusts';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import type { Assessment, StopReason } from '../../types/lmra';
 import type { Wording } from '../createLocale';
 

@@ -1,5 +1,5 @@
+import { dotted } from '../../rules/dotted';
 import { isPast } from '../../rules/lmra/conclude';
-import { dotted } from '../../rules/turbineLabels';
 import type { LmraOutcome } from '../../types/lmra';
 import type { Wording } from '../createLocale';
 

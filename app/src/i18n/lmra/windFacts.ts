@@ -1,5 +1,5 @@
 import { gustText, heightText } from './gusts';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import type { Fact } from '../../types/fact';
 import type { Lmra, LmraWeather } from '../../types/lmra';
 import type { Wording } from '../createLocale';

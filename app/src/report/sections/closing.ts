@@ -1,4 +1,5 @@
-import { dotted, nameAndSite } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
+import { nameAndSite } from '../../rules/turbineLabels';
 import type { ReportContent } from '../content';
 import { MARK } from '../drawings';
 import { html, type Html } from '../html';

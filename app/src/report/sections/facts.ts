@@ -1,6 +1,7 @@
 import { turbineFacts } from '../../i18n/turbineFacts';
+import { dotted } from '../../rules/dotted';
 import { namedCrew } from '../../rules/lmra/crew';
-import { dotted, makeOf } from '../../rules/turbineLabels';
+import { makeOf } from '../../rules/turbineLabels';
 import type { Fact } from '../../types/fact';
 import type { ReportContent } from '../content';
 import { html, type Html } from '../html';

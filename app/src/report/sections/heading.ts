@@ -1,14 +1,16 @@
 import type { TFunction } from 'i18next';
 
-import { dotted, nameAndSite } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
+import { nameAndSite } from '../../rules/turbineLabels';
 import type { StateLeft } from '../../types/job';
 import type { Photo } from '../../types/photo';
+import type { Tone } from '../../types/tone';
 import type { ReportContent } from '../content';
 import { SKYLINE } from '../drawings';
 import { html, type Html } from '../html';
-import { asTyped, FINDING_STATUS, shape, type Status } from '../parts';
+import { asTyped, FINDING_TONES, shape } from '../parts';
 
-const STATE_STATUS: Record<StateLeft, Status> = {
+const STATE_TONES: Record<StateLeft, Tone> = {
   running: 'go',
   limited: 'caution',
   stopped: 'stop',
@@ -39,7 +41,7 @@ function summary({ job: { stateLeft, status }, photos, t }: ReportContent): Html
   const state =
     stateLeft === null
       ? statement('unknown', t('report.notStated'))
-      : statement(STATE_STATUS[stateLeft], t(`statesLeft.${stateLeft}`));
+      : statement(STATE_TONES[stateLeft], t(`statesLeft.${stateLeft}`));
   const progress = statement(status === 'done' ? 'go' : 'unknown', t(`jobs.status.${status}`));
 
   return html`<div class="summary">
@@ -64,7 +66,7 @@ function findingCounts(photos: Photo[], t: TFunction): Html {
   if (major + minor === 0) return statement('unknown', t('report.noFindings'));
 
   return statement(
-    FINDING_STATUS[major > 0 ? 'major' : 'minor'],
+    FINDING_TONES[major > 0 ? 'major' : 'minor'],
     dotted(
       major > 0 ? t('report.findingCount.major', { count: major }) : null,
       minor > 0 ? t('report.findingCount.minor', { count: minor }) : null,
@@ -72,6 +74,6 @@ function findingCounts(photos: Photo[], t: TFunction): Html {
   );
 }
 
-function statement(status: Status, text: string): Html {
+function statement(status: Tone, text: string): Html {
   return html`<b>${shape(status)}${text}</b>`;
 }

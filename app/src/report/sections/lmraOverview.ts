@@ -1,6 +1,6 @@
 import type { Wording } from '../../i18n/createLocale';
 import { gustText, heightText } from '../../i18n/lmra/gusts';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import type { Lmra } from '../../types/lmra';
 import type { ReportContent } from '../content';
 import { html, type Html } from '../html';

@@ -1,18 +1,12 @@
 import type { Wording } from '../../i18n/createLocale';
 import { reasonTexts } from '../../i18n/lmra/reasons';
 import { windFacts } from '../../i18n/lmra/windFacts';
-import { dotted } from '../../rules/turbineLabels';
-import type { Answer, Lmra } from '../../types/lmra';
+import { dotted } from '../../rules/dotted';
+import { ANSWER_TONES } from '../../rules/lmra/answerTones';
+import type { Lmra } from '../../types/lmra';
 import type { ReportContent } from '../content';
 import { html, type Html } from '../html';
-import { asTyped, badge, factTable, listTable, pageHead, type Status } from '../parts';
-
-const ANSWER_STATUS: Record<Answer | 'none', Status> = {
-  yes: 'go',
-  no: 'stop',
-  na: 'unknown',
-  none: 'unknown',
-};
+import { asTyped, badge, factTable, listTable, pageHead } from '../parts';
 
 export function lmraPages(content: ReportContent): Html[] {
   const { lmras, t, format } = content;
@@ -55,7 +49,7 @@ function questionTable({ answers }: Lmra, { t, language }: ReportContent): Html 
         ${wording[language]}
         ${note !== '' && html`<p class="muted">${asTyped(t('lmra.note', { note }))}</p>`}
       </td>
-      <td class="narrow">${badge(ANSWER_STATUS[given], t(`answers.${given}`))}</td>
+      <td class="narrow">${badge(ANSWER_TONES[given], t(`answers.${given}`))}</td>
     </tr>`;
   });
 

@@ -1,9 +1,9 @@
 import type { Wording } from '../../i18n/createLocale';
 import { photoPosition, photoTime } from '../../i18n/photoFacts';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import type { PrintedPhoto, ReportContent } from '../content';
 import { html, type Html } from '../html';
-import { badge, FINDING_STATUS, pageHead } from '../parts';
+import { badge, FINDING_TONES, pageHead } from '../parts';
 
 const PHOTOS_PER_PAGE = 2;
 
@@ -32,7 +32,7 @@ function figure(photo: PrintedPhoto, number: number, wording: Wording): Html {
     <figcaption>
       <p class="photo-line">
         <b>${t('photos.numbered', { number })}</b>
-        ${finding && badge(FINDING_STATUS[finding], t(`photos.findingOf.${finding}`))}
+        ${finding && badge(FINDING_TONES[finding], t(`photos.findingOf.${finding}`))}
         <span class="muted"
           >${dotted(photoTime(photo, wording), photoPosition(photo, wording))}</span
         >

@@ -1,6 +1,6 @@
 import type { ReportContent } from '../content';
 import { html, type Html } from '../html';
-import { asTyped, badge, FINDING_STATUS, listTable } from '../parts';
+import { asTyped, badge, FINDING_TONES, listTable } from '../parts';
 
 /** A finding is a photo that is marked as one. */
 export function findings({ photos, t }: ReportContent): Html | null {
@@ -10,7 +10,7 @@ export function findings({ photos, t }: ReportContent): Html | null {
     return html`<tr>
       <td class="narrow"><b>${index + 1}</b></td>
       <td>${caption || '–'}</td>
-      <td class="narrow">${badge(FINDING_STATUS[finding], t(`findings.${finding}`))}</td>
+      <td class="narrow">${badge(FINDING_TONES[finding], t(`findings.${finding}`))}</td>
     </tr>`;
   });
   if (rows.length === 0) return null;

@@ -10,7 +10,7 @@ import { parseNumber, type TypedNumber } from '../typedNumber';
 import { isFresh } from '../weather/current';
 import { judgeGust } from '../weather/verdict';
 
-const READING_RANGE_MS = { min: 0.1, max: 100 };
+const READING_RANGE_M_PER_S = { min: 0.1, max: 100 };
 
 /** What a reading from each source can clear. A lift goes by the crane's anemometer alone. */
 const CLEARS: Record<ReadingSource, Activity[]> = {
@@ -25,7 +25,7 @@ type TypedReading = LmraForm['reading'];
 type WindContext = Pick<Assessment, 'activity' | 'limitMs' | 'weather'>;
 
 export function parseReading(text: string): TypedNumber {
-  return parseNumber(text, READING_RANGE_MS);
+  return parseNumber(text, READING_RANGE_M_PER_S);
 }
 
 /** Null until there is a number. One within the limit also waits for its source. */

@@ -1,4 +1,5 @@
 import type { TorqueUnit } from '../../types/torque';
+import { toRadians } from '../geo';
 
 const NM_PER_FOOT_POUND = 1.35582;
 
@@ -30,7 +31,7 @@ export function settingWithExtension(
   torque: number,
   { lengthMm, extensionMm, angleDeg }: Lever,
 ): number {
-  return (torque * lengthMm) / (lengthMm + extensionMm * Math.cos((angleDeg * Math.PI) / 180));
+  return (torque * lengthMm) / (lengthMm + extensionMm * Math.cos(toRadians(angleDeg)));
 }
 
 export function settingWithMultiplier(torque: number, torqueRatio: number): number {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/BackHeader';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../types/navigation';
-import { TurbinePicker } from '../JobForm/TurbinePicker';
+import { TurbinePicker } from '../shared/TurbinePicker';
 
 export function EmergencyTurbineScreen({
   navigation,

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, type ViewStyle } from 'react-native';
 
+import { dotted } from '../../rules/dotted';
 import type { LabelBox, Spot } from '../../rules/plan/spots';
-import { dotted } from '../../rules/turbineLabels';
 import { size } from '../../theme/metrics';
 
 interface Props {

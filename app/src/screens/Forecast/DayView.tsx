@@ -1,4 +1,4 @@
-import { type Turbine, type Weather, worstIcing } from '@turmlog/contract';
+import { worstIcing, type Turbine, type Weather } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,7 @@ import { TONES, VERDICT_TONES } from '../../components/tones';
 import { HazardHints } from '../../components/weather/HazardHints';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import { GROUND_WIND_HEIGHT_M } from '../../rules/weather/current';
 import type { ForecastDay } from '../../rules/weather/days';
 import { anyThunder, dayVerdict, highest, lowest, total } from '../../rules/weather/daySummary';

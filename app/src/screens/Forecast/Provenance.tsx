@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 
 /** The height and the age that go with every wind figure. */
 export function Provenance({ weather }: { weather: Weather }): ReactElement {

@@ -14,7 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useDayPlan } from '../../hooks/useDayPlan';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import type { ForecastDay } from '../../rules/weather/days';
 import { dayVerdict, highest } from '../../rules/weather/daySummary';
 import { useColors } from '../../theme/colors';

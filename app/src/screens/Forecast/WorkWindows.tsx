@@ -6,7 +6,7 @@ import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { OUTLOOK_TONES, TONES } from '../../components/tones';
 import { useDayPlan } from '../../hooks/useDayPlan';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import type { ForecastDay } from '../../rules/weather/days';
 
 export function WorkWindows({ day }: { day: ForecastDay }): ReactElement {

@@ -8,9 +8,9 @@ import { IconLine } from '../../components/IconLine';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useIsAddingPhotos } from '../../hooks/useAddPhotos';
 import { useAccess } from '../../hooks/useEntitlement';
-import { useLinks } from '../../hooks/useLinks';
 import { useLmraEntry } from '../../hooks/useLmraDraft';
 import { useCreateReport } from '../../hooks/useReports';
+import { useSharing } from '../../hooks/useSharing';
 import type { PdfReport } from '../../types/report';
 
 export function CreatePdf({ jobId }: { jobId: string }): ReactElement {
@@ -18,7 +18,7 @@ export function CreatePdf({ jobId }: { jobId: string }): ReactElement {
   const navigation = useNavigation();
   const access = useAccess('pdf');
   const { start, isRunning, progress } = useCreateReport(jobId);
-  const { previewReport } = useLinks();
+  const { previewReport } = useSharing();
   const { hasDraft } = useLmraEntry(jobId);
   const isAddingPhotos = useIsAddingPhotos();
 

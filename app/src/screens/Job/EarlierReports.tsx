@@ -6,7 +6,7 @@ import { ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { useReports } from '../../hooks/useReports';
 import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 
 export function EarlierReports({ jobId }: { jobId: string }): ReactElement | null {
   const { t, format } = useWording();

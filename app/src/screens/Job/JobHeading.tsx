@@ -7,7 +7,8 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useWording } from '../../i18n/LocaleProvider';
-import { dotted, nameAndSite } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
+import { nameAndSite } from '../../rules/turbineLabels';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { Job } from '../../types/job';
 

@@ -9,13 +9,13 @@ import { LmraSection } from './LmraSection';
 import { Notes } from './Notes';
 import { PhotoSection } from './PhotoSection';
 import { StateLeftChoice } from './StateLeftChoice';
-import { WithJob } from './WithJob';
 import { BackHeader } from '../../components/BackHeader';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { useJob } from '../../hooks/useJobs';
 import type { ScreenProps } from '../../types/navigation';
 import { EmergencyPill } from '../Frame/EmergencyPill';
+import { WithJob } from '../shared/WithJob';
 
 export function JobScreen({ navigation, route }: ScreenProps<'Job'>): ReactElement {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
 import type { ShownPhoto } from '../../hooks/usePhotos';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import { radius } from '../../theme/metrics';
 import type { Finding } from '../../types/photo';
 

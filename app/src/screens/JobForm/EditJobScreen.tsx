@@ -10,13 +10,13 @@ import { Button } from '../../components/Button';
 import { Dock } from '../../components/Dock';
 import { IconLine } from '../../components/IconLine';
 import { Screen, ScrollBody } from '../../components/Screen';
-import { useAskBeforeLeaving } from '../../hooks/useConfirm';
+import { useAskBeforeLeaving } from '../../hooks/useAskBeforeLeaving';
 import { useChangeJob } from '../../hooks/useJobs';
 import { jobDetailsSchema } from '../../rules/jobDetails';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { Job, JobDetails } from '../../types/job';
 import type { ScreenProps } from '../../types/navigation';
-import { WithJob } from '../Job/WithJob';
+import { WithJob } from '../shared/WithJob';
 
 export function EditJobScreen({ navigation, route }: ScreenProps<'EditJob'>): ReactElement {
   const { t } = useTranslation();

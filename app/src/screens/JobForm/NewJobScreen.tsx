@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { JobFields } from './JobFields';
-import { TurbinePicker } from './TurbinePicker';
 import { ActionRow } from '../../components/ActionRow';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
@@ -12,14 +11,16 @@ import { ListCard } from '../../components/Card';
 import { Dock } from '../../components/Dock';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { useServices } from '../../contexts/ServicesContext';
-import { useAskBeforeLeaving } from '../../hooks/useConfirm';
+import { useAskBeforeLeaving } from '../../hooks/useAskBeforeLeaving';
 import { useCreateJob, useLastJob } from '../../hooks/useJobs';
 import { berlinDay } from '../../rules/berlin';
+import { dotted } from '../../rules/dotted';
 import { jobDetailsSchema } from '../../rules/jobDetails';
-import { dotted, nameAndSite } from '../../rules/turbineLabels';
+import { nameAndSite } from '../../rules/turbineLabels';
 import type { Job, JobDetails } from '../../types/job';
 import type { ScreenProps } from '../../types/navigation';
-import { WithTurbine } from '../Turbine/WithTurbine';
+import { TurbinePicker } from '../shared/TurbinePicker';
+import { WithTurbine } from '../shared/WithTurbine';
 
 export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): ReactElement {
   const { t } = useTranslation();

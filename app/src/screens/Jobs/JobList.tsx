@@ -6,7 +6,7 @@ import { RowList } from '../../components/RowList';
 import { Section } from '../../components/Section';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import { size, space } from '../../theme/metrics';
 import type { JobSummary } from '../../types/job';
 

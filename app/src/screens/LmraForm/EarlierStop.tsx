@@ -4,8 +4,8 @@ import { Notice } from '../../components/Notice';
 import { useLmras } from '../../hooks/useLmras';
 import { reasonTexts } from '../../i18n/lmra/reasons';
 import { useWording } from '../../i18n/LocaleProvider';
+import { dotted } from '../../rules/dotted';
 import { isPast } from '../../rules/lmra/conclude';
-import { dotted } from '../../rules/turbineLabels';
 
 /** A new LMRA starts empty, and would otherwise forget what stopped the work a moment ago. */
 export function EarlierStop({ jobId, now }: { jobId: string; now: Date }): ReactElement | null {

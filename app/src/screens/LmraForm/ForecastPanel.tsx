@@ -10,7 +10,7 @@ import { RefreshWeather } from '../../components/weather/RefreshWeather';
 import type { WeatherState } from '../../hooks/useWeather';
 import { heightText } from '../../i18n/lmra/gusts';
 import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import { judgeGustOfAge } from '../../rules/weather/verdict';
 import { space } from '../../theme/metrics';
 import type { Assessment, LmraWeather } from '../../types/lmra';

@@ -7,7 +7,6 @@ import { Choices } from '../../components/Choices';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
-import type { Tone } from '../../components/tones';
 import type { SetField } from '../../hooks/useLmraForm';
 import { useWording } from '../../i18n/LocaleProvider';
 import { parseReading } from '../../rules/lmra/wind';
@@ -18,6 +17,7 @@ import {
   type LmraForm,
   type MeasuredGust,
 } from '../../types/lmra';
+import type { Tone } from '../../types/tone';
 
 interface Props {
   form: LmraForm;

@@ -5,17 +5,10 @@ import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import type { Tone } from '../../components/tones';
 import { useLanguage } from '../../hooks/useLanguage';
+import { ANSWER_TONES } from '../../rules/lmra/answerTones';
 import { useIsCramped } from '../../theme/useIsCramped';
-import type { Answer, Lmra } from '../../types/lmra';
-
-const ANSWER_TONES: Record<Answer | 'none', Tone> = {
-  yes: 'go',
-  no: 'stop',
-  na: 'unknown',
-  none: 'unknown',
-};
+import type { Lmra } from '../../types/lmra';
 
 /** In the wording that the crew saw. What was answered "No" comes first. */
 export function Answers({ answers }: Pick<Lmra, 'answers'>): ReactElement {

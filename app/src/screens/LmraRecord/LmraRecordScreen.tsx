@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,7 @@ export function LmraRecordScreen({ navigation, route }: ScreenProps<'LmraRecord'
   const { t } = useTranslation();
   const { jobId, lmraId } = route.params;
   const now = useNow();
+  const isFocused = useIsFocused();
   const scheme = useScheme();
   const isCramped = useIsCramped();
   const { data: job } = useJob(jobId);
@@ -35,7 +37,7 @@ export function LmraRecordScreen({ navigation, route }: ScreenProps<'LmraRecord'
   return (
     <Screen background={background}>
       {/* The red is dark by day and light by night. */}
-      {lmra?.result === 'stop' && <StatusBar style={scheme} />}
+      {isFocused && lmra?.result === 'stop' && <StatusBar style={scheme} />}
       <BackHeader
         title={t('lmra.title')}
         subtitle={job ? nameAndSite(job.turbine) : undefined}

@@ -9,7 +9,7 @@ import { Section } from '../../components/Section';
 import { SmallPrint } from '../../components/SmallPrint';
 import { windFacts } from '../../i18n/lmra/windFacts';
 import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import type { Lmra } from '../../types/lmra';
 
 export function RecordBody({ lmra }: { lmra: Lmra }): ReactElement {

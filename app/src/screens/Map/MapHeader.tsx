@@ -8,7 +8,7 @@ import { useColors } from '../../theme/colors';
 import { size } from '../../theme/metrics';
 import { EmergencyPill } from '../Frame/EmergencyPill';
 import { TabHeader } from '../Frame/TabHeader';
-import { SharedFilterBar } from '../Manufacturers/SharedFilterBar';
+import { SharedFilterBar } from '../shared/SharedFilterBar';
 
 /** Floats over the map, on a veil that keeps the title and the status bar readable. */
 export function MapHeader({ children }: PropsWithChildren): ReactElement {

@@ -10,7 +10,8 @@ import { TurbineDrawing } from '../../components/TurbineDrawing';
 import { useTurbine } from '../../hooks/useTurbines';
 import { useWording } from '../../i18n/LocaleProvider';
 import { wayTo } from '../../i18n/positionFacts';
-import { dotted, makeOf, siteOf } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
+import { makeOf, siteOf } from '../../rules/turbineLabels';
 import { useIsCramped } from '../../theme/useIsCramped';
 
 interface Props {

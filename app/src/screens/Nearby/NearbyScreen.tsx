@@ -12,7 +12,7 @@ import { useTurbine } from '../../hooks/useTurbines';
 import { nameAndSite } from '../../rules/turbineLabels';
 import { space } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/navigation';
-import { WithTurbine } from '../Turbine/WithTurbine';
+import { WithTurbine } from '../shared/WithTurbine';
 
 const CATEGORY_ICONS: Record<PlaceCategory, IconName> = {
   hotel: 'bed-outline',

@@ -10,8 +10,8 @@ import { Touchable } from '../../components/Touchable';
 import { useLinks } from '../../hooks/useLinks';
 import { useWording } from '../../i18n/LocaleProvider';
 import { openingHours } from '../../i18n/openingHours';
+import { dotted } from '../../rules/dotted';
 import { dialable } from '../../rules/phoneNumber';
-import { dotted } from '../../rules/turbineLabels';
 
 interface Props {
   place: Place;

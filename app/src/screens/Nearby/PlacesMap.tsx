@@ -6,6 +6,7 @@ import { PlaceNumber } from './PlaceNumber';
 import { IconPin } from '../../components/IconPin';
 import { useServices } from '../../contexts/ServicesContext';
 import { enclosing } from '../../rules/map/viewport';
+import { useScheme } from '../../theme/colors';
 import type { MapPin } from '../../types/mapView';
 
 interface Props {
@@ -25,10 +26,11 @@ export function PlacesMap({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useServices();
+  const scheme = useScheme();
 
   const placePins = (isChosen: boolean) =>
     places.map(({ id, name, lat, lon }, index): MapPin => ({
-      key: isChosen ? `${id} chosen` : id,
+      key: [id, isChosen, scheme].join(),
       lat,
       lon,
       label: t(isChosen ? 'nearby.chosenPin' : 'nearby.pin', {
@@ -38,12 +40,12 @@ export function PlacesMap({
       look: { view: <PlaceNumber number={index + 1} isChosen={isChosen} /> },
       onPress: () => onChoose(index),
     }));
-  const { id: key, name: label, lat, lon } = turbine;
+  const { name: label, lat, lon } = turbine;
 
   // Nearer pins lie on top. Android cannot restack pins, so the chosen one is drawn again above all.
   const pins = [
     ...placePins(false).reverse(),
-    { key, label, lat, lon, look: { view: <IconPin icon="wind-turbine" /> } },
+    { key: `turbine ${scheme}`, label, lat, lon, look: { view: <IconPin icon="wind-turbine" /> } },
     ...placePins(true).filter((_pin, index) => index === chosenIndex),
   ];
 

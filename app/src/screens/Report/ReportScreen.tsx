@@ -12,11 +12,11 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useJob } from '../../hooks/useJobs';
-import { useLinks } from '../../hooks/useLinks';
 import { useDeleteReport, useReports } from '../../hooks/useReports';
+import { useSharing } from '../../hooks/useSharing';
 import { useWording } from '../../i18n/LocaleProvider';
+import { dotted } from '../../rules/dotted';
 import { fileNameOf } from '../../rules/fileNames';
-import { dotted } from '../../rules/turbineLabels';
 import type { ScreenProps } from '../../types/navigation';
 import type { PdfReport } from '../../types/report';
 
@@ -50,7 +50,7 @@ function ReportFile({
   const { t, format } = useWording();
   const confirm = useConfirm();
   const remove = useDeleteReport(report, onDeleted);
-  const { previewReport, shareReport } = useLinks();
+  const { previewReport, shareReport } = useSharing();
 
   return (
     <>

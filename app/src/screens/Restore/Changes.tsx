@@ -9,7 +9,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useWording } from '../../i18n/LocaleProvider';
 import type { ChangeGroup } from '../../i18n/restoreChanges';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 
 interface Props {
   createdAt: string;

@@ -1,19 +1,20 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { History } from './History';
-import { Results } from './Results';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { useFilters } from '../../contexts/FiltersContext';
 import { useRecordVisit } from '../../hooks/useHistory';
 import { useTurbineSearch } from '../../hooks/useTurbineSearch';
 import type { TabScreenProps } from '../../types/navigation';
 import { TabHeader } from '../Frame/TabHeader';
-import { SharedFilterBar } from '../Manufacturers/SharedFilterBar';
+import { SearchResults } from '../shared/SearchResults';
+import { SharedFilterBar } from '../shared/SharedFilterBar';
 
 export function SearchScreen({ navigation }: TabScreenProps<'Search'>): ReactElement {
   const [text, setText] = useState('');
-  const search = useTurbineSearch(text);
+  const search = useTurbineSearch(text, useFilters());
   const recordVisit = useRecordVisit();
 
   function open(turbineId: string, query: string): void {
@@ -31,7 +32,7 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>): ReactEle
       {showsHistory ? (
         <History onOpen={open} />
       ) : (
-        <Results search={search} onOpen={({ id }, query) => open(id, query)} />
+        <SearchResults search={search} onOpen={({ id }, query) => open(id, query)} />
       )}
     </Screen>
   );

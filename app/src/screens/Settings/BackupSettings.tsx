@@ -9,7 +9,7 @@ import { Section } from '../../components/Section';
 import { TaskProgress } from '../../components/TaskProgress';
 import { TextButton } from '../../components/TextButton';
 import { useBackup, useLastBackupAt } from '../../hooks/useBackup';
-import { useLinks } from '../../hooks/useLinks';
+import { useSharing } from '../../hooks/useSharing';
 import { useWording } from '../../i18n/LocaleProvider';
 
 export function BackupSettings(): ReactElement {
@@ -17,7 +17,7 @@ export function BackupSettings(): ReactElement {
   const navigation = useNavigation();
   const lastBackupAt = useLastBackupAt();
   const { start, cancel, progress, unfinished } = useBackup();
-  const { shareZip } = useLinks();
+  const { shareZip } = useSharing();
 
   return (
     <Section title={t('backup.title')}>

@@ -7,7 +7,7 @@ import { TaskProgress } from '../../components/TaskProgress';
 import { useAccess } from '../../hooks/useEntitlement';
 import { useExportJobs } from '../../hooks/useExportJobs';
 import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import type { JobSummary } from '../../types/job';
 
 export function ExportAll(): ReactElement {

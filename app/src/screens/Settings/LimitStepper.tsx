@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldError } from '../../components/FieldError';
@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { TwoLines } from '../../components/TwoLines';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import { parseLimit, steppedLimit } from '../../rules/weather/limit';
 
 interface Props {

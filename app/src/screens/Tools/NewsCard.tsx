@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLinks } from '../../hooks/useLinks';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 
 export function NewsCard({ item }: { item: NewsItem }): ReactElement {
   const format = useFormat();

@@ -14,7 +14,7 @@ import { TwoLines } from '../../components/TwoLines';
 import { useChangeTorqueEntries, useTorqueEntries } from '../../contexts/TorqueContext';
 import { useWording } from '../../i18n/LocaleProvider';
 import { chartRange } from '../../i18n/wrenchFacts';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import { space } from '../../theme/metrics';
 import type { Wrench } from '../../types/torque';
 

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Column, Row } from '../../components/Layout';
 import { StatusLabel } from '../../components/StatusLabel';
 import { Text } from '../../components/Text';
-import { dotted, siteOf } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
+import { siteOf } from '../../rules/turbineLabels';
 import { radius } from '../../theme/metrics';
 
 /** A longer name would push the weather off the screen at the size of a title. */

@@ -10,11 +10,11 @@ import { Text } from '../../components/Text';
 import { TONES, VERDICT_TONES } from '../../components/tones';
 import { TurbineDrawing } from '../../components/TurbineDrawing';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/turbineLabels';
+import { dotted } from '../../rules/dotted';
 import {
   currentVerdict,
-  type CurrentWeather,
   GROUND_WIND_HEIGHT_M,
+  type CurrentWeather,
 } from '../../rules/weather/current';
 import { isWithinLimit } from '../../rules/weather/verdict';
 import { space } from '../../theme/metrics';

@@ -10,7 +10,6 @@ import { Heading } from './Heading';
 import { SiteNotesCard } from './SiteNotesCard';
 import { TurbineJobs } from './TurbineJobs';
 import { Whereabouts } from './Whereabouts';
-import { WithTurbine } from './WithTurbine';
 import { BackHeader } from '../../components/BackHeader';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
@@ -25,6 +24,7 @@ import { useTurbine } from '../../hooks/useTurbines';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { ScreenProps } from '../../types/navigation';
 import { EmergencyPill } from '../Frame/EmergencyPill';
+import { WithTurbine } from '../shared/WithTurbine';
 
 export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): ReactElement {
   const { t } = useTranslation();

@@ -10,8 +10,8 @@ import { Column, Row } from '../../components/Layout';
 import { Section } from '../../components/Section';
 import { EMPTY_CHART_ROW } from '../../hooks/useWrenchForm';
 import { useWording } from '../../i18n/LocaleProvider';
+import { dotted } from '../../rules/dotted';
 import { MOST_CHART_ROWS, type RowProblem } from '../../rules/torque/chart';
-import { dotted } from '../../rules/turbineLabels';
 import type { TypedWrench } from '../../types/torque';
 
 interface Props {

@@ -1,15 +1,14 @@
 import type { Turbine } from '@turmlog/contract';
 
+import { boxParams, IS_IN_BOX } from './box';
 import { filterParams, PASSES_FILTERS } from './filters';
 import { NATURAL_ORDER, selectTurbines } from './turbines';
 import { absorbTouching, type Bubble } from '../../rules/map/bubbles';
-import { type Grid, gridFor, isVisible } from '../../rules/map/grid';
-import { type Box, toBounds, toBox, toPosition } from '../../rules/map/mercator';
+import { gridFor, isVisible, type Grid } from '../../rules/map/grid';
+import { toBounds, toBox, toPosition } from '../../rules/map/mercator';
 import type { SqlReader } from '../../types/database';
 import type { Filters } from '../../types/directory';
 import type { Bounds, ClusterMarker, MapMarker, TurbineMarker, Viewport } from '../../types/map';
-
-const IS_IN_BOX = 'x BETWEEN $minX AND $maxX AND y BETWEEN $minY AND $maxY';
 
 export async function findMarkers(
   db: SqlReader,
@@ -85,8 +84,4 @@ function toClusterMarker(bubble: Bubble): ClusterMarker {
     plannedCount,
     bounds: toBounds(bubble),
   };
-}
-
-function boxParams({ minX, minY, maxX, maxY }: Box): Record<string, number> {
-  return { $minX: minX, $minY: minY, $maxX: maxX, $maxY: maxY };
 }

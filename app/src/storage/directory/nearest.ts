@@ -1,5 +1,6 @@
 import type { Position, Turbine } from '@turmlog/contract';
 
+import { boxParams, IS_IN_BOX } from './box';
 import { filterParams, PASSES_FILTERS } from './filters';
 import { NATURAL_ORDER, selectTurbines } from './turbines';
 import { NO_FILTERS } from '../../rules/filters';
@@ -9,7 +10,7 @@ import type { SqlReader } from '../../types/database';
 import type { Filters } from '../../types/directory';
 
 /**
- * Orders turbines as their distance does, without the trigonometry that a phone's SQLite lacks.
+ * Orders turbines as their distance does, without trigonometry for each row.
  * A degree of longitude counts as much as it does halfway between the two latitudes.
  */
 export const NEARNESS = `(lat - $lat) * (lat - $lat)
@@ -42,19 +43,14 @@ export async function findNearestTurbines(
   position: Position,
   { radiusM, most, filters = NO_FILTERS }: Reach,
 ): Promise<Turbine[]> {
-  const { minX, minY, maxX, maxY } = toBox(boundsAround(position, radiusM));
-
   const turbines = await selectTurbines(
     db,
-    `WHERE x BETWEEN $minX AND $maxX AND y BETWEEN $minY AND $maxY AND ${PASSES_FILTERS}
+    `WHERE ${IS_IN_BOX} AND ${PASSES_FILTERS}
      ORDER BY ${NEARNESS}, ${NATURAL_ORDER} LIMIT $most`,
     {
       ...nearnessParams(position),
       ...filterParams(filters),
-      $minX: minX,
-      $minY: minY,
-      $maxX: maxX,
-      $maxY: maxY,
+      ...boxParams(toBox(boundsAround(position, radiusM))),
       $most: most,
     },
   );

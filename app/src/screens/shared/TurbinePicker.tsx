@@ -2,6 +2,7 @@ import type { Turbine } from '@turmlog/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SearchResults } from './SearchResults';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Divider } from '../../components/Layout';
 import { RowList } from '../../components/RowList';
@@ -10,18 +11,19 @@ import { Section } from '../../components/Section';
 import { TurbineRow } from '../../components/TurbineRow';
 import { useFavorites } from '../../hooks/useFavorites';
 import { useTurbineSearch } from '../../hooks/useTurbineSearch';
-import { Results } from '../Search/Results';
+import { NO_FILTERS } from '../../rules/filters';
 
 export function TurbinePicker({ onPick }: { onPick: (turbine: Turbine) => void }): ReactElement {
   const [text, setText] = useState('');
-  const search = useTurbineSearch(text);
+  // A filter that was forgotten on the map must not hide the turbine of an emergency.
+  const search = useTurbineSearch(text, NO_FILTERS);
   const isSearching = text.trim() !== '' && search.data?.term !== '';
 
   return (
     <>
       <SearchField value={text} onChange={setText} />
       {isSearching ? (
-        <Results search={search} onOpen={(turbine) => onPick(turbine)} />
+        <SearchResults search={search} onOpen={(turbine) => onPick(turbine)} />
       ) : (
         <Favorites onPick={onPick} />
       )}

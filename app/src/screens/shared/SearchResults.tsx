@@ -17,7 +17,7 @@ interface Props {
   onOpen: (turbine: Turbine, query: string) => void;
 }
 
-export function Results({ search, onOpen }: Props): ReactElement {
+export function SearchResults({ search, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
 
   return (

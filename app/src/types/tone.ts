@@ -1,0 +1,1 @@
+export type Tone = 'go' | 'caution' | 'stop' | 'unknown';
