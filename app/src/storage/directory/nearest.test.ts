@@ -52,6 +52,15 @@ test.each(['Lochtum WEA 7', 'WKA7', 'WEA-07/1150546'])(
   },
 );
 
+test('on site, the exact name comes before a longer one that is a little nearer', async () => {
+  const db = await aDirectoryOf([
+    aTurbine({ id: 'successor', name: 'WEA 07 neu', lat: 52.003, lon: 10 }),
+    aTurbine({ id: 'exact', name: 'WEA 07', lat: 52.004, lon: 10 }),
+  ]);
+
+  expect((await searchTurbines(db, 'WEA 07', NO_FILTERS, HERE)).turbines[0]?.id).toBe('exact');
+});
+
 test.each(['WEA 70', 'WEA 3 N149/5.7'])('on site, %s is not taken for "WEA 07"', async (name) => {
   const db = await aDirectoryOf([
     aTurbine({ id: 'far', name: 'WEA 07' }),

@@ -16,8 +16,10 @@ import type { Filters } from '../../types/directory';
 export const NEARNESS = `(lat - $lat) * (lat - $lat)
   + (lon - $lon) * (lon - $lon) * ($lonWeight + $lonWeightSlope * (lat - $lat))`;
 
-/** The NEARNESS of a turbine 10 km away. */
-export const ON_SITE_NEARNESS = (10_000 / METRES_PER_DEGREE) ** 2;
+/** NEARNESS grows with the square of the distance. */
+export function nearnessAt(metres: number): number {
+  return (metres / METRES_PER_DEGREE) ** 2;
+}
 
 export function nearnessParams({ lat, lon }: Position): Record<string, number> {
   const cos = Math.cos(toRadians(lat));

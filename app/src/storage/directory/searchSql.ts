@@ -1,7 +1,10 @@
-import { ON_SITE_NEARNESS } from './nearest';
+import { nearnessAt } from './nearest';
 import { FIELD_END } from './rows';
 import { spellingsOf, type SearchQuery, type SearchTerm } from '../../rules/search/query';
 import { compact, spaced } from '../../rules/search/words';
+
+const ON_SITE_M = 10_000;
+const NEXT_DOOR_M = 500;
 
 /** Hands a text to SQLite as a parameter, and returns the name to write in its place. */
 export type Bind = (text: string) => string;
@@ -39,11 +42,14 @@ export function rankSql({ words }: SearchQuery, bind: Bind, nearness: string | n
   if (nearness === null) return `${isExactName} DESC, ${lesserMatches}`;
 
   // On site, "WEA 7" also means the one that is registered as "Lochtum WKA 07 (1150546)".
-  const isOnSite = `${nearness} < ${ON_SITE_NEARNESS}`;
+  const isOnSite = `${nearness} < ${nearnessAt(ON_SITE_M)}`;
   const isCalledSo = `(${isExactName} OR (${isOnSite} AND ${isPhraseOfName(words, bind)}))`;
 
-  // Among turbines that are called so, nothing counts but the distance.
-  return `${isCalledSo} DESC, iif(${isCalledSo}, ${nearness}, 0), ${lesserMatches}, ${nearness}`;
+  // Among those the distance decides. A longer name counts as twice as far and no nearer than next door,
+  // so that "WEA 7" comes before its neighbour "WEA 7a".
+  const weighed = `iif(${isExactName}, ${nearness}, 4 * (${nearness}) + ${nearnessAt(NEXT_DOOR_M)})`;
+
+  return `${isCalledSo} DESC, iif(${isCalledSo}, ${weighed}, 0), ${lesserMatches}, ${nearness}`;
 }
 
 function isPhraseOfName([first = '', ...rest]: string[], bind: Bind): string {
