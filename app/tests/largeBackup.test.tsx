@@ -59,12 +59,21 @@ test('a first part alone does not count as a backup', async () => {
   expect(screen.getByText('None made on this phone yet')).toBeVisible();
 });
 
-test('a part whose share sheet was closed too soon can be shared again', async () => {
+test('a part whose share sheet was closed too soon can be made again', async () => {
   const { sharing } = await makeFirstPart();
 
-  await tap('Share part 1 again');
+  await tap('Make part 1 again');
 
   expect(sharing.shared[1]).toContain('1-of-2.zip');
+});
+
+test('the last part can be made again without the others', async () => {
+  const { sharing } = await makeFirstPart();
+  await tap(/^Make part 2 of 2/);
+
+  await tap('Make part 2 again');
+
+  expect(sharing.shared[2]).toContain('2-of-2.zip');
 });
 
 test('the parts bring all work to a new phone, in any order', async () => {
@@ -74,6 +83,7 @@ test('the parts bring all work to a new phone, in any order', async () => {
 
   const newPhone = await restoreOnNewPhone([lastSharedZip(oldPhone), first]);
 
+  expect(screen.getByRole('button', { name: 'Done' })).toBeVisible();
   expect(await workOn(newPhone)).toEqual(await workOn(oldPhone));
 });
 

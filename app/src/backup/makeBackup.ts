@@ -26,7 +26,7 @@ export async function makeBackup(
   tools: BackupTools,
   settings: Settings,
   running: Running,
-  before: MadeBackup | null = null,
+  before?: MadeBackup,
 ): Promise<MadeBackup> {
   const { files } = tools;
   const savedBefore = new Set(before?.savedJobIds);

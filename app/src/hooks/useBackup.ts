@@ -11,6 +11,7 @@ import { makeBackup } from '../backup/makeBackup';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
 import type { MadeBackup } from '../types/backup';
+import type { Running } from '../types/running';
 
 const LAST_BACKUP = 'lastBackupAt';
 
@@ -23,9 +24,10 @@ export function useLastBackupAt(): string | null | undefined {
   }).data;
 }
 
-interface BackupTask extends LongTask<void, MadeBackup> {
-  /** The part that was made last, while more are to come. `start` then makes the next. */
-  unfinished: MadeBackup | null;
+/** `start` takes the parts so far, and makes the one after them. */
+interface BackupTask extends LongTask<MadeBackup[], MadeBackup> {
+  /** Those of the latest backup. The phone keeps only the last one's file. */
+  madeParts: MadeBackup[];
 }
 
 export function useBackup(): BackupTask {
@@ -34,20 +36,21 @@ export function useBackup(): BackupTask {
   const settings = useSettings();
   const { shareZip } = useSharing();
 
-  const [unfinished, setUnfinished] = useState<MadeBackup | null>(null);
+  const [madeParts, setMadeParts] = useState<MadeBackup[]>([]);
   const noteTime = useSave({
     write: () => services.preferences.setItem(LAST_BACKUP, services.now().toISOString()),
     refreshes: queryKeys.lastBackup,
   });
 
-  const task: LongTask<void, MadeBackup> = useLongTask({
+  const task = useLongTask({
     mutationKey: ZIP_TASK,
-    run: (_input, running) => makeBackup(services, settings, running, unfinished),
+    run: (earlier: MadeBackup[], running: Running) =>
+      makeBackup(services, settings, running, earlier.at(-1)),
     onSuccess: (made) => {
-      const isComplete = made.part.number === made.part.total;
+      const { number, total } = made.part;
 
-      if (isComplete) noteTime.mutate();
-      setUnfinished(isComplete ? null : made);
+      if (number === total) noteTime.mutate();
+      setMadeParts((parts) => [...parts.slice(0, number - 1), made]);
       shareZip(made.uri);
     },
     onFailure: (error) =>
@@ -57,5 +60,5 @@ export function useBackup(): BackupTask {
       }),
   });
 
-  return { ...task, unfinished };
+  return { ...task, madeParts };
 }

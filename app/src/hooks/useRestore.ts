@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { queryKeys } from './queryKeys';
 import { useSaveSettings } from './useChangeSettings';
@@ -30,8 +30,8 @@ interface Offer {
 }
 
 type Step =
-  | { name: 'choose' }
-  | { name: 'done'; part: BackupPart }
+  | { name: 'choose' | 'done' }
+  | { name: 'partDone'; part: BackupPart }
   | { name: 'refused'; problem: BackupProblem | 'storage' }
   | ({ name: 'offer' } & Offer);
 
@@ -52,6 +52,7 @@ export function useRestore(): Restore {
   const saveSettings = useSaveSettings();
   const client = useQueryClient();
   const [step, setStep] = useState<Step>({ name: 'choose' });
+  const restoredParts = useRef(new Set<number>());
   const refuse = (error: Error) => setStep({ name: 'refused', problem: problemOf(error) });
 
   // The file is open for as long as it is on offer.
@@ -87,7 +88,11 @@ export function useRestore(): Restore {
     },
     onSuccess: (part) => {
       for (const queryKey of RESTORED_QUERIES) void client.invalidateQueries({ queryKey });
-      setStep({ name: 'done', part });
+
+      restoredParts.current.add(part.number);
+      setStep(
+        restoredParts.current.size < part.total ? { name: 'partDone', part } : { name: 'done' },
+      );
     },
     onFailure: refuse,
   });

@@ -3,7 +3,8 @@ const en = {
     title: 'Backup',
     make: 'Make a backup',
     makePart: 'Make part {{number}} of {{total}}',
-    sharePart: 'Share part {{number}} again',
+    remakePart: 'Make part {{number}} again',
+    part: 'Part {{number}} of {{total}}',
     incomplete: 'The backup is not complete yet',
     incompleteHint:
       'Your work needs {{total}} files. Wait until part {{number}} is saved, then make the next one. Stay on this screen until the last.',
@@ -69,7 +70,8 @@ const de: typeof en = {
     title: 'Sicherung',
     make: 'Sicherung erstellen',
     makePart: 'Teil {{number}} von {{total}} erstellen',
-    sharePart: 'Teil {{number}} erneut teilen',
+    remakePart: 'Teil {{number}} erneut erstellen',
+    part: 'Teil {{number}} von {{total}}',
     incomplete: 'Die Sicherung ist noch nicht vollständig',
     incompleteHint:
       'Deine Arbeit braucht {{total}} Dateien. Warte, bis Teil {{number}} abgelegt ist, und erstelle dann den nächsten. Bleib bis zum letzten in dieser Ansicht.',

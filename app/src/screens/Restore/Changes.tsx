@@ -10,15 +10,20 @@ import { Text } from '../../components/Text';
 import { useWording } from '../../i18n/LocaleProvider';
 import type { ChangeGroup } from '../../i18n/restoreChanges';
 import { dotted } from '../../rules/dotted';
+import type { BackupPart } from '../../types/backup';
 
 interface Props {
   createdAt: string;
+  part: BackupPart;
   changes: ChangeGroup[];
 }
 
-export function Changes({ createdAt, changes }: Props): ReactElement {
+export function Changes({ createdAt, part, changes }: Props): ReactElement {
   const { t, format } = useWording();
-  const origin = t('backup.madeOn', { time: format.dateAndTime(createdAt) });
+  const origin = dotted(
+    t('backup.madeOn', { time: format.dateAndTime(createdAt) }),
+    part.total > 1 ? t('backup.part', { ...part }) : null,
+  );
 
   if (changes.length === 0)
     return <EmptyState icon="check-circle-outline" title={t('backup.nothingNew')} hint={origin} />;

@@ -27,7 +27,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
         />
       );
     }
-    if (step.name === 'done' && step.part.total === 1)
+    if (step.name === 'done')
       return <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
     if (changes.length > 0)
       return <Button label={t('backup.confirm')} busy={isRestoring} onPress={confirm} />;
@@ -55,15 +55,17 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
           hint={t(`backup.problem.${step.problem}`)}
         />
       )}
-      {step.name === 'offer' && <Changes createdAt={step.backup.createdAt} changes={changes} />}
-      {step.name === 'done' && step.part.total > 1 && (
+      {step.name === 'offer' && (
+        <Changes createdAt={step.backup.createdAt} part={step.backup.part} changes={changes} />
+      )}
+      {step.name === 'partDone' && (
         <EmptyState
           icon="progress-check"
           title={t('backup.partRestored', { ...step.part })}
           hint={t('backup.partRestoredHint', { ...step.part })}
         />
       )}
-      {step.name === 'done' && step.part.total === 1 && (
+      {step.name === 'done' && (
         <EmptyState icon="check-circle-outline" title={t('backup.restored')} />
       )}
       <Dock>{mainAction()}</Dock>

@@ -7,41 +7,33 @@ import { Hint } from '../../components/Hint';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { TaskProgress } from '../../components/TaskProgress';
-import { TextButton } from '../../components/TextButton';
 import { useBackup, useLastBackupAt } from '../../hooks/useBackup';
-import { useSharing } from '../../hooks/useSharing';
 import { useWording } from '../../i18n/LocaleProvider';
 
 export function BackupSettings(): ReactElement {
   const { t, format } = useWording();
   const navigation = useNavigation();
   const lastBackupAt = useLastBackupAt();
-  const { start, cancel, progress, unfinished } = useBackup();
-  const { shareZip } = useSharing();
+  const { start, cancel, progress, madeParts } = useBackup();
+
+  const { number, total } = madeParts.at(-1)?.part ?? { number: 0, total: 0 };
+  const isUnfinished = number < total;
 
   return (
     <Section title={t('backup.title')}>
-      {unfinished && (
+      {isUnfinished && (
         <Notice
           tone="caution"
           title={t('backup.incomplete')}
-          detail={t('backup.incompleteHint', { ...unfinished.part })}
-        >
-          <TextButton
-            color="caution"
-            label={t('backup.sharePart', { ...unfinished.part })}
-            onPress={() => shareZip(unfinished.uri)}
-          />
-        </Notice>
+          detail={t('backup.incompleteHint', { number, total })}
+        />
       )}
       <ListCard>
         <ActionRow
           kind="acts"
           icon="tray-arrow-up"
           title={
-            unfinished
-              ? t('backup.makePart', { ...unfinished.part, number: unfinished.part.number + 1 })
-              : t('backup.make')
+            isUnfinished ? t('backup.makePart', { number: number + 1, total }) : t('backup.make')
           }
           detail={
             lastBackupAt
@@ -49,15 +41,25 @@ export function BackupSettings(): ReactElement {
               : t('backup.never')
           }
           busy={progress !== null}
-          onPress={start}
+          onPress={() => start(isUnfinished ? madeParts : [])}
         />
-        {progress ? (
+        {progress && (
           <TaskProgress
             progress={progress}
             label={t('backup.progress', { ...progress })}
             onCancel={cancel}
           />
-        ) : (
+        )}
+        {!progress && total > 1 && (
+          <ActionRow
+            kind="acts"
+            icon="refresh"
+            title={t('backup.remakePart', { number })}
+            onPress={() => start(madeParts.slice(0, -1))}
+          />
+        )}
+        {/* A restore between two parts would add to jobs that are already saved. */}
+        {!progress && !isUnfinished && (
           <ActionRow
             icon="tray-arrow-down"
             title={t('backup.restore')}
