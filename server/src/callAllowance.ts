@@ -22,12 +22,12 @@ export function createCallAllowance(
 
   return (request) => async (call) => {
     const usage = await count(request);
-    if (!usage.isAllowed && usage.isExceeded) throw new AllowanceSpentError(usage.ttlInSeconds);
 
     try {
+      if (!usage.isAllowed && usage.isExceeded) throw new AllowanceSpentError(usage.ttlInSeconds);
       return await call();
     } catch (error) {
-      // Or retries during an outage would lock the address out for the rest of the day.
+      // Only answers count, or retries during an outage would lock the address out for the rest of the day.
       await count(request, { refund: true });
       throw error;
     }
