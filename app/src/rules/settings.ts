@@ -16,13 +16,11 @@ const limit = z
 /** Each setting falls back to its default by itself, so one that is missing costs no other. */
 export const settingsSchema = z.object({
   windLimitMs: limit,
-  activityLimitsMs: z
-    .object({ roof: limit, hub: limit, rope: limit })
-    .catch({
-      roof: DEFAULT_LIMIT_M_PER_S,
-      hub: DEFAULT_LIMIT_M_PER_S,
-      rope: DEFAULT_LIMIT_M_PER_S,
-    }),
+  activityLimitsMs: z.object({ roof: limit, hub: limit, rope: limit }).catch({
+    roof: DEFAULT_LIMIT_M_PER_S,
+    hub: DEFAULT_LIMIT_M_PER_S,
+    rope: DEFAULT_LIMIT_M_PER_S,
+  }),
   units: z.enum(['metric', 'imperial']).catch('metric'),
   language: z.enum(['system', 'de', 'en']).catch('system'),
   company: z.string().catch(''),

@@ -4,11 +4,11 @@ const en = {
     title: 'Privacy',
     phone: {
       title: 'Your work stays on this phone',
-      text: 'Jobs, LMRAs, names, photos, notes and searches are stored only here. They leave in a PDF, export or backup that you share. There is no account, and Turmlog has no advertising and does not track how you use it.',
+      text: 'Jobs, LMRAs, names, photos, notes and searches are never sent to us. They leave only in a PDF, export or backup that you share, and in an iPhone’s own backup. There is no account, and Turmlog has no advertising and does not track how you use it.',
     },
     sees: {
       title: 'What our server sees',
-      text: 'With each request it sees your IP address. For weather, addresses and nearby places it sees which turbine is meant. The app also asks by itself for the weather of your favorites and open jobs. Your own position is never sent.',
+      text: 'With each request it sees your IP address. For weather, addresses and nearby places it sees which turbine is meant. The app also asks by itself for the weather of your favorites and open jobs. Your own position is never sent. Our weather and address providers learn only where the turbine stands.',
     },
     keeps: {
       title: 'What our server keeps',
@@ -35,11 +35,11 @@ const de: typeof en = {
     title: 'Datenschutz',
     phone: {
       title: 'Deine Arbeit bleibt auf diesem Handy',
-      text: 'Aufträge, LMRAs, Namen, Fotos, Notizen und Suchen sind nur hier gespeichert. Sie verlassen das Handy in einem PDF, einem Export oder einer Sicherung, die du teilst. Es gibt kein Konto, und Turmlog zeigt keine Werbung und wertet deine Nutzung nicht aus.',
+      text: 'Aufträge, LMRAs, Namen, Fotos, Notizen und Suchen werden nie an uns gesendet. Sie verlassen das Handy nur in einem PDF, einem Export oder einer Sicherung, die du teilst, und im Backup eines iPhones. Es gibt kein Konto, und Turmlog zeigt keine Werbung und wertet deine Nutzung nicht aus.',
     },
     sees: {
       title: 'Was unser Server sieht',
-      text: 'Bei jeder Anfrage sieht er deine IP-Adresse. Für Wetter, Adressen und Orte in der Nähe sieht er, um welche Anlage es geht. Das Wetter für deine Favoriten und offenen Aufträge fragt die App auch von selbst ab. Dein eigener Standort wird nie gesendet.',
+      text: 'Bei jeder Anfrage sieht er deine IP-Adresse. Für Wetter, Adressen und Orte in der Nähe sieht er, um welche Anlage es geht. Das Wetter für deine Favoriten und offenen Aufträge fragt die App auch von selbst ab. Dein eigener Standort wird nie gesendet. Unsere Wetter- und Adressdienste erfahren nur, wo die Anlage steht.',
     },
     keeps: {
       title: 'Was unser Server behält',

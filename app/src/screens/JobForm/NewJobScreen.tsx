@@ -80,7 +80,11 @@ export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): Reac
                       kind="acts"
                       icon="content-copy"
                       title={t('jobForm.likeLast')}
-                      detail={dotted(lastJob.title, lastJob.customer)}
+                      detail={dotted(
+                        lastJob.title,
+                        t(`taskTypes.${lastJob.taskType}`),
+                        lastJob.customer,
+                      )}
                       onPress={() => copyFrom(lastJob)}
                     />
                   )}
