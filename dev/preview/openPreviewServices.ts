@@ -12,7 +12,6 @@ import { switchedLocation } from './switchedLocation';
 import { readSwitch, switches, watchSwitch } from './switches';
 import { createApi } from '../../app/src/services/api';
 import { openDatabases } from '../../app/src/storage/openDatabases';
-import type { SqlDriver } from '../../app/src/types/database';
 import type { Services } from '../../app/src/types/services';
 import { PORTS } from '../ports';
 import { samplePublisher } from '../stand-ins/samplePublisher';
@@ -28,7 +27,7 @@ export async function openPreviewServices(): Promise<Services> {
   const files = await openBrowserFiles();
 
   return {
-    ...(await openDatabases(openBrowserSqlite)),
+    ...(await openDatabases(openDatabaseAsync)),
     ...switchedCamera(files),
     ...browserPrinting(serverUrl, files),
     files,
@@ -48,14 +47,6 @@ export async function openPreviewServices(): Promise<Services> {
     sha256: (bytes) => crypto.subtle.digest('SHA-256', bytes.slice()),
     newId: () => crypto.randomUUID(),
   };
-}
-
-async function openBrowserSqlite(name: string): Promise<SqlDriver> {
-  const driver = await openDatabaseAsync(name);
-  // A browser's file system is slow, so the whole directory is kept in memory.
-  await driver.execAsync('PRAGMA cache_size = -32000');
-
-  return driver;
 }
 
 function watchConnection(listener: (isOnline: boolean) => void): () => void {

@@ -5,6 +5,8 @@ import type { Database, SqlDriver } from '../types/database';
 /** Migrations are only ever appended: the file remembers how many of them it has had. */
 export async function openDatabase(driver: SqlDriver, migrations: string[]): Promise<Database> {
   await driver.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+  // Up to 32 MB. With the default of 2, a download reads the index of ids again for each page.
+  await driver.execAsync('PRAGMA cache_size = -32000');
 
   // A connection has one transaction, which would take in any other write made meanwhile.
   const writes = new Mutex();
