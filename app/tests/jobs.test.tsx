@@ -3,9 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { aJob } from './fixtures/job';
 import { anLmra } from './fixtures/lmra';
 import { aTurbine, PLANNED_VESTAS } from './fixtures/turbine';
-import { aNewPhone } from './phone/TestPhone';
-import { openTurbine, tap, type } from './phone/user';
+import { aNewPhone, aPhone } from './phone/TestPhone';
+import { openTurbine, settle, tap, type } from './phone/user';
 import { aPhoneWithJob, failWrites, goToJob, openJob, storeWork } from './phone/work';
+import { dayAfter } from '../src/rules/berlin';
 import { findJob } from '../src/storage/work/jobs';
 
 test('after a fresh install, Jobs is empty with a hint', async () => {
@@ -170,5 +171,36 @@ describe('deleting a job', () => {
     await tap('Delete job');
 
     expect(phone.files.kept).toHaveLength(1);
+  });
+});
+
+describe('with more jobs than the list reads at first', () => {
+  async function openSixtyJobs(): Promise<void> {
+    const phone = await aPhone();
+    for (let day = 0; day < 60; day++) {
+      await storeWork(phone, {
+        job: { id: `${day}`, title: `Day ${day}`, date: dayAfter('2026-01-01', day) },
+      });
+    }
+    await phone.openApp();
+    await tap('Jobs', 'tab');
+  }
+
+  test('the heading counts them all', async () => {
+    await openSixtyJobs();
+
+    expect(screen.getByText('Open · 60')).toBeVisible();
+  });
+
+  test('scrolling leads to the oldest', async () => {
+    await openSixtyJobs();
+
+    for (let y = 500; y <= 5500; y += 500) {
+      const [row] = screen.getAllByText(/^Day/);
+      if (row) await fireEvent.scroll(row, { nativeEvent: { contentOffset: { x: 0, y } } });
+      await settle();
+    }
+
+    expect(screen.getByText('Day 0')).toBeVisible();
   });
 });

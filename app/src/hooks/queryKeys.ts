@@ -46,7 +46,8 @@ export const queryKeys = {
   manufacturers: (status: StatusFilter): unknown[] => [...directory, 'manufacturers', status],
 
   jobs,
-  jobList: (turbineId: string | null): unknown[] => [...jobs, 'list', turbineId],
+  jobList: (most: number): unknown[] => [...jobs, 'list', most],
+  turbineJobs: (turbineId: string): unknown[] => [...jobs, 'ofTurbine', turbineId],
   lastJob: [...jobs, 'last'],
   openJobTurbines: [...jobs, 'openTurbines'],
   job: (id: string): unknown[] => [...jobs, 'job', id],

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Turbine } from '@turmlog/contract';
 import { useState } from 'react';
@@ -21,15 +20,12 @@ import {
 } from '../storage/work/jobs';
 import type { Job, JobDetails, JobSummary } from '../types/job';
 
-/** Without a turbine, those of all turbines. */
-export function useJobs(turbineId: string | null = null): UseQueryResult<JobSummary[]> {
+export function useTurbineJobs(turbineId: string): UseQueryResult<JobSummary[]> {
   const { workDb } = useServices();
 
   return useQuery({
-    queryKey: queryKeys.jobList(turbineId),
-    queryFn: () => listJobs(workDb, turbineId),
-    // Or each photo that is added would wait for a list that nobody sees.
-    subscribed: useIsFocused(),
+    queryKey: queryKeys.turbineJobs(turbineId),
+    queryFn: () => listJobs(workDb, { turbineId }),
   });
 }
 

@@ -48,3 +48,8 @@ export interface WholeJob {
   lmras: Lmra[];
   photos: Photo[];
 }
+
+export interface JobCount {
+  status: Job['status'];
+  count: number;
+}

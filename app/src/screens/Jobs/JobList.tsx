@@ -8,23 +8,26 @@ import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../i18n/LocaleProvider';
 import { dotted } from '../../rules/dotted';
 import { size, space } from '../../theme/metrics';
-import type { JobSummary } from '../../types/job';
+import type { JobCount, JobSummary } from '../../types/job';
 
 /** The last job can be scrolled clear of the floating button. */
 const ROOM_AT_END = size.control + space.xxl;
 
 interface Props {
+  /** As many as have been read so far. */
   jobs: JobSummary[];
+  counts: JobCount[];
+  onEndReached: () => void;
   onOpen: (jobId: string) => void;
 }
 
-export function JobList({ jobs, onOpen }: Props): ReactElement {
+export function JobList({ jobs, counts, onEndReached, onOpen }: Props): ReactElement {
   const { t, format } = useWording();
   const now = useNow();
 
-  const headingsAndJobs = (['open', 'done'] as const).flatMap((status) => {
+  const headingsAndJobs = counts.flatMap(({ status, count }) => {
     const group = jobs.filter((job) => job.status === status);
-    const heading = dotted(t(`jobs.status.${status}`), format.number(group.length));
+    const heading = dotted(t(`jobs.status.${status}`), format.number(count));
 
     return group.length === 0 ? [] : [heading, ...group];
   });
@@ -36,6 +39,7 @@ export function JobList({ jobs, onOpen }: Props): ReactElement {
       getItemType={(item) => typeof item}
       ItemSeparatorComponent={null}
       contentContainerStyle={{ paddingBottom: ROOM_AT_END }}
+      onEndReached={onEndReached}
       renderItem={({ item }) => (
         <Column paddingX="l" paddingY="icon">
           {typeof item === 'string' ? (

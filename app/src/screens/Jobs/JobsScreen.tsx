@@ -8,28 +8,33 @@ import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { useJobs } from '../../hooks/useJobs';
+import { useJobList } from '../../hooks/useJobList';
 import { space } from '../../theme/metrics';
 import type { TabScreenProps } from '../../types/navigation';
 import { TabHeader } from '../Frame/TabHeader';
 
 export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement {
   const { t } = useTranslation();
-  const jobs = useJobs();
+  const { list, readMore } = useJobList();
 
   return (
     <Screen>
       <TabHeader tab="Jobs" />
-      <Loaded query={jobs}>
-        {(data) =>
-          data.length === 0 ? (
+      <Loaded query={list}>
+        {({ jobs, counts }) =>
+          jobs.length === 0 ? (
             <EmptyState
               icon="clipboard-text-outline"
               title={t('jobs.empty')}
               hint={t('jobs.emptyHint')}
             />
           ) : (
-            <JobList jobs={data} onOpen={(jobId) => navigation.navigate('Job', { jobId })} />
+            <JobList
+              jobs={jobs}
+              counts={counts}
+              onEndReached={readMore}
+              onOpen={(jobId) => navigation.navigate('Job', { jobId })}
+            />
           )
         }
       </Loaded>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { JobCard } from '../../components/jobs/JobCard';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
-import { useJobs } from '../../hooks/useJobs';
+import { useTurbineJobs } from '../../hooks/useJobs';
 import { useNow } from '../../hooks/useNow';
 
 const SHOWN_AT_FIRST = 5;
@@ -14,7 +14,7 @@ export function TurbineJobs({ turbineId }: { turbineId: string }): ReactElement 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const { data: jobs = [] } = useJobs(turbineId);
+  const { data: jobs = [] } = useTurbineJobs(turbineId);
   const [showsAll, setShowsAll] = useState(false);
   if (jobs.length === 0) return null;
 

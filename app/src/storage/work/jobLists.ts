@@ -1,13 +1,17 @@
 import type { SqlReader } from '../../types/database';
-import type { JobSummary } from '../../types/job';
+import type { JobCount, JobSummary } from '../../types/job';
 import type { LmraOutcome } from '../../types/lmra';
 
 type SummaryRow = Omit<JobSummary, 'latestLmra'> & (LmraOutcome | Record<keyof LmraOutcome, null>);
 
+/** What the list reads before anyone scrolls. */
+export const JOBS_AT_FIRST = 50;
+const NO_LIMIT = -1;
+
 /** Open jobs before done ones, and the newest first. Without a turbine, those of all turbines. */
 export async function listJobs(
   db: SqlReader,
-  turbineId: string | null = null,
+  { turbineId = null, most = NO_LIMIT }: { turbineId?: string | null; most?: number } = {},
 ): Promise<JobSummary[]> {
   const rows = await db.getAllAsync<SummaryRow>(
     `SELECT id, title, taskType, date, status, turbineLabel, result, activity, submittedAt,
@@ -17,14 +21,22 @@ export async function listJobs(
      LEFT JOIN lmras ON lmras.jobId = jobs.id
        AND sequence = (SELECT max(sequence) FROM lmras WHERE jobId = jobs.id)
      WHERE $turbineId IS NULL OR turbineId = $turbineId
-     ORDER BY status = 'done', date DESC, createdAt DESC`,
-    { $turbineId: turbineId },
+     ORDER BY status DESC, date DESC, createdAt DESC, id LIMIT $most`,
+    { $turbineId: turbineId, $most: most },
   );
 
   return rows.map(({ result, activity, submittedAt, ...job }) => ({
     ...job,
     latestLmra: result === null ? null : { result, activity, submittedAt },
   }));
+}
+
+/** Open before done. A status that no job has is left out. */
+export function countJobs(db: SqlReader): Promise<JobCount[]> {
+  return db.getAllAsync<JobCount>(
+    'SELECT status, count(*) AS count FROM jobs GROUP BY status ORDER BY status DESC',
+    [],
+  );
 }
 
 /** The turbines that have an open job, first those whose job is nearest to the day. */

@@ -89,4 +89,6 @@ export const workMigrations: string[] = [
 
   `ALTER TABLE jobs ADD COLUMN changedAt TEXT NOT NULL DEFAULT '{}';
    ALTER TABLE photos ADD COLUMN changedAt TEXT NOT NULL DEFAULT '{}';`,
+
+  `CREATE INDEX jobsAsListed ON jobs (status, date, createdAt, turbineId);`,
 ];
