@@ -11,7 +11,7 @@ export default defineConfig({
   metadata: { sampleCount: 1_000 },
   fullyParallel: true,
   // Also on two cores, since the tests of a slow server mostly wait.
-  workers: 4,
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 60_000 },
   reporter: 'list',

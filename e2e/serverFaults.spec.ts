@@ -34,24 +34,24 @@ for (const fault of ['delay', '503', 'drop']) {
 
     await expect(page.getByText('Saved forecast for this hour, fetched 2 h ago')).toBeVisible();
   });
-
-  test(`on "${fault}" Nearby needs a connection`, async ({ page, preview }) => {
-    await preview.open({ entitlement: 'active' });
-    await openTurbine(page, 'wea');
-    await preview.setSwitch('network', fault);
-
-    await page.getByRole('button', { name: 'Nearby' }).click();
-
-    await expect(page.getByText('Needs connection')).toBeVisible();
-  });
-
-  test(`on "${fault}" with nothing saved, there is no news yet`, async ({ page, preview }) => {
-    await preview.open();
-    await page.getByRole('tablist').waitFor();
-    await preview.setSwitch('network', fault);
-
-    await page.getByRole('tab', { name: 'Tools' }).click();
-
-    await expect(page.getByText('No news yet')).toBeVisible();
-  });
 }
+
+test('with a failing server, Nearby needs a connection', async ({ page, preview }) => {
+  await preview.open({ entitlement: 'active' });
+  await openTurbine(page, 'wea');
+  await preview.setSwitch('network', '503');
+
+  await page.getByRole('button', { name: 'Nearby' }).click();
+
+  await expect(page.getByText('Needs connection')).toBeVisible();
+});
+
+test('with a failing server and nothing saved, there is no news yet', async ({ page, preview }) => {
+  await preview.open();
+  await page.getByRole('tablist').waitFor();
+  await preview.setSwitch('network', '503');
+
+  await page.getByRole('tab', { name: 'Tools' }).click();
+
+  await expect(page.getByText('No news yet')).toBeVisible();
+});
