@@ -12,8 +12,13 @@ const NOTICE_FILE = /^(licen[cs]e|notice)/i;
 
 const packageSchema = z.object({ license: z.string() });
 
-function describe(name: string) {
-  const file = findPackageJSON(name, import.meta.url);
+/** "a in b" is the copy of a that b brings, for where several versions are installed. */
+function describe(library: string) {
+  const [name = '', parent] = library.split(' in ');
+  const file = findPackageJSON(
+    name,
+    parent ? findPackageJSON(parent, import.meta.url) : import.meta.url,
+  );
   if (!file) throw new Error(`${name} is not installed. Take it out of indirect.json.`);
 
   const folder = path.dirname(file);
