@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/BackHeader';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../types/navigation';
-import { TurbinePicker } from '../shared/TurbinePicker';
+import { TurbinePicker } from '../common/TurbinePicker';
 
 export function EmergencyTurbineScreen({
   navigation,

@@ -11,7 +11,7 @@ import { useTurbine } from '../../hooks/useTurbines';
 import { useWeather } from '../../hooks/useWeather';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { ScreenProps } from '../../types/navigation';
-import { WithTurbine } from '../shared/WithTurbine';
+import { WithTurbine } from '../common/WithTurbine';
 
 export function ForecastScreen({ navigation, route }: ScreenProps<'Forecast'>): ReactElement {
   const { t } = useTranslation();

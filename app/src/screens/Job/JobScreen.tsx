@@ -14,8 +14,8 @@ import { IconButton } from '../../components/IconButton';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { useJob } from '../../hooks/useJobs';
 import type { ScreenProps } from '../../types/navigation';
+import { WithJob } from '../common/WithJob';
 import { EmergencyPill } from '../Frame/EmergencyPill';
-import { WithJob } from '../shared/WithJob';
 
 export function JobScreen({ navigation, route }: ScreenProps<'Job'>): ReactElement {
   const { t } = useTranslation();

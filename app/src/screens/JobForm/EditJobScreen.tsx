@@ -16,7 +16,7 @@ import { jobDetailsSchema } from '../../rules/jobDetails';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { Job, JobDetails } from '../../types/job';
 import type { ScreenProps } from '../../types/navigation';
-import { WithJob } from '../shared/WithJob';
+import { WithJob } from '../common/WithJob';
 
 export function EditJobScreen({ navigation, route }: ScreenProps<'EditJob'>): ReactElement {
   const { t } = useTranslation();

@@ -19,8 +19,8 @@ import { jobDetailsSchema } from '../../rules/jobDetails';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { Job, JobDetails } from '../../types/job';
 import type { ScreenProps } from '../../types/navigation';
-import { TurbinePicker } from '../shared/TurbinePicker';
-import { WithTurbine } from '../shared/WithTurbine';
+import { TurbinePicker } from '../common/TurbinePicker';
+import { WithTurbine } from '../common/WithTurbine';
 
 export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): ReactElement {
   const { t } = useTranslation();

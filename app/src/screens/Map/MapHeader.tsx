@@ -6,9 +6,9 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Column } from '../../components/Layout';
 import { useColors } from '../../theme/colors';
 import { size } from '../../theme/metrics';
+import { SharedFilterBar } from '../common/SharedFilterBar';
 import { EmergencyPill } from '../Frame/EmergencyPill';
 import { TabHeader } from '../Frame/TabHeader';
-import { SharedFilterBar } from '../shared/SharedFilterBar';
 
 /** Floats over the map, on a veil that keeps the title and the status bar readable. */
 export function MapHeader({ children }: PropsWithChildren): ReactElement {

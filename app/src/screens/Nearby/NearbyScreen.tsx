@@ -12,7 +12,7 @@ import { useTurbine } from '../../hooks/useTurbines';
 import { nameAndSite } from '../../rules/turbineLabels';
 import { space } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/navigation';
-import { WithTurbine } from '../shared/WithTurbine';
+import { WithTurbine } from '../common/WithTurbine';
 
 const CATEGORY_ICONS: Record<PlaceCategory, IconName> = {
   hotel: 'bed-outline',

@@ -8,9 +8,9 @@ import { useFilters } from '../../contexts/FiltersContext';
 import { useRecordVisit } from '../../hooks/useHistory';
 import { useTurbineSearch } from '../../hooks/useTurbineSearch';
 import type { TabScreenProps } from '../../types/navigation';
+import { SearchResults } from '../common/SearchResults';
+import { SharedFilterBar } from '../common/SharedFilterBar';
 import { TabHeader } from '../Frame/TabHeader';
-import { SearchResults } from '../shared/SearchResults';
-import { SharedFilterBar } from '../shared/SharedFilterBar';
 
 export function SearchScreen({ navigation }: TabScreenProps<'Search'>): ReactElement {
   const [text, setText] = useState('');

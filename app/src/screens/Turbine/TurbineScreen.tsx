@@ -23,8 +23,8 @@ import { useLinks } from '../../hooks/useLinks';
 import { useTurbine } from '../../hooks/useTurbines';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { ScreenProps } from '../../types/navigation';
+import { WithTurbine } from '../common/WithTurbine';
 import { EmergencyPill } from '../Frame/EmergencyPill';
-import { WithTurbine } from '../shared/WithTurbine';
 
 export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): ReactElement {
   const { t } = useTranslation();
