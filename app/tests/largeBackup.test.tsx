@@ -83,8 +83,17 @@ test('the parts bring all work to a new phone, in any order', async () => {
 
   const newPhone = await restoreOnNewPhone([lastSharedZip(oldPhone), first]);
 
-  expect(screen.getByRole('button', { name: 'Done' })).toBeVisible();
   expect(await workOn(newPhone)).toEqual(await workOn(oldPhone));
+});
+
+test('the restore is done once all parts are in', async () => {
+  const oldPhone = await makeFirstPart();
+  const first = lastSharedZip(oldPhone);
+  await tap(/^Make part 2 of 2/);
+
+  await restoreOnNewPhone([first, lastSharedZip(oldPhone)]);
+
+  expect(screen.getByRole('button', { name: 'Done' })).toBeVisible();
 });
 
 test('a restored part does not pass for the whole', async () => {
