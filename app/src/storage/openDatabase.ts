@@ -7,6 +7,8 @@ export async function openDatabase(driver: SqlDriver, migrations: string[]): Pro
   await driver.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
   // Up to 32 MB. With the default of 2, a download reads the index of ids again for each page.
   await driver.execAsync('PRAGMA cache_size = -32000');
+  // Or inserting a page of turbines writes its undo log to a file.
+  await driver.execAsync('PRAGMA temp_store = MEMORY');
 
   // A connection has one transaction, which would take in any other write made meanwhile.
   const writes = new Mutex();
