@@ -4,6 +4,7 @@ export * from './news.ts';
 export * from './noCalmerThan.ts';
 export * from './places.ts';
 export * from './position.ts';
+export * from './powerLaw.ts';
 export * from './turbines.ts';
 export * from './warnings.ts';
 export * from './weather.ts';

@@ -9,7 +9,10 @@ const wordingSchema = z.object({
 const warningSchema = z.object({
   id: z.string(),
   source: z.string().describe('Who issued it'),
+  advanceNotice: z.boolean().default(false).describe('It announces a warning, and is not yet one'),
   thunderstorm: z.boolean(),
+  minGustMs: z.number().nullable().default(null).describe('The least gust at 10 m that it warns of'),
+  icing: z.enum(['possible', 'likely']).nullable().default(null),
   onset: z.iso.datetime().nullable().describe('May lie ahead'),
   expires: z.iso.datetime().nullable(),
   de: wordingSchema,

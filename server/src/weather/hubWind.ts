@@ -1,9 +1,6 @@
-import type { Conditions } from '@turmlog/contract';
+import { GROUND_WIND_HEIGHT_M, powerLawFactor, type Conditions } from '@turmlog/contract';
 
 import type { Reading } from './forecast.ts';
-
-const GROUND_LEVEL_M = 10;
-const POWER_LAW_EXPONENT = 0.143;
 
 type Wind = Pick<Conditions, 'windMs' | 'gustMs' | 'windHubMs' | 'gustHubMs'>;
 
@@ -17,8 +14,8 @@ export function hubWind(reading: Reading, hubHeightM: number): Wind {
   const { wind10Ms: windMs, gust10Ms } = reading;
   if (windMs === null) return { windMs, gustMs: gust10Ms, windHubMs: null, gustHubMs: null };
 
-  const factor = (hubHeightM / GROUND_LEVEL_M) ** POWER_LAW_EXPONENT;
-  const ground = { heightM: GROUND_LEVEL_M, windMs };
+  const factor = powerLawFactor(hubHeightM);
+  const ground = { heightM: GROUND_WIND_HEIGHT_M, windMs };
   const windHubMs = Math.max(windMs * factor, modelWind(ground, upperLevels(reading), hubHeightM));
   if (gust10Ms === null) return { windMs, gustMs: null, windHubMs, gustHubMs: null };
 

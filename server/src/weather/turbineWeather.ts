@@ -1,4 +1,5 @@
 import {
+  ASSUMED_HUB_HEIGHT_M,
   noCalmerThan,
   type Conditions,
   type ForecastHour,
@@ -14,7 +15,6 @@ import { hasThunder } from './thunder.ts';
 import type { Fetched } from '../db/providerAnswers.ts';
 
 const FORECAST_DAYS = 14;
-const ASSUMED_HUB_HEIGHT_M = 100;
 const FLOATING_POINT_NOISE = 1e-9;
 
 export function turbineWeather(
