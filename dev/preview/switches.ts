@@ -1,8 +1,10 @@
 import { createStore } from 'zustand';
 
+import { SPELLS } from '../samples/spells';
+
 export const SWITCHES = {
   network: ['normal', 'delay', '503', 'drop'],
-  weather: ['changing', 'calm', 'rising', 'storm', 'frost', 'gaps'],
+  weather: SPELLS,
   entitlement: ['none', 'trial', 'active', 'expired'],
   store: ['works', 'fails', 'has a purchase', 'nothing on sale'],
   location: ['granted', 'denied', 'unavailable'],

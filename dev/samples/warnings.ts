@@ -1,60 +1,118 @@
 import type { Warning } from '@turmlog/contract';
 import { addHours } from 'date-fns/addHours';
 
+import type { Spell } from './spells.ts';
 import { startOfBerlinHour } from '../../server/src/weather/berlinHours.ts';
 import type { WeatherProvider } from '../../server/src/weather/forecast.ts';
 import { hasThunder } from '../../server/src/weather/thunder.ts';
 import type { WarningsProvider } from '../../server/src/weather/warnings.ts';
 
-const GALE_FROM_M_PER_S = 14;
+const GALE_MIN_GUST_MS = 18;
+const WARNING_HOURS = 3;
+const ADVANCE_NOTICE_HOURS = 12;
 
-type Wording = Pick<Warning, 'id' | 'thunderstorm' | 'de' | 'en'>;
+type Event = Omit<Warning, 'source' | 'onset' | 'expires'>;
 
-const GALE: Wording = {
+const NO_HAZARD = { advanceNotice: false, thunderstorm: false, minGustMs: null, icing: null };
+
+function wording(headline: string, description: string, instruction: string | null = null) {
+  return { headline, description, instruction };
+}
+
+const GALE: Event = {
+  ...NO_HAZARD,
   id: 'gale',
-  thunderstorm: false,
-  de: {
-    headline: 'WARNUNG vor STURMBÖEN',
-    description: 'Böen um 70 km/h aus West.',
-    instruction: 'Lose Teile sichern.',
-  },
-  en: {
-    headline: 'WARNING of GALE-FORCE GUSTS',
-    description: 'Westerly gusts of about 70 km/h.',
-    instruction: 'Secure loose parts.',
-  },
+  minGustMs: GALE_MIN_GUST_MS,
+  de: wording('WARNUNG vor STURMBÖEN', 'Böen um 70 km/h aus West.', 'Lose Teile sichern.'),
+  en: wording(
+    'WARNING of GALE-FORCE GUSTS',
+    'Westerly gusts of about 70 km/h.',
+    'Secure loose parts.',
+  ),
 };
 
-const THUNDER: Wording = {
+const HURRICANE: Event = {
+  ...NO_HAZARD,
+  id: 'hurricane',
+  minGustMs: 33,
+  de: wording('UNWETTERWARNUNG vor ORKANBÖEN', 'Böen um 130 km/h aus West.', 'Im Haus bleiben.'),
+  en: wording(
+    'SEVERE WARNING of HURRICANE-FORCE GUSTS',
+    'Westerly gusts of about 130 km/h.',
+    'Stay indoors.',
+  ),
+};
+
+const BLACK_ICE: Event = {
+  ...NO_HAZARD,
+  id: 'black-ice',
+  icing: 'likely',
+  de: wording('UNWETTERWARNUNG vor GLATTEIS', 'Regen gefriert am Boden.'),
+  en: wording('SEVERE WARNING of BLACK ICE', 'Rain freezes on the ground.'),
+};
+
+const SLIPPERY: Event = {
+  ...NO_HAZARD,
+  id: 'slippery',
+  icing: 'possible',
+  de: wording('WARNUNG vor GLÄTTE', 'Nasse Wege können überfrieren.'),
+  en: wording('WARNING of ICY SURFACES', 'Wet tracks may freeze over.'),
+};
+
+const THUNDER: Event = {
+  ...NO_HAZARD,
   id: 'thunder',
   thunderstorm: true,
-  de: {
-    headline: 'WARNUNG vor GEWITTER',
-    description: 'Von Westen ziehen Gewitter auf.',
-    instruction: null,
-  },
-  en: {
-    headline: 'WARNING of THUNDERSTORMS',
-    description: 'Thunderstorms are nearing from the west.',
-    instruction: null,
-  },
+  de: wording('WARNUNG vor GEWITTER', 'Von Westen ziehen Gewitter auf.'),
+  en: wording('WARNING of THUNDERSTORMS', 'Thunderstorms are nearing from the west.'),
 };
 
-/** Made-up warnings that fit the sample weather. */
-export function sampleWarnings(weather: WeatherProvider, now: () => Date): WarningsProvider {
+const THUNDER_NOTICE: Event = {
+  ...THUNDER,
+  id: 'thunder-notice',
+  advanceNotice: true,
+  de: wording('VORABINFORMATION SCHWERES GEWITTER', 'Örtlich sind schwere Gewitter möglich.'),
+  en: wording('ADVANCE NOTICE of SEVERE THUNDERSTORMS', 'Severe thunderstorms may form locally.'),
+};
+
+const SPELL_EVENTS: Partial<Record<Spell, Event>> = {
+  'gale-warning': GALE,
+  'hurricane-warning': HURRICANE,
+  'black-ice': BLACK_ICE,
+  slippery: SLIPPERY,
+  'thunder-warning': THUNDER,
+  'advance-notice': THUNDER_NOTICE,
+};
+
+/** Made-up warnings: that of the spell, and those that fit the sample weather. */
+export function sampleWarnings(
+  weather: WeatherProvider,
+  now: () => Date,
+  spell: Spell,
+): WarningsProvider {
+  function fromThisHour(event: Event): Warning {
+    const onset = new Date(startOfBerlinHour(now()));
+    const expires = addHours(onset, event.advanceNotice ? ADVANCE_NOTICE_HOURS : WARNING_HOURS);
+
+    return {
+      ...event,
+      source: weather.source.name,
+      onset: onset.toISOString(),
+      expires: expires.toISOString(),
+    };
+  }
+
   return {
     name: 'Sample warnings',
     async fetchWarnings(place) {
-      if (place.offshore) return 'notCovered';
+      if (place.offshore) return { status: 'notCovered', items: [] };
 
       const { current } = await weather.fetchForecast(place);
-      const wordings = [];
-      if (hasThunder(current.weatherCodes)) wordings.push(THUNDER);
-      if ((current.gust10Ms ?? 0) >= GALE_FROM_M_PER_S) wordings.push(GALE);
+      const events = SPELL_EVENTS[spell] ? [SPELL_EVENTS[spell]] : [];
+      if (hasThunder(current.weatherCodes)) events.push(THUNDER);
+      if ((current.gust10Ms ?? 0) >= GALE_MIN_GUST_MS) events.push(GALE);
 
-      const onset = new Date(startOfBerlinHour(now()));
-      const span = { onset: onset.toISOString(), expires: addHours(onset, 3).toISOString() };
-      return wordings.map((wording) => ({ ...wording, ...span, source: weather.source.name }));
+      return { status: 'checked', items: events.map(fromThisHour) };
     },
   };
 }

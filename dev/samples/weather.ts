@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { createNoise3D } from 'simplex-noise';
 
+import type { Spell } from './spells.ts';
 import { berlinHours } from '../../server/src/weather/berlinHours.ts';
 import {
   UNKNOWN_READING,
@@ -12,29 +13,45 @@ import {
 const PAST_DAYS = 2;
 const FORECAST_DAYS = 15;
 const YEAR_MS = 365.25 * millisecondsInDay;
-const WMO = { clear: 0, overcast: 3, fog: 45, rimeFog: 48, rain: 61, snow: 71, thunder: 95 };
+const WMO = {
+  clear: 0,
+  overcast: 3,
+  fog: 45,
+  rimeFog: 48,
+  rain: 61,
+  freezingRain: 66,
+  snow: 71,
+  thunder: 95,
+};
 
 /** A fixed seed: the same place and time always have the same weather. */
 const noise = createNoise3D(() => 0.37);
 
-export const SPELLS = ['changing', 'calm', 'rising', 'storm', 'frost', 'gaps'] as const;
-export type Spell = (typeof SPELLS)[number];
-
 const FINE = { tempC: 9, precipMm: 0, visibilityM: 18_000, weatherCodes: [WMO.clear] };
+
+const THUNDERSTORM = { precipMm: 3.2, weatherCodes: [WMO.thunder] };
+const FREEZING_RAIN = { tempC: -1, precipMm: 0.8, weatherCodes: [WMO.freezingRain] };
+
+const calm = (hours: number) => ({ ...FINE, ...winds(3.6 + 0.5 * Math.sin(hours / 3)) });
 
 /** What a chosen spell changes, by the hours from now. It lasts until half a day from now. */
 const SPELL_READINGS: Record<Spell, (hours: number) => Partial<Reading>> = {
   changing: () => ({}),
-  calm: (hours) => ({ ...FINE, ...winds(3.6 + 0.5 * Math.sin(hours / 3)) }),
+  calm,
   rising: (hours) => ({ ...FINE, ...winds(5.4 + 1.8 * Math.tanh((hours - 3) / 3)) }),
-  storm: (hours) => ({
-    ...FINE,
-    ...winds(12 + Math.sin(hours / 2)),
-    precipMm: 3.2,
-    weatherCodes: [WMO.thunder],
-  }),
+  storm: (hours) => ({ ...FINE, ...winds(12 + Math.sin(hours / 2)), ...THUNDERSTORM }),
   frost: () => ({ ...winds(2), tempC: -3, humidityPercent: 97, visibilityM: 400 }),
   gaps: () => UNKNOWN_READING,
+  'gale-warning': calm,
+  'hurricane-warning': calm,
+  'black-ice': calm,
+  slippery: calm,
+  'thunder-warning': calm,
+  'advance-notice': calm,
+  'thunder-ahead': (hours) => ({ ...calm(hours), ...(hours > 0 && hours <= 3 && THUNDERSTORM) }),
+  thaw: (hours) => ({ ...calm(hours), ...(hours > -28 && hours <= -24 && FREEZING_RAIN) }),
+  'no-gust': () => ({ ...FINE, ...winds(23), gust10Ms: null }),
+  'near-limit': () => ({ ...FINE, ...winds(4.8) }),
 };
 
 /** Made-up weather in spells of a day or two, which drift across the country. */

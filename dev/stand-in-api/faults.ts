@@ -15,7 +15,8 @@ type Fault = z.infer<typeof switchSchema>['fault'];
 export function addFaultSwitch(server: FastifyInstance): void {
   let fault: Fault = 'normal';
 
-  server.register(cors, { methods: ['GET', 'PUT'] });
+  // The app takes the server's time from the Date header, which a browser hides unless told otherwise.
+  server.register(cors, { methods: ['GET', 'PUT'], exposedHeaders: ['Date'] });
 
   server.put('/dev/fault/:fault', { schema: { hide: true, params: switchSchema } }, (request) => {
     ({ fault } = switchSchema.parse(request.params));

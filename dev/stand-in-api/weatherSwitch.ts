@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { turbineWeather } from '../../server/src/weather/turbineWeather.ts';
 import { toWarnings } from '../../server/src/weather/warnings.ts';
 import { sampleProviders } from '../samples/providers.ts';
-import { SPELLS, type Spell } from '../samples/weather.ts';
+import { SPELLS, type Spell } from '../samples/spells.ts';
 
 const switchSchema = z.object({ spell: z.enum(SPELLS) });
 

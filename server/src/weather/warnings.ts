@@ -1,4 +1,4 @@
-import type { Warning, Warnings } from '@turmlog/contract';
+import type { Warnings } from '@turmlog/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Site } from './forecast.ts';
@@ -7,12 +7,12 @@ import { createProviderCache, type CacheDependencies } from '../providers/provid
 
 export const WARNINGS_FRESH_MS = 5 * millisecondsInMinute;
 
-type Answer = Warning[] | 'notCovered';
+export type WarningsCheck = Omit<Warnings, 'checkedAt'>;
 
 export interface WarningsProvider {
   name: string;
   /** Rejects with a ProviderError. */
-  fetchWarnings: (site: Site) => Promise<Answer>;
+  fetchWarnings: (site: Site) => Promise<WarningsCheck>;
 }
 
 /** The weather must go out without the warnings too, so the check rejects only for a spent allowance. */
@@ -20,7 +20,7 @@ export function createWarningsCheck(
   dependencies: CacheDependencies,
   provider: WarningsProvider,
 ): (site: Site, charge: Charge) => Promise<Warnings> {
-  const cached = createProviderCache<Answer>(dependencies, {
+  const cached = createProviderCache<WarningsCheck>(dependencies, {
     provider: provider.name,
     freshMs: WARNINGS_FRESH_MS,
   });
@@ -41,12 +41,12 @@ export function createWarningsCheck(
   };
 }
 
-export function toWarnings(answer: Answer, fetchedAt: Date, now: Date): Warnings {
+export function toWarnings(answer: WarningsCheck, fetchedAt: Date, now: Date): Warnings {
   const checkedAt = fetchedAt.toISOString();
-  if (answer === 'notCovered') return { status: 'notCovered', checkedAt, items: [] };
+  if (answer.status === 'notCovered') return { status: 'notCovered', checkedAt, items: [] };
 
   const isFresh = now.getTime() - fetchedAt.getTime() <= WARNINGS_FRESH_MS;
-  const items = answer.filter(({ expires }) => expires === null || new Date(expires) > now);
+  const items = answer.items.filter(({ expires }) => expires === null || new Date(expires) > now);
 
-  return { status: isFresh ? 'checked' : 'unavailable', checkedAt, items };
+  return { status: isFresh ? answer.status : 'unavailable', checkedAt, items };
 }

@@ -1,0 +1,75 @@
+import type { Warning } from '@turmlog/contract';
+import { z } from 'zod';
+
+import { ICING_BY_CODE, MIN_GUST_MS_BY_CODE, THUNDERSTORM_CODES } from './dwdEvents.ts';
+import { ProviderError } from './ProviderError.ts';
+import type { WarningsCheck } from '../weather/warnings.ts';
+
+const UNKNOWN_EVENT = -1;
+
+// A malformed field counts as missing. An alert without times is in force, which is the safe side.
+const text = z.string().nullable().catch(null);
+const time = z.iso
+  .datetime({ offset: true })
+  .transform((withOffset) => new Date(withOffset).toISOString())
+  .nullable()
+  .catch(null);
+
+const alertSchema = z.object({
+  alert_id: text,
+  status: text,
+  response_type: text,
+  urgency: text,
+  onset: time,
+  expires: time,
+  event_code: z.int().catch(UNKNOWN_EVENT),
+  event_de: text,
+  event_en: text,
+  headline_de: text,
+  headline_en: text,
+  description_de: text,
+  description_en: text,
+  instruction_de: text,
+  instruction_en: text,
+});
+type Alert = z.infer<typeof alertSchema>;
+
+const answerSchema = z.object({ alerts: z.array(alertSchema.nullable().catch(null)) });
+
+/** An alert whose event cannot be read may be about anything, so the check does not count as done. */
+export function readAlerts(body: unknown): WarningsCheck {
+  const { data: answer } = answerSchema.safeParse(body);
+  if (!answer) throw new ProviderError('Bright Sky sent something that is not a list of warnings');
+
+  const alerts = answer.alerts.filter((alert) => alert !== null).filter(isRealWarning);
+  const hasUnreadable =
+    answer.alerts.includes(null) || alerts.some((alert) => alert.event_code === UNKNOWN_EVENT);
+
+  return { status: hasUnreadable ? 'unavailable' : 'checked', items: alerts.map(toWarning) };
+}
+
+function isRealWarning(alert: Alert): boolean {
+  return alert.status !== 'test' && alert.response_type !== 'allclear';
+}
+
+function toWarning(alert: Alert, index: number): Warning {
+  const names = [alert.event_de, alert.event_en, alert.headline_de, alert.headline_en].join();
+  const wording = (language: 'de' | 'en') => ({
+    headline: alert[`headline_${language}`] ?? alert[`event_${language}`],
+    description: alert[`description_${language}`],
+    instruction: alert[`instruction_${language}`],
+  });
+
+  return {
+    id: alert.alert_id ?? `unnamed-${index}`,
+    source: 'Deutscher Wetterdienst',
+    advanceNotice: alert.urgency === 'future',
+    thunderstorm: THUNDERSTORM_CODES.has(alert.event_code) || /gewitter|thunderstorm/i.test(names),
+    minGustMs: MIN_GUST_MS_BY_CODE.get(alert.event_code) ?? null,
+    icing: ICING_BY_CODE.get(alert.event_code) ?? null,
+    onset: alert.onset,
+    expires: alert.expires,
+    de: wording('de'),
+    en: wording('en'),
+  };
+}
