@@ -54,16 +54,15 @@ test('a draft that is left and opened again has its latest answers', async () =>
 });
 
 describe.each([
-  ['30 untouched minutes', () => waitMinutes(31), /lay untouched for 30 minutes/],
-  ['a change of activity', () => tap('Hub', 'radio'), /The activity has changed/],
-])('after %s', (_what, happen, notice) => {
-  test('the answers are cleared, with a notice', async () => {
+  ['30 untouched minutes', () => waitMinutes(31)],
+  ['a change of activity', () => tap('Hub', 'radio')],
+])('after %s', (_what, happen) => {
+  test('the answers are cleared', async () => {
     await nineAnswersAndHalfANote();
 
     await happen();
 
     expect(screen.getByText('0 of 16 answered')).toBeVisible();
-    expect(screen.getByText(notice)).toBeVisible();
   });
 
   test('the reading and the confirmation are cleared', async () => {
@@ -94,6 +93,14 @@ describe.each([
 
     expect(screen.getByText('1 of 16 answered')).toBeVisible();
   });
+});
+
+test('a lapsed draft says why its answers are gone', async () => {
+  await nineAnswersAndHalfANote();
+
+  await waitMinutes(31);
+
+  expect(screen.getByText(/lay untouched for 30 minutes/)).toBeVisible();
 });
 
 test('a draft lapses while the app is closed', async () => {

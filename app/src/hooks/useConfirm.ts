@@ -6,7 +6,7 @@ interface Question {
   title: string;
   /** Without one, it says that this cannot be undone. */
   message?: string;
-  action: 'delete' | 'discard';
+  action: 'delete' | 'discard' | 'clearAndChange';
 }
 
 /** Asks before something is destroyed. */

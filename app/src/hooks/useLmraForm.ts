@@ -1,23 +1,26 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormSetValue } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import { useAskBeforeLeaving } from './useAskBeforeLeaving';
+import { useConfirm } from './useConfirm';
 import { useNow } from './useNow';
 import { useServices } from '../contexts/ServicesContext';
 import { hasChecks, hasLapsed, withoutChecks } from '../rules/lmra/draft';
 import { saveLmraDraft } from '../storage/work/lmraDrafts';
-import type { LmraDraft, LmraForm } from '../types/lmra';
+import type { Activity, LmraDraft, LmraForm } from '../types/lmra';
 
 export type SetField = UseFormSetValue<LmraForm>;
-
-type ClearedBecause = 'lapsed' | 'activity';
 
 export interface LmraEditor {
   draft: LmraDraft;
   set: SetField;
-  clearedBecause: ClearedBecause | null;
+  /** Checks hold for one activity only, so this asks before it clears any. */
+  chooseActivity: (activity: Activity) => void;
+  /** The draft lay untouched for too long, and has lost its checks. */
+  wasCleared: boolean;
   dismissCleared: () => void;
   hasFailed: boolean;
   retry: () => void;
@@ -25,13 +28,16 @@ export interface LmraEditor {
 
 /** The fields of a job's draft. Every change is saved, and a lapsed draft shows without its checks. */
 export function useLmraForm(jobId: string, saved: LmraDraft): LmraEditor {
+  const { t } = useTranslation();
   const { workDb, now } = useServices();
+  const confirm = useConfirm();
   const { control, getValues, reset, setValue } = useForm({ defaultValues: saved.form });
   const form = useWatch({ control, compute: (values: LmraForm) => values });
   const [touchedAt, setTouchedAt] = useState(saved.touchedAt);
-  const [clearedBecause, setClearedBecause] = useState<ClearedBecause | null>(null);
+  const [wasCleared, setWasCleared] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   const showsLapsed = hasLapsed(touchedAt, useNow()) && hasChecks(form);
+  const shownForm = showsLapsed ? withoutChecks(form) : form;
 
   const save = useMutation({
     mutationFn: (draft: LmraDraft) => saveLmraDraft(workDb, jobId, draft),
@@ -39,16 +45,12 @@ export function useLmraForm(jobId: string, saved: LmraDraft): LmraEditor {
   });
   useAskBeforeLeaving(hasFailed);
 
-  function clearChecks(because: ClearedBecause): void {
-    if (!hasChecks(getValues())) return;
-
-    reset(withoutChecks(getValues()));
-    setClearedBecause(because);
-  }
-
   function touch(change?: () => void): void {
     // Otherwise one touch would make old answers count for another 30 minutes.
-    if (hasLapsed(touchedAt, now())) clearChecks('lapsed');
+    if (hasLapsed(touchedAt, now()) && hasChecks(getValues())) {
+      reset(withoutChecks(getValues()));
+      setWasCleared(true);
+    }
     change?.();
 
     const draft = { form: getValues(), touchedAt: now().toISOString() };
@@ -58,17 +60,32 @@ export function useLmraForm(jobId: string, saved: LmraDraft): LmraEditor {
 
   const set = useLatestCallback<SetField>((name, value) =>
     touch(() => {
-      if (name === 'activity' && value !== getValues('activity')) clearChecks('activity');
       if (name === 'reading.gust') setValue('reading.typedAt', now().toISOString());
       setValue(name, value);
     }),
   );
 
+  function chooseActivity(activity: Activity): void {
+    if (activity === form.activity) return;
+
+    const change = () => touch(() => reset({ ...withoutChecks(getValues()), activity }));
+    if (hasChecks(shownForm)) {
+      const title = t('lmraForm.changeActivityTitle', { activity: t(`activities.${activity}`) });
+      confirm(
+        { title, message: t('lmraForm.changeActivityMessage'), action: 'clearAndChange' },
+        change,
+      );
+    } else {
+      change();
+    }
+  }
+
   return {
-    draft: { form: showsLapsed ? withoutChecks(form) : form, touchedAt },
+    draft: { form: shownForm, touchedAt },
     set,
-    clearedBecause: showsLapsed ? 'lapsed' : clearedBecause,
-    dismissCleared: () => touch(() => setClearedBecause(null)),
+    chooseActivity,
+    wasCleared: showsLapsed || wasCleared,
+    dismissCleared: () => touch(() => setWasCleared(false)),
     hasFailed,
     retry: () => touch(),
   };

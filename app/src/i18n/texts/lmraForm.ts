@@ -39,10 +39,10 @@ const en = {
       questions_other: 'Answer questions {{numbers}}',
       confirmation: 'Confirm at the end of the form',
     },
-    cleared: {
-      lapsed: 'This LMRA lay untouched for 30 minutes',
-      activity: 'The activity has changed',
-    },
+    changeActivityTitle: 'Change the activity to “{{activity}}”?',
+    changeActivityMessage:
+      'Answers, wind figures and the confirmation will be cleared. Names and notes stay.',
+    lapsed: 'This LMRA lay untouched for 30 minutes',
     clearedHint: 'Answers, wind figures and the confirmation were cleared. Names and notes stay.',
     changedTitle: 'Nothing was locked',
     changedMessage: 'The result has just changed. Look at it, and submit again.',
@@ -93,10 +93,10 @@ const de: typeof en = {
       questions_other: 'Beantworte die Fragen {{numbers}}',
       confirmation: 'Bestätige am Ende des Formulars',
     },
-    cleared: {
-      lapsed: 'Diese LMRA lag 30 Minuten unberührt',
-      activity: 'Die Tätigkeit hat sich geändert',
-    },
+    changeActivityTitle: 'Zur Tätigkeit „{{activity}}“ wechseln?',
+    changeActivityMessage:
+      'Antworten, Windwerte und die Bestätigung werden geleert. Namen und Notizen bleiben.',
+    lapsed: 'Diese LMRA lag 30 Minuten unberührt',
     clearedHint:
       'Antworten, Windwerte und die Bestätigung wurden geleert. Namen und Notizen bleiben.',
     changedTitle: 'Nichts wurde abgeschlossen',

@@ -56,7 +56,7 @@ export function Form({ job, saved, onSubmitted }: Props): ReactElement {
             options={ACTIVITIES}
             nameOf={(activity) => t(`activities.${activity}`)}
             value={form.activity}
-            onChange={(activity) => set('activity', activity)}
+            onChange={editor.chooseActivity}
           />
         </Section>
         <CrewFields names={form.crew} onChange={(names) => set('crew', names)} />

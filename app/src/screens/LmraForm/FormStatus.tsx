@@ -40,10 +40,10 @@ export function FormStatus({ editor }: { editor: LmraEditor }): ReactElement {
           </Text>
         )}
       </Row>
-      {editor.clearedBecause && (
+      {editor.wasCleared && (
         <Notice
           tone="caution"
-          title={t(`lmraForm.cleared.${editor.clearedBecause}`)}
+          title={t('lmraForm.lapsed')}
           detail={t('lmraForm.clearedHint')}
           action={{ label: t('common.close'), onPress: editor.dismissCleared }}
         />
