@@ -1,6 +1,7 @@
 import { test as base } from '@playwright/test';
 import type { FastifyInstance } from 'fastify';
 
+import { avoidDoubleTaps } from './user.ts';
 import { buildDevServer } from '../dev/server/buildDevServer.ts';
 
 const { PREVIEW_URL = '', PREVIEW_DATABASE_URL = '' } = process.env;
@@ -17,6 +18,7 @@ export const test = base.extend<{ server: FastifyInstance; preview: Preview }>({
 
   preview: async ({ page, server }, provide) => {
     const { port } = new URL(await server.listen({ host: '127.0.0.1', port: 0 }));
+    await avoidDoubleTaps(page);
 
     await provide({
       async open(switches) {

@@ -1,5 +1,57 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { DOUBLE_TAP_MILLIS, DOUBLE_TAP_RADIUS_DP } from '../app/src/rules/doubleTap.ts';
+
+/**
+ * Playwright clicks so fast that the app would take two clicks on one spot for a double tap.
+ * So each click of the mouse covers its spot for that long, and Playwright waits for a covered target.
+ */
+export async function avoidDoubleTaps(page: Page): Promise<void> {
+  await page.addInitScript(
+    ({ millis, radius }) => {
+      function coverSpot({ pointerType, clientX, clientY }: PointerEvent): void {
+        if (pointerType !== 'mouse') return;
+
+        const cover = document.body.appendChild(document.createElement('div'));
+        cover.style.cssText = `position: fixed; left: ${clientX - radius}px; top: ${clientY - radius}px; padding: ${radius}px`;
+        setTimeout(() => cover.remove(), millis);
+      }
+
+      document.addEventListener('click', coverSpot, { capture: true });
+    },
+    { millis: DOUBLE_TAP_MILLIS, radius: DOUBLE_TAP_RADIUS_DP },
+  );
+}
+
+/** A finger taps the element's left half twice. The second tap hits what is there once `shown` is. */
+export async function doubleTap(element: Locator, shown: Locator): Promise<void> {
+  await element.click({ trial: true });
+  const devTools = await element.page().context().newCDPSession(element.page());
+  const spot = await element.evaluate((found) => {
+    const { x, y, width, height } = found.getBoundingClientRect();
+    return { x: x + width / 4, y: y + height / 2 };
+  });
+  const startSeconds = Date.now() / 1000;
+
+  // Each touch carries its own time, so that a slow machine cannot pull the two apart.
+  async function tapAt(timestamp: number): Promise<void> {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [spot],
+      timestamp,
+    });
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp,
+    });
+  }
+
+  await tapAt(startSeconds);
+  await shown.waitFor();
+  await tapAt(startSeconds + 0.2);
+}
+
 /** Searches, and opens the first result. */
 export async function openTurbine(page: Page, query: string): Promise<void> {
   await page.getByRole('tab', { name: 'Search' }).click();

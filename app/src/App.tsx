@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { TapFilterProvider } from './components/TapFilter';
 import { FiltersProvider } from './contexts/FiltersContext';
 import { QueryProvider } from './contexts/QueryProvider';
 import { ServicesContext } from './contexts/ServicesContext';
@@ -36,7 +37,9 @@ export function App({ services }: { services: Services }): ReactElement {
                   <TorqueProvider>
                     <ToastProvider>
                       <KeyboardProvider>
-                        <Screens />
+                        <TapFilterProvider>
+                          <Screens />
+                        </TapFilterProvider>
                       </KeyboardProvider>
                     </ToastProvider>
                   </TorqueProvider>

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { aTurbine } from './fixtures/turbine';
 import { southOfTurbine, type TestLocation } from './phone/TestLocation';
 import { openApp } from './phone/TestPhone';
-import { openTurbine, tap } from './phone/user';
+import { openTurbine, tap, tapQuickly } from './phone/user';
 
 const FARM = [
   aTurbine(),
@@ -67,10 +67,10 @@ test('Details opens the picked turbine', async () => {
   expect(screen.getByText('east')).toBeVisible();
 });
 
-test('zooming changes the scale bar', async () => {
+test('every quick tap on the zoom changes the scale bar', async () => {
   await openPlan();
 
-  await tap('Zoom out');
+  await tapQuickly('Zoom out');
   await tap('Zoom out');
 
   expect(screen.getByLabelText('Scale bar: 500 m')).toBeVisible();

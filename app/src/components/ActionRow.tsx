@@ -43,7 +43,7 @@ export function ActionRow({
       aria-busy={busy}
       disabled={busy}
       style={{ minHeight: size.control }}
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       <Row gap="m" paddingX="l" paddingY="m">
         {icon && <Icon name={icon} color={deletes ? 'stop' : 'textMuted'} />}

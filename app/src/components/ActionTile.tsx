@@ -30,7 +30,7 @@ export function ActionTile({ icon, label, onPress }: Props): ReactElement {
         alignItems: 'center',
         gap: space.xs,
       }}
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       <Icon name={icon} color="primary" size="header" />
       <Text variant="small" weight="semibold">

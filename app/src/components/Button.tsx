@@ -31,6 +31,7 @@ interface Props {
   busy?: boolean;
   /** Shares its row with other buttons. */
   grow?: boolean;
+  repeatable?: boolean;
   onPress: () => void;
 }
 
@@ -41,6 +42,7 @@ export function Button({
   disabled = false,
   busy = false,
   grow,
+  repeatable,
   onPress,
 }: Props): ReactElement {
   const { color, ...ground }: Look = disabled ? DISABLED : LOOKS[look];
@@ -53,7 +55,8 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       style={[{ minHeight: size.control }, grow && { flexGrow: 1 }]}
-      onPress={() => onPress()}
+      repeatable={repeatable}
+      onPress={onPress}
     >
       <Row gap="s" justify="center" paddingX="l" paddingY="s">
         {busy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}

@@ -21,6 +21,7 @@ interface Props<Value extends string> extends ChoiceProps<Value> {
   perRow?: keyof typeof LAYOUTS;
   /** The option that shows in red once it is chosen. */
   stopsAt?: Value;
+  repeatable?: boolean;
 }
 
 /** Large buttons, for a choice that is made  with gloves on. */
@@ -31,6 +32,7 @@ export function Choices<Value extends string>({
   value,
   perRow = 3,
   stopsAt,
+  repeatable,
   onChange,
 }: Props<Value>): ReactElement {
   const { share, minHeight, hasIcon } = LAYOUTS[perRow];
@@ -51,6 +53,7 @@ export function Choices<Value extends string>({
             aria-checked={option === value}
             corners="control"
             style={{ flexGrow: 1, flexBasis, maxWidth: '100%', minHeight }}
+            repeatable={repeatable}
             onPress={() => onChange(option)}
           >
             <Row justify="center" gap="xs" padding="icon">

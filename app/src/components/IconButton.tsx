@@ -14,6 +14,7 @@ interface Props {
   background?: ColorName;
   disabled?: boolean;
   busy?: boolean;
+  repeatable?: boolean;
   onPress: () => void;
 }
 
@@ -24,6 +25,7 @@ export function IconButton({
   background,
   disabled = false,
   busy = false,
+  repeatable,
   onPress,
 }: Props): ReactElement {
   return (
@@ -34,7 +36,8 @@ export function IconButton({
       background={background}
       corners="control"
       style={[{ alignItems: 'center' }, disabled && { opacity: DISABLED_OPACITY }]}
-      onPress={() => onPress()}
+      repeatable={repeatable}
+      onPress={onPress}
     >
       {busy ? <Spinner color={color} /> : <Icon name={icon} color={color} size="header" />}
     </Touchable>

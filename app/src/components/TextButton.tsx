@@ -15,7 +15,7 @@ interface Props {
 
 export function TextButton({ label, icon, color = 'primary', onPress }: Props): ReactElement {
   return (
-    <Touchable aria-label={label} style={{ maxWidth: '100%' }} onPress={() => onPress()}>
+    <Touchable aria-label={label} style={{ maxWidth: '100%' }} onPress={onPress}>
       <Row gap="icon" justify="center">
         {icon && <Icon name={icon} color={color} />}
         <Text variant="caption" weight="semibold" color={color}>

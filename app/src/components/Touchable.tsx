@@ -1,21 +1,47 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type ViewProps,
+} from 'react-native';
 
+import { useAcceptTap } from './TapFilter';
 import { type ColorName, useColors } from '../theme/colors';
 import { radius, size } from '../theme/metrics';
 
 const PRESSED_OPACITY = 0.65;
 
-interface Props extends Omit<PressableProps, 'style'> {
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   background?: ColorName;
   border?: ColorName;
   corners?: keyof typeof radius;
   style?: ViewProps['style'];
+  /** Quick taps in a row all count, as long as they hit a target with the same `aria-label`. */
+  repeatable?: boolean;
+  onPress: () => void;
 }
 
-/** Whatever can be tapped: large enough for a glove, and visibly pressed. */
-export function Touchable({ background, border, corners, style, ...props }: Props): ReactElement {
+/** Whatever can be tapped is large enough for a glove, shows a press, and takes a double tap as one. */
+export function Touchable({
+  background,
+  border,
+  corners,
+  style,
+  repeatable,
+  onPress,
+  ...props
+}: Props): ReactElement {
   const colors = useColors();
+  const acceptTap = useAcceptTap();
+
+  function press({ nativeEvent, timeStamp }: GestureResponderEvent): void {
+    // The touch's own time stays right while the app is busy. A click has only the event's time.
+    const atMillis = nativeEvent.timestamp || timeStamp;
+    const repeatKey = repeatable ? props['aria-label'] : undefined;
+
+    if (acceptTap({ x: nativeEvent.pageX, y: nativeEvent.pageY, atMillis, repeatKey })) onPress();
+  }
 
   return (
     <Pressable
@@ -28,6 +54,7 @@ export function Touchable({ background, border, corners, style, ...props }: Prop
         style,
         pressed && { opacity: PRESSED_OPACITY },
       ]}
+      onPress={press}
       {...props}
     />
   );

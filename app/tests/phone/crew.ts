@@ -2,6 +2,8 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { settle, tap, type } from './user';
 
+const QUESTION_HEIGHT = 180;
+
 export async function startLmra(activity = 'Tower and nacelle'): Promise<void> {
   await tap(/^(Start|New) LMRA/);
   await tap(activity, 'radio');
@@ -12,6 +14,7 @@ export async function startLmra(activity = 'Tower and nacelle'): Promise<void> {
 export async function answerQuestion(number: number, name: 'Yes' | 'No'): Promise<void> {
   await fireEvent.press(
     within(screen.getByLabelText(`Question ${number}`)).getByRole('radio', { name }),
+    { nativeEvent: { pageY: number * QUESTION_HEIGHT } },
   );
 }
 

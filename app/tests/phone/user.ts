@@ -21,18 +21,24 @@ export async function tap(name: string | RegExp, role: Role = 'button'): Promise
   await settle();
 }
 
-export async function tapFirst(name: string): Promise<void> {
-  const [first] = screen.getAllByRole('button', { name });
+export async function tapFirst(name: string, role: Role = 'button'): Promise<void> {
+  const [first] = screen.getAllByRole(role, { name });
   if (first) await fireEvent.press(first);
   await settle();
 }
 
-/** So quickly that nothing settles in between. */
+/** The next tap hits the same spot a quarter of a second later, as in a double tap. */
+export async function tapQuickly(name: string | RegExp, role: Role = 'button'): Promise<void> {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  for (let round = 0; round < 10; round++) await act(() => jest.advanceTimersByTimeAsync(25));
+}
+
+/** Two taps hit opposite ends of a button, so quickly that nothing settles in between. */
 export async function tapTwice(name: string): Promise<void> {
   const button = screen.getByRole('button', { name });
 
-  await fireEvent.press(button);
-  await fireEvent.press(button);
+  await fireEvent.press(button, { nativeEvent: { pageX: 50 } });
+  await fireEvent.press(button, { nativeEvent: { pageX: 300 } });
   await settle();
 }
 

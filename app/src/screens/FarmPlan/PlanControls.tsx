@@ -55,8 +55,8 @@ export function PlanControls({ metresPerPt, onZoom, onCentre }: Props): ReactEle
         </Column>
       </Column>
       <Card style={styles.buttons}>
-        <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
-        <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
+        <IconButton icon="minus" label={t('map.zoomOut')} repeatable onPress={() => onZoom(-1)} />
+        <IconButton icon="plus" label={t('map.zoomIn')} repeatable onPress={() => onZoom(1)} />
         <IconButton
           icon="crosshairs-gps"
           color="primary"

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
+import { Touchable } from '../../components/Touchable';
 import { dotted } from '../../rules/dotted';
 import type { LabelBox, Spot } from '../../rules/plan/spots';
 import { size } from '../../theme/metrics';
@@ -28,7 +29,7 @@ export function SpotButtons({ spots, onPress }: Props): ReactElement {
       {spots.map(
         (spot) =>
           spot.label && (
-            <Pressable
+            <Touchable
               key={spot.turbine.id}
               aria-hidden
               style={placed(spot, spot.label.box)}
@@ -37,9 +38,8 @@ export function SpotButtons({ spots, onPress }: Props): ReactElement {
           ),
       )}
       {spots.map((spot) => (
-        <Pressable
+        <Touchable
           key={spot.turbine.id}
-          role="button"
           aria-label={nameOf(spot)}
           style={placed(spot, targetOf(spot, spots))}
           onPress={() => onPress(spot)}
@@ -60,5 +60,11 @@ function targetOf(spot: Spot, spots: Spot[]): LabelBox {
 }
 
 function placed(spot: Spot, { x, y, width, height }: LabelBox): ViewStyle {
-  return { position: 'absolute', left: spot.x + x, top: spot.y + y, width, height };
+  return {
+    position: 'absolute',
+    left: spot.x + x,
+    top: spot.y + y,
+    minWidth: width,
+    minHeight: height,
+  };
 }

@@ -26,6 +26,7 @@ export function DayPager({ date, today, dates, onChange }: Props): ReactElement 
         icon="chevron-left"
         color="onPanel"
         label={t('common.previousDay')}
+        repeatable
         disabled={!dates.includes(previous)}
         onPress={() => onChange(previous)}
       />
@@ -36,6 +37,7 @@ export function DayPager({ date, today, dates, onChange }: Props): ReactElement 
         icon="chevron-right"
         color="onPanel"
         label={t('common.nextDay')}
+        repeatable
         disabled={!dates.includes(next)}
         onPress={() => onChange(next)}
       />

@@ -28,6 +28,7 @@ export function DayField({ day, onChange }: Props): ReactElement {
         <IconButton
           icon="chevron-left"
           label={t('common.previousDay')}
+          repeatable
           color="primary"
           background="primarySoft"
           onPress={() => onChange(dayAfter(day, -1))}
@@ -46,6 +47,7 @@ export function DayField({ day, onChange }: Props): ReactElement {
         <IconButton
           icon="chevron-right"
           label={t('common.nextDay')}
+          repeatable
           color="primary"
           background="primarySoft"
           onPress={() => onChange(dayAfter(day, 1))}

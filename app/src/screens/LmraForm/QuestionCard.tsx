@@ -47,6 +47,7 @@ export const QuestionCard = memo(function QuestionCard({
         nameOf={(option) => t(`answers.${option}`)}
         value={answer}
         stopsAt="no"
+        repeatable
         onChange={(chosen) => set(`answers.${id}`, chosen)}
       />
       {showsNote ? (

@@ -18,8 +18,8 @@ export function MapControls({ isLocating, onZoom, onLocate }: Props): ReactEleme
   return (
     <Column gap="s" style={{ alignSelf: 'flex-end' }}>
       <ListCard>
-        <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
-        <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
+        <IconButton icon="plus" label={t('map.zoomIn')} repeatable onPress={() => onZoom(1)} />
+        <IconButton icon="minus" label={t('map.zoomOut')} repeatable onPress={() => onZoom(-1)} />
       </ListCard>
       <Card>
         <IconButton

@@ -59,6 +59,7 @@ export function PhotoEditor({ photo, previous, next, onShow, onLeave }: Props): 
             <IconButton
               icon="chevron-left"
               label={t('photos.previous')}
+              repeatable
               color="primary"
               background="primarySoft"
               disabled={caption.isUnsaved}
@@ -69,6 +70,7 @@ export function PhotoEditor({ photo, previous, next, onShow, onLeave }: Props): 
             {next ? (
               <Button
                 label={t('photos.next')}
+                repeatable
                 disabled={caption.isUnsaved}
                 onPress={() => onShow(next)}
               />
