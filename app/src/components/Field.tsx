@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { FieldError } from './FieldError';
 import { Input, type InputProps } from './Input';
@@ -7,14 +7,17 @@ import { Section } from './Section';
 interface Props extends InputProps {
   label: string;
   aside?: string;
+  /** This stands between the input and its error. */
+  below?: ReactNode;
   error?: string;
 }
 
 /** An input with its label above it and its error under it. */
-export function Field({ label, aside, error, ...input }: Props): ReactElement {
+export function Field({ label, aside, below, error, ...input }: Props): ReactElement {
   return (
     <Section title={label} aside={aside}>
       <Input aria-label={label} invalid={error !== undefined} {...input} />
+      {below}
       <FieldError message={error} />
     </Section>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { NumberField } from '../../components/NumberField';
 import type { TypedNumber } from '../../rules/typedNumber';
+import { SpeedInMph } from '../common/SpeedInMph';
 
 interface Props {
   label: string;
@@ -28,6 +29,7 @@ export function SpeedField({
       autoFocus={autoFocus}
       unit="m/s"
       value={text}
+      below={<SpeedInMph typed={text} />}
       problem={parse(text).problem}
       onChangeText={onChange}
     />

@@ -7,10 +7,9 @@ import { Input } from '../../components/Input';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TwoLines } from '../../components/TwoLines';
-import { useSettings } from '../../contexts/SettingsContext';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
 import { parseLimit, steppedLimit } from '../../rules/weather/limit';
+import { SpeedInMph } from '../common/SpeedInMph';
 
 interface Props {
   label: string;
@@ -23,7 +22,6 @@ interface Props {
 export function LimitStepper({ label, detail, limitMs, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { units } = useSettings();
   const [typing, setTyping] = useState<{ text: string; limitBeforeMs: number } | null>(null);
 
   // On the way to "35" the field holds a valid "3", which must not stay when the whole is refused.
@@ -42,6 +40,7 @@ export function LimitStepper({ label, detail, limitMs, onChange }: Props): React
         label={t(step === 1 ? 'settings.raise' : 'settings.lower', { label })}
         color="primary"
         background="primarySoft"
+        repeatable
         disabled={nextMs === null}
         onPress={() => {
           setTyping(null);
@@ -51,14 +50,12 @@ export function LimitStepper({ label, detail, limitMs, onChange }: Props): React
     );
   }
 
+  const shownText = typing?.text ?? format.number(limitMs, 1);
   const problem = typing && parseLimit(typing.text).problem;
   return (
     <Column gap="s" paddingX="l" paddingY="m">
       <Row>
-        <TwoLines
-          title={label}
-          detail={dotted(detail, units === 'imperial' ? format.speed(limitMs) : null)}
-        />
+        <TwoLines title={label} detail={detail} />
       </Row>
       <Row align="stretch" gap="s">
         {stepButton(-1)}
@@ -68,7 +65,7 @@ export function LimitStepper({ label, detail, limitMs, onChange }: Props): React
             variant="figure"
             inputMode="decimal"
             selectTextOnFocus
-            value={typing?.text ?? format.number(limitMs, 1)}
+            value={shownText}
             invalid={problem !== null}
             after={<Text color="textMuted">m/s</Text>}
             onChangeText={type}
@@ -77,6 +74,7 @@ export function LimitStepper({ label, detail, limitMs, onChange }: Props): React
         </Column>
         {stepButton(1)}
       </Row>
+      <SpeedInMph typed={shownText} align="center" />
       {problem && (
         <FieldError
           message={`${format.numberProblem(problem)} ${t('settings.limitStays', { limit: format.number(limitMs, 1) })}`}
