@@ -10,7 +10,7 @@ import {
 import type { Pool } from 'pg';
 
 import manifest from '../package.json' with { type: 'json' };
-import { DEFAULT_PROVIDER_CALLS_PER_DAY, DEFAULT_RATE_LIMIT_PER_MINUTE } from './config.ts';
+import { DEFAULT_RATE_LIMIT_PER_MINUTE } from './config.ts';
 import { errorHandler } from './errorHandler.ts';
 import { anonymousLogger, type LogOptions } from './logger.ts';
 import type { NewsFeed } from './news/newsLookup.ts';
@@ -39,7 +39,6 @@ export interface ServerOptions {
   providers: Providers;
   now: () => Date;
   rateLimitPerMinute?: number;
-  providerCallsPerDay?: number;
   trustedProxies?: string[];
   log?: LogOptions;
 }
@@ -49,7 +48,6 @@ export function buildServer({
   providers,
   now,
   rateLimitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE,
-  providerCallsPerDay = DEFAULT_PROVIDER_CALLS_PER_DAY,
   trustedProxies = [],
   log,
 }: ServerOptions): FastifyInstance {
@@ -75,8 +73,8 @@ export function buildServer({
   });
 
   server.register(turbineRoutes({ pool }));
-  server.register(weatherRoutes({ pool, providers, now, providerCallsPerDay }));
-  server.register(addressRoutes({ pool, geocoder: providers.geocoder, now, providerCallsPerDay }));
+  server.register(weatherRoutes({ pool, providers, now }));
+  server.register(addressRoutes({ pool, geocoder: providers.geocoder, now, rateLimitPerMinute }));
   server.register(placeRoutes({ pool }));
   server.register(newsRoutes({ pool, feeds: providers.newsFeeds, now }));
   server.register(healthRoutes({ pool }));

@@ -4,8 +4,6 @@ type Environment = Record<string, string | undefined>;
 
 /** Generous, because many phones share one address behind a mobile carrier. */
 export const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
-/** Enough to keep 100 favorites in as many cells fresh for ten hours. */
-export const DEFAULT_PROVIDER_CALLS_PER_DAY = 2000;
 const DEFAULT_REGISTER_PAGE_URL = 'https://www.marktstammdatenregister.de/MaStR/Datendownload';
 
 const DEFAULT_NEWS_FEED_URLS = [
@@ -48,7 +46,6 @@ const serverSettings = databaseSettings.extend({
   HOST: z.union([z.hostname(), z.ipv6()], { error: 'must be a host' }).default('0.0.0.0'),
   TRUST_PROXY: commaSeparated.pipe(z.array(proxyAddress)).default([]),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(DEFAULT_RATE_LIMIT_PER_MINUTE),
-  PROVIDER_CALLS_PER_DAY: wholeNumber(1, 1_000_000_000).default(DEFAULT_PROVIDER_CALLS_PER_DAY),
   OPEN_METEO_URL: webAddress,
   OPEN_METEO_API_KEY: z.string().optional(),
   BRIGHT_SKY_URL: webAddress.default('https://api.brightsky.dev'),
@@ -67,7 +64,6 @@ export interface Config {
   host: string;
   trustedProxies: string[];
   rateLimitPerMinute: number;
-  providerCallsPerDay: number;
   openMeteo: { url: string; apiKey: string | undefined };
   brightSky: { url: string };
   photonUrl: string | undefined;
@@ -86,7 +82,6 @@ export function readConfig(env: Environment): Config {
     host: settings.HOST,
     trustedProxies: settings.TRUST_PROXY,
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
-    providerCallsPerDay: settings.PROVIDER_CALLS_PER_DAY,
     openMeteo: { url: settings.OPEN_METEO_URL, apiKey: settings.OPEN_METEO_API_KEY },
     brightSky: { url: settings.BRIGHT_SKY_URL },
     photonUrl: settings.PHOTON_URL,

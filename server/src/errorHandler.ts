@@ -1,7 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type pg from 'pg';
 
-import { AllowanceSpentError } from './callAllowance.ts';
 import { databaseAnswers } from './db/pool.ts';
 import { ProviderError } from './providers/ProviderError.ts';
 
@@ -20,7 +19,6 @@ export function errorHandler(pool: pg.Pool): ErrorHandler {
   return async (error, request, reply) => {
     const { status, message } = await explain(error, pool);
     if (status >= 500) request.log.error({ err: error }, message);
-    if (error instanceof AllowanceSpentError) reply.header('retry-after', error.retryAfterSeconds);
 
     return reply.code(status).send({ message });
   };

@@ -21,7 +21,6 @@ async function start(): Promise<void> {
     providers: liveProviders(config),
     now: () => new Date(),
     rateLimitPerMinute: config.rateLimitPerMinute,
-    providerCallsPerDay: config.providerCallsPerDay,
     trustedProxies: config.trustedProxies,
     log: { level: 'info', stream: process.stdout },
   });

@@ -88,8 +88,8 @@ test('an old address is sent while Photon is down', async () => {
   expect((await server.inject(HERE)).json()).toEqual({ address: '25524 Itzehoe' });
 });
 
-test('a client that has spent its allowance is refused a new position', async () => {
-  const { server } = await withPhoton(finding(TOWN), { providerCallsPerDay: 1 });
+test('a client gets a twentieth of the rate limit in addresses', async () => {
+  const { server } = await withPhoton(finding(TOWN), { rateLimitPerMinute: 20 });
   await server.inject(HERE);
 
   expect((await server.inject('/geocode/reverse?lat=50&lon=9')).statusCode).toBe(429);

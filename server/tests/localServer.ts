@@ -32,3 +32,16 @@ export function answerJson(body: unknown, status = 200): RequestListener {
     response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
   };
 }
+
+/** Holds back every answer until `release` is called. */
+export function holdBack(answer: RequestListener): {
+  answer: RequestListener;
+  release: () => void;
+} {
+  const released = Promise.withResolvers<null>();
+
+  return {
+    answer: (request, response) => void released.promise.then(() => answer(request, response)),
+    release: () => released.resolve(null),
+  };
+}

@@ -1,66 +1,119 @@
-import { weatherSchema } from '@turmlog/contract';
-import { addMinutes } from 'date-fns/addMinutes';
 import { expect, test } from 'vitest';
 
 import { anAlert } from './fixtures/brightSky.ts';
 import { NOON } from './fixtures/openMeteo.ts';
-import { aTurbine } from './fixtures/turbine.ts';
-import { answerJson, localServer } from './localServer.ts';
-import { buildTestServer, openTestPool } from './testServer.ts';
-import { replaceTurbines } from '../src/db/replaceTurbines.ts';
-import { brightSky } from '../src/providers/brightSky.ts';
+import { answerJson } from './localServer.ts';
+import { weatherServer } from './weatherServer.ts';
 
-async function setUp(firstAnswer = answerJson({ alerts: [anAlert()] })) {
-  const world = { now: NOON, answer: firstAnswer };
-  const { url, requests } = await localServer((...exchange) => world.answer(...exchange));
-  const pool = await openTestPool();
-  await replaceTurbines(pool, [aTurbine({ id: 'A' })]);
-
-  const server = buildTestServer({
-    pool,
-    providers: { warnings: brightSky({ url }) },
-    now: () => world.now,
-  });
-  const warnings = async () =>
-    weatherSchema.parse((await server.inject('/weather?turbineId=A')).json()).warnings;
-
-  return { world, requests, warnings };
-}
+const down = answerJson({}, 503);
+const THUNDERSTORM = anAlert({ alert_id: 'thunder-1', event_code: 31 });
 
 test('the weather carries the official warnings', async () => {
-  const { warnings } = await setUp();
+  const { weatherOf } = await weatherServer();
 
-  expect(await warnings()).toMatchObject({ status: 'checked', items: [{ id: 'fog-1' }] });
+  expect((await weatherOf('A')).warnings).toMatchObject({
+    status: 'checked',
+    items: [{ id: 'fog-1' }],
+  });
 });
 
 test('warnings are asked for at the turbine’s own position', async () => {
-  const { warnings, requests } = await setUp();
+  const { ask, warningCalls } = await weatherServer();
 
-  await warnings();
+  await ask('A');
 
-  expect(requests[0]?.url).toBe('/alerts?lat=54.512&lon=9.013');
+  expect(warningCalls[0]?.url).toBe('/alerts?lat=54.512&lon=9.013');
 });
 
-test('an expired warning is dropped', async () => {
-  const { warnings } = await setUp(
-    answerJson({ alerts: [anAlert({ expires: '2027-01-07T10:59:00Z' })] }),
-  );
+test('a warning is dropped as soon as it expires', async () => {
+  const brightSky = answerJson({ alerts: [anAlert({ expires: '2027-01-07T11:01:00Z' })] });
+  const { weatherOf, waitMinutes } = await weatherServer({ brightSky });
+  await weatherOf('A');
 
-  expect((await warnings()).items).toEqual([]);
+  waitMinutes(2);
+
+  expect((await weatherOf('A')).warnings.items).toEqual([]);
+});
+
+test('a lifted warning is dropped at the next check', async () => {
+  const { world, weatherOf, waitMinutes } = await weatherServer();
+  await weatherOf('A');
+
+  waitMinutes(6);
+  world.brightSky = answerJson({ alerts: [] });
+
+  expect((await weatherOf('A')).warnings.items).toEqual([]);
 });
 
 test('failing warnings do not take the weather with them', async () => {
-  const { warnings } = await setUp(answerJson({}, 503));
+  const { weatherOf } = await weatherServer({ brightSky: down });
 
-  expect(await warnings()).toEqual({ status: 'unavailable', checkedAt: null, items: [] });
+  expect((await weatherOf('A')).warnings).toEqual({
+    status: 'unavailable',
+    checkedAt: null,
+    items: [],
+  });
 });
 
-test('after a failure, the last known warnings go out as unchecked', async () => {
-  const { world, warnings } = await setUp();
-  await warnings();
+test.each([
+  ['a failure', down],
+  ['an unreadable alert', answerJson({ alerts: [null] })],
+])('after %s, the last known warnings go out as unchecked', async (_name, fault) => {
+  const { world, weatherOf, waitMinutes } = await weatherServer();
+  await weatherOf('A');
 
-  world.now = addMinutes(NOON, 6);
-  world.answer = answerJson({}, 503);
+  waitMinutes(6);
+  world.brightSky = fault;
 
-  expect(await warnings()).toMatchObject({ status: 'unavailable', items: [{ id: 'fog-1' }] });
+  expect((await weatherOf('A')).warnings).toMatchObject({
+    status: 'unavailable',
+    items: [{ id: 'fog-1' }],
+  });
+});
+
+test('an older forecast goes out with the newest warnings', async () => {
+  const { world, weatherOf, waitMinutes } = await weatherServer();
+  await weatherOf('A');
+
+  waitMinutes(20);
+  world.openMeteo = down;
+  world.brightSky = answerJson({ alerts: [THUNDERSTORM] });
+
+  expect(await weatherOf('A')).toMatchObject({
+    snapshot: { fetchedAt: NOON.toISOString() },
+    warnings: { status: 'checked', items: [{ thunderstorm: true }] },
+  });
+});
+
+test('a failed first check is not repeated within a minute', async () => {
+  const { ask, waitMinutes, warningCalls } = await weatherServer({ brightSky: down });
+  await ask('A');
+
+  waitMinutes(0.9);
+  await ask('A');
+
+  expect(warningCalls).toHaveLength(1);
+});
+
+test('a failed later check is not repeated within a minute', async () => {
+  const { world, ask, waitMinutes, warningCalls } = await weatherServer();
+  await ask('A');
+  waitMinutes(6);
+  world.brightSky = down;
+  await ask('A');
+
+  waitMinutes(0.9);
+  await ask('A');
+
+  expect(warningCalls).toHaveLength(2);
+});
+
+test('a minute after an outage the warnings are checked again', async () => {
+  const { world, weatherOf, waitMinutes } = await weatherServer({ brightSky: down });
+  await weatherOf('A');
+
+  world.brightSky = answerJson({ alerts: [] });
+  waitMinutes(1.1);
+
+  expect((await weatherOf('A')).warnings.status).toBe('checked');
 });

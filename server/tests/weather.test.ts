@@ -1,47 +1,24 @@
-import { weatherSchema } from '@turmlog/contract';
-import { addMinutes } from 'date-fns/addMinutes';
-import { expect, test } from 'vitest';
+import { subDays } from 'date-fns/subDays';
+import { describe, expect, test } from 'vitest';
 
-import { anOpenMeteoAnswer, NOON, NOON_ROW } from './fixtures/openMeteo.ts';
-import { aTurbine } from './fixtures/turbine.ts';
-import { answerJson, localServer } from './localServer.ts';
-import { buildTestServer, openTestPool } from './testServer.ts';
+import { ALL_NULL, answerForecasts, latitudesAsked, NOON, NOON_ROW } from './fixtures/openMeteo.ts';
+import { FARM, weatherServer } from './weatherServer.ts';
 import { replaceTurbines } from '../src/db/replaceTurbines.ts';
-import { openMeteo } from '../src/providers/openMeteo.ts';
-
-const FARM = [aTurbine({ id: 'A' }), aTurbine({ id: 'B', lat: 54.515, hubHeightM: null })];
-
-async function setUp(firstAnswer = answerJson(anOpenMeteoAnswer())) {
-  const world = { now: NOON, answer: firstAnswer };
-  const { url, requests } = await localServer((...exchange) => world.answer(...exchange));
-  const pool = await openTestPool();
-  await replaceTurbines(pool, FARM);
-
-  const server = buildTestServer({
-    pool,
-    providers: { weather: openMeteo({ url }) },
-    now: () => world.now,
-  });
-  const ask = (turbineId: string) => server.inject({ url: '/weather', query: { turbineId } });
-  const weatherOf = async (turbineId: string) => weatherSchema.parse((await ask(turbineId)).json());
-
-  return { world, requests, ask, weatherOf };
-}
 
 test('the snapshot has the gust at the turbine’s own hub', async () => {
-  const { weatherOf } = await setUp();
+  const { weatherOf } = await weatherServer();
 
   expect((await weatherOf('A')).snapshot.gustHubMs).toBeCloseTo(16.9, 1);
 });
 
 test('an unknown hub height is taken as 100 m and marked', async () => {
-  const { weatherOf } = await setUp();
+  const { weatherOf } = await weatherServer();
 
   expect(await weatherOf('B')).toMatchObject({ hubHeightM: 100, hubHeightEstimated: true });
 });
 
 test('the hours cover 14 days from Berlin’s midnight', async () => {
-  const { weatherOf } = await setUp();
+  const { weatherOf } = await weatherServer();
 
   const { hours } = await weatherOf('A');
 
@@ -52,30 +29,98 @@ test('the hours cover 14 days from Berlin’s midnight', async () => {
 });
 
 test('the snapshot is no calmer than this hour', async () => {
-  const { weatherOf } = await setUp(
-    answerJson(anOpenMeteoAnswer({ rows: { [NOON_ROW + 1]: { wind_gusts_10m: 20 } } })),
-  );
+  const { weatherOf } = await weatherServer({
+    openMeteo: answerForecasts({ rows: { [NOON_ROW + 1]: { wind_gusts_10m: 20 } } }),
+  });
 
   expect((await weatherOf('A')).snapshot.gustMs).toBe(20);
 });
 
 test('the turbines of a cell share one call for ten minutes', async () => {
-  const { world, requests, ask } = await setUp();
+  const { waitMinutes, forecastCalls, ask } = await weatherServer();
   await ask('A');
 
-  world.now = addMinutes(NOON, 9);
+  waitMinutes(9);
   await ask('B');
 
-  expect(requests).toHaveLength(1);
+  expect(latitudesAsked(forecastCalls)).toHaveLength(1);
 });
 
 test('after ten minutes the provider is asked again', async () => {
-  const { world, weatherOf } = await setUp();
+  const { world, waitMinutes, weatherOf } = await weatherServer();
   await weatherOf('A');
 
-  world.now = addMinutes(NOON, 11);
+  waitMinutes(11);
 
   expect((await weatherOf('A')).snapshot.fetchedAt).toBe(world.now.toISOString());
+});
+
+test('a cell’s forecast is asked for at a turbine’s position', async () => {
+  const { ask, forecastCalls } = await weatherServer();
+
+  await ask('A');
+
+  expect(forecastCalls[0]?.url).toContain('latitude=54.512&longitude=9.013&');
+});
+
+test('another server on the same database asks no provider again', async () => {
+  const { ask, pool } = await weatherServer();
+  await ask('A');
+  await expect.poll(() => pool.query('SELECT FROM provider_answers')).toHaveProperty('rowCount', 2);
+  const other = await weatherServer({}, pool);
+
+  await other.weatherOf('A');
+
+  expect([...other.forecastCalls, ...other.warningCalls]).toHaveLength(0);
+});
+
+describe.each([
+  ['days old', answerForecasts({ now: subDays(NOON, 3) })],
+  ['all null', answerForecasts({ always: ALL_NULL })],
+])('an answer that is %s', (_name, openMeteo) => {
+  test('does not go out', async () => {
+    const { ask } = await weatherServer({ openMeteo });
+
+    expect((await ask('A')).statusCode).toBe(502);
+  });
+
+  test('does not replace a good one', async () => {
+    const { world, waitMinutes, weatherOf } = await weatherServer();
+    const { snapshot } = await weatherOf('A');
+
+    waitMinutes(11);
+    world.openMeteo = openMeteo;
+
+    expect((await weatherOf('A')).snapshot).toEqual(snapshot);
+  });
+});
+
+test('a changed hub height is answered for after a minute', async () => {
+  const { pool, waitMinutes, weatherOf } = await weatherServer();
+  await weatherOf('A');
+
+  await replaceTurbines(
+    pool,
+    FARM.map((turbine) => ({ ...turbine, hubHeightM: 166 })),
+  );
+  waitMinutes(1.1);
+
+  expect((await weatherOf('A')).hubHeightM).toBe(166);
+});
+
+test('a kept answer goes out with the present time in its Date header', async () => {
+  const { ask, waitMinutes } = await weatherServer();
+  await ask('A');
+
+  waitMinutes(3);
+
+  expect((await ask('A')).headers.date).toBe('Thu, 07 Jan 2027 11:03:00 GMT');
+});
+
+test('no HTTP cache may keep the weather', async () => {
+  const { ask } = await weatherServer();
+
+  expect((await ask('A')).headers['cache-control']).toBe('no-store');
 });
 
 test.each([
@@ -83,7 +128,7 @@ test.each([
   ['', 400],
   ["'; --", 400],
 ])('the turbine id "%s" gets %i', async (turbineId, status) => {
-  const { ask } = await setUp();
+  const { ask } = await weatherServer();
 
   expect((await ask(turbineId)).statusCode).toBe(status);
 });

@@ -2,10 +2,9 @@ import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { Pool } from 'pg';
 
-import type { Charge } from '../callAllowance.ts';
 import { findLatestDataset } from '../db/datasets.ts';
+import { staleIfError } from '../db/staleIfError.ts';
 import { readTurbinePage, type NoPage, type PageRequest } from '../db/turbinePages.ts';
-import { freshOrKept } from '../freshOrKept.ts';
 import { toGzippedJson } from '../gzippedJson.ts';
 
 /** The whole register is under 2 MB. */
@@ -14,8 +13,11 @@ const MAX_KEPT_BYTES = 40_000_000;
 interface CachedDirectory {
   /** Undefined before the first import. */
   version: () => Promise<string | undefined>;
-  /** The page as gzipped JSON. Only a page that has to be built is charged. */
-  page: (request: PageRequest, charge: Charge) => Promise<Buffer | NoPage>;
+  /** Gives the page as gzipped JSON. It calls `mayBuild` only for a page that it does not have. */
+  page: (
+    request: PageRequest,
+    mayBuild: () => Promise<boolean>,
+  ) => Promise<Buffer | NoPage | 'refused'>;
 }
 
 /** All phones ask for the same few pages, so each is built once. */
@@ -30,7 +32,7 @@ export function createCachedDirectory(pool: Pool): CachedDirectory {
 
   async function version(): Promise<string | undefined> {
     const latest = findLatestDataset(pool).then((dataset) => dataset?.version);
-    lastKnownVersion = await freshOrKept(latest, lastKnownVersion);
+    lastKnownVersion = await staleIfError(latest, lastKnownVersion);
 
     return lastKnownVersion;
   }
@@ -47,11 +49,12 @@ export function createCachedDirectory(pool: Pool): CachedDirectory {
 
   return {
     version,
-    async page(request, charge) {
+    async page(request, mayBuild) {
       const key = keyOf(await version(), request);
+      const buildIfAllowed = async () => ((await mayBuild()) ? build(request) : 'refused');
 
       // The request ahead in the queue may have built it meanwhile.
-      return pages.get(key) ?? inTurn(() => pages.get(key) ?? charge(() => build(request)));
+      return pages.get(key) ?? inTurn(() => pages.get(key) ?? buildIfAllowed());
     },
   };
 }

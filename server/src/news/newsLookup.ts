@@ -2,7 +2,6 @@ import type { NewsItem } from '@turmlog/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { mergeNews } from './mergeNews.ts';
-import { freshOrKept } from '../freshOrKept.ts';
 import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 import { ProviderError } from '../providers/ProviderError.ts';
 
@@ -26,7 +25,6 @@ export function createNewsLookup(
     freshMs: FEED_FRESH_MS,
   });
   let merged: { items: Promise<NewsItem[]>; expiresAt: number } | null = null;
-  let lastNews: NewsItem[] | undefined;
 
   async function readFeeds(): Promise<NewsItem[]> {
     const readings = feeds.map((feed) => cachedItems(feed.url, () => fetchSomeItems(feed)));
@@ -39,20 +37,10 @@ export function createNewsLookup(
     return results.flatMap((result) => (result.status === 'fulfilled' ? result.value.answer : []));
   }
 
-  async function readNews(): Promise<NewsItem[]> {
-    const fresh = readFeeds().then((all) => mergeNews(all, now()));
-    // Only the feeds need a rest. After a failure of the database the next request tries again.
-    fresh.catch((error: unknown) => {
-      if (!(error instanceof ProviderError)) merged = null;
-    });
-    lastNews = await freshOrKept(fresh, lastNews);
-
-    return lastNews;
-  }
-
   return () => {
     if (!merged || now().getTime() >= merged.expiresAt) {
-      merged = { items: readNews(), expiresAt: now().getTime() + MERGED_FRESH_MS };
+      const items = readFeeds().then((all) => mergeNews(all, now()));
+      merged = { items, expiresAt: now().getTime() + MERGED_FRESH_MS };
     }
     return merged.items;
   };

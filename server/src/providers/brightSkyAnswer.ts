@@ -61,7 +61,7 @@ function toWarning(alert: Alert, index: number): Warning {
   });
 
   return {
-    id: alert.alert_id ?? `unnamed-${index}`,
+    id: alert.alert_id ?? [index, alert.event_code, alert.onset, alert.expires].join(' '),
     source: 'Deutscher Wetterdienst',
     advanceNotice: alert.urgency === 'future',
     thunderstorm: THUNDERSTORM_CODES.has(alert.event_code) || /gewitter|thunderstorm/i.test(names),

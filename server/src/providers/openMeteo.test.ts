@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 
 import { openMeteo } from './openMeteo.ts';
 import { ProviderError } from './ProviderError.ts';
-import { anOpenMeteoAnswer } from '../../tests/fixtures/openMeteo.ts';
+import { anOpenMeteoAnswer, NOON } from '../../tests/fixtures/openMeteo.ts';
 import { answerJson, localServer } from '../../tests/localServer.ts';
 
 const ON_LAND = { lat: 54.5, lon: 9, offshore: false };
@@ -12,12 +12,12 @@ const ON_LAND = { lat: 54.5, lon: 9, offshore: false };
 async function fetchFrom(answer: RequestListener) {
   const { url } = await localServer(answer);
 
-  return openMeteo({ url, timeoutMs: 2000 }).fetchForecast(ON_LAND);
+  return openMeteo({ url, timeoutMs: 2000, now: () => NOON }).fetchForecast(ON_LAND);
 }
 
 async function requestFor(place: typeof ON_LAND) {
   const { url, requests } = await localServer(answerJson(anOpenMeteoAnswer()));
-  await openMeteo({ url, apiKey: 'the-key' }).fetchForecast(place);
+  await openMeteo({ url, apiKey: 'the-key', now: () => NOON }).fetchForecast(place);
 
   return requests[0];
 }
@@ -64,7 +64,7 @@ test.each<[string, RequestListener]>([
     'a body that breaks off',
     (_, response) => response.end(JSON.stringify(anOpenMeteoAnswer()).slice(0, 900)),
   ],
-  ['a body of over 1 MB', answerJson({ ...anOpenMeteoAnswer(), padding: ' '.repeat(1_000_000) })],
+  ['a body of over 200 kB', answerJson({ ...anOpenMeteoAnswer(), padding: ' '.repeat(200_000) })],
   ['no answer at all', () => undefined],
 ])('%s is a provider error', async (_name, answer) => {
   await expect(fetchFrom(answer)).rejects.toThrow(ProviderError);

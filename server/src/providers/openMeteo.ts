@@ -1,61 +1,110 @@
 import pLimit from 'p-limit';
 
-import { readAnswer, VARIABLES } from './openMeteoAnswer.ts';
+import { batchQueue } from './batchQueue.ts';
+import { readForecast, VARIABLES } from './openMeteoAnswer.ts';
 import { providerClient } from './providerClient.ts';
+import { ProviderError } from './ProviderError.ts';
 import type { Forecast, Site, WeatherProvider } from '../weather/forecast.ts';
 
-const TIMEOUT_MS = 6_000;
-/** What Open-Meteo allows one key. */
-const CALLS_AT_A_TIME = 2;
+const NAME = 'Open-Meteo';
+/** The wait and the call together leave time to send an older forecast before the app gives up. */
+const MAX_WAIT_MILLIS = 4_000;
+const TIMEOUT_MS = 4_000;
+const MAX_SITES_PER_CALL = 50;
+/** A site's answer has about 30 kB. */
+const MAX_BYTES_PER_SITE = 200_000;
+
+const DEFAULT_MODEL = {
+  hourly: VARIABLES.join(),
+  current: VARIABLES.join(),
+  // The gust of day 14's last hour is in the first row of day 15.
+  forecast_days: 15,
+};
+
+/**
+ * In the west and the far north, the default model cannot report thunder or freezing rain. The DWD's
+ * ICON can. It has a call of its own, because a second model in one call doubles that call's price.
+ */
+const ICON_MODEL = {
+  models: 'icon_seamless',
+  hourly: 'weather_code',
+  current: 'weather_code',
+  forecast_days: 9,
+};
 
 interface OpenMeteoOptions {
   url: string;
   apiKey?: string;
   timeoutMs?: number;
+  now?: () => Date;
 }
 
 export function openMeteo({
   url,
   apiKey,
   timeoutMs = TIMEOUT_MS,
+  now = () => new Date(),
 }: OpenMeteoOptions): WeatherProvider {
-  const ask = providerClient('Open-Meteo');
-  const inTurn = pLimit(CALLS_AT_A_TIME);
+  const ask = providerClient(NAME);
 
-  async function fetchForecast(site: Site): Promise<Forecast> {
-    const request = {
+  async function askModel(model: object, sites: Site[]): Promise<unknown[]> {
+    const { data } = await ask({
       baseURL: url,
       url: '/v1/forecast',
-      params: parametersFor(site),
+      params: { ...parametersFor(sites), ...model },
       headers: { 'X-Api-Key': apiKey },
       // A redirect would carry the key to another host.
       maxRedirects: 0,
-      // The time in the queue counts, or a long queue would outlast the app's patience.
+      maxContentLength: sites.length * MAX_BYTES_PER_SITE,
       signal: AbortSignal.timeout(timeoutMs),
-    };
-    const { data } = await inTurn(() => ask(request));
+    });
 
-    return readAnswer(data);
+    // The answer for a single site is not wrapped in a list.
+    const answers = [data].flat();
+    if (answers.length !== sites.length)
+      throw new ProviderError(`${NAME} did not send one answer for each place`);
+
+    return answers;
   }
+
+  async function fetchForecasts(sites: Site[]): Promise<(Forecast | ProviderError)[]> {
+    const [forecasts, icon] = await Promise.allSettled([
+      askModel(DEFAULT_MODEL, sites),
+      askModel(ICON_MODEL, sites),
+    ]);
+    if (forecasts.status === 'rejected') throw forecasts.reason;
+
+    // Without ICON the wind is still of use, and thunder is unknown.
+    const iconAnswers = icon.status === 'fulfilled' ? icon.value : [];
+    return forecasts.value.map((answer, index) => readForecast(answer, iconAnswers[index], now()));
+  }
+
+  const options = {
+    provider: NAME,
+    // A key may make two calls at a time, and one batch makes both.
+    inTurn: pLimit(1),
+    maxBatchSize: MAX_SITES_PER_CALL,
+    maxWaitMillis: MAX_WAIT_MILLIS,
+    timeoutMillis: MAX_WAIT_MILLIS + timeoutMs,
+  };
+  // The choice between land and sea cells holds for a whole call.
+  const fetchOnLand = batchQueue<Site, Forecast>(fetchForecasts, options);
+  const fetchAtSea = batchQueue<Site, Forecast>(fetchForecasts, options);
 
   return {
     source: { name: 'Weather data by Open-Meteo.com', url: 'https://open-meteo.com/' },
-    fetchForecast,
+    fetchForecast: (site) => (site.offshore ? fetchAtSea(site) : fetchOnLand(site)),
   };
 }
 
-function parametersFor({ lat, lon, offshore }: Site): Record<string, string | number> {
+function parametersFor(sites: Site[]): Record<string, string | number> {
   return {
-    latitude: lat,
-    longitude: lon,
+    latitude: sites.map((site) => site.lat).join(),
+    longitude: sites.map((site) => site.lon).join(),
     wind_speed_unit: 'ms',
     timeformat: 'unixtime',
     timezone: 'Europe/Berlin',
     past_days: 2,
-    // The gust of day 14's last hour is in the first row of day 15.
-    forecast_days: 15,
-    hourly: VARIABLES.join(),
-    current: VARIABLES.join(),
-    ...(offshore && { cell_selection: 'sea' }),
+    ...(sites.every((site) => site.offshore) && { cell_selection: 'sea' }),
   };
 }

@@ -1,4 +1,9 @@
-import { millisecondsInSecond, secondsInHour } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  millisecondsInSecond,
+  secondsInHour,
+} from 'date-fns/constants';
 import { z } from 'zod';
 
 import { ProviderError } from './ProviderError.ts';
@@ -10,6 +15,8 @@ import {
 } from '../weather/forecast.ts';
 
 const MAX_WIND_M_PER_S = 100;
+/** `current` is stamped with the start of its quarter of an hour. */
+const MAX_CURRENT_AGE_MILLIS = 30 * millisecondsInMinute;
 
 const WIND_VARIABLES = [
   'wind_speed_10m',
@@ -37,7 +44,7 @@ const valueSchema = z.number().nullable();
 const unitsSchema = z.record(z.string(), z.string());
 
 const answerSchema = z.object({
-  current: z.record(z.string(), valueSchema),
+  current: z.object({ time: z.int() }).catchall(valueSchema),
   current_units: unitsSchema,
   hourly: z
     .object({ time: z.array(z.int()).min(1) })
@@ -47,19 +54,61 @@ const answerSchema = z.object({
 });
 type Answer = z.infer<typeof answerSchema>;
 
-export function readAnswer(body: unknown): Forecast {
+/** Joins both models' answers for one place. It returns its error, so that the other places are spared. */
+export function readForecast(
+  body: unknown,
+  iconBody: unknown,
+  now: Date,
+): Forecast | ProviderError {
   const { data: answer } = answerSchema.safeParse(body);
-  if (!answer) throw new ProviderError('Open-Meteo sent something that is not a forecast');
+  if (!answer) return new ProviderError('Open-Meteo sent something that is not a forecast');
+  if (!isCurrent(answer, now))
+    return new ProviderError('Open-Meteo sent a forecast of another time');
+  if (!hasWindInMs(answer)) return new ProviderError('Open-Meteo sent wind that is not in m/s');
+
+  const { data: iconAnswer } = answerSchema.safeParse(iconBody);
+  const icon = iconAnswer && isCurrent(iconAnswer, now) ? iconAnswer : undefined;
+  const hours = readHours(answer, icon);
+  if (!hasWindForComingDay(hours, now)) return new ProviderError('Open-Meteo sent no wind');
 
   return {
-    current: readRow((variable) => answer.current[variable], answer.current_units),
-    hours: readHours(answer),
+    current: readRow((variable) => answer.current[variable], icon?.current.weather_code),
+    hours,
   };
 }
 
-function readHours({ hourly, hourly_units: units }: Answer): HourReading[] {
+function isCurrent({ current }: Answer, now: Date): boolean {
+  return Math.abs(now.getTime() - current.time * millisecondsInSecond) <= MAX_CURRENT_AGE_MILLIS;
+}
+
+/** A variable that no model has is all null, with the unit "undefined". */
+function hasWindInMs({ current, current_units, hourly, hourly_units }: Answer): boolean {
+  const isInMs = (unit: string | undefined, values: Value[] = []) =>
+    unit === 'm/s' || values.every((value) => typeof value !== 'number');
+
+  return WIND_VARIABLES.every(
+    (wind) =>
+      isInMs(current_units[wind], [current[wind]]) && isInMs(hourly_units[wind], hourly[wind]),
+  );
+}
+
+function hasWindForComingDay(hours: HourReading[], now: Date): boolean {
+  return hours
+    .filter(
+      ({ startsAt }) => startsAt >= now.getTime() && startsAt < now.getTime() + millisecondsInDay,
+    )
+    .some(({ wind10Ms, gust10Ms }) => wind10Ms !== null || gust10Ms !== null);
+}
+
+function readHours({ hourly }: Answer, icon: Answer | undefined): HourReading[] {
+  const iconCodes = new Map(
+    icon?.hourly.time.map((time, row) => [time, icon.hourly.weather_code?.[row]]),
+  );
   const rows = new Map(
-    hourly.time.map((time, row) => [time, readRow((variable) => hourly[variable]?.[row], units)]),
+    hourly.time.map((time, row) => [
+      time,
+      readRow((variable) => hourly[variable]?.[row], iconCodes.get(time)),
+    ]),
   );
 
   return [...rows].map(([time, atStart]) => {
@@ -77,13 +126,8 @@ function readHours({ hourly, hourly_units: units }: Answer): HourReading[] {
   });
 }
 
-function readRow(valueOf: (variable: Variable) => Value, units: Answer['hourly_units']): Reading {
-  // A variable that no model has is all null, with the unit "undefined".
-  const givenWinds = WIND_VARIABLES.filter((variable) => typeof valueOf(variable) === 'number');
-  if (givenWinds.some((variable) => units[variable] !== 'm/s')) {
-    throw new ProviderError('Open-Meteo sent wind that is not in m/s');
-  }
-
+function readRow(valueOf: (variable: Variable) => Value, iconCode: Value): Reading {
+  const defaultCode = plausible(valueOf('weather_code'), 0, 99);
   const precipProb = plausible(valueOf('precipitation_probability'), 0, 100);
 
   return {
@@ -98,7 +142,8 @@ function readRow(valueOf: (variable: Variable) => Value, units: Answer['hourly_u
     precipMm: plausible(valueOf('precipitation'), 0, 500),
     precipProb: precipProb === null ? null : Math.round(precipProb),
     visibilityM: plausible(valueOf('visibility'), 0, Infinity),
-    weatherCodes: [plausible(valueOf('weather_code'), 0, 99)],
+    // Either model can report a hazard, but only ICON can rule one out.
+    weatherCodes: [plausible(iconCode, 0, 99), ...(defaultCode === null ? [] : [defaultCode])],
   };
 }
 

@@ -1,23 +1,14 @@
-import { setTimeout as pause } from 'node:timers/promises';
-
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { FastifyBaseLogger } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import type { Pool } from 'pg';
 
-import { ProviderError } from './ProviderError.ts';
-import { AllowanceSpentError } from '../callAllowance.ts';
-import {
-  claimQuestion,
-  findAnswer,
-  isClaimed,
-  releaseClaim,
-  saveAnswer,
-  type AnswerKey,
-  type Fetched,
-} from '../db/providerAnswers.ts';
+import { cacheOptions } from '../cacheOptions.ts';
+import { findAnswer, saveAnswer, type AnswerKey, type Fetched } from '../db/providerAnswers.ts';
+import { staleIfError } from '../db/staleIfError.ts';
 
-/** Longer than a provider may take, and short enough to still send an older answer in time. */
-const CLAIM_MS = 7_000;
-const POLL_MS = 100;
+export const RETRY_AFTER_MILLIS = millisecondsInMinute;
+const MAX_ANSWERS_IN_MEMORY = 1_000;
 
 export interface CacheDependencies {
   pool: Pool;
@@ -25,73 +16,56 @@ export interface CacheDependencies {
   log: FastifyBaseLogger;
 }
 
-/** Gives a fresh answer, or else an older one. It rejects when it has neither, or `ask` is refused. */
-type ProviderCache<Answer> = (
-  question: string,
-  ask: () => Promise<Answer>,
-) => Promise<Fetched<Answer>>;
+type Ask<Answer> = (older: Answer | undefined) => Promise<Answer>;
 
-/** Equal questions share one call: in a process by a promise, between processes by a claim. */
+/** The cache gives a fresh answer, or else an older one. It rejects when it has neither. */
+type ProviderCache<Answer> = (question: string, ask: Ask<Answer>) => Promise<Fetched<Answer>>;
+
+/** Looks in memory, then in the database that all processes share, and only then asks the provider. */
 export function createProviderCache<Answer>(
   { pool, now, log }: CacheDependencies,
   { provider, freshMs }: { provider: string; freshMs: number },
 ): ProviderCache<Answer> {
-  const loading = new Map<string, Promise<Fetched<Answer>>>();
-  const staleAt = (): Date => new Date(now().getTime() - freshMs);
+  const millisLeft = ({ fetchedAt }: Fetched<Answer>) =>
+    fetchedAt.getTime() + freshMs - now().getTime();
 
-  async function load(key: AnswerKey, ask: () => Promise<Answer>): Promise<Fetched<Answer>> {
-    const saved = await findAnswer<Answer>(pool, key);
-    if (saved && saved.fetchedAt > staleAt()) return saved;
+  async function findNewest(key: AnswerKey, inMemory: Fetched<Answer> | undefined) {
+    const saved = await staleIfError(findAnswer<Answer>(pool, key), null);
+    if (!saved || !inMemory) return saved ?? inMemory;
 
+    return saved.fetchedAt > inMemory.fetchedAt ? saved : inMemory;
+  }
+
+  async function refresh(key: AnswerKey, ask: Ask<Answer>, older?: Fetched<Answer>) {
     try {
-      return await refresh(key, ask);
+      const fetched = { fetchedAt: now(), answer: await ask(older?.answer) };
+      // The answer goes out without waiting for the database, which may be away.
+      saveAnswer(pool, key, fetched).catch((error: unknown) =>
+        log.warn({ err: error }, 'An answer was not saved'),
+      );
+      return fetched;
     } catch (error) {
-      // An older answer would be kept for everyone, though only this client may not have a new one.
-      if (!saved || error instanceof AllowanceSpentError) throw error;
+      if (!older) throw error;
 
       log.warn({ err: error }, 'Sending an older answer');
-      return saved;
+      return older;
     }
   }
 
-  async function refresh(key: AnswerKey, ask: () => Promise<Answer>): Promise<Fetched<Answer>> {
-    const isOurs = await claimQuestion(pool, key, { staleAt: staleAt(), lastsMs: CLAIM_MS });
-    if (!isOurs) return waitForOtherProcess(key);
+  const answers = new LRUCache<string, Fetched<Answer>, Ask<Answer>>({
+    ...cacheOptions(now),
+    max: MAX_ANSWERS_IN_MEMORY,
+    ttl: freshMs,
+    async fetchMethod(question, inMemory, { context: ask, options }) {
+      const key: AnswerKey = [provider, question];
+      const known = await findNewest(key, inMemory);
+      const fetched = known && millisLeft(known) > 0 ? known : await refresh(key, ask, known);
 
-    try {
-      const fetched = { fetchedAt: now(), answer: await ask() };
-      await saveAnswer(pool, key, fetched);
+      const ttl = millisLeft(fetched);
+      options.ttl = ttl > 0 ? ttl : RETRY_AFTER_MILLIS;
       return fetched;
-    } finally {
-      await releaseClaim(pool, key);
-    }
-  }
+    },
+  });
 
-  async function waitForOtherProcess(key: AnswerKey): Promise<Fetched<Answer>> {
-    const deadline = AbortSignal.timeout(CLAIM_MS);
-    while (!deadline.aborted && (await isClaimed(pool, key))) await pause(POLL_MS);
-
-    const saved = await findAnswer<Answer>(pool, key);
-    if (saved && saved.fetchedAt > staleAt()) return saved;
-
-    throw new ProviderError(`The provider gave no answer (${provider})`);
-  }
-
-  return (question, ask) => {
-    const key: AnswerKey = [provider, question];
-    const shared = loading.get(question);
-
-    if (shared) {
-      return shared.catch((error: unknown) => {
-        // That was another client's allowance.
-        if (error instanceof AllowanceSpentError) return load(key, ask);
-        throw error;
-      });
-    }
-
-    const own = load(key, ask).finally(() => loading.delete(question));
-    loading.set(question, own);
-
-    return own;
-  };
+  return (question, ask) => answers.forceFetch(question, { context: ask });
 }

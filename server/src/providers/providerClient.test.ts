@@ -31,3 +31,33 @@ test('a longer Retry-After is heeded', async () => {
 test('no Retry-After keeps the weather away for more than ten minutes', async () => {
   expect(await callsAfter(601, { 'retry-after': '86400' })).toBe(2);
 });
+
+/** Makes one call for each status, and tells whether another reaches the provider after this long. */
+async function isAskedAfter(statuses: number[], seconds: number): Promise<boolean> {
+  const { url, requests } = await localServer((request, response) =>
+    response.writeHead(Number(request.url?.slice(1))).end(),
+  );
+  const ask = providerClient('A provider');
+  const call = (status: number) =>
+    ask({ url: `${url}/${status}`, signal: AbortSignal.timeout(5_000) }).catch(() => undefined);
+
+  for (const status of statuses) await call(status);
+  vi.setSystemTime(Date.now() + seconds * 1000);
+  await call(200);
+
+  return requests.length > statuses.length;
+}
+
+const failures = (count: number) => Array<number>(count).fill(503);
+
+test('a provider that has failed ten times in a row is left alone', async () => {
+  expect(await isAskedAfter(failures(10), 1)).toBe(false);
+});
+
+test('half a minute later it is asked again', async () => {
+  expect(await isAskedAfter(failures(10), 31)).toBe(true);
+});
+
+test('failures between good answers are no outage', async () => {
+  expect(await isAskedAfter([...failures(9), 200, ...failures(9)], 1)).toBe(true);
+});

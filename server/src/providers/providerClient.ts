@@ -11,22 +11,36 @@ axiosRetry(http, { retries: 0 });
 const TOO_MANY_REQUESTS = 429;
 const USUAL_REST_S = 60;
 const LONGEST_REST_S = 600;
+const MAX_FAILURES_IN_A_ROW = 10;
+const OUTAGE_BACKOFF_MILLIS = 30_000;
 
 /** The signal is the call's deadline. Unlike axios's timeout, it also ends a body that trickles. */
 export type AskProvider = <Body = unknown>(
   request: AxiosRequestConfig & { signal: AbortSignal },
 ) => Promise<AxiosResponse<Body>>;
 
-/** Rejects with a ProviderError. After a 429 it leaves the provider alone for a while. */
+/** The client rejects with a ProviderError. After a 429 or a run of failures it backs off for a while. */
 export function providerClient(name: string): AskProvider {
   let restsUntil = 0;
+  let failuresInARow = 0;
+  let lastFailureAt = 0;
 
   return async (request) => {
     if (Date.now() < restsUntil) throw new ProviderError(`${name} has asked us to wait`);
+    if (
+      failuresInARow >= MAX_FAILURES_IN_A_ROW &&
+      Date.now() < lastFailureAt + OUTAGE_BACKOFF_MILLIS
+    ) {
+      throw new ProviderError(`${name} keeps failing`);
+    }
 
     try {
-      return await http.request(request);
+      const response = await http.request(request);
+      failuresInARow = 0;
+      return response;
     } catch (error) {
+      failuresInARow += 1;
+      lastFailureAt = Date.now();
       if (isAxiosError(error) && error.response?.status === TOO_MANY_REQUESTS) {
         restsUntil = Date.now() + restSeconds(error.response) * 1000;
       }

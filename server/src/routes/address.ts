@@ -9,12 +9,13 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 
-import { createCallAllowance } from '../callAllowance.ts';
 import { createProviderCache } from '../providers/providerCache.ts';
 
 const ADDRESS_FRESH_MS = 30 * millisecondsInDay;
 /** About 10 m. */
 const DECIMALS = 4;
+/** This route has a lower limit, because each new position costs a call and a row in the database. */
+const RATE_LIMIT_SHARE = 1 / 20;
 
 export interface Geocoder {
   name: string;
@@ -25,7 +26,7 @@ interface Dependencies {
   pool: Pool;
   geocoder: Geocoder | null;
   now: () => Date;
-  providerCallsPerDay: number;
+  rateLimitPerMinute: number;
 }
 
 const schema = {
@@ -38,10 +39,10 @@ export function addressRoutes({
   pool,
   geocoder,
   now,
-  providerCallsPerDay,
+  rateLimitPerMinute,
 }: Dependencies): FastifyPluginCallbackZod {
   return (server, _options, done) => {
-    const chargeTo = createCallAllowance(server, providerCallsPerDay);
+    const config = { rateLimit: { max: Math.ceil(rateLimitPerMinute * RATE_LIMIT_SHARE) } };
     const cachedAddress =
       geocoder &&
       createProviderCache<AddressAnswer>(
@@ -49,15 +50,14 @@ export function addressRoutes({
         { provider: geocoder.name, freshMs: ADDRESS_FRESH_MS },
       );
 
-    server.get('/geocode/reverse', { schema }, async (request) => {
+    server.get('/geocode/reverse', { schema, config }, async (request) => {
       if (!cachedAddress) return { address: null };
 
       const lat = Number(request.query.lat.toFixed(DECIMALS));
       const lon = Number(request.query.lon.toFixed(DECIMALS));
-      const charge = chargeTo(request);
 
       const { answer } = await cachedAddress(`${lat},${lon}`, async () => ({
-        address: await charge(() => geocoder.fetchAddress({ lat, lon })),
+        address: await geocoder.fetchAddress({ lat, lon }),
       }));
       return answer;
     });

@@ -6,20 +6,21 @@ import {
   turbinePageSchema,
   type TurbinePageQuery,
 } from '@turmlog/contract';
+import { secondsInMinute } from 'date-fns/constants';
 import type { FastifyPluginCallback, RouteShorthandOptions } from 'fastify';
 import type { Pool } from 'pg';
 
-import { createCallAllowance } from '../callAllowance.ts';
 import { decodeCursor } from '../db/turbineCursor.ts';
 import { createCachedDirectory } from '../directory/cachedDirectory.ts';
 import { sendGzippedJson, SENDS_GZIPPED_JSON } from '../gzippedJson.ts';
 
 /** A phone needs about ten pages, and has one built only if it is the first to ask for it. */
-const PAGES_BUILT_PER_DAY = 300;
+const MAX_BUILDS_PER_MINUTE = 60;
 
 const NOT_IMPORTED = { message: 'The turbine register has not been imported yet.' };
 const GARBLED_CURSOR = { message: 'cursor must be the nextCursor of the page before.' };
 const OUTDATED_CURSOR = { message: 'The turbines changed during the download. Start it again.' };
+const TOO_MANY_BUILDS = { message: 'Too many different pages were asked for. Wait a minute.' };
 
 interface PageRoute {
   Querystring: TurbinePageQuery;
@@ -44,7 +45,10 @@ const pageOptions: RouteShorthandOptions = {
 export function turbineRoutes({ pool }: { pool: Pool }): FastifyPluginCallback {
   return (server, _options, done) => {
     const directory = createCachedDirectory(pool);
-    const chargeTo = createCallAllowance(server, PAGES_BUILT_PER_DAY);
+    const countBuild = server.createRateLimit({
+      max: MAX_BUILDS_PER_MINUTE,
+      timeWindow: '1 minute',
+    });
 
     server.get('/turbines/version', versionOptions, async (_request, reply) => {
       const datasetVersion = await directory.version();
@@ -58,7 +62,13 @@ export function turbineRoutes({ pool }: { pool: Pool }): FastifyPluginCallback {
       const cursor = query.cursor ? decodeCursor(query.cursor) : undefined;
       if (cursor === null) return reply.code(400).send(GARBLED_CURSOR);
 
-      const page = await directory.page({ since: query.since, cursor }, chargeTo(request));
+      const mayBuild = async () => {
+        const usage = await countBuild(request);
+        return usage.isAllowed || !usage.isExceeded;
+      };
+      const page = await directory.page({ since: query.since, cursor }, mayBuild);
+      if (page === 'refused')
+        return reply.code(429).header('retry-after', secondsInMinute).send(TOO_MANY_BUILDS);
       if (page === 'notImported') return reply.code(503).send(NOT_IMPORTED);
       if (page === 'outdatedCursor') {
         return reply.code(OUTDATED_CURSOR_STATUS).send(OUTDATED_CURSOR);

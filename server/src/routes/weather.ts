@@ -3,24 +3,18 @@ import type { FastifyPluginCallback, RouteShorthandOptions } from 'fastify';
 import type { Pool } from 'pg';
 import type { z } from 'zod';
 
-import { createCallAllowance } from '../callAllowance.ts';
 import { sendGzippedJson, SENDS_GZIPPED_JSON } from '../gzippedJson.ts';
-import { createAnswerCache } from '../weather/answerCache.ts';
 import { createWeatherLookup, type WeatherProviders } from '../weather/weatherLookup.ts';
 
 interface Dependencies {
   pool: Pool;
   providers: WeatherProviders;
   now: () => Date;
-  providerCallsPerDay: number;
 }
 
 interface WeatherRequest {
   Querystring: z.infer<typeof weatherQuerySchema>;
 }
-
-/** A forecast serves a whole cell, but warnings are checked for each turbine in it. */
-const WARNING_CHECKS_PER_FORECAST = 5;
 
 const options: RouteShorthandOptions = {
   ...SENDS_GZIPPED_JSON,
@@ -31,30 +25,16 @@ const options: RouteShorthandOptions = {
   },
 };
 
-export function weatherRoutes({
-  pool,
-  providers,
-  now,
-  providerCallsPerDay,
-}: Dependencies): FastifyPluginCallback {
+export function weatherRoutes({ pool, providers, now }: Dependencies): FastifyPluginCallback {
   return (server, _options, done) => {
     const lookUp = createWeatherLookup({ pool, now, log: server.log }, providers);
-    const cachedAnswer = createAnswerCache(now);
-    const forecastAllowance = createCallAllowance(server, providerCallsPerDay);
-    const warningsAllowance = createCallAllowance(
-      server,
-      providerCallsPerDay * WARNING_CHECKS_PER_FORECAST,
-    );
 
     server.get<WeatherRequest>('/weather', options, async (request, reply) => {
-      const { turbineId } = request.query;
-      const charges = {
-        forecast: forecastAllowance(request),
-        warnings: warningsAllowance(request),
-      };
-      const gzippedJson = await cachedAnswer(turbineId, () => lookUp(turbineId, charges));
+      const gzippedJson = await lookUp(request.query.turbineId);
       if (!gzippedJson) return reply.code(404).send({ message: 'No turbine has this id' });
 
+      // The app takes the server's time from the Date header, so no cache may replay an answer.
+      reply.headers({ date: now().toUTCString(), 'cache-control': 'no-store' });
       return sendGzippedJson(reply, gzippedJson);
     });
 

@@ -3,14 +3,8 @@ import type { Site } from './forecast.ts';
 const CELLS_PER_DEGREE = 20;
 
 /** The turbines within 0.05° share a forecast. Land and sea never do: the sea is windier. */
-export interface Cell extends Site {
-  id: string;
-}
-
-export function cellOf({ lat, lon, offshore }: Site): Cell {
-  const centre = { lat: snapToGrid(lat), lon: snapToGrid(lon) };
-
-  return { ...centre, offshore, id: `${centre.lat} ${centre.lon} ${offshore ? 'sea' : 'land'}` };
+export function cellIdOf({ lat, lon, offshore }: Site): string {
+  return `${snapToGrid(lat)} ${snapToGrid(lon)} ${offshore ? 'sea' : 'land'}`;
 }
 
 function snapToGrid(degrees: number): number {

@@ -15,7 +15,7 @@ export interface Reading {
   precipMm: number | null;
   precipProb: number | null;
   visibilityM: number | null;
-  /** Every WMO weather code that touches the span. */
+  /** These are all WMO weather codes that touch the span. A null means that thunder may be missed. */
   weatherCodes: (number | null)[];
 }
 

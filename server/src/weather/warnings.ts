@@ -1,11 +1,19 @@
 import type { Warnings } from '@turmlog/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { LRUCache } from 'lru-cache';
 
 import type { Site } from './forecast.ts';
-import { AllowanceSpentError, type Charge } from '../callAllowance.ts';
-import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
+import { withOlderWarnings } from './keepKnownHazards.ts';
+import { cacheOptions } from '../cacheOptions.ts';
+import {
+  createProviderCache,
+  RETRY_AFTER_MILLIS,
+  type CacheDependencies,
+} from '../providers/providerCache.ts';
 
-export const WARNINGS_FRESH_MS = 5 * millisecondsInMinute;
+const WARNINGS_FRESH_MS = 5 * millisecondsInMinute;
+const MAX_FAILED_POSITIONS = 5_000;
+const NEVER_CHECKED: Warnings = { status: 'unavailable', checkedAt: null, items: [] };
 
 export type WarningsCheck = Omit<Warnings, 'checkedAt'>;
 
@@ -15,28 +23,40 @@ export interface WarningsProvider {
   fetchWarnings: (site: Site) => Promise<WarningsCheck>;
 }
 
-/** The weather must go out without the warnings too, so the check rejects only for a spent allowance. */
+/** The weather must go out without the warnings too, so the check never rejects. */
 export function createWarningsCheck(
   dependencies: CacheDependencies,
   provider: WarningsProvider,
-): (site: Site, charge: Charge) => Promise<Warnings> {
+): (site: Site) => Promise<Warnings> {
   const cached = createProviderCache<WarningsCheck>(dependencies, {
     provider: provider.name,
     freshMs: WARNINGS_FRESH_MS,
   });
+  const recentFailures = new LRUCache<string, true>({
+    ...cacheOptions(dependencies.now),
+    max: MAX_FAILED_POSITIONS,
+    ttl: RETRY_AFTER_MILLIS,
+  });
 
-  return async (site, charge) => {
+  async function fetchWarnings(site: Site, older: WarningsCheck | undefined) {
+    const check = await provider.fetchWarnings(site);
+
+    return older && check.status === 'unavailable' ? withOlderWarnings(check, older) : check;
+  }
+
+  return async (site) => {
+    // Warnings go by municipality, so neighbours in one cell may have different ones.
+    const position = `${site.lat} ${site.lon}`;
+    if (recentFailures.has(position)) return NEVER_CHECKED;
+
     try {
-      // Warnings go by municipality, so neighbours in one cell may have different ones.
-      const { answer, fetchedAt } = await cached(`${site.lat} ${site.lon}`, () =>
-        charge(() => provider.fetchWarnings(site)),
-      );
+      const { answer, fetchedAt } = await cached(position, (older) => fetchWarnings(site, older));
 
       return toWarnings(answer, fetchedAt, dependencies.now());
     } catch (error) {
-      if (error instanceof AllowanceSpentError) throw error;
       dependencies.log.warn({ err: error }, 'Sending weather without warnings');
-      return { status: 'unavailable', checkedAt: null, items: [] };
+      recentFailures.set(position, true);
+      return NEVER_CHECKED;
     }
   };
 }

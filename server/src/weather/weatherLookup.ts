@@ -1,48 +1,72 @@
 import type { Weather } from '@turmlog/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { LRUCache } from 'lru-cache';
 
-import { cellOf } from './cell.ts';
-import type { Forecast, WeatherProvider } from './forecast.ts';
+import { startOfBerlinHour } from './berlinHours.ts';
+import { cellIdOf } from './cell.ts';
+import type { Forecast, Site, WeatherProvider } from './forecast.ts';
+import { withOlderCodes } from './keepKnownHazards.ts';
+import { createTurbineCache } from './turbineCache.ts';
 import { turbineWeather } from './turbineWeather.ts';
 import { createWarningsCheck, type WarningsProvider } from './warnings.ts';
-import type { Charge } from '../callAllowance.ts';
-import { findTurbine } from '../db/turbines.ts';
+import { toGzippedJson } from '../gzippedJson.ts';
 import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 
-export const FORECAST_FRESH_MS = 10 * millisecondsInMinute;
+const FORECAST_FRESH_MS = 10 * millisecondsInMinute;
+const MAX_BUILT_ANSWERS = 5_000;
 
 export interface WeatherProviders {
   weather: WeatherProvider;
   warnings: WarningsProvider;
 }
 
-/** Null for an unknown turbine. */
-export type WeatherLookup = (
-  turbineId: string,
-  charges: Record<'forecast' | 'warnings', Charge>,
-) => Promise<Weather | null>;
-
+/** The lookup gives a turbine's weather as gzipped JSON, or null for an unknown turbine. */
 export function createWeatherLookup(
   dependencies: CacheDependencies,
   providers: WeatherProviders,
-): WeatherLookup {
-  const { source, fetchForecast } = providers.weather;
+): (turbineId: string) => Promise<Buffer | null> {
+  const { source } = providers.weather;
+  const turbines = createTurbineCache(dependencies);
+  const checkWarnings = createWarningsCheck(dependencies, providers.warnings);
   const cachedForecast = createProviderCache<Forecast>(dependencies, {
     provider: source.name,
     freshMs: FORECAST_FRESH_MS,
   });
-  const checkWarnings = createWarningsCheck(dependencies, providers.warnings);
+  // Working out and packing 336 hours costs far more than sending them, so the bytes are kept.
+  const builtAnswers = new LRUCache<string, Buffer, () => Weather>({
+    max: MAX_BUILT_ANSWERS,
+    fetchMethod: (_inputs, _stale, { context: build }) => toGzippedJson(build()),
+  });
 
-  return async (turbineId, charges) => {
-    const turbine = await findTurbine(dependencies.pool, turbineId);
+  async function fetchForecast(site: Site, older: Forecast | undefined): Promise<Forecast> {
+    const forecast = await providers.weather.fetchForecast(site);
+    if (!forecast.current.weatherCodes.includes(null)) return forecast;
+
+    dependencies.log.warn('A forecast came without ICON, so thunder is unknown');
+    return older ? withOlderCodes(forecast, older) : forecast;
+  }
+
+  return async (turbineId) => {
+    const turbine = await turbines.fetch(turbineId);
     if (!turbine) return null;
 
-    const cell = cellOf(turbine);
     const [forecast, warnings] = await Promise.all([
-      cachedForecast(cell.id, () => charges.forecast(() => fetchForecast(cell))),
-      checkWarnings(turbine, charges.warnings),
+      // The model goes by the ground height at the position, and a cell's centre may lie in a valley.
+      cachedForecast(cellIdOf(turbine), (older) => fetchForecast(turbine, older)),
+      checkWarnings(turbine),
     ]);
+    const now = dependencies.now();
 
-    return { ...turbineWeather(turbine, forecast, dependencies.now()), warnings, source };
+    // The key holds all that an answer is built from, so a kept answer is never out of date.
+    const inputs = [
+      turbine.id,
+      turbine.hubHeightM,
+      forecast.fetchedAt.getTime(),
+      startOfBerlinHour(now),
+      warnings,
+    ];
+    return builtAnswers.forceFetch(JSON.stringify(inputs), {
+      context: () => ({ ...turbineWeather(turbine, forecast, now), warnings, source }),
+    });
   };
 }

@@ -1,3 +1,5 @@
+import { weatherSchema } from '@turmlog/contract';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { busyServer, TRACE_OF_A_REQUEST, weatherOf } from './busyServer.ts';
@@ -12,7 +14,7 @@ async function serverOnALine() {
   return { database, ...server };
 }
 
-test.each([weatherOf(1), '/turbines/version', '/turbines', '/news'])(
+test.each(['/turbines/version', '/turbines'])(
   'without the database, %s still gives its last answer',
   async (url) => {
     const { database, ask, waitMinutes } = await serverOnALine();
@@ -36,14 +38,30 @@ test.each(['/health', '/turbines', weatherOf(1), '/poi?lat=53&lon=9&category=fue
   },
 );
 
-test('while the database hangs, the last weather goes out', async () => {
-  const { database, ask, statusOf, waitMinutes } = await serverOnALine();
-  await ask(weatherOf(1));
+test.each([
+  ['is away', 'cut'],
+  ['hangs', 'stall'],
+] as const)(
+  'while the database %s, a known turbine’s warnings are still checked',
+  async (_name, fault) => {
+    const { database, ask, waitMinutes } = await serverOnALine();
+    const lastCheck = async () =>
+      weatherSchema.parse((await ask(weatherOf(1))).json()).warnings.checkedAt ?? '';
+    const before = await lastCheck();
 
-  database.stall();
-  waitMinutes(90);
+    database[fault]();
+    waitMinutes(90);
 
-  expect(await statusOf(weatherOf(1))).toBe(200);
+    expect(differenceInMinutes(await lastCheck(), before)).toBe(90);
+  },
+);
+
+test('the news needs no database', async () => {
+  const { database, statusOf } = await serverOnALine();
+
+  database.cut();
+
+  expect(await statusOf('/news')).toBe(200);
 });
 
 test.each(['/health', '/turbines', weatherOf(1), '/news'])(

@@ -21,7 +21,7 @@ const FAULTS: [string, RequestListener][] = [
 
 /** Open-Meteo and Bright Sky answer for one turbine. Half an hour later both have the fault. */
 async function serverWhoseProviders(fault: RequestListener) {
-  let answer = answerJson({ ...anOpenMeteoAnswer(), alerts: [] });
+  let answer = answerJson({ ...anOpenMeteoAnswer({ now: new Date() }), alerts: [] });
   const { url, requests } = await localServer((request, response) => answer(request, response));
   const settings = { url, timeoutMs: TIMEOUT_MS };
   const server = await busyServer({

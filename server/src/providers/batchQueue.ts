@@ -1,0 +1,51 @@
+import DataLoader from 'dataloader';
+import type { LimitFunction } from 'p-limit';
+import pTimeout from 'p-timeout';
+
+import { ProviderError } from './ProviderError.ts';
+
+interface BatchOptions {
+  provider: string;
+  inTurn: LimitFunction;
+  maxBatchSize: number;
+  /** A key waits this long for its call to start. */
+  maxWaitMillis: number;
+  /** A key waits this long in all. */
+  timeoutMillis: number;
+}
+
+interface Waiting<Key> {
+  key: Key;
+  deadline: number;
+}
+
+/**
+ * Gathers the keys that wait for a turn into one call of `fetchBatch`, which answers in their order.
+ * A key that has waited too long is left out, because the provider bills and finishes a call that we drop.
+ */
+export function batchQueue<Key, Value>(
+  fetchBatch: (keys: Key[]) => Promise<(Value | Error)[]>,
+  { provider, inTurn, maxBatchSize, maxWaitMillis, timeoutMillis }: BatchOptions,
+): (key: Key) => Promise<Value> {
+  const tooBusy = new ProviderError(`${provider} is too busy`);
+
+  async function fetchUnexpired(batch: readonly Waiting<Key>[]): Promise<(Value | Error)[]> {
+    const unexpired = batch.filter(({ deadline }) => Date.now() < deadline);
+    const values = unexpired.length > 0 ? await fetchBatch(unexpired.map(({ key }) => key)) : [];
+
+    return batch.map((waiting) => values[unexpired.indexOf(waiting)] ?? tooBusy);
+  }
+
+  const loader = new DataLoader<Waiting<Key>, Value>((batch) => inTurn(fetchUnexpired, batch), {
+    cache: false,
+    maxBatchSize,
+    // A batch stays open for more keys until its turn comes.
+    batchScheduleFn: (closeBatch) => void inTurn(closeBatch),
+  });
+
+  return (key) => {
+    const value = loader.load({ key, deadline: Date.now() + maxWaitMillis });
+
+    return pTimeout(value, { milliseconds: timeoutMillis, message: tooBusy });
+  };
+}

@@ -1,0 +1,71 @@
+import type { RequestListener } from 'node:http';
+
+import { subDays } from 'date-fns/subDays';
+import { expect, test } from 'vitest';
+
+import { ALL_NULL, answerForecasts, NOON, NOON_ROW, queryOf } from './fixtures/openMeteo.ts';
+import { answerJson } from './localServer.ts';
+import { weatherServer } from './weatherServer.ts';
+
+const THUNDER = { weather_code: 95 };
+const FREEZING_RAIN = { weather_code: 66 };
+
+const iconIsDown: RequestListener = (request, response) => {
+  const answer = queryOf(request).has('models') ? answerJson({}, 503) : answerForecasts();
+  answer(request, response);
+};
+
+async function weatherFrom(openMeteo: RequestListener) {
+  return (await weatherServer({ openMeteo })).weatherOf('A');
+}
+
+test('thunder that only ICON reports is thunder', async () => {
+  const { snapshot } = await weatherFrom(answerForecasts({}, { always: THUNDER }));
+
+  expect(snapshot.thunder).toBe(true);
+});
+
+test('freezing rain that only ICON reports makes icing likely', async () => {
+  const { snapshot } = await weatherFrom(answerForecasts({}, { always: FREEZING_RAIN }));
+
+  expect(snapshot.icing).toBe('likely');
+});
+
+test('thunder that only the default model reports is thunder', async () => {
+  const { snapshot } = await weatherFrom(answerForecasts({ always: THUNDER }, {}));
+
+  expect(snapshot.thunder).toBe(true);
+});
+
+test('ICON alone can rule thunder out', async () => {
+  const { snapshot } = await weatherFrom(answerForecasts({ always: { weather_code: null } }, {}));
+
+  expect(snapshot.thunder).toBe(false);
+});
+
+test('thunder is unknown from where ICON ends', async () => {
+  const icon = { rows: { [NOON_ROW + 3]: ALL_NULL } };
+
+  const { hours } = await weatherFrom(answerForecasts({}, icon));
+
+  expect(hours.slice(13, 16).map((hour) => hour.thunder)).toEqual([false, null, null]);
+});
+
+test.each([
+  ['down', iconIsDown],
+  ['all null', answerForecasts({}, { always: ALL_NULL })],
+  ['days old', answerForecasts({}, { now: subDays(NOON, 3) })],
+])('when ICON is %s, the wind goes out with thunder unknown', async (_name, openMeteo) => {
+  expect((await weatherFrom(openMeteo)).snapshot).toMatchObject({ gustMs: 11.5, thunder: null });
+});
+
+test('thunder that ICON has forecast outlasts a failure of ICON', async () => {
+  const openMeteo = answerForecasts({}, { rows: { [NOON_ROW + 3]: THUNDER } });
+  const { world, weatherOf, waitMinutes } = await weatherServer({ openMeteo });
+  await weatherOf('A');
+
+  waitMinutes(11);
+  world.openMeteo = iconIsDown;
+
+  expect((await weatherOf('A')).hours[15]?.thunder).toBe(true);
+});
