@@ -3,6 +3,8 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
 import path from 'node:path';
 
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
 import { createApi } from '../src/services/api';
 import type { Api } from '../src/types/api';
 
@@ -52,6 +54,15 @@ test('a refusal is not tried again', async () => {
   await expect(api.getWeather('unknown')).rejects.toThrow('404');
 
   expect(requestCount).toBe(1);
+});
+
+test('the client reads the time at which the server sent the weather', async () => {
+  const page = await api.getTurbinePage({});
+  const [turbine] = page === 'outdatedCursor' ? [] : page.turbines;
+
+  const { weather, sentAt } = await api.getWeather(turbine?.id ?? '');
+
+  expect(differenceInMinutes(sentAt, weather.snapshot.fetchedAt)).toBe(0);
 });
 
 test('the client reads the places of a category', async () => {

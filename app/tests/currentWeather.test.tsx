@@ -47,7 +47,7 @@ test('an assumed hub height is labelled "estimated"', async () => {
 test('the turbine says from when the limit will be crossed', async () => {
   await openTurbineWith({ inHour: { 10: { gustHubMs: 13 } } });
 
-  expect(screen.getByText('Above your limit from 10:00')).toBeVisible();
+  expect(screen.getByText('Above the limit from 10:00')).toBeVisible();
 });
 
 test('the credit links to the provider', async () => {

@@ -38,7 +38,7 @@ test('a subscriber sees 14 days', async () => {
 test('a day names its highest gust and its work windows', async () => {
   await openForecast('active', WINDY_FROM_TWO);
 
-  expect(dayRows()[0]).toHaveAccessibleName('Thu 7 Jan, 15.0 m/s, Above limit, 6–14 h only');
+  expect(dayRows()[0]).toHaveAccessibleName('Thu 7 Jan, 15.0 m/s, Above limit, till 14 h only');
 });
 
 test.each([

@@ -5,9 +5,14 @@ import { tap, waitMinutes } from './phone/user';
 import { openTurbineWith } from './phone/weather';
 
 test('an official warning shows in its own words on the turbine', async () => {
-  await openTurbineWith({ warnings: warningsWith() });
+  const en = {
+    headline: 'Warning of fog',
+    description: 'Sight is under 150 m.',
+    instruction: null,
+  };
+  await openTurbineWith({ warnings: warningsWith({ en }) });
 
-  expect(screen.getByText('Warning of fog')).toBeVisible();
+  expect(screen.getByText(en.description)).toBeVisible();
 });
 
 test('an official warning shows with its credit on the forecast', async () => {
@@ -19,7 +24,7 @@ test('an official warning shows with its credit on the forecast', async () => {
 });
 
 test.each([
-  ['unavailable', /not checked/],
+  ['unavailable', /Official warnings not checked/],
   ['notCovered', /not covered/],
 ] as const)('warnings that are %s say so', async (status, text) => {
   await openTurbineWith({ warnings: { status, checkedAt: null, items: [] } });

@@ -1,37 +1,5 @@
-import type { Page } from '@playwright/test';
-
-import { test, type Tour } from './tour';
-
-async function createJob(tour: Tour, page: Page, title: string, shootsAs?: string): Promise<void> {
-  const { texts } = tour;
-
-  await tour.tap(texts.tabs.Jobs, 'tab');
-  await tour.tap(texts.jobs.new);
-  await page.getByRole('searchbox').fill('WEA 07 Windpark');
-  await page.getByRole('button', { name: /[kM]W/ }).first().waitFor();
-  if (shootsAs) await tour.shoot(`${shootsAs}-turbine`);
-  await tour.tap(/[kM]W/);
-  await tour.fill(texts.jobForm.title, title);
-  await tour.fill(texts.jobForm.customer, 'Beispiel Energie GmbH');
-  await tour.fill(texts.jobForm.orderNumber, 'A-2027-0142');
-  if (shootsAs)
-    await tour.shootFrom(page.getByRole('button', { name: texts.jobForm.changeTurbine }), shootsAs);
-  await tour.tap(texts.jobForm.create);
-  await tour.text(texts.lmra.noneHint).waitFor();
-}
-
-async function startLmra(tour: Tour, activity: string): Promise<void> {
-  await tour.tap(tour.texts.lmra.start);
-  await tour.tap(activity, 'radio');
-  await tour.fill('Name 1', 'Jana Brandt');
-  await tour.fill('Name 2', 'Murat Yilmaz');
-}
-
-async function answerYes(tour: Tour, page: Page, count: number): Promise<void> {
-  const yes = page.getByRole('radio', { name: tour.texts.answers.yes, exact: true });
-
-  for (let index = 0; index < count; index++) await yes.nth(index).click();
-}
+import { answerYes, createJob, startLmra } from './crew.ts';
+import { test } from './tour.ts';
 
 test('a job from its LMRA to its PDF', async ({ tour, page }) => {
   const { texts } = tour;

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { test } from './print';
 import { anLmra, aReading } from '../../app/tests/fixtures/lmra';
-import { aWeather } from '../../app/tests/fixtures/weather';
+import { aWeather, GALE_WARNING, warningsWith } from '../../app/tests/fixtures/weather';
 
 const STOP = anLmra({ answers: { wind: 'no' }, notes: { wind: 'Rising fast' } });
 
@@ -83,6 +83,17 @@ test('a reading that overruled the forecast is printed with it, and with its not
   const [, page] = await pagesOf({ lmras: [lmra] });
 
   expect(page?.text).toMatch(/8.0 m\/s · Turbine.*Front is late.*15.0 m\/s/);
+});
+
+test('the first page names a warning that a reading overruled', async ({ pagesOf }) => {
+  const lmra = anLmra(
+    { reading: aReading('8', 'turbine', 'Only for summits') },
+    { weather: aWeather({ warnings: warningsWith(GALE_WARNING) }) },
+  );
+
+  const [first] = await pagesOf({ lmras: [lmra] });
+
+  expect(first?.text).toMatch(/No reason to stop.*Warning of gales/);
 });
 
 test('the first page says when a reading did not count', async ({ pagesOf }) => {

@@ -5,7 +5,7 @@ import type { Services } from '../types/services';
 
 export const FORMAT = 'turmlog-backup';
 /** Raise it whenever an older app could not restore all of a backup. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const MANIFEST_PATH = 'manifest.json';
 export const CONTENT_PATH = 'content.json';

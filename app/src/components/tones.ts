@@ -1,10 +1,8 @@
 import type { IconName } from './Icon';
-import { isPast } from '../rules/lmra/conclude';
-import type { DayPlan } from '../rules/weather/windows';
+import { findPresent } from '../rules/weather/hazards';
 import type { ColorName } from '../theme/colors';
-import type { LmraOutcome } from '../types/lmra';
 import type { Tone } from '../types/tone';
-import type { Verdict } from '../types/wind';
+import type { Judgement } from '../types/weather';
 
 interface ToneLook {
   icon: IconName;
@@ -47,24 +45,9 @@ export const TONES: Record<Tone, ToneLook> = {
   },
 };
 
-export const VERDICT_TONES: Record<Verdict, Tone> = {
-  below: 'go',
-  near: 'caution',
-  above: 'stop',
-  outdated: 'unknown',
-  unknown: 'unknown',
-};
+/** A gust's figure is red above the limit and grey while it is not current. Otherwise it is plain. */
+export function gustTone({ verdict, hazards }: Judgement): Tone | null {
+  if (verdict === 'above') return 'stop';
 
-/** A go from an earlier day is no longer green. */
-export function lmraTone(lmra: LmraOutcome, now: Date): Tone {
-  return lmra.result === 'go' && isPast(lmra, now) ? 'unknown' : lmra.result;
+  return verdict === 'unknown' || findPresent(hazards, 'outdated') ? 'unknown' : null;
 }
-
-export const OUTLOOK_TONES: Record<DayPlan['outlook'], Tone> = {
-  allDay: 'go',
-  partly: 'caution',
-  none: 'stop',
-  unknown: 'unknown',
-  trend: 'unknown',
-  over: 'unknown',
-};

@@ -43,6 +43,7 @@ export const queryKeys = {
     viewport,
     filters,
   ],
+  savedWeather: (turbineId: string): unknown[] => [...directory, 'weather', turbineId],
   manufacturers: (status: StatusFilter): unknown[] => [...directory, 'manufacturers', status],
 
   jobs,
@@ -54,6 +55,7 @@ export const queryKeys = {
   photos: (jobId: string): unknown[] => [...jobs, 'photos', jobId],
   heldPictures: (jobId: string): unknown[] => [...jobs, 'heldPictures', jobId],
   lmras: (jobId: string): unknown[] => [...jobs, 'lmras', jobId],
+  recentLmras: (turbineId: string): unknown[] => [...jobs, 'recentLmras', turbineId],
   hasLmraDraft: (jobId: string): unknown[] => [...jobs, 'hasLmraDraft', jobId],
   reports: (jobId: string): unknown[] => [...jobs, 'reports', jobId],
 
@@ -67,7 +69,6 @@ export const queryKeys = {
   entitlement: ['entitlement'],
   offer: ['offer'],
   weatherAhead: (turbineIds: string[] | null): unknown[] => ['weatherAhead', turbineIds],
-  savedWeather: (turbineId: string): unknown[] => ['savedWeather', turbineId],
   weatherDownload: (turbineId: string): unknown[] => ['weatherDownload', turbineId],
   savedAnswer: (question: string): unknown[] => ['savedAnswer', question],
   answerDownload: (question: string): unknown[] => ['answerDownload', question],

@@ -1,14 +1,17 @@
-import type { Weather } from '@turmlog/contract';
 import { useMemo } from 'react';
 
 import { useAccess } from './useEntitlement';
-import { useNow } from './useNow';
 import { berlinDay } from '../rules/berlin';
 import { type ForecastDays, forecastDays } from '../rules/weather/days';
+import { serverTime } from '../rules/weather/freshness';
+import type { WeatherContext } from '../types/weather';
 
-/** The days that this user may see, and the dates of the others. */
-export function useForecastDays(weather: Weather): ForecastDays & { today: string } {
-  const today = berlinDay(useNow());
+/** Returns the days that this user may see, and the dates of the others. */
+export function useForecastDays({
+  weather,
+  now,
+}: WeatherContext): ForecastDays & { today: string } {
+  const today = berlinDay(serverTime(weather, now));
   const { isAllowed } = useAccess('forecast');
 
   return useMemo(

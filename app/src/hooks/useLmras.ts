@@ -2,14 +2,14 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
+import { savedWeatherQuery } from './useSavedWeather';
 import { useTask, type Task } from './useTask';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { withWording } from '../i18n/lmra/withWording';
 import { conclude } from '../rules/lmra/conclude';
-import { findWeather } from '../storage/directory/weather';
-import { listLmras, submitLmra } from '../storage/work/lmras';
+import { listLmras, listRecentLmras, submitLmra } from '../storage/work/lmras';
 import type { Job } from '../types/job';
 import type { Lmra, LmraDraft } from '../types/lmra';
 
@@ -35,11 +35,12 @@ export function useSubmitLmra(job: Job): Task<Submission, Lmra | null> {
   const showToast = useShowToast();
 
   async function submit({ draft, shownResult }: Submission): Promise<Lmra | null> {
-    const weather = await findWeather(directoryDb, job.turbine.id);
-    const conclusion = conclude(draft, { limits, weather, now: now() });
+    const weather = await client.query(savedWeatherQuery(directoryDb, job.turbine.id));
+    const recentLmras = await listRecentLmras(workDb, job.turbine.id, now());
+    const conclusion = conclude(draft, { limits, weather, recentLmras, now: now() });
 
     if (conclusion?.result !== shownResult) {
-      client.setQueryData(queryKeys.savedWeather(job.turbine.id), weather);
+      client.setQueryData(queryKeys.recentLmras(job.turbine.id), recentLmras);
       dialogs.tell({ title: t('lmraForm.changedTitle'), message: t('lmraForm.changedMessage') });
 
       return null;

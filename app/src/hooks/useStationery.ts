@@ -1,4 +1,3 @@
-import { useLanguage } from './useLanguage';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
 import { useWording } from '../i18n/LocaleProvider';
@@ -9,12 +8,10 @@ import { findLogo } from '../storage/work/logo';
 export function useStationery(): () => Promise<Stationery> {
   const { workDb, printer, now } = useServices();
   const { company, companyContact, technician } = useSettings();
-  const language = useLanguage();
   const wording = useWording();
 
   return async () => ({
     ...wording,
-    language,
     sender: { company, companyContact, technician },
     logo: await findLogo(workDb),
     fonts: await printer.readFonts(),

@@ -4,17 +4,17 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import pMap from 'p-map';
+import pMap, { pMapSkip } from 'p-map';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
 import { useFavorites } from './useFavorites';
-import { useWeatherDownload } from './useWeatherDownload';
+import { useWeatherDownload, type Download } from './useWeatherDownload';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { berlinDay } from '../rules/berlin';
 import { MINUTE_MS } from '../rules/time';
-import { isUpToDate } from '../rules/weather/current';
+import { isDownloadDue } from '../rules/weather/freshness';
 import { findTurbines } from '../storage/directory/turbines';
 import { listSavedWeather, pruneWeather } from '../storage/directory/weather';
 import { listOpenJobTurbineIds } from '../storage/work/jobLists';
@@ -23,7 +23,7 @@ const LOOK_AGAIN_AFTER_MS = MINUTE_MS;
 /** A few at a time, which leaves a weak signal free for the turbine that is on the screen. */
 const IN_TURN = { concurrency: 3, stopOnError: false };
 
-/** Jobs that nobody marked as done pile up, and must not use up the signal or the server's allowance. */
+/** Jobs that nobody marked as done pile up, and must not use up the signal. */
 const MOST_JOB_TURBINES = 100;
 
 /** Keeps the weather of the user's turbines fresh while there is a signal, for when there is none. */
@@ -35,10 +35,11 @@ export function useWeatherAhead(): void {
   async function catchUp(ids: string[], signal: AbortSignal): Promise<null> {
     await pruneWeather(directoryDb, ids);
 
-    const fresh = (await listSavedWeather(directoryDb)).filter((saved) => isUpToDate(saved, now()));
-    const freshIds = new Set(fresh.map((saved) => saved.turbineId));
+    const saved = await listSavedWeather(directoryDb);
+    const notDue = saved.filter((weather) => !isDownloadDue(weather, now()));
+    const notDueIds = new Set(notDue.map(({ snapshot }) => snapshot.turbineId));
     await downloadAll(
-      ids.filter((id) => !freshIds.has(id)),
+      ids.filter((id) => !notDueIds.has(id)),
       signal,
     );
     return null;
@@ -54,7 +55,7 @@ export function useWeatherAhead(): void {
 }
 
 /** For a pull to refresh: fetches the weather of the user's turbines, fresh or not. */
-export function useRefreshWeather(): UseMutationResult<unknown, Error, void> {
+export function useRefreshWeather(): UseMutationResult<Download[], Error, void> {
   const { api } = useServices();
   const turbineIds = useOwnTurbineIds() ?? [];
   const { t } = useTranslation();
@@ -64,6 +65,10 @@ export function useRefreshWeather(): UseMutationResult<unknown, Error, void> {
   return useMutation({
     // One small request goes first. Without a signal, a hundred others need not be waited for.
     mutationFn: () => api.getDatasetVersion().then(() => downloadAll(turbineIds)),
+    onSuccess: (downloads) => {
+      if (!downloads.some(({ isNewer }) => isNewer))
+        showToast({ message: t('weather.nothingNewer') });
+    },
     onError: () => showToast({ message: t('favorites.refreshFailed') }),
   });
 }
@@ -92,10 +97,14 @@ function useOwnTurbineIds(): string[] | null {
   return [...new Set([...ofJobs, ...starred])];
 }
 
-function useDownloadAll(): (turbineIds: string[], signal?: AbortSignal) => Promise<unknown> {
+function useDownloadAll(): (turbineIds: string[], signal?: AbortSignal) => Promise<Download[]> {
   const client = useQueryClient();
   const downloadQuery = useWeatherDownload();
 
   return (turbineIds, signal) =>
-    pMap(turbineIds, (id) => (signal?.aborted ? null : client.query(downloadQuery(id))), IN_TURN);
+    pMap(
+      turbineIds,
+      (id) => (signal?.aborted ? pMapSkip : client.query(downloadQuery(id))),
+      IN_TURN,
+    );
 }

@@ -1,35 +1,45 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { Weather } from '@turmlog/contract';
 
 import { queryKeys } from './queryKeys';
+import { savedWeatherQuery } from './useSavedWeather';
 import { useServices } from '../contexts/ServicesContext';
-import { keepKnownWarnings } from '../rules/weather/warnings';
-import { findWeather, saveWeather } from '../storage/directory/weather';
+import { mergeWarnings } from '../rules/weather/warnings';
+import { saveWeather } from '../storage/directory/weather';
+import type { SavedWeather } from '../types/weather';
+
+export interface Download {
+  /** The server had a newer forecast than the phone. */
+  isNewer: boolean;
+}
 
 interface DownloadQuery {
   queryKey: unknown[];
-  queryFn: () => Promise<null>;
+  queryFn: () => Promise<Download>;
   staleTime: number;
 }
 
-/** The query that downloads and saves a turbine's weather. Callers at one time share one request. */
+/** Returns the query that downloads and saves a turbine's weather. Callers share one request. */
 export function useWeatherDownload(): (turbineId: string) => DownloadQuery {
-  const { api, directoryDb } = useServices();
+  const { api, directoryDb, now } = useServices();
   const client = useQueryClient();
 
-  async function download(turbineId: string): Promise<null> {
-    const weather = keepKnownWarnings(
-      await api.getWeather(turbineId),
-      await findWeather(directoryDb, turbineId),
-    );
+  async function download(turbineId: string): Promise<Download> {
+    const { weather: answer, sentAt } = await api.getWeather(turbineId);
+    const receivedAt = now();
+    const saved = await client.query(savedWeatherQuery(directoryDb, turbineId));
 
-    try {
-      await saveWeather(directoryDb, weather);
-    } finally {
-      // A full disk must not hide it.
-      client.setQueryData<Weather>(queryKeys.savedWeather(turbineId), weather);
-    }
-    return null;
+    const weather: SavedWeather = {
+      ...answer,
+      warnings: saved ? mergeWarnings(answer.warnings, saved.warnings) : answer.warnings,
+      downloadedAt: receivedAt.toISOString(),
+      clockOffsetMillis: sentAt.getTime() - receivedAt.getTime(),
+      hubHeightChanged: false,
+    };
+    // The weather is shown before it is saved, so that a full disk does not hide it.
+    client.setQueryData(queryKeys.savedWeather(turbineId), weather);
+    await saveWeather(directoryDb, weather);
+
+    return { isNewer: saved === null || weather.snapshot.fetchedAt > saved.snapshot.fetchedAt };
   }
 
   return (turbineId) => ({

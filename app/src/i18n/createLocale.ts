@@ -12,12 +12,10 @@ export type Format = NumberFormat & DateFormat;
 export interface Wording {
   t: TFunction;
   format: Format;
+  language: Language;
 }
 
-export function createLocale(
-  language: Language,
-  units: Units,
-): { translator: i18n; format: Format } {
+export function createLocale(language: Language, units: Units): Wording & { translator: i18n } {
   const translator = createInstance({
     lng: language,
     resources: { [language]: { translation: texts[language] } },
@@ -32,5 +30,5 @@ export function createLocale(
     ...createDateFormat(language, translator.t),
   };
 
-  return { translator, format };
+  return { translator, t: translator.t, format, language };
 }

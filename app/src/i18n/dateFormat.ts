@@ -40,10 +40,15 @@ export function createDateFormat(language: Language, t: TFunction): DateFormat {
     const ms = ageMs(iso, now);
     if (ms === null) return t('age.unknown');
     if (ms < MINUTE_MS) return t('age.justNow');
-    if (ms < HOUR_MS) return t('age.minutes', { count: Math.floor(ms / MINUTE_MS) });
-    if (ms < 2 * DAY_MS) return t('age.hours', { count: Math.floor(ms / HOUR_MS) });
 
-    return t('age.days', { count: Math.floor(ms / DAY_MS) });
+    // A unit is rounded only once the age is several of them, so that rounding never takes much off.
+    const hours = Math.floor(ms / HOUR_MS);
+    const minutes = Math.floor((ms % HOUR_MS) / MINUTE_MS);
+    if (hours === 0) return t('age.minutes', { count: minutes });
+    if (hours < 5 && minutes > 0) return t('age.hoursAndMinutes', { hours, minutes });
+    if (ms < 4 * DAY_MS) return t('age.hours', { count: Math.round(ms / HOUR_MS) });
+
+    return t('age.days', { count: Math.round(ms / DAY_MS) });
   }
 
   const dayAndMonth: Intl.DateTimeFormatOptions =

@@ -1,12 +1,10 @@
 import type { Wording } from '../i18n/createLocale';
 import type { WholeJob } from '../types/job';
-import type { Language } from '../types/language';
 import type { Photo } from '../types/photo';
 import type { ReportFonts, Sender } from '../types/report';
 
 /** What all reports of one user have in common. */
 export interface Stationery extends Wording {
-  language: Language;
   sender: Sender;
   /** A data URL. */
   logo: string | null;

@@ -11,7 +11,7 @@ import {
 } from '@turmlog/contract';
 import axios, { type AxiosError, isAxiosError } from 'axios';
 import axiosRetry from 'axios-retry';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { Api } from '../types/api';
 
@@ -45,7 +45,11 @@ export function createApi(serverUrl: string, { timeoutMs, firstBackoffMs } = PAT
         throw error;
       }
     },
-    getWeather: (turbineId) => get('/weather', weatherSchema, { turbineId }),
+    async getWeather(turbineId) {
+      const { data, headers } = await http.get<unknown>('/weather', { params: { turbineId } });
+
+      return { weather: weatherSchema.parse(data), sentAt: z.coerce.date().parse(headers.date) };
+    },
 
     getAddress: ({ lat, lon }) => get('/geocode/reverse', addressSchema, { lat, lon }),
 

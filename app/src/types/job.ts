@@ -36,6 +36,7 @@ export interface Job extends JobDetails, JobProgress {
 
 /** A job as a list shows it. */
 export interface JobSummary extends Pick<Job, 'id' | 'title' | 'taskType' | 'date' | 'status'> {
+  turbineId: string;
   turbineLabel: string;
   photoCount: number;
   reportCount: number;

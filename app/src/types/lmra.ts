@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { hazardSchema, type Hazard } from './weather';
+
 export const ACTIVITIES = ['ground', 'tower', 'roof', 'hub', 'rope', 'crane'] as const;
 export type Activity = (typeof ACTIVITIES)[number];
 
@@ -47,6 +49,8 @@ export interface LmraDraft {
 const stopReasonSchema = z.enum([
   'answeredNo',
   'readingAboveLimit',
+  'earlierReading',
+  'windWarning',
   'forecastAboveLimit',
   'gustUnknown',
   'thunderstormWarning',
@@ -71,8 +75,9 @@ const lmraWeatherSchema = z.object({
   icing: z.enum(['unlikely', 'possible', 'likely', 'unknown']),
   thunder: z.boolean().nullable(),
   thunderstormWarning: z.enum(['inForce', 'none', 'notChecked', 'notCovered']),
-  /** When the gust goes above the limit, if it does within six hours. */
-  limitCrossingAt: z.string().nullable(),
+  hazards: z.array(hazardSchema).default([]),
+  /** An older record has no hazards, but the time from which the gust was to be above the limit. */
+  limitCrossingAt: z.string().nullish(),
 });
 export type LmraWeather = z.infer<typeof lmraWeatherSchema>;
 
@@ -86,12 +91,20 @@ const measuredGustSchema = z.object({
     'aboveLimit',
     'wrongSource',
     'outdated',
+    'superseded',
+    'severeWarning',
     'iced',
     'needsNote',
     'noLimit',
   ]),
 });
 export type MeasuredGust = z.infer<typeof measuredGustSchema>;
+
+/** This is the reading of an LMRA that was locked at the same turbine a short time before. */
+const earlierReadingSchema = measuredGustSchema
+  .pick({ gustMs: true, source: true })
+  .extend({ typedAt: z.string() });
+export type EarlierReading = z.infer<typeof earlierReadingSchema>;
 
 const assessmentSchema = z.object({
   activity: z.enum(ACTIVITIES),
@@ -100,13 +113,14 @@ const assessmentSchema = z.object({
   limitMs: z.number().nullable(),
   weather: lmraWeatherSchema.nullable(),
   reading: measuredGustSchema.nullable(),
+  earlierReading: earlierReadingSchema.nullable().default(null),
   windNote: z.string(),
   answers: z.array(replySchema),
   reasons: z.array(stopReasonSchema),
 });
 export type Assessment = z.infer<typeof assessmentSchema>;
 
-/** A submitted LMRA. Stored ones are never rewritten, so a new field here must be optional. */
+/** A submitted LMRA. Stored ones are never rewritten, so a new field here needs a default. */
 export const lmraSchema = assessmentSchema.extend({
   id: z.string(),
   jobId: z.string(),

@@ -18,6 +18,8 @@ export class TestServer implements Api {
   signal: 'good' | 'none' | 'hanging' = 'good';
   /** The signal drops once this many more requests have been answered. */
   answersLeft = Infinity;
+  /** The server's clock is this far ahead of the phone's. */
+  minutesAhead = 0;
   weather: WeatherOptions = {};
   address: string | null = null;
   places: Partial<Record<PlaceCategory, Place[]>> = {};
@@ -47,10 +49,11 @@ export class TestServer implements Api {
     return this.answer(`page ${page}${since === undefined ? '' : ` since ${since}`}`, answer);
   }
 
-  getWeather(turbineId: string): Promise<Weather> {
-    const weather = aWeather({ turbineId, fetchedAt: new Date(), ...this.weather });
+  getWeather(turbineId: string): Promise<{ weather: Weather; sentAt: Date }> {
+    const sentAt = new Date(Date.now() + this.minutesAhead * 60_000);
+    const weather = aWeather({ turbineId, fetchedAt: sentAt, ...this.weather });
 
-    return this.answer(`weather ${turbineId}`, weather);
+    return this.answer(`weather ${turbineId}`, { weather, sentAt });
   }
 
   getAddress({ lat, lon }: Position): Promise<AddressAnswer> {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LmraResult } from './LmraResult';
 import { useWording } from '../../i18n/LocaleProvider';
 import { berlinDay } from '../../rules/berlin';
+import type { LmraStatus } from '../../rules/lmra/status';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { JobSummary, TaskType } from '../../types/job';
 import { Card } from '../Card';
@@ -24,11 +25,12 @@ const TASK_ICONS: Record<TaskType, IconName> = {
 
 interface Props {
   job: JobSummary;
+  lmraStatus?: LmraStatus;
   now: Date;
   onPress: () => void;
 }
 
-export function JobCard({ job, now, onPress }: Props): ReactElement {
+export function JobCard({ job, lmraStatus, now, onPress }: Props): ReactElement {
   const { t, format } = useWording();
   const isCramped = useIsCramped();
   const today = berlinDay(now);
@@ -79,7 +81,7 @@ export function JobCard({ job, now, onPress }: Props): ReactElement {
           </Column>
         </Row>
         {job.latestLmra ? (
-          <LmraResult lmra={job.latestLmra} now={now} />
+          <LmraResult lmra={job.latestLmra} status={lmraStatus} now={now} />
         ) : (
           <NoLmra status={job.status} />
         )}

@@ -2,24 +2,33 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { resultText } from '../../i18n/lmra/result';
 import { useWording } from '../../i18n/LocaleProvider';
+import { uncheckedStatus, type LmraStatus } from '../../rules/lmra/status';
 import { size } from '../../theme/metrics';
 import type { LmraOutcome } from '../../types/lmra';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
-import { lmraTone, TONES } from '../tones';
+import { TONES } from '../tones';
+
+interface Props extends PropsWithChildren {
+  lmra: LmraOutcome;
+  status?: LmraStatus;
+  now: Date;
+}
 
 /** A result never shows without its activity and time. */
 export function LmraResult({
   lmra,
+  status = uncheckedStatus(lmra),
   now,
   children,
-}: PropsWithChildren<{ lmra: LmraOutcome; now: Date }>): ReactElement {
-  const { title, detail } = resultText(lmra, now, useWording());
-  const { icon, background, color } = TONES[lmraTone(lmra, now)];
+}: Props): ReactElement {
+  const { title, detail, cautions } = resultText(lmra, status, now, useWording());
+  const { icon, background, color } = TONES[status.tone];
 
   return (
     <Row
+      testID="lmra-result"
       background={background}
       gap="s"
       paddingX="l"
@@ -34,6 +43,11 @@ export function LmraResult({
         <Text variant="small" weight="regular" color={color}>
           {detail}
         </Text>
+        {cautions.map((caution) => (
+          <Text key={caution} variant="small" weight="semibold" color={color}>
+            {caution}
+          </Text>
+        ))}
       </Column>
       {children}
     </Row>

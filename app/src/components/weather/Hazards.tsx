@@ -1,4 +1,4 @@
-import type { Conditions, Turbine, Warnings } from '@turmlog/contract';
+import type { Conditions, Turbine } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,31 +6,27 @@ import { HazardHints } from './HazardHints';
 import { OfficialWarnings } from './OfficialWarnings';
 import { WarningsStatus } from './WarningsStatus';
 import { dotted } from '../../rules/dotted';
+import type { WeatherContext } from '../../types/weather';
 import { Card } from '../Card';
 import { Text } from '../Text';
 
 interface Props {
   turbine: Turbine;
-  current: Conditions;
-  warnings: Warnings;
-  now: Date;
+  /** The context is null if the phone has no weather. */
+  context: WeatherContext | null;
+  conditions: Pick<Conditions, 'thunder' | 'icing'>;
 }
 
-export function Hazards({
-  turbine,
-  current: { thunder, icing },
-  warnings,
-  now,
-}: Props): ReactElement {
+export function Hazards({ turbine, context, conditions: { thunder, icing } }: Props): ReactElement {
   const { t } = useTranslation();
   const hasIceHint = icing === 'likely' || icing === 'possible';
 
   return (
     <>
-      <OfficialWarnings warnings={warnings} now={now} />
+      {context && <OfficialWarnings context={context} />}
       <HazardHints thunder={thunder} icing={icing} turbine={turbine} />
       <Card gap="xs" paddingX="l" paddingY="m">
-        <WarningsStatus warnings={warnings} now={now} />
+        <WarningsStatus context={context} />
         <Text variant="small" weight="regular" color="textMuted">
           {dotted(hasIceHint ? null : t(`hazards.icing.${icing}`), t('hazards.noLightningWatch'))}
         </Text>

@@ -1,51 +1,52 @@
-import type { Warning, Warnings } from '@turmlog/contract';
+import type { Warning } from '@turmlog/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../i18n/LocaleProvider';
+import { useWording } from '../../i18n/LocaleProvider';
 import { dotted } from '../../rules/dotted';
-import { hasBegun, standingWarnings, warningsCheck } from '../../rules/weather/warnings';
+import { warningHazards } from '../../rules/weather/findHazards';
+import { serverTime, warningsCheck } from '../../rules/weather/freshness';
+import { hazardTone, worstTone } from '../../rules/weather/hazards';
+import { hasBegun, standingWarnings } from '../../rules/weather/warnings';
+import type { WeatherContext } from '../../types/weather';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { TONES } from '../tones';
 
-export function OfficialWarnings({
-  warnings,
-  now,
-}: {
-  warnings: Warnings;
-  now: Date;
-}): ReactElement[] {
-  const isChecked = warningsCheck(warnings, now) === 'checked';
+export function OfficialWarnings({ context }: { context: WeatherContext }): ReactElement[] {
+  const { weather, now } = context;
 
-  return standingWarnings(warnings, now).map((warning) => (
-    <OfficialWarning key={warning.id} warning={warning} isChecked={isChecked} now={now} />
+  return standingWarnings(weather.warnings, serverTime(weather, now)).map((warning) => (
+    <OfficialWarning key={warning.id} warning={warning} context={context} />
   ));
 }
 
-interface Props {
+function OfficialWarning({
+  warning,
+  context,
+}: {
   warning: Warning;
-  isChecked: boolean;
-  now: Date;
-}
-
-function OfficialWarning({ warning, isChecked, now }: Props): ReactElement {
-  const { t, i18n } = useTranslation();
-  const format = useFormat();
+  context: WeatherContext;
+}): ReactElement {
+  const { t, format, language } = useWording();
+  const { weather, now } = context;
 
   const { onset, expires } = warning;
-  const wording = i18n.language === 'en' && warning.en.headline !== null ? warning.en : warning.de;
-  const tone = warning.thunderstorm && hasBegun(warning, now) ? 'stop' : 'caution';
+  const isChecked = warningsCheck(weather, now) === 'checked';
+  const wording = language === 'en' && warning.en.headline !== null ? warning.en : warning.de;
+  const tone = hasBegun(warning, serverTime(weather, now))
+    ? worstTone(warningHazards(warning, context).map(hazardTone))
+    : 'caution';
   const detail = [wording.description, wording.instruction].filter(Boolean).join('\n');
 
   return (
     <Notice
       tone={tone}
-      title={wording.headline ?? t('hazards.untitledWarning')}
+      title={wording.headline ?? t('hazards.kinds.otherWarning')}
       detail={detail || undefined}
     >
       <Text variant="small" weight="semibold" color={TONES[tone].color}>
         {dotted(
+          warning.advanceNotice ? t('hazards.kinds.advanceNotice') : null,
           onset && t('hazards.from', { time: format.weekdayAndTime(onset) }),
           expires && t('hazards.until', { time: format.weekdayAndTime(expires) }),
           // The issuer may be named only on a warning that is known to be current.

@@ -1,27 +1,28 @@
-import type { Warnings } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { standingWarnings, warningsCheck } from '../../rules/weather/warnings';
+import { serverTime, warningsCheck } from '../../rules/weather/freshness';
+import { standingWarnings } from '../../rules/weather/warnings';
+import type { WeatherContext } from '../../types/weather';
 import { IconLine } from '../IconLine';
-import { TONES } from '../tones';
 
-/** "No warnings" is said only after a recent check. */
+/** "No warnings" is said only after a recent check. It is not green, since it judges nothing. */
 export function WarningsStatus({
-  warnings,
-  now,
+  context,
 }: {
-  warnings: Warnings;
-  now: Date;
+  context: WeatherContext | null;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const check = warningsCheck(warnings, now);
-  if (check === 'checked' && standingWarnings(warnings, now).length > 0) return null;
+  const check = context ? warningsCheck(context.weather, context.now) : 'notChecked';
+  if (context && check === 'checked' && hasWarnings(context)) return null;
 
-  const { icon, onSurface } = TONES[check === 'checked' ? 'go' : 'unknown'];
   return (
-    <IconLine icon={icon} color={onSurface}>
+    <IconLine icon={check === 'checked' ? 'check' : 'circle-outline'} color="textMuted">
       {t(`hazards.warnings.${check}`)}
     </IconLine>
   );
+}
+
+function hasWarnings({ weather, now }: WeatherContext): boolean {
+  return standingWarnings(weather.warnings, serverTime(weather, now)).length > 0;
 }

@@ -1,5 +1,6 @@
 import { gustText, heightText } from './gusts';
 import { dotted } from '../../rules/dotted';
+import { findPresent } from '../../rules/weather/hazards';
 import type { Assessment, StopReason } from '../../types/lmra';
 import type { Wording } from '../createLocale';
 
@@ -13,8 +14,9 @@ export function reasonTexts(assessment: Assessment, wording: Wording): ReasonTex
 }
 
 function reasonText(reason: StopReason, assessment: Assessment, wording: Wording): ReasonText {
-  const { t, format } = wording;
-  const { activity, answers, limitMs, reading, weather } = assessment;
+  const { t, format, language } = wording;
+  const { activity, answers, limitMs, reading, earlierReading, weather } = assessment;
+  const hazards = weather?.hazards ?? [];
   const against = (gustMs: number | null = null) => ({
     gust: gustText(gustMs, limitMs, wording),
     limit: format.speed(limitMs),
@@ -33,9 +35,28 @@ function reasonText(reason: StopReason, assessment: Assessment, wording: Wording
         title: t('lmra.reasons.readingAboveLimit', against(reading?.gustMs)),
         detail: reading ? t(`readingSources.${reading.source}`) : undefined,
       };
-    case 'forecastAboveLimit':
+    case 'earlierReading':
       return {
-        title: t('lmra.reasons.forecastAboveLimit', against(weather?.gustMs)),
+        title: t('lmra.reasons.earlierReading', {
+          ...against(earlierReading?.gustMs),
+          time: earlierReading && format.time(earlierReading.typedAt),
+        }),
+        detail: t('lmra.reasons.needsNewReading'),
+      };
+    case 'windWarning': {
+      const warned =
+        findPresent(hazards, 'severeWindWarning') ?? findPresent(hazards, 'windWarning');
+      const warning = warned?.headline?.[language] ?? t('hazards.kinds.windWarning');
+
+      return { title: t('lmra.reasons.windWarning', { ...against(warned?.gustMs), warning }) };
+    }
+    case 'forecastAboveLimit': {
+      const hasGustAbove = (weather?.gustMs ?? 0) > (limitMs ?? 0);
+
+      return {
+        title: hasGustAbove
+          ? t('lmra.reasons.forecastAboveLimit', against(weather?.gustMs))
+          : t('lmra.reasons.windAboveLimit', against(findPresent(hazards, 'aboveLimit')?.gustMs)),
         detail: weather
           ? dotted(
               heightText(weather, wording),
@@ -43,6 +64,7 @@ function reasonText(reason: StopReason, assessment: Assessment, wording: Wording
             )
           : undefined,
       };
+    }
     case 'gustUnknown':
       return {
         title: t('lmra.reasons.gustUnknown'),

@@ -1,8 +1,11 @@
 import { gustText, heightText } from './gusts';
 import { dotted } from '../../rules/dotted';
+import { isPresent } from '../../rules/weather/hazards';
 import type { Fact } from '../../types/fact';
 import type { Lmra, LmraWeather } from '../../types/lmra';
+import type { Hazard } from '../../types/weather';
 import type { Wording } from '../createLocale';
+import { hazardText } from '../hazardTexts';
 
 /** The wind and weather of a submitted LMRA, for its screen and for the report. */
 export function windFacts({ limitMs, reading, windNote, weather }: Lmra, wording: Wording): Fact[] {
@@ -53,15 +56,22 @@ function forecastFacts(weather: LmraWeather, limitMs: number | null, wording: Wo
     t(`hazards.icing.${weather.icing}`),
   );
 
-  const facts: Fact[] = [
+  const warned = weather.hazards.filter((hazard) => isPresent(hazard) && hazard.headline);
+  const ahead: Hazard[] = weather.limitCrossingAt
+    ? [{ kind: 'aboveLimit', startsAt: weather.limitCrossingAt }]
+    : weather.hazards.filter((hazard) => !isPresent(hazard));
+
+  return [
     { label: t('lmra.forecastGust'), value: gust },
     { label: t('lmra.conditions'), value: conditions },
     { label: t('lmra.hazards'), value: hazards },
+    ...hazardFact(t('lmra.warnings'), warned, wording),
+    ...hazardFact(t('lmra.outlook'), ahead, wording),
   ];
-  if (weather.limitCrossingAt !== null) {
-    const value = t('lmra.crossing', { time: format.time(weather.limitCrossingAt) });
-    facts.push({ label: t('lmra.outlook'), value });
-  }
+}
 
-  return facts;
+function hazardFact(label: string, hazards: Hazard[], wording: Wording): Fact[] {
+  const value = dotted(...hazards.map((hazard) => hazardText(hazard, wording)));
+
+  return hazards.length === 0 ? [] : [{ label, value }];
 }

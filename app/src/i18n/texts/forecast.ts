@@ -5,6 +5,7 @@ const en = {
     day: 'Day',
     hour: 'Hour',
     now: 'Now',
+    fromNowUntil: 'till {{until}}',
     saved: 'Saved forecast, fetched {{age}}',
     gusts: 'Gusts',
     highestGusts: 'Highest gust, {{unit}}',
@@ -34,30 +35,6 @@ const en = {
       trend: 'Too far ahead for work windows',
     },
     otherHours: 'In the other hours: {{causes}}',
-    obstacle: { wind: 'Wind', thunder: 'Thunder', ice: 'Ice', unknown: 'Missing data' },
-  },
-  hazards: {
-    warnings: {
-      checked: 'No official warnings',
-      notChecked: 'Official warnings not checked',
-      notCovered: 'Official warnings: not covered here',
-    },
-    untitledWarning: 'Official warning',
-    savedWarning: 'saved, may have changed',
-    from: 'From {{time}}',
-    until: 'until {{time}}',
-    thunder: 'Thunder is forecast',
-    thunderHint: 'Watch the sky, and ask the control room about lightning.',
-    noLightningWatch: 'Turmlog does not watch for lightning.',
-    icing: {
-      likely: 'Icing likely',
-      possible: 'Icing possible',
-      unlikely: 'Icing unlikely',
-      unknown: 'Icing unknown',
-    },
-    iceDistance: 'Our own estimate. Ice can fall within {{distance}} of the tower.',
-    iceDistanceUnknown:
-      'Our own estimate. Ice can fall within 1.5 × (hub height + rotor diameter).',
   },
   favorites: {
     add: 'Add to favorites',
@@ -69,7 +46,9 @@ const en = {
     hubGust: 'Hub gust, {{height}}',
     workday: 'Work windows, {{from}}–{{until}} h',
     workable: 'Workable',
-    notWorkable: 'Not',
+    caution: 'Caution',
+    notWorkable: 'Not workable',
+    ice: 'Ice',
     outlook: {
       allDay: '{{windows}}',
       partly: '{{windows}}',
@@ -79,7 +58,6 @@ const en = {
       trend: '?',
     },
     locked: 'Locked',
-    warningsNotChecked: 'Warnings not checked',
   },
 };
 
@@ -90,6 +68,7 @@ const de: typeof en = {
     day: 'Tag',
     hour: 'Stunde',
     now: 'Jetzt',
+    fromNowUntil: 'bis {{until}}',
     saved: 'Gespeicherte Prognose, abgerufen {{age}}',
     gusts: 'Böen',
     highestGusts: 'Stärkste Böe, {{unit}}',
@@ -119,30 +98,6 @@ const de: typeof en = {
       trend: 'Zu weit voraus für Arbeitsfenster',
     },
     otherHours: 'In den übrigen Stunden: {{causes}}',
-    obstacle: { wind: 'Wind', thunder: 'Gewitter', ice: 'Eis', unknown: 'Datenlücke' },
-  },
-  hazards: {
-    warnings: {
-      checked: 'Keine amtlichen Warnungen',
-      notChecked: 'Amtliche Warnungen nicht geprüft',
-      notCovered: 'Amtliche Warnungen: hier nicht abgedeckt',
-    },
-    untitledWarning: 'Amtliche Warnung',
-    savedWarning: 'gespeichert, kann überholt sein',
-    from: 'Ab {{time}}',
-    until: 'bis {{time}}',
-    thunder: 'Gewitter vorhergesagt',
-    thunderHint: 'Behalte den Himmel im Blick und frag die Leitwarte nach Blitzen.',
-    noLightningWatch: 'Turmlog überwacht keine Blitze.',
-    icing: {
-      likely: 'Eis wahrscheinlich',
-      possible: 'Eis möglich',
-      unlikely: 'Eis unwahrscheinlich',
-      unknown: 'Vereisung unbekannt',
-    },
-    iceDistance: 'Unsere eigene Einschätzung. Eisfall ist bis {{distance}} um den Turm möglich.',
-    iceDistanceUnknown:
-      'Unsere eigene Einschätzung. Eisfall ist bis 1,5 × (Nabenhöhe + Rotordurchmesser) möglich.',
   },
   favorites: {
     add: 'Zu Favoriten hinzufügen',
@@ -154,7 +109,9 @@ const de: typeof en = {
     hubGust: 'Böe Nabe, {{height}}',
     workday: 'Arbeitsfenster, {{from}}–{{until}} Uhr',
     workable: 'Möglich',
-    notWorkable: 'Nicht',
+    caution: 'Vorsicht',
+    notWorkable: 'Nicht möglich',
+    ice: 'Eis',
     outlook: {
       allDay: '{{windows}}',
       partly: '{{windows}}',
@@ -164,7 +121,6 @@ const de: typeof en = {
       trend: '?',
     },
     locked: 'Gesperrt',
-    warningsNotChecked: 'Warnungen ungeprüft',
   },
 };
 

@@ -5,6 +5,7 @@ import { common } from './common';
 import { directory } from './directory';
 import { emergency } from './emergency';
 import { forecast } from './forecast';
+import { hazards } from './hazards';
 import { jobs } from './jobs';
 import { lmra } from './lmra';
 import { lmraForm } from './lmraForm';
@@ -28,6 +29,7 @@ function collect(language: Language) {
     ...turbine[language],
     ...weather[language],
     ...forecast[language],
+    ...hazards[language],
     ...jobs[language],
     ...photos[language],
     ...lmra[language],

@@ -1,6 +1,8 @@
 import type { Wording } from '../../i18n/createLocale';
+import { hazardText } from '../../i18n/hazardTexts';
 import { gustText, heightText } from '../../i18n/lmra/gusts';
 import { dotted } from '../../rules/dotted';
+import { recordedCautions, recordedTone } from '../../rules/lmra/status';
 import type { Lmra } from '../../types/lmra';
 import type { ReportContent } from '../content';
 import { html, type Html } from '../html';
@@ -19,7 +21,10 @@ export function lmraOverview(content: ReportContent): Html {
 
 function row(lmra: Lmra, wording: Wording): Html {
   const { t, format } = wording;
-  const reasons = dotted(...lmra.reasons.map((reason) => t(`report.briefReasons.${reason}`)));
+  const reasons = dotted(
+    ...lmra.reasons.map((reason) => t(`report.briefReasons.${reason}`)),
+    ...recordedCautions(lmra).map((hazard) => hazardText(hazard, wording)),
+  );
 
   return html`<tr>
     <td class="narrow">
@@ -27,7 +32,7 @@ function row(lmra: Lmra, wording: Wording): Html {
       <p class="muted">${t(`activities.${lmra.activity}`)}</p>
     </td>
     <td>
-      ${badge(lmra.result, t(`lmra.result.${lmra.result}`))}
+      ${badge(recordedTone(lmra), t(`lmra.result.${lmra.result}`))}
       <p>${reasons}</p>
     </td>
     <td class="narrow">${gusts(lmra, wording)}</td>

@@ -3,6 +3,7 @@ import { reasonTexts } from '../../i18n/lmra/reasons';
 import { windFacts } from '../../i18n/lmra/windFacts';
 import { dotted } from '../../rules/dotted';
 import { ANSWER_TONES } from '../../rules/lmra/answerTones';
+import { recordedTone } from '../../rules/lmra/status';
 import type { Lmra } from '../../types/lmra';
 import type { ReportContent } from '../content';
 import { html, type Html } from '../html';
@@ -32,7 +33,7 @@ function result(lmra: Lmra, wording: Wording): Html {
   const reasons = reasonTexts(lmra, wording).map(({ title }) => html`<li><b>${title}</b></li>`);
 
   return html`<div class="result">
-    ${badge(lmra.result, wording.t(`lmra.result.${lmra.result}`))}
+    ${badge(recordedTone(lmra), wording.t(`lmra.result.${lmra.result}`))}
     <ul>
       ${reasons}
     </ul>

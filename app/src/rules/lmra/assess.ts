@@ -1,17 +1,19 @@
-import type { Weather } from '@turmlog/contract';
-
 import { namedCrew, SMALLEST_CREW } from './crew';
 import { limitFor, type Limits } from './limit';
 import { repliesOf } from './questions';
-import { weatherFor } from './weather';
-import { weighReading, windReasons } from './wind';
+import { newestReading, replacesReading } from './recent';
+import { heightOf, recordWeather } from './weather';
+import { hasHazard, weighReading, windReasons } from './wind';
 import type { Assessment, Lmra, LmraForm } from '../../types/lmra';
+import type { SavedWeather } from '../../types/weather';
 
 /** All that decides an LMRA besides its form. */
 export interface Situation {
   limits: Limits;
   /** The latest that the phone has, however old. */
-  weather: Weather | null;
+  weather: SavedWeather | null;
+  /** These are the LMRAs of the last day at this turbine, from any job. */
+  recentLmras: Lmra[];
   now: Date;
 }
 
@@ -25,17 +27,28 @@ export function assess(form: LmraForm, situation: Situation): Assessment | null 
   const { activity } = form;
   if (activity === null) return null;
 
+  const { limits, now } = situation;
   const crew = namedCrew(form.crew);
   const answers = repliesOf(form);
-  const limitMs = limitFor(activity, situation.limits, form.liftLimit);
+  const limitMs = limitFor(activity, limits, form.liftLimit);
+  const locked = newestReading(situation.recentLmras, activity, now);
+  const earlierReading = locked && !replacesReading(form.reading, locked, activity) ? locked : null;
   const weather =
-    situation.weather && weatherFor(activity, situation.weather, limitMs, situation.now);
-  const windContext = { activity, limitMs, weather };
-  const reading = weighReading(form.reading, windContext, situation.now);
+    situation.weather &&
+    recordWeather({
+      weather: situation.weather,
+      reading: earlierReading,
+      height: heightOf(activity),
+      // A lift's limit is never higher than the general one.
+      limitMs: limitMs ?? limits.windLimitMs,
+      now,
+    });
+  const windContext = { activity, limitMs, weather, earlierReading };
+  const reading = weighReading(form.reading, windContext, now);
 
   const reasons = windReasons(reading, windContext);
-  if (weather?.thunderstormWarning === 'inForce') reasons.push('thunderstormWarning');
-  if (weather?.thunder) reasons.push('thunderForecast');
+  if (hasHazard(windContext, 'thunderWarning')) reasons.push('thunderstormWarning');
+  if (hasHazard(windContext, 'thunder')) reasons.push('thunderForecast');
   if (answers.some(({ answer }) => answer === 'no')) reasons.push('answeredNo');
   if (activity !== 'ground' && crew.length < SMALLEST_CREW) reasons.push('crewTooSmall');
 

@@ -1,17 +1,19 @@
 import { namedCrew } from './crew';
 import { repliesOf } from './questions';
 import { parseReading } from './wind';
-import type { LmraForm } from '../../types/lmra';
+import type { Assessment, LmraForm, StopReason } from '../../types/lmra';
 import { parseLimit } from '../weather/limit';
 
 export type Gap =
   'activity' | 'name' | 'liftLimit' | 'reading' | 'readingSource' | 'answers' | 'confirmation';
 
+/** Each of these settles the result, so nothing else stands in the way of recording it. */
+const SETTLING_REASONS: StopReason[] = ['answeredNo', 'readingAboveLimit'];
+
 /** What keeps a form from being submitted, from its top to its end. */
-export function gapsOf(form: LmraForm): Gap[] {
+export function gapsOf(form: LmraForm, assessment: Assessment | null): Gap[] {
   const answers = repliesOf(form).map(({ answer }) => answer);
-  // A "No" settles the result, so nothing else stands in the way of recording it.
-  const mustBeWhole = !answers.includes('no');
+  const mustBeWhole = !assessment?.reasons.some((reason) => SETTLING_REASONS.includes(reason));
   const isLift = form.activity === 'crane';
   const hasLiftLimit = form.liftLimit.trim() !== '';
   const hasReading = form.reading.gust.trim() !== '';

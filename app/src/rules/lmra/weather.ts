@@ -1,49 +1,47 @@
-import type { Warnings, Weather } from '@turmlog/contract';
+import { GROUND_WIND_HEIGHT_M } from '@turmlog/contract';
 
 import type { Activity, LmraWeather } from '../../types/lmra';
-import { currentWeather, GROUND_WIND_HEIGHT_M, limitCrossing } from '../weather/current';
-import { judgeGust } from '../weather/verdict';
-import { hasBegun, standingWarnings, warningsCheck } from '../weather/warnings';
+import type { Hazard, WeatherContext } from '../../types/weather';
+import { isFresh, warningsCheck } from '../weather/freshness';
+import { findPresent } from '../weather/hazards';
+import { judgeNow } from '../weather/judge';
 
-/** The weather at the height of the work. A lift is held against the forecast for the hub. */
-export function weatherFor(
-  activity: Activity,
-  weather: Weather,
-  limitMs: number | null,
-  now: Date,
-): LmraWeather {
-  const current = currentWeather(weather, now);
-  const isGround = activity === 'ground';
-  const gust = isGround ? 'gustMs' : 'gustHubMs';
-  const isAlreadyAbove = limitMs !== null && judgeGust(current[gust], limitMs) === 'above';
+/** All work above the ground is held against the wind at the hub, a lift too. */
+export function heightOf(activity: Activity): WeatherContext['height'] {
+  return activity === 'ground' ? 'ground' : 'hub';
+}
+
+/** Returns the judgement of this moment in the form that an LMRA's record keeps. */
+export function recordWeather(context: WeatherContext): LmraWeather {
+  const { weather, height, now } = context;
+  const { hazards, conditions, gustMs } = judgeNow(context);
+  const isGround = height === 'ground';
   const hubBasis = weather.hubHeightEstimated ? 'estimated' : 'calculated';
 
   return {
     source: weather.source.name,
     fetchedAt: weather.snapshot.fetchedAt,
-    isFresh: current.basis === 'fresh',
+    isFresh: isFresh(weather, now),
     heightM: isGround ? GROUND_WIND_HEIGHT_M : weather.hubHeightM,
     heightBasis: isGround ? 'ground' : hubBasis,
-    gustMs: current[gust],
-    windMs: isGround ? current.windMs : current.windHubMs,
-    tempC: current.tempC,
-    precipMm: current.precipMm,
-    visibilityM: current.visibilityM,
-    icing: current.icing,
-    thunder: current.thunder,
-    thunderstormWarning: thunderstormWarning(weather.warnings, now),
-    limitCrossingAt:
-      limitMs === null || isAlreadyAbove ? null : limitCrossing(weather, limitMs, now, gust),
+    gustMs,
+    windMs: isGround ? conditions.windMs : conditions.windHubMs,
+    tempC: conditions.tempC,
+    precipMm: conditions.precipMm,
+    visibilityM: isFresh(weather, now) ? weather.snapshot.visibilityM : null,
+    icing: conditions.icing,
+    thunder: conditions.thunder,
+    thunderstormWarning: thunderstormWarning(context, hazards),
+    hazards,
   };
 }
 
-function thunderstormWarning(warnings: Warnings, now: Date): LmraWeather['thunderstormWarning'] {
-  const isInForce = standingWarnings(warnings, now).some(
-    (warning) => warning.thunderstorm && hasBegun(warning, now),
-  );
-  if (isInForce) return 'inForce';
+function thunderstormWarning(
+  { weather, now }: WeatherContext,
+  hazards: Hazard[],
+): LmraWeather['thunderstormWarning'] {
+  if (findPresent(hazards, 'thunderWarning')) return 'inForce';
 
-  const check = warningsCheck(warnings, now);
-
+  const check = warningsCheck(weather, now);
   return check === 'checked' ? 'none' : check;
 }

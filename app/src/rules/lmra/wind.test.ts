@@ -32,9 +32,9 @@ describe('the forecast', () => {
   test('says from when it is above the limit', () => {
     const weather = aWeather({ inHour: { 9: { gustHubMs: 13 } } });
 
-    expect(conclusionOf({}, { weather })?.weather?.limitCrossingAt).toBe(
-      minutesLater(180).toISOString(),
-    );
+    expect(conclusionOf({}, { weather })?.weather?.hazards).toMatchObject([
+      { kind: 'aboveLimit', startsAt: minutesLater(180).toISOString() },
+    ]);
   });
 });
 

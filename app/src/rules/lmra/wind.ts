@@ -6,29 +6,37 @@ import type {
   ReadingSource,
   StopReason,
 } from '../../types/lmra';
+import type { HazardKind } from '../../types/weather';
+import { isWithinLast, MINUTE_MS } from '../time';
 import { parseNumber, type TypedNumber } from '../typedNumber';
-import { isFresh } from '../weather/current';
+import { findPresent } from '../weather/hazards';
 import { judgeGust } from '../weather/verdict';
 
+export const READING_COUNTS_FOR_MILLIS = 30 * MINUTE_MS;
 const READING_RANGE_M_PER_S = { min: 0.1, max: 100 };
 
-/** What a reading from each source can clear. A lift goes by the crane's anemometer alone. */
-const CLEARS: Record<ReadingSource, Activity[]> = {
+/** Each source suits these activities. A lift goes by the crane's anemometer alone. */
+const SUITED_ACTIVITIES: Record<MeasuredGust['source'], Activity[]> = {
   turbine: ['ground', 'tower', 'roof', 'hub', 'rope'],
   controlRoom: ['ground', 'tower', 'roof', 'hub', 'rope'],
   crane: ['crane'],
   handHeld: ['ground'],
+  notGiven: [],
 };
 
 type TypedReading = LmraForm['reading'];
 
-type WindContext = Pick<Assessment, 'activity' | 'limitMs' | 'weather'>;
+type WindContext = Pick<Assessment, 'activity' | 'limitMs' | 'weather' | 'earlierReading'>;
 
 export function parseReading(text: string): TypedNumber {
   return parseNumber(text, READING_RANGE_M_PER_S);
 }
 
-/** Null until there is a number. One within the limit also waits for its source. */
+export function suitsActivity(source: MeasuredGust['source'], activity: Activity): boolean {
+  return SUITED_ACTIVITIES[source].includes(activity);
+}
+
+/** Returns null until there is a number. One within the limit also waits for its source. */
 export function weighReading(
   typed: TypedReading,
   context: WindContext,
@@ -44,45 +52,68 @@ export function weighReading(
   return source && { gustMs, typedAt, source, standing: standingOf(typed, source, context, now) };
 }
 
-/** For a reading that is not above the limit. */
+/** Says whether a reading that is not above the limit clears the wind. */
 function standingOf(
   { typedAt, note, earlierNote }: TypedReading,
   source: ReadingSource,
-  { activity, limitMs, weather }: WindContext,
+  context: WindContext,
   now: Date,
 ): MeasuredGust['standing'] {
+  const { activity, limitMs } = context;
   if (limitMs === null) return 'noLimit';
-  if (!CLEARS[source].includes(activity)) return 'wrongSource';
-  if (typedAt === null || !isFresh({ fetchedAt: typedAt }, now)) return 'outdated';
-  if (weather === null || !isAbove(weather.gustMs, limitMs)) return 'clears';
+  if (!suitsActivity(source, activity)) return 'wrongSource';
+  if (typedAt === null || !isWithinLast(READING_COUNTS_FOR_MILLIS, typedAt, now)) return 'outdated';
+  if (isEarlierReadingAbove(context)) return 'superseded';
+  if (forecastReasons(context).length === 0) return 'clears';
+  if (activity !== 'ground' && hasHazard(context, 'severeWindWarning')) return 'severeWarning';
 
   // An iced anemometer reads low.
-  if (weather.icing === 'likely') return 'iced';
+  if (hasHazard(context, 'iceLikely')) return 'iced';
 
   const hasOwnNote = note.trim() !== '' && note.trim() !== earlierNote.trim();
 
   return hasOwnNote ? 'clears' : 'needsNote';
 }
 
-export function windReasons(
-  reading: MeasuredGust | null,
-  { activity, limitMs, weather }: WindContext,
-): StopReason[] {
+export function windReasons(reading: MeasuredGust | null, context: WindContext): StopReason[] {
   const standing = reading?.standing;
-  if (standing === 'clears') return [];
-
-  const isForecastCurrent = activity !== 'crane' && weather?.isFresh && weather.gustMs !== null;
   const isReadingCurrent =
     reading !== null && standing !== 'wrongSource' && standing !== 'outdated';
 
   const reasons: StopReason[] = [];
   if (standing === 'aboveLimit') reasons.push('readingAboveLimit');
-  if (weather && isAbove(weather.gustMs, limitMs)) reasons.push('forecastAboveLimit');
-  if (!isForecastCurrent && !isReadingCurrent) reasons.push('gustUnknown');
+  if (isEarlierReadingAbove(context)) reasons.push('earlierReading');
+  if (standing !== 'clears') reasons.push(...forecastReasons(context));
+  if (!isReadingCurrent && !isForecastCurrent(context)) reasons.push('gustUnknown');
 
   return reasons;
 }
 
-function isAbove(gustMs: number | null, limitMs: number | null): boolean {
+export function hasHazard({ weather }: Pick<Assessment, 'weather'>, kind: HazardKind): boolean {
+  return weather !== null && findPresent(weather.hazards, kind) !== undefined;
+}
+
+/** Returns the reasons that a reading with a note can overrule. */
+function forecastReasons(context: WindContext): StopReason[] {
+  const reasons: StopReason[] = [];
+  if (hasHazard(context, 'severeWindWarning') || hasHazard(context, 'windWarning')) {
+    reasons.push('windWarning');
+  }
+  if (hasHazard(context, 'aboveLimit')) reasons.push('forecastAboveLimit');
+
+  return reasons;
+}
+
+function isForecastCurrent(context: WindContext): boolean {
+  if (context.activity === 'crane' || context.weather === null) return false;
+
+  return !hasHazard(context, 'outdated') && !hasHazard(context, 'gustUnknown');
+}
+
+function isEarlierReadingAbove({ earlierReading, limitMs }: WindContext): boolean {
+  return earlierReading !== null && isAbove(earlierReading.gustMs, limitMs);
+}
+
+function isAbove(gustMs: number, limitMs: number | null): boolean {
   return limitMs !== null && judgeGust(gustMs, limitMs) === 'above';
 }

@@ -1,48 +1,32 @@
-import type { ForecastHour } from '@turmlog/contract';
+import type { Judgement, Verdict } from '../../types/weather';
 
-import { isWithinLimit, judgeGust } from './verdict';
-import type { Verdict } from '../../types/wind';
+const WORST_VERDICT_FIRST: Verdict[] = ['above', 'unknown', 'near'];
 
-type Figure = 'gustHubMs' | 'gustMs' | 'windHubMs' | 'windMs' | 'tempC' | 'precipMm' | 'precipProb';
-
-export function highest(hours: ForecastHour[], figure: Figure): number | null {
-  return combineKnown(hours, figure, Math.max);
+export interface DayGust {
+  /** This is the highest gust that the model gives for the day. */
+  gustMs: number | null;
+  /** The gust of some hour is missing, so the day's highest may be stronger. */
+  isLowerBound: boolean;
+  verdict: Verdict;
 }
 
-export function lowest(hours: ForecastHour[], figure: Figure): number | null {
-  return combineKnown(hours, figure, Math.min);
+export function dayGust(hours: Judgement[]): DayGust {
+  const gusts = hours.flatMap(({ minGustMs }) => minGustMs ?? []);
+  const verdicts = hours.map(({ verdict }) => verdict);
+
+  return {
+    gustMs: gusts.length === 0 ? null : Math.max(...gusts),
+    isLowerBound: hours.some(({ gustMs, verdict }) => gustMs === null || verdict === 'unknown'),
+    verdict: WORST_VERDICT_FIRST.find((verdict) => verdicts.includes(verdict)) ?? 'below',
+  };
 }
 
-export function total(hours: ForecastHour[], figure: Figure): number | null {
-  return combineKnown(hours, figure, (sum, value) => sum + value);
+/** Returns null if any value is missing, because a day's sum or range needs all of its hours. */
+export function allKnown(values: (number | null)[]): number[] | null {
+  return values.every((value) => value !== null) ? values : null;
 }
 
-/** An hour without a gust may be the worst one, so a day that has one is never within the limit. */
-export function dayVerdict(hours: ForecastHour[], limitMs: number): Verdict {
-  const verdict = judgeGust(highest(hours, 'gustHubMs'), limitMs);
-
-  return isWithinLimit(verdict) && hours.some((hour) => hour.gustHubMs === null)
-    ? 'unknown'
-    : verdict;
-}
-
-export function anyThunder(hours: ForecastHour[]): boolean | null {
-  if (hours.some((hour) => hour.thunder)) return true;
-
-  return hours.some((hour) => hour.thunder === null) ? null : false;
-}
-
-/** Where a chart of these hours ends. The limit always has room above it. */
-export function chartTop(hours: ForecastHour[], limitMs: number): number {
-  return Math.max(limitMs * 1.35, highest(hours, 'gustHubMs') ?? 0);
-}
-
-function combineKnown(
-  hours: ForecastHour[],
-  figure: Figure,
-  combine: (a: number, b: number) => number,
-): number | null {
-  const known = hours.flatMap((hour) => hour[figure] ?? []);
-
-  return known.length === 0 ? null : known.reduce((a, b) => combine(a, b));
+/** Returns where a chart of these hours ends. The limit always has room above it. */
+export function chartTop(hours: Judgement[], limitMs: number): number {
+  return Math.max(limitMs * 1.35, dayGust(hours).gustMs ?? 0);
 }

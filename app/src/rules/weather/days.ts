@@ -2,7 +2,6 @@ import type { ForecastHour, Weather } from '@turmlog/contract';
 
 import { FREE_FORECAST_DAYS } from '../access';
 import { berlinDay, dayAfter } from '../berlin';
-import { knownHours } from './knownHours';
 
 /** Further ahead than this, a forecast is a trend and no basis for a plan. */
 export const PLANNING_DAYS = 7;
@@ -27,7 +26,7 @@ export function forecastDays(weather: Weather, today: string, maySeeAll: boolean
   const isOpen = ({ date }: ForecastDay) => maySeeAll || date < firstLockedDay;
 
   const days: ForecastDay[] = [];
-  for (const hour of knownHours(weather)) {
+  for (const hour of weather.hours) {
     const date = berlinDay(hour.time);
     const last = days.at(-1);
 

@@ -1,30 +1,20 @@
-import type { Verdict } from '../../types/wind';
+import type { Verdict } from '../../types/weather';
 
-const NEAR_WITHIN_METRES_A_SECOND = 1;
+/** The gust at the hub can be off by 2 m/s or more, so the last fifth of a limit is near it. */
+const NEAR_FROM_PERCENT = 80;
 
-/** The one comparison of a gust with a limit. Exactly at the limit is not above it. */
-export function judgeGust(gustMs: number | null, limitMs: number): Exclude<Verdict, 'outdated'> {
+/** This is the one comparison of a gust with a limit. Exactly at the limit is not above it. */
+export function judgeGust(gustMs: number | null, limitMs: number): Verdict {
   if (gustMs === null) return 'unknown';
   if (gustMs > limitMs) return 'above';
 
-  return gustMs + NEAR_WITHIN_METRES_A_SECOND >= limitMs ? 'near' : 'below';
+  return Math.round(gustMs * 100) >= Math.round(limitMs * NEAR_FROM_PERCENT) ? 'near' : 'below';
 }
 
-/** An old gust can still warn, but it cannot clear. */
-export function judgeGustOfAge(gustMs: number | null, limitMs: number, isFresh: boolean): Verdict {
-  const verdict = judgeGust(gustMs, limitMs);
-
-  return isWithinLimit(verdict) && !isFresh ? 'outdated' : verdict;
-}
-
-export function isWithinLimit(verdict: Verdict): boolean {
-  return verdict === 'below' || verdict === 'near';
-}
-
-/** To one decimal, in any unit. A gust above the limit never rounds down onto it. */
+/** Rounds to one decimal, in any unit. A gust above the limit never rounds down onto it. */
 export function roundGust(gust: number, limit: number): number {
   const tenths = Math.round(gust * 10);
-  const leastTenths = gust > limit ? Math.round(limit * 10) + 1 : 0;
+  const minTenths = gust > limit ? Math.round(limit * 10) + 1 : 0;
 
-  return Math.max(tenths, leastTenths) / 10;
+  return Math.max(tenths, minTenths) / 10;
 }

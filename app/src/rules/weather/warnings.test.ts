@@ -1,5 +1,7 @@
-import { keepKnownWarnings, standingWarnings } from './warnings';
-import { aWeather, minutesLater, warningsWith } from '../../../tests/fixtures/weather';
+import type { Warnings } from '@turmlog/contract';
+
+import { mergeWarnings, recentIceWarnings, standingWarnings } from './warnings';
+import { FAILED_CHECK, minutesLater, warningsWith } from '../../../tests/fixtures/weather';
 
 test.each([
   [359, 1],
@@ -17,24 +19,43 @@ test.each([
   );
 });
 
+const LATER_CHECK: Warnings = {
+  status: 'checked',
+  checkedAt: minutesLater(60).toISOString(),
+  items: [],
+};
+
 test('a failed check keeps the warnings that the phone had', () => {
-  const downloaded = aWeather({ warnings: { status: 'unavailable', checkedAt: null, items: [] } });
-
-  const { warnings } = keepKnownWarnings(downloaded, aWeather({ warnings: warningsWith() }));
-
-  expect(warnings).toEqual({ ...warningsWith(), status: 'unavailable' });
+  expect(mergeWarnings(FAILED_CHECK, warningsWith())).toEqual({
+    ...warningsWith(),
+    status: 'unavailable',
+  });
 });
 
 test('"not covered" lifts no saved warning', () => {
-  const downloaded = aWeather({ warnings: { ...warningsWith(), status: 'notCovered', items: [] } });
-
-  const { warnings } = keepKnownWarnings(downloaded, aWeather({ warnings: warningsWith() }));
-
-  expect(warnings.items).toHaveLength(1);
+  expect(
+    mergeWarnings({ ...LATER_CHECK, status: 'notCovered' }, warningsWith()).items,
+  ).toHaveLength(1);
 });
 
-test('a check that finds nothing lifts a saved warning', () => {
-  expect(
-    keepKnownWarnings(aWeather(), aWeather({ warnings: warningsWith() })).warnings.items,
-  ).toEqual([]);
+test('an earlier check lifts no saved warning', () => {
+  const earlier = { ...LATER_CHECK, checkedAt: minutesLater(-4).toISOString() };
+
+  expect(mergeWarnings(earlier, warningsWith()).items).toHaveLength(1);
+});
+
+test('a later check that finds nothing lifts a saved warning', () => {
+  expect(mergeWarnings(LATER_CHECK, warningsWith()).items).toEqual([]);
+});
+
+describe('a lifted warning of freezing rain', () => {
+  const merged = mergeWarnings(LATER_CHECK, warningsWith({ icing: 'likely' }));
+
+  test('no longer stands', () => {
+    expect(standingWarnings(merged, minutesLater(60))).toEqual([]);
+  });
+
+  test('is remembered for the thaw', () => {
+    expect(recentIceWarnings(merged, minutesLater(24 * 60))).toHaveLength(1);
+  });
 });

@@ -1,79 +1,119 @@
 import type { ForecastHour } from '@turmlog/contract';
 
-import { berlinDay, berlinHour } from '../berlin';
 import type { ForecastDay } from './days';
-import { judgeGust } from './verdict';
+import { serverTime } from './freshness';
+import { blocksWork, isGap, worstFirst, worstTone } from './hazards';
+import { isInHour, judgeHour } from './judge';
+import type { Tone } from '../../types/tone';
+import type { Hazard, Judgement, WeatherContext } from '../../types/weather';
+import { berlinHour } from '../berlin';
+import { HOUR_MS } from '../time';
 
 export const WORKDAY = { from: 6, until: 18 };
-const SHORTEST_WINDOW_HOURS = 2;
+const MIN_WINDOW_MILLIS = 2 * HOUR_MS;
 
-type Obstacle = 'wind' | 'thunder' | 'ice' | 'unknown';
+export interface JudgedHour extends Judgement, Pick<ForecastHour, 'time' | 'precipProb'> {
+  isNow: boolean;
+  /** This much of the hour is still to come. */
+  remainingMillis: number;
+}
 
-/** In hours on Berlin's clocks. */
-interface WorkWindow {
+/** A window is given in hours on Berlin's clocks. */
+export interface WorkWindow {
   from: number;
   until: number;
+  /** The window's first hour has begun, so it starts now and not on that hour. */
+  startsNow: boolean;
+  hours: JudgedHour[];
 }
 
 export interface DayPlan {
+  date: string;
+  hours: JudgedHour[];
   outlook: 'allDay' | 'partly' | 'none' | 'unknown' | 'trend' | 'over';
+  tone: Tone;
   windows: WorkWindow[];
-  /** What keeps the other working hours out of a window. */
-  obstacles: Obstacle[];
+  /** These hazards lie within the windows. */
+  cautions: Hazard[];
+  /** These hazards keep the other working hours out of a window. */
+  obstacles: Hazard[];
 }
 
-/** Today's plan leaves out the windows that have ended. */
-export function planDay(day: ForecastDay, limitMs: number, now: Date): DayPlan {
-  const plan = planWholeDay(day, limitMs);
-  if (day.date !== berlinDay(now)) return plan;
+/** Judges each hour of a day, and finds the work windows in what is left of it. */
+export function planDay(context: WeatherContext, day: ForecastDay): DayPlan {
+  const time = serverTime(context.weather, context.now);
+  const hours = day.hours.map((hour) => ({
+    ...judgeHour(context, hour),
+    time: hour.time,
+    precipProb: hour.precipProb,
+    isNow: isInHour(hour, time),
+    remainingMillis: remainingMillisOf(hour, time),
+  }));
 
-  const thisHour = berlinHour(now);
-  const lastEnd = plan.windows.at(-1)?.until ?? WORKDAY.until;
-  if (thisHour >= lastEnd) return { outlook: 'over', windows: [], obstacles: [] };
+  const workingHours = day.isTrend ? [] : hours.filter(isWorkingHourAhead);
+  const windows = findWindows(workingHours);
+  const obstacles = hazardsOf(workingHours).filter(blocksWork);
+  const outlook = day.isTrend ? 'trend' : outlookOf(windows.length > 0, obstacles);
 
-  return { ...plan, windows: plan.windows.filter(({ until }) => until > thisHour) };
+  return {
+    date: day.date,
+    hours,
+    outlook,
+    tone: toneOf(outlook, workingHours),
+    windows,
+    cautions: hazardsOf(windows.flatMap((window) => window.hours)),
+    obstacles,
+  };
 }
 
-function planWholeDay(day: ForecastDay, limitMs: number): DayPlan {
-  if (day.isTrend) return { outlook: 'trend', windows: [], obstacles: [] };
+export function hazardsOf(hours: Judgement[]): Hazard[] {
+  return worstFirst(hours.flatMap(({ hazards }) => hazards));
+}
 
+export function isWorkingHourAhead({ time, remainingMillis }: JudgedHour): boolean {
+  const hour = berlinHour(time);
+
+  return remainingMillis > 0 && hour >= WORKDAY.from && hour < WORKDAY.until;
+}
+
+function remainingMillisOf(hour: ForecastHour, time: Date): number {
+  const untilEndMillis = Date.parse(hour.time) + HOUR_MS - time.getTime();
+
+  return Math.max(0, Math.min(HOUR_MS, untilEndMillis));
+}
+
+function findWindows(workingHours: JudgedHour[]): WorkWindow[] {
   const runs: WorkWindow[] = [];
-  const found = new Set<Obstacle>();
-  for (const hour of workingHours(day)) {
+  for (const hour of workingHours.filter(({ hazards }) => !hazards.some(blocksWork))) {
     const from = berlinHour(hour.time);
-    const obstacle = obstacleIn(hour, limitMs);
     const run = runs.at(-1);
 
-    if (obstacle) found.add(obstacle);
-    else if (run?.until === from) run.until++;
-    else runs.push({ from, until: from + 1 });
+    if (run?.until === from) {
+      run.until++;
+      run.hours.push(hour);
+    } else {
+      runs.push({ from, until: from + 1, startsNow: hour.isNow, hours: [hour] });
+    }
   }
 
-  const windows = runs.filter(({ from, until }) => until - from >= SHORTEST_WINDOW_HOURS);
-  const obstacles = [...found];
-  return { outlook: outlookOf(windows, obstacles), windows, obstacles };
+  return runs.filter(
+    ({ hours }) => hours.reduce((sum, hour) => sum + hour.remainingMillis, 0) >= MIN_WINDOW_MILLIS,
+  );
 }
 
-function workingHours({ hours }: ForecastDay): ForecastHour[] {
-  return hours.filter(({ time }) => isWithin(WORKDAY, time));
+function outlookOf(hasWindow: boolean, obstacles: Hazard[]): DayPlan['outlook'] {
+  if (obstacles.length === 0) return hasWindow ? 'allDay' : 'over';
+  if (hasWindow) return 'partly';
+
+  return obstacles.every(isGap) ? 'unknown' : 'none';
 }
 
-function isWithin({ from, until }: WorkWindow, time: string): boolean {
-  return berlinHour(time) >= from && berlinHour(time) < until;
-}
+/** A day is red only if it has no window, and green only if all that is left of it is. */
+function toneOf(outlook: DayPlan['outlook'], workingHours: Judgement[]): Tone {
+  if (outlook === 'none') return 'stop';
 
-function obstacleIn(hour: ForecastHour, limitMs: number): Obstacle | null {
-  const verdict = judgeGust(hour.gustHubMs, limitMs);
-  if (verdict === 'above') return 'wind';
-  if (hour.thunder) return 'thunder';
-  if (hour.icing === 'likely') return 'ice';
+  const tone = worstTone(workingHours.map((hour) => hour.tone));
+  if (tone === 'stop') return 'caution';
 
-  const isKnown = verdict !== 'unknown' && hour.thunder !== null && hour.icing !== 'unknown';
-  return isKnown ? null : 'unknown';
-}
-
-function outlookOf(windows: WorkWindow[], obstacles: Obstacle[]): DayPlan['outlook'] {
-  if (windows.length > 0) return obstacles.length === 0 ? 'allDay' : 'partly';
-
-  return obstacles.every((obstacle) => obstacle === 'unknown') ? 'unknown' : 'none';
+  return tone === 'go' && outlook !== 'allDay' ? 'unknown' : tone;
 }

@@ -10,8 +10,7 @@ import { callText, type CallText, type Emergency } from '../../i18n/emergencyCal
 import { useWording } from '../../i18n/LocaleProvider';
 import { useIsCramped } from '../../theme/useIsCramped';
 
-const { translator, format } = createLocale('de', 'metric');
-const inGerman = { t: translator.t, format };
+const inGerman = createLocale('de', 'metric');
 const LABEL_WIDTH = 96;
 
 /** The dispatcher speaks German, so the text is always there in German too. */

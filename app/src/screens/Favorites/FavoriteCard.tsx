@@ -1,25 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Weather } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GustNow, HazardsNow } from './WeatherNow';
 import { WeekStrip } from './WeekStrip';
 import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { TONES, VERDICT_TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
-import { useSettings } from '../../contexts/SettingsContext';
 import type { ListedFavorite } from '../../hooks/useFavorites';
-import { useNow } from '../../hooks/useNow';
-import { useSavedWeather } from '../../hooks/useWeather';
-import { useFormat } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
+import { useWeatherContext } from '../../hooks/useSituation';
 import { siteOf } from '../../rules/turbineLabels';
-import { currentVerdict, currentWeather } from '../../rules/weather/current';
-import { isWithinLimit } from '../../rules/weather/verdict';
-import { standingWarnings, warningsCheck } from '../../rules/weather/warnings';
 import { useIsCramped } from '../../theme/useIsCramped';
 
 export function FavoriteCard({
@@ -30,8 +22,8 @@ export function FavoriteCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCramped = useIsCramped();
-  const saved = useSavedWeather(turbine.id);
-  const weather = isRegistered ? saved.data : null;
+  const saved = useWeatherContext(turbine.id);
+  const context = isRegistered ? saved : null;
   const params = { turbineId: turbine.id };
 
   return (
@@ -45,11 +37,11 @@ export function FavoriteCard({
                 {siteOf(turbine)}
               </Text>
             </Column>
-            {weather && !isCramped && <Gust weather={weather} />}
+            {context && !isCramped && <GustNow context={context} />}
           </Row>
-          {weather && isCramped && <Gust weather={weather} />}
-          {weather && <Standing weather={weather} />}
-          {weather === null && (
+          {context && isCramped && <GustNow context={context} />}
+          {context && <HazardsNow context={context} />}
+          {context === null && (
             <Badge
               tone="unknown"
               label={t(isRegistered ? 'weather.unavailable' : 'turbine.gone')}
@@ -57,64 +49,11 @@ export function FavoriteCard({
           )}
         </Column>
       </Touchable>
-      {weather && (
+      {context && (
         <Touchable onPress={() => navigation.navigate('Forecast', params)}>
-          <WeekStrip weather={weather} />
+          <WeekStrip context={context} />
         </Touchable>
       )}
     </ListCard>
-  );
-}
-
-function useCurrent(weather: Weather) {
-  const now = useNow();
-  const { windLimitMs } = useSettings();
-  const current = currentWeather(weather, now);
-
-  return { now, current, windLimitMs, verdict: currentVerdict(current, windLimitMs) };
-}
-
-function Gust({ weather }: { weather: Weather }): ReactElement {
-  const format = useFormat();
-  const { current, verdict, windLimitMs } = useCurrent(weather);
-
-  return (
-    <Text
-      variant="display"
-      weight="medium"
-      color={isWithinLimit(verdict) ? 'text' : TONES[VERDICT_TONES[verdict]].onSurface}
-    >
-      {format.gust(current.gustHubMs, windLimitMs)}
-      <Text variant="caption" weight="medium" color="textMuted">{` ${format.windUnit}`}</Text>
-    </Text>
-  );
-}
-
-function Standing({ weather }: { weather: Weather }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { now, current, verdict } = useCurrent(weather);
-
-  return (
-    <Column gap="icon">
-      <Row wrap gap="xs">
-        <Badge tone={VERDICT_TONES[verdict]} label={t(`verdict.${verdict}`)} />
-        {standingWarnings(weather.warnings, now).length > 0 && (
-          <Badge tone="caution" label={t('hazards.untitledWarning')} />
-        )}
-        {warningsCheck(weather.warnings, now) === 'notChecked' && (
-          <Badge tone="unknown" label={t('favorites.warningsNotChecked')} />
-        )}
-        {current.thunder && <Badge tone="caution" label={t('forecast.obstacle.thunder')} />}
-        {current.icing === 'likely' && <Badge tone="caution" label={t('forecast.obstacle.ice')} />}
-      </Row>
-      <Text variant="small" color="textMuted">
-        {dotted(
-          t('favorites.hubGust', { height: format.length(weather.hubHeightM) }),
-          t(weather.hubHeightEstimated ? 'weather.estimated' : 'weather.calculated'),
-          format.age(weather.snapshot.fetchedAt, now),
-        )}
-      </Text>
-    </Column>
   );
 }

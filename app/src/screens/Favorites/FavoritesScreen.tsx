@@ -12,7 +12,7 @@ import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { WeatherCredit } from '../../components/weather/WeatherCredit';
 import { type ListedFavorite, useFavorites, useRemoveFavorite } from '../../hooks/useFavorites';
 import { useLinks } from '../../hooks/useLinks';
-import { useSavedWeather } from '../../hooks/useWeather';
+import { useSavedWeather } from '../../hooks/useSavedWeather';
 import { useRefreshWeather } from '../../hooks/useWeatherAhead';
 import { TabHeader } from '../Frame/TabHeader';
 

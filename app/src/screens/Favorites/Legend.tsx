@@ -23,11 +23,15 @@ export function Legend(): ReactElement {
   return (
     <Row aria-hidden wrap justify="space-between" gap="s" paddingX="l" paddingY="xs">
       {label(t('favorites.workday', WORKDAY))}
-      <Row gap="icon">
+      <Row wrap gap="icon" style={{ flexShrink: 1 }}>
         <Svg {...SWATCH}>
           <Rect {...SWATCH} rx={3} fill={colors.primary} />
         </Svg>
         {label(t('favorites.workable'))}
+        <Svg {...SWATCH}>
+          <Rect {...SWATCH} rx={3} fill={colors.planned} />
+        </Svg>
+        {label(t('favorites.caution'))}
         <Svg {...SWATCH}>
           <Hatch {...SWATCH} x={0} y={0} color={colors.stop} />
         </Svg>

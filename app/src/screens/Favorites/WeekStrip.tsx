@@ -1,4 +1,3 @@
-import type { Weather } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,13 +9,15 @@ import { useForecastDays } from '../../hooks/useForecastDays';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { dayAfter } from '../../rules/berlin';
 import { PLANNING_DAYS } from '../../rules/weather/days';
+import { planDay } from '../../rules/weather/windows';
 import { useIsCramped } from '../../theme/useIsCramped';
+import type { WeatherContext } from '../../types/weather';
 
-export function WeekStrip({ weather }: { weather: Weather }): ReactElement {
+export function WeekStrip({ context }: { context: WeatherContext }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isCramped = useIsCramped();
-  const { today, open, lockedDates } = useForecastDays(weather);
+  const { today, open, lockedDates } = useForecastDays(context);
   const dates = Array.from({ length: PLANNING_DAYS }, (_, index) => dayAfter(today, index));
 
   return (
@@ -36,7 +37,7 @@ export function WeekStrip({ weather }: { weather: Weather }): ReactElement {
               {date === today ? t('common.today') : format.weekday(date)}
             </Text>
             {day ? (
-              <WorkdayBar day={day} />
+              <WorkdayBar plan={planDay(context, day)} />
             ) : (
               <Column
                 aria-label={t(isLocked ? 'favorites.locked' : 'common.unknown')}

@@ -1,40 +1,51 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Rect } from 'react-native-svg';
 
 import { Canvas } from '../../components/Canvas';
 import { Hatch } from '../../components/Hatch';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useDayPlan } from '../../hooks/useDayPlan';
-import type { ForecastDay } from '../../rules/weather/days';
-import { WORKDAY } from '../../rules/weather/windows';
+import { shortWindow } from '../../i18n/hazardTexts';
+import { useWording } from '../../i18n/LocaleProvider';
+import { berlinHour } from '../../rules/berlin';
+import { findPresent } from '../../rules/weather/hazards';
+import { isWorkingHourAhead, WORKDAY, type DayPlan } from '../../rules/weather/windows';
 import { useColors } from '../../theme/colors';
 import { radius } from '../../theme/metrics';
 
 const HEIGHT = 14;
 
-/** One working day from left to right, with its windows solid. */
-export function WorkdayBar({ day }: { day: ForecastDay }): ReactElement {
-  const { t } = useTranslation();
+/** Draws one working day from left to right, with its windows solid and its past hours empty. */
+export function WorkdayBar({ plan }: { plan: DayPlan }): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
   const colors = useColors();
-  const { outlook, windows } = useDayPlan(day);
+  const { outlook, windows, cautions } = plan;
   const isJudged = windows.length > 0 || outlook === 'none';
 
   function draw(width: number): ReactElement {
     const hourWidth = width / (WORKDAY.until - WORKDAY.from);
+    const box = (from: number, until: number) => ({
+      x: (from - WORKDAY.from) * hourWidth,
+      y: 0,
+      width: (until - from) * hourWidth,
+      height: HEIGHT,
+    });
+    const ahead = box(WORKDAY.until - plan.hours.filter(isWorkingHourAhead).length, WORKDAY.until);
+    const cautionHours = windows
+      .flatMap(({ hours }) => hours)
+      .filter(({ tone }) => tone === 'caution')
+      .map(({ time }) => berlinHour(time));
 
     return (
       <>
-        {isJudged && <Hatch x={0} y={0} width={width} height={HEIGHT} color={colors.stop} />}
+        {isJudged && <Rect {...ahead} fill={colors.stopSoft} />}
+        {isJudged && <Hatch {...ahead} color={colors.stop} />}
         {windows.map(({ from, until }) => (
-          <Rect
-            key={from}
-            x={(from - WORKDAY.from) * hourWidth}
-            width={(until - from) * hourWidth}
-            height={HEIGHT}
-            fill={colors.primary}
-          />
+          <Rect key={from} {...box(from, until)} fill={colors.primary} />
+        ))}
+        {cautionHours.map((hour) => (
+          <Rect key={hour} {...box(hour, hour + 1)} fill={colors.planned} stroke={colors.planned} />
         ))}
       </>
     );
@@ -42,22 +53,21 @@ export function WorkdayBar({ day }: { day: ForecastDay }): ReactElement {
 
   return (
     <>
-      <Column
-        background={isJudged ? 'stopSoft' : 'surfaceMuted'}
-        style={{ borderRadius: radius.bar, overflow: 'hidden' }}
-      >
+      <Column background="surfaceMuted" style={{ borderRadius: radius.bar, overflow: 'hidden' }}>
         <Canvas height={HEIGHT}>{draw}</Canvas>
       </Column>
-      <Text
-        variant="small"
-        color={outlook === 'none' ? 'stop' : 'text'}
-        align="center"
-        style={{ marginHorizontal: -2 }}
-      >
-        {t(`favorites.outlook.${outlook}`, {
-          windows: windows.map(({ from, until }) => `${from}–${until}`).join('\n'),
-        })}
-      </Text>
+      <Column style={{ marginHorizontal: -2 }}>
+        <Text variant="small" color={outlook === 'none' ? 'stop' : 'text'} align="center">
+          {t(`favorites.outlook.${outlook}`, {
+            windows: windows.map((window) => shortWindow(window, wording)).join('\n'),
+          })}
+        </Text>
+        {findPresent(cautions, 'icePossible') && (
+          <Text variant="small" weight="semibold" color="caution" align="center">
+            {t('favorites.ice')}
+          </Text>
+        )}
+      </Column>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { Turbine, Weather } from '@turmlog/contract';
+import type { Turbine } from '@turmlog/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,26 +20,27 @@ import { WeatherCredit } from '../../components/weather/WeatherCredit';
 import { useAccess } from '../../hooks/useEntitlement';
 import { useForecastDays } from '../../hooks/useForecastDays';
 import { useLinks } from '../../hooks/useLinks';
-import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { isFresh } from '../../rules/weather/current';
+import { isFresh, serverTime } from '../../rules/weather/freshness';
+import { planDay } from '../../rules/weather/windows';
+import type { WeatherContext } from '../../types/weather';
 
 const VIEWS = ['week', 'day', 'hour'] as const;
 
 interface Props {
   turbine: Turbine;
-  weather: Weather;
+  context: WeatherContext;
   /** Shown when today is past the last day of the saved forecast. */
   whenOutrun: ReactElement;
 }
 
-export function Forecast({ turbine, weather, whenOutrun }: Props): ReactElement {
+export function Forecast({ turbine, context, whenOutrun }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const now = useNow();
+  const { weather, now } = context;
   const { openWebPage } = useLinks();
   const { showPaywall } = useAccess('forecast');
-  const { today, open, lockedDates } = useForecastDays(weather);
+  const { today, open, lockedDates } = useForecastDays(context);
   const [view, setView] = useState<(typeof VIEWS)[number]>('week');
   const [chosenDate, setChosenDate] = useState(today);
 
@@ -51,6 +52,8 @@ export function Forecast({ turbine, weather, whenOutrun }: Props): ReactElement 
     setView('hour');
   }
 
+  const plan = planDay(context, day);
+  const age = format.age(weather.snapshot.fetchedAt, serverTime(weather, now));
   const showsLock = view === 'week' && lockedDates.length > 0;
   const pager = (
     <DayPager
@@ -73,28 +76,26 @@ export function Forecast({ turbine, weather, whenOutrun }: Props): ReactElement 
         />
       </Column>
       <ScrollBody key={view}>
-        {!isFresh(weather.snapshot, now) && (
-          <Notice
-            tone="caution"
-            icon="update"
-            title={t('forecast.saved', { age: format.age(weather.snapshot.fetchedAt, now) })}
-          />
+        {!isFresh(weather, now) && (
+          <Notice tone="caution" icon="update" title={t('forecast.saved', { age })} />
         )}
-        <OfficialWarnings warnings={weather.warnings} now={now} />
+        <OfficialWarnings context={context} />
         {view === 'week' && (
           <WeekView
-            weather={weather}
-            days={open}
+            context={context}
+            plans={open.map((openDay) => planDay(context, openDay))}
             today={today}
             chosenDate={day.date}
             onChoose={showHoursOf}
           />
         )}
-        {view === 'day' && <DayView turbine={turbine} weather={weather} day={day} pager={pager} />}
-        {view === 'hour' && <HourView weather={weather} day={day} pager={pager} />}
+        {view === 'day' && (
+          <DayView turbine={turbine} context={context} plan={plan} pager={pager} />
+        )}
+        {view === 'hour' && <HourView context={context} plan={plan} pager={pager} />}
         {showsLock && <LockedDays dates={lockedDates} onPress={showPaywall} />}
         <Column align="center" gap="xs">
-          <WarningsStatus warnings={weather.warnings} now={now} />
+          <WarningsStatus context={context} />
           <SmallPrint>{t('hazards.noLightningWatch')}</SmallPrint>
           <WeatherCredit source={weather.source} onOpen={openWebPage} />
         </Column>

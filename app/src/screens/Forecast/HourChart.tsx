@@ -1,4 +1,3 @@
-import type { ForecastHour } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Rect } from 'react-native-svg';
@@ -10,9 +9,9 @@ import { Hatch } from '../../components/Hatch';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { berlinHour } from '../../rules/berlin';
 import { chartTop } from '../../rules/weather/daySummary';
-import { judgeGust } from '../../rules/weather/verdict';
+import type { JudgedHour } from '../../rules/weather/windows';
 import { useColors } from '../../theme/colors';
-import type { Verdict } from '../../types/wind';
+import type { Verdict } from '../../types/weather';
 
 const HEIGHT = 196;
 const PLOT = { top: 26, bottom: 174 };
@@ -23,7 +22,7 @@ const LABEL_EVERY_HOURS = 6;
 const ROOM_FOR_NOW = 3;
 
 interface Props {
-  hours: ForecastHour[];
+  hours: JudgedHour[];
   /** -1 on any day but today. */
   nowIndex: number;
   limitMs: number;
@@ -52,7 +51,7 @@ export function HourChart({ hours, nowIndex, limitMs }: Props): ReactElement {
     return (
       <>
         <SpeedAxis topMs={topMs} yOf={yOf} lineWidth={width} labelX={canvasWidth} />
-        {hours.map(({ time, gustHubMs }, index) => {
+        {hours.map(({ time, minGustMs, verdict }, index) => {
           const label = labelAt(index, time);
           const margin = label.length * 4;
 
@@ -61,9 +60,9 @@ export function HourChart({ hours, nowIndex, limitMs }: Props): ReactElement {
               <HourBar
                 x={index * step}
                 width={step - BAR_GAP}
-                y={yOf(gustHubMs ?? topMs)}
+                y={yOf(verdict === 'unknown' ? topMs : (minGustMs ?? topMs))}
                 limitY={yOf(limitMs)}
-                verdict={judgeGust(gustHubMs, limitMs)}
+                verdict={verdict}
                 isNow={index === nowIndex}
               />
               <CanvasText

@@ -1,27 +1,22 @@
-import type { Conditions } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconLine } from '../../components/IconLine';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { TONES, VERDICT_TONES } from '../../components/tones';
-import { useSettings } from '../../contexts/SettingsContext';
+import { HazardLine, WorstHazard } from '../../components/weather/HazardLine';
 import { useFormat } from '../../i18n/LocaleProvider';
-import type { Verdict } from '../../types/wind';
+import type { Judgement } from '../../types/weather';
 
 interface Props {
   /** When the hour starts, or "now". */
   time: string;
-  conditions: Conditions;
-  verdict: Verdict;
+  judgement: Judgement;
+  limitMs: number;
 }
 
-export function HourRow({ time, conditions, verdict }: Props): ReactElement {
+export function HourRow({ time, judgement, limitMs }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { windLimitMs } = useSettings();
-  const tone = TONES[VERDICT_TONES[verdict]];
   const isNow = time === 'now';
 
   return (
@@ -37,22 +32,13 @@ export function HourRow({ time, conditions, verdict }: Props): ReactElement {
         {isNow ? t('forecast.now') : format.time(time)}
       </Text>
       <Column grow>
-        <IconLine icon={tone.icon} color={tone.onSurface}>
-          {t(`verdict.${verdict}`)}
-        </IconLine>
-        {conditions.thunder && (
-          <IconLine icon="weather-lightning" color="stop">
-            {t('forecast.obstacle.thunder')}
-          </IconLine>
-        )}
-        {conditions.icing === 'likely' && (
-          <IconLine icon="snowflake" color="caution">
-            {t('hazards.icing.likely')}
-          </IconLine>
-        )}
+        <WorstHazard judgement={judgement} on="onSurface" />
+        {judgement.hazards.slice(1).map((hazard) => (
+          <HazardLine key={hazard.kind} hazard={hazard} on="onSurface" />
+        ))}
       </Column>
       <Text variant="label">
-        {format.gust(conditions.gustHubMs, windLimitMs)}
+        {format.gust(judgement.gustMs, limitMs)}
         <Text variant="caption" color="textMuted">{` ${format.windUnit}`}</Text>
       </Text>
     </Row>

@@ -1,4 +1,3 @@
-import type { Weather } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 
 import { HourChart } from './HourChart';
@@ -7,46 +6,35 @@ import { Provenance } from './Provenance';
 import { WorkWindows } from './WorkWindows';
 import { ListCard, Panel } from '../../components/Card';
 import { Column } from '../../components/Layout';
-import { useSettings } from '../../contexts/SettingsContext';
-import { useNow } from '../../hooks/useNow';
-import { currentVerdict, currentWeather, isThisHour } from '../../rules/weather/current';
-import type { ForecastDay } from '../../rules/weather/days';
-import { judgeGust } from '../../rules/weather/verdict';
+import { judgeNow } from '../../rules/weather/judge';
+import type { DayPlan } from '../../rules/weather/windows';
+import type { WeatherContext } from '../../types/weather';
 
 interface Props {
-  weather: Weather;
-  day: ForecastDay;
+  context: WeatherContext;
+  plan: DayPlan;
   pager: ReactElement;
 }
 
 /** The bars are too thin to tap, so a list repeats them from now on. */
-export function HourView({ weather, day, pager }: Props): ReactElement {
-  const now = useNow();
-  const { windLimitMs } = useSettings();
-  const nowIndex = day.hours.findIndex((hour) => isThisHour(hour, now));
-  const current = currentWeather(weather, now);
+export function HourView({ context, plan, pager }: Props): ReactElement {
+  const { limitMs } = context;
+  const nowIndex = plan.hours.findIndex(({ isNow }) => isNow);
 
   return (
     <>
       <Panel>
         {pager}
         <Column gap="s" paddingX="xl" paddingY="l">
-          <WorkWindows day={day} />
-          <HourChart hours={day.hours} nowIndex={nowIndex} limitMs={windLimitMs} />
-          <Provenance weather={weather} />
+          <WorkWindows plan={plan} />
+          <HourChart hours={plan.hours} nowIndex={nowIndex} limitMs={limitMs} />
+          <Provenance context={context} />
         </Column>
       </Panel>
       <ListCard>
-        {nowIndex >= 0 && (
-          <HourRow time="now" conditions={current} verdict={currentVerdict(current, windLimitMs)} />
-        )}
-        {day.hours.slice(nowIndex + 1).map((hour) => (
-          <HourRow
-            key={hour.time}
-            time={hour.time}
-            conditions={hour}
-            verdict={judgeGust(hour.gustHubMs, windLimitMs)}
-          />
+        {nowIndex >= 0 && <HourRow time="now" judgement={judgeNow(context)} limitMs={limitMs} />}
+        {plan.hours.slice(nowIndex + 1).map((hour) => (
+          <HourRow key={hour.time} time={hour.time} judgement={hour} limitMs={limitMs} />
         ))}
       </ListCard>
     </>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Rect } from 'react-native-svg';
 
@@ -9,17 +8,16 @@ import { Icon } from '../../components/Icon';
 import { IconLine } from '../../components/IconLine';
 import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { OUTLOOK_TONES, TONES } from '../../components/tones';
+import { TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
-import { useSettings } from '../../contexts/SettingsContext';
-import { useDayPlan } from '../../hooks/useDayPlan';
-import { useFormat } from '../../i18n/LocaleProvider';
+import { dayGustText, hazardLabels, shortWindow } from '../../i18n/hazardTexts';
+import { useWording } from '../../i18n/LocaleProvider';
 import { dotted } from '../../rules/dotted';
-import type { ForecastDay } from '../../rules/weather/days';
-import { dayVerdict, highest } from '../../rules/weather/daySummary';
+import { dayGust } from '../../rules/weather/daySummary';
+import type { DayPlan } from '../../rules/weather/windows';
 import { useColors } from '../../theme/colors';
 import { radius, space } from '../../theme/metrics';
-import type { Verdict } from '../../types/wind';
+import type { Verdict } from '../../types/weather';
 
 const BAR = { y: 4, height: 12 };
 const CANVAS_HEIGHT = 20;
@@ -28,38 +26,44 @@ const DAY_WIDTH = 56;
 const FIGURE_WIDTH = 48;
 
 interface Props {
-  day: ForecastDay;
+  plan: DayPlan;
+  limitMs: number;
   today: string;
   topMs: number;
   isChosen: boolean;
   onPress: () => void;
 }
 
-export function WeekRow({ day, today, topMs, isChosen, onPress }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+export function WeekRow({ plan, limitMs, today, topMs, isChosen, onPress }: Props): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
   const { fontScale } = useWindowDimensions();
-  const { windLimitMs } = useSettings();
 
-  const gustMs = highest(day.hours, 'gustHubMs');
-  const verdict = dayVerdict(day.hours, windLimitMs);
-  const { outlook, windows, obstacles } = useDayPlan(day);
-  const tone = TONES[OUTLOOK_TONES[outlook]];
-  const gust = format.gust(gustMs, windLimitMs);
-  const plan = dotted(
-    t(`forecast.outlook.${outlook}`, {
-      windows: windows.map(({ from, until }) => `${from}–${until}`).join(', '),
-    }),
-    // The bar shows the wind, but not these.
-    ...obstacles
-      .filter((obstacle) => obstacle === 'ice' || obstacle === 'thunder')
-      .map((obstacle) => t(`forecast.obstacle.${obstacle}`)),
-    verdict === 'unknown' && gustMs !== null ? t('forecast.obstacle.unknown') : null,
+  const { date, outlook, windows, obstacles, cautions } = plan;
+  const highest = dayGust(plan.hours);
+  const { gustMs, verdict } = highest;
+  const gust = dayGustText(highest, limitMs, wording);
+  const tone = TONES[plan.tone];
+  // The bar shows the model's wind, so that is named only where nothing else explains a caution.
+  const named = [...obstacles, ...cautions].filter(
+    ({ kind }) => outlook === 'allDay' || (kind !== 'aboveLimit' && kind !== 'nearLimit'),
   );
+  const summary = dotted(
+    t(`forecast.outlook.${outlook}`, {
+      windows: windows.map((window) => shortWindow(window, wording)).join(', '),
+    }),
+    hazardLabels(named, wording),
+  );
+  const spoken = [
+    format.day(date),
+    `${gust} ${format.windUnit}`,
+    ...(verdict === 'above' ? [t('hazards.kinds.aboveLimit')] : []),
+    summary,
+  ];
 
   return (
     <Touchable
-      aria-label={`${format.day(day.date)}, ${gust} ${format.windUnit}, ${t(`verdict.${verdict}`)}, ${plan}`}
+      aria-label={spoken.join(', ')}
       aria-selected={isChosen}
       background={isChosen ? 'panelRaised' : 'panel'}
       onPress={onPress}
@@ -68,20 +72,20 @@ export function WeekRow({ day, today, topMs, isChosen, onPress }: Props): ReactE
       <Row gap="icon" paddingY="s" style={{ paddingLeft: space.l, paddingRight: space.xs }}>
         <Column style={{ width: DAY_WIDTH * fontScale }}>
           <Text variant="label" color="onPanel">
-            {day.date === today ? t('common.today') : format.weekday(day.date)}
+            {date === today ? t('common.today') : format.weekday(date)}
           </Text>
           <Text variant="caption" color="onPanelMuted">
-            {format.dayAndMonth(day.date)}
+            {format.dayAndMonth(date)}
           </Text>
         </Column>
         <Column grow gap="hair">
           <DayBar
             verdict={verdict}
             gustShare={(gustMs ?? 0) / topMs}
-            limitShare={windLimitMs / topMs}
+            limitShare={limitMs / topMs}
           />
           <IconLine icon={tone.icon} color={tone.onPanel}>
-            {plan}
+            {summary}
           </IconLine>
         </Column>
         <Text

@@ -1,4 +1,3 @@
-import type { Weather } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,26 +6,26 @@ import { WeekRow } from './WeekRow';
 import { Panel } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useSettings } from '../../contexts/SettingsContext';
 import { useFormat } from '../../i18n/LocaleProvider';
-import type { ForecastDay } from '../../rules/weather/days';
 import { chartTop } from '../../rules/weather/daySummary';
+import type { DayPlan } from '../../rules/weather/windows';
+import type { WeatherContext } from '../../types/weather';
 
 interface Props {
-  weather: Weather;
-  days: ForecastDay[];
+  context: WeatherContext;
+  plans: DayPlan[];
   today: string;
   chosenDate: string;
   onChoose: (date: string) => void;
 }
 
-export function WeekView({ weather, days, today, chosenDate, onChoose }: Props): ReactElement {
+export function WeekView({ context, plans, today, chosenDate, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { windLimitMs } = useSettings();
+  const { limitMs } = context;
   const topMs = chartTop(
-    days.flatMap((day) => day.hours),
-    windLimitMs,
+    plans.flatMap((plan) => plan.hours),
+    limitMs,
   );
 
   return (
@@ -35,22 +34,23 @@ export function WeekView({ weather, days, today, chosenDate, onChoose }: Props):
         <Text variant="label" color="onPanel">
           {t('forecast.highestGusts', { unit: format.windUnit })}
         </Text>
-        <Provenance weather={weather} />
+        <Provenance context={context} />
         <Row gap="icon">
           <Column background="onPanel" style={{ width: 2, height: 14 }} />
           <Text variant="caption" weight="medium" color="onPanel">
-            {t('forecast.limit', { limit: format.speed(windLimitMs) })}
+            {t('forecast.limit', { limit: format.speed(limitMs) })}
           </Text>
         </Row>
       </Column>
-      {days.map((day) => (
+      {plans.map((plan) => (
         <WeekRow
-          key={day.date}
-          day={day}
+          key={plan.date}
+          plan={plan}
+          limitMs={limitMs}
           today={today}
           topMs={topMs}
-          isChosen={day.date === chosenDate}
-          onPress={() => onChoose(day.date)}
+          isChosen={plan.date === chosenDate}
+          onPress={() => onChoose(plan.date)}
         />
       ))}
     </Panel>

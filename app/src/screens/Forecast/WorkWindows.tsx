@@ -1,30 +1,38 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconLine } from '../../components/IconLine';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { OUTLOOK_TONES, TONES } from '../../components/tones';
-import { useDayPlan } from '../../hooks/useDayPlan';
+import { TONES } from '../../components/tones';
+import { HazardLine } from '../../components/weather/HazardLine';
+import { hazardLabels } from '../../i18n/hazardTexts';
+import { useWording } from '../../i18n/LocaleProvider';
 import { dotted } from '../../rules/dotted';
-import type { ForecastDay } from '../../rules/weather/days';
+import type { DayPlan } from '../../rules/weather/windows';
 
-export function WorkWindows({ day }: { day: ForecastDay }): ReactElement {
-  const { t } = useTranslation();
-  const { outlook, windows, obstacles } = useDayPlan(day);
-  const tone = TONES[OUTLOOK_TONES[outlook]];
+export function WorkWindows({ plan }: { plan: DayPlan }): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
+  const { outlook, windows, cautions, obstacles } = plan;
+  const tone = TONES[plan.tone];
 
-  const spans = windows.map(({ from, until }) => `${onTheHour(from)}–${onTheHour(until)}`);
-  const causes = obstacles.map((obstacle) => t(`forecast.obstacle.${obstacle}`)).join(', ');
+  const spans = windows.map(
+    ({ from, until, startsNow }) =>
+      `${startsNow ? t('forecast.now') : onTheHour(from)}–${onTheHour(until)}`,
+  );
+  const causes = hazardLabels(obstacles, wording);
 
   return (
-    <Column accessible>
+    <Column accessible testID="work-windows">
       <IconLine icon={tone.icon} color={tone.onPanel}>
         {t(`forecast.lead.${outlook}`, { causes })}
       </IconLine>
       <Text variant={spans.length > 1 ? 'heading' : 'title'} color="onPanel">
         {spans.length > 0 ? dotted(...spans) : t(`forecast.outlook.${outlook}`)}
       </Text>
+      {cautions.map((hazard) => (
+        <HazardLine key={hazard.kind} hazard={hazard} />
+      ))}
       {outlook === 'partly' && (
         <Text variant="caption" color="onPanelMuted">
           {t('forecast.otherHours', { causes })}

@@ -6,15 +6,19 @@ import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { LmraResult } from '../../components/jobs/LmraResult';
+import { RecentStops } from '../../components/jobs/RecentStops';
 import { Row } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
 import { Section } from '../../components/Section';
-import { lmraTone, TONES } from '../../components/tones';
+import { TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
 import { TwoLines } from '../../components/TwoLines';
 import { useLmraEntry } from '../../hooks/useLmraDraft';
 import { useLmras } from '../../hooks/useLmras';
 import { useNow } from '../../hooks/useNow';
+import { useSituation } from '../../hooks/useSituation';
+import { recentStops } from '../../rules/lmra/recent';
+import { lmraStatus } from '../../rules/lmra/status';
 import type { Job } from '../../types/job';
 import type { Lmra } from '../../types/lmra';
 
@@ -25,17 +29,23 @@ export function LmraSection({ job }: { job: Job }): ReactElement {
   const query = useLmras(job.id);
   const { hasDraft, enter } = useLmraEntry(job.id);
   const newLabel = query.data?.length ? t('lmra.new') : t('lmra.start');
+  const situation = useSituation(job.turbine.id);
+  const stops = recentStops(situation?.recentLmras ?? [], now);
 
-  const renderLmra = (lmra: Lmra) => (
-    <Touchable
-      key={lmra.id}
-      onPress={() => navigation.navigate('LmraRecord', { jobId: job.id, lmraId: lmra.id })}
-    >
-      <LmraResult lmra={lmra} now={now}>
-        <Icon name="chevron-right" color={TONES[lmraTone(lmra, now)].color} />
-      </LmraResult>
-    </Touchable>
-  );
+  function renderLmra(lmra: Lmra): ReactElement {
+    const status = lmraStatus(lmra, situation);
+
+    return (
+      <Touchable
+        key={lmra.id}
+        onPress={() => navigation.navigate('LmraRecord', { jobId: job.id, lmraId: lmra.id })}
+      >
+        <LmraResult lmra={lmra} status={status} now={now}>
+          <Icon name="chevron-right" color={TONES[status.tone].color} />
+        </LmraResult>
+      </Touchable>
+    );
+  }
 
   return (
     <Section title={t('lmra.title')}>
@@ -52,6 +62,7 @@ export function LmraSection({ job }: { job: Job }): ReactElement {
           </ListCard>
         )}
       </Loaded>
+      <RecentStops stops={stops.filter(({ jobId }) => jobId !== job.id)} jobId={job.id} />
       <Button
         look="soft"
         icon={hasDraft ? 'progress-pencil' : 'plus'}

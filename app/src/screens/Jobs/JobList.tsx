@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { JobCard } from '../../components/jobs/JobCard';
 import { Column } from '../../components/Layout';
 import { RowList } from '../../components/RowList';
 import { Section } from '../../components/Section';
@@ -9,6 +8,7 @@ import { useWording } from '../../i18n/LocaleProvider';
 import { dotted } from '../../rules/dotted';
 import { size, space } from '../../theme/metrics';
 import type { JobCount, JobSummary } from '../../types/job';
+import { JobRow } from '../common/JobRow';
 
 /** The last job can be scrolled clear of the floating button. */
 const ROOM_AT_END = size.control + space.xxl;
@@ -45,7 +45,7 @@ export function JobList({ jobs, counts, onEndReached, onOpen }: Props): ReactEle
           {typeof item === 'string' ? (
             <Section title={item} />
           ) : (
-            <JobCard job={item} now={now} onPress={() => onOpen(item.id)} />
+            <JobRow job={item} now={now} onPress={() => onOpen(item.id)} />
           )}
         </Column>
       )}

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { StopReasons } from '../../components/jobs/StopReasons';
@@ -8,9 +7,12 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
+import { hazardText } from '../../i18n/hazardTexts';
 import { gapText } from '../../i18n/lmra/gapText';
+import { useWording } from '../../i18n/LocaleProvider';
 import { comingResult } from '../../rules/lmra/assess';
 import { gapsOf } from '../../rules/lmra/gaps';
+import { recordedCautions } from '../../rules/lmra/status';
 import { radius } from '../../theme/metrics';
 import type { Assessment, LmraForm } from '../../types/lmra';
 
@@ -22,9 +24,11 @@ export function ComingResult({
   form: LmraForm;
   assessment: Assessment;
 }): ReactElement {
-  const { t } = useTranslation();
+  const wording = useWording();
+  const { t } = wording;
   const isStop = comingResult(assessment) === 'stop';
-  const gaps = gapsOf(form).filter((gap) => gap !== 'confirmation');
+  const gaps = gapsOf(form, assessment).filter((gap) => gap !== 'confirmation');
+  const cautions = recordedCautions(assessment).map((hazard) => hazardText(hazard, wording));
 
   return (
     <Section title={t('lmraForm.coming')}>
@@ -39,7 +43,13 @@ export function ComingResult({
           <StopReasons assessment={assessment} />
         </Column>
       )}
-      {!isStop && gaps.length === 0 && <Notice tone="go" title={t('lmra.result.go')} />}
+      {!isStop && gaps.length === 0 && (
+        <Notice
+          tone={cautions.length > 0 ? 'caution' : 'go'}
+          title={t('lmra.result.go')}
+          detail={cautions.join('\n') || undefined}
+        />
+      )}
       {gaps.length > 0 && (
         <Notice
           tone="unknown"

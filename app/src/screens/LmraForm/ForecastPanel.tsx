@@ -1,40 +1,37 @@
 import type { ReactElement } from 'react';
 
 import { Panel } from '../../components/Card';
-import { IconLine } from '../../components/IconLine';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { TONES, VERDICT_TONES } from '../../components/tones';
 import { TwoLines } from '../../components/TwoLines';
+import { FurtherHazards, WorstHazard } from '../../components/weather/HazardLine';
 import { RefreshWeather } from '../../components/weather/RefreshWeather';
+import { WeatherAge } from '../../components/weather/WeatherAge';
 import type { WeatherState } from '../../hooks/useWeather';
 import { heightText } from '../../i18n/lmra/gusts';
 import { useWording } from '../../i18n/LocaleProvider';
 import { dotted } from '../../rules/dotted';
-import { judgeGustOfAge } from '../../rules/weather/verdict';
+import { hazardTone, worstTone } from '../../rules/weather/hazards';
 import { space } from '../../theme/metrics';
 import type { Assessment, LmraWeather } from '../../types/lmra';
 
 interface Props {
   assessment: Assessment;
   weatherState: WeatherState;
-  now: Date;
 }
 
-/** The forecast gust at the height of the work, against the limit of the activity. */
+/** Shows the weather at the height of the work, judged against the limit of the activity. */
 export function ForecastPanel({
   assessment: { activity, weather, limitMs },
-  weatherState,
-  now,
+  weatherState: { context, isLoading, refresh },
 }: Props): ReactElement {
   const { t, format } = useWording();
-  const { isLoading, refresh } = weatherState;
 
   return (
-    <Panel>
+    <Panel testID="wind-panel">
       <Row paddingY="m" style={{ paddingLeft: space.l, paddingRight: space.xs }}>
         {weather ? (
-          <Gust weather={weather} limitMs={limitMs} now={now} />
+          <Gust weather={weather} limitMs={limitMs} />
         ) : (
           <TwoLines
             color="onPanel"
@@ -46,25 +43,17 @@ export function ForecastPanel({
         )}
         <RefreshWeather color="panelAccent" busy={isLoading} onPress={refresh} />
       </Row>
-      {limitMs !== null && (
-        <Row
-          wrap
-          background="panelRaised"
-          justify="space-between"
-          gap="xs"
-          paddingX="l"
-          paddingY="s"
-        >
+      <Column background="panelRaised" gap="xs" paddingX="l" paddingY="s">
+        {weather && <FurtherHazards hazards={weather.hazards} />}
+        <Row wrap justify="space-between" gap="xs">
           <Text variant="caption" weight="medium" color="onPanel">
-            {t('lmraForm.limitIs', { limit: format.speed(limitMs) })}
+            {limitMs === null
+              ? t('lmraForm.gaps.liftLimit')
+              : t('lmraForm.limitIs', { limit: format.speed(limitMs) })}
           </Text>
-          {weather?.limitCrossingAt && (
-            <IconLine icon="alert" color="panelCaution">
-              {t('lmra.crossing', { time: format.time(weather.limitCrossingAt) })}
-            </IconLine>
-          )}
+          {context && <WeatherAge context={context} />}
         </Row>
-      )}
+      </Column>
     </Panel>
   );
 }
@@ -72,18 +61,15 @@ export function ForecastPanel({
 function Gust({
   weather,
   limitMs,
-  now,
 }: {
   weather: LmraWeather;
   limitMs: number | null;
-  now: Date;
 }): ReactElement {
   const wording = useWording();
   const { t, format } = wording;
-  const verdict =
-    limitMs === null ? null : judgeGustOfAge(weather.gustMs, limitMs, weather.isFresh);
-  const tone = TONES[VERDICT_TONES[verdict ?? 'unknown']];
-  const oldText = weather.gustMs === null ? 'weather.tooOld' : 'weather.savedForecast';
+  const { hazards } = weather;
+  // Until a lift has its limit, nothing can be said to be below it.
+  const isJudged = limitMs !== null || hazards.length > 0;
 
   return (
     <Column grow gap="hair">
@@ -95,19 +81,12 @@ function Gust({
             {format.windUnit}
           </Text>
         </Text>
-        {verdict && (
-          <IconLine icon={tone.icon} color={tone.onPanel}>
-            {t(`verdict.${verdict}`)}
-          </IconLine>
+        {isJudged && (
+          <WorstHazard judgement={{ hazards, tone: worstTone(hazards.map(hazardTone)) }} />
         )}
       </Row>
       <Text variant="caption" color="onPanelMuted">
         {dotted(t('report.gust'), heightText(weather, wording))}
-      </Text>
-      <Text variant="caption" color={weather.isFresh ? 'onPanelMuted' : 'panelCaution'}>
-        {t(weather.isFresh ? 'weather.fetched' : oldText, {
-          age: format.age(weather.fetchedAt, now),
-        })}
       </Text>
     </Column>
   );

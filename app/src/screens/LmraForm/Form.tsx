@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ComingResult } from './ComingResult';
 import { CrewFields } from './CrewFields';
 import { DiscardDraft } from './DiscardDraft';
-import { EarlierStop } from './EarlierStop';
 import { ForecastPanel } from './ForecastPanel';
 import { FormStatus } from './FormStatus';
 import { Questions } from './Questions';
@@ -14,15 +13,16 @@ import { WeatherHazards } from './WeatherHazards';
 import { Card } from '../../components/Card';
 import { CheckRow } from '../../components/CheckRow';
 import { Choices } from '../../components/Choices';
+import { RecentStops } from '../../components/jobs/RecentStops';
 import { ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { SmallPrint } from '../../components/SmallPrint';
-import { useSettings } from '../../contexts/SettingsContext';
 import { useLmraForm } from '../../hooks/useLmraForm';
 import { useSubmitLmra } from '../../hooks/useLmras';
-import { useNow } from '../../hooks/useNow';
+import { useSituation } from '../../hooks/useSituation';
 import { useWeather } from '../../hooks/useWeather';
 import { assess } from '../../rules/lmra/assess';
+import { recentStops } from '../../rules/lmra/recent';
 import type { Job } from '../../types/job';
 import { ACTIVITIES, type LmraDraft } from '../../types/lmra';
 
@@ -34,21 +34,21 @@ interface Props {
 
 export function Form({ job, saved, onSubmitted }: Props): ReactElement {
   const { t } = useTranslation();
-  const limits = useSettings();
-  const now = useNow();
+  const situation = useSituation(job.turbine.id);
   const weatherState = useWeather(job.turbine.id);
   const editor = useLmraForm(job.id, saved);
   const submit = useSubmitLmra(job);
 
   const { draft, set } = editor;
   const { form } = draft;
-  const assessment = assess(form, { limits, weather: weatherState.weather, now });
+  const assessment = situation && assess(form, situation);
+  const stops = situation ? recentStops(situation.recentLmras, situation.now) : [];
 
   return (
     <>
       <FormStatus editor={editor} />
       <ScrollBody>
-        <EarlierStop jobId={job.id} now={now} />
+        <RecentStops stops={stops} jobId={job.id} />
         <Section title={t('lmra.activity')}>
           <Choices
             perRow={2}
@@ -63,9 +63,13 @@ export function Form({ job, saved, onSubmitted }: Props): ReactElement {
         {assessment && (
           <>
             <Section title={t('lmra.wind')}>
-              <ForecastPanel assessment={assessment} weatherState={weatherState} now={now} />
+              <ForecastPanel assessment={assessment} weatherState={weatherState} />
               <ReadingFields form={form} assessment={assessment} set={set} />
-              <WeatherHazards turbine={job.turbine} weather={weatherState.weather} now={now} />
+              <WeatherHazards
+                turbine={job.turbine}
+                context={weatherState.context}
+                assessment={assessment}
+              />
             </Section>
             <Questions form={form} set={set} />
             <ComingResult form={form} assessment={assessment} />

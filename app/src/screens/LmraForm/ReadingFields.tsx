@@ -9,15 +9,19 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import type { SetField } from '../../hooks/useLmraForm';
 import { useWording } from '../../i18n/LocaleProvider';
-import { parseReading } from '../../rules/lmra/wind';
+import { hasHazard, parseReading } from '../../rules/lmra/wind';
 import { parseLimit } from '../../rules/weather/limit';
 import {
   READING_SOURCES,
   type Assessment,
   type LmraForm,
   type MeasuredGust,
+  type StopReason,
 } from '../../types/lmra';
 import type { Tone } from '../../types/tone';
+
+/** These reasons for a stop tell the crew to type a reading. */
+const ASK_FOR_READING: StopReason[] = ['gustUnknown', 'earlierReading'];
 
 interface Props {
   form: LmraForm;
@@ -31,8 +35,12 @@ export function ReadingFields({ form, assessment, set }: Props): ReactElement {
   const [wasOpened, setWasOpened] = useState(false);
   const { gust, typedAt, source, note } = form.reading;
   const isLift = form.activity === 'crane';
-  const isOpen =
-    wasOpened || isLift || gust !== '' || note !== '' || assessment.reasons.includes('gustUnknown');
+  const isNearLimit = hasHazard(assessment, 'nearLimit') && !isLift;
+  const isNeeded =
+    isLift || isNearLimit || assessment.reasons.some((reason) => ASK_FOR_READING.includes(reason));
+  const isOpen = wasOpened || isNeeded || gust !== '' || note !== '';
+  const mayOverruleWarning =
+    hasHazard(assessment, 'windWarning') && !hasHazard(assessment, 'severeWindWarning');
 
   if (!isOpen) {
     return (
@@ -52,6 +60,14 @@ export function ReadingFields({ form, assessment, set }: Props): ReactElement {
 
   return (
     <Card gap="s" padding="l">
+      {isNearLimit && (
+        <Notice
+          tone="caution"
+          title={t('lmraForm.nearLimit')}
+          detail={t('lmraForm.nearLimitHint')}
+        />
+      )}
+      {mayOverruleWarning && <Notice tone="caution" title={t('lmraForm.warningHint')} />}
       {isLift && (
         <SpeedField
           label={t('lmraForm.liftLimit')}
@@ -101,6 +117,8 @@ const STANDING_TONES: Record<MeasuredGust['standing'], Tone> = {
   aboveLimit: 'stop',
   wrongSource: 'caution',
   outdated: 'caution',
+  superseded: 'caution',
+  severeWarning: 'caution',
   iced: 'caution',
   needsNote: 'caution',
   noLimit: 'unknown',

@@ -22,7 +22,7 @@ interface Props {
 export function Submit({ form, assessment, busy, onSubmit }: Props): ReactElement {
   const wording = useWording();
   const { t } = wording;
-  const [gap] = gapsOf(form);
+  const [gap] = gapsOf(form, assessment);
   const [reason] = assessment ? reasonTexts(assessment, wording) : [];
   const shownResult = assessment ? comingResult(assessment) : 'stop';
 

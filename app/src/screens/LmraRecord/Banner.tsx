@@ -3,21 +3,22 @@ import type { ReactElement } from 'react';
 import { Icon } from '../../components/Icon';
 import { StopReasons } from '../../components/jobs/StopReasons';
 import { Column } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { lmraTone, TONES } from '../../components/tones';
+import { TONES } from '../../components/tones';
 import { resultText } from '../../i18n/lmra/result';
 import { useWording } from '../../i18n/LocaleProvider';
-import { isPast } from '../../rules/lmra/conclude';
+import type { LmraStatus } from '../../rules/lmra/status';
 import type { Lmra } from '../../types/lmra';
 
-export function Banner({ lmra, now }: { lmra: Lmra; now: Date }): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
-  const { title, detail } = resultText(lmra, now, wording);
-  const { icon, background, color } = TONES[lmraTone(lmra, now)];
-  const crossingAt =
-    lmra.result === 'go' && !isPast(lmra, now) ? lmra.weather?.limitCrossingAt : null;
+interface Props {
+  lmra: Lmra;
+  status: LmraStatus;
+  now: Date;
+}
+
+export function Banner({ lmra, status, now }: Props): ReactElement {
+  const { title, detail, cautions } = resultText(lmra, status, now, useWording());
+  const { icon, background, color } = TONES[status.tone];
 
   return (
     <Column testID="lmra-banner" background={background} gap="m" padding="l">
@@ -31,9 +32,11 @@ export function Banner({ lmra, now }: { lmra: Lmra; now: Date }): ReactElement {
         </Text>
       </Column>
       <StopReasons assessment={lmra} />
-      {crossingAt && (
-        <Notice tone="caution" title={t('lmra.crossing', { time: format.time(crossingAt) })} />
-      )}
+      {cautions.map((caution) => (
+        <Text key={caution} variant="label" color={color}>
+          {caution}
+        </Text>
+      ))}
     </Column>
   );
 }

@@ -11,28 +11,40 @@ import { Button } from '../../components/Button';
 import { Dock } from '../../components/Dock';
 import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
-import { lmraTone, TONES } from '../../components/tones';
+import { TONES } from '../../components/tones';
 import { useJob } from '../../hooks/useJobs';
 import { useLmraEntry } from '../../hooks/useLmraDraft';
 import { useLmras } from '../../hooks/useLmras';
 import { useNow } from '../../hooks/useNow';
+import { useSituation } from '../../hooks/useSituation';
+import { lmraStatus } from '../../rules/lmra/status';
 import { nameAndSite } from '../../rules/turbineLabels';
 import { useScheme } from '../../theme/colors';
 import { useIsCramped } from '../../theme/useIsCramped';
+import type { Job } from '../../types/job';
 import type { ScreenProps } from '../../types/navigation';
 import { EmergencyPill } from '../Frame/EmergencyPill';
 
-export function LmraRecordScreen({ navigation, route }: ScreenProps<'LmraRecord'>): ReactElement {
+type Props = ScreenProps<'LmraRecord'>;
+
+export function LmraRecordScreen(props: Props): ReactElement | null {
+  const { data: job } = useJob(props.route.params.jobId);
+
+  return job ? <LmraRecord job={job} {...props} /> : null;
+}
+
+function LmraRecord({ job, navigation, route }: Props & { job: Job }): ReactElement {
   const { t } = useTranslation();
   const { jobId, lmraId } = route.params;
   const now = useNow();
   const isFocused = useIsFocused();
   const scheme = useScheme();
   const isCramped = useIsCramped();
-  const { data: job } = useJob(jobId);
+  const situation = useSituation(job.turbine.id);
   const lmra = useLmras(jobId).data?.find(({ id }) => id === lmraId);
   const { hasDraft, enter } = useLmraEntry(jobId);
-  const { background, color } = TONES[lmra ? lmraTone(lmra, now) : 'unknown'];
+  const status = lmra && lmraStatus(lmra, situation);
+  const { background, color } = TONES[status?.tone ?? 'unknown'];
 
   return (
     <Screen background={background}>
@@ -40,16 +52,16 @@ export function LmraRecordScreen({ navigation, route }: ScreenProps<'LmraRecord'
       {isFocused && lmra?.result === 'stop' && <StatusBar style={scheme} />}
       <BackHeader
         title={t('lmra.title')}
-        subtitle={job ? nameAndSite(job.turbine) : undefined}
+        subtitle={nameAndSite(job.turbine)}
         color={color}
         onBack={() => navigation.goBack()}
       >
-        <EmergencyPill turbine={job?.turbine} />
+        <EmergencyPill turbine={job.turbine} />
       </BackHeader>
       <Column grow background="background">
-        {lmra && (
+        {lmra && status && (
           <ScrollView bounces={false}>
-            <Banner lmra={lmra} now={now} />
+            <Banner lmra={lmra} status={status} now={now} />
             <RecordBody lmra={lmra} />
           </ScrollView>
         )}

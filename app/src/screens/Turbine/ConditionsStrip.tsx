@@ -1,3 +1,4 @@
+import type { Conditions } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,9 +6,13 @@ import type { IconName } from '../../components/Icon';
 import { IconLine } from '../../components/IconLine';
 import { Row } from '../../components/Layout';
 import { useFormat } from '../../i18n/LocaleProvider';
-import type { CurrentWeather } from '../../rules/weather/current';
 
-export function ConditionsStrip({ current }: { current: CurrentWeather }): ReactElement {
+interface Props {
+  conditions: Conditions;
+  visibilityM: number | null;
+}
+
+export function ConditionsStrip({ conditions, visibilityM }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -19,10 +24,10 @@ export function ConditionsStrip({ current }: { current: CurrentWeather }): React
 
   return (
     <Row wrap justify="space-between" gap="s">
-      {item('windsock', t('weather.direction'), format.direction(current.windDirectionDeg))}
-      {item('thermometer', t('weather.temperature'), format.temperature(current.tempC))}
-      {item('water-outline', t('weather.precipitation'), format.precipitation(current.precipMm))}
-      {item('eye-outline', t('weather.visibility'), format.distance(current.visibilityM))}
+      {item('windsock', t('weather.direction'), format.direction(conditions.windDirectionDeg))}
+      {item('thermometer', t('weather.temperature'), format.temperature(conditions.tempC))}
+      {item('water-outline', t('weather.precipitation'), format.precipitation(conditions.precipMm))}
+      {item('eye-outline', t('weather.visibility'), format.distance(visibilityM))}
     </Row>
   );
 }

@@ -3,50 +3,54 @@ import type { ReactElement } from 'react';
 
 import { ConditionsStrip } from './ConditionsStrip';
 import { HubWind } from './HubWind';
-import { Outlook } from './Outlook';
 import { Panel } from '../../components/Card';
-import { Column } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
+import { FurtherHazards } from '../../components/weather/HazardLine';
 import { Hazards } from '../../components/weather/Hazards';
 import { NoWeather } from '../../components/weather/NoWeather';
+import { RefreshWeather } from '../../components/weather/RefreshWeather';
+import { WeatherAge } from '../../components/weather/WeatherAge';
 import { WeatherCredit } from '../../components/weather/WeatherCredit';
-import { useSettings } from '../../contexts/SettingsContext';
 import { useLinks } from '../../hooks/useLinks';
-import { useNow } from '../../hooks/useNow';
 import { useWeather } from '../../hooks/useWeather';
-import { currentWeather } from '../../rules/weather/current';
+import { isFresh } from '../../rules/weather/freshness';
+import { judgeNow } from '../../rules/weather/judge';
+import { space } from '../../theme/metrics';
 
 export function CurrentWeather({ turbine }: { turbine: Turbine }): ReactElement {
-  const { weather, isLoading, refresh } = useWeather(turbine.id);
+  const { context, isLoading, refresh } = useWeather(turbine.id);
   const { openWebPage } = useLinks();
-  const now = useNow();
-  const limitMs = useSettings().windLimitMs;
-  if (weather === null) return <NoWeather isLoading={isLoading} onRetry={refresh} />;
+  if (context === null) return <NoWeather isLoading={isLoading} onRetry={refresh} />;
 
-  const current = currentWeather(weather, now);
+  const { weather, now } = context;
+  const judgement = judgeNow(context);
+
   return (
     <>
       <Column>
-        <Panel>
+        <Panel testID="wind-panel">
           <HubWind
-            weather={weather}
-            current={current}
-            limitMs={limitMs}
+            context={context}
+            judgement={judgement}
             rotorDiameterM={turbine.rotorDiameterM}
           />
           <Column background="panelRaised" gap="s" paddingX="xl" paddingY="m">
-            <ConditionsStrip current={current} />
-            <Outlook
-              weather={weather}
-              limitMs={limitMs}
-              now={now}
-              isLoading={isLoading}
-              onRefresh={refresh}
+            <FurtherHazards hazards={judgement.hazards} />
+            <ConditionsStrip
+              conditions={judgement.conditions}
+              visibilityM={isFresh(weather, now) ? weather.snapshot.visibilityM : null}
             />
+            <Row justify="space-between" gap="l">
+              <WeatherAge context={context} />
+              <Column style={{ margin: -space.m }}>
+                <RefreshWeather color="panelAccent" busy={isLoading} onPress={refresh} />
+              </Column>
+            </Row>
           </Column>
         </Panel>
         <WeatherCredit source={weather.source} onOpen={openWebPage} />
       </Column>
-      <Hazards turbine={turbine} current={current} warnings={weather.warnings} now={now} />
+      <Hazards turbine={turbine} context={context} conditions={judgement.conditions} />
     </>
   );
 }

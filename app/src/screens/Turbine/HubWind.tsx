@@ -1,24 +1,19 @@
-import type { Weather } from '@turmlog/contract';
+import { GROUND_WIND_HEIGHT_M } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconLine } from '../../components/IconLine';
 import { Column, Divider, Row } from '../../components/Layout';
 import { Reading } from '../../components/Reading';
 import { Text } from '../../components/Text';
-import { TONES, VERDICT_TONES } from '../../components/tones';
+import { gustTone, TONES } from '../../components/tones';
 import { TurbineDrawing } from '../../components/TurbineDrawing';
+import { UNDER_ICON_LINE, WorstHazard } from '../../components/weather/HazardLine';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { dotted } from '../../rules/dotted';
-import {
-  currentVerdict,
-  GROUND_WIND_HEIGHT_M,
-  type CurrentWeather,
-} from '../../rules/weather/current';
-import { isWithinLimit } from '../../rules/weather/verdict';
 import { space } from '../../theme/metrics';
 import { useIsCramped } from '../../theme/useIsCramped';
+import type { Judgement, WeatherContext } from '../../types/weather';
 
 /** The drawn hub is this high, and all that stands under the hub's line fills the same height. */
 const HUB_PT = 168;
@@ -26,21 +21,21 @@ const TOWER_FROM_RIGHT_PT = 82;
 const LARGEST_ROTOR_PT = 74;
 
 interface Props {
-  weather: Weather;
-  current: CurrentWeather;
-  limitMs: number;
+  context: WeatherContext;
+  judgement: Judgement;
   rotorDiameterM: number | null;
 }
 
 /** The gust at the hub and at 10 m, each on the line of its height. */
-export function HubWind({ weather, current, limitMs, rotorDiameterM }: Props): ReactElement {
+export function HubWind({ context, judgement, rotorDiameterM }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isCramped = useIsCramped();
 
+  const { weather, limitMs } = context;
   const { hubHeightM, hubHeightEstimated } = weather;
-  const verdict = currentVerdict(current, limitMs);
-  const tone = TONES[VERDICT_TONES[verdict]];
+  const { conditions } = judgement;
+  const tone = gustTone(judgement);
   const mean = (windMs: number | null) => t('weather.mean', { wind: format.wind(windMs) });
   const rotorToScale = ((rotorDiameterM ?? hubHeightM) / 2 / hubHeightM) * HUB_PT;
 
@@ -58,25 +53,23 @@ export function HubWind({ weather, current, limitMs, rotorDiameterM }: Props): R
 
       <Reading
         label={t('weather.gustAtHub', { height: format.length(hubHeightM) })}
-        value={format.gust(current.gustHubMs, limitMs)}
+        value={format.gust(conditions.gustHubMs, limitMs)}
         unit={format.windUnit}
-        color={isWithinLimit(verdict) ? 'onPanel' : tone.onPanel}
+        color={tone ? TONES[tone].onPanel : 'onPanel'}
       />
       <Divider color="panelLine" />
 
       <Column justify="space-between" gap="s" style={styles.underHub}>
         <Text variant="caption" color="onPanelMuted">
           {dotted(
-            mean(current.windHubMs),
+            mean(conditions.windHubMs),
             t(hubHeightEstimated ? 'weather.estimated' : 'weather.calculated'),
           )}
         </Text>
 
         <Column accessible>
-          <IconLine icon={tone.icon} variant="label" weight="semibold" color={tone.onPanel}>
-            {t(`verdict.${verdict}`)}
-          </IconLine>
-          <Text variant="caption" color="onPanelMuted" style={styles.underVerdict}>
+          <WorstHazard judgement={judgement} variant="label" />
+          <Text variant="caption" color="onPanelMuted" style={UNDER_ICON_LINE}>
             {t('weather.limit', { limit: format.speed(limitMs) })}
           </Text>
         </Column>
@@ -87,10 +80,10 @@ export function HubWind({ weather, current, limitMs, rotorDiameterM }: Props): R
           </Text>
           <Row align="baseline" gap="icon">
             <Text variant="figure" color="onPanel">
-              {format.gust(current.gustMs, limitMs)}
+              {format.gust(conditions.gustMs, limitMs)}
             </Text>
             <Text variant="caption" color="onPanelMuted" grow>
-              {dotted(format.windUnit, mean(current.windMs))}
+              {dotted(format.windUnit, mean(conditions.windMs))}
             </Text>
           </Row>
           <Divider color="panelLine" />
@@ -104,5 +97,4 @@ const styles = StyleSheet.create({
   readings: { paddingTop: space.l, paddingLeft: space.xl },
   drawing: { position: 'absolute', right: 0, bottom: 0, width: 2 * TOWER_FROM_RIGHT_PT },
   underHub: { minHeight: HUB_PT, paddingTop: space.xs, paddingBottom: space.m },
-  underVerdict: { paddingLeft: 24 },
 });

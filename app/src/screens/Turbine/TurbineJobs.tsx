@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { JobCard } from '../../components/jobs/JobCard';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
 import { useTurbineJobs } from '../../hooks/useJobs';
 import { useNow } from '../../hooks/useNow';
+import { JobRow } from '../common/JobRow';
 
 const SHOWN_AT_FIRST = 5;
 
@@ -23,7 +23,7 @@ export function TurbineJobs({ turbineId }: { turbineId: string }): ReactElement 
   return (
     <Section title={t('jobs.ofTurbine')}>
       {shown.map((job) => (
-        <JobCard
+        <JobRow
           key={job.id}
           job={job}
           now={now}

@@ -2,6 +2,7 @@ import type { TurbinePage } from '@turmlog/contract';
 
 import { COLUMNS, toRows } from './rows';
 import { readSyncState } from './state';
+import { markChangedHubHeights } from './weather';
 import type { SqlDriver } from '../../types/database';
 
 const UPSERT_ROWS = `
@@ -48,6 +49,7 @@ async function finishDownload(transaction: SqlDriver, page: TurbinePage, now: Da
     );
   }
 
+  await markChangedHubHeights(transaction);
   await transaction.runAsync('UPDATE syncState SET usable = 1, datasetVersion = ?, checkedAt = ?', [
     page.datasetVersion,
     now.toISOString(),

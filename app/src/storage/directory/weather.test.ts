@@ -1,6 +1,6 @@
-import { listSavedWeather, pruneWeather, saveWeather } from './weather';
+import { findWeather, listSavedWeather, pruneWeather, saveWeather } from './weather';
 import { openEmptyDatabases } from '../../../tests/fixtures/directory';
-import { aWeather, minutesLater } from '../../../tests/fixtures/weather';
+import { aWeather, minutesLater, warningsWith } from '../../../tests/fixtures/weather';
 
 test('pruning drops the oldest weather beyond 50, but none that is asked to stay', async () => {
   const { directoryDb: db } = await openEmptyDatabases();
@@ -11,6 +11,24 @@ test('pruning drops the oldest weather beyond 50, but none that is asked to stay
 
   await pruneWeather(db, ['T0']);
 
-  const kept = (await listSavedWeather(db)).map((saved) => saved.turbineId);
+  const kept = (await listSavedWeather(db)).map((saved) => saved.snapshot.turbineId);
   expect(ids.filter((id) => !kept.includes(id))).toEqual(['T1', 'T2']);
+});
+
+test('weather that was saved without a clock offset or a warning’s gust keeps its warning', async () => {
+  const { directoryDb: db } = await openEmptyDatabases();
+  await saveWeather(
+    db,
+    aWeather({ turbineId: 'T', warnings: warningsWith({ thunderstorm: true }) }),
+  );
+  await db.write((transaction) =>
+    transaction.execAsync(`
+      UPDATE weather SET body = json_remove(body,
+        '$.downloadedAt', '$.clockOffsetMillis', '$.hubHeightChanged', '$.warnings.items[0].icing',
+        '$.warnings.items[0].minGustMs', '$.warnings.items[0].advanceNotice')`),
+  );
+
+  const weather = await findWeather(db, 'T');
+
+  expect(weather?.warnings.items).toMatchObject([{ thunderstorm: true, advanceNotice: false }]);
 });

@@ -1,21 +1,23 @@
-import { type Weather, weatherSchema } from '@turmlog/contract';
+import { ASSUMED_HUB_HEIGHT_M } from '@turmlog/contract';
 
-import type { Database, SqlReader } from '../../types/database';
-import type { WeatherStamps } from '../../types/weather';
+import type { Database, SqlDriver, SqlReader } from '../../types/database';
+import { savedWeatherSchema, type SavedWeather, type WeatherStamps } from '../../types/weather';
 
 const OTHERS_KEPT = 50;
 
-export async function findWeather(db: SqlReader, turbineId: string): Promise<Weather | null> {
-  const row = await db.getFirstAsync<{ body: string }>(
-    'SELECT body FROM weather WHERE turbineId = ?',
-    [turbineId],
-  );
-
-  // Weather that another version of the app saved may not fit, and is simply fetched again.
-  return row && (weatherSchema.safeParse(JSON.parse(row.body)).data ?? null);
+interface WeatherRow {
+  body: string;
 }
 
-export async function saveWeather(db: Database, weather: Weather): Promise<void> {
+export async function findWeather(db: SqlReader, turbineId: string): Promise<SavedWeather | null> {
+  const row = await db.getFirstAsync<WeatherRow>('SELECT body FROM weather WHERE turbineId = ?', [
+    turbineId,
+  ]);
+
+  return row && toWeather(row);
+}
+
+export async function saveWeather(db: Database, weather: SavedWeather): Promise<void> {
   const { turbineId, fetchedAt } = weather.snapshot;
 
   await db.write((transaction) =>
@@ -27,12 +29,23 @@ export async function saveWeather(db: Database, weather: Weather): Promise<void>
   );
 }
 
-export function listSavedWeather(db: SqlReader): Promise<WeatherStamps[]> {
-  return db.getAllAsync(
-    `SELECT turbineId, fetchedAt,
-       body ->> '$.warnings.status' AS status, body ->> '$.warnings.checkedAt' AS checkedAt
-     FROM weather`,
+/** The hours are left out, because they are nearly all of the bytes. */
+export async function listSavedWeather(db: SqlReader): Promise<WeatherStamps[]> {
+  const rows = await db.getAllAsync<WeatherRow>(
+    `SELECT json_set(body, '$.hours', json('[]')) AS body FROM weather`,
     [],
+  );
+
+  return rows.flatMap((row) => toWeather(row) ?? []);
+}
+
+/** Weather for another hub height is marked and not deleted, because its warnings still hold. */
+export async function markChangedHubHeights(transaction: SqlDriver): Promise<void> {
+  await transaction.runAsync(
+    `UPDATE weather SET body = json_set(body, '$.hubHeightChanged', json('true'))
+     WHERE body ->> '$.hubHeightM' !=
+       (SELECT coalesce(hubHeightM, ?) FROM turbines WHERE id = weather.turbineId)`,
+    [ASSUMED_HUB_HEIGHT_M],
   );
 }
 
@@ -47,4 +60,9 @@ export async function pruneWeather(db: Database, keptIds: string[]): Promise<voi
       [JSON.stringify(keptIds), OTHERS_KEPT],
     ),
   );
+}
+
+/** Weather that another version of the app saved may not fit, and is simply fetched again. */
+function toWeather({ body }: WeatherRow): SavedWeather | null {
+  return savedWeatherSchema.safeParse(JSON.parse(body)).data ?? null;
 }

@@ -14,7 +14,8 @@ export async function listJobs(
   { turbineId = null, most = NO_LIMIT }: { turbineId?: string | null; most?: number } = {},
 ): Promise<JobSummary[]> {
   const rows = await db.getAllAsync<SummaryRow>(
-    `SELECT id, title, taskType, date, status, turbineLabel, result, activity, submittedAt,
+    `SELECT id, title, taskType, date, status, turbineId, turbineLabel,
+            result, activity, submittedAt,
             (SELECT count(*) FROM photos WHERE jobId = jobs.id) AS photoCount,
             (SELECT count(*) FROM reports WHERE jobId = jobs.id) AS reportCount
      FROM jobs

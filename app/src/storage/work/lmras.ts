@@ -1,4 +1,5 @@
 import { insertRow, nextSequence } from './rows';
+import { RECENT_MILLIS } from '../../rules/lmra/recent';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import { lmraSchema, type Lmra } from '../../types/lmra';
 
@@ -7,6 +8,22 @@ export async function listLmras(db: SqlReader, jobId: string): Promise<Lmra[]> {
   const rows = await db.getAllAsync<{ record: string }>(
     'SELECT record FROM lmras WHERE jobId = ? ORDER BY sequence',
     [jobId],
+  );
+
+  return rows.map(toLmra);
+}
+
+/** Returns the recent LMRAs of all jobs at a turbine. Those of one job are in their order. */
+export async function listRecentLmras(
+  db: SqlReader,
+  turbineId: string,
+  now: Date,
+): Promise<Lmra[]> {
+  const rows = await db.getAllAsync<{ record: string }>(
+    `SELECT record FROM lmras
+     WHERE jobId IN (SELECT id FROM jobs WHERE turbineId = ?) AND submittedAt >= ?
+     ORDER BY jobId, sequence`,
+    [turbineId, new Date(now.getTime() - RECENT_MILLIS).toISOString()],
   );
 
   return rows.map(toLmra);

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { reasonTexts } from '../../i18n/lmra/reasons';
+import { stopText } from '../../i18n/lmra/result';
+import { useWording } from '../../i18n/LocaleProvider';
+import { dotted } from '../../rules/dotted';
+import type { Lmra } from '../../types/lmra';
+import { Notice } from '../Notice';
+
+/** Reminds the crew of a job of what has stopped work at its turbine, and why. */
+export function RecentStops({ stops, jobId }: { stops: Lmra[]; jobId: string }): ReactElement[] {
+  const wording = useWording();
+
+  return stops.map((stop) => (
+    <Notice
+      key={stop.id}
+      tone="caution"
+      icon="alert-octagon"
+      title={dotted(
+        stopText(stop, wording),
+        stop.jobId === jobId ? null : wording.t('lmra.inOtherJob'),
+      )}
+      detail={reasonTexts(stop, wording)
+        .map(({ title }) => `• ${title}`)
+        .join('\n')}
+    />
+  ));
+}

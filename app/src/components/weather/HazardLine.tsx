@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+
+import { hazardDetail, hazardLabel } from '../../i18n/hazardTexts';
+import { useWording } from '../../i18n/LocaleProvider';
+import { hazardTone } from '../../rules/weather/hazards';
+import type { Hazard, Judgement } from '../../types/weather';
+import { IconLine } from '../IconLine';
+import { Column } from '../Layout';
+import { Text } from '../Text';
+import { TONES } from '../tones';
+
+/** A text this far in stands under the text of an icon line. */
+export const UNDER_ICON_LINE = { paddingLeft: 24 };
+
+type Judged = Pick<Judgement, 'tone' | 'hazards'>;
+
+interface Look {
+  on?: 'onPanel' | 'onSurface';
+  variant?: 'caption' | 'label';
+}
+
+/** Names the worst hazard. It says "Below limit" only if there is none. */
+export function WorstHazard({
+  judgement,
+  on = 'onPanel',
+  variant = 'caption',
+}: Look & { judgement: Judged }): ReactElement {
+  const wording = useWording();
+  const [worst] = judgement.hazards;
+  const tone = TONES[worst ? hazardTone(worst) : judgement.tone];
+
+  return (
+    <IconLine icon={tone.icon} color={tone[on]} variant={variant} weight="semibold">
+      {worst ? hazardLabel(worst, wording) : wording.t('hazards.none')}
+    </IconLine>
+  );
+}
+
+export function HazardLine({ hazard, on = 'onPanel' }: Look & { hazard: Hazard }): ReactElement {
+  const tone = TONES[hazardTone(hazard)];
+
+  return (
+    <IconLine icon={tone.icon} color={tone[on]}>
+      {hazardLabel(hazard, useWording())}
+    </IconLine>
+  );
+}
+
+/** Follows `WorstHazard` on a panel, with what is behind that hazard and with all the others. */
+export function FurtherHazards({ hazards }: Pick<Judgement, 'hazards'>): (ReactElement | null)[] {
+  const wording = useWording();
+
+  return hazards.map((hazard, index) => {
+    const detail = hazardDetail(hazard, wording);
+    const isWorst = index === 0;
+    if (isWorst && detail === null) return null;
+
+    return (
+      <Column key={hazard.kind} accessible>
+        {!isWorst && <HazardLine hazard={hazard} />}
+        {detail !== null && (
+          <Text variant="caption" color="onPanel" style={!isWorst && UNDER_ICON_LINE}>
+            {detail}
+          </Text>
+        )}
+      </Column>
+    );
+  });
+}

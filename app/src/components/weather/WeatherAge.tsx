@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { useWording } from '../../i18n/LocaleProvider';
+import { isFresh, serverTime } from '../../rules/weather/freshness';
+import { isInHour } from '../../rules/weather/judge';
+import type { WeatherContext } from '../../types/weather';
+import { IconLine } from '../IconLine';
+
+/** Says on a panel how old the figures for this moment are. */
+export function WeatherAge({ context }: { context: WeatherContext }): ReactElement {
+  const { t, format } = useWording();
+  const { weather, now } = context;
+  const age = format.age(weather.snapshot.fetchedAt, serverTime(weather, now));
+
+  return (
+    <IconLine icon="update" color={isFresh(weather, now) ? 'onPanelMuted' : 'panelCaution'}>
+      {t(`weather.${textKey(context)}`, { age })}
+    </IconLine>
+  );
+}
+
+function textKey({ weather, now }: WeatherContext) {
+  if (isFresh(weather, now)) return 'fetched';
+  if (weather.hubHeightChanged) return 'hubHeightChanged';
+
+  const time = serverTime(weather, now);
+  return weather.hours.some((hour) => isInHour(hour, time)) ? 'savedForecast' : 'tooOld';
+}

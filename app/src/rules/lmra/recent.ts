@@ -1,0 +1,45 @@
+import { parseReading, READING_COUNTS_FOR_MILLIS, suitsActivity } from './wind';
+import type { Activity, EarlierReading, Lmra, LmraForm } from '../../types/lmra';
+import { HOUR_MS } from '../time';
+
+/** No rule looks further back than this, which is the length of the longest day. */
+export const RECENT_MILLIS = 25 * HOUR_MS;
+const STOP_SHOWS_FOR_MILLIS = 12 * HOUR_MS;
+
+export function recentStops(lmras: Lmra[], now: Date): Lmra[] {
+  return lockedWithin(STOP_SHOWS_FOR_MILLIS, lmras, now).filter(({ result }) => result === 'stop');
+}
+
+/** Returns the newest reading that was locked in the last 30 minutes and suits the activity. */
+export function newestReading(lmras: Lmra[], activity: Activity, now: Date): EarlierReading | null {
+  const readings = lockedWithin(READING_COUNTS_FOR_MILLIS, lmras, now).flatMap(
+    ({ reading, submittedAt }) => {
+      if (reading === null || !suitsActivity(reading.source, activity)) return [];
+
+      const { gustMs, source, typedAt } = reading;
+      return { gustMs, source, typedAt: typedAt ?? submittedAt };
+    },
+  );
+
+  return readings.sort((a, b) => Date.parse(a.typedAt) - Date.parse(b.typedAt)).at(-1) ?? null;
+}
+
+/** A form's reading takes the place of a locked one if it suits the activity and was typed later. */
+export function replacesReading(
+  { gust, source, typedAt }: LmraForm['reading'],
+  earlier: EarlierReading,
+  activity: Activity,
+): boolean {
+  if (parseReading(gust).value === null || source === null || typedAt === null) return false;
+
+  return suitsActivity(source, activity) && typedAt >= earlier.typedAt;
+}
+
+/** An LMRA from the near future counts too, because the clock may have been set back since. */
+function lockedWithin(spanMillis: number, lmras: Lmra[], now: Date): Lmra[] {
+  return lmras.filter(({ submittedAt }) => {
+    const ageMillis = now.getTime() - Date.parse(submittedAt);
+
+    return Math.abs(ageMillis) <= spanMillis;
+  });
+}

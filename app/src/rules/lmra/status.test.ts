@@ -1,0 +1,62 @@
+import { lmraStatus } from './status';
+import { anLmra, aReading, aSituation } from '../../../tests/fixtures/lmra';
+import { aWeather, minutesLater } from '../../../tests/fixtures/weather';
+import { readSettings } from '../settings';
+
+const GO = anLmra();
+const ROPE_STOP = anLmra({ activity: 'rope', answers: { ice: 'no' } });
+
+const gusting = (gustHubMs: number) => ({ weather: aWeather({ always: { gustHubMs } }) });
+
+test('a go stays green while its weather only grows old', () => {
+  expect(lmraStatus(GO, aSituation({ now: minutesLater(120) })).tone).toBe('go');
+});
+
+test('a go is not green until the weather has been read', () => {
+  expect(lmraStatus(GO, null).tone).toBe('unknown');
+});
+
+test('a go has turned once the gust is above its limit', () => {
+  expect(lmraStatus(GO, aSituation(gusting(15)))).toMatchObject({
+    tone: 'caution',
+    hasTurned: true,
+  });
+});
+
+test('a go has turned once the limit has been lowered below the gust', () => {
+  const limits = { ...readSettings(), windLimitMs: 8 };
+
+  expect(lmraStatus(GO, aSituation({ limits })).hasTurned).toBe(true);
+});
+
+test.each([
+  [15, false],
+  [19, true],
+])('a go that overruled 15 m/s is a caution at %s m/s, and has turned: %s', (gust, hasTurned) => {
+  const go = anLmra({ reading: aReading('8', 'turbine', 'The front is late.') }, gusting(15));
+
+  expect(lmraStatus(go, aSituation(gusting(gust)))).toMatchObject({ tone: 'caution', hasTurned });
+});
+
+test('near the limit, a go with a reading is green', () => {
+  const go = anLmra({ reading: aReading('8') }, gusting(10.8));
+
+  expect(lmraStatus(go, aSituation({ ...gusting(10.8), recentLmras: [go] })).tone).toBe('go');
+});
+
+test('a stop for another activity stands beside a later go', () => {
+  expect(lmraStatus(GO, aSituation({ recentLmras: [ROPE_STOP, GO] })).stops).toEqual([ROPE_STOP]);
+});
+
+test('a later go for the same activity supersedes a stop', () => {
+  const go = anLmra({ activity: 'rope' });
+
+  expect(lmraStatus(go, aSituation({ recentLmras: [ROPE_STOP, go] })).tone).toBe('go');
+});
+
+test('a later stop in another job at the turbine stands beside a go', () => {
+  const now = minutesLater(10);
+  const stop = { ...anLmra({ answers: { ice: 'no' } }, { now }), jobId: 'job-2' };
+
+  expect(lmraStatus(GO, aSituation({ recentLmras: [GO, stop], now })).stops).toEqual([stop]);
+});

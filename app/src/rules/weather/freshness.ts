@@ -1,0 +1,43 @@
+import type { WeatherStamps } from '../../types/weather';
+import { isWithinLast, MINUTE_MS } from '../time';
+
+const FRESH_FOR_MILLIS = 30 * MINUTE_MS;
+const RETRY_AFTER_MILLIS = 15 * MINUTE_MS;
+
+export type WarningsCheck = 'checked' | 'notChecked' | 'notCovered';
+
+/** Converts the phone's time to the server's, by which all times in the weather are given. */
+export function serverTime({ clockOffsetMillis }: WeatherStamps, now: Date): Date {
+  return new Date(now.getTime() + clockOffsetMillis);
+}
+
+export function isFresh(weather: WeatherStamps, now: Date): boolean {
+  if (weather.hubHeightChanged) return false;
+
+  return isWithinLast(FRESH_FOR_MILLIS, weather.snapshot.fetchedAt, serverTime(weather, now));
+}
+
+export function warningsCheck(weather: WeatherStamps, now: Date): WarningsCheck {
+  const { status, checkedAt } = weather.warnings;
+  if (status === 'notCovered') return status;
+
+  const isRecent =
+    checkedAt !== null && isWithinLast(FRESH_FOR_MILLIS, checkedAt, serverTime(weather, now));
+  return status === 'checked' && isRecent ? 'checked' : 'notChecked';
+}
+
+export function isUpToDate(weather: WeatherStamps, now: Date): boolean {
+  return isFresh(weather, now) && warningsCheck(weather, now) !== 'notChecked';
+}
+
+/**
+ * Weather that arrived old or without warnings means that a provider is down. The phone then waits
+ * before it asks again by itself, so that an outage does not multiply the server's load.
+ */
+export function isDownloadDue(weather: WeatherStamps, now: Date): boolean {
+  if (isUpToDate(weather, now)) return false;
+
+  const { downloadedAt, hubHeightChanged } = weather;
+  const isRecent = downloadedAt !== null && isWithinLast(RETRY_AFTER_MILLIS, downloadedAt, now);
+  return hubHeightChanged || !isRecent;
+}

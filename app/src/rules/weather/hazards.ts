@@ -1,0 +1,61 @@
+import type { Tone } from '../../types/tone';
+import { HAZARD_KINDS, type Hazard, type HazardKind } from '../../types/weather';
+
+/** An hour with a hazard that blocks work is in no work window. */
+const KINDS: Record<HazardKind, { tone: Tone; blocksWork: boolean }> = {
+  thunderWarning: { tone: 'stop', blocksWork: true },
+  thunder: { tone: 'stop', blocksWork: true },
+  severeWindWarning: { tone: 'stop', blocksWork: true },
+  readingAboveLimit: { tone: 'stop', blocksWork: true },
+  windWarning: { tone: 'stop', blocksWork: true },
+  aboveLimit: { tone: 'stop', blocksWork: true },
+  iceLikely: { tone: 'caution', blocksWork: true },
+  gustUnknown: { tone: 'unknown', blocksWork: true },
+  outdated: { tone: 'unknown', blocksWork: true },
+  thunderOrIceUnknown: { tone: 'unknown', blocksWork: true },
+  icePossible: { tone: 'caution', blocksWork: false },
+  advanceNotice: { tone: 'caution', blocksWork: false },
+  otherWarning: { tone: 'caution', blocksWork: false },
+  nearLimit: { tone: 'caution', blocksWork: false },
+  warningsNotChecked: { tone: 'unknown', blocksWork: false },
+};
+
+const WORST_TONE_FIRST: Tone[] = ['stop', 'caution', 'unknown'];
+
+export function blocksWork({ kind }: Hazard): boolean {
+  return KINDS[kind].blocksWork;
+}
+
+/** A gap is data that is missing or old, where other hazards are known weather. */
+export function isGap({ kind }: Hazard): boolean {
+  return KINDS[kind].tone === 'unknown';
+}
+
+export function isPresent({ startsAt }: Hazard): boolean {
+  return startsAt === undefined;
+}
+
+export function findPresent(hazards: Hazard[], kind: HazardKind): Hazard | undefined {
+  return hazards.find((hazard) => hazard.kind === kind && isPresent(hazard));
+}
+
+/** A hazard that will stop work is a caution until it starts. */
+export function hazardTone(hazard: Hazard): Tone {
+  const { tone } = KINDS[hazard.kind];
+
+  return tone === 'stop' && !isPresent(hazard) ? 'caution' : tone;
+}
+
+export function worstTone(tones: Tone[]): Tone {
+  return WORST_TONE_FIRST.find((tone) => tones.includes(tone)) ?? 'go';
+}
+
+/** Keeps the first hazard of each kind, and sorts them with those that block work now on top. */
+export function worstFirst(hazards: Hazard[]): Hazard[] {
+  const blocksNow = (hazard: Hazard) => Number(isPresent(hazard) && blocksWork(hazard));
+  const rank = ({ kind }: Hazard) => HAZARD_KINDS.indexOf(kind);
+
+  return hazards
+    .filter((hazard) => hazard === hazards.find(({ kind }) => kind === hazard.kind))
+    .sort((a, b) => blocksNow(b) - blocksNow(a) || rank(a) - rank(b));
+}

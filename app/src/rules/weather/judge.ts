@@ -1,0 +1,141 @@
+import { noCalmerThan, type Conditions, type ForecastHour, type Icing } from '@turmlog/contract';
+
+import {
+  ageHazards,
+  gustAt,
+  minGustAt,
+  modelHazards,
+  readingHazards,
+  warningHazards,
+} from './findHazards';
+import { isFresh, serverTime } from './freshness';
+import { blocksWork, findPresent, hazardTone, isGap, worstFirst, worstTone } from './hazards';
+import { judgeGust } from './verdict';
+import { hasBegun, recentIceWarnings, warningsBetween } from './warnings';
+import type { Hazard, Judgement, WeatherContext } from '../../types/weather';
+import { HOUR_MS } from '../time';
+
+const LOOK_AHEAD_MILLIS = 6 * HOUR_MS;
+
+export const NOTHING_KNOWN: Conditions = {
+  windMs: null,
+  gustMs: null,
+  windHubMs: null,
+  gustHubMs: null,
+  windDirectionDeg: null,
+  tempC: null,
+  precipMm: null,
+  thunder: null,
+  icing: 'unknown',
+};
+
+/** A period is a moment or an hour, by the server's clock. */
+interface Period {
+  first: Date;
+  last: Date;
+  conditions: Conditions;
+  /** These hazards of the period follow neither from its conditions nor from the warnings. */
+  otherHazards: Hazard[];
+}
+
+/** Judges this moment, and looks six hours ahead. */
+export function judgeNow(context: WeatherContext): Judgement {
+  const time = serverTime(context.weather, context.now);
+
+  return judge(context, {
+    first: time,
+    last: time,
+    conditions: currentConditions(context),
+    otherHazards: [...readingHazards(context), ...ageHazards(context), ...hazardsAhead(context)],
+  });
+}
+
+/** Judges an hour of the forecast. An old forecast shows only in the tone, as it does for all hours. */
+export function judgeHour(context: WeatherContext, hour: ForecastHour): Judgement {
+  const { weather, now } = context;
+  const first = new Date(hour.time);
+  const isCurrent = isInHour(hour, serverTime(weather, now));
+  const hasSnapshot =
+    isInHour(hour, new Date(weather.snapshot.fetchedAt)) || (isCurrent && isFresh(weather, now));
+
+  return judge(context, {
+    first,
+    last: new Date(first.getTime() + HOUR_MS - 1),
+    conditions: hasSnapshot ? noCalmerThan(weather.snapshot, hour) : hour,
+    otherHazards: [
+      // A work window needs the whole hour, so nothing else fills a gap in either of these.
+      ...modelHazards(hour, context).filter(isGap),
+      ...(hasSnapshot ? modelHazards(weather.snapshot, context).filter(isGap) : []),
+      ...(isCurrent ? readingHazards(context) : []),
+    ],
+  });
+}
+
+export function isInHour(hour: ForecastHour, time: Date): boolean {
+  const sinceStartMillis = time.getTime() - Date.parse(hour.time);
+
+  return sinceStartMillis >= 0 && sinceStartMillis < HOUR_MS;
+}
+
+/** This is the one judgement behind every screen, every work window and the LMRA. */
+function judge(context: WeatherContext, period: Period): Judgement {
+  const { first, last, conditions, otherHazards } = period;
+  const { warnings } = context.weather;
+
+  const warned = warningsBetween(warnings, first, last)
+    .sort((a, b) => (b.minGustMs ?? 0) - (a.minGustMs ?? 0))
+    .flatMap((warning) => warningHazards(warning, context));
+  const isThaw = recentIceWarnings(warnings, first).length > 0;
+  const raised = { ...conditions, icing: raiseIcing(conditions.icing, warned, isThaw) };
+
+  const hazards = worstFirst([...warned, ...modelHazards(raised, context), ...otherHazards]);
+  const minGustMs = minGustAt(conditions, context);
+  const verdict = judgeGust(minGustMs, context.limitMs);
+
+  return {
+    tone: worstTone([...hazards, ...ageHazards(context)].map(hazardTone)),
+    hazards,
+    conditions: raised,
+    gustMs: gustAt(conditions, context),
+    minGustMs,
+    verdict: verdict !== 'above' && findPresent(hazards, 'gustUnknown') ? 'unknown' : verdict,
+  };
+}
+
+function raiseIcing(icing: Icing, warned: Hazard[], isThaw: boolean): Icing {
+  if (icing === 'likely' || findPresent(warned, 'iceLikely')) return 'likely';
+
+  return isThaw || findPresent(warned, 'icePossible') ? 'possible' : icing;
+}
+
+function currentConditions({ weather, now }: WeatherContext): Conditions {
+  const { snapshot } = weather;
+  const time = serverTime(weather, now);
+  const hour = weather.hours.find((candidate) => isInHour(candidate, time));
+
+  // A rougher hour may have begun since the snapshot was made.
+  if (isFresh(weather, now)) return noCalmerThan(hour ?? snapshot, snapshot);
+  if (!hour) return NOTHING_KNOWN;
+
+  // What the snapshot reported earlier in this hour still warns.
+  return isInHour(hour, new Date(snapshot.fetchedAt)) ? noCalmerThan(snapshot, hour) : hour;
+}
+
+/** Returns the coming warnings and whatever will block work, the earliest first. */
+function hazardsAhead(context: WeatherContext): Hazard[] {
+  const { weather, now } = context;
+  const time = serverTime(weather, now);
+  const horizon = new Date(time.getTime() + LOOK_AHEAD_MILLIS);
+  const [after, until] = [time.toISOString(), horizon.toISOString()];
+  const starting = (startsAt: string, hazards: Hazard[]) =>
+    hazards.map((hazard) => ({ ...hazard, startsAt }));
+
+  const warned = warningsBetween(weather.warnings, time, horizon)
+    .filter((warning) => !hasBegun(warning, time))
+    .flatMap((warning) => starting(warning.onset ?? after, warningHazards(warning, context)));
+  const forecast = weather.hours
+    .filter((hour) => hour.time > after && hour.time <= until)
+    .flatMap((hour) => starting(hour.time, modelHazards(hour, context).filter(blocksWork)));
+
+  return [...warned, ...forecast].sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
+}

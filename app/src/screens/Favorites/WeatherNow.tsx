@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from '../../components/Badge';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { gustTone, TONES } from '../../components/tones';
+import { hazardLabel } from '../../i18n/hazardTexts';
+import { useFormat, useWording } from '../../i18n/LocaleProvider';
+import { dotted } from '../../rules/dotted';
+import { serverTime } from '../../rules/weather/freshness';
+import { hazardTone } from '../../rules/weather/hazards';
+import { judgeNow } from '../../rules/weather/judge';
+import type { WeatherContext } from '../../types/weather';
+
+export function GustNow({ context }: { context: WeatherContext }): ReactElement {
+  const format = useFormat();
+  const judgement = judgeNow(context);
+  const tone = gustTone(judgement);
+
+  return (
+    <Text variant="display" weight="medium" color={tone ? TONES[tone].onSurface : 'text'}>
+      {format.gust(judgement.gustMs, context.limitMs)}
+      <Text variant="caption" weight="medium" color="textMuted">{` ${format.windUnit}`}</Text>
+    </Text>
+  );
+}
+
+export function HazardsNow({ context }: { context: WeatherContext }): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  const { weather, now } = context;
+  const { hazards, tone } = judgeNow(context);
+
+  return (
+    <Column gap="icon">
+      <Row wrap gap="xs">
+        {hazards.length === 0 && <Badge tone={tone} label={t('hazards.none')} />}
+        {hazards.map((hazard) => (
+          <Badge key={hazard.kind} tone={hazardTone(hazard)} label={hazardLabel(hazard, wording)} />
+        ))}
+      </Row>
+      <Text variant="small" color="textMuted">
+        {dotted(
+          t('favorites.hubGust', { height: format.length(weather.hubHeightM) }),
+          t(weather.hubHeightEstimated ? 'weather.estimated' : 'weather.calculated'),
+          format.age(weather.snapshot.fetchedAt, serverTime(weather, now)),
+        )}
+      </Text>
+    </Column>
+  );
+}
