@@ -13,13 +13,19 @@ export function noCalmerThan<Raised extends Conditions>(
     gustMs: higher(conditions.gustMs, floor.gustMs),
     windHubMs: higher(conditions.windHubMs, floor.windHubMs),
     gustHubMs: higher(conditions.gustHubMs, floor.gustHubMs),
-    thunder: floor.thunder === true || conditions.thunder,
+    thunder: worseThunder(conditions.thunder, floor.thunder),
     icing: worstIcing([conditions, floor]),
   };
 }
 
 export function worstIcing(all: Conditions[]): Icing {
   return WORST_ICING_FIRST.find((worst) => all.some(({ icing }) => icing === worst)) ?? 'unlikely';
+}
+
+function worseThunder(first: boolean | null, second: boolean | null): boolean | null {
+  if (first || second) return true;
+
+  return first === null || second === null ? null : false;
 }
 
 function higher(first: number | null, second: number | null): number | null {

@@ -31,7 +31,7 @@ test.each<[string, BackupProblem, (zip: Uint8Array) => Uint8Array]>([
   [
     'a later format',
     'newerFormat',
-    (zip) => withEntry(zip, 'manifest.json', () => '{"format":"turmlog-backup","version":2}'),
+    (zip) => withEntry(zip, 'manifest.json', () => '{"format":"turmlog-backup","version":999}'),
   ],
   ['half a backup', 'damaged', (zip) => zip.subarray(0, zip.length / 2)],
   ['a backup without its last byte', 'damaged', (zip) => zip.subarray(0, -1)],

@@ -4,11 +4,14 @@ import { newestReading, recentStops } from './recent';
 import { heightOf } from './weather';
 import type { Assessment, Lmra, LmraOutcome } from '../../types/lmra';
 import type { Tone } from '../../types/tone';
-import type { Hazard } from '../../types/weather';
+import type { Hazard, HazardKind } from '../../types/weather';
 import { berlinDay } from '../berlin';
 import { readingHazards } from '../weather/findHazards';
-import { blocksWork, findPresent, isGap, isPresent } from '../weather/hazards';
+import { blocksWork, findPresent, isPresent } from '../weather/hazards';
 import { judgeNow } from '../weather/judge';
+
+/** A go had a current gust, and losing the signal in the tower does not speak against it. */
+const SETTLED_BY_GO: HazardKind[] = ['gustUnknown', 'outdated', 'warningsNotChecked'];
 
 /** A record never changes, but its status says what its result is worth at this moment. */
 export interface LmraStatus {
@@ -81,14 +84,11 @@ function hazardsAgainst(go: Lmra, { limits, weather, recentLmras, now }: Situati
   return cautionsAmong(hazards, reading !== null);
 }
 
-/**
- * A go has dealt with the gaps in the present data, and a reading settles a gust near the limit.
- * All other hazards remain cautions.
- */
 function cautionsAmong(hazards: Hazard[], hasReading: boolean): Hazard[] {
-  return hazards
-    .filter((hazard) => !(isGap(hazard) && isPresent(hazard)))
-    .filter(({ kind }) => !(kind === 'nearLimit' && hasReading));
+  // Near the limit the anemometer decides.
+  const settled: HazardKind[] = hasReading ? [...SETTLED_BY_GO, 'nearLimit'] : SETTLED_BY_GO;
+
+  return hazards.filter((hazard) => !isPresent(hazard) || !settled.includes(hazard.kind));
 }
 
 function wasKnown(hazard: Hazard, go: Lmra): boolean {
