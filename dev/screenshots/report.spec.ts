@@ -5,7 +5,12 @@ import { test } from '@playwright/test';
 
 import { projectFolder } from './tour';
 import { ALL_YES, anLmra, aReading } from '../../app/tests/fixtures/lmra';
-import { aWeather, minutesLater, warningsWith } from '../../app/tests/fixtures/weather';
+import {
+  aWeather,
+  GALE_WARNING,
+  minutesLater,
+  warningsWith,
+} from '../../app/tests/fixtures/weather';
 import { printSample, type Sample } from '../../e2e/report/print';
 
 const NOTES =
@@ -35,6 +40,13 @@ const STOP = anLmra(
 const LIFT = anLmra(
   { activity: 'crane', liftLimit: '9', reading: aReading('7', 'crane') },
   { now: minutesLater(500), weather: null },
+);
+
+const OVERRULED = anLmra(
+  { reading: aReading('7,5', 'turbine', 'Die Warnung gilt nur oberhalb von 1000 m.') },
+  {
+    weather: aWeather({ warnings: warningsWith(GALE_WARNING), inHour: { 10: { thunder: true } } }),
+  },
 );
 
 const USUAL = {
@@ -71,7 +83,7 @@ const SAMPLES: Record<string, Sample> = {
       stateLeft: 'limited',
       notes: `${NOTES}\n\n`.repeat(16),
     },
-    lmras: [GO, STOP, LIFT],
+    lmras: [GO, OVERRULED, STOP, LIFT],
     photos: USUAL.photos.map((photo) => ({ ...photo, caption: NOTES.repeat(2).slice(0, 200) })),
   },
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { hazardSchema, type Hazard } from './weather';
+import { hazardSchema } from './weather';
 
 export const ACTIVITIES = ['ground', 'tower', 'roof', 'hub', 'rope', 'crane'] as const;
 export type Activity = (typeof ACTIVITIES)[number];

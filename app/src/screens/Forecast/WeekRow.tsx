@@ -10,6 +10,7 @@ import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
+import { UNDER_ICON_LINE } from '../../components/weather/HazardLine';
 import { dayGustText, hazardLabels, shortWindow } from '../../i18n/hazardTexts';
 import { useWording } from '../../i18n/LocaleProvider';
 import { dotted } from '../../rules/dotted';
@@ -48,17 +49,15 @@ export function WeekRow({ plan, limitMs, today, topMs, isChosen, onPress }: Prop
   const named = [...obstacles, ...cautions].filter(
     ({ kind }) => outlook === 'allDay' || (kind !== 'aboveLimit' && kind !== 'nearLimit'),
   );
-  const summary = dotted(
-    t(`forecast.outlook.${outlook}`, {
-      windows: windows.map((window) => shortWindow(window, wording)).join(', '),
-    }),
-    hazardLabels(named, wording),
-  );
+  const causes = hazardLabels(named, wording);
+  const summary = t(`forecast.outlook.${outlook}`, {
+    windows: windows.map((window) => shortWindow(window, wording)).join(', '),
+  });
   const spoken = [
     format.day(date),
     `${gust} ${format.windUnit}`,
     ...(verdict === 'above' ? [t('hazards.kinds.aboveLimit')] : []),
-    summary,
+    dotted(summary, causes),
   ];
 
   return (
@@ -87,9 +86,14 @@ export function WeekRow({ plan, limitMs, today, topMs, isChosen, onPress }: Prop
           <IconLine icon={tone.icon} color={tone.onPanel}>
             {summary}
           </IconLine>
+          {causes !== '' && (
+            <Text variant="small" color={tone.onPanel} style={UNDER_ICON_LINE}>
+              {causes}
+            </Text>
+          )}
         </Column>
         <Text
-          variant="heading"
+          variant={highest.isLowerBound ? 'caption' : 'heading'}
           weight="medium"
           color={verdict === 'unknown' ? 'onPanelMuted' : 'onPanel'}
           align="right"
