@@ -6,8 +6,8 @@ import { Column } from './Layout';
 import { useColors, type ColorName } from '../theme/colors';
 import { space } from '../theme/metrics';
 
-/** Keeps a field, and the error under it, clear of the dock that rides on the keyboard. */
-const ROOM_UNDER_FIELD = 140;
+/** This keeps a field, its value in mph and its error clear of the dock that rides on the keyboard. */
+const ROOM_UNDER_FIELD = 180;
 
 /** SafeAreaView measures for itself, so an iOS sheet gets no room for a status bar that it lacks. */
 export function Screen({
