@@ -50,7 +50,7 @@ describe('a wind warning', () => {
   test('is the reason for a shorter window in Week', async () => {
     await openForecastWith(GALE, 'Week');
 
-    expect(screen.getByText('12–18 h only · Wind warning')).toBeVisible();
+    expect(screen.getByRole('button', { name: /12–18 h only · Wind warning/ })).toBeVisible();
   });
 
   test('stands in the row for now', async () => {
@@ -71,7 +71,7 @@ describe('in a thaw the window stays, marked for ice', () => {
   test('in Week', async () => {
     await openForecastWith(THAW, 'Week');
 
-    expect(screen.getByText('till 18 h · Icing possible')).toBeVisible();
+    expect(screen.getByRole('button', { name: /till 18 h · Icing possible/ })).toBeVisible();
   });
 
   test('in Hour', async () => {
@@ -93,7 +93,7 @@ describe('a day with a missing hour', () => {
   test('has no sum of rain', async () => {
     await openForecastWith(GAP, 'Day');
 
-    expect(screen.queryByText(/\d mm/)).toBeNull();
+    expect(screen.getByText('Precipitation').parent).toHaveTextContent('PrecipitationUnknown');
   });
 
   test('gives its highest gust as a lower bound', async () => {

@@ -36,7 +36,8 @@ export function Touchable({
   const acceptTap = useAcceptTap();
 
   function press({ nativeEvent, timeStamp }: GestureResponderEvent): void {
-    // The touch's own time stays right while the app is busy. A click has only the event's time.
+    // The touch's own time stays right while the app is busy. A press that comes from
+    // a keyboard or a screen reader has no touch, and so only the event's time.
     const atMillis = nativeEvent.timestamp || timeStamp;
     const repeatKey = repeatable ? props['aria-label'] : undefined;
 

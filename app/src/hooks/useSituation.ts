@@ -10,31 +10,41 @@ import { newestReading } from '../rules/lmra/recent';
 import { listRecentLmras } from '../storage/work/lmras';
 import type { WeatherContext } from '../types/weather';
 
-/** Returns all that the phone knows about a turbine at this moment, or null while it is being read. */
+/** Returns all that decides an LMRA at a turbine, or null as long as it has not been read. */
 export function useSituation(turbineId: string): Situation | null {
-  const services = useServices();
   const limits = useSettings();
   const now = useNow();
-  const weather = useSavedWeather(turbineId);
-  const lmras = useQuery({
-    queryKey: queryKeys.recentLmras(turbineId),
-    queryFn: () => listRecentLmras(services.workDb, turbineId, services.now()),
-  });
-  if (weather.isPending || lmras.isPending) return null;
+  const { data: weather = null, isPending } = useSavedWeather(turbineId);
+  const { data: recentLmras } = useRecentLmras(turbineId);
 
-  return { limits, weather: weather.data ?? null, recentLmras: lmras.data ?? [], now };
+  return isPending || !recentLmras ? null : { limits, weather, recentLmras, now };
 }
 
-/**
- * Returns what a turbine's weather is judged from, for work in its tower and nacelle. The result is
- * undefined while it is being read, and null if the phone has no weather.
- */
-export function useWeatherContext(turbineId: string): WeatherContext | null | undefined {
-  const situation = useSituation(turbineId);
-  if (situation === null) return undefined;
+interface SavedContext {
+  /** The context is null while it is pending, and if the phone has no weather. */
+  context: WeatherContext | null;
+  isPending: boolean;
+}
 
-  const { limits, weather, recentLmras, now } = situation;
-  const reading = newestReading(recentLmras, 'tower', now);
+/** Returns what a turbine's weather is judged from, for work in its tower and nacelle. */
+export function useWeatherContext(turbineId: string): SavedContext {
+  const { windLimitMs: limitMs } = useSettings();
+  const now = useNow();
+  const saved = useSavedWeather(turbineId);
+  const lmras = useRecentLmras(turbineId);
 
-  return weather && { weather, reading, height: 'hub', limitMs: limits.windLimitMs, now };
+  const isPending = saved.isPending || lmras.isPending;
+  if (isPending || !saved.data) return { context: null, isPending };
+
+  const reading = newestReading(lmras.data ?? [], 'tower', now);
+  return { context: { weather: saved.data, reading, height: 'hub', limitMs, now }, isPending };
+}
+
+function useRecentLmras(turbineId: string) {
+  const { workDb, now } = useServices();
+
+  return useQuery({
+    queryKey: queryKeys.recentLmras(turbineId),
+    queryFn: () => listRecentLmras(workDb, turbineId, now()),
+  });
 }

@@ -20,13 +20,14 @@ export function useWeather(turbineId: string): WeatherState {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const downloadQuery = useWeatherDownload();
-  const context = useWeatherContext(turbineId);
-  const isReading = context === undefined;
+  const { context, isPending } = useWeatherContext(turbineId);
+  const shouldFetchOnOpen = context === null || !isUpToDate(context.weather, context.now);
+  const shouldPoll = context === null || isDownloadDue(context.weather, context.now);
 
   const download = useQuery({
     ...downloadQuery(turbineId),
-    enabled: !isReading && (context === null || !isUpToDate(context.weather, context.now)),
-    refetchInterval: !context || isDownloadDue(context.weather, context.now) ? MINUTE_MS : false,
+    enabled: !isPending && shouldFetchOnOpen,
+    refetchInterval: shouldPoll && MINUTE_MS,
   });
 
   async function refresh(): Promise<void> {
@@ -37,8 +38,8 @@ export function useWeather(turbineId: string): WeatherState {
   }
 
   return {
-    context: context ?? null,
-    isLoading: isReading || download.isFetching,
+    context,
+    isLoading: isPending || download.isFetching,
     refresh: () => void refresh(),
   };
 }

@@ -23,12 +23,12 @@ export type WeatherStamps = Omit<SavedWeather, 'hours'>;
 /** A verdict says how a wind stands to a limit. */
 export type Verdict = 'below' | 'near' | 'above' | 'unknown';
 
-/** The kinds are listed from the worst to the mildest. */
+/** Screens list hazards in this order, which follows how much each speaks against work. */
 export const HAZARD_KINDS = [
   'thunderWarning',
   'thunder',
   'severeWindWarning',
-  'readingAboveLimit',
+  'lockedReadingAboveLimit',
   'windWarning',
   'aboveLimit',
   'iceLikely',
@@ -49,7 +49,7 @@ export const hazardSchema = z.object({
   /** Only a hazard that still lies ahead has a start. */
   startsAt: z.string().optional(),
   /** A hazard of wind has the gust that was compared with the limit. */
-  gustMs: z.number().optional(),
+  gustMs: z.number().nullish(),
   /** A hazard from an official warning has the warning's headline. */
   headline: z.object({ en: z.string(), de: z.string() }).optional(),
 });
@@ -75,8 +75,8 @@ export interface Judgement {
   conditions: Conditions;
   /** This is the model's gust at the height of the work. */
   gustMs: number | null;
-  /** The gust is at least this strong. It comes from the mean wind where the gust is missing. */
-  minGustMs: number | null;
+  /** This is the strongest of the model's winds for that height, which a gust is never below. */
+  gustLowerBoundMs: number | null;
   /** The verdict is on the model's wind alone. It colours figures and bars, and clears nothing. */
   verdict: Verdict;
 }

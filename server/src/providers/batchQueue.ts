@@ -6,7 +6,7 @@ import { ProviderError } from './ProviderError.ts';
 
 interface BatchOptions {
   provider: string;
-  inTurn: LimitFunction;
+  limit: LimitFunction;
   maxBatchSize: number;
   /** A key waits this long for its call to start. */
   maxWaitMillis: number;
@@ -25,22 +25,23 @@ interface Waiting<Key> {
  */
 export function batchQueue<Key, Value>(
   fetchBatch: (keys: Key[]) => Promise<(Value | Error)[]>,
-  { provider, inTurn, maxBatchSize, maxWaitMillis, timeoutMillis }: BatchOptions,
+  { provider, limit, maxBatchSize, maxWaitMillis, timeoutMillis }: BatchOptions,
 ): (key: Key) => Promise<Value> {
   const tooBusy = new ProviderError(`${provider} is too busy`);
 
   async function fetchUnexpired(batch: readonly Waiting<Key>[]): Promise<(Value | Error)[]> {
     const unexpired = batch.filter(({ deadline }) => Date.now() < deadline);
     const values = unexpired.length > 0 ? await fetchBatch(unexpired.map(({ key }) => key)) : [];
+    const valueOf = new Map(unexpired.map((waiting, index) => [waiting, values[index]]));
 
-    return batch.map((waiting) => values[unexpired.indexOf(waiting)] ?? tooBusy);
+    return batch.map((waiting) => valueOf.get(waiting) ?? tooBusy);
   }
 
-  const loader = new DataLoader<Waiting<Key>, Value>((batch) => inTurn(fetchUnexpired, batch), {
+  const loader = new DataLoader<Waiting<Key>, Value>((batch) => limit(fetchUnexpired, batch), {
     cache: false,
     maxBatchSize,
-    // A batch stays open for more keys until its turn comes.
-    batchScheduleFn: (closeBatch) => void inTurn(closeBatch),
+    // A batch queues twice. It gathers keys until its first turn comes, and makes its call in the second.
+    batchScheduleFn: (closeBatch) => void limit(closeBatch),
   });
 
   return (key) => {

@@ -82,7 +82,7 @@ export function openMeteo({
   const options = {
     provider: NAME,
     // A key may make two calls at a time, and one batch makes both.
-    inTurn: pLimit(1),
+    limit: pLimit(1),
     maxBatchSize: MAX_SITES_PER_CALL,
     maxWaitMillis: MAX_WAIT_MILLIS,
     timeoutMillis: MAX_WAIT_MILLIS + timeoutMs,

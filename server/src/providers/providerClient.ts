@@ -9,10 +9,10 @@ const http = axios.create({ headers: { 'User-Agent': USER_AGENT }, maxContentLen
 axiosRetry(http, { retries: 0 });
 
 const TOO_MANY_REQUESTS = 429;
-const USUAL_REST_S = 60;
-const LONGEST_REST_S = 600;
+const DEFAULT_RETRY_AFTER_SECONDS = 60;
+const MAX_RETRY_AFTER_SECONDS = 600;
 const MAX_FAILURES_IN_A_ROW = 10;
-const OUTAGE_BACKOFF_MILLIS = 30_000;
+const OUTAGE_BACKOFF_SECONDS = 30;
 
 /** The signal is the call's deadline. Unlike axios's timeout, it also ends a body that trickles. */
 export type AskProvider = <Body = unknown>(
@@ -21,18 +21,11 @@ export type AskProvider = <Body = unknown>(
 
 /** The client rejects with a ProviderError. After a 429 or a run of failures it backs off for a while. */
 export function providerClient(name: string): AskProvider {
-  let restsUntil = 0;
+  let backoffUntil = 0;
   let failuresInARow = 0;
-  let lastFailureAt = 0;
 
   return async (request) => {
-    if (Date.now() < restsUntil) throw new ProviderError(`${name} has asked us to wait`);
-    if (
-      failuresInARow >= MAX_FAILURES_IN_A_ROW &&
-      Date.now() < lastFailureAt + OUTAGE_BACKOFF_MILLIS
-    ) {
-      throw new ProviderError(`${name} keeps failing`);
-    }
+    if (Date.now() < backoffUntil) throw new ProviderError(`${name} is not asked for a while`);
 
     try {
       const response = await http.request(request);
@@ -40,17 +33,23 @@ export function providerClient(name: string): AskProvider {
       return response;
     } catch (error) {
       failuresInARow += 1;
-      lastFailureAt = Date.now();
-      if (isAxiosError(error) && error.response?.status === TOO_MANY_REQUESTS) {
-        restsUntil = Date.now() + restSeconds(error.response) * 1000;
-      }
+      backoffUntil = Math.max(
+        backoffUntil,
+        Date.now() + backoffSeconds(error, failuresInARow) * 1000,
+      );
       throw new ProviderError(`${name} ${describeFailure(error)}`);
     }
   };
 }
 
-function restSeconds({ headers }: AxiosResponse): number {
-  return Math.min(Number(headers['retry-after']) || USUAL_REST_S, LONGEST_REST_S);
+function backoffSeconds(error: unknown, failuresInARow: number): number {
+  if (isAxiosError(error) && error.response?.status === TOO_MANY_REQUESTS) {
+    const retryAfter = Number(error.response.headers['retry-after']);
+
+    return Math.min(retryAfter || DEFAULT_RETRY_AFTER_SECONDS, MAX_RETRY_AFTER_SECONDS);
+  }
+
+  return failuresInARow >= MAX_FAILURES_IN_A_ROW ? OUTAGE_BACKOFF_SECONDS : 0;
 }
 
 /** Leaves out the provider's own reason, which can quote a position or a key. */

@@ -33,10 +33,7 @@ export function createWeatherLookup(
     freshMs: FORECAST_FRESH_MS,
   });
   // Working out and packing 336 hours costs far more than sending them, so the bytes are kept.
-  const builtAnswers = new LRUCache<string, Buffer, () => Weather>({
-    max: MAX_BUILT_ANSWERS,
-    fetchMethod: (_inputs, _stale, { context: build }) => toGzippedJson(build()),
-  });
+  const builtAnswers = new LRUCache<string, Buffer>({ max: MAX_BUILT_ANSWERS });
 
   async function fetchForecast(site: Site, older: Forecast | undefined): Promise<Forecast> {
     const forecast = await providers.weather.fetchForecast(site);
@@ -58,15 +55,19 @@ export function createWeatherLookup(
     const now = dependencies.now();
 
     // The key holds all that an answer is built from, so a kept answer is never out of date.
-    const inputs = [
+    const key = JSON.stringify([
       turbine.id,
       turbine.hubHeightM,
       forecast.fetchedAt.getTime(),
       startOfBerlinHour(now),
       warnings,
-    ];
-    return builtAnswers.forceFetch(JSON.stringify(inputs), {
-      context: () => ({ ...turbineWeather(turbine, forecast, now), warnings, source }),
-    });
+    ]);
+    const built = builtAnswers.get(key);
+    if (built) return built;
+
+    const weather: Weather = { ...turbineWeather(turbine, forecast, now), warnings, source };
+    const answer = await toGzippedJson(weather);
+    builtAnswers.set(key, answer);
+    return answer;
   };
 }

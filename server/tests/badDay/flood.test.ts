@@ -79,6 +79,10 @@ describe('a client that floods the addresses', () => {
     return server;
   }
 
+  test('is refused', async () => {
+    expect(await (await floodedServer()).statusOf(ADDRESS)).toBe(429);
+  });
+
   test('still gets the weather', async () => {
     expect(await (await floodedServer()).statusOf(weatherOf(0))).toBe(200);
   });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { hazardDetail, hazardLabel } from '../../i18n/hazardTexts';
 import { useWording } from '../../i18n/LocaleProvider';
+import { hazardDetail, hazardLabel } from '../../i18n/weatherTexts';
 import { hazardTone } from '../../rules/weather/hazards';
 import type { Hazard, Judgement } from '../../types/weather';
 import { IconLine } from '../IconLine';

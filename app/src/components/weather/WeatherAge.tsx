@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useWording } from '../../i18n/LocaleProvider';
+import { weatherAge } from '../../i18n/weatherTexts';
 import { isFresh, serverTime } from '../../rules/weather/freshness';
 import { isInHour } from '../../rules/weather/judge';
 import type { WeatherContext } from '../../types/weather';
@@ -10,7 +11,7 @@ import { IconLine } from '../IconLine';
 export function WeatherAge({ context }: { context: WeatherContext }): ReactElement {
   const { t, format } = useWording();
   const { weather, now } = context;
-  const age = format.age(weather.snapshot.fetchedAt, serverTime(weather, now));
+  const age = weatherAge(context, format);
 
   return (
     <IconLine icon="update" color={isFresh(weather, now) ? 'onPanelMuted' : 'panelCaution'}>

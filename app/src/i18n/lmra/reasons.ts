@@ -1,6 +1,7 @@
 import { gustText, heightText } from './gusts';
 import { dotted } from '../../rules/dotted';
 import { findPresent } from '../../rules/weather/hazards';
+import { judgeGust } from '../../rules/weather/verdict';
 import type { Assessment, StopReason } from '../../types/lmra';
 import type { Wording } from '../createLocale';
 
@@ -51,11 +52,11 @@ function reasonText(reason: StopReason, assessment: Assessment, wording: Wording
       return { title: t('lmra.reasons.windWarning', { ...against(warned?.gustMs), warning }) };
     }
     case 'forecastAboveLimit': {
-      const hasGustAbove = (weather?.gustMs ?? 0) > (limitMs ?? 0);
+      const hasGustAbove = weather !== null && judgeGust(weather.gustMs, limitMs ?? 0) === 'above';
 
       return {
         title: hasGustAbove
-          ? t('lmra.reasons.forecastAboveLimit', against(weather?.gustMs))
+          ? t('lmra.reasons.forecastAboveLimit', against(weather.gustMs))
           : t('lmra.reasons.windAboveLimit', against(findPresent(hazards, 'aboveLimit')?.gustMs)),
         detail: weather
           ? dotted(

@@ -2,7 +2,7 @@ import { dotted } from '../../rules/dotted';
 import { isPast, type LmraStatus } from '../../rules/lmra/status';
 import type { LmraOutcome } from '../../types/lmra';
 import type { Wording } from '../createLocale';
-import { hazardLabel } from '../hazardTexts';
+import { hazardLabel } from '../weatherTexts';
 
 interface ResultText {
   title: string;

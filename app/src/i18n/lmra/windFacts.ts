@@ -5,7 +5,7 @@ import type { Fact } from '../../types/fact';
 import type { Lmra, LmraWeather } from '../../types/lmra';
 import type { Hazard } from '../../types/weather';
 import type { Wording } from '../createLocale';
-import { hazardText } from '../hazardTexts';
+import { hazardText } from '../weatherTexts';
 
 /** The wind and weather of a submitted LMRA, for its screen and for the report. */
 export function windFacts({ limitMs, reading, windNote, weather }: Lmra, wording: Wording): Fact[] {

@@ -1,6 +1,6 @@
 import type { Wording } from '../../i18n/createLocale';
-import { hazardText } from '../../i18n/hazardTexts';
 import { gustText, heightText } from '../../i18n/lmra/gusts';
+import { hazardText } from '../../i18n/weatherTexts';
 import { dotted } from '../../rules/dotted';
 import { recordedCautions, recordedTone } from '../../rules/lmra/status';
 import type { Lmra } from '../../types/lmra';

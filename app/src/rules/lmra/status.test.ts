@@ -38,10 +38,10 @@ test.each([
   expect(lmraStatus(go, aSituation(gusting(gust)))).toMatchObject({ tone: 'caution', hasTurned });
 });
 
-test('near the limit, a go with a reading is green', () => {
+test('near the limit, a go with a reading stays green', () => {
   const go = anLmra({ reading: aReading('8') }, gusting(10.8));
 
-  expect(lmraStatus(go, aSituation({ ...gusting(10.8), recentLmras: [go] })).tone).toBe('go');
+  expect(lmraStatus(go, aSituation({ ...gusting(10.8), now: minutesLater(40) })).tone).toBe('go');
 });
 
 test('a stop for another activity stands beside a later go', () => {

@@ -10,8 +10,10 @@ import { readingHazards } from '../weather/findHazards';
 import { blocksWork, findPresent, isPresent } from '../weather/hazards';
 import { judgeNow } from '../weather/judge';
 
-/** A go had a current gust, and losing the signal in the tower does not speak against it. */
-const SETTLED_BY_GO: HazardKind[] = ['gustUnknown', 'outdated', 'warningsNotChecked'];
+/** Losing the signal in the tower does not speak against a go. */
+const SETTLED_BY_GO: HazardKind[] = ['outdated', 'warningsNotChecked'];
+/** Where the forecast has no gust, or one near the limit, the anemometer decides. */
+const SETTLED_BY_READING: HazardKind[] = [...SETTLED_BY_GO, 'gustUnknown', 'nearLimit'];
 
 /** A record never changes, but its status says what its result is worth at this moment. */
 export interface LmraStatus {
@@ -43,16 +45,16 @@ export function lmraStatus(lmra: Lmra, situation: Situation | null): LmraStatus 
   if (situation === null || !isGoOfToday(lmra, situation.now)) return uncheckedStatus(lmra);
 
   const hazards = hazardsAgainst(lmra, situation);
-  const stops = recentStops(situation.recentLmras, situation.now).filter(
-    (stop) => !isSuperseded(stop, lmra, situation.recentLmras),
+  const stops = recentStops(situation.recentLmras, situation.now).filter((stop) =>
+    isLatestOfItsActivity(stop, situation.recentLmras),
   );
 
   return {
     tone: hazards.length > 0 || stops.length > 0 ? 'caution' : 'go',
     hazards,
-    hasTurned: hazards.some(
-      (hazard) => isPresent(hazard) && blocksWork(hazard) && !wasKnown(hazard, lmra),
-    ),
+    hasTurned: hazards
+      .filter((hazard) => isPresent(hazard) && blocksWork(hazard) && !isGap(hazard))
+      .some((hazard) => !wasKnown(hazard, lmra)),
     stops,
   };
 }
@@ -61,7 +63,7 @@ export function lmraStatus(lmra: Lmra, situation: Situation | null): LmraStatus 
 export function recordedCautions({ reasons, weather, reading }: Assessment): Hazard[] {
   if (reasons.length > 0 || weather === null) return [];
 
-  return cautionsAmong(weather.hazards, reading?.standing === 'clears');
+  return cautionsAmong(weather.hazards, reading);
 }
 
 export function recordedTone(lmra: Lmra): Tone {
@@ -81,14 +83,13 @@ function hazardsAgainst(go: Lmra, { limits, weather, recentLmras, now }: Situati
     ? judgeNow({ weather, reading, height: heightOf(activity), limitMs, now }).hazards
     : readingHazards({ reading, limitMs });
 
-  return cautionsAmong(hazards, reading !== null);
+  return cautionsAmong(hazards, go.reading);
 }
 
-function cautionsAmong(hazards: Hazard[], hasReading: boolean): Hazard[] {
-  // Near the limit the anemometer decides.
-  const settled: HazardKind[] = hasReading ? [...SETTLED_BY_GO, 'nearLimit'] : SETTLED_BY_GO;
+function cautionsAmong(hazards: Hazard[], reading: Lmra['reading']): Hazard[] {
+  const settled = reading?.standing === 'clears' ? SETTLED_BY_READING : SETTLED_BY_GO;
 
-  return hazards.filter((hazard) => !isPresent(hazard) || !settled.includes(hazard.kind));
+  return hazards.filter(({ kind }) => !settled.includes(kind));
 }
 
 function wasKnown(hazard: Hazard, go: Lmra): boolean {
@@ -97,12 +98,12 @@ function wasKnown(hazard: Hazard, go: Lmra): boolean {
   return recorded !== undefined && (recorded.gustMs ?? 0) >= (hazard.gustMs ?? 0);
 }
 
-/** A later LMRA for the same activity supersedes a stop, if it is in the stop's job or the go's. */
-function isSuperseded(stop: Lmra, go: Lmra, lmras: Lmra[]): boolean {
-  return lmras.some((other, index) => {
-    if (other.activity !== stop.activity) return false;
-    if (other.jobId === stop.jobId) return index > lmras.indexOf(stop);
+/** Within one job the list's order says which LMRA is later, since the clock may have been changed. */
+function isLatestOfItsActivity(lmra: Lmra, lmras: Lmra[]): boolean {
+  const isLater = (other: Lmra) =>
+    other.jobId === lmra.jobId
+      ? lmras.indexOf(other) > lmras.indexOf(lmra)
+      : other.submittedAt > lmra.submittedAt;
 
-    return other.jobId === go.jobId && other.submittedAt > stop.submittedAt;
-  });
+  return !lmras.some((other) => other.activity === lmra.activity && isLater(other));
 }

@@ -93,7 +93,7 @@ export function hasHazard({ weather }: Pick<Assessment, 'weather'>, kind: Hazard
   return weather !== null && findPresent(weather.hazards, kind) !== undefined;
 }
 
-/** Returns the reasons that a reading with a note can overrule. */
+/** Returns the reasons for a stop that come from the forecast wind and the wind warnings. */
 function forecastReasons(context: WindContext): StopReason[] {
   const reasons: StopReason[] = [];
   if (hasHazard(context, 'severeWindWarning') || hasHazard(context, 'windWarning')) {
@@ -110,6 +110,7 @@ function isForecastCurrent(context: WindContext): boolean {
   return !hasHazard(context, 'outdated') && !hasHazard(context, 'gustUnknown');
 }
 
+/** The reading is not taken from the hazards, because it counts on a phone without weather too. */
 function isEarlierReadingAbove({ earlierReading, limitMs }: WindContext): boolean {
   return earlierReading !== null && isAbove(earlierReading.gustMs, limitMs);
 }

@@ -14,7 +14,7 @@ export function gustAt(conditions: Conditions, { height }: WeatherContext): numb
 }
 
 /** A gust is never weaker than the mean wind, or than the wind at 10 m scaled to its height. */
-export function minGustAt(conditions: Conditions, context: WeatherContext): number | null {
+export function gustLowerBound(conditions: Conditions, context: WeatherContext): number | null {
   const { gustMs, windMs, gustHubMs, windHubMs } = conditions;
   const scaled = [gustMs, windMs].map((speedMs) => scaleToHeight(speedMs, context));
   const speeds = context.height === 'hub' ? [gustHubMs, windHubMs, ...scaled] : scaled;
@@ -25,7 +25,7 @@ export function minGustAt(conditions: Conditions, context: WeatherContext): numb
 
 export function modelHazards(conditions: Conditions, context: WeatherContext): Hazard[] {
   const { thunder, icing } = conditions;
-  const gustMs = minGustAt(conditions, context) ?? 0;
+  const gustMs = gustLowerBound(conditions, context);
   const verdict = judgeGust(gustMs, context.limitMs);
   const isGustMissing = gustAt(conditions, context) === null;
 
@@ -45,9 +45,9 @@ export function warningHazards(warning: Warning, context: WeatherContext): Hazar
   const headline = headlineOf(warning);
   if (warning.advanceNotice) return [{ kind: 'advanceNotice', headline }];
 
-  const gustMs = scaleToHeight(warning.minGustMs, context) ?? 0;
+  const gustMs = scaleToHeight(warning.minGustMs, context);
   const verdict = judgeGust(gustMs, context.limitMs);
-  const isSevere = (warning.minGustMs ?? 0) >= SEVERE_GUST_MS;
+  const isSevere = warning.minGustMs !== null && warning.minGustMs >= SEVERE_GUST_MS;
 
   const hazards: Hazard[] = [];
   if (warning.thunderstorm) hazards.push({ kind: 'thunderWarning', headline });
@@ -66,7 +66,7 @@ export function readingHazards({
 }: Pick<WeatherContext, 'reading' | 'limitMs'>): Hazard[] {
   const isAbove = reading !== null && judgeGust(reading.gustMs, limitMs) === 'above';
 
-  return isAbove ? [{ kind: 'readingAboveLimit', gustMs: reading.gustMs }] : [];
+  return isAbove ? [{ kind: 'lockedReadingAboveLimit', gustMs: reading.gustMs }] : [];
 }
 
 export function ageHazards({ weather, now }: WeatherContext): Hazard[] {

@@ -6,12 +6,12 @@ const KINDS: Record<HazardKind, { tone: Tone; blocksWork: boolean }> = {
   thunderWarning: { tone: 'stop', blocksWork: true },
   thunder: { tone: 'stop', blocksWork: true },
   severeWindWarning: { tone: 'stop', blocksWork: true },
-  readingAboveLimit: { tone: 'stop', blocksWork: true },
+  lockedReadingAboveLimit: { tone: 'stop', blocksWork: true },
   windWarning: { tone: 'stop', blocksWork: true },
   aboveLimit: { tone: 'stop', blocksWork: true },
   iceLikely: { tone: 'caution', blocksWork: true },
   gustUnknown: { tone: 'unknown', blocksWork: true },
-  outdated: { tone: 'unknown', blocksWork: true },
+  outdated: { tone: 'unknown', blocksWork: false },
   thunderOrIceUnknown: { tone: 'unknown', blocksWork: true },
   icePossible: { tone: 'caution', blocksWork: false },
   advanceNotice: { tone: 'caution', blocksWork: false },
@@ -50,12 +50,20 @@ export function worstTone(tones: Tone[]): Tone {
   return WORST_TONE_FIRST.find((tone) => tones.includes(tone)) ?? 'go';
 }
 
-/** Keeps the first hazard of each kind, and sorts them with those that block work now on top. */
+/** Keeps one hazard of each kind, and sorts them with those that block work now on top. */
 export function worstFirst(hazards: Hazard[]): Hazard[] {
-  const blocksNow = (hazard: Hazard) => Number(isPresent(hazard) && blocksWork(hazard));
   const rank = ({ kind }: Hazard) => HAZARD_KINDS.indexOf(kind);
+  const byKind = [...hazards]
+    .sort((a, b) => rank(a) - rank(b) || byUrgency(a, b))
+    .filter((hazard, index, sorted) => hazard.kind !== sorted[index - 1]?.kind);
+  const blocksNow = (hazard: Hazard) => isPresent(hazard) && blocksWork(hazard);
 
-  return hazards
-    .filter((hazard) => hazard === hazards.find(({ kind }) => kind === hazard.kind))
-    .sort((a, b) => blocksNow(b) - blocksNow(a) || rank(a) - rank(b));
+  return [...byKind.filter(blocksNow), ...byKind.filter((hazard) => !blocksNow(hazard))];
+}
+
+/** Of two hazards of one kind, the earlier is more urgent, and then the one with the stronger gust. */
+function byUrgency(a: Hazard, b: Hazard): number {
+  const start = ({ startsAt }: Hazard) => (startsAt === undefined ? 0 : Date.parse(startsAt));
+
+  return start(a) - start(b) || (b.gustMs ?? 0) - (a.gustMs ?? 0);
 }

@@ -3,7 +3,7 @@ import { noCalmerThan, type Conditions, type ForecastHour, type Icing } from '@t
 import {
   ageHazards,
   gustAt,
-  minGustAt,
+  gustLowerBound,
   modelHazards,
   readingHazards,
   warningHazards,
@@ -50,23 +50,23 @@ export function judgeNow(context: WeatherContext): Judgement {
   });
 }
 
-/** Judges an hour of the forecast. An old forecast shows only in the tone, as it does for all hours. */
+/**
+ * Judges an hour of the forecast. An old forecast makes the tone grey, but is not among the hazards,
+ * because a screen says that once and not for each hour.
+ */
 export function judgeHour(context: WeatherContext, hour: ForecastHour): Judgement {
   const { weather, now } = context;
   const first = new Date(hour.time);
-  const isCurrent = isInHour(hour, serverTime(weather, now));
-  const hasSnapshot =
-    isInHour(hour, new Date(weather.snapshot.fetchedAt)) || (isCurrent && isFresh(weather, now));
+  const reports = reportsOn(hour, context);
 
   return judge(context, {
     first,
     last: new Date(first.getTime() + HOUR_MS - 1),
-    conditions: hasSnapshot ? noCalmerThan(weather.snapshot, hour) : hour,
+    conditions: roughest(reports),
     otherHazards: [
-      // A work window needs the whole hour, so nothing else fills a gap in either of these.
-      ...modelHazards(hour, context).filter(isGap),
-      ...(hasSnapshot ? modelHazards(weather.snapshot, context).filter(isGap) : []),
-      ...(isCurrent ? readingHazards(context) : []),
+      // A work window needs the whole hour, so no report fills a gap in another.
+      ...reports.flatMap((report) => modelHazards(report, context).filter(isGap)),
+      ...(isInHour(hour, serverTime(weather, now)) ? readingHazards(context) : []),
     ],
   });
 }
@@ -82,22 +82,22 @@ function judge(context: WeatherContext, period: Period): Judgement {
   const { first, last, conditions, otherHazards } = period;
   const { warnings } = context.weather;
 
-  const warned = warningsBetween(warnings, first, last)
-    .sort((a, b) => (b.minGustMs ?? 0) - (a.minGustMs ?? 0))
-    .flatMap((warning) => warningHazards(warning, context));
+  const warned = warningsBetween(warnings, first, last).flatMap((warning) =>
+    warningHazards(warning, context),
+  );
   const isThaw = recentIceWarnings(warnings, first).length > 0;
   const raised = { ...conditions, icing: raiseIcing(conditions.icing, warned, isThaw) };
 
   const hazards = worstFirst([...warned, ...modelHazards(raised, context), ...otherHazards]);
-  const minGustMs = minGustAt(conditions, context);
-  const verdict = judgeGust(minGustMs, context.limitMs);
+  const gustLowerBoundMs = gustLowerBound(conditions, context);
+  const verdict = judgeGust(gustLowerBoundMs, context.limitMs);
 
   return {
     tone: worstTone([...hazards, ...ageHazards(context)].map(hazardTone)),
     hazards,
     conditions: raised,
     gustMs: gustAt(conditions, context),
-    minGustMs,
+    gustLowerBoundMs,
     verdict: verdict !== 'above' && findPresent(hazards, 'gustUnknown') ? 'unknown' : verdict,
   };
 }
@@ -108,20 +108,30 @@ function raiseIcing(icing: Icing, warned: Hazard[], isThaw: boolean): Icing {
   return isThaw || findPresent(warned, 'icePossible') ? 'possible' : icing;
 }
 
-function currentConditions({ weather, now }: WeatherContext): Conditions {
-  const { snapshot } = weather;
+function currentConditions(context: WeatherContext): Conditions {
+  const { weather, now } = context;
   const time = serverTime(weather, now);
   const hour = weather.hours.find((candidate) => isInHour(candidate, time));
+  const reports = hour ? reportsOn(hour, context) : [];
 
-  // A rougher hour may have begun since the snapshot was made.
-  if (isFresh(weather, now)) return noCalmerThan(hour ?? snapshot, snapshot);
-  if (!hour) return NOTHING_KNOWN;
-
-  // What the snapshot reported earlier in this hour still warns.
-  return isInHour(hour, new Date(snapshot.fetchedAt)) ? noCalmerThan(snapshot, hour) : hour;
+  return roughest(isFresh(weather, now) ? [weather.snapshot, ...reports] : reports);
 }
 
-/** Returns the coming warnings and whatever will block work, the earliest first. */
+/** The snapshot counts for the hour in which it was made, and for the present one while it is fresh. */
+function reportsOn(hour: ForecastHour, { weather, now }: WeatherContext): Conditions[] {
+  const { snapshot } = weather;
+  const isOwnHour = isInHour(hour, new Date(snapshot.fetchedAt));
+  const isPresentHour = isInHour(hour, serverTime(weather, now));
+
+  return isOwnHour || (isPresentHour && isFresh(weather, now)) ? [hour, snapshot] : [hour];
+}
+
+/** Returns the first report, with the worst wind, thunder and icing of them all. */
+function roughest([first = NOTHING_KNOWN, ...others]: Conditions[]): Conditions {
+  return others.reduce((conditions, floor) => noCalmerThan(floor, conditions), first);
+}
+
+/** Returns the coming warnings and whatever will block work. */
 function hazardsAhead(context: WeatherContext): Hazard[] {
   const { weather, now } = context;
   const time = serverTime(weather, now);
@@ -137,5 +147,5 @@ function hazardsAhead(context: WeatherContext): Hazard[] {
     .filter((hour) => hour.time > after && hour.time <= until)
     .flatMap((hour) => starting(hour.time, modelHazards(hour, context).filter(blocksWork)));
 
-  return [...warned, ...forecast].sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
+  return [...warned, ...forecast];
 }

@@ -8,6 +8,7 @@ export function judgeGust(gustMs: number | null, limitMs: number): Verdict {
   if (gustMs === null) return 'unknown';
   if (gustMs > limitMs) return 'above';
 
+  // The comparison is in whole hundredths, because 12 × 0.8 is not exactly 9.6 in floating point.
   return Math.round(gustMs * 100) >= Math.round(limitMs * NEAR_FROM_PERCENT) ? 'near' : 'below';
 }
 

@@ -33,21 +33,23 @@ export function mergeWarnings(downloaded: Warnings, saved: Warnings): Warnings {
   if (status === 'notCovered' || checkedAt === null) return { ...saved, status };
 
   const isDropped = ({ id }: Warning) => !downloaded.items.some((warning) => warning.id === id);
-  if (checkedAt < (saved.checkedAt ?? '')) {
-    return { ...saved, status, items: [...downloaded.items, ...saved.items.filter(isDropped)] };
-  }
+  const dropped = { ...saved, items: saved.items.filter(isDropped) };
+  const isLaterCheck = saved.checkedAt === null || checkedAt >= saved.checkedAt;
+  const stillKnown = isLaterCheck ? endedIceWarnings(dropped, new Date(checkedAt)) : dropped.items;
 
-  const checkTime = new Date(checkedAt);
-  const endedByNow = (warning: Warning) => ({
-    ...warning,
-    expires: new Date(Math.min(endOf(warning, saved.checkedAt), checkTime.getTime())).toISOString(),
-  });
-
-  // The DWD drops a warning of freezing rain when the rain ends, but the ice falls later.
-  const ended = recentIceWarnings(saved, checkTime).filter(isDropped).map(endedByNow);
-  return { ...downloaded, items: [...downloaded.items, ...ended] };
+  return { ...downloaded, items: [...downloaded.items, ...stillKnown] };
 }
 
+/** The DWD drops a warning of freezing rain when the rain ends, but it is needed for the thaw. */
+function endedIceWarnings(dropped: Warnings, droppedAt: Date): Warning[] {
+  return recentIceWarnings(dropped, droppedAt).map((warning) => {
+    const end = Math.min(endOf(warning, dropped.checkedAt), droppedAt.getTime());
+
+    return { ...warning, expires: new Date(end).toISOString() };
+  });
+}
+
+/** A warning without an end lasts three hours from its onset or its check, whichever is later. */
 function endOf({ onset, expires }: Warning, checkedAt: string | null): number {
   if (expires !== null) return Date.parse(expires);
 

@@ -102,6 +102,7 @@ function findWindows(workingHours: JudgedHour[]): WorkWindow[] {
 }
 
 function outlookOf(hasWindow: boolean, obstacles: Hazard[]): DayPlan['outlook'] {
+  // With nothing in the way, a day lacks a window only when less than two hours of it are left.
   if (obstacles.length === 0) return hasWindow ? 'allDay' : 'over';
   if (hasWindow) return 'partly';
 

@@ -23,7 +23,7 @@ export function FavoriteCard({
   const navigation = useNavigation();
   const isCramped = useIsCramped();
   const saved = useWeatherContext(turbine.id);
-  const context = isRegistered ? saved : null;
+  const context = isRegistered ? saved.context : null;
   const params = { turbineId: turbine.id };
 
   return (
@@ -41,7 +41,7 @@ export function FavoriteCard({
           </Row>
           {context && isCramped && <GustNow context={context} />}
           {context && <HazardsNow context={context} />}
-          {context === null && (
+          {context === null && !saved.isPending && (
             <Badge
               tone="unknown"
               label={t(isRegistered ? 'weather.unavailable' : 'turbine.gone')}

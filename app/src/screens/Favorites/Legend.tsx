@@ -20,22 +20,20 @@ export function Legend(): ReactElement {
     </Text>
   );
 
+  const entry = (text: string, swatch: ReactElement) => (
+    <Row gap="xs">
+      <Svg {...SWATCH}>{swatch}</Svg>
+      {label(text)}
+    </Row>
+  );
+
   return (
     <Row aria-hidden wrap justify="space-between" gap="s" paddingX="l" paddingY="xs">
       {label(t('favorites.workday', WORKDAY))}
-      <Row wrap gap="icon" style={{ flexShrink: 1 }}>
-        <Svg {...SWATCH}>
-          <Rect {...SWATCH} rx={3} fill={colors.primary} />
-        </Svg>
-        {label(t('favorites.workable'))}
-        <Svg {...SWATCH}>
-          <Rect {...SWATCH} rx={3} fill={colors.planned} />
-        </Svg>
-        {label(t('favorites.caution'))}
-        <Svg {...SWATCH}>
-          <Hatch {...SWATCH} x={0} y={0} color={colors.stop} />
-        </Svg>
-        {label(t('favorites.notWorkable'))}
+      <Row wrap gap="s" style={{ flexShrink: 1 }}>
+        {entry(t('favorites.workable'), <Rect {...SWATCH} rx={3} fill={colors.primary} />)}
+        {entry(t('favorites.caution'), <Rect {...SWATCH} rx={3} fill={colors.planned} />)}
+        {entry(t('favorites.notWorkable'), <Hatch {...SWATCH} x={0} y={0} color={colors.stop} />)}
       </Row>
     </Row>
   );

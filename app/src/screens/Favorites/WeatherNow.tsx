@@ -4,10 +4,9 @@ import { Badge } from '../../components/Badge';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { gustTone, TONES } from '../../components/tones';
-import { hazardLabel } from '../../i18n/hazardTexts';
 import { useFormat, useWording } from '../../i18n/LocaleProvider';
+import { hazardLabel, weatherAge } from '../../i18n/weatherTexts';
 import { dotted } from '../../rules/dotted';
-import { serverTime } from '../../rules/weather/freshness';
 import { hazardTone } from '../../rules/weather/hazards';
 import { judgeNow } from '../../rules/weather/judge';
 import type { WeatherContext } from '../../types/weather';
@@ -28,7 +27,7 @@ export function GustNow({ context }: { context: WeatherContext }): ReactElement 
 export function HazardsNow({ context }: { context: WeatherContext }): ReactElement {
   const wording = useWording();
   const { t, format } = wording;
-  const { weather, now } = context;
+  const { weather } = context;
   const { hazards, tone } = judgeNow(context);
 
   return (
@@ -43,7 +42,7 @@ export function HazardsNow({ context }: { context: WeatherContext }): ReactEleme
         {dotted(
           t('favorites.hubGust', { height: format.length(weather.hubHeightM) }),
           t(weather.hubHeightEstimated ? 'weather.estimated' : 'weather.calculated'),
-          format.age(weather.snapshot.fetchedAt, serverTime(weather, now)),
+          weatherAge(context, format),
         )}
       </Text>
     </Column>

@@ -21,7 +21,8 @@ import { useAccess } from '../../hooks/useEntitlement';
 import { useForecastDays } from '../../hooks/useForecastDays';
 import { useLinks } from '../../hooks/useLinks';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { isFresh, serverTime } from '../../rules/weather/freshness';
+import { weatherAge } from '../../i18n/weatherTexts';
+import { isFresh } from '../../rules/weather/freshness';
 import { planDay } from '../../rules/weather/windows';
 import type { WeatherContext } from '../../types/weather';
 
@@ -53,7 +54,7 @@ export function Forecast({ turbine, context, whenOutrun }: Props): ReactElement 
   }
 
   const plan = planDay(context, day);
-  const age = format.age(weather.snapshot.fetchedAt, serverTime(weather, now));
+  const age = weatherAge(context, format);
   const showsLock = view === 'week' && lockedDates.length > 0;
   const pager = (
     <DayPager

@@ -51,7 +51,7 @@ export function HourChart({ hours, nowIndex, limitMs }: Props): ReactElement {
     return (
       <>
         <SpeedAxis topMs={topMs} yOf={yOf} lineWidth={width} labelX={canvasWidth} />
-        {hours.map(({ time, minGustMs, verdict }, index) => {
+        {hours.map(({ time, gustLowerBoundMs, verdict }, index) => {
           const label = labelAt(index, time);
           const margin = label.length * 4;
 
@@ -60,7 +60,7 @@ export function HourChart({ hours, nowIndex, limitMs }: Props): ReactElement {
               <HourBar
                 x={index * step}
                 width={step - BAR_GAP}
-                y={yOf(verdict === 'unknown' ? topMs : (minGustMs ?? topMs))}
+                y={yOf(verdict === 'unknown' ? topMs : (gustLowerBoundMs ?? topMs))}
                 limitY={yOf(limitMs)}
                 verdict={verdict}
                 isNow={index === nowIndex}

@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/LocaleProvider';
+import { weatherAge } from '../../i18n/weatherTexts';
 import { dotted } from '../../rules/dotted';
-import { serverTime } from '../../rules/weather/freshness';
 import type { WeatherContext } from '../../types/weather';
 
 /** The height and the age that go with every wind figure. */
 export function Provenance({ context }: { context: WeatherContext }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { weather, now } = context;
+  const { weather } = context;
 
   return (
     <Text variant="caption" color="onPanelMuted">
       {dotted(
         t('weather.atHub', { height: format.length(weather.hubHeightM) }),
         t(weather.hubHeightEstimated ? 'weather.estimated' : 'weather.calculated'),
-        format.age(weather.snapshot.fetchedAt, serverTime(weather, now)),
+        weatherAge(context, format),
       )}
     </Text>
   );

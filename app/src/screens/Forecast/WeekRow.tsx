@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Rect } from 'react-native-svg';
 
 import { Canvas } from '../../components/Canvas';
@@ -10,9 +10,8 @@ import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
-import { UNDER_ICON_LINE } from '../../components/weather/HazardLine';
-import { dayGustText, hazardLabels, shortWindow } from '../../i18n/hazardTexts';
 import { useWording } from '../../i18n/LocaleProvider';
+import { dayGustText, hazardLabels, shortWindow } from '../../i18n/weatherTexts';
 import { dotted } from '../../rules/dotted';
 import { dayGust } from '../../rules/weather/daySummary';
 import type { DayPlan } from '../../rules/weather/windows';
@@ -45,11 +44,9 @@ export function WeekRow({ plan, limitMs, today, topMs, isChosen, onPress }: Prop
   const { gustMs, verdict } = highest;
   const gust = dayGustText(highest, limitMs, wording);
   const tone = TONES[plan.tone];
-  // The bar shows the model's wind, so that is named only where nothing else explains a caution.
-  const named = [...obstacles, ...cautions].filter(
-    ({ kind }) => outlook === 'allDay' || (kind !== 'aboveLimit' && kind !== 'nearLimit'),
-  );
-  const causes = hazardLabels(named, wording);
+  // The bar already shows a wind above the limit.
+  const hazards = [...obstacles, ...cautions].filter(({ kind }) => kind !== 'aboveLimit');
+  const causes = hazardLabels(hazards, wording);
   const summary = t(`forecast.outlook.${outlook}`, {
     windows: windows.map((window) => shortWindow(window, wording)).join(', '),
   });
@@ -86,11 +83,6 @@ export function WeekRow({ plan, limitMs, today, topMs, isChosen, onPress }: Prop
           <IconLine icon={tone.icon} color={tone.onPanel}>
             {summary}
           </IconLine>
-          {causes !== '' && (
-            <Text variant="small" color={tone.onPanel} style={UNDER_ICON_LINE}>
-              {causes}
-            </Text>
-          )}
         </Column>
         <Text
           variant={highest.isLowerBound ? 'caption' : 'heading'}
@@ -103,6 +95,15 @@ export function WeekRow({ plan, limitMs, today, topMs, isChosen, onPress }: Prop
         </Text>
         <Icon name="chevron-right" color="onPanelMuted" />
       </Row>
+      {causes !== '' && (
+        <Text
+          variant="small"
+          color={tone.onPanel}
+          style={[styles.causes, { marginLeft: DAY_WIDTH * fontScale }]}
+        >
+          {causes}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -144,3 +145,11 @@ function DayBar({ verdict, gustShare, limitShare }: BarProps): ReactElement {
     </Canvas>
   );
 }
+
+const styles = StyleSheet.create({
+  causes: {
+    marginTop: -space.icon,
+    paddingHorizontal: space.l + space.icon,
+    paddingBottom: space.s,
+  },
+});

@@ -5,8 +5,8 @@ import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
 import { HazardLine } from '../../components/weather/HazardLine';
-import { hazardLabels } from '../../i18n/hazardTexts';
 import { useWording } from '../../i18n/LocaleProvider';
+import { hazardLabels } from '../../i18n/weatherTexts';
 import { dotted } from '../../rules/dotted';
 import type { DayPlan } from '../../rules/weather/windows';
 

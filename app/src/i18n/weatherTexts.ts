@@ -1,8 +1,9 @@
-import type { Wording } from './createLocale';
+import type { Format, Wording } from './createLocale';
 import { dotted } from '../rules/dotted';
 import type { DayGust } from '../rules/weather/daySummary';
+import { serverTime } from '../rules/weather/freshness';
 import type { WorkWindow } from '../rules/weather/windows';
-import type { Hazard } from '../types/weather';
+import type { Hazard, WeatherContext } from '../types/weather';
 
 /** Names a hazard in a few words, such as "Thunder from 09:00". */
 export function hazardLabel({ kind, startsAt }: Hazard, { t, format }: Wording): string {
@@ -16,11 +17,14 @@ export function hazardLabel({ kind, startsAt }: Hazard, { t, format }: Wording):
 }
 
 /** Returns what a screen's own figures do not show: the warning or the reading behind a hazard. */
-export function hazardDetail({ kind, gustMs, headline }: Hazard, wording: Wording): string | null {
+export function hazardDetail(
+  { kind, gustMs = null, headline }: Hazard,
+  wording: Wording,
+): string | null {
   const { t, format, language } = wording;
-  const gust = gustMs === undefined ? null : format.speed(gustMs);
+  const gust = gustMs === null ? null : format.speed(gustMs);
 
-  if (kind === 'readingAboveLimit') return t('hazards.lockedReading', { gust });
+  if (kind === 'lockedReadingAboveLimit') return t('hazards.lockedReading', { gust });
   if (headline === undefined) return null;
 
   return dotted(headline[language], gust && t('hazards.warnedGust', { gust }));
@@ -52,4 +56,8 @@ export function dayGustText(
   const figure = format.gust(gustMs, limitMs);
 
   return isLowerBound && gustMs !== null ? `≥${figure}` : figure;
+}
+
+export function weatherAge({ weather, now }: WeatherContext, format: Format): string {
+  return format.age(weather.snapshot.fetchedAt, serverTime(weather, now));
 }
