@@ -39,6 +39,10 @@ export const weatherSchema = z.compile(
   z.object({
     snapshot: snapshotSchema,
     hours: z.array(forecastHourSchema).describe("14 Berlin days from today's midnight"),
+    hasForecast: z
+      .boolean()
+      .default(true)
+      .describe('False if there are only warnings to send. All figures are then unknown.'),
     warnings: warningsSchema,
     hubHeightM: z.number(),
     hubHeightEstimated: z.boolean().describe('The register has no hub height, so one is assumed'),

@@ -51,6 +51,7 @@ export function turbineWeather(
       icing: icingAt(forecast.current, now.getTime()),
     }),
     hours: berlinHours(now, FORECAST_DAYS).map(forecastHour),
+    hasForecast: true,
     hubHeightM,
     hubHeightEstimated: turbine.hubHeightM === null,
   };

@@ -7,7 +7,7 @@ import type { Tone } from '../../types/tone';
 import type { Hazard, HazardKind } from '../../types/weather';
 import { berlinDay } from '../berlin';
 import { readingHazards } from '../weather/findHazards';
-import { blocksWork, findPresent, isPresent } from '../weather/hazards';
+import { blocksWork, findPresent, isGap, isPresent } from '../weather/hazards';
 import { judgeNow } from '../weather/judge';
 
 /** Losing the signal in the tower does not speak against a go. */
