@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { syncWith } from './fixtures/directory';
 import { aTurbine } from './fixtures/turbine';
-import { FAILED_CHECK, MORNING } from './fixtures/weather';
+import { FAILED_CHECK, MORNING, warningsWith } from './fixtures/weather';
 import { openApp, type TestPhone } from './phone/TestPhone';
 import { openTurbine, pullToRefresh, tap, waitMinutes } from './phone/user';
 import { openFavoriteWith, openTurbineWith } from './phone/weather';
@@ -85,4 +85,17 @@ test('during an outage of the warnings, an open favorite is asked for twice in h
   for (let minutes = 0; minutes < 30; minutes += 3) await waitMinutes(3);
 
   expect(phone.server.requests.filter((request) => request.startsWith('weather'))).toHaveLength(2);
+});
+
+test('a warning that could not be saved is still known when the turbine is opened again', async () => {
+  const phone = await openTurbineWith({});
+  jest.spyOn(phone.databases.directoryDb, 'write').mockRejectedValue(new Error('Disk full'));
+  phone.server.weather = { warnings: warningsWith({ thunderstorm: true }) };
+  await tap('Refresh weather');
+
+  await tap('Back');
+  for (let minute = 0; minute < 6; minute++) await waitMinutes(1);
+  await openTurbine();
+
+  expect(screen.getByTestId('wind-panel')).toHaveTextContent(/Thunderstorm warning/);
 });

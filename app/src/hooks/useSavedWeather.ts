@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryKeys } from './queryKeys';
 import { useServices } from '../contexts/ServicesContext';
@@ -6,16 +6,23 @@ import { findWeather } from '../storage/directory/weather';
 import type { SqlReader } from '../types/database';
 import type { SavedWeather } from '../types/weather';
 
-interface SavedWeatherQuery {
-  queryKey: unknown[];
-  queryFn: () => Promise<SavedWeather | null>;
-}
-
-/** Weather is always read through this query, because after a failed save it alone has the newest. */
-export function savedWeatherQuery(directoryDb: SqlReader, turbineId: string): SavedWeatherQuery {
+/**
+ * Weather is always read through this query. After a failed save its cache alone has the newest
+ * weather, so the cache is never dropped, and an older row never replaces it.
+ */
+export function savedWeatherQuery(
+  directoryDb: SqlReader,
+  turbineId: string,
+): UseQueryOptions<SavedWeather | null> {
   return {
     queryKey: queryKeys.savedWeather(turbineId),
-    queryFn: () => findWeather(directoryDb, turbineId),
+    queryFn: async ({ client, queryKey }) => {
+      const stored = await findWeather(directoryDb, turbineId);
+      const cached = client.getQueryData<SavedWeather | null>(queryKey);
+
+      return cached && cached.downloadedAt !== stored?.downloadedAt ? cached : stored;
+    },
+    gcTime: Infinity,
   };
 }
 

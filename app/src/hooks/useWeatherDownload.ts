@@ -3,9 +3,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from './queryKeys';
 import { savedWeatherQuery } from './useSavedWeather';
 import { useServices } from '../contexts/ServicesContext';
-import { mergeWarnings } from '../rules/weather/warnings';
+import { isNewer, mergeDownload } from '../rules/weather/mergeDownload';
 import { saveWeather } from '../storage/directory/weather';
-import type { SavedWeather } from '../types/weather';
 
 export interface Download {
   /** The server had a newer forecast than the phone. */
@@ -24,22 +23,17 @@ export function useWeatherDownload(): (turbineId: string) => DownloadQuery {
   const client = useQueryClient();
 
   async function download(turbineId: string): Promise<Download> {
-    const { weather: answer, sentAt } = await api.getWeather(turbineId);
+    const requestedAt = now();
+    const answer = await api.getWeather(turbineId);
     const receivedAt = now();
     const saved = await client.query(savedWeatherQuery(directoryDb, turbineId));
+    const weather = mergeDownload({ ...answer, requestedAt, receivedAt }, saved);
 
-    const weather: SavedWeather = {
-      ...answer,
-      warnings: saved ? mergeWarnings(answer.warnings, saved.warnings) : answer.warnings,
-      downloadedAt: receivedAt.toISOString(),
-      clockOffsetMillis: sentAt.getTime() - receivedAt.getTime(),
-      hubHeightChanged: false,
-    };
     // The weather is shown before it is saved, so that a full disk does not hide it.
     client.setQueryData(queryKeys.savedWeather(turbineId), weather);
     await saveWeather(directoryDb, weather);
 
-    return { isNewer: saved === null || weather.snapshot.fetchedAt > saved.snapshot.fetchedAt };
+    return { isNewer: isNewer(weather, saved) };
   }
 
   return (turbineId) => ({

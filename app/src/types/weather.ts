@@ -31,6 +31,7 @@ export const HAZARD_KINDS = [
   'lockedReadingAboveLimit',
   'windWarning',
   'aboveLimit',
+  'strongerWind',
   'iceLikely',
   'gustUnknown',
   'outdated',

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useWording } from '../../i18n/LocaleProvider';
 import { dotted } from '../../rules/dotted';
 import { warningHazards } from '../../rules/weather/findHazards';
-import { serverTime, warningsCheck } from '../../rules/weather/freshness';
+import { earlierTime, serverTime, warningsCheck } from '../../rules/weather/freshness';
 import { hazardTone, worstTone } from '../../rules/weather/hazards';
 import { hasBegun, standingWarnings } from '../../rules/weather/warnings';
 import type { WeatherContext } from '../../types/weather';
@@ -15,7 +15,7 @@ import { TONES } from '../tones';
 export function OfficialWarnings({ context }: { context: WeatherContext }): ReactElement[] {
   const { weather, now } = context;
 
-  return standingWarnings(weather.warnings, serverTime(weather, now)).map((warning) => (
+  return standingWarnings(weather.warnings, earlierTime(weather, now)).map((warning) => (
     <OfficialWarning key={warning.id} warning={warning} context={context} />
   ));
 }

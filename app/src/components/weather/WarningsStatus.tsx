@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { serverTime, warningsCheck } from '../../rules/weather/freshness';
+import { earlierTime, warningsCheck } from '../../rules/weather/freshness';
 import { standingWarnings } from '../../rules/weather/warnings';
 import type { WeatherContext } from '../../types/weather';
 import { IconLine } from '../IconLine';
@@ -24,5 +24,5 @@ export function WarningsStatus({
 }
 
 function hasWarnings({ weather, now }: WeatherContext): boolean {
-  return standingWarnings(weather.warnings, serverTime(weather, now)).length > 0;
+  return standingWarnings(weather.warnings, earlierTime(weather, now)).length > 0;
 }

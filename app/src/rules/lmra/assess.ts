@@ -3,9 +3,10 @@ import { limitFor, type Limits } from './limit';
 import { repliesOf } from './questions';
 import { newestReading, replacesReading } from './recent';
 import { heightOf, recordWeather } from './weather';
-import { hasHazard, weighReading, windReasons } from './wind';
+import { hasHazard, parseReading, weighReading, windReasons } from './wind';
 import type { Assessment, Lmra, LmraForm } from '../../types/lmra';
 import type { SavedWeather } from '../../types/weather';
+import { judgeGust } from '../weather/verdict';
 
 /** All that decides an LMRA besides its form. */
 export interface Situation {
@@ -30,7 +31,7 @@ export function assess(form: LmraForm, situation: Situation): Assessment | null 
   const { limits, now } = situation;
   const crew = namedCrew(form.crew);
   const answers = repliesOf(form);
-  const limitMs = limitFor(activity, limits, form.liftLimit);
+  const limitMs = limitFor(activity, limits, form.liftLimit) ?? exceededGeneralLimit(form, limits);
   const locked = newestReading(situation.recentLmras, activity, now);
   const earlierReading = locked && !replacesReading(form.reading, locked, activity) ? locked : null;
   const weather =
@@ -53,4 +54,9 @@ export function assess(form: LmraForm, situation: Situation): Assessment | null 
   if (activity !== 'ground' && crew.length < SMALLEST_CREW) reasons.push('crewTooSmall');
 
   return { ...windContext, crew, answers, reading, windNote: form.reading.note.trim(), reasons };
+}
+
+/** A lift needs no limit from its plan if the reading is above even the general limit. */
+function exceededGeneralLimit({ reading }: LmraForm, { windLimitMs }: Limits): number | null {
+  return judgeGust(parseReading(reading.gust).value, windLimitMs) === 'above' ? windLimitMs : null;
 }

@@ -21,6 +21,12 @@ test('a No stops a lift that has no limit or reading yet', () => {
   expect(conclusionOf({ activity: 'crane', answers: { ice: 'no' } })?.result).toBe('stop');
 });
 
+test('a reading above the general limit stops a lift that has no limit yet', () => {
+  const form = { activity: 'crane' as const, answers: {}, reading: aReading('18.5', 'crane') };
+
+  expect(conclusionOf(form)?.reasons).toEqual(['readingAboveLimit']);
+});
+
 test.each<[string, Partial<LmraForm>]>([
   ['an answer', { answers: { wind: 'yes' } }],
   ['a name', { crew: [' ', '-'] }],

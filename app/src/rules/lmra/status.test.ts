@@ -1,6 +1,6 @@
 import { lmraStatus } from './status';
 import { anLmra, aReading, aSituation } from '../../../tests/fixtures/lmra';
-import { aWeather, minutesLater } from '../../../tests/fixtures/weather';
+import { aWeather, FAILED_CHECK, minutesLater } from '../../../tests/fixtures/weather';
 import { readSettings } from '../settings';
 
 const GO = anLmra();
@@ -21,6 +21,22 @@ test('a go has turned once the gust is above its limit', () => {
     tone: 'caution',
     hasTurned: true,
   });
+});
+
+test('a go stays turned after the thunderstorm has passed', () => {
+  const now = minutesLater(180);
+  const weather = aWeather({ fetchedAt: now, inHour: { 7: { thunder: true } } });
+
+  expect(lmraStatus(GO, aSituation({ weather, now })).hasTurned).toBe(true);
+});
+
+test.each([
+  ['could not be checked', aWeather({ warnings: FAILED_CHECK })],
+  ['were never fetched', null],
+])('a go is a caution while the warnings %s', (_name, weather) => {
+  const go = anLmra({ reading: aReading('8') }, { weather });
+
+  expect(lmraStatus(go, aSituation({ weather })).hazards).toEqual([{ kind: 'warningsNotChecked' }]);
 });
 
 test('a go has turned once the limit has been lowered below the gust', () => {

@@ -1,3 +1,5 @@
+import { subHours } from 'date-fns/subHours';
+
 import type { Situation } from './assess';
 import { limitFor } from './limit';
 import { newestReading, recentStops } from './recent';
@@ -7,20 +9,19 @@ import type { Tone } from '../../types/tone';
 import type { Hazard, HazardKind } from '../../types/weather';
 import { berlinDay } from '../berlin';
 import { readingHazards } from '../weather/findHazards';
+import { serverTime } from '../weather/freshness';
 import { blocksWork, findPresent, isGap, isPresent } from '../weather/hazards';
-import { judgeNow } from '../weather/judge';
+import { judgeHour, judgeNow } from '../weather/judge';
 
-/** Losing the signal in the tower does not speak against a go. */
-const SETTLED_BY_GO: HazardKind[] = ['outdated', 'warningsNotChecked'];
 /** Where the forecast has no gust, or one near the limit, the anemometer decides. */
-const SETTLED_BY_READING: HazardKind[] = [...SETTLED_BY_GO, 'gustUnknown', 'nearLimit'];
+const SETTLED_BY_READING: HazardKind[] = ['gustUnknown', 'nearLimit'];
 
 /** A record never changes, but its status says what its result is worth at this moment. */
 export interface LmraStatus {
   tone: Tone;
   /** These hazards now speak against a go. */
   hazards: Hazard[];
-  /** One of the hazards blocks work, and is new or stronger than the crew saw it. */
+  /** Since the go, a hazard that blocks work has come up or has grown. */
   hasTurned: boolean;
   /** These recent stops at the turbine stand beside a go. */
   stops: Lmra[];
@@ -44,33 +45,40 @@ export function uncheckedStatus({ result }: LmraOutcome): LmraStatus {
 export function lmraStatus(lmra: Lmra, situation: Situation | null): LmraStatus {
   if (situation === null || !isGoOfToday(lmra, situation.now)) return uncheckedStatus(lmra);
 
-  const hazards = hazardsAgainst(lmra, situation);
+  const { present, since } = judgeForGo(lmra, situation);
+  const turns = [...present.filter(isPresent), ...since].filter(
+    (hazard) => blocksWork(hazard) && !isGap(hazard) && !wasKnown(hazard, lmra),
+  );
+  const hazards = present.filter((hazard) => isCaution(hazard, lmra));
   const stops = recentStops(situation.recentLmras, situation.now).filter((stop) =>
     isLatestOfItsActivity(stop, situation.recentLmras),
   );
 
   return {
-    tone: hazards.length > 0 || stops.length > 0 ? 'caution' : 'go',
+    tone: turns.length + hazards.length + stops.length > 0 ? 'caution' : 'go',
     hazards,
-    hasTurned: hazards
-      .filter((hazard) => isPresent(hazard) && blocksWork(hazard) && !isGap(hazard))
-      .some((hazard) => !wasKnown(hazard, lmra)),
+    hasTurned: turns.length > 0,
     stops,
   };
 }
 
 /** Returns what spoke against a go when it was locked, which is what its PDF says. */
-export function recordedCautions({ reasons, weather, reading }: Assessment): Hazard[] {
+export function recordedCautions(assessment: Assessment): Hazard[] {
+  const { reasons, weather } = assessment;
   if (reasons.length > 0 || weather === null) return [];
 
-  return cautionsAmong(weather.hazards, reading);
+  return weather.hazards.filter((hazard) => isCaution(hazard, assessment));
 }
 
 export function recordedTone(lmra: Lmra): Tone {
   return recordedCautions(lmra).length > 0 ? 'caution' : lmra.result;
 }
 
-function hazardsAgainst(go: Lmra, { limits, weather, recentLmras, now }: Situation): Hazard[] {
+/** Returns the hazards for a go's activity at this moment, and in the whole hours that have passed since the go. */
+function judgeForGo(
+  go: Lmra,
+  { limits, weather, recentLmras, now }: Situation,
+): Record<'present' | 'since', Hazard[]> {
   const { activity } = go;
   // The limit in Settings may have been lowered since.
   const limitMs = Math.min(
@@ -78,21 +86,33 @@ function hazardsAgainst(go: Lmra, { limits, weather, recentLmras, now }: Situati
     limitFor(activity, limits, '') ?? limits.windLimitMs,
   );
   const reading = newestReading(recentLmras, activity, now);
+  if (weather === null) {
+    return {
+      present: [...readingHazards({ reading, limitMs }), { kind: 'warningsNotChecked' }],
+      since: [],
+    };
+  }
 
-  const hazards = weather
-    ? judgeNow({ weather, reading, height: heightOf(activity), limitMs, now }).hazards
-    : readingHazards({ reading, limitMs });
+  const context = { weather, reading, height: heightOf(activity), limitMs, now };
+  const from = serverTime(weather, new Date(go.submittedAt)).toISOString();
+  const lastEndedHour = subHours(serverTime(weather, now), 1).toISOString();
+  const hours = weather.hours.filter(({ time }) => time > from && time <= lastEndedHour);
 
-  return cautionsAmong(hazards, go.reading);
+  return {
+    present: judgeNow(context).hazards,
+    since: hours.flatMap((hour) => judgeHour(context, hour).hazards),
+  };
 }
 
-function cautionsAmong(hazards: Hazard[], reading: Lmra['reading']): Hazard[] {
-  const settled = reading?.standing === 'clears' ? SETTLED_BY_READING : SETTLED_BY_GO;
+/** Losing the signal in the tower does not speak against a go, but never having checked the warnings does. */
+function isCaution(hazard: Hazard, go: Assessment): boolean {
+  if (hazard.kind === 'outdated') return false;
+  if (hazard.kind === 'warningsNotChecked') return go.weather === null || wasKnown(hazard, go);
 
-  return hazards.filter(({ kind }) => !settled.includes(kind));
+  return !(go.reading?.standing === 'clears' && SETTLED_BY_READING.includes(hazard.kind));
 }
 
-function wasKnown(hazard: Hazard, go: Lmra): boolean {
+function wasKnown(hazard: Hazard, go: Assessment): boolean {
   const recorded = findPresent(go.weather?.hazards ?? [], hazard.kind);
 
   return recorded !== undefined && (recorded.gustMs ?? 0) >= (hazard.gustMs ?? 0);

@@ -11,6 +11,11 @@ export function serverTime({ clockOffsetMillis }: WeatherStamps, now: Date): Dat
   return new Date(now.getTime() + clockOffsetMillis);
 }
 
+/** A warning ends only when it has expired by both clocks, since the phone's may have been corrected. */
+export function earlierTime(weather: WeatherStamps, now: Date): Date {
+  return weather.clockOffsetMillis > 0 ? now : serverTime(weather, now);
+}
+
 export function isFresh(weather: WeatherStamps, now: Date): boolean {
   if (weather.hubHeightChanged) return false;
 
@@ -27,11 +32,13 @@ export function warningsCheck(weather: WeatherStamps, now: Date): WarningsCheck 
 }
 
 export function isUpToDate(weather: WeatherStamps, now: Date): boolean {
-  return isFresh(weather, now) && warningsCheck(weather, now) !== 'notChecked';
+  return (
+    weather.hasForecast && isFresh(weather, now) && warningsCheck(weather, now) !== 'notChecked'
+  );
 }
 
 /**
- * Weather that arrived old or without warnings means that a provider is down. The phone then waits
+ * Weather that arrived old or incomplete means that a provider is down. The phone then waits
  * before it asks again by itself, so that an outage does not multiply the server's load.
  */
 export function isDownloadDue(weather: WeatherStamps, now: Date): boolean {

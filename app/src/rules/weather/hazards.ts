@@ -9,6 +9,7 @@ const KINDS: Record<HazardKind, { tone: Tone; blocksWork: boolean }> = {
   lockedReadingAboveLimit: { tone: 'stop', blocksWork: true },
   windWarning: { tone: 'stop', blocksWork: true },
   aboveLimit: { tone: 'stop', blocksWork: true },
+  strongerWind: { tone: 'stop', blocksWork: true },
   iceLikely: { tone: 'caution', blocksWork: true },
   gustUnknown: { tone: 'unknown', blocksWork: true },
   outdated: { tone: 'unknown', blocksWork: false },

@@ -82,6 +82,12 @@ describe('an official warning', () => {
     expect(hoursWith('thunderWarning', context)).toEqual(hours);
   });
 
+  test('holds until it has expired by the phone’s clock too', () => {
+    const warnings = warningsWith({ thunderstorm: true, expires: at(55) });
+
+    expect(kindsNow({ warnings, clockOffsetMillis: 3_600_000 })).toContain('thunderWarning');
+  });
+
   test('of freezing rain leaves ice possible after it has expired', () => {
     const warnings = warningsWith({ icing: 'likely', expires: at(10) });
 
@@ -105,6 +111,12 @@ describe('the look ahead', () => {
     const warnings = warningsWith({ thunderstorm: true, onset: at(20) });
 
     expect(judgeNow(aContext({ warnings })).hazards).toMatchObject([{ startsAt: at(20) }]);
+  });
+
+  test('announces a stronger wind while a weaker one is already above the limit', () => {
+    const weather = { always: { gustHubMs: 12.5 }, inHour: { 7: { gustHubMs: 27 } } };
+
+    expect(kindsNow(weather)).toEqual(['aboveLimit', 'strongerWind']);
   });
 
   test('makes calm weather a caution', () => {

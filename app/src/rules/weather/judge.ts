@@ -8,14 +8,13 @@ import {
   readingHazards,
   warningHazards,
 } from './findHazards';
-import { isFresh, serverTime } from './freshness';
-import { blocksWork, findPresent, hazardTone, isGap, worstFirst, worstTone } from './hazards';
+import { earlierTime, isFresh, serverTime } from './freshness';
+import { findPresent, hazardTone, isGap, worstFirst, worstTone } from './hazards';
+import { hazardsAhead, strongerWinds } from './lookAhead';
 import { judgeGust } from './verdict';
-import { hasBegun, recentIceWarnings, warningsBetween } from './warnings';
+import { recentIceWarnings, warningsBetween } from './warnings';
 import type { Hazard, Judgement, WeatherContext } from '../../types/weather';
 import { HOUR_MS } from '../time';
-
-const LOOK_AHEAD_MILLIS = 6 * HOUR_MS;
 
 export const NOTHING_KNOWN: Conditions = {
   windMs: null,
@@ -40,14 +39,17 @@ interface Period {
 
 /** Judges this moment, and looks six hours ahead. */
 export function judgeNow(context: WeatherContext): Judgement {
-  const time = serverTime(context.weather, context.now);
-
-  return judge(context, {
-    first: time,
-    last: time,
+  const { weather, now } = context;
+  const ahead = hazardsAhead(context);
+  const judgement = judge(context, {
+    first: earlierTime(weather, now),
+    last: serverTime(weather, now),
     conditions: currentConditions(context),
-    otherHazards: [...readingHazards(context), ...ageHazards(context), ...hazardsAhead(context)],
+    otherHazards: [...readingHazards(context), ...ageHazards(context), ...ahead],
   });
+
+  const { hazards } = judgement;
+  return { ...judgement, hazards: worstFirst([...hazards, ...strongerWinds(ahead, hazards)]) };
 }
 
 /**
@@ -129,23 +131,4 @@ function reportsOn(hour: ForecastHour, { weather, now }: WeatherContext): Condit
 /** Returns the first report, with the worst wind, thunder and icing of them all. */
 function roughest([first = NOTHING_KNOWN, ...others]: Conditions[]): Conditions {
   return others.reduce((conditions, floor) => noCalmerThan(floor, conditions), first);
-}
-
-/** Returns the coming warnings and whatever will block work. */
-function hazardsAhead(context: WeatherContext): Hazard[] {
-  const { weather, now } = context;
-  const time = serverTime(weather, now);
-  const horizon = new Date(time.getTime() + LOOK_AHEAD_MILLIS);
-  const [after, until] = [time.toISOString(), horizon.toISOString()];
-  const starting = (startsAt: string, hazards: Hazard[]) =>
-    hazards.map((hazard) => ({ ...hazard, startsAt }));
-
-  const warned = warningsBetween(weather.warnings, time, horizon)
-    .filter((warning) => !hasBegun(warning, time))
-    .flatMap((warning) => starting(warning.onset ?? after, warningHazards(warning, context)));
-  const forecast = weather.hours
-    .filter((hour) => hour.time > after && hour.time <= until)
-    .flatMap((hour) => starting(hour.time, modelHazards(hour, context).filter(blocksWork)));
-
-  return [...warned, ...forecast];
 }
