@@ -109,7 +109,7 @@ export function sampleWarnings(
 
       const { current } = await weather.fetchForecast(place);
       const events = SPELL_EVENTS[spell] ? [SPELL_EVENTS[spell]] : [];
-      if (hasThunder(current.weatherCodes)) events.push(THUNDER);
+      if (hasThunder(current)) events.push(THUNDER);
       if ((current.gust10Ms ?? 0) >= GALE_MIN_GUST_MS) events.push(GALE);
 
       return { status: 'checked', items: events.map(fromThisHour) };

@@ -104,6 +104,7 @@ function changingReading(site: Site, time: number): Reading {
     precipProb: Math.round(100 * Math.min(1, damp + 0.4 * storm) ** 4),
     visibilityM: isFoggy ? 400 : Math.round(40 - 32 * damp) * 1000,
     weatherCodes: [weatherCode({ tempC, precipMm, isFoggy, damp })],
+    hasIconCode: true,
   };
 }
 

@@ -3,7 +3,6 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import { turbineWeather } from '../../server/src/weather/turbineWeather.ts';
-import { toWarnings } from '../../server/src/weather/warnings.ts';
 import { sampleProviders } from '../samples/providers.ts';
 import { SPELLS, type Spell } from '../samples/spells.ts';
 
@@ -36,7 +35,7 @@ export async function sampleTurbineWeather(turbine: Turbine, spell?: Spell): Pro
 
   return {
     ...turbineWeather(turbine, forecast, now),
-    warnings: toWarnings(await warnings.fetchWarnings(turbine), now, now),
+    warnings: { ...(await warnings.fetchWarnings(turbine)), checkedAt: now.toISOString() },
     source: weather.source,
   };
 }

@@ -15,6 +15,22 @@ const iconIsDown: RequestListener = (request, response) => {
   answer(request, response);
 };
 
+function onlyIconAnswers(icon: RequestListener): RequestListener {
+  return (request, response) => {
+    const answer = queryOf(request).has('models') ? icon : answerJson({}, 503);
+    answer(request, response);
+  };
+}
+
+async function weatherAfter(first: RequestListener, second: RequestListener) {
+  const { world, weatherOf, waitMinutes } = await weatherServer({ openMeteo: first });
+  await weatherOf('A');
+
+  waitMinutes(11);
+  world.openMeteo = second;
+  return weatherOf('A');
+}
+
 async function weatherFrom(openMeteo: RequestListener) {
   return (await weatherServer({ openMeteo })).weatherOf('A');
 }
@@ -68,4 +84,38 @@ test('thunder that ICON has forecast outlasts a failure of ICON', async () => {
   world.openMeteo = iconIsDown;
 
   expect((await weatherOf('A')).hours[15]?.thunder).toBe(true);
+});
+
+test('thunder that was only current outlasts a failure of ICON', async () => {
+  const { snapshot } = await weatherAfter(answerForecasts({}, { current: THUNDER }), iconIsDown);
+
+  expect(snapshot.thunder).toBe(true);
+});
+
+test('thunder that was only current is not kept beyond the next hour', async () => {
+  const { hours } = await weatherAfter(answerForecasts({}, { current: THUNDER }), iconIsDown);
+
+  expect(hours[14]?.thunder).toBeNull();
+});
+
+test('an answer from both models lifts thunder', async () => {
+  const { snapshot } = await weatherAfter(answerForecasts({ always: THUNDER }), answerForecasts());
+
+  expect(snapshot.thunder).toBe(false);
+});
+
+test('thunder from ICON alone goes out with the older wind and its age', async () => {
+  const thunder = onlyIconAnswers(answerForecasts({ always: THUNDER }));
+
+  const { snapshot } = await weatherAfter(answerForecasts(), thunder);
+
+  expect(snapshot).toMatchObject({ thunder: true, gustMs: 11.5, fetchedAt: NOON.toISOString() });
+});
+
+test('the default model’s thunder outlasts its failure', async () => {
+  const calm = onlyIconAnswers(answerForecasts());
+
+  const { snapshot } = await weatherAfter(answerForecasts({ always: THUNDER }, {}), calm);
+
+  expect(snapshot.thunder).toBe(true);
 });

@@ -56,6 +56,19 @@ test.each([
 });
 
 test.each([
+  [{ event_de: 'WINDBÖEN' }, { minGustMs: 14 }],
+  [{ event_de: 'STURMBÖEN' }, { minGustMs: 18 }],
+  [{ headline_de: 'Amtliche WARNUNG vor SCHWEREN STURMBÖEN' }, { minGustMs: 25 }],
+  [{ event_de: 'ORKANARTIGE BÖEN' }, { minGustMs: 29 }],
+  [{ event_de: 'ORKANBÖEN' }, { minGustMs: 33 }],
+  [{ event_de: 'EXTREME ORKANBÖEN' }, { minGustMs: 39 }],
+  [{ event_de: 'GLATTEIS' }, { icing: 'likely' }],
+  [{ event_de: 'GLÄTTE' }, { icing: 'possible' }],
+])('without an event code, %j gives %j', async (name, hazard) => {
+  expect(await fetchAlert({ event_code: null, ...name })).toMatchObject(hazard);
+});
+
+test.each([
   ['future', true],
   ['immediate', false],
   [null, false],

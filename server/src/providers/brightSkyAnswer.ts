@@ -1,9 +1,14 @@
 import type { Warning } from '@turmlog/contract';
 import { z } from 'zod';
 
-import { ICING_BY_CODE, MIN_GUST_MS_BY_CODE, THUNDERSTORM_CODES } from './dwdEvents.ts';
+import {
+  eventCodeByName,
+  ICING_BY_CODE,
+  MIN_GUST_MS_BY_CODE,
+  THUNDERSTORM_CODES,
+} from './dwdEvents.ts';
 import { ProviderError } from './ProviderError.ts';
-import type { WarningsCheck } from '../weather/warnings.ts';
+import type { WarningsCheck } from '../weather/mergeWarnings.ts';
 
 const UNKNOWN_EVENT = -1;
 
@@ -54,6 +59,10 @@ function isRealWarning(alert: Alert): boolean {
 
 function toWarning(alert: Alert, index: number): Warning {
   const names = [alert.event_de, alert.event_en, alert.headline_de, alert.headline_en].join();
+  const code =
+    alert.event_code === UNKNOWN_EVENT
+      ? (eventCodeByName(names) ?? UNKNOWN_EVENT)
+      : alert.event_code;
   const wording = (language: 'de' | 'en') => ({
     headline: alert[`headline_${language}`] ?? alert[`event_${language}`],
     description: alert[`description_${language}`],
@@ -64,9 +73,9 @@ function toWarning(alert: Alert, index: number): Warning {
     id: alert.alert_id ?? [index, alert.event_code, alert.onset, alert.expires].join(' '),
     source: 'Deutscher Wetterdienst',
     advanceNotice: alert.urgency === 'future',
-    thunderstorm: THUNDERSTORM_CODES.has(alert.event_code) || /gewitter|thunderstorm/i.test(names),
-    minGustMs: MIN_GUST_MS_BY_CODE.get(alert.event_code) ?? null,
-    icing: ICING_BY_CODE.get(alert.event_code) ?? null,
+    thunderstorm: THUNDERSTORM_CODES.has(code) || /gewitter|thunderstorm/i.test(names),
+    minGustMs: MIN_GUST_MS_BY_CODE.get(code) ?? null,
+    icing: ICING_BY_CODE.get(code) ?? null,
     onset: alert.onset,
     expires: alert.expires,
     de: wording('de'),

@@ -20,3 +20,20 @@ export const ICING_BY_CODE = new Map<number, Warning['icing']>([
   [86, 'likely'], // Glatteis
   [87, 'possible'], // Glätte
 ]);
+
+/** The first match counts, so a name stands before the shorter names that it contains. */
+const CODES_BY_NAME: [RegExp, number][] = [
+  [/extremen? orkanböen/i, 56],
+  [/orkanböen/i, 55],
+  [/orkanartigen? böen/i, 54],
+  [/schweren? sturmböen/i, 53],
+  [/sturmböen/i, 52],
+  [/windböen/i, 51],
+  [/glatteis/i, 85],
+  [/glätte/i, 84],
+];
+
+/** Finds the code of a wind or ice event by its German name or headline. */
+export function eventCodeByName(names: string): number | undefined {
+  return CODES_BY_NAME.find(([name]) => name.test(names))?.[1];
+}

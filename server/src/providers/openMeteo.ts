@@ -4,7 +4,7 @@ import { batchQueue } from './batchQueue.ts';
 import { readForecast, VARIABLES } from './openMeteoAnswer.ts';
 import { providerClient } from './providerClient.ts';
 import { ProviderError } from './ProviderError.ts';
-import type { Forecast, Site, WeatherProvider } from '../weather/forecast.ts';
+import type { ProviderForecast, Site, WeatherProvider } from '../weather/forecast.ts';
 
 const NAME = 'Open-Meteo';
 /** The wait and the call together leave time to send an older forecast before the app gives up. */
@@ -67,16 +67,15 @@ export function openMeteo({
     return answers;
   }
 
-  async function fetchForecasts(sites: Site[]): Promise<(Forecast | ProviderError)[]> {
-    const [forecasts, icon] = await Promise.allSettled([
+  async function fetchForecasts(sites: Site[]): Promise<(ProviderForecast | Error)[]> {
+    const [defaultCall, iconCall] = await Promise.allSettled([
       askModel(DEFAULT_MODEL, sites),
       askModel(ICON_MODEL, sites),
     ]);
-    if (forecasts.status === 'rejected') throw forecasts.reason;
 
-    // Without ICON the wind is still of use, and thunder is unknown.
-    const iconAnswers = icon.status === 'fulfilled' ? icon.value : [];
-    return forecasts.value.map((answer, index) => readForecast(answer, iconAnswers[index], now()));
+    return sites.map((_site, index) =>
+      readForecast(bodyOrError(defaultCall, index), bodyOrError(iconCall, index), now()),
+    );
   }
 
   const options = {
@@ -88,13 +87,17 @@ export function openMeteo({
     timeoutMillis: MAX_WAIT_MILLIS + timeoutMs,
   };
   // The choice between land and sea cells holds for a whole call.
-  const fetchOnLand = batchQueue<Site, Forecast>(fetchForecasts, options);
-  const fetchAtSea = batchQueue<Site, Forecast>(fetchForecasts, options);
+  const fetchOnLand = batchQueue<Site, ProviderForecast>(fetchForecasts, options);
+  const fetchAtSea = batchQueue<Site, ProviderForecast>(fetchForecasts, options);
 
   return {
     source: { name: 'Weather data by Open-Meteo.com', url: 'https://open-meteo.com/' },
     fetchForecast: (site) => (site.offshore ? fetchAtSea(site) : fetchOnLand(site)),
   };
+}
+
+function bodyOrError(call: PromiseSettledResult<unknown[]>, index: number): unknown {
+  return call.status === 'fulfilled' ? call.value[index] : call.reason;
 }
 
 function parametersFor(sites: Site[]): Record<string, string | number> {

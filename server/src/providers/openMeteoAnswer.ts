@@ -7,10 +7,12 @@ import {
 import { z } from 'zod';
 
 import { ProviderError } from './ProviderError.ts';
+import { WindModelError } from './WindModelError.ts';
 import {
   UNKNOWN_READING,
   type Forecast,
   type HourReading,
+  type ProviderForecast,
   type Reading,
 } from '../weather/forecast.ts';
 
@@ -54,27 +56,53 @@ const answerSchema = z.object({
 });
 type Answer = z.infer<typeof answerSchema>;
 
-/** Joins both models' answers for one place. It returns its error, so that the other places are spared. */
+/**
+ * Joins both models' answers for one place, each of which is a body or the error of its call.
+ * It returns its own error, so that the other places are spared.
+ */
 export function readForecast(
   body: unknown,
   iconBody: unknown,
   now: Date,
-): Forecast | ProviderError {
+): ProviderForecast | Error {
+  const wind = readWindAnswer(body, now);
+  const icon = readIconAnswer(iconBody, now);
+  if (wind instanceof Error)
+    return icon instanceof Error ? wind : new WindModelError(wind.message, joinModels({ icon }));
+
+  return icon instanceof Error
+    ? { ...joinModels({ wind }), iconError: icon }
+    : joinModels({ wind, icon });
+}
+
+function readAnswer(body: unknown, now: Date): Answer | Error {
+  if (body instanceof Error) return body;
+
   const { data: answer } = answerSchema.safeParse(body);
   if (!answer) return new ProviderError('Open-Meteo sent something that is not a forecast');
   if (!isCurrent(answer, now))
     return new ProviderError('Open-Meteo sent a forecast of another time');
+
+  return answer;
+}
+
+function readWindAnswer(body: unknown, now: Date): Answer | Error {
+  const answer = readAnswer(body, now);
+  if (answer instanceof Error) return answer;
   if (!hasWindInMs(answer)) return new ProviderError('Open-Meteo sent wind that is not in m/s');
+  if (!hasWindForComingDay(answer, now)) return new ProviderError('Open-Meteo sent no wind');
 
-  const { data: iconAnswer } = answerSchema.safeParse(iconBody);
-  const icon = iconAnswer && isCurrent(iconAnswer, now) ? iconAnswer : undefined;
-  const hours = readHours(answer, icon);
-  if (!hasWindForComingDay(hours, now)) return new ProviderError('Open-Meteo sent no wind');
+  return answer;
+}
 
-  return {
-    current: readRow((variable) => answer.current[variable], icon?.current.weather_code),
-    hours,
-  };
+function readIconAnswer(body: unknown, now: Date): Answer | Error {
+  const answer = readAnswer(body, now);
+  if (answer instanceof Error) return answer;
+
+  const codes = [answer.current.weather_code, ...(answer.hourly.weather_code ?? [])];
+  const hasCode = codes.some((code) => typeof code === 'number');
+
+  return hasCode ? answer : new ProviderError('Open-Meteo sent no weather codes');
 }
 
 function isCurrent({ current }: Answer, now: Date): boolean {
@@ -92,22 +120,31 @@ function hasWindInMs({ current, current_units, hourly, hourly_units }: Answer): 
   );
 }
 
-function hasWindForComingDay(hours: HourReading[], now: Date): boolean {
-  return hours
-    .filter(
-      ({ startsAt }) => startsAt >= now.getTime() && startsAt < now.getTime() + millisecondsInDay,
-    )
-    .some(({ wind10Ms, gust10Ms }) => wind10Ms !== null || gust10Ms !== null);
+function hasWindForComingDay({ hourly }: Answer, now: Date): boolean {
+  return hourly.time.some((time, row) => {
+    const millisAhead = time * millisecondsInSecond - now.getTime();
+    const winds = [hourly.wind_speed_10m?.[row], hourly.wind_gusts_10m?.[row]];
+    const hasWind = winds.some((wind) => plausible(wind, 0, MAX_WIND_M_PER_S) !== null);
+
+    return hasWind && millisAhead >= 0 && millisAhead < millisecondsInDay;
+  });
 }
 
-function readHours({ hourly }: Answer, icon: Answer | undefined): HourReading[] {
+function joinModels({ wind, icon }: { wind?: Answer; icon?: Answer }): Forecast {
+  return {
+    current: readRow((variable) => wind?.current[variable], icon?.current.weather_code),
+    hours: readHours(wind, icon),
+  };
+}
+
+function readHours(wind: Answer | undefined, icon: Answer | undefined): HourReading[] {
   const iconCodes = new Map(
     icon?.hourly.time.map((time, row) => [time, icon.hourly.weather_code?.[row]]),
   );
   const rows = new Map(
-    hourly.time.map((time, row) => [
+    (wind ?? icon)?.hourly.time.map((time, row) => [
       time,
-      readRow((variable) => hourly[variable]?.[row], iconCodes.get(time)),
+      readRow((variable) => wind?.hourly[variable]?.[row], iconCodes.get(time)),
     ]),
   );
 
@@ -122,11 +159,13 @@ function readHours({ hourly }: Answer, icon: Answer | undefined): HourReading[] 
       precipMm: atEnd.precipMm,
       precipProb: atEnd.precipProb,
       weatherCodes: [...atStart.weatherCodes, ...atEnd.weatherCodes],
+      hasIconCode: atStart.hasIconCode && atEnd.hasIconCode,
     };
   });
 }
 
-function readRow(valueOf: (variable: Variable) => Value, iconCode: Value): Reading {
+function readRow(valueOf: (variable: Variable) => Value, iconValue: Value): Reading {
+  const iconCode = plausible(iconValue, 0, 99);
   const defaultCode = plausible(valueOf('weather_code'), 0, 99);
   const precipProb = plausible(valueOf('precipitation_probability'), 0, 100);
 
@@ -142,8 +181,8 @@ function readRow(valueOf: (variable: Variable) => Value, iconCode: Value): Readi
     precipMm: plausible(valueOf('precipitation'), 0, 500),
     precipProb: precipProb === null ? null : Math.round(precipProb),
     visibilityM: plausible(valueOf('visibility'), 0, Infinity),
-    // Either model can report a hazard, but only ICON can rule one out.
-    weatherCodes: [plausible(iconCode, 0, 99), ...(defaultCode === null ? [] : [defaultCode])],
+    weatherCodes: [iconCode, defaultCode].filter((code) => code !== null),
+    hasIconCode: iconCode !== null,
   };
 }
 

@@ -7,7 +7,7 @@ import { cacheOptions } from '../cacheOptions.ts';
 import { findAnswer, saveAnswer, type AnswerKey, type Fetched } from '../db/providerAnswers.ts';
 import { staleIfError } from '../db/staleIfError.ts';
 
-export const RETRY_AFTER_MILLIS = millisecondsInMinute;
+const RETRY_AFTER_MILLIS = millisecondsInMinute;
 const MAX_ANSWERS_IN_MEMORY = 1_000;
 
 export interface CacheDependencies {
@@ -16,7 +16,14 @@ export interface CacheDependencies {
   log: FastifyBaseLogger;
 }
 
-type Ask<Answer> = (older: Answer | undefined) => Promise<Answer>;
+interface CacheSettings<Answer> {
+  provider: string;
+  freshMs: number;
+  /** An answer with such a gap is asked for again as soon as a failed call would be. */
+  needsRetry?: (answer: Answer) => boolean;
+}
+
+type Ask<Answer> = (older: Fetched<Answer> | undefined) => Promise<Answer>;
 
 /** The cache gives a fresh answer, or else an older one. It rejects when it has neither. */
 type ProviderCache<Answer> = (question: string, ask: Ask<Answer>) => Promise<Fetched<Answer>>;
@@ -24,10 +31,10 @@ type ProviderCache<Answer> = (question: string, ask: Ask<Answer>) => Promise<Fet
 /** Looks in memory, then in the database that all processes share, and only then asks the provider. */
 export function createProviderCache<Answer>(
   { pool, now, log }: CacheDependencies,
-  { provider, freshMs }: { provider: string; freshMs: number },
+  { provider, freshMs, needsRetry }: CacheSettings<Answer>,
 ): ProviderCache<Answer> {
-  const millisLeft = ({ fetchedAt }: Fetched<Answer>) =>
-    fetchedAt.getTime() + freshMs - now().getTime();
+  const millisLeft = ({ answer, fetchedAt }: Fetched<Answer>) =>
+    fetchedAt.getTime() + (needsRetry?.(answer) ? RETRY_AFTER_MILLIS : freshMs) - now().getTime();
 
   async function findNewest(key: AnswerKey, inMemory: Fetched<Answer> | undefined) {
     const saved = await staleIfError(findAnswer<Answer>(pool, key), null);
@@ -38,7 +45,7 @@ export function createProviderCache<Answer>(
 
   async function refresh(key: AnswerKey, ask: Ask<Answer>, older?: Fetched<Answer>) {
     try {
-      const fetched = { fetchedAt: now(), answer: await ask(older?.answer) };
+      const fetched = { fetchedAt: now(), answer: await ask(older) };
       // The answer goes out without waiting for the database, which may be away.
       saveAnswer(pool, key, fetched).catch((error: unknown) =>
         log.warn({ err: error }, 'An answer was not saved'),

@@ -64,6 +64,7 @@ export function turbineRoutes({ pool }: { pool: Pool }): FastifyPluginCallback {
 
       const mayBuild = async () => {
         const usage = await countBuild(request);
+        // The plugin sets `isAllowed` only for its allow list. For all others, `isExceeded` decides.
         return usage.isAllowed || !usage.isExceeded;
       };
       const page = await directory.page({ since: query.since, cursor }, mayBuild);

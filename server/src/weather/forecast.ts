@@ -15,8 +15,10 @@ export interface Reading {
   precipMm: number | null;
   precipProb: number | null;
   visibilityM: number | null;
-  /** These are all WMO weather codes that touch the span. A null means that thunder may be missed. */
-  weatherCodes: (number | null)[];
+  /** These are all WMO weather codes that touch the span, from either model. */
+  weatherCodes: number[];
+  /** Only ICON can rule thunder out, and only if it covers the whole span. */
+  hasIconCode: boolean;
 }
 
 export interface HourReading extends Reading {
@@ -28,12 +30,19 @@ export interface Forecast {
   current: Reading;
   /** In order, and from two days back, because ice outlasts the frost. */
   hours: HourReading[];
+  /** If the present gust is kept from an older answer, this is its time in milliseconds since 1970. */
+  gustFetchedAt?: number;
+}
+
+export interface ProviderForecast extends Forecast {
+  /** This says why ICON's codes are missing, if they are. */
+  iconError?: Error;
 }
 
 export interface WeatherProvider {
   source: Weather['source'];
   /** Rejects with a ProviderError. */
-  fetchForecast: (site: Site) => Promise<Forecast>;
+  fetchForecast: (site: Site) => Promise<ProviderForecast>;
 }
 
 export const UNKNOWN_READING: Reading = {
@@ -48,5 +57,6 @@ export const UNKNOWN_READING: Reading = {
   precipMm: null,
   precipProb: null,
   visibilityM: null,
-  weatherCodes: [null],
+  weatherCodes: [],
+  hasIconCode: false,
 };

@@ -34,7 +34,7 @@ export function turbineWeather(
       time: new Date(startsAt).toISOString(),
       ...figures(reading, hubHeightM),
       precipProb: reading.precipProb,
-      thunder: hasThunder(reading.weatherCodes),
+      thunder: hasThunder(reading),
       icing: icingAt(reading, startsAt),
     };
   }
@@ -44,10 +44,10 @@ export function turbineWeather(
   return {
     snapshot: noCalmerThan(thisHour, {
       turbineId: turbine.id,
-      fetchedAt: fetchedAt.toISOString(),
+      fetchedAt: new Date(forecast.gustFetchedAt ?? fetchedAt).toISOString(),
       ...figures(forecast.current, hubHeightM),
       visibilityM: forecast.current.visibilityM,
-      thunder: hasThunder(forecast.current.weatherCodes),
+      thunder: hasThunder(forecast.current),
       icing: icingAt(forecast.current, now.getTime()),
     }),
     hours: berlinHours(now, FORECAST_DAYS).map(forecastHour),

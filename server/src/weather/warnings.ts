@@ -1,21 +1,17 @@
 import type { Warnings } from '@turmlog/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { LRUCache } from 'lru-cache';
 
 import type { Site } from './forecast.ts';
-import { withOlderWarnings } from './keepKnownHazards.ts';
-import { cacheOptions } from '../cacheOptions.ts';
 import {
-  createProviderCache,
-  RETRY_AFTER_MILLIS,
-  type CacheDependencies,
-} from '../providers/providerCache.ts';
+  mergeWarnings,
+  stillMatters,
+  type SeenWarning,
+  type WarningsCheck,
+} from './mergeWarnings.ts';
+import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 
 const WARNINGS_FRESH_MS = 5 * millisecondsInMinute;
-const MAX_FAILED_POSITIONS = 5_000;
-const NEVER_CHECKED: Warnings = { status: 'unavailable', checkedAt: null, items: [] };
-
-export type WarningsCheck = Omit<Warnings, 'checkedAt'>;
+const FAILED_CHECK: WarningsCheck = { status: 'unavailable', items: [] };
 
 export interface WarningsProvider {
   name: string;
@@ -23,50 +19,45 @@ export interface WarningsProvider {
   fetchWarnings: (site: Site) => Promise<WarningsCheck>;
 }
 
-/** The weather must go out without the warnings too, so the check never rejects. */
+interface KnownWarnings extends Omit<Warnings, 'items'> {
+  seen: SeenWarning[];
+}
+
+/** The weather must go out without the warnings too, so a provider's failure is an answer. */
 export function createWarningsCheck(
   dependencies: CacheDependencies,
   provider: WarningsProvider,
 ): (site: Site) => Promise<Warnings> {
-  const cached = createProviderCache<WarningsCheck>(dependencies, {
+  const { log, now } = dependencies;
+  const cached = createProviderCache<KnownWarnings>(dependencies, {
     provider: provider.name,
     freshMs: WARNINGS_FRESH_MS,
-  });
-  const recentFailures = new LRUCache<string, true>({
-    ...cacheOptions(dependencies.now),
-    max: MAX_FAILED_POSITIONS,
-    ttl: RETRY_AFTER_MILLIS,
+    needsRetry: ({ status }) => status === 'unavailable',
   });
 
-  async function fetchWarnings(site: Site, older: WarningsCheck | undefined) {
-    const check = await provider.fetchWarnings(site);
+  async function refresh(site: Site, older: KnownWarnings | undefined): Promise<KnownWarnings> {
+    const askedAt = now();
+    const merge = (check: WarningsCheck) => ({
+      status: check.status,
+      seen: mergeWarnings(check, older?.seen ?? [], askedAt),
+    });
 
-    return older && check.status === 'unavailable' ? withOlderWarnings(check, older) : check;
+    try {
+      return { ...merge(await provider.fetchWarnings(site)), checkedAt: askedAt.toISOString() };
+    } catch (error) {
+      log.warn({ err: error }, 'The warnings could not be checked');
+      return { ...merge(FAILED_CHECK), checkedAt: older?.checkedAt ?? null };
+    }
   }
 
   return async (site) => {
     // Warnings go by municipality, so neighbours in one cell may have different ones.
-    const position = `${site.lat} ${site.lon}`;
-    if (recentFailures.has(position)) return NEVER_CHECKED;
+    const position = `${site.lat},${site.lon}`;
+    const { answer } = await cached(position, (older) => refresh(site, older?.answer));
+    const items = answer.seen
+      .map(({ warning }) => warning)
+      .filter((warning) => stillMatters(warning, now()));
 
-    try {
-      const { answer, fetchedAt } = await cached(position, (older) => fetchWarnings(site, older));
-
-      return toWarnings(answer, fetchedAt, dependencies.now());
-    } catch (error) {
-      dependencies.log.warn({ err: error }, 'Sending weather without warnings');
-      recentFailures.set(position, true);
-      return NEVER_CHECKED;
-    }
+    return { status: answer.status, checkedAt: answer.checkedAt, items };
   };
-}
-
-export function toWarnings(answer: WarningsCheck, fetchedAt: Date, now: Date): Warnings {
-  const checkedAt = fetchedAt.toISOString();
-  if (answer.status === 'notCovered') return { status: 'notCovered', checkedAt, items: [] };
-
-  const isFresh = now.getTime() - fetchedAt.getTime() <= WARNINGS_FRESH_MS;
-  const items = answer.items.filter(({ expires }) => expires === null || new Date(expires) > now);
-
-  return { status: isFresh ? answer.status : 'unavailable', checkedAt, items };
 }

@@ -1,18 +1,17 @@
 import type { Weather } from '@turmlog/contract';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
 
 import { startOfBerlinHour } from './berlinHours.ts';
-import { cellIdOf } from './cell.ts';
-import type { Forecast, Site, WeatherProvider } from './forecast.ts';
-import { withOlderCodes } from './keepKnownHazards.ts';
+import { UNKNOWN_READING, type Forecast, type WeatherProvider } from './forecast.ts';
+import { createForecastLookup } from './forecastLookup.ts';
+import { isStanding } from './mergeWarnings.ts';
 import { createTurbineCache } from './turbineCache.ts';
 import { turbineWeather } from './turbineWeather.ts';
 import { createWarningsCheck, type WarningsProvider } from './warnings.ts';
 import { toGzippedJson } from '../gzippedJson.ts';
-import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
+import type { CacheDependencies } from '../providers/providerCache.ts';
 
-const FORECAST_FRESH_MS = 10 * millisecondsInMinute;
+const NO_FORECAST: Forecast = { current: UNKNOWN_READING, hours: [] };
 const MAX_BUILT_ANSWERS = 5_000;
 
 export interface WeatherProviders {
@@ -28,31 +27,28 @@ export function createWeatherLookup(
   const { source } = providers.weather;
   const turbines = createTurbineCache(dependencies);
   const checkWarnings = createWarningsCheck(dependencies, providers.warnings);
-  const cachedForecast = createProviderCache<Forecast>(dependencies, {
-    provider: source.name,
-    freshMs: FORECAST_FRESH_MS,
-  });
+  const lookUpForecast = createForecastLookup(dependencies, providers.weather);
   // Working out and packing 336 hours costs far more than sending them, so the bytes are kept.
   const builtAnswers = new LRUCache<string, Buffer>({ max: MAX_BUILT_ANSWERS });
-
-  async function fetchForecast(site: Site, older: Forecast | undefined): Promise<Forecast> {
-    const forecast = await providers.weather.fetchForecast(site);
-    if (!forecast.current.weatherCodes.includes(null)) return forecast;
-
-    dependencies.log.warn('A forecast came without ICON, so thunder is unknown');
-    return older ? withOlderCodes(forecast, older) : forecast;
-  }
 
   return async (turbineId) => {
     const turbine = await turbines.fetch(turbineId);
     if (!turbine) return null;
 
-    const [forecast, warnings] = await Promise.all([
-      // The model goes by the ground height at the position, and a cell's centre may lie in a valley.
-      cachedForecast(cellIdOf(turbine), (older) => fetchForecast(turbine, older)),
+    const [[lookup], warnings] = await Promise.all([
+      Promise.allSettled([lookUpForecast(turbine)]),
       checkWarnings(turbine),
     ]);
     const now = dependencies.now();
+
+    if (lookup.status === 'rejected') {
+      if (!warnings.items.some((warning) => isStanding(warning, now))) throw lookup.reason;
+
+      dependencies.log.warn({ err: lookup.reason }, 'Sending warnings without a forecast');
+      const unknown = turbineWeather(turbine, { answer: NO_FORECAST, fetchedAt: now }, now);
+      return toGzippedJson({ ...unknown, hasForecast: false, warnings, source } satisfies Weather);
+    }
+    const forecast = lookup.value;
 
     // The key holds all that an answer is built from, so a kept answer is never out of date.
     const key = JSON.stringify([

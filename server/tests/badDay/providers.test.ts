@@ -6,7 +6,7 @@ import { describe, expect, test } from 'vitest';
 import { ALL_WEATHER, busyServer, TRACE_OF_A_REQUEST, weatherOf } from './busyServer.ts';
 import { brightSky } from '../../src/providers/brightSky.ts';
 import { openMeteo } from '../../src/providers/openMeteo.ts';
-import { anOpenMeteoAnswer } from '../fixtures/openMeteo.ts';
+import { anOpenMeteoAnswer, answerForecasts, queryOf } from '../fixtures/openMeteo.ts';
 import { answerJson, localServer } from '../localServer.ts';
 
 const TIMEOUT_MS = 1_500;
@@ -63,6 +63,18 @@ describe.each(FAULTS)('when the providers %s', (_name, fault) => {
     expect(log()).toContain('Open-Meteo');
     expect(log()).not.toMatch(TRACE_OF_A_REQUEST);
   });
+});
+
+test('the log says why ICON failed', async () => {
+  const { ask, log } = await serverWhoseProviders((request, response) => {
+    const isIcon = queryOf(request).has('models');
+    const answer = isIcon ? answerJson({}, 503) : answerForecasts({ now: new Date() });
+    answer(request, response);
+  });
+
+  await ask(weatherOf(0));
+
+  expect(log()).toContain('Open-Meteo answered with 503');
 });
 
 test('providers that have answered 429 are left alone', async () => {
