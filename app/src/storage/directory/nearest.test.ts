@@ -3,6 +3,7 @@ import { searchTurbines } from './search';
 import { aDirectoryOf } from '../../../tests/fixtures/directory';
 import { aTurbine } from '../../../tests/fixtures/turbine';
 import { NO_FILTERS } from '../../rules/filters';
+import { METRES_PER_DEGREE } from '../../rules/geo';
 
 const HERE = { lat: 52, lon: 10 };
 
@@ -38,6 +39,30 @@ test('the nearest turbines are those in a circle, by distance on the ground', as
     { id: '820 m east' },
     { id: '890 m north' },
   ]);
+});
+
+test.each([
+  [90, 'standing'],
+  [110, 'planned'],
+])('with a standing turbine %d m behind a planned one, the %s one is first', async (gapM, id) => {
+  const db = await aDirectoryOf([
+    aTurbine({ id: 'planned', status: 'planned', ...HERE }),
+    aTurbine({ id: 'standing', lat: 52 + gapM / METRES_PER_DEGREE, lon: 10 }),
+  ]);
+
+  expect(await findNearestTurbines(db, HERE, { radiusM: 1000, most: 1 })).toMatchObject([{ id }]);
+});
+
+test('a planned turbine follows right after the one that stands on its spot', async () => {
+  const db = await aDirectoryOf([
+    aTurbine({ id: 'planned', status: 'planned', ...HERE }),
+    aTurbine({ id: 'standing', lat: 52.0005, lon: 10 }),
+    aTurbine({ id: 'next', lat: 52.003, lon: 10 }),
+  ]);
+
+  const nearest = await findNearestTurbines(db, HERE, { radiusM: 1000, most: 4 });
+
+  expect(nearest.map(({ id }) => id)).toEqual(['standing', 'planned', 'next']);
 });
 
 test.each(['Lochtum WEA 7', 'WKA7', 'WEA-07/1150546'])(

@@ -6,6 +6,7 @@ import { NATURAL_ORDER, selectTurbines } from './turbines';
 import { NO_FILTERS } from '../../rules/filters';
 import { boundsAround, distanceM, METRES_PER_DEGREE, toRadians } from '../../rules/geo';
 import { toBox } from '../../rules/map/mercator';
+import { SAME_SPOT_M, standingFirst } from '../../rules/standingFirst';
 import type { SqlReader } from '../../types/database';
 import type { Filters } from '../../types/directory';
 
@@ -39,8 +40,29 @@ export interface Reach {
   filters?: Filters;
 }
 
-/** Nearest first. */
+/** SQLite reads a negative LIMIT as none. */
+const NO_LIMIT = -1;
+
+/** The nearest comes first, but a standing turbine goes before one that is planned on its spot. */
 export async function findNearestTurbines(
+  db: SqlReader,
+  position: Position,
+  reach: Reach,
+): Promise<Turbine[]> {
+  const nearest = await selectByDistance(db, position, reach);
+  const lastPlanned = nearest.filter(({ status }) => status === 'planned').pop();
+  if (!lastPlanned) return nearest;
+
+  // The limit may have cut off a turbine that stands just behind a planned one.
+  const around = await selectByDistance(db, position, {
+    ...reach,
+    radiusM: distanceM(position, lastPlanned) + SAME_SPOT_M,
+    most: NO_LIMIT,
+  });
+  return standingFirst(around.length > nearest.length ? around : nearest).slice(0, reach.most);
+}
+
+async function selectByDistance(
   db: SqlReader,
   position: Position,
   { radiusM, most, filters = NO_FILTERS }: Reach,
