@@ -98,6 +98,15 @@ function createDigits(language: Language, { useGrouping }: { useGrouping: boolea
       });
     formats.set(key, format);
 
-    return format.format(value).replace(/^-0$/, '0');
+    return format.format(roundHalfUp(value, maximumFractionDigits));
   };
+}
+
+/** Intl rounds a half away from zero on Android but to even on iOS, so it gets a rounded number. */
+function roundHalfUp(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+  // Fifteen digits drop the binary error that makes 1.005 × 100 a little less than 100.5.
+  const rounded = Math.round(Number((Math.abs(value) * scale).toPrecision(15))) / scale;
+
+  return value < 0 && rounded > 0 ? -rounded : rounded;
 }
