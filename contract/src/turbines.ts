@@ -34,9 +34,21 @@ export const datasetVersionSchema = z.object({
   datasetVersion: z.string().describe('Opaque. It changes only when the data does.'),
 });
 
+/** A page of this size is under 200 kB gzipped. */
+export const MAX_PAGE_SIZE = 4000;
+/** A page of this size arrives within the app's timeout at about 10 kbit/s. */
+export const MIN_PAGE_SIZE = 250;
+
 export const turbinePageQuerySchema = z.object({
   since: z.string().optional().describe('The dataset version that the phone has'),
   cursor: z.string().optional().describe('The nextCursor of the page before'),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(MIN_PAGE_SIZE)
+    .max(MAX_PAGE_SIZE)
+    .optional()
+    .describe(`The most rows that the page may hold, ${MAX_PAGE_SIZE} by default`),
 });
 export type TurbinePageQuery = z.infer<typeof turbinePageQuerySchema>;
 

@@ -1,4 +1,5 @@
 import {
+  MAX_PAGE_SIZE,
   placesQuerySchema,
   positionQuerySchema,
   turbinePageQuerySchema,
@@ -13,7 +14,6 @@ import { addFaultSwitch } from './faults.ts';
 import { addPrinter } from './printer.ts';
 import { addWeatherSwitch, sampleTurbineWeather } from './weatherSwitch.ts';
 import type { PlaceFacts } from '../../server/src/db/places.ts';
-import { ROWS_PER_PAGE } from '../../server/src/db/turbinePages.ts';
 import type { TurbineFacts } from '../../server/src/db/turbines.ts';
 import { sampleGeocoder } from '../samples/address.ts';
 import { sampleNews } from '../samples/news.ts';
@@ -35,7 +35,7 @@ export function buildStandIn(facts: TurbineFacts[], places: PlaceFacts[]): Fasti
   server.get('/turbines/version', () => ({ datasetVersion: DATASET_VERSION }));
 
   server.get('/turbines', { schema: { querystring: turbinePageQuerySchema } }, ({ query }) =>
-    pageFrom(turbines, Number(query.cursor ?? 0)),
+    pageFrom(turbines, Number(query.cursor ?? 0), query.limit),
   );
 
   server.get(
@@ -66,8 +66,8 @@ export function buildStandIn(facts: TurbineFacts[], places: PlaceFacts[]): Fasti
   return server;
 }
 
-function pageFrom(turbines: Turbine[], start: number): TurbinePage {
-  const end = start + ROWS_PER_PAGE;
+function pageFrom(turbines: Turbine[], start: number, limit = MAX_PAGE_SIZE): TurbinePage {
+  const end = start + limit;
 
   return {
     datasetVersion: DATASET_VERSION,

@@ -1,14 +1,13 @@
-import { turbinePageSchema, type TurbinePage } from '@turmlog/contract';
+import { MAX_PAGE_SIZE, turbinePageSchema, type TurbinePage } from '@turmlog/contract';
 import { expect, test } from 'vitest';
 
 import { aTurbine } from './fixtures/turbine.ts';
 import { buildTestServer, openTestPool } from './testServer.ts';
 import { sampleTurbines } from '../../dev/samples/turbines.ts';
 import { replaceTurbines } from '../src/db/replaceTurbines.ts';
-import { ROWS_PER_PAGE } from '../src/db/turbinePages.ts';
 import type { TurbineFacts } from '../src/db/turbines.ts';
 
-const TWO_PAGES = sampleTurbines(ROWS_PER_PAGE + 10);
+const TWO_PAGES = sampleTurbines(MAX_PAGE_SIZE + 10);
 const [A, B, C] = [aTurbine({ id: 'A' }), aTurbine({ id: 'B' }), aTurbine({ id: 'C' })];
 
 const idsOf = (...pages: TurbinePage[]) =>
@@ -43,6 +42,27 @@ test('the pages hold every turbine once', async () => {
   const second = await page({ cursor: first.nextCursor });
 
   expect(idsOf(first, second)).toEqual(TWO_PAGES.map(({ id }) => id).sort());
+});
+
+test('a page holds no more than its limit, though the full page is cached', async () => {
+  const { page } = await serverWith(TWO_PAGES);
+
+  expect((await page({ limit: '250' })).turbines).toHaveLength(250);
+});
+
+test('pages of different sizes hold every turbine once', async () => {
+  const { page } = await serverWith(TWO_PAGES);
+
+  const small = await page({ limit: '250' });
+  const rest = await page({ cursor: small.nextCursor });
+
+  expect(idsOf(small, rest)).toEqual(TWO_PAGES.map(({ id }) => id).sort());
+});
+
+test.each(['249', '4001', 'many'])('a limit of %s is refused', async (limit) => {
+  const { ask } = await serverWith([A]);
+
+  expect((await ask({ limit })).statusCode).toBe(400);
 });
 
 test('importing the same turbines again keeps the version', async () => {

@@ -1,6 +1,7 @@
 import {
   addressSchema,
   datasetVersionSchema,
+  MAX_PAGE_SIZE,
   MAX_PLACES,
   newsSchema,
   OUTDATED_CURSOR_STATUS,
@@ -8,11 +9,14 @@ import {
   placesSchema,
   turbinePageSchema,
   weatherSchema,
+  type TurbinePage,
+  type TurbinePageQuery,
 } from '@turmlog/contract';
 import axios, { type AxiosError, isAxiosError } from 'axios';
 import axiosRetry from 'axios-retry';
 import { z } from 'zod';
 
+import { pageSizeAfterFailure, pageSizeAfterSuccess } from '../rules/pageSize';
 import type { Api } from '../types/api';
 
 const RETRIES = 2;
@@ -33,13 +37,32 @@ export function createApi(serverUrl: string, { timeoutMs, firstBackoffMs } = PAT
     return schema.parse(data);
   }
 
+  let pageSize = MAX_PAGE_SIZE;
+
+  async function getPage(query: TurbinePageQuery): Promise<TurbinePage> {
+    const startedAt = Date.now();
+    const { data } = await http.get<unknown>('/turbines', {
+      params: { ...query, limit: pageSize },
+      'axios-retry': {
+        // Every retry asks for less, because Android can report a timeout as a plain network error.
+        onRetry(_retry, _error, request) {
+          pageSize = pageSizeAfterFailure(pageSize);
+          request.params = { ...query, limit: pageSize };
+        },
+      },
+    });
+    pageSize = pageSizeAfterSuccess(pageSize, (Date.now() - startedAt) / timeoutMs);
+
+    return turbinePageSchema.parse(data);
+  }
+
   return {
     async getDatasetVersion() {
       return (await get('/turbines/version', datasetVersionSchema)).datasetVersion;
     },
     async getTurbinePage(query) {
       try {
-        return await get('/turbines', turbinePageSchema, query);
+        return await getPage(query);
       } catch (error) {
         if (isAxiosError(error) && error.status === OUTDATED_CURSOR_STATUS) return 'outdatedCursor';
         throw error;

@@ -6,14 +6,12 @@ import { inTransaction } from './inTransaction.ts';
 import { encodeCursor, type TurbineCursor } from './turbineCursor.ts';
 import { TURBINE_JSON } from './turbines.ts';
 
-/** Under 200 kB gzipped, which a weak signal still carries inside the app's timeout. */
-export const ROWS_PER_PAGE = 4000;
-
 export type NoPage = 'notImported' | 'outdatedCursor';
 
 export interface PageRequest {
   since: string | undefined;
   cursor: TurbineCursor | undefined;
+  limit: number;
 }
 
 interface Row {
@@ -37,7 +35,7 @@ export async function readTurbinePage(
     const cursor = request.cursor ?? (await startDownload(client, dataset, request.since));
     if (cursor.version !== dataset.version) return 'outdatedCursor';
 
-    return toPage(await readRows(client, cursor), cursor);
+    return toPage(await readRows(client, cursor, request.limit), cursor, request.limit);
   });
 }
 
@@ -62,7 +60,11 @@ async function countChanged(client: PoolClient, sinceRevision: number): Promise<
 }
 
 /** One row more than a page holds, which tells whether another page follows. */
-async function readRows(client: PoolClient, { sinceRevision, after }: TurbineCursor) {
+async function readRows(
+  client: PoolClient,
+  { sinceRevision, after }: TurbineCursor,
+  limit: number,
+) {
   const { rows } = await client.query<Row>(
     `SELECT place, id, removed, ${TURBINE_JSON} AS turbine
      FROM (
@@ -72,15 +74,15 @@ async function readRows(client: PoolClient, { sinceRevision, after }: TurbineCur
        ORDER BY place, id LIMIT $4
      ) AS page
      ORDER BY place, id`,
-    [sinceRevision, after?.place ?? -Infinity, after?.id ?? '', ROWS_PER_PAGE + 1],
+    [sinceRevision, after?.place ?? -Infinity, after?.id ?? '', limit + 1],
   );
 
   return rows;
 }
 
-function toPage(rows: Row[], cursor: TurbineCursor): TurbinePage {
-  const sent = rows.slice(0, ROWS_PER_PAGE);
-  const last = rows.length > ROWS_PER_PAGE ? sent.at(-1) : undefined;
+function toPage(rows: Row[], cursor: TurbineCursor, limit: number): TurbinePage {
+  const sent = rows.slice(0, limit);
+  const last = rows.length > limit ? sent.at(-1) : undefined;
 
   return {
     datasetVersion: cursor.version,

@@ -1,6 +1,7 @@
 import {
   datasetVersionSchema,
   errorSchema,
+  MAX_PAGE_SIZE,
   OUTDATED_CURSOR_STATUS,
   turbinePageQuerySchema,
   turbinePageSchema,
@@ -67,7 +68,8 @@ export function turbineRoutes({ pool }: { pool: Pool }): FastifyPluginCallback {
         // The plugin sets `isAllowed` only for its allow list. For all others, `isExceeded` decides.
         return usage.isAllowed || !usage.isExceeded;
       };
-      const page = await directory.page({ since: query.since, cursor }, mayBuild);
+      const limit = query.limit ?? MAX_PAGE_SIZE;
+      const page = await directory.page({ since: query.since, cursor, limit }, mayBuild);
       if (page === 'refused')
         return reply.code(429).header('retry-after', secondsInMinute).send(TOO_MANY_BUILDS);
       if (page === 'notImported') return reply.code(503).send(NOT_IMPORTED);
