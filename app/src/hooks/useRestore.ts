@@ -5,7 +5,7 @@ import { queryKeys } from './queryKeys';
 import { useSaveSettings } from './useChangeSettings';
 import { useLongTask } from './useLongTask';
 import { useTask } from './useTask';
-import { problemOf } from '../backup/format';
+import { BackupError, problemOf } from '../backup/format';
 import { openBackup, type Backup } from '../backup/openBackup';
 import { planFor, restoreWork } from '../backup/restoreBackup';
 import { useServices } from '../contexts/ServicesContext';
@@ -59,7 +59,9 @@ export function useRestore(): Restore {
   useEffect(() => (step.name === 'offer' ? step.file.close : undefined), [step]);
 
   async function readChosenFile(): Promise<Offer | null> {
-    const file = await services.files.pick();
+    const file = await services.files.pick().catch(() => {
+      throw new BackupError('notOpened');
+    });
     if (file === null) return null;
 
     try {

@@ -10,6 +10,9 @@ jest.mock('expo-file-system/legacy', () => ({
   readDirectoryAsync: (uri: string) => mockNamesIn(uri),
 }));
 
+const mockNativePick = jest.fn<Promise<unknown>, []>();
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: () => mockNativePick() }));
+
 async function aTemporaryFile(text: string): Promise<string> {
   const file = new File(Paths.cache, 'temporary');
   await file.write(text);
@@ -62,12 +65,22 @@ test('bytes can be written into a folder that is not there yet', async () => {
   expect([...(await files.readBytes(files.uriOf('held/1.jpg')))]).toEqual([1, 2]);
 });
 
+test('a cancelled pick gives no file', async () => {
+  mockNativePick.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await files.pick()).toBeNull();
+});
+
+test('a failed pick is an error', async () => {
+  mockNativePick.mockRejectedValue(new Error('Failed to read the selected document'));
+
+  await expect(files.pick()).rejects.toThrow('Failed to read');
+});
+
 describe('a picked file', () => {
   async function pickFile() {
     const file = new File(await aTemporaryFile('abcdef'));
-    jest
-      .spyOn(File, 'pickFileAsync')
-      .mockImplementation(jest.fn().mockResolvedValue({ canceled: false, result: file }));
+    mockNativePick.mockResolvedValue({ canceled: false, assets: [{ uri: file.uri }] });
 
     return { file, picked: await files.pick() };
   }

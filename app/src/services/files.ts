@@ -1,3 +1,4 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
@@ -26,9 +27,11 @@ export const files: Files = {
 
   // Any type may be picked, because mail and cloud apps give a zip many different ones.
   async pick() {
-    const { result: file } = await File.pickFileAsync({ multipleFiles: false });
-    if (file === null) return null;
+    // `File.pickFileAsync` would report a failure as a cancel.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
+    if (!assets?.[0]) return null;
 
+    const file = new File(assets[0].uri);
     const handle = file.open(FileMode.ReadOnly);
     return {
       sizeBytes: handle.size ?? 0,

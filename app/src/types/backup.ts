@@ -56,4 +56,4 @@ export interface RestorePlan {
 }
 
 export type BackupProblem =
-  'foreign' | 'newerFormat' | 'tooLarge' | 'unsafePath' | 'damaged' | 'fileTooLarge';
+  'notOpened' | 'foreign' | 'newerFormat' | 'tooLarge' | 'unsafePath' | 'damaged' | 'fileTooLarge';

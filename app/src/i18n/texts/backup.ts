@@ -60,6 +60,7 @@ const en = {
       damaged: 'The file is cut off or damaged. Copy it to this phone again.',
       fileTooLarge:
         'A backup cannot hold a file of more than 200 MB. Share that PDF, then delete it.',
+      notOpened: 'The file could not be opened. Save it on this phone, then choose it again.',
       storage: 'A file could not be read or written. Is the phone’s storage full?',
     },
   },
@@ -130,6 +131,8 @@ const de: typeof en = {
         'Die Datei ist unvollständig oder beschädigt. Kopiere sie noch einmal auf dieses Handy.',
       fileTooLarge:
         'Eine Sicherung fasst keine Datei über 200 MB. Teile dieses PDF und lösche es dann.',
+      notOpened:
+        'Die Datei ließ sich nicht öffnen. Speichere sie auf diesem Handy und wähle sie noch einmal.',
       storage: 'Eine Datei ließ sich nicht lesen oder schreiben. Ist der Speicher voll?',
     },
   },
