@@ -1,6 +1,8 @@
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 
+import { claimCachedPicture, withCameraNote } from './cameraCache';
 import type { Camera, Picture } from '../types/camera';
 
 /** At full quality the picker copies a picture as it is, so it is compressed only once, by us. */
@@ -9,13 +11,18 @@ const OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality:
 /** Before Android 10 the camera also asks for the storage, and rejects like this without it. */
 const refusalSchema = z.object({ code: z.literal('ERR_USER_REJECTED_PERMISSIONS') });
 
+/** Only Android leaves the app for the camera, and so may kill it meanwhile. */
+const isAndroid = () => Platform.OS === 'android';
+
+const openCamera = () => ImagePicker.launchCameraAsync(OPTIONS);
+
 export const camera: Camera = {
   async takePicture() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) return 'denied';
 
     try {
-      return toPictures(await ImagePicker.launchCameraAsync(OPTIONS));
+      return toPictures(await (isAndroid() ? withCameraNote(openCamera) : openCamera()));
     } catch (error) {
       if (refusalSchema.safeParse(error).success) return 'denied';
       throw error;
@@ -36,8 +43,10 @@ export const camera: Camera = {
 
   async recoverPictures() {
     const result = await ImagePicker.getPendingResultAsync();
+    const cached = isAndroid() ? await claimCachedPicture() : [];
 
-    return result && 'assets' in result ? toPictures(result) : [];
+    // The picker has a result if Android destroyed only the activity, and not the whole process.
+    return result && 'assets' in result ? toPictures(result) : cached;
   },
 };
 
