@@ -1,7 +1,8 @@
 import type { BrowserFiles } from './browserFiles';
 import { readSwitch } from './switches';
+import { pngOnWhite } from '../../app/src/rules/pngOnWhite';
 import { camera } from '../../app/src/services/camera';
-import { shrinkPicture } from '../../app/src/services/shrinkPicture';
+import { saveShrunkCopy } from '../../app/src/services/saveShrunkCopy';
 import type { Services } from '../../app/src/types/services';
 import { drawnPhoto } from '../stand-ins/drawnPhotos';
 
@@ -10,6 +11,13 @@ const SENSOR_PX = 4000;
 /** The camera draws its pictures, and the gallery is the browser's file dialog. */
 export function switchedCamera(files: BrowserFiles): Pick<Services, 'camera' | 'shrinkPicture'> {
   let takenCount = 0;
+
+  async function onWhite(uri: string): Promise<string> {
+    const picture = await (await fetch(uri)).blob();
+    const png = picture.type === 'image/png' ? pngOnWhite(await picture.arrayBuffer()) : null;
+
+    return png ? files.writeTemporary(new Blob([png], { type: 'image/png' })) : uri;
+  }
 
   return {
     camera: {
@@ -27,7 +35,8 @@ export function switchedCamera(files: BrowserFiles): Pick<Services, 'camera' | '
     async shrinkPicture(uri, size) {
       if (readSwitch('storage') === 'full') throw new Error('The storage is switched to full.');
 
-      const shrunk = await fetch(await shrinkPicture(uri, size));
+      const source = size.format === 'jpeg' ? await onWhite(uri) : uri;
+      const shrunk = await fetch(await saveShrunkCopy(source, size));
 
       return files.writeTemporary(await shrunk.blob());
     },

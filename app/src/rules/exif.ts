@@ -7,6 +7,9 @@ import { ageMs } from './time';
 import type { Exif, Picture } from '../types/camera';
 import type { IncomingPicture } from '../types/photo';
 
+/** An unset clock counts from the start of 1970, which west of Greenwich is still 1969. */
+const UNSET_CLOCK_YEAR = 1970;
+
 const timeSchema = z.object({
   DateTimeOriginal: z.string(),
   OffsetTimeOriginal: z
@@ -33,7 +36,7 @@ export function exifTime(exif: Exif, now: Date): string | null {
 
   const { DateTimeOriginal: clock, OffsetTimeOriginal: offset } = data;
   const time = parse(clock + offset, `yyyy:MM:dd HH:mm:ss${offset && 'XXX'}`, now);
-  if (!isValid(time)) return null;
+  if (!isValid(time) || time.getFullYear() <= UNSET_CLOCK_YEAR) return null;
 
   const isInFuture = ageMs(time.toISOString(), now) === null;
 

@@ -1,44 +1,71 @@
-import { ImageManipulator } from 'expo-image-manipulator';
+import UPNG from '@pdf-lib/upng';
+import { File, Paths } from 'expo-file-system';
 
 import { shrinkPicture } from './shrinkPicture';
 import { PHOTO_SIZE } from '../rules/photos';
 
-const mockImage = { saveAsync: jest.fn(), release: jest.fn() };
+/** Like Android's encoder, this puts a JPEG on black. Its JPEG is the first pixel's bare RGB. */
+async function mockSave(uri: string, format: string) {
+  const source = new File(uri);
+  const saved = new File(Paths.cache, `saved.${format}`);
+  const [rgba = new ArrayBuffer(4)] = UPNG.toRGBA8(UPNG.decode(await source.arrayBuffer()));
+  const alpha = new DataView(rgba).getUint8(3);
+  const onBlack = new Uint8Array(rgba, 0, 3).map((channel) => (channel * alpha) / 255);
+  await saved.write(format === 'png' ? await source.bytes() : onBlack);
+
+  return { uri: saved.uri };
+}
 
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
-    manipulate: jest.fn(() => ({
-      renderAsync: () => Promise.resolve(mockImage),
+    manipulate: (uri: string) => ({
+      renderAsync: () =>
+        Promise.resolve({
+          saveAsync: ({ format }: { format: string }) => mockSave(uri, format),
+          release: jest.fn(),
+        }),
       release: jest.fn(),
-    })),
+    }),
   },
 }));
 
-beforeEach(() => {
-  jest.clearAllMocks();
-  mockImage.saveAsync.mockResolvedValue({ uri: 'file:///cache/small.jpg' });
+async function aPng(rgba: number[], name = 'drawing.png'): Promise<File> {
+  const pixels = Uint8Array.from(Array.from({ length: 32 * 32 }, () => rgba).flat());
+  const file = new File(Paths.cache, name);
+  await file.write(new Uint8Array(UPNG.encode([pixels.buffer], 32, 32, 0)));
+
+  return file;
+}
+
+test.each([
+  ['a clear pixel turns white', [0, 0, 0, 0], [255, 255, 255]],
+  ['a half clear red turns pink', [255, 0, 0, 128], [255, 127, 127]],
+  ['an opaque pixel keeps its colour', [10, 20, 30, 255], [10, 20, 30]],
+])('in a photo made from a PNG, %s', async (_what, rgba, rgb) => {
+  const photo = new File(await shrinkPicture((await aPng(rgba)).uri, PHOTO_SIZE));
+
+  expect([...(await photo.bytes())]).toEqual(rgb);
 });
 
-test('a picture is loaded within bounds on both edges, which never enlarges it', async () => {
-  await shrinkPicture('file:///cache/portrait.heic', PHOTO_SIZE);
+test('a PNG that is held under the name of a JPEG is put on white too', async () => {
+  const held = await aPng([0, 0, 0, 0], 'held.jpg');
 
-  expect(jest.mocked(ImageManipulator).manipulate.mock.lastCall?.[1]).toEqual({
-    maxWidth: 1600,
-    maxHeight: 1600,
-  });
+  const photo = new File(await shrinkPicture(held.uri, PHOTO_SIZE));
+
+  expect([...(await photo.bytes())]).toEqual([255, 255, 255]);
 });
 
-test('a HEIC is saved as a compressed JPEG', async () => {
-  await shrinkPicture('file:///cache/portrait.heic', PHOTO_SIZE);
+test('the PNG that is made on the way is removed', async () => {
+  await shrinkPicture((await aPng([0, 0, 0, 0])).uri, PHOTO_SIZE);
 
-  expect(mockImage.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
+  expect(new File(Paths.cache, 'saved.png').exists).toBe(false);
 });
 
-test('the bitmap is released when saving fails', async () => {
-  mockImage.saveAsync.mockRejectedValue(new Error('No space left on device'));
+test('a picture that stays a PNG keeps its transparency', async () => {
+  const logo = await aPng([0, 0, 0, 0]);
 
-  await Promise.allSettled([shrinkPicture('file:///cache/1.jpg', PHOTO_SIZE)]);
+  const shrunk = new File(await shrinkPicture(logo.uri, { ...PHOTO_SIZE, format: 'png' }));
 
-  expect(mockImage.release).toHaveBeenCalled();
+  expect(await shrunk.bytes()).toEqual(await logo.bytes());
 });

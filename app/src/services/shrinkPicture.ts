@@ -1,22 +1,37 @@
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { File, FileMode } from 'expo-file-system';
 
-import type { ShrinkPicture } from '../types/camera';
+import { saveShrunkCopy } from './saveShrunkCopy';
+import { pngOnWhite } from '../rules/pngOnWhite';
+import type { PictureSize, ShrinkPicture } from '../types/camera';
 
-const FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
+/** PNG, GIF and WebP files start like this. The name does not tell, since every held picture is a ".jpg". */
+const SIGNATURES_WITH_ALPHA = ['\x89PNG', 'GIF8', 'RIFF'];
 
-/** Loading within bounds turns a picture upright, never enlarges it, and never decodes it in full. */
-export const shrinkPicture: ShrinkPicture = async (uri, { longEdgePx, format, quality }) => {
-  const context = ImageManipulator.manipulate(uri, { maxWidth: longEdgePx, maxHeight: longEdgePx });
-  let image: ImageRef | undefined;
+export const shrinkPicture: ShrinkPicture = async (uri, size) =>
+  size.format === 'jpeg' && (await mayBeTransparent(uri))
+    ? saveCopyOnWhite(uri, size)
+    : saveShrunkCopy(uri, size);
+
+async function mayBeTransparent(uri: string): Promise<boolean> {
+  const handle = new File(uri).open(FileMode.ReadOnly);
 
   try {
-    image = await context.renderAsync();
-    const saved = await image.saveAsync({ format: FORMATS[format], compress: quality });
-
-    return saved.uri;
+    return SIGNATURES_WITH_ALPHA.includes(String.fromCharCode(...(await handle.readBytes(4))));
   } finally {
-    // Left to the garbage collector, the bitmaps of 50 photos would pile up.
-    image?.release();
-    context.release();
+    handle.close();
   }
-};
+}
+
+/** Transparent pixels turn black in a JPEG, and the native module cannot paint a background. */
+async function saveCopyOnWhite(uri: string, size: PictureSize): Promise<string> {
+  const png = new File(await saveShrunkCopy(uri, { ...size, format: 'png' }));
+
+  try {
+    const onWhite = pngOnWhite(await png.arrayBuffer());
+    if (onWhite) await png.write(onWhite);
+
+    return await saveShrunkCopy(png.uri, size);
+  } finally {
+    png.delete();
+  }
+}
