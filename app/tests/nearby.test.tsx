@@ -170,3 +170,12 @@ test('after a failed answer, Retry asks again', async () => {
 
   expect(screen.getByText('Landgasthof Moorkamp')).toBeVisible();
 });
+
+test('a number that cannot be dialled is shown as it is written', async () => {
+  const phone = await onTurbine();
+  phone.server.places = { hotel: [{ ...INN, phone: '04821 927-111 -112' }] };
+
+  await tap('Nearby');
+
+  expect(screen.getByText('04821 927-111 -112')).toBeVisible();
+});

@@ -61,6 +61,8 @@ describe('a saved answer', () => {
     [{ brand: 'Nordöl', operator: 'Meier KG' }, { name: 'Nordöl' }],
     [{ operator: 'Meier KG' }, { name: 'Meier KG' }],
     [{ 'contact:phone': '+49 421 1234' }, { phone: '+49 421 1234' }],
+    [{ mobile: '0171 5678' }, { phone: '0171 5678' }],
+    [{ mobile: '0171 5678', phone: '0421 1234' }, { phone: '0421 1234' }],
     [{ phone: '0421/1234; 0171/5678' }, { phone: '0421/1234' }],
     [{ opening_hours: '24/7' }, { openingHours: '24/7' }],
     [{ name: ' ' }, { name: null, phone: null, openingHours: null }],

@@ -6,6 +6,8 @@ import type { PlaceFacts } from '../db/places.ts';
 
 export const WITHOUT_POSITION = 'without a position';
 
+const PHONE_TAGS = ['phone', 'contact:phone', 'mobile', 'contact:mobile', 'phone:mobile'];
+
 type Tags = OsmElement['tags'];
 
 /** The element once for each of its categories. */
@@ -23,7 +25,7 @@ export function toPlaces(element: OsmElement): PlaceFacts[] | { skipped: string 
     name: firstOf(tags, ['name', 'brand', 'operator']),
     lat,
     lon,
-    phone: listed(firstOf(tags, ['phone', 'contact:phone', 'contact:mobile']))[0] ?? null,
+    phone: listed(firstOf(tags, PHONE_TAGS))[0] ?? null,
     openingHours: firstOf(tags, ['opening_hours']),
   };
   return categories.map((category) => ({ ...place, category }));

@@ -28,11 +28,19 @@ export function PlaceRow({ place, category, number, isChosen }: Props): ReactEle
   const distance = format.distance(place.distanceKm * 1000);
   const hours = place.openingHours === null ? null : openingHours(place.openingHours, t);
   const phone = place.phone === null ? null : dialable(place.phone);
+  // A number that is not clearly one number is shown, to be dialled by hand.
+  const writtenPhone = phone === null ? place.phone : null;
 
   return (
     <Row background={isChosen ? 'primarySoft' : 'surface'} gap="s" paddingX="l">
       <Touchable
-        aria-label={dotted(`${number}. ${name}`, distance, hours, t('turbine.navigate'))}
+        aria-label={dotted(
+          `${number}. ${name}`,
+          distance,
+          hours,
+          writtenPhone,
+          t('turbine.navigate'),
+        )}
         style={{ flex: 1 }}
         onPress={() => openDirections(place)}
       >
@@ -44,6 +52,11 @@ export function PlaceRow({ place, category, number, isChosen }: Props): ReactEle
               <Text variant="caption" color="textMuted">
                 {hours}
               </Text>
+            )}
+            {writtenPhone !== null && (
+              <IconLine icon="phone" color="textMuted">
+                {writtenPhone}
+              </IconLine>
             )}
             <IconLine icon="navigation-variant-outline" color="primary">
               {dotted(distance, t('turbine.navigate'))}
