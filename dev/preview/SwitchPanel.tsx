@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { SWITCHES, switches } from './switches';
+import { DEFAULT_POSITION, SWITCHES, switches } from './switches';
 
 export function SwitchPanel(): ReactElement {
   const values = useStore(switches);
 
   return (
-    <form className="switches">
+    <form className="switches" onSubmit={(event) => event.preventDefault()}>
       {Object.entries(SWITCHES).map(([name, options]) => (
         <label key={name}>
           {name}
@@ -22,6 +22,14 @@ export function SwitchPanel(): ReactElement {
           </select>
         </label>
       ))}
+      <label>
+        position
+        <input
+          name="position"
+          value={values.position ?? DEFAULT_POSITION}
+          onChange={({ target }) => switches.setState({ position: target.value })}
+        />
+      </label>
     </form>
   );
 }

@@ -57,7 +57,7 @@
     gap: 4px;
   }
 
-  .switches select {
+  .switches :is(select, input) {
     padding: 8px;
     font: inherit;
   }

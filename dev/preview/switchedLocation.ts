@@ -1,15 +1,18 @@
-import { readSwitch } from './switches';
+import { DEFAULT_POSITION, readSwitch, switches } from './switches';
 import type { Fix, LocationService, NoFix } from '../../app/src/types/location';
 
-/** A field track near Schladen in Lower Saxony. */
-const POSITION = { lat: 51.9974, lon: 10.527, accuracyM: 5 };
-
+/** A position that is only half typed counts as none. */
 function report(): Fix | NoFix {
   const state = readSwitch('location');
+  if (state === 'denied' || state === 'unavailable') return state;
 
-  return state === 'denied' || state === 'unavailable'
-    ? state
-    : { ...POSITION, at: new Date().toISOString() };
+  const { position = DEFAULT_POSITION } = switches.getState();
+  const [lat = NaN, lon = NaN] = position.split(',').map(parseFloat);
+  if (Number.isNaN(lat) || Number.isNaN(lon)) return 'unavailable';
+
+  const accuracy = readSwitch('accuracy');
+  const accuracyM = accuracy === 'unknown' ? null : Number(accuracy);
+  return { lat, lon, accuracyM, at: new Date().toISOString() };
 }
 
 export const switchedLocation: LocationService = {

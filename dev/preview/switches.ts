@@ -8,10 +8,14 @@ export const SWITCHES = {
   entitlement: ['none', 'trial', 'active', 'expired'],
   store: ['works', 'fails', 'has a purchase', 'nothing on sale'],
   location: ['granted', 'denied', 'unavailable'],
+  accuracy: ['5', '50', '2000', 'unknown'],
   camera: ['granted', 'denied'],
   storage: ['free', 'full'],
   language: ['browser', 'en', 'de'],
 };
+
+/** The position is typed, not chosen. It starts on a field track near Schladen in Lower Saxony. */
+export const DEFAULT_POSITION = '51.9974, 10.527';
 
 type SwitchName = keyof typeof SWITCHES;
 
