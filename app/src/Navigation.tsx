@@ -28,6 +28,7 @@ import { LmraRecordScreen } from './screens/LmraRecord/LmraRecordScreen';
 import { ManufacturersScreen } from './screens/Manufacturers/ManufacturersScreen';
 import { MapScreen } from './screens/Map/MapScreen';
 import { NearbyScreen } from './screens/Nearby/NearbyScreen';
+import { NotedSitesScreen } from './screens/NotedSites/NotedSitesScreen';
 import { PaywallScreen } from './screens/Paywall/PaywallScreen';
 import { PhotoScreen } from './screens/Photo/PhotoScreen';
 import { ReportScreen } from './screens/Report/ReportScreen';
@@ -62,6 +63,7 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Turbine" component={TurbineScreen} />
         <Stack.Screen name="Forecast" component={ForecastScreen} />
         <Stack.Screen name="Nearby" component={NearbyScreen} />
+        <Stack.Screen name="NotedSites" component={NotedSitesScreen} />
         <Stack.Screen name="SiteNotes" component={SiteNotesScreen} />
         {/* On iOS a drag of the plan would count as the swipe that goes back. */}
         <Stack.Screen

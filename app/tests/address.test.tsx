@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { aTurbine } from './fixtures/turbine';
 import { openApp } from './phone/TestPhone';
 import { openTurbine, waitMinutes } from './phone/user';
 
 const ADDRESS = 'Moorweg 4, 25524 Itzehoe (Edendorf)';
 const FROM_REGISTER = '25524 Itzehoe';
 
-async function openWithAddress(address: string | null) {
-  const phone = await openApp();
+async function openWithAddress(address: string | null, position = { lat: 53.9123, lon: 9.1234 }) {
+  const phone = await openApp([aTurbine(position)]);
   phone.server.address = address;
   await openTurbine();
 
@@ -43,7 +44,7 @@ test('an address is asked for once', async () => {
   await openTurbine();
 
   expect(phone.server.requests.filter((request) => request.startsWith('address'))).toEqual([
-    'address 53.91,9.12',
+    'address 53.9123,9.1234',
   ]);
 });
 
@@ -56,4 +57,10 @@ test('a saved address still shows offline a year later', async () => {
   await openTurbine();
 
   expect(screen.getByText(ADDRESS)).toBeVisible();
+});
+
+test('a turbine with a rough position shows its municipality in place of an address', async () => {
+  await openWithAddress(ADDRESS, { lat: 51, lon: 13 });
+
+  expect(screen.getByText(FROM_REGISTER)).toBeVisible();
 });

@@ -14,6 +14,16 @@ test('a photo from the camera has the phone’s position', async () => {
   expect(screen.getByText(/53.90900° N/)).toBeVisible();
 });
 
+test('a rough position of the phone goes on no photo', async () => {
+  const phone = await openJob();
+  phone.location.position = aFix({ accuracyM: 2000 });
+
+  await tap('Camera');
+  await tap('Photo 1');
+
+  expect(screen.queryByText(/° N/)).toBeNull();
+});
+
 test('a photo is saved without a position when none ever arrives', async () => {
   const phone = await openJob();
   phone.location.position = 'silent';

@@ -8,7 +8,10 @@ import { failWrites } from './phone/work';
 import { findSiteNotes } from '../src/storage/work/siteNotes';
 
 async function note(label: string, text: string) {
-  const phone = await openApp([aTurbine(), aTurbine({ id: 'other', name: 'Other' })]);
+  const phone = await openApp([
+    aTurbine(),
+    aTurbine({ id: 'other', name: 'Other', windFarm: 'WP Nord-Feld' }),
+  ]);
   await openTurbine();
   await tap(/^Add site notes/);
   await type(label, text);
@@ -37,13 +40,26 @@ test('a note outlives its turbine leaving the register and coming back', async (
   expect(await findSiteNotes(databases.workDb, aTurbine().id)).toMatchObject({ access: 'Gate 3' });
 });
 
-test('a note is on no other turbine', async () => {
+test('a tower ID is on no other turbine', async () => {
   const phone = await note('Tower ID', 'V 248107');
 
   await phone.restartApp();
   await openTurbine('Other');
 
-  expect(screen.getByRole('button', { name: /^Add site notes/ })).toBeVisible();
+  expect(screen.queryByText('V 248107')).toBeNull();
+});
+
+test.each([
+  ['Control room’s number', '040 66969 210'],
+  ['Access', 'Gate 3'],
+])('"%s" shows on a turbine of the same farm as the neighbour’s', async (label, text) => {
+  const phone = await note(label, text);
+
+  await phone.restartApp();
+  await openTurbine('Other');
+
+  expect(screen.getByText(`${label} · Noted at WEA 07 in the same farm`)).toBeVisible();
+  expect(screen.getByText(text)).toBeVisible();
 });
 
 test('the control room is called from the turbine', async () => {

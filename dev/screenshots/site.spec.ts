@@ -1,7 +1,7 @@
 import { test } from './tour.ts';
 
 test('site notes, emergency card and farm plan', async ({ tour, preview }) => {
-  const { emergency, siteNotes, plan, map, common } = tour.texts;
+  const { emergency, siteNotes, plan, map, common, tabs } = tour.texts;
   await tour.start();
   await tour.tap(emergency.card);
   await tour.shoot('emergency-from-map');
@@ -28,10 +28,22 @@ test('site notes, emergency card and farm plan', async ({ tour, preview }) => {
   await tour.shoot('farm-plan');
   await tour.back();
 
+  await preview.setSwitch('accuracy', '2000');
+  await tour.tap(emergency.card);
+  await tour.tap(emergency.change);
+  await tour.shootFrom(tour.text(emergency.readAloud), 'emergency-rough-position');
+  await tour.back();
+
   await preview.setSwitch('location', 'denied');
   await tour.tap(emergency.card);
   await tour.tap(emergency.change);
   await tour.shoot('emergency-no-location');
+  await tour.back();
+  await tour.back();
+
+  await tour.tap(tabs.Tools, 'tab');
+  await tour.tap(siteNotes.title);
+  await tour.shoot('site-notes-all');
 });
 
 test('backup and restore', async ({ tour, page }) => {

@@ -17,6 +17,7 @@ export const queryKeys = {
   favorites: [...directory, 'favorites'],
   history: [...directory, 'history'],
   turbine: (id: string | undefined): unknown[] => [...directory, 'turbine', id],
+  knownTurbine: (id: string): unknown[] => [...directory, 'knownTurbine', id],
   turbineSearch: (term: string, filters: Filters, near: Position | null): unknown[] => [
     ...directory,
     'search',
@@ -62,7 +63,7 @@ export const queryKeys = {
   savedLmraDraft: (jobId: string): unknown[] => ['savedLmraDraft', jobId],
   logo: ['logo'],
   lastBackup: ['lastBackup'],
-  siteNotes: ['siteNotes'],
+  siteNotes: [...directory, 'siteNotes'],
   wrenches: ['wrenches'],
 
   directorySync: ['directorySync'],

@@ -2,13 +2,14 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { queryKeys } from './queryKeys';
 import { useServices } from '../contexts/ServicesContext';
+import { isRoughFix } from '../rules/roughPosition';
 import { isWithinLast, MINUTE_MS } from '../rules/time';
 import { changePhoto } from '../storage/work/photos';
 
 /** The question for the permission can stay open for long, and the phone moves on meanwhile. */
 const SAME_PLACE_FOR_MS = MINUTE_MS;
 
-/** Gives a photo that was just taken the phone's position, if one arrives. Nothing waits for it. */
+/** Gives a photo that was just taken the phone's position, if a precise one arrives. Nothing waits for it. */
 export function useAddPosition(jobId: string): (photoId: string) => void {
   const { workDb, location, now } = useServices();
   const client = useQueryClient();
@@ -17,7 +18,7 @@ export function useAddPosition(jobId: string): (photoId: string) => void {
     mutationFn: async (photoId: string) => {
       const askedAt = now().toISOString();
       const fix = await location.locate({ offersToSwitchOn: false });
-      if (fix === 'denied' || fix === 'unavailable') return;
+      if (fix === 'denied' || fix === 'unavailable' || isRoughFix(fix)) return;
 
       if (isWithinLast(SAME_PLACE_FOR_MS, askedAt, now())) {
         await changePhoto(workDb, photoId, { lat: fix.lat, lon: fix.lon }, now());

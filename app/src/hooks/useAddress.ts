@@ -2,6 +2,7 @@ import { addressSchema, type Position } from '@turmlog/contract';
 
 import { useSavedAnswer } from './useSavedAnswer';
 import { useServices } from '../contexts/ServicesContext';
+import { isRoughPosition } from '../rules/roughPosition';
 import { DAY_MS } from '../rules/time';
 
 const ADDRESS_FRESH_MS = 7 * DAY_MS;
@@ -16,5 +17,6 @@ export function useAddress({ lat, lon }: Position): string | null {
     ask: () => api.getAddress({ lat, lon }),
     freshMs: ADDRESS_FRESH_MS,
   });
-  return saved?.answer.address ?? null;
+  // The address nearest to a rough position would send a crew to the wrong village.
+  return isRoughPosition({ lat, lon }) ? null : (saved?.answer.address ?? null);
 }

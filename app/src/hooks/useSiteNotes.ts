@@ -1,11 +1,20 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Turbine } from '@turmlog/contract';
 
 import { queryKeys } from './queryKeys';
 import { useSave } from './useSave';
 import { useSavedText, type SavedText } from './useSavedText';
 import { useServices } from '../contexts/ServicesContext';
+import { findFarmNote } from '../rules/farmNotes';
+import { listNotedSites } from '../storage/knownTurbines';
 import { findSiteNotes, saveSiteNote } from '../storage/work/siteNotes';
-import type { SiteNoteField, SiteNotes } from '../types/siteNotes';
+import type {
+  FarmNote,
+  FarmNoteField,
+  NotedSite,
+  SiteNoteField,
+  SiteNotes,
+} from '../types/siteNotes';
 
 export function useSiteNotes(turbineId: string | undefined): UseQueryResult<SiteNotes> {
   const { workDb } = useServices();
@@ -14,6 +23,21 @@ export function useSiteNotes(turbineId: string | undefined): UseQueryResult<Site
     queryKey: [...queryKeys.siteNotes, turbineId],
     queryFn: turbineId === undefined ? skipToken : () => findSiteNotes(workDb, turbineId),
   });
+}
+
+export function useNotedSites(): UseQueryResult<NotedSite[]> {
+  const { directoryDb, workDb } = useServices();
+
+  return useQuery({
+    queryKey: [...queryKeys.siteNotes, 'sites'],
+    queryFn: () => listNotedSites({ directoryDb, workDb }),
+  });
+}
+
+export function useFarmNote(turbine: Turbine | undefined, field: FarmNoteField): FarmNote | null {
+  const { data: sites = [] } = useNotedSites();
+
+  return turbine ? findFarmNote(turbine, field, sites) : null;
 }
 
 export function useSiteNoteText(turbineId: string, field: SiteNoteField, saved: string): SavedText {

@@ -6,6 +6,7 @@ import { useFilters } from '../contexts/FiltersContext';
 import { useServices } from '../contexts/ServicesContext';
 import { findMarkers, findTurbinesWithin } from '../storage/directory/markers';
 import { countManufacturers, findTurbine } from '../storage/directory/turbines';
+import { findKnownTurbine } from '../storage/knownTurbines';
 import type { ManufacturerCount } from '../types/directory';
 import type { Bounds, MapMarker, Viewport } from '../types/map';
 
@@ -16,6 +17,16 @@ export function useTurbine(id: string | undefined): UseQueryResult<Turbine | nul
   return useQuery({
     queryKey: queryKeys.turbine(id),
     queryFn: id === undefined ? skipToken : () => findTurbine(directoryDb, id),
+  });
+}
+
+/** Unlike `useTurbine`, this has the last facts of a turbine that has left the register. */
+export function useKnownTurbine(id: string): UseQueryResult<Turbine | null> {
+  const { directoryDb, workDb } = useServices();
+
+  return useQuery({
+    queryKey: queryKeys.knownTurbine(id),
+    queryFn: () => findKnownTurbine({ directoryDb, workDb }, id),
   });
 }
 

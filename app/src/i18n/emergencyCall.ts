@@ -1,6 +1,7 @@
-import type { Position, Turbine } from '@turmlog/contract';
+import type { Turbine } from '@turmlog/contract';
 import type { TFunction } from 'i18next';
 
+import { callPositions, type CallPosition } from './callPositions';
 import type { Wording } from './createLocale';
 import { casualtyHeightM, isRegisterNumber, type CasualtyPlace } from '../rules/emergency';
 import type { Fact } from '../types/fact';
@@ -11,11 +12,13 @@ export interface Emergency {
   towerId: string;
   fix: Fix | null;
   place: CasualtyPlace | null;
+  now: Date;
 }
 
 export interface CallText {
   opening: string;
   facts: Fact[];
+  positions: CallPosition[];
   request: string;
 }
 
@@ -25,24 +28,18 @@ export function callText(emergency: Emergency, wording: Wording): CallText {
 
   return {
     opening: t(emergency.turbine?.offshore ? 'call.openingOffshore' : 'call.opening'),
-    facts: whereabouts(emergency, wording),
+    facts: whereabouts(emergency, t),
+    positions: callPositions(emergency, wording),
     request: request(emergency, t),
   };
 }
 
-/** Dispatchers look a turbine up by its tower ID. Without one, only coordinates tell them where to go. */
-function whereabouts({ turbine, towerId, fix }: Emergency, { t, format }: Wording): Fact[] {
-  const coordinatesOf = (position: Position) => ({
-    label: t('call.position'),
-    value: format.coordinates(position),
-  });
-  if (!turbine) return fix ? [coordinatesOf(fix)] : [];
+/** Dispatchers look a turbine up by its tower ID, and cannot use a register number. */
+function whereabouts({ turbine, towerId }: Emergency, t: TFunction): Fact[] {
+  if (!turbine) return [];
 
-  const label = t('call.towerId');
-  if (towerId === '' || isRegisterNumber(towerId)) {
-    return [{ label, value: null }, ...siteFacts(turbine, t), coordinatesOf(turbine)];
-  }
-  return [{ label, value: towerId }, ...siteFacts(turbine, t)];
+  const isUsable = towerId !== '' && !isRegisterNumber(towerId);
+  return [{ label: t('call.towerId'), value: isUsable ? towerId : null }, ...siteFacts(turbine, t)];
 }
 
 function request({ turbine, place }: Emergency, t: TFunction): string {
@@ -57,7 +54,7 @@ function request({ turbine, place }: Emergency, t: TFunction): string {
 }
 
 function siteFacts(
-  { name, offshore, windFarm, municipality, district, hubHeightM }: Turbine,
+  { name, status, offshore, windFarm, municipality, district, hubHeightM }: Turbine,
   t: TFunction,
 ): Fact[] {
   return [
@@ -66,6 +63,7 @@ function siteFacts(
     { label: t('call.turbine'), value: offshore && !isRegisterNumber(name) ? name : null },
     { label: t('call.municipality'), value: municipality },
     { label: t('call.district'), value: district },
+    { label: t('call.status'), value: status === 'planned' ? t('call.planned') : null },
     // In metres whatever the user's units, as the dispatcher needs it.
     {
       label: t('turbine.hubHeight'),

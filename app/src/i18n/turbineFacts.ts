@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { Format } from './createLocale';
 import { dotted } from '../rules/dotted';
+import { isRoughPosition } from '../rules/roughPosition';
 import type { Fact } from '../types/fact';
 
 type Machine = 'hubHeight' | 'rotor' | 'power' | 'manufacturer' | 'model' | 'commissioning';
@@ -27,7 +28,9 @@ export function turbineFacts(
     region: fact(t('turbine.region'), turbine.state, (state) =>
       dotted(turbine.district, t(`states.${state}`)),
     ),
-    coordinates: fact(t('turbine.coordinates'), turbine, format.coordinates),
+    coordinates: fact(t('turbine.coordinates'), turbine, (position) =>
+      dotted(format.coordinates(position), isRoughPosition(position) ? t('position.rough') : null),
+    ),
     registerNumber: fact(t('turbine.registerNumber'), turbine.id, String),
   };
 }

@@ -11,10 +11,10 @@ const SAME_SITE_M = 200;
 const FIX_CURRENT_MS = 5 * MINUTE_MS;
 
 /** How far the phone is from the turbine, if that is too far to be standing at it. */
-export function worryingGapM(turbine: Position, phone: Position): number | null {
+export function worryingGapM(turbine: Position, phone: Fix): number | null {
   const gapM = distanceM(turbine, phone);
 
-  return gapM > SAME_SITE_M ? gapM : null;
+  return gapM > Math.max(SAME_SITE_M, phone.accuracyM ?? 0) ? gapM : null;
 }
 
 export function isOldFix({ at }: Fix, now: Date): boolean {

@@ -37,3 +37,9 @@ test.each([
 test('a position that Android withholds is none', () => {
   expect(exifPosition({ GPSLatitude: 0, GPSLongitude: 0 })).toBeNull();
 });
+
+test('a position that the camera knew to be rough is left out', () => {
+  const exif = { GPSLatitude: 53.9123, GPSLongitude: 9.1234, GPSHPositioningError: 1400 };
+
+  expect(exifPosition(exif)).toBeNull();
+});

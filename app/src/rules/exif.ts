@@ -3,6 +3,7 @@ import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { z } from 'zod';
 
+import { MAX_POSITION_ERROR_M } from './roughPosition';
 import { ageMs } from './time';
 import type { Exif, Picture } from '../types/camera';
 import type { IncomingPicture } from '../types/photo';
@@ -23,6 +24,7 @@ const positionSchema = z.object({
   GPSLongitude: z.number().min(-180).max(180),
   GPSLatitudeRef: z.string().optional(),
   GPSLongitudeRef: z.string().optional(),
+  GPSHPositioningError: z.number().catch(0),
 });
 
 export function readExif({ uri, exif }: Picture, now: Date): IncomingPicture {
@@ -47,6 +49,7 @@ export function exifPosition(exif: Exif): Position | null {
   const { data } = positionSchema.safeParse(exif);
   // Android writes zeros over a position that it withholds.
   if (!data || (data.GPSLatitude === 0 && data.GPSLongitude === 0)) return null;
+  if (data.GPSHPositioningError > MAX_POSITION_ERROR_M) return null;
 
   // Android's values have their sign already, and those of iOS do not.
   return {

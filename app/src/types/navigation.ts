@@ -24,6 +24,7 @@ export type StackParams = {
   Forecast: { turbineId: string };
   Nearby: { turbineId: string };
   SiteNotes: { turbine: Turbine };
+  NotedSites: undefined;
   FarmPlan: { turbine: Turbine };
   Emergency: { turbine?: Turbine };
   EmergencyTurbine: undefined;

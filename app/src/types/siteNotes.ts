@@ -1,3 +1,5 @@
+import type { Turbine } from '@turmlog/contract';
+
 export const SITE_NOTE_FIELDS = ['towerId', 'controlRoom', 'access'] as const;
 export type SiteNoteField = (typeof SITE_NOTE_FIELDS)[number];
 
@@ -10,4 +12,19 @@ export interface SiteNote {
   field: SiteNoteField;
   text: string;
   updatedAt: string;
+}
+
+export interface NotedSite {
+  turbine: Turbine;
+  isRegistered: boolean;
+  notes: SiteNotes;
+}
+
+/** These notes also serve the other turbines of a farm. A tower ID never does. */
+export type FarmNoteField = Exclude<SiteNoteField, 'towerId'>;
+
+export interface FarmNote {
+  text: string;
+  /** This is the turbine at which it was noted, or null if the note is the turbine's own. */
+  neighbour: Turbine | null;
 }

@@ -11,6 +11,10 @@ const en = {
     numberHint: 'Give one number with its area code, and it can be dialled with a tap.',
     dials: 'Turmlog dials {{number}}.',
     accessPlaceholder: 'Track, gate, key',
+    notedAt: 'Noted at {{name}} in the same farm',
+    all: 'All turbines with your notes',
+    none: 'No site notes',
+    noneHint: 'Open a turbine to add some.',
     callControlRoom: 'Call the control room',
   },
   plan: {
@@ -39,6 +43,10 @@ const de: typeof en = {
     numberHint: 'Gib genau eine Nummer mit Vorwahl an, dann lässt sie sich direkt wählen.',
     dials: 'Turmlog wählt {{number}}.',
     accessPlaceholder: 'Weg, Schranke, Schlüssel',
+    notedAt: 'Notiert bei {{name}} im selben Park',
+    all: 'Alle Anlagen mit deinen Notizen',
+    none: 'Keine Standortnotizen',
+    noneHint: 'Öffne eine Anlage, um welche anzulegen.',
     callControlRoom: 'Leitwarte anrufen',
   },
   plan: {

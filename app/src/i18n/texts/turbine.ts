@@ -5,6 +5,8 @@ const en = {
     goneHint: '{{name}} was shut down for good, or its entry was withdrawn.',
     shutDown: 'Temporarily shut down, according to the register',
     navigate: 'Navigate',
+    rough: 'The register’s position is only rough',
+    roughHint: 'Navigate may end far from the turbine. Weather and Nearby are for that spot too.',
     offshore: 'Offshore',
     hubHeight: 'Hub height',
     rotor: 'Rotor Ø',
@@ -48,6 +50,9 @@ const de: typeof en = {
     goneHint: '{{name}} wurde endgültig stillgelegt, oder der Eintrag wurde gelöscht.',
     shutDown: 'Laut Register vorübergehend stillgelegt',
     navigate: 'Route',
+    rough: 'Die Position im Register ist nur ungefähr',
+    roughHint:
+      'Die Route kann weit neben der Anlage enden. Auch Wetter und Umgebung gelten für diesen Punkt.',
     offshore: 'Offshore',
     hubHeight: 'Nabenhöhe',
     rotor: 'Rotor-Ø',

@@ -10,20 +10,20 @@ import { Notice } from '../../components/Notice';
 import { SmallPrint } from '../../components/SmallPrint';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useControlRoom } from '../../hooks/useControlRoom';
 import { useLinks } from '../../hooks/useLinks';
+import { useFarmNote } from '../../hooks/useSiteNotes';
 import { dialable } from '../../rules/phoneNumber';
 import { size } from '../../theme/metrics';
 
 /** At sea the farm's control room runs the rescue, so it comes first. */
 export function Calls({ turbine }: { turbine: Turbine | undefined }): ReactElement {
   const { t } = useTranslation();
-  const controlRoom = useControlRoom(turbine);
+  const controlRoom = useFarmNote(turbine, 'controlRoom');
   const controlRoomCall = controlRoom && (
     <>
-      <ControlRoomCall number={controlRoom.number} />
-      {controlRoom.notedAt.id !== turbine?.id && (
-        <SmallPrint>{t('emergency.notedAt', { name: controlRoom.notedAt.name })}</SmallPrint>
+      <ControlRoomCall number={controlRoom.text} />
+      {controlRoom.neighbour && (
+        <SmallPrint>{t('siteNotes.notedAt', { name: controlRoom.neighbour.name })}</SmallPrint>
       )}
     </>
   );

@@ -9,9 +9,11 @@ import { WhichTurbine } from './WhichTurbine';
 import { BackHeader } from '../../components/BackHeader';
 import { Choices } from '../../components/Choices';
 import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
+import { useNow } from '../../hooks/useNow';
 import { useLivePosition } from '../../hooks/usePosition';
 import { useSiteNotes } from '../../hooks/useSiteNotes';
 import { useTurbine } from '../../hooks/useTurbines';
@@ -23,10 +25,11 @@ import type { ScreenProps } from '../../types/navigation';
 /** Nothing on it waits: each part shows what is known so far. */
 export function EmergencyScreen({ navigation, route }: ScreenProps<'Emergency'>): ReactElement {
   const { t } = useTranslation();
+  const now = useNow();
   const position = useLivePosition();
   const [place, setPlace] = useState<CasualtyPlace | null>(null);
 
-  // A job's copy of its turbine serves if the register has dropped it.
+  // The copy that the card was opened with serves if the register has dropped the turbine.
   const given = route.params.turbine;
   const turbine = useTurbine(given?.id).data ?? given;
   const notes = useSiteNotes(turbine?.id).data;
@@ -49,6 +52,13 @@ export function EmergencyScreen({ navigation, route }: ScreenProps<'Emergency'>)
       </BackHeader>
       <ScrollBody key={turbine?.id}>
         <Calls turbine={turbine} />
+        {turbine?.status === 'planned' && (
+          <Notice
+            tone="caution"
+            title={t('emergency.planned')}
+            detail={t('emergency.plannedHint')}
+          />
+        )}
         <PositionWarnings turbine={turbine} fix={position.fix} />
         {!turbine && (
           <>
@@ -74,8 +84,9 @@ export function EmergencyScreen({ navigation, route }: ScreenProps<'Emergency'>)
           towerId={notes?.towerId ?? ''}
           fix={position.fix}
           place={place}
+          now={now}
         />
-        {turbine && <Positions turbine={turbine} access={notes?.access} position={position} />}
+        {turbine && <Positions turbine={turbine} position={position} />}
       </ScrollBody>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../i18n/LocaleProvider';
 import { isOldFix, worryingGapM } from '../../rules/emergency';
+import { isRoughPosition } from '../../rules/roughPosition';
 import type { Fix } from '../../types/location';
 
 interface Props {
@@ -22,12 +23,14 @@ export function PositionWarnings({ turbine, fix }: Props): ReactElement | null {
     ? t('emergency.oldFix', { age: format.age(fix.at, now) })
     : null;
 
-  if (gapM !== null) {
+  if (turbine && gapM !== null) {
+    const hint = t(isRoughPosition(turbine) ? 'emergency.apartRoughHint' : 'emergency.apartHint');
+
     return (
       <Notice
         tone="caution"
         title={t('emergency.apart', { distance: format.distance(gapM) })}
-        detail={oldFix ?? t('emergency.apartHint')}
+        detail={oldFix ?? hint}
       />
     );
   }

@@ -7,27 +7,31 @@ import { FactRow } from '../../components/FactRow';
 import { Notice } from '../../components/Notice';
 import { useNow } from '../../hooks/useNow';
 import type { LivePosition } from '../../hooks/usePosition';
+import { useFarmNote } from '../../hooks/useSiteNotes';
 import { useWording } from '../../i18n/LocaleProvider';
 import { fixQuality } from '../../i18n/positionFacts';
+import { farmNoteFact } from '../../i18n/siteNoteFacts';
 import { turbineFacts } from '../../i18n/turbineFacts';
+import { dotted } from '../../rules/dotted';
+import { isRoughFix } from '../../rules/roughPosition';
 
 interface Props {
   turbine?: Turbine;
-  access?: string;
   position: LivePosition;
 }
 
 /** The register's position and the phone's stand apart, since either can be wrong. */
-export function Positions({ turbine, access, position }: Props): ReactElement {
+export function Positions({ turbine, position }: Props): ReactElement {
   const wording = useWording();
   const { t, format } = wording;
   const now = useNow();
+  const access = useFarmNote(turbine, 'access');
   const { fix, problem, allow } = position;
 
   const phone = fix
     ? {
         label: t('emergency.phoneFix', { quality: fixQuality(fix, now, wording) }),
-        value: format.coordinates(fix),
+        value: dotted(format.coordinates(fix), isRoughFix(fix) ? t('position.rough') : null),
       }
     : { label: t('emergency.phone'), value: t(`position.${problem ?? 'searching'}`) };
 
@@ -41,9 +45,7 @@ export function Positions({ turbine, access, position }: Props): ReactElement {
       {problem === 'denied' && (
         <ActionRow kind="acts" icon="crosshairs-gps" title={t('position.allow')} onPress={allow} />
       )}
-      {turbine && (
-        <FactRow facts={[{ label: t('siteNotes.fields.access'), value: access || null }]} />
-      )}
+      {turbine && <FactRow facts={[farmNoteFact('access', access, t)]} />}
     </ListCard>
   );
 }

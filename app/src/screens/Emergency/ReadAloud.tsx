@@ -5,6 +5,7 @@ import { Panel } from '../../components/Card';
 import { IconLine } from '../../components/IconLine';
 import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import type { CallPosition } from '../../i18n/callPositions';
 import { createLocale } from '../../i18n/createLocale';
 import { callText, type CallText, type Emergency } from '../../i18n/emergencyCall';
 import { useWording } from '../../i18n/LocaleProvider';
@@ -69,7 +70,33 @@ function Script({ title, text }: { title: string; text: CallText }): ReactElemen
           </Line>
         ))}
       </Column>
+      {text.positions.map((position) => (
+        <PositionLines key={position.label} {...position} />
+      ))}
+      {text.positions.length === 0 && (
+        <Text variant="label" color="panelCaution">
+          {t('emergency.noPosition')}
+        </Text>
+      )}
       <Text color="onPanel">{text.request}</Text>
+    </Column>
+  );
+}
+
+function PositionLines({ label, coordinates, caveat }: CallPosition): ReactElement {
+  return (
+    <Column accessible gap="hair">
+      <Text variant="caption" color="onPanel">
+        {label}
+      </Text>
+      <Text variant="label" color="panelAccent">
+        {coordinates}
+      </Text>
+      {caveat !== null && (
+        <Text variant="caption" weight="semibold" color="panelCaution">
+          {caveat}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Turbine } from '@turmlog/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { TurbineRow } from '../../components/TurbineRow';
 import { useNearestTurbines } from '../../hooks/useNearestTurbines';
+import { useNotedSites } from '../../hooks/useSiteNotes';
+import { useWording } from '../../i18n/LocaleProvider';
+import { dotted } from '../../rules/dotted';
+import { worryingGapM } from '../../rules/emergency';
+import { distanceM } from '../../rules/geo';
+import { nameAndSite } from '../../rules/turbineLabels';
 import type { Fix } from '../../types/location';
 
 const REACH = { radiusM: 5000, most: 4 };
@@ -19,13 +24,27 @@ interface Props {
 
 /** The user always picks. The nearest turbine need not be the right one. */
 export function WhichTurbine({ fix, onPick }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t, format } = useWording();
   const navigation = useNavigation();
   const { data: nearest = [] } = useNearestTurbines(fix, REACH);
+  const { data: sites = [] } = useNotedSites();
+  const former = sites.filter(({ isRegistered }) => !isRegistered).map(({ turbine }) => turbine);
 
   return (
     <Section title={t('emergency.whichTurbine')}>
       <ListCard>
+        {fix &&
+          former
+            .filter((turbine) => worryingGapM(turbine, fix) === null)
+            .map((turbine) => (
+              <ActionRow
+                key={turbine.id}
+                icon="wind-turbine-alert"
+                title={nameAndSite(turbine)}
+                detail={dotted(t('turbine.gone'), format.distance(distanceM(fix, turbine)))}
+                onPress={() => onPick(turbine)}
+              />
+            ))}
         {nearest.map((turbine) => (
           <TurbineRow
             key={turbine.id}

@@ -17,6 +17,7 @@ import { useWording } from '../../i18n/LocaleProvider';
 import { fixQuality } from '../../i18n/positionFacts';
 import { isOldFix } from '../../rules/emergency';
 import { bearingDeg, distanceM } from '../../rules/geo';
+import { isRoughFix, isRoughPosition } from '../../rules/roughPosition';
 import { radius, size, space } from '../../theme/metrics';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { Fix } from '../../types/location';
@@ -46,6 +47,11 @@ export function ChosenCard({ turbine, position, onDetails }: Props): ReactElemen
         <Column justify="center" style={{ minHeight: size.control }}>
           {position.fix ? <Way fix={position.fix} turbine={turbine} /> : <NoWay {...position} />}
         </Column>
+        {isRoughPosition(turbine) && (
+          <Text variant="small" color="panelCaution">
+            {t('turbine.rough')}
+          </Text>
+        )}
         <Row gap="s">
           <Button grow look="onPanel" label={t('plan.details')} onPress={onDetails} />
           {!turbine.offshore && (
@@ -94,7 +100,10 @@ function Way({ fix, turbine }: { fix: Fix; turbine: Turbine }): ReactElement {
           </Text>
           <Text color="onPanelMuted">{`${format.direction(bearing)} ${bearing}°`}</Text>
         </Row>
-        <Text variant="small" color={isOldFix(fix, now) ? 'panelCaution' : 'onPanelMuted'}>
+        <Text
+          variant="small"
+          color={isOldFix(fix, now) || isRoughFix(fix) ? 'panelCaution' : 'onPanelMuted'}
+        >
           {t('plan.gps', { quality: fixQuality(fix, now, wording) })}
         </Text>
       </Column>

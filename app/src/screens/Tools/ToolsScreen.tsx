@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmergencyRow } from './EmergencyRow';
 import { NewsCard } from './NewsCard';
 import { NewsHeading } from './NewsHeading';
+import { SiteNotesRow } from './SiteNotesRow';
 import { TorqueCard } from './TorqueCard';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
@@ -30,6 +31,7 @@ export function ToolsScreen(): ReactElement {
           <Column gap="s" paddingX="l">
             <TorqueCard />
             <EmergencyRow />
+            <SiteNotesRow />
             <NewsHeading fetchedAt={saved?.fetchedAt} isLoading={isLoading} onRefresh={refresh} />
           </Column>
         }

@@ -9,7 +9,8 @@ import { FactRow } from '../../components/FactRow';
 import { Loaded } from '../../components/Loaded';
 import { Section } from '../../components/Section';
 import { useLinks } from '../../hooks/useLinks';
-import { useSiteNotes } from '../../hooks/useSiteNotes';
+import { useFarmNote, useSiteNotes } from '../../hooks/useSiteNotes';
+import { farmNoteFact } from '../../i18n/siteNoteFacts';
 import { dialable } from '../../rules/phoneNumber';
 import { SITE_NOTE_FIELDS, type SiteNotes } from '../../types/siteNotes';
 
@@ -29,22 +30,23 @@ function NoteRows({ turbine, notes }: { turbine: Turbine; notes: SiteNotes }): R
   const navigation = useNavigation();
   const { dial } = useLinks();
   const noted = SITE_NOTE_FIELDS.filter((field) => notes[field] !== '');
-  const controlRoom = dialable(notes.controlRoom);
+  const controlRoom = useFarmNote(turbine, 'controlRoom');
+  const access = useFarmNote(turbine, 'access');
+  const toDial = controlRoom && dialable(controlRoom.text);
 
   return (
     <ListCard>
-      {noted.map((field) => (
-        <FactRow
-          key={field}
-          facts={[{ label: t(`siteNotes.fields.${field}`), value: notes[field] }]}
-        />
-      ))}
-      {controlRoom !== null && (
+      {notes.towerId !== '' && (
+        <FactRow facts={[{ label: t('siteNotes.fields.towerId'), value: notes.towerId }]} />
+      )}
+      {controlRoom && <FactRow facts={[farmNoteFact('controlRoom', controlRoom, t)]} />}
+      {access && <FactRow facts={[farmNoteFact('access', access, t)]} />}
+      {toDial !== null && (
         <ActionRow
           kind="acts"
           icon="phone"
           title={t('siteNotes.callControlRoom')}
-          onPress={() => dial(controlRoom)}
+          onPress={() => dial(toDial)}
         />
       )}
       <ActionRow

@@ -6,6 +6,7 @@ import { Actions } from './Actions';
 import { CurrentWeather } from './CurrentWeather';
 import { Facts } from './Facts';
 import { FavoriteStar } from './FavoriteStar';
+import { FormerTurbine } from './FormerTurbine';
 import { Heading } from './Heading';
 import { SiteNotesCard } from './SiteNotesCard';
 import { TurbineJobs } from './TurbineJobs';
@@ -20,7 +21,8 @@ import { SmallPrint } from '../../components/SmallPrint';
 import { TextButton } from '../../components/TextButton';
 import { useAddress } from '../../hooks/useAddress';
 import { useLinks } from '../../hooks/useLinks';
-import { useTurbine } from '../../hooks/useTurbines';
+import { useKnownTurbine, useTurbine } from '../../hooks/useTurbines';
+import { isRoughPosition } from '../../rules/roughPosition';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { ScreenProps } from '../../types/navigation';
 import { WithTurbine } from '../common/WithTurbine';
@@ -31,6 +33,7 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
   const { turbineId } = route.params;
   const PlanButton = useIsCramped() ? IconButton : TextButton;
   const registered = useTurbine(turbineId).data ?? undefined;
+  const known = useKnownTurbine(turbineId).data ?? undefined;
 
   return (
     <Screen>
@@ -43,16 +46,19 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
             onPress={() => navigation.navigate('FarmPlan', { turbine: registered })}
           />
         )}
-        <EmergencyPill turbine={registered} />
+        <EmergencyPill turbine={known} />
         <FavoriteStar turbineId={turbineId} />
       </BackHeader>
-      <WithTurbine turbineId={turbineId}>
+      <WithTurbine turbineId={turbineId} whenGone={known && <FormerTurbine turbine={known} />}>
         {(turbine) => (
           <ScrollBody key={turbineId}>
             <Heading turbine={turbine} />
             {turbine.temporarilyShutDown && <Notice tone="caution" title={t('turbine.shutDown')} />}
             <CurrentWeather turbine={turbine} />
             <Actions turbine={turbine} />
+            {isRoughPosition(turbine) && (
+              <Notice tone="caution" title={t('turbine.rough')} detail={t('turbine.roughHint')} />
+            )}
             <Facts turbine={turbine} />
             <Whereabouts turbine={turbine} />
             <SiteNotesCard turbine={turbine} />

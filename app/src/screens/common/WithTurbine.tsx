@@ -9,16 +9,18 @@ import { useTurbine } from '../../hooks/useTurbines';
 
 interface Props {
   turbineId: string;
+  /** This replaces the plain news that the turbine has left the register. */
+  whenGone?: ReactElement;
   children: (turbine: Turbine) => ReactNode;
 }
 
 /** The body of a screen about one turbine, or the news that it has left the register. */
-export function WithTurbine({ turbineId, children }: Props): ReactElement {
+export function WithTurbine({ turbineId, whenGone, children }: Props): ReactElement {
   const query = useTurbine(turbineId);
 
   return (
     <Loaded query={query}>
-      {(turbine) => (turbine ? children(turbine) : <Gone turbineId={turbineId} />)}
+      {(turbine) => (turbine ? children(turbine) : (whenGone ?? <Gone turbineId={turbineId} />))}
     </Loaded>
   );
 }

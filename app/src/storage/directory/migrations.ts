@@ -50,4 +50,9 @@ export const directoryMigrations: string[] = [
   -- The server's latest word on the news, and on each address.
   CREATE TABLE answers (question TEXT PRIMARY KEY, fetchedAt TEXT NOT NULL, body TEXT NOT NULL);
   `,
+
+  `
+  -- A turbine that leaves the register keeps its last facts here, for its site notes and emergency card.
+  CREATE TABLE formerTurbines (id TEXT PRIMARY KEY, turbine TEXT NOT NULL);
+  `,
 ];

@@ -1,5 +1,6 @@
 import type { TurbinePage } from '@turmlog/contract';
 
+import { retireTurbines } from './formerTurbines';
 import { COLUMNS, toRows } from './rows';
 import { readSyncState } from './state';
 import { markChangedHubHeights } from './weather';
@@ -20,7 +21,7 @@ export async function savePage(
 
   const { downloadNumber } = await readSyncState(transaction);
   await transaction.runAsync(UPSERT_ROWS, [JSON.stringify(toRows(page.turbines, downloadNumber))]);
-  await transaction.runAsync('DELETE FROM turbines WHERE id IN (SELECT value FROM json_each(?))', [
+  await retireTurbines(transaction, 'id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(page.removedIds),
   ]);
   await transaction.runAsync('UPDATE syncState SET cursor = ?, loaded = loaded + ?', [
@@ -44,8 +45,10 @@ async function beginDownload(transaction: SqlDriver, page: TurbinePage): Promise
 async function finishDownload(transaction: SqlDriver, page: TurbinePage, now: Date): Promise<void> {
   // Deleting only now keeps the directory usable all through the download.
   if (page.full) {
-    await transaction.execAsync(
-      'DELETE FROM turbines WHERE downloadNumber < (SELECT downloadNumber FROM syncState)',
+    await retireTurbines(
+      transaction,
+      'downloadNumber < (SELECT downloadNumber FROM syncState)',
+      [],
     );
   }
 
