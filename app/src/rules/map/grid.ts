@@ -11,6 +11,11 @@ const ZOOM_STEP = 0.5;
 /** A map at zoom 9 reports 8.999 now and then, which must not regroup its markers. */
 const ZOOM_JITTER = 0.02;
 
+/** A tile is about 12 km across. The directory stores sums by tile, so a change needs a migration. */
+export const TILE_SIZE = 2 ** 19;
+/** A smaller cell would grow too much if it were rounded up to whole tiles. */
+const MIN_TILED_CELL_SIZE = 2 * TILE_SIZE;
+
 /** Square cells that are fixed to the world, so that a pan moves no turbine to another cell. */
 export interface Grid {
   cellSize: number;
@@ -28,7 +33,7 @@ export function gridFor(viewport: Viewport): Grid | null {
   if (!Number.isFinite(zoom)) return null;
 
   const scale = unitsPerPt(zoom);
-  const cellSize = Math.ceil(cellPtFor(viewport) * scale);
+  const cellSize = roundCellSize(cellPtFor(viewport) * scale);
   const visible = grown(toBox(viewport.bounds), (LARGEST_MARKER_PT / 2) * scale);
 
   return {
@@ -41,6 +46,11 @@ export function gridFor(viewport: Viewport): Grid | null {
 
 export function isVisible({ x, y }: Point, { visible }: Grid): boolean {
   return x >= visible.minX && x <= visible.maxX && y >= visible.minY && y <= visible.maxY;
+}
+
+/** A large cell is made of whole tiles, so that a wide view can be counted from the tiles' sums. */
+function roundCellSize(size: number): number {
+  return size < MIN_TILED_CELL_SIZE ? Math.ceil(size) : Math.ceil(size / TILE_SIZE) * TILE_SIZE;
 }
 
 /** A cell gives at most one marker, so a larger screen gets larger cells. */

@@ -2,9 +2,10 @@ import type { Turbine } from '@turmlog/contract';
 
 import { boxParams, IS_IN_BOX } from './box';
 import { filterParams, PASSES_FILTERS } from './filters';
+import { groupByCell } from './mapCells';
 import { NATURAL_ORDER, selectTurbines } from './turbines';
 import { absorbTouching, type Bubble } from '../../rules/map/bubbles';
-import { gridFor, isVisible, type Grid } from '../../rules/map/grid';
+import { gridFor, isVisible } from '../../rules/map/grid';
 import { toBounds, toBox, toPosition } from '../../rules/map/mercator';
 import type { SqlReader } from '../../types/database';
 import type { Filters } from '../../types/directory';
@@ -27,27 +28,19 @@ export async function findMarkers(
   return [...clusters.map(toClusterMarker), ...(await findTurbineMarkers(db, singles, filters))];
 }
 
+/** These turbines share a spot, so the standing ones go before those that are planned there. */
 export function findTurbinesWithin(
   db: SqlReader,
   bounds: Bounds,
   filters: Filters,
 ): Promise<Turbine[]> {
-  return selectTurbines(db, `WHERE ${IS_IN_BOX} AND ${PASSES_FILTERS} ORDER BY ${NATURAL_ORDER}`, {
-    ...boxParams(toBox(bounds)),
-    ...filterParams(filters),
-  });
-}
-
-function groupByCell(db: SqlReader, grid: Grid, filters: Filters): Promise<Bubble[]> {
-  // A JavaScript number arrives as a real, and only integers divide into whole cells.
-  return db.getAllAsync<Bubble>(
-    `SELECT count(*) AS count, sum(status = 'planned') AS plannedCount,
-       round(avg(x)) AS x, round(avg(y)) AS y,
-       min(x) AS minX, min(y) AS minY, max(x) AS maxX, max(y) AS maxY
-     FROM turbines
-     WHERE ${IS_IN_BOX} AND ${PASSES_FILTERS}
-     GROUP BY x / CAST($cellSize AS INTEGER), y / CAST($cellSize AS INTEGER)`,
-    { $cellSize: grid.cellSize, ...boxParams(grid.searched), ...filterParams(filters) },
+  return selectTurbines(
+    db,
+    `WHERE ${IS_IN_BOX} AND ${PASSES_FILTERS} ORDER BY status = 'planned', ${NATURAL_ORDER}`,
+    {
+      ...boxParams(toBox(bounds)),
+      ...filterParams(filters),
+    },
   );
 }
 

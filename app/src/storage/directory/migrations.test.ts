@@ -1,16 +1,16 @@
 import { directoryMigrations } from './migrations';
+import { COLUMNS, toRows } from './rows';
 import { findTurbine } from './turbines';
 import { openNodeSqlite } from '../../../../dev/stand-ins/nodeSqlite';
-import { syncWith } from '../../../tests/fixtures/directory';
 import { aTurbine } from '../../../tests/fixtures/turbine';
-import { TestServer } from '../../../tests/phone/TestServer';
 import { openDatabase } from '../openDatabase';
 
 test('a directory from before there were news and addresses keeps its turbines', async () => {
   const driver = openNodeSqlite();
-  await syncWith(
-    new TestServer([aTurbine()]),
-    await openDatabase(driver, directoryMigrations.slice(0, 1)),
+  await openDatabase(driver, directoryMigrations.slice(0, 1));
+  await driver.runAsync(
+    `INSERT INTO turbines (${COLUMNS.join()}) VALUES (${COLUMNS.map(() => '?').join()})`,
+    toRows([aTurbine()], 1).flat(),
   );
 
   const db = await openDatabase(driver, directoryMigrations);

@@ -1,3 +1,5 @@
+import { MAP_TILES_MIGRATION } from './mapTiles';
+
 export const directoryMigrations: string[] = [
   `
   CREATE TABLE turbines (
@@ -55,4 +57,5 @@ export const directoryMigrations: string[] = [
   -- A turbine that leaves the register keeps its last facts here, for its site notes and emergency card.
   CREATE TABLE formerTurbines (id TEXT PRIMARY KEY, turbine TEXT NOT NULL);
   `,
+  MAP_TILES_MIGRATION,
 ];

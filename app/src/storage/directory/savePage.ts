@@ -1,6 +1,7 @@
 import type { TurbinePage } from '@turmlog/contract';
 
 import { retireTurbines } from './formerTurbines';
+import { updateMapTiles } from './mapTiles';
 import { COLUMNS, toRows } from './rows';
 import { readSyncState } from './state';
 import { markChangedHubHeights } from './weather';
@@ -30,6 +31,7 @@ export async function savePage(
   ]);
 
   if (page.nextCursor === null) await finishDownload(transaction, page, now);
+  await updateMapTiles(transaction, page);
 }
 
 async function beginDownload(transaction: SqlDriver, page: TurbinePage): Promise<void> {
