@@ -35,6 +35,19 @@ test('a cluster that zooming cannot split opens a list', async () => {
   expect(screen.getAllByRole('button', { name: /Windpark Nordfeld/ })).toHaveLength(4);
 });
 
+test('the list of a shared spot has the standing turbine before the planned one', async () => {
+  await openApp([
+    aTurbine({ id: 'SEE900000000001', name: 'WEA 1', status: 'planned' }),
+    aTurbine(),
+  ]);
+
+  await tap('2 turbines, 1 planned');
+
+  expect(screen.getAllByRole('button', { name: /Windpark Nordfeld/ })[0]).toHaveTextContent(
+    /WEA 07/,
+  );
+});
+
 test('tapping a marker shows a card with its manufacturer and power', async () => {
   await openApp();
 
@@ -65,6 +78,33 @@ test('"My location" shows the turbines around the phone', async () => {
   await openAtOwnPosition();
 
   expect(shownMarkers()).toEqual([IN_THE_NORTH]);
+});
+
+test('"My location" zooms out until a distant nearest turbine shows', async () => {
+  const phone = await openApp([aTurbine(), PLANNED_VESTAS]);
+  phone.location.position = aFix({ lat: 53.7, lon: 9.5 });
+
+  await tap('My location');
+
+  expect(shownMarkers()).toEqual([IN_THE_NORTH]);
+});
+
+test('"My location" zooms in until the nearest turbine stands apart from its neighbour', async () => {
+  const phone = await openApp([aTurbine(), { ...PLANNED_VESTAS, lat: 53.9115, lon: 9.12 }]);
+  phone.location.position = aFix();
+
+  await tap('My location');
+
+  expect(shownMarkers()).toEqual([IN_THE_NORTH, IN_THE_SOUTH]);
+});
+
+test('"My location" goes to the phone when no turbine is near', async () => {
+  const phone = await openApp([aTurbine(), PLANNED_VESTAS]);
+  phone.location.position = aFix({ lat: 51, lon: 7 });
+
+  await tap('My location');
+
+  expect(shownMarkers()).toEqual([]);
 });
 
 test('a denied position centres the map on Germany', async () => {

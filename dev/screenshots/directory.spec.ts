@@ -25,7 +25,7 @@ test('map', async ({ tour, preview }) => {
   await preview.setSwitch('location', 'granted');
   await tour.tap(map.myLocation);
   await tour.text(map.locationDenied).waitFor({ state: 'hidden' });
-  await tour.tap(new RegExp(`, ${status.existing}$`));
+  await tour.text(map.nearest).waitFor();
   await tour.shoot('map-turbine');
 
   await tour.tap(filters.manufacturers);

@@ -8,8 +8,10 @@ export interface MapPin extends Position {
   /** Must change whenever the look does, because a phone draws a pin only once. */
   key: string;
   label: string;
-  /** A bundled image, or a view of a fixed size. */
-  look: { image: number } | { view: ReactElement };
+  /** A higher layer lies on top. A pin keeps its layer, because iOS can lose one that changes it. */
+  layer: number;
+  /** Its root needs a fixed size and `collapsable={false}`, since iOS measures the first native view. */
+  view: ReactElement;
   onPress?: () => void;
 }
 
@@ -20,7 +22,6 @@ export interface MapHandle {
 export interface MapViewProps {
   ref?: Ref<MapHandle>;
   initialBounds: Bounds;
-  /** Later pins lie on top of earlier ones. */
   pins: MapPin[];
   onViewportChange?: (viewport: Viewport) => void;
   /** A tap beside the pins. */

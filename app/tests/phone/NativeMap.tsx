@@ -14,3 +14,8 @@ export class NativeMap extends Component<ViewProps> {
     return <View testID="native-map" {...this.props} />;
   }
 }
+
+/** Like a marker on iOS, this draws its children and never its `image`. */
+export function NativeMarker(props: ViewProps): ReactElement {
+  return <View accessible {...props} />;
+}

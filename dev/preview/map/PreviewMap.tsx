@@ -44,8 +44,7 @@ export function PreviewMap({
   return (
     <>
       <div ref={mount} className="map" />
-      {map &&
-        pins.map((pin, index) => <PreviewPin key={pin.key} map={map} pin={pin} layer={index} />)}
+      {map && pins.map((pin) => <PreviewPin key={pin.key} map={map} pin={pin} />)}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import L from 'leaflet';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { Image } from 'react-native';
 
 import type { MapPin } from '../../../app/src/types/mapView';
 
@@ -11,11 +10,10 @@ const LAYER_PX = 10_000;
 interface Props {
   map: L.Map;
   pin: MapPin;
-  layer: number;
 }
 
-export function PreviewPin({ map, pin, layer }: Props): ReactElement {
-  const { lat, lon, label, look } = pin;
+export function PreviewPin({ map, pin }: Props): ReactElement {
+  const { lat, lon, label, layer, view } = pin;
   const [element] = useState(() => document.createElement('div'));
   const [marker] = useState(() =>
     L.marker([lat, lon], {
@@ -37,7 +35,7 @@ export function PreviewPin({ map, pin, layer }: Props): ReactElement {
 
   return createPortal(
     <div role="button" aria-label={label} className="pin">
-      {'image' in look ? <Image source={look.image} /> : look.view}
+      {view}
     </div>,
     element,
   );

@@ -1,4 +1,4 @@
-const SMALLEST_MARKER_PT = 48;
+export const SMALLEST_MARKER_PT = 48;
 export const LARGEST_MARKER_PT = 56;
 
 /** In points. A count of three digits or more needs the larger bubble. */

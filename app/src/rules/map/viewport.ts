@@ -1,6 +1,6 @@
 import type { Position } from '@turmlog/contract';
 
-import { toBounds, toBox, toPoint, unitsPerPt, zoomOf, type Point } from './mercator';
+import { toBounds, toBox, unitsPerPt, zoomOf, type Point } from './mercator';
 import type { Bounds, ClusterMarker, Size, Viewport } from '../../types/map';
 
 /** With the farms at sea, and room above them for the filter bar. */
@@ -11,6 +11,11 @@ const DEEPEST_ZOOM = 18;
 
 /** About 2 km across, which is close enough to tell the turbines of a farm apart. */
 const NEIGHBOURHOOD = { zoom: 14, size: { width: 340, height: 340 } };
+
+/** At this zoom, turbines that stand 150 m apart have a pin each. */
+const SITE_ZOOM = 16;
+/** This middle part of the map stays free on a small phone with large text and an open card. */
+const UNCOVERED_SHARE = { width: 0.38, height: 0.22 };
 
 /** The share of the map that a tapped cluster fills, which keeps it clear of bars and buttons. */
 const CLUSTER_FILL = 0.7;
@@ -32,20 +37,9 @@ export function zoomedBy(viewport: Viewport, levels: number): Bounds {
   return boundsAt(centreOf(viewport.bounds), zoom, viewport);
 }
 
-export function around(position: Position): Bounds {
-  return boundsAt(toPoint(position), NEIGHBOURHOOD.zoom, NEIGHBOURHOOD.size);
-}
-
 /** Shows all of these, with room for their pins. It is never closer than a neighbourhood. */
 export function enclosing(positions: Position[]): Bounds {
-  const lats = positions.map(({ lat }) => lat);
-  const lons = positions.map(({ lon }) => lon);
-  const bounds = {
-    north: Math.max(...lats),
-    east: Math.max(...lons),
-    south: Math.min(...lats),
-    west: Math.min(...lons),
-  };
+  const bounds = boundsOf(positions);
   const fitting = zoomOf({
     bounds,
     width: SMALL_MAP.width - PIN_ROOM,
@@ -53,6 +47,18 @@ export function enclosing(positions: Position[]): Bounds {
   });
 
   return boundsAt(centreOf(bounds), Math.min(NEIGHBOURHOOD.zoom, fitting), SMALL_MAP);
+}
+
+/** All of these show in the middle of the map, where no bar, button or card covers them. */
+export function zoomedOnto(positions: Position[], size: Size): Bounds {
+  const bounds = boundsOf(positions);
+  const fitting = zoomOf({
+    bounds,
+    width: size.width * UNCOVERED_SHARE.width,
+    height: size.height * UNCOVERED_SHARE.height,
+  });
+
+  return boundsAt(centreOf(bounds), Math.min(SITE_ZOOM, fitting), size);
 }
 
 export function zoomedInto(cluster: ClusterMarker, viewport: Viewport): Bounds {
@@ -69,6 +75,18 @@ export function zoomedInto(cluster: ClusterMarker, viewport: Viewport): Bounds {
 /** False when its turbines stand so close that even the deepest zoom may leave them one cluster. */
 export function zoomCanSplit(cluster: ClusterMarker): boolean {
   return zoomOf({ bounds: cluster.bounds, ...CLUSTER_REACH }) < DEEPEST_ZOOM;
+}
+
+function boundsOf(positions: Position[]): Bounds {
+  const lats = positions.map(({ lat }) => lat);
+  const lons = positions.map(({ lon }) => lon);
+
+  return {
+    north: Math.max(...lats),
+    east: Math.max(...lons),
+    south: Math.min(...lats),
+    west: Math.min(...lons),
+  };
 }
 
 function centreOf(bounds: Bounds): Point {

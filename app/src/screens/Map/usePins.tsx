@@ -1,21 +1,16 @@
 import type { Position } from '@turmlog/contract';
 import { useTranslation } from 'react-i18next';
 
-import { ChosenPin } from './ChosenPin';
 import { ClusterBubble } from './ClusterBubble';
-import existingDark from '../../../assets/pins/existing-dark.png';
-import existingLight from '../../../assets/pins/existing-light.png';
-import planned from '../../../assets/pins/planned.png';
+import { TurbinePin } from './TurbinePin';
 import { IconPin } from '../../components/IconPin';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { useScheme } from '../../theme/colors';
 import type { ClusterMarker, MapMarker, TurbineMarker } from '../../types/map';
 import type { MapPin } from '../../types/mapView';
 
-const IMAGES = {
-  light: { existing: existingLight, planned },
-  dark: { existing: existingDark, planned },
-};
+/** Pins meet while the map zooms out. A standing turbine then lies above a planned one. */
+const LAYERS = { ownPosition: 0, planned: 1, existing: 2, cluster: 3 };
 
 interface Options {
   markers: MapMarker[];
@@ -24,7 +19,7 @@ interface Options {
   onPress: (marker: MapMarker) => void;
 }
 
-type Appearance = Pick<MapPin, 'key' | 'label' | 'look'>;
+type Appearance = Pick<MapPin, 'key' | 'label' | 'layer' | 'view'>;
 
 export function usePins({ markers, chosenId, ownPosition, onPress }: Options): MapPin[] {
   const { t } = useTranslation();
@@ -37,7 +32,8 @@ export function usePins({ markers, chosenId, ownPosition, onPress }: Options): M
     return {
       key: `${key}:${scheme}:${text}`,
       label: t('map.cluster', { total: count, planned: plannedCount }),
-      look: { view: <ClusterBubble count={count} plannedCount={plannedCount} text={text} /> },
+      layer: LAYERS.cluster,
+      view: <ClusterBubble count={count} plannedCount={plannedCount} text={text} />,
     };
   }
 
@@ -47,9 +43,8 @@ export function usePins({ markers, chosenId, ownPosition, onPress }: Options): M
     return {
       key: `${key}:${scheme}:${isChosen ? 'chosen' : 'plain'}`,
       label: `${name}, ${t(`status.${status}`)}`,
-      look: isChosen
-        ? { view: <ChosenPin name={name} status={status} /> }
-        : { image: IMAGES[scheme][status] },
+      layer: LAYERS[status],
+      view: <TurbinePin status={status} isChosen={isChosen} />,
     };
   }
 
@@ -64,7 +59,8 @@ export function usePins({ markers, chosenId, ownPosition, onPress }: Options): M
   const own = {
     key: `own:${scheme}`,
     label: t('map.yourPosition'),
-    look: { view: <IconPin icon="account-hard-hat" /> },
+    layer: LAYERS.ownPosition,
+    view: <IconPin icon="account-hard-hat" />,
   };
   return [{ ...ownPosition, ...own }, ...pins];
 }

@@ -28,24 +28,34 @@ export function PlacesMap({
   const { MapView } = useServices();
   const scheme = useScheme();
 
+  // Nearer places lie above farther ones, and the turbine lies above them.
+  const turbineLayer = places.length + 1;
   const placePins = (isChosen: boolean) =>
     places.map(({ id, name, lat, lon }, index): MapPin => ({
-      key: [id, isChosen, scheme].join(),
+      key: [id, index, places.length, isChosen, scheme].join(),
       lat,
       lon,
       label: t(isChosen ? 'nearby.chosenPin' : 'nearby.pin', {
         number: index + 1,
         name: name ?? t(`nearby.unnamed.${category}`),
       }),
-      look: { view: <PlaceNumber number={index + 1} isChosen={isChosen} /> },
+      layer: isChosen ? turbineLayer + 1 : places.length - index,
+      view: <PlaceNumber number={index + 1} isChosen={isChosen} />,
       onPress: () => onChoose(index),
     }));
   const { name: label, lat, lon } = turbine;
 
-  // Nearer pins lie on top. Android cannot restack pins, so the chosen one is drawn again above all.
+  // Android cannot restack pins, so the chosen one is drawn again above all.
   const pins = [
-    ...placePins(false).reverse(),
-    { key: `turbine ${scheme}`, label, lat, lon, look: { view: <IconPin icon="wind-turbine" /> } },
+    ...placePins(false),
+    {
+      key: `turbine ${turbineLayer} ${scheme}`,
+      label,
+      lat,
+      lon,
+      layer: turbineLayer,
+      view: <IconPin icon="wind-turbine" />,
+    },
     ...placePins(true).filter((_pin, index) => index === chosenIndex),
   ];
 

@@ -69,8 +69,8 @@ export function PhoneMap({
         if (nativeEvent.action !== 'marker-press') onPress?.();
       }}
     >
-      {pins.map((pin, index) => (
-        <PinMarker key={pin.key} pin={pin} zIndex={index} />
+      {pins.map((pin) => (
+        <PinMarker key={pin.key} pin={pin} />
       ))}
     </MapView>
   );
