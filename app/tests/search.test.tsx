@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { aTurbine, PLANNED_VESTAS, someTurbines } from './fixtures/turbine';
 import { openApp } from './phone/TestPhone';
 import { openTurbine, search, tap } from './phone/user';
+import { saveSiteNote } from '../src/storage/work/siteNotes';
 
 const TURBINES = [aTurbine(), PLANNED_VESTAS];
 
@@ -41,6 +42,60 @@ test('a search without a match says so', async () => {
   await search('Atlantis');
 
   expect(screen.getByText('No turbine found')).toBeVisible();
+});
+
+test('a guess stands under "Similar", and is not counted as a match', async () => {
+  await openApp(TURBINES);
+
+  await search('Nordfled 7');
+
+  expect(screen.getByRole('heading', { name: 'Similar' })).toBeVisible();
+  expect(listedNames()).toHaveLength(1);
+  expect(screen.queryByText('1 turbine')).toBeNull();
+});
+
+test('coordinates list the nearest turbine with its distance from them', async () => {
+  await openApp(TURBINES);
+
+  await search('53,909, 9,12');
+
+  expect(listedNames()[0]).toHaveTextContent(/WEA 07.*11\d\sm/);
+});
+
+test('a noted tower ID finds its turbine, and shows in the row', async () => {
+  const phone = await openApp(TURBINES);
+  await saveSiteNote(phone.databases.workDb, {
+    turbineId: aTurbine().id,
+    field: 'towerId',
+    text: 'E 115999',
+    updatedAt: new Date().toISOString(),
+  });
+  await phone.restartApp();
+
+  await search('e115999');
+
+  expect(listedNames()[0]).toHaveTextContent(/WEA 07.*Tower ID E 115999/);
+});
+
+test('two turbines of the same label show what tells them apart', async () => {
+  await openApp([aTurbine(), aTurbine({ id: 'SEE900000000008', commissioningDate: '2003-01-01' })]);
+
+  await search('Nordfeld');
+
+  expect(screen.getByText('In service since 2017')).toBeVisible();
+  expect(screen.getByText('In service since 2003')).toBeVisible();
+});
+
+test('a search that has not answered yet shows that it is running', async () => {
+  const phone = await openApp(TURBINES);
+  await search('Nordfeld');
+  jest
+    .spyOn(phone.databases.directoryDb, 'getAllAsync')
+    .mockReturnValue(new Promise(() => undefined));
+
+  await search('Sonnenhang');
+
+  expect(screen.getByLabelText(/^Loading/)).toBeVisible();
 });
 
 test('the list says when it shows only the first 200', async () => {

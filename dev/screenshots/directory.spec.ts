@@ -45,6 +45,12 @@ test('search', async ({ tour }) => {
   await tour.search('feld 7');
   await tour.shoot('search');
 
+  await tour.search('Nordfled WEA 7');
+  await tour.shoot('search-similar');
+
+  await tour.search('53,664, 8,011');
+  await tour.shoot('search-coordinates');
+
   await tour.search('xyzzy');
   await tour.shoot('search-nothing');
 

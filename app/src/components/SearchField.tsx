@@ -5,14 +5,17 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { Column } from './Layout';
-import { space } from '../theme/metrics';
+import { Spinner } from './Spinner';
+import { iconSize, space } from '../theme/metrics';
 
 interface Props {
   value: string;
+  /** While a search runs, a spinner takes the magnifier's place. */
+  isBusy: boolean;
   onChange: (text: string) => void;
 }
 
-export function SearchField({ value, onChange }: Props): ReactElement {
+export function SearchField({ value, isBusy, onChange }: Props): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -26,7 +29,11 @@ export function SearchField({ value, onChange }: Props): ReactElement {
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}
-        before={<Icon name="magnify" color="textMuted" size="header" />}
+        before={
+          <Column style={{ width: iconSize.header }}>
+            {isBusy ? <Spinner /> : <Icon name="magnify" color="textMuted" size="header" />}
+          </Column>
+        }
         after={
           value !== '' && (
             <Column style={{ marginRight: -space.m }}>

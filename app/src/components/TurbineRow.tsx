@@ -5,7 +5,7 @@ import { Column, Row } from './Layout';
 import { StatusLabel } from './StatusLabel';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useFormat } from '../i18n/LocaleProvider';
+import { useWording } from '../i18n/LocaleProvider';
 import { dotted } from '../rules/dotted';
 import { distanceM } from '../rules/geo';
 import { highlight } from '../rules/search/highlight';
@@ -19,16 +19,31 @@ interface Props {
   term?: string;
   /** With a position, the row shows how far away the turbine is. */
   seenFrom?: Position | null;
+  /** This tells the turbine from others of the same label in its list. */
+  distinction: string | null;
+  /** The tower ID that the user noted. */
+  towerId?: string;
   onPress: () => void;
 }
 
-export function TurbineRow({ turbine, term = '', seenFrom, onPress }: Props): ReactElement {
-  const format = useFormat();
+export function TurbineRow({
+  turbine,
+  term = '',
+  seenFrom,
+  distinction,
+  towerId,
+  onPress,
+}: Props): ReactElement {
+  const { t, format } = useWording();
   const site = siteOf(turbine);
   const facts = dotted(
     makeOf(turbine),
     turbine.ratedPowerKw === null ? null : format.power(turbine.ratedPowerKw),
     turbine.municipality === site ? null : turbine.municipality,
+  );
+  const addition = dotted(
+    towerId === undefined ? null : t('search.towerId', { towerId }),
+    distinction !== null && facts.includes(distinction) ? null : distinction,
   );
 
   return (
@@ -52,6 +67,11 @@ export function TurbineRow({ turbine, term = '', seenFrom, onPress }: Props): Re
             </Text>
           )}
         </Row>
+        {addition !== '' && (
+          <Text variant="caption" weight="medium">
+            {addition}
+          </Text>
+        )}
       </Column>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import type { PlaceCategory, Position } from '@turmlog/contract';
 
 import type { Reach } from '../storage/directory/nearest';
-import type { Filters, StatusFilter } from '../types/directory';
+import type { Filters, StatusFilter, TowerIds } from '../types/directory';
 import type { Bounds, Viewport } from '../types/map';
 
 /** All that reads the turbines begins with this, so that a sync can refresh it at once. */
@@ -18,13 +18,12 @@ export const queryKeys = {
   history: [...directory, 'history'],
   turbine: (id: string | undefined): unknown[] => [...directory, 'turbine', id],
   knownTurbine: (id: string): unknown[] => [...directory, 'knownTurbine', id],
-  turbineSearch: (term: string, filters: Filters, near: Position | null): unknown[] => [
-    ...directory,
-    'search',
-    term,
-    filters,
-    near,
-  ],
+  turbineSearch: (
+    term: string,
+    filters: Filters,
+    near: Position | null,
+    towerIds: TowerIds,
+  ): unknown[] => [...directory, 'search', term, filters, near, towerIds],
   nearestTurbines: (position: Position | null, reach: Reach): unknown[] => [
     ...directory,
     'nearest',
@@ -64,6 +63,7 @@ export const queryKeys = {
   logo: ['logo'],
   lastBackup: ['lastBackup'],
   siteNotes: [...directory, 'siteNotes'],
+  towerIds: [...directory, 'siteNotes', 'towerIds'],
   wrenches: ['wrenches'],
 
   directorySync: ['directorySync'],

@@ -1,4 +1,4 @@
-import type { Turbine } from '@turmlog/contract';
+import type { Position, Turbine } from '@turmlog/contract';
 
 export type TurbineStatus = Turbine['status'];
 export type StatusFilter = TurbineStatus | 'both';
@@ -15,12 +15,19 @@ export interface ManufacturerCount {
   count: number;
 }
 
+/** The tower IDs that the user noted, by turbine id. */
+export type TowerIds = Record<string, string>;
+
 export interface SearchResult {
   /** The best matches, up to the cap. */
   turbines: Turbine[];
+  /** The best guesses. There are some only when no turbine matches in full. */
+  similar: Turbine[];
   /** There are more matches than the cap. */
   capped: boolean;
   hiddenByFilters: number;
+  /** Where the text was coordinates, the turbines are those nearest to this position. */
+  typedPosition: Position | null;
 }
 
 export interface DownloadProgress {

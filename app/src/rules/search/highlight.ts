@@ -41,7 +41,7 @@ export function highlight(text: string, query: string): LabelPart[] {
 
 function findHits(label: string, query: SearchQuery): Span[] {
   // A lone letter is inside most words, so it counts only as a whole word.
-  const needles = query.terms.map((term) => compact(term.words)).filter(isMoreThanALetter);
+  const needles = query.terms.map(({ prefix, value }) => prefix + value).filter(isMoreThanALetter);
 
   const hits: Span[] = [];
   for (const needle of needles) {

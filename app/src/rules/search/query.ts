@@ -1,62 +1,91 @@
+import { brandsOfSerial, isFiller, isNumberLabel } from './vocabulary';
 import { foldWords, isNumber } from './words';
 
-/** Far more than the fields of any turbine hold together. */
+/** Both limits are far more than the fields of any turbine hold together. */
 const MAX_WORDS = 64;
+const MAX_CHARACTERS = 1000;
 
 const REGISTER_PREFIX = 'see';
 /** "See" is also German for lake, and every register number goes on with a 9. */
 const MIN_DIGITS_AFTER_PREFIX = 3;
-/** Fewer digits occur in many register numbers by chance. */
-const MIN_DIGITS_ALONE = 6;
+/** Serial numbers have up to eight digits, and occur in register numbers by chance. */
+const MIN_DIGITS_ALONE = 9;
+/** A maker's letter before fewer digits names a type, such as V112. */
+const MIN_SERIAL_DIGITS = 4;
 const SPACED_REGISTER_NUMBER = /\bsee(\s*\d){12}\b/i;
 
-/** Operators write these either way, even within one farm. */
-const SYNONYMS = [
-  ['wp', 'windpark'],
-  ['wea', 'wka'],
-];
-
-/** A part of a query that a turbine has to match. A designation is a letter and a number: E-82. */
+/** A part of a query that a turbine has to match. */
 export interface SearchTerm {
-  kind: 'word' | 'designation' | 'registerNumber';
-  words: string[];
+  kind:
+    | 'word' // Nordfeld
+    | 'saint' // St. Wendel
+    | 'number' // 100
+    | 'turbineNumber' // the 7 of "WEA 7"
+    | 'designation' // E-82
+    | 'serial' // E 824598
+    | 'registerNumber'; // SEE912345678901
+  /** The word before the value, where the two form one term, and otherwise empty. */
+  prefix: string;
+  value: string;
+  /** The last word may still be being typed, so a number there also matches longer ones. */
+  isLast: boolean;
 }
 
 export interface SearchQuery {
+  /** All typed words, with the fillers. */
   words: string[];
   terms: SearchTerm[];
 }
 
 /** Null for a text that no turbine can match. */
 export function parseQuery(text: string): SearchQuery | null {
+  if (text.length > MAX_CHARACTERS) return null;
+
   const words = foldWords(
     text.replace(SPACED_REGISTER_NUMBER, (found) => found.replace(/\s/g, '')),
   );
   if (words.length === 0 || words.length > MAX_WORDS) return null;
 
-  return { words, terms: toTerms(words) };
+  return queryOf(words);
 }
 
-export function spellingsOf(word: string): string[] {
-  return SYNONYMS.find((synonyms) => synonyms.includes(word)) ?? [word];
+export function queryOf(foldedWords: string[]): SearchQuery {
+  // "Sankt Wendel" and "St. Wendel" are one query. A lone "st" would be found in most turbines.
+  const words = foldedWords.map((word, index) =>
+    word === 'sankt' && index < foldedWords.length - 1 ? 'st' : word,
+  );
+  const terms = toTerms(words, 0);
+  const essential = terms.filter(({ value }) => !isFiller(value));
+
+  return { words, terms: essential.length > 0 ? essential : terms };
 }
 
-function toTerms(words: string[]): SearchTerm[] {
-  const [word, next = ''] = words;
+function toTerms(words: string[], index: number): SearchTerm[] {
+  const word = words[index];
   if (word === undefined) return [];
 
-  const term = firstTerm(word, next);
-  return [term, ...toTerms(words.slice(term.words.length))];
+  const next = words[index + 1] ?? '';
+  const pairKind = kindOfPair(word, next);
+  const term = pairKind
+    ? { kind: pairKind, prefix: word, value: next }
+    : { kind: kindOfWord(word, words[index - 1] ?? ''), prefix: '', value: word };
+  const end = index + (pairKind ? 2 : 1);
+
+  return [{ ...term, isLast: end === words.length }, ...toTerms(words, end)];
 }
 
-function firstTerm(word: string, next: string): SearchTerm {
-  if (isNumber(word)) {
-    return { kind: word.length >= MIN_DIGITS_ALONE ? 'registerNumber' : 'word', words: [word] };
-  }
-  if (word === REGISTER_PREFIX && isNumber(next) && next.length >= MIN_DIGITS_AFTER_PREFIX) {
-    return { kind: 'registerNumber', words: [word, next] };
-  }
-  if (word.length === 1 && isNumber(next)) return { kind: 'designation', words: [word, next] };
+function kindOfPair(word: string, next: string): SearchTerm['kind'] | null {
+  if (isNumber(word) || next === '') return null;
+  if (!isNumber(next)) return word === 'st' ? 'saint' : null;
 
-  return { kind: 'word', words: [word] };
+  if (word === REGISTER_PREFIX && next.length >= MIN_DIGITS_AFTER_PREFIX) return 'registerNumber';
+  if (brandsOfSerial(word).length > 0 && next.length >= MIN_SERIAL_DIGITS) return 'serial';
+  return word.length === 1 ? 'designation' : null;
+}
+
+function kindOfWord(word: string, previous: string): SearchTerm['kind'] {
+  if (!isNumber(word)) return 'word';
+  if (word.length >= MIN_DIGITS_ALONE) return 'registerNumber';
+
+  return isNumberLabel(previous) && word.length < MIN_SERIAL_DIGITS ? 'turbineNumber' : 'number';
 }

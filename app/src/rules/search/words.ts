@@ -5,13 +5,19 @@ const BEYOND_ASCII = /[^ -~]+/g;
  * "Munster7" all give "munster" and "7".
  */
 export function foldWords(text: string): string[] {
-  const folded = text
-    .toLowerCase()
-    .replace(BEYOND_ASCII, toPlainLetters)
-    .replace(/([aou])e+/g, '$1');
+  const folded = toPlainText(text).replace(/([aou])e+/g, '$1');
 
   // A number starts after its leading zeros, unless it has nothing else.
   return folded.match(/[a-z]+|[1-9]\d*|0(?!\d)/g) ?? [];
+}
+
+/** Gives the runs of letters with their "ae", "oe" and "ue", which may be a slip and no umlaut. */
+export function wordsAsTyped(text: string): string[] {
+  return toPlainText(text).match(/[a-z]+/g) ?? [];
+}
+
+function toPlainText(text: string): string {
+  return text.toLowerCase().replace(BEYOND_ASCII, toPlainLetters);
 }
 
 function toPlainLetters(letters: string): string {

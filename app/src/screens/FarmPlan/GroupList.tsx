@@ -7,6 +7,7 @@ import { BackHeader } from '../../components/BackHeader';
 import { Column, Divider } from '../../components/Layout';
 import { RowList } from '../../components/RowList';
 import { TurbineRow } from '../../components/TurbineRow';
+import { useDistinctions } from '../../hooks/useDistinctions';
 
 const byName = new Intl.Collator('de', { numeric: true });
 
@@ -19,6 +20,7 @@ interface Props {
 /** Names the turbines of one spot. It covers the plan until one is picked. */
 export function GroupList({ turbines, onPick, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const distinctionOf = useDistinctions(turbines);
 
   return (
     <Column background="surface" style={StyleSheet.absoluteFill}>
@@ -27,7 +29,13 @@ export function GroupList({ turbines, onPick, onClose }: Props): ReactElement {
       <RowList
         data={[...turbines].sort((a, b) => byName.compare(a.name, b.name))}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <TurbineRow turbine={item} onPress={() => onPick(item)} />}
+        renderItem={({ item }) => (
+          <TurbineRow
+            turbine={item}
+            distinction={distinctionOf(item)}
+            onPress={() => onPick(item)}
+          />
+        )}
       />
     </Column>
   );

@@ -11,13 +11,17 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { ListedFavorite } from '../../hooks/useFavorites';
 import { useWeatherContext } from '../../hooks/useSituation';
+import { dotted } from '../../rules/dotted';
 import { siteOf } from '../../rules/turbineLabels';
 import { useIsCramped } from '../../theme/useIsCramped';
 
 export function FavoriteCard({
   favorite: { turbine, isRegistered },
+  distinction,
 }: {
   favorite: ListedFavorite;
+  /** This tells the turbine from other favorites of the same label. */
+  distinction: string | null;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,7 +38,7 @@ export function FavoriteCard({
             <Column grow>
               <Text variant="heading">{turbine.name}</Text>
               <Text variant="caption" color="textMuted">
-                {siteOf(turbine)}
+                {dotted(siteOf(turbine), distinction)}
               </Text>
             </Column>
             {context && !isCramped && <GustNow context={context} />}

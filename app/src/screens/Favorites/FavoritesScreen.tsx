@@ -10,6 +10,7 @@ import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { WeatherCredit } from '../../components/weather/WeatherCredit';
+import { useDistinctions } from '../../hooks/useDistinctions';
 import { type ListedFavorite, useFavorites, useRemoveFavorite } from '../../hooks/useFavorites';
 import { useLinks } from '../../hooks/useLinks';
 import { useSavedWeather } from '../../hooks/useSavedWeather';
@@ -31,6 +32,7 @@ function FavoriteList({ favorites }: { favorites: ListedFavorite[] }): ReactElem
   const { t } = useTranslation();
   const remove = useRemoveFavorite();
   const refresh = useRefreshWeather();
+  const distinctionOf = useDistinctions(favorites.map(({ turbine }) => turbine));
   if (favorites.length === 0) {
     return (
       <EmptyState
@@ -55,7 +57,7 @@ function FavoriteList({ favorites }: { favorites: ListedFavorite[] }): ReactElem
       renderItem={({ item }) => (
         <SwipeToRemove onRemove={() => remove.mutate(item)}>
           <Column background="background" paddingX="l" paddingY="icon">
-            <FavoriteCard favorite={item} />
+            <FavoriteCard favorite={item} distinction={distinctionOf(item.turbine)} />
           </Column>
         </SwipeToRemove>
       )}

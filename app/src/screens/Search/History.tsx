@@ -10,6 +10,7 @@ import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { TurbineRow } from '../../components/TurbineRow';
+import { useDistinctions } from '../../hooks/useDistinctions';
 import { useForgetHistory, useHistory, type Visit } from '../../hooks/useHistory';
 
 export function History({
@@ -20,6 +21,7 @@ export function History({
   const { t } = useTranslation();
   const history = useHistory();
   const forget = useForgetHistory();
+  const distinctionOf = useDistinctions(history.data?.map(({ turbine }) => turbine) ?? []);
 
   if (history.data?.length === 0) {
     return (
@@ -33,6 +35,7 @@ export function History({
         <Column grow>
           <TurbineRow
             turbine={visit.turbine}
+            distinction={distinctionOf(visit.turbine)}
             onPress={() => onOpen(visit.turbineId, visit.query)}
           />
         </Column>

@@ -27,7 +27,11 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>): ReactEle
   return (
     <Screen>
       <TabHeader tab="Search" />
-      <SearchField value={text} onChange={setText} />
+      <SearchField
+        value={text}
+        isBusy={text !== '' && search.isPlaceholderData}
+        onChange={setText}
+      />
       <SharedFilterBar />
       {showsHistory ? (
         <History onOpen={open} />

@@ -7,6 +7,7 @@ import { Loaded } from '../../components/Loaded';
 import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
 import { TurbineRow } from '../../components/TurbineRow';
+import { useDistinctions } from '../../hooks/useDistinctions';
 import { useTurbinesWithin } from '../../hooks/useTurbines';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -17,6 +18,7 @@ export function SharedPositionScreen({
 }: ScreenProps<'SharedPosition'>): ReactElement {
   const { t } = useTranslation();
   const turbines = useTurbinesWithin(route.params.bounds);
+  const distinctionOf = useDistinctions(turbines.data ?? []);
 
   return (
     <Screen>
@@ -34,6 +36,7 @@ export function SharedPositionScreen({
             renderItem={({ item }) => (
               <TurbineRow
                 turbine={item}
+                distinction={distinctionOf(item)}
                 onPress={() => navigation.navigate('Turbine', { turbineId: item.id })}
               />
             )}

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { HiddenByFilters } from './HiddenByFilters';
 import { EmptyState } from '../../components/EmptyState';
-import { Divider, Row } from '../../components/Layout';
+import { Column, Divider, Row } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
 import { RowList } from '../../components/RowList';
 import { Text } from '../../components/Text';
 import { TurbineRow } from '../../components/TurbineRow';
+import { useDistinctions } from '../../hooks/useDistinctions';
 import type { TurbineSearch } from '../../hooks/useTurbineSearch';
 
 interface Props {
@@ -18,64 +19,100 @@ interface Props {
 }
 
 export function SearchResults({ search, onOpen }: Props): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <Loaded query={search}>
-      {({ term, near, turbines, capped, hiddenByFilters }) => (
+      {(result) => (
         <>
-          {hiddenByFilters > 0 && <HiddenByFilters count={hiddenByFilters} />}
-          {turbines.length === 0 ? (
-            <EmptyState
-              icon="magnify-close"
-              title={t('search.nothing')}
-              hint={hiddenByFilters > 0 ? undefined : t('search.nothingHint')}
-            />
-          ) : (
-            <>
-              <Summary count={turbines.length} capped={capped} isByDistance={near !== null} />
-              <Divider />
-              <RowList
-                // New results start at the top.
-                key={`${term} ${hiddenByFilters}`}
-                data={turbines}
-                keyExtractor={(turbine) => turbine.id}
-                renderItem={({ item }) => (
-                  <TurbineRow
-                    turbine={item}
-                    term={term}
-                    seenFrom={near}
-                    onPress={() => onOpen(item, term)}
-                  />
-                )}
-              />
-            </>
-          )}
+          {result.hiddenByFilters > 0 && <HiddenByFilters count={result.hiddenByFilters} />}
+          <Results result={result} onOpen={onOpen} />
         </>
       )}
     </Loaded>
   );
 }
 
-interface SummaryProps {
-  count: number;
-  capped: boolean;
-  isByDistance: boolean;
+function Results({
+  result,
+  onOpen,
+}: {
+  result: TurbineSearch;
+  onOpen: Props['onOpen'];
+}): ReactElement {
+  const { t } = useTranslation();
+  const { term, near, typedPosition, turbines, similar, towerIds, hiddenByFilters } = result;
+  const listed = similar.length > 0 ? similar : turbines;
+  const distinctionOf = useDistinctions(listed);
+
+  if (listed.length === 0) {
+    const hint = t(typedPosition ? 'search.nothingAtPosition' : 'search.nothingHint');
+    return (
+      <EmptyState
+        icon="magnify-close"
+        title={t('search.nothing')}
+        hint={hiddenByFilters > 0 ? undefined : hint}
+      />
+    );
+  }
+
+  return (
+    <>
+      {similar.length > 0 ? <SimilarHeading /> : <Summary result={result} />}
+      <Divider />
+      <RowList
+        // New results start at the top.
+        key={`${term} ${hiddenByFilters}`}
+        data={listed}
+        keyExtractor={(turbine) => turbine.id}
+        renderItem={({ item }) => (
+          <TurbineRow
+            turbine={item}
+            term={typedPosition ? '' : term}
+            seenFrom={typedPosition ?? near}
+            distinction={distinctionOf(item)}
+            towerId={towerIds[item.id]}
+            onPress={() => onOpen(item, term)}
+          />
+        )}
+      />
+    </>
+  );
 }
 
-function Summary({ count, capped, isByDistance }: SummaryProps): ReactElement {
+/** The heading stays above the list as it scrolls, so that nobody takes a guess for a match. */
+function SimilarHeading(): ReactElement {
   const { t } = useTranslation();
+
+  return (
+    <Column gap="hair" paddingX="l" paddingY="m">
+      <Text role="heading" variant="label">
+        {t('search.similar')}
+      </Text>
+      <Text variant="caption" color="textMuted" aria-live="polite">
+        {t('search.similarHint')}
+      </Text>
+    </Column>
+  );
+}
+
+function Summary({ result }: { result: TurbineSearch }): ReactElement {
+  const { t } = useTranslation();
+  const count = result.turbines.length;
 
   return (
     <Row wrap justify="space-between" paddingX="l" paddingY="m">
       <Text variant="caption" weight="semibold" color="textMuted" aria-live="polite">
-        {capped ? t('search.capped', { cap: count }) : t('search.count', { count })}
+        {result.capped ? t('search.capped', { cap: count }) : t('search.count', { count })}
       </Text>
       <Text variant="caption" color="textMuted">
-        {isByDistance
-          ? t('search.nearestFirst')
-          : t(capped ? 'search.cappedHint' : 'search.bestFirst')}
+        {t(orderHintOf(result))}
       </Text>
     </Row>
   );
+}
+
+function orderHintOf({ typedPosition, near, capped }: TurbineSearch) {
+  if (typedPosition) return 'search.nearestToPosition';
+  if (near) return 'search.nearestFirst';
+
+  return capped ? 'search.cappedHint' : 'search.bestFirst';
 }

@@ -1,19 +1,36 @@
 import { directoryMigrations } from './migrations';
 import { COLUMNS, toRows } from './rows';
+import { searchTurbines } from './search';
 import { findTurbine } from './turbines';
 import { openNodeSqlite } from '../../../../dev/stand-ins/nodeSqlite';
 import { aTurbine } from '../../../tests/fixtures/turbine';
+import { NO_FILTERS } from '../../rules/filters';
+import type { Database } from '../../types/database';
 import { openDatabase } from '../openDatabase';
+import { openDatabases } from '../openDatabases';
 
-test('a directory from before there were news and addresses keeps its turbines', async () => {
+/** Stores one turbine in a directory of that version, and opens it as the app does. */
+async function upgradeFrom(version: number): Promise<Database> {
   const driver = openNodeSqlite();
-  await openDatabase(driver, directoryMigrations.slice(0, 1));
+  await openDatabase(driver, directoryMigrations.slice(0, version));
   await driver.runAsync(
     `INSERT INTO turbines (${COLUMNS.join()}) VALUES (${COLUMNS.map(() => '?').join()})`,
     toRows([aTurbine()], 1).flat(),
   );
+  await driver.execAsync('UPDATE syncState SET usable = 1');
 
-  const db = await openDatabase(driver, directoryMigrations);
+  const { directoryDb } = await openDatabases((name) =>
+    Promise.resolve(name === 'directory.db' ? driver : openNodeSqlite()),
+  );
+  return directoryDb;
+}
 
-  expect(await findTurbine(db, aTurbine().id)).toEqual(aTurbine());
+test.each([1, 2])('a directory of version %i keeps its turbines', async (version) => {
+  expect(await findTurbine(await upgradeFrom(version), aTurbine().id)).toEqual(aTurbine());
+});
+
+test('a directory of version 2 corrects typing errors without a new download', async () => {
+  const { similar } = await searchTurbines(await upgradeFrom(2), 'Nordfled', NO_FILTERS);
+
+  expect(similar).toEqual([aTurbine()]);
 });

@@ -58,4 +58,9 @@ export const directoryMigrations: string[] = [
   CREATE TABLE formerTurbines (id TEXT PRIMARY KEY, turbine TEXT NOT NULL);
   `,
   MAP_TILES_MIGRATION,
+
+  `
+  -- Search corrects typing errors to these folded words.
+  CREATE TABLE placeWords (word TEXT PRIMARY KEY) WITHOUT ROWID;
+  `,
 ];

@@ -2,6 +2,7 @@ import type { TurbinePage } from '@turmlog/contract';
 
 import { retireTurbines } from './formerTurbines';
 import { updateMapTiles } from './mapTiles';
+import { rebuildPlaceWords } from './placeWords';
 import { COLUMNS, toRows } from './rows';
 import { readSyncState } from './state';
 import { markChangedHubHeights } from './weather';
@@ -54,6 +55,7 @@ async function finishDownload(transaction: SqlDriver, page: TurbinePage, now: Da
     );
   }
 
+  await rebuildPlaceWords(transaction);
   await markChangedHubHeights(transaction);
   await transaction.runAsync('UPDATE syncState SET usable = 1, datasetVersion = ?, checkedAt = ?', [
     page.datasetVersion,

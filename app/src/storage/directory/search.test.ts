@@ -51,8 +51,11 @@ test('an exact name comes before a prefix, and that before the rest', async () =
   expect(names).toEqual(['Berg', 'Bergheim', 'Am Berg']);
 });
 
-test('"nordfeld 7" finds WEA 07 before WEA 17', async () => {
-  expect(await namesFound('nordfeld 7', named('WEA 17', 'WEA 07'))).toEqual(['WEA 07', 'WEA 17']);
+test('"nordfeld 7" finds WEA 07, then WEA 70, and not WEA 17', async () => {
+  expect(await namesFound('nordfeld 7', named('WEA 17', 'WEA 70', 'WEA 07'))).toEqual([
+    'WEA 07',
+    'WEA 70',
+  ]);
 });
 
 test('the turbines of a farm come in the order of their numbers', async () => {

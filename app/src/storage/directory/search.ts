@@ -1,67 +1,105 @@
 import type { Position, Turbine } from '@turmlog/contract';
 
-import { filterParams, PASSES_FILTERS } from './filters';
-import { NEARNESS, nearnessParams } from './nearest';
-import { matchesSql, rankSql, type Bind } from './searchSql';
-import { NATURAL_ORDER, selectTurbines } from './turbines';
+import { findNearestTurbines } from './nearest';
+import { findSimilarWords, isPlaceWord } from './placeWords';
+import { rankSql } from './searchRank';
+import { countHidden, findRanked, type SearchScope } from './searchRows';
+import { isPlaceTerm, isSimilarSql, scoreSql, type Corrections } from './searchSimilar';
+import { matchesSql } from './searchSql';
 import { isFiltering } from '../../rules/filters';
-import { SEARCH_CAP } from '../../rules/search/cap';
-import { parseQuery, type SearchQuery } from '../../rules/search/query';
-import type { SqlReader, SqlValue } from '../../types/database';
-import type { Filters, SearchResult } from '../../types/directory';
+import { SEARCH_CAP, SIMILAR_CAP } from '../../rules/search/cap';
+import { parseQuery, queryOf, type SearchQuery } from '../../rules/search/query';
+import { parsePosition } from '../../rules/search/typedPosition';
+import { foldWords, wordsAsTyped } from '../../rules/search/words';
+import type { SqlReader } from '../../types/database';
+import type { Filters, SearchResult, TowerIds } from '../../types/directory';
+
+const AROUND_TYPED_POSITION = { radiusM: 25_000, most: 20 };
+
+const NOTHING: SearchResult = {
+  turbines: [],
+  similar: [],
+  capped: false,
+  hiddenByFilters: 0,
+  typedPosition: null,
+};
 
 export async function searchTurbines(
   db: SqlReader,
   text: string,
   filters: Filters,
   near: Position | null = null,
+  towerIds: TowerIds = {},
 ): Promise<SearchResult> {
   const query = parseQuery(text);
-  if (query === null) return { turbines: [], capped: false, hiddenByFilters: 0 };
+  if (query === null) return NOTHING;
 
-  const best = await findBest(db, query, filters, near);
+  const typedPosition = parsePosition(text);
+  if (typedPosition) return searchAround(db, typedPosition, filters);
+
+  const scope = { db, filters, near, towerIds };
+  // One more than the cap tells that there are more.
+  const matches = await findRanked(scope, SEARCH_CAP + 1, (bind) => ({
+    where: matchesSql(query, bind),
+    orderBy: rankSql(query, bind, near !== null),
+  }));
+  const hiddenByFilters = isFiltering(filters)
+    ? await countHidden(scope, (bind) => matchesSql(query, bind))
+    : 0;
 
   return {
-    turbines: best.slice(0, SEARCH_CAP),
-    capped: best.length > SEARCH_CAP,
-    hiddenByFilters: await countHidden(db, query, filters),
+    turbines: matches.slice(0, SEARCH_CAP),
+    similar: matches.length + hiddenByFilters === 0 ? await findSimilar(scope, query, text) : [],
+    capped: matches.length > SEARCH_CAP,
+    hiddenByFilters,
+    typedPosition: null,
   };
 }
 
-/** One more than the cap, which tells that there are more. */
-function findBest(
+async function searchAround(
   db: SqlReader,
-  query: SearchQuery,
+  typedPosition: Position,
   filters: Filters,
-  near: Position | null,
+): Promise<SearchResult> {
+  const nearest = await findNearestTurbines(db, typedPosition, AROUND_TYPED_POSITION);
+  const turbines = await findNearestTurbines(db, typedPosition, {
+    ...AROUND_TYPED_POSITION,
+    filters,
+  });
+  const hidden = nearest.filter(({ id }) => !turbines.some((turbine) => turbine.id === id));
+
+  return { ...NOTHING, turbines, hiddenByFilters: hidden.length, typedPosition };
+}
+
+async function findSimilar(
+  scope: SearchScope,
+  query: SearchQuery,
+  text: string,
 ): Promise<Turbine[]> {
-  const params = { ...filterParams(filters), ...(near && nearnessParams(near)) };
-  const bind = bindInto(params);
-  const clauses = `
-    WHERE ${matchesSql(query, bind)} AND ${PASSES_FILTERS}
-    ORDER BY ${rankSql(query, bind, near && NEARNESS)}, ${NATURAL_ORDER}
-    LIMIT ${SEARCH_CAP + 1}`;
+  const corrections = await findCorrections(scope.db, query, text);
+  const corrected = queryOf(query.words.map((word) => corrections.get(word)?.[0] ?? word));
 
-  return selectTurbines(db, clauses, params);
+  return findRanked(scope, SIMILAR_CAP, (bind) => ({
+    where: isSimilarSql(query, corrections, bind),
+    orderBy: `${scoreSql(query, corrections, bind)} DESC, ${rankSql(corrected, bind, scope.near !== null)}`,
+  }));
 }
 
-async function countHidden(db: SqlReader, query: SearchQuery, filters: Filters): Promise<number> {
-  if (!isFiltering(filters)) return 0;
+async function findCorrections(
+  db: SqlReader,
+  { terms }: SearchQuery,
+  text: string,
+): Promise<Corrections> {
+  const corrections: Corrections = new Map();
 
-  const params = filterParams(filters);
-  // For an unknown manufacturer the filter is NULL, which a plain NOT would leave uncounted.
-  const sql = `
-    SELECT count(*) AS count FROM turbines
-    WHERE ${matchesSql(query, bindInto(params))} AND ${PASSES_FILTERS} IS NOT TRUE`;
-  const row = await db.getFirstAsync<{ count: number }>(sql, params);
+  for (const { value } of terms.filter(isPlaceTerm)) {
+    if (await isPlaceWord(db, value)) continue;
 
-  return row?.count ?? 0;
-}
-
-function bindInto(params: Record<string, SqlValue>): Bind {
-  return (text) => {
-    const name = `$text${Object.keys(params).length}`;
-    params[name] = text;
-    return name;
-  };
+    const typed = wordsAsTyped(text).find((word) => word !== value && foldWords(word)[0] === value);
+    corrections.set(value, [
+      ...(typed ? await findSimilarWords(db, typed) : []),
+      ...(await findSimilarWords(db, value)),
+    ]);
+  }
+  return corrections;
 }

@@ -1,0 +1,64 @@
+// The words in this file are written as `foldWords` gives them.
+
+/** These words announce a turbine's number, as in "WEA 7" or "Nr. 7". */
+const NUMBER_LABELS = new Set([
+  'wea',
+  'wka',
+  'anlage',
+  'windkraftanlage',
+  'windenergieanlage',
+  'windrad',
+  'turbine',
+  'nr',
+  'nummer',
+  'sn',
+  'seriennummer',
+]);
+
+const OTHER_FILLERS = new Set(['wp', 'windpark', 'typ', 'mastr', 'serien', 'gmbh', 'co', 'kg']);
+
+/** Operators write these either way, even within one farm. REpower was renamed Senvion. */
+const SYNONYMS = [
+  ['wp', 'windpark'],
+  ['wea', 'wka'],
+  ['repower', 'senvion'],
+];
+
+/** The register often lists a turbine under the company that later bought its maker. */
+const BRANDS_BY_SERIAL_LETTERS = new Map([
+  ['e', ['enercon']],
+  ['v', ['vestas', 'negmicon']],
+  ['n', ['nordex', 'sudwind']],
+  ['nx', ['nordex', 'sudwind']],
+  ['r', ['repower', 'senvion', 'jacobs']],
+  ['sen', ['repower', 'senvion', 'jacobs']],
+  ['ge', ['ge', 'enronwind', 'tacke']],
+  ['s', ['siemensgamesa', 'anbonus', 'sudwind']],
+]);
+
+const BRAND_WORDS = new Set([
+  ...[...BRANDS_BY_SERIAL_LETTERS.values()].flat(),
+  ...['siemens', 'gamesa', 'bonus', 'micon', 'enron', 'vensys', 'fuhrlander', 'dewind'],
+]);
+
+export function isNumberLabel(word: string): boolean {
+  return NUMBER_LABELS.has(word);
+}
+
+/** People add or leave out a filler as they please, so a turbine need not have it. */
+export function isFiller(word: string): boolean {
+  return NUMBER_LABELS.has(word) || OTHER_FILLERS.has(word);
+}
+
+export function isBrand(word: string): boolean {
+  return BRAND_WORDS.has(word);
+}
+
+export function spellingsOf(word: string): string[] {
+  return SYNONYMS.find((synonyms) => synonyms.includes(word)) ?? [word];
+}
+
+/** Gives the brands that write these letters before a serial number, if any do. */
+export function brandsOfSerial(letters: string): string[] {
+  return BRANDS_BY_SERIAL_LETTERS.get(letters) ?? [];
+}
