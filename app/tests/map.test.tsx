@@ -98,6 +98,15 @@ test('"My location" zooms in until the nearest turbine stands apart from its nei
   expect(shownMarkers()).toEqual([IN_THE_NORTH, IN_THE_SOUTH]);
 });
 
+test('"My location" offers a standing turbine before a nearer one that is planned beside it', async () => {
+  const phone = await openApp([aTurbine(), { ...PLANNED_VESTAS, lat: 53.9095, lon: 9.12 }]);
+  phone.location.position = aFix();
+
+  await tap('My location');
+
+  expect(screen.getByRole('button', { name: CARD })).toBeVisible();
+});
+
 test('"My location" goes to the phone when no turbine is near', async () => {
   const phone = await openApp([aTurbine(), PLANNED_VESTAS]);
   phone.location.position = aFix({ lat: 51, lon: 7 });
