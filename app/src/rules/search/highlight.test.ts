@@ -16,3 +16,7 @@ test('the parts add up to the label', () => {
 
   expect(parts.map((part) => part.text).join('')).toBe('E-82 (Süd) & Co.');
 });
+
+test('a turbine’s number does not stand out inside a type', () => {
+  expect(highlight('V162', 'WEA 1')).toEqual([{ text: 'V162', matched: false }]);
+});

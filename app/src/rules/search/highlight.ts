@@ -40,8 +40,8 @@ export function highlight(text: string, query: string): LabelPart[] {
 }
 
 function findHits(label: string, query: SearchQuery): Span[] {
-  // A lone letter is inside most words, so it counts only as a whole word.
-  const needles = query.terms.map(({ prefix, value }) => prefix + value).filter(isMoreThanALetter);
+  // A lone letter or a turbine's number is inside many words, so it counts only as a whole word.
+  const needles = query.terms.filter(({ kind }) => kind !== 'turbineNumber').map(({ prefix, value }) => prefix + value).filter(isMoreThanALetter);
 
   const hits: Span[] = [];
   for (const needle of needles) {
