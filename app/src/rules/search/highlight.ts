@@ -41,7 +41,10 @@ export function highlight(text: string, query: string): LabelPart[] {
 
 function findHits(label: string, query: SearchQuery): Span[] {
   // A lone letter or a turbine's number is inside many words, so it counts only as a whole word.
-  const needles = query.terms.filter(({ kind }) => kind !== 'turbineNumber').map(({ prefix, value }) => prefix + value).filter(isMoreThanALetter);
+  const needles = query.terms
+    .filter(({ kind }) => kind !== 'turbineNumber')
+    .map(({ prefix, value }) => prefix + value)
+    .filter(isMoreThanALetter);
 
   const hits: Span[] = [];
   for (const needle of needles) {
