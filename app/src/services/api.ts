@@ -51,6 +51,7 @@ export function createApi(serverUrl: string, { timeoutMs, firstBackoffMs } = PAT
         },
       },
     });
+    // The time includes the failed tries, so a page that followed a timeout does not grow at once.
     pageSize = pageSizeAfterSuccess(pageSize, (Date.now() - startedAt) / timeoutMs);
 
     return turbinePageSchema.parse(data);

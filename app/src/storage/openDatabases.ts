@@ -1,7 +1,7 @@
 import type { SqlDriver } from '../types/database';
 import type { Services } from '../types/services';
+import { fillMissingDerivedTables } from './directory/derivedTables';
 import { directoryMigrations } from './directory/migrations';
-import { fillMissingPlaceWords } from './directory/placeWords';
 import { openDatabase } from './openDatabase';
 import { workMigrations } from './work/migrations';
 
@@ -9,7 +9,8 @@ export async function openDatabases(
   openFile: (name: string) => Promise<SqlDriver>,
 ): Promise<Pick<Services, 'directoryDb' | 'workDb'>> {
   const directoryDb = await openDatabase(await openFile('directory.db'), directoryMigrations);
-  await fillMissingPlaceWords(directoryDb);
+  // The map and search work without these tables, so a full disk only puts them off to the next start.
+  await fillMissingDerivedTables(directoryDb).catch(() => undefined);
 
   return {
     directoryDb,

@@ -1,3 +1,4 @@
+import { fillMissingDerivedTables } from './derivedTables';
 import { groupByCell, groupTiles, groupTurbines } from './mapCells';
 import { directoryMigrations } from './migrations';
 import { openNodeSqlite } from '../../../../dev/stand-ins/nodeSqlite';
@@ -88,6 +89,8 @@ test('a directory of version 2 gets its tiles without a download', async () => {
   );
 
   const db = await openDatabase(driver, directoryMigrations);
+  await db.write((transaction) => transaction.execAsync('UPDATE syncState SET usable = 1'));
+  await fillMissingDerivedTables(db);
 
   expect(await groupTiles(db, COUNTRY, NO_FILTERS)).toMatchObject([{ count: 1, x, y }]);
 });

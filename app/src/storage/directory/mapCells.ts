@@ -11,11 +11,15 @@ const CELL = 'x / CAST($cellSize AS INTEGER), y / CAST($cellSize AS INTEGER)';
 
 /** Each cell that holds turbines gives one bubble. */
 export async function groupByCell(db: SqlReader, grid: Grid, filters: Filters): Promise<Bubble[]> {
-  if (grid.cellSize % TILE_SIZE !== 0) return groupTurbines(db, grid, filters);
+  const isMadeOfTiles = grid.cellSize % TILE_SIZE === 0;
+  const canUseTiles = isMadeOfTiles && (await hasTiles(db));
 
-  // The tiles are empty during a download, so only the turbines can tell that the map is bare.
-  const bubbles = await groupTiles(db, grid, filters);
-  return bubbles.length > 0 ? bubbles : groupTurbines(db, grid, filters);
+  return canUseTiles ? groupTiles(db, grid, filters) : groupTurbines(db, grid, filters);
+}
+
+/** There are no tiles during a download. */
+async function hasTiles(db: SqlReader): Promise<boolean> {
+  return (await db.getFirstAsync('SELECT 1 FROM mapTiles LIMIT 1', [])) !== null;
 }
 
 export function groupTurbines(db: SqlReader, grid: Grid, filters: Filters): Promise<Bubble[]> {
@@ -37,7 +41,7 @@ export function groupTiles(db: SqlReader, grid: Grid, filters: Filters): Promise
        round(1.0 * sum(sumX) / sum(count)) AS x, round(1.0 * sum(sumY) / sum(count)) AS y,
        min(minX) AS minX, min(minY) AS minY, max(maxX) AS maxX, max(maxY) AS maxY
      FROM mapTiles
-     WHERE isTotal = ($manufacturers IS NULL) AND ${IS_SHOWN}
+     WHERE ${filters.manufacturers.length === 0 ? 'isTotal' : 'NOT isTotal'} AND ${IS_SHOWN}
      GROUP BY ${CELL}`,
     cellParams(grid, filters),
   );

@@ -1,5 +1,3 @@
-import { MAP_TILES_MIGRATION } from './mapTiles';
-
 export const directoryMigrations: string[] = [
   `
   CREATE TABLE turbines (
@@ -56,10 +54,24 @@ export const directoryMigrations: string[] = [
   `
   -- A turbine that leaves the register keeps its last facts here, for its site notes and emergency card.
   CREATE TABLE formerTurbines (id TEXT PRIMARY KEY, turbine TEXT NOT NULL);
-  `,
-  MAP_TILES_MIGRATION,
 
-  `
+  -- A row sums up the turbines of one status and manufacturer in the tile whose corner is x, y.
+  CREATE TABLE mapTiles (
+    -- Where this is set, the row sums up all manufacturers, which is what most views need.
+    isTotal INTEGER NOT NULL,
+    x INTEGER NOT NULL,
+    y INTEGER NOT NULL,
+    status TEXT NOT NULL,
+    manufacturer TEXT,
+    count INTEGER NOT NULL,
+    sumX INTEGER NOT NULL,
+    sumY INTEGER NOT NULL,
+    minX INTEGER NOT NULL,
+    minY INTEGER NOT NULL,
+    maxX INTEGER NOT NULL,
+    maxY INTEGER NOT NULL
+  );
+
   -- Search corrects typing errors to these folded words.
   CREATE TABLE placeWords (word TEXT PRIMARY KEY) WITHOUT ROWID;
   `,

@@ -1,6 +1,6 @@
 import { isOneEditApart } from '../../rules/search/typingErrors';
 import { foldWords } from '../../rules/search/words';
-import type { Database, SqlDriver, SqlReader } from '../../types/database';
+import type { SqlDriver, SqlReader } from '../../types/database';
 
 /** Too many places are one letter away from a shorter word. */
 const MIN_LETTERS = 4;
@@ -23,16 +23,6 @@ export async function rebuildPlaceWords(transaction: SqlDriver): Promise<void> {
      WHERE length(value) >= ${MIN_LETTERS} AND value GLOB '[a-z]*'`,
     [foldWords(municipalities?.names ?? '').join(' ')],
   );
-}
-
-/** A directory that was downloaded before it had this table gets its words without a connection. */
-export async function fillMissingPlaceWords(db: Database): Promise<void> {
-  const missing = await db.getFirstAsync(
-    'SELECT 1 FROM syncState WHERE usable AND NOT EXISTS (SELECT 1 FROM placeWords)',
-    [],
-  );
-
-  if (missing) await db.write(rebuildPlaceWords);
 }
 
 /** Finds the place words that are one typing error away from a word. */

@@ -1,8 +1,8 @@
 import type { TurbinePage } from '@turmlog/contract';
 
+import { rebuildDerivedTables } from './derivedTables';
 import { retireTurbines } from './formerTurbines';
-import { updateMapTiles } from './mapTiles';
-import { rebuildPlaceWords } from './placeWords';
+import { clearMapTiles } from './mapTiles';
 import { COLUMNS, toRows } from './rows';
 import { readSyncState } from './state';
 import { markChangedHubHeights } from './weather';
@@ -31,8 +31,9 @@ export async function savePage(
     page.turbines.length,
   ]);
 
+  // Each page outdates the tiles, so the map does without them until the last one is in.
+  await clearMapTiles(transaction);
   if (page.nextCursor === null) await finishDownload(transaction, page, now);
-  await updateMapTiles(transaction, page);
 }
 
 async function beginDownload(transaction: SqlDriver, page: TurbinePage): Promise<void> {
@@ -55,7 +56,7 @@ async function finishDownload(transaction: SqlDriver, page: TurbinePage, now: Da
     );
   }
 
-  await rebuildPlaceWords(transaction);
+  await rebuildDerivedTables(transaction);
   await markChangedHubHeights(transaction);
   await transaction.runAsync('UPDATE syncState SET usable = 1, datasetVersion = ?, checkedAt = ?', [
     page.datasetVersion,
