@@ -42,6 +42,27 @@ test.each([
   '04941 927-111/-112',
   '+49/4941/92711/12',
   '040 1234 040 5678',
+  '040 1234-111-112',
+  '040 1234-111 - 112',
+  '+49401234-111-112',
+  '040-123411 -12',
+  '04941 927-11 - 12',
+  '0421 1234-0 (-12)',
+  '0421 1234-11 (12)',
+  '0421 1234 (Tag) 567 (Nacht)',
+  '0421 12345 Fax: 0421 12346',
 ])('the two numbers in %s are not dialled as one', (written) => {
   expect(dialable(written)).toBeNull();
+});
+
+test.each([
+  'Leitwarte (24h) 04941 9270',
+  'Leitwarte (24/7): (04941) 9270',
+  '24h: 04941 9270',
+  'Leitwarte 2: 04941 9270',
+  'WEA 07: 04941 9270',
+  '04941 9270 Leitwarte',
+  '04941 9270 - Leitwarte Süd (24/7)',
+])('the label in %j makes no difference', (written) => {
+  expect(dialable(written)).toBe('+4949419270');
 });

@@ -1,14 +1,15 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
-/** A label and a remark may stand around the number, as in "Leitwarte: 040 123456 (24h)". */
-const LABEL = /^[^\d+(]*/;
-const REMARK = /\([^()]*[a-z/][^()]*\)\s*$/i;
+/** A label has no digits but those of "24h", of "24/7" and of a short number before a colon. */
+const LABEL = /^(?:[^\d+]|24\s?h|24\/7|\d{1,2}:)*/i;
+const REMARK_IN_BRACKETS = /\([^()]*(?:[a-z]|24\/7)[^()]*\)\s*$/i;
+const CLOSING_WORDS = /\s\p{L}\D*$/u;
 /** Without 0 or + in front it has no area code, and its first digits would be taken for one. */
-const WHOLE_NUMBER = /^[(\s]*[+0][\d\s()./-]*$/;
-/** A slash belongs around the area code. Later it may start a second number, as in "0421 12345 / 67890". */
-const LATE_SLASH = /^(?:(?:\+|00)49\/?)?0?[1-9](?:\/?\d){5,}\//;
-/** A second extension follows the first with a dash of its own, as in "927-111 -112". */
-const SECOND_EXTENSION = /\d-\d+\s+-\d/;
+const WHOLE_NUMBER = /^[+0][\d\s()./-]*$/;
+const MAX_AREA_CODE_DIGITS = 5;
+const AREA_CODE = new RegExp(`^\\d{1,${MAX_AREA_CODE_DIGITS}}\\D*`);
+/** A dash that is spaced unlike the one before it starts another extension, as in "040-123411 -12". */
+const DETACHED_EXTENSION = /\d-\d+\s+-\d/;
 /** More digits than these after the 0 are two German numbers or extensions run together. */
 const MAX_GERMAN_DIGITS = 12;
 
@@ -19,14 +20,36 @@ export function dialable(written: string): string | null {
     .replace(/\p{Cf}/gu, '')
     .replace(/\p{Pd}/gu, '-')
     .replace(LABEL, '')
-    .replace(REMARK, '')
+    .replace(REMARK_IN_BRACKETS, '')
+    .replace(CLOSING_WORDS, '')
     .replace(/^49\b/, '+49');
-  if (!WHOLE_NUMBER.test(number) || SECOND_EXTENSION.test(number)) return null;
-  if (LATE_SLASH.test(number.replace(/[^\d+/]/g, ''))) return null;
+  if (!WHOLE_NUMBER.test(number)) return null;
 
   const parsed = parsePhoneNumberFromString(number.replace(/[^\d+]/g, ''), 'DE');
   if (!parsed?.isPossible()) return null;
 
+  const national = fromAreaCode(number, parsed.countryCallingCode);
+  if (hasSlashAfterAreaCode(national) || hasSecondExtension(national)) return null;
+
   const isTooLong = parsed.country === 'DE' && parsed.nationalNumber.length > MAX_GERMAN_DIGITS;
   return isTooLong ? null : parsed.number;
+}
+
+/** "+49 (0)421 1234-0" and "0421 1234-0" both give "421 1234-0". */
+function fromAreaCode(number: string, countryCode: string): string {
+  return number.replace(new RegExp(`^(?:\\+|00)\\D*${countryCode}`), '').replace(/^[\D0]*/, '');
+}
+
+/** A slash belongs around the area code. Later it may start a second number, as in "421 12345 / 67890". */
+function hasSlashAfterAreaCode(national: string): boolean {
+  const beforeLastSlash = national.split('/').slice(0, -1).join('');
+
+  return beforeLastSlash.replace(/\D/g, '').length > MAX_AREA_CODE_DIGITS;
+}
+
+/** After the area code, one dash sets off the extension. A further dash or a bracket adds another. */
+function hasSecondExtension(national: string): boolean {
+  const local = national.replace(AREA_CODE, '');
+
+  return /-.*\d.*-/.test(local) || local.includes('(') || DETACHED_EXTENSION.test(national);
 }
