@@ -6,9 +6,10 @@ import { openTurbine, waitMinutes } from './phone/user';
 
 const ADDRESS = 'Moorweg 4, 25524 Itzehoe (Edendorf)';
 const FROM_REGISTER = '25524 Itzehoe';
+const ROUGH = aTurbine({ lat: 51, lon: 13 });
 
-async function openWithAddress(address: string | null, position = { lat: 53.9123, lon: 9.1234 }) {
-  const phone = await openApp([aTurbine(position)]);
+async function openWithAddress(address: string | null, turbine = aTurbine()) {
+  const phone = await openApp([turbine]);
   phone.server.address = address;
   await openTurbine();
 
@@ -44,7 +45,7 @@ test('an address is asked for once', async () => {
   await openTurbine();
 
   expect(phone.server.requests.filter((request) => request.startsWith('address'))).toEqual([
-    'address 53.9123,9.1234',
+    'address 53.91,9.1201',
   ]);
 });
 
@@ -60,7 +61,13 @@ test('a saved address still shows offline a year later', async () => {
 });
 
 test('a turbine with a rough position shows its municipality in place of an address', async () => {
-  await openWithAddress(ADDRESS, { lat: 51, lon: 13 });
+  await openWithAddress(ADDRESS, ROUGH);
 
   expect(screen.getByText(FROM_REGISTER)).toBeVisible();
+});
+
+test('no address is asked for at a rough position', async () => {
+  const phone = await openWithAddress(ADDRESS, ROUGH);
+
+  expect(phone.server.requests.filter((request) => request.startsWith('address'))).toEqual([]);
 });

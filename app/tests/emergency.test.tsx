@@ -98,7 +98,7 @@ test('an English phone has the text in German too, and it asks for height rescue
 });
 
 test('the phone’s position stands apart from the register’s, with its accuracy and age', async () => {
-  await openCard(southOfTurbine(100), { towerId: 'V 248107' }, { lon: 9.1201 });
+  await openCard(southOfTurbine(100), { towerId: 'V 248107' });
 
   expect(screen.getByText(/^53\.90910°/)).toBeVisible();
   expect(screen.getByText('Position of the phone, ±5 m, just now')).toBeVisible();

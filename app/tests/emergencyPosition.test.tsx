@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { Turbine } from '@turmlog/contract';
 
 import { aTurbine } from './fixtures/turbine';
+import { southOfTurbine } from './phone/TestLocation';
 import { openApp } from './phone/TestPhone';
 import { openTurbine, tap, type } from './phone/user';
 
@@ -21,7 +22,9 @@ test('the text to read aloud has a position beside the tower ID', async () => {
 
   await tap('Emergency card');
 
-  expect(screen.getByText('Position der Anlage laut Register')).toBeVisible();
+  expect(screen.getByText('Position der Anlage laut Register').parent).toHaveTextContent(
+    /laut Register\s*51[.,]87120°\sN\s+13[.,]76340°\sO/,
+  );
 });
 
 test('the German text says that a rough position is rough', async () => {
@@ -40,13 +43,35 @@ test('without a turbine or a position, the text says what to give instead', asyn
   expect(screen.getAllByText(/^No position yet/)).not.toHaveLength(0);
 });
 
-test.each([
-  [ROUGH, 1],
-  [EXACT, 0],
-])('at %j Navigate has %d warnings', async (position, count) => {
-  await open(position);
+test('Navigate warns of a rough position', async () => {
+  await open(ROUGH);
 
-  expect(screen.queryAllByText(/^Navigate may end far from the turbine/)).toHaveLength(count);
+  expect(screen.getByText(/^Navigate may end far from the turbine/)).toBeVisible();
+});
+
+test('Navigate does not warn of an exact position', async () => {
+  await open(EXACT);
+
+  expect(screen.queryByText(/^Navigate may end far from the turbine/)).toBeNull();
+});
+
+async function openCard40MetresAway(accuracyM: number) {
+  const phone = await openApp([aTurbine()]);
+  phone.location.position = { ...southOfTurbine(40), accuracyM };
+  await tap('Emergency card');
+}
+
+test('from an exact position of the phone, the card offers a turbine with its distance', async () => {
+  await openCard40MetresAway(5);
+
+  expect(screen.getByRole('button', { name: /^WEA 07/ })).toHaveTextContent(/40\sm/);
+});
+
+test('from a rough position of the phone, the card gives a warning in place of distances', async () => {
+  await openCard40MetresAway(3000);
+
+  expect(screen.getByText(/^Go by the name on the tower/)).toBeVisible();
+  expect(screen.getByRole('button', { name: /^WEA 07/ })).not.toHaveTextContent(/40\sm/);
 });
 
 test('a planned turbine is marked on the card and in the text to read aloud', async () => {

@@ -7,7 +7,7 @@ import { openTurbine, tap, tapQuickly } from './phone/user';
 
 const FARM = [
   aTurbine(),
-  aTurbine({ id: 'east', name: 'WEA 08', windFarm: 'WP Nordfeld II', lon: 9.126 }),
+  aTurbine({ id: 'east', name: 'WEA 08', windFarm: 'WP Nordfeld II', lon: 9.1261 }),
   aTurbine({ id: 'twin-1', name: 'N 1', lat: 53.914 }),
   aTurbine({ id: 'twin-2', name: 'N 2', lat: 53.914 }),
 ];
@@ -46,7 +46,7 @@ test('a tap picks a neighbour, however its farm is spelled', async () => {
   await tap(/^WEA 08/);
   await tap('Navigate');
 
-  expect(phone.links.openDirections).toHaveBeenCalledWith({ lat: 53.91, lon: 9.126 });
+  expect(phone.links.openDirections).toHaveBeenCalledWith({ lat: 53.91, lon: 9.1261 });
 });
 
 test('turbines that share a position are picked from a list', async () => {

@@ -90,7 +90,7 @@ test('"My location" zooms out until a distant nearest turbine shows', async () =
 });
 
 test('"My location" zooms in until the nearest turbine stands apart from its neighbour', async () => {
-  const phone = await openApp([aTurbine(), { ...PLANNED_VESTAS, lat: 53.9115, lon: 9.12 }]);
+  const phone = await openApp([aTurbine(), { ...PLANNED_VESTAS, lat: 53.9115, lon: 9.1201 }]);
   phone.location.position = aFix();
 
   await tap('My location');
@@ -99,7 +99,7 @@ test('"My location" zooms in until the nearest turbine stands apart from its nei
 });
 
 test('"My location" offers a standing turbine before a nearer one that is planned beside it', async () => {
-  const phone = await openApp([aTurbine(), { ...PLANNED_VESTAS, lat: 53.9095, lon: 9.12 }]);
+  const phone = await openApp([aTurbine(), { ...PLANNED_VESTAS, lat: 53.9095, lon: 9.1201 }]);
   phone.location.position = aFix();
 
   await tap('My location');

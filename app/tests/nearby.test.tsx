@@ -55,7 +55,7 @@ test.each<EntitlementStatus>(['none', 'expired'])(
 test('places are sought around the turbine', async () => {
   const phone = await openNearby();
 
-  expect(phone.server.requests).toContain('hotel near 53.91,9.12');
+  expect(phone.server.requests).toContain('hotel near 53.91,9.1201');
 });
 
 test('a row has its number, name, distance and opening hours', async () => {

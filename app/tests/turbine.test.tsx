@@ -37,7 +37,7 @@ test('Navigate hands the position to the maps app', async () => {
 
   await tap('Navigate');
 
-  expect(phone.links.openDirections).toHaveBeenCalledWith({ lat: 53.91, lon: 9.12 });
+  expect(phone.links.openDirections).toHaveBeenCalledWith({ lat: 53.91, lon: 9.1201 });
 });
 
 test('a phone without a maps app says so', async () => {

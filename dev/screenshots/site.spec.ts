@@ -31,6 +31,7 @@ test('site notes, emergency card and farm plan', async ({ tour, preview }) => {
   await preview.setSwitch('accuracy', '2000');
   await tour.tap(emergency.card);
   await tour.tap(emergency.change);
+  await tour.shootFrom(tour.text(emergency.whichTurbine), 'emergency-rough-choice');
   await tour.shootFrom(tour.text(emergency.readAloud), 'emergency-rough-position');
   await tour.back();
 

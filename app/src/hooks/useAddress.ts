@@ -2,7 +2,7 @@ import { addressSchema, type Position } from '@turmlog/contract';
 
 import { useSavedAnswer } from './useSavedAnswer';
 import { useServices } from '../contexts/ServicesContext';
-import { isRoughPosition } from '../rules/roughPosition';
+import { isRoughRegisterPosition } from '../rules/roughPosition';
 import { DAY_MS } from '../rules/time';
 
 const ADDRESS_FRESH_MS = 7 * DAY_MS;
@@ -16,7 +16,8 @@ export function useAddress({ lat, lon }: Position): string | null {
     schema: addressSchema,
     ask: () => api.getAddress({ lat, lon }),
     freshMs: ADDRESS_FRESH_MS,
+    // The address nearest to a rough position would send a crew to the wrong village.
+    enabled: !isRoughRegisterPosition({ lat, lon }),
   });
-  // The address nearest to a rough position would send a crew to the wrong village.
-  return isRoughPosition({ lat, lon }) ? null : (saved?.answer.address ?? null);
+  return saved?.answer.address ?? null;
 }

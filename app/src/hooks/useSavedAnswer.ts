@@ -14,6 +14,8 @@ interface Source<Answer> {
   schema: z.ZodType<Answer>;
   ask: () => Promise<Answer>;
   freshMs: number;
+  /** While this is false, the answer is neither read nor asked for. */
+  enabled?: boolean;
 }
 
 export interface AnswerState<Answer> {
@@ -29,6 +31,7 @@ export function useSavedAnswer<Answer>({
   schema,
   ask,
   freshMs,
+  enabled = true,
 }: Source<Answer>): AnswerState<Answer> {
   const { directoryDb, now } = useServices();
   const client = useQueryClient();
@@ -38,6 +41,7 @@ export function useSavedAnswer<Answer>({
   const { data: saved = null, isPending } = useQuery({
     queryKey: queryKeys.savedAnswer(question),
     queryFn: () => findAnswer(directoryDb, question, schema),
+    enabled,
   });
   const isFresh = saved !== null && isWithinLast(freshMs, saved.fetchedAt, currentTime);
 
@@ -51,9 +55,13 @@ export function useSavedAnswer<Answer>({
 
       return null;
     },
-    enabled: isFocused && !isPending && !isFresh,
+    enabled: enabled && isFocused && !isPending && !isFresh,
     staleTime: 0,
   });
 
-  return { saved, isLoading: isPending || download.isFetching, refresh: download.refetch };
+  return {
+    saved,
+    isLoading: (enabled && isPending) || download.isFetching,
+    refresh: download.refetch,
+  };
 }

@@ -40,3 +40,13 @@ test('a rough phone does not disagree with a turbine that lies within its accura
 test('a rough position of the phone is marked as rough', () => {
   expect(positions(undefined, aFix({ accuracyM: 2000 }))).toMatchObject([{ caveat: ONLY_ROUGH }]);
 });
+
+test('each label comes with its own coordinates', () => {
+  const [phone, register] = positions(ROUGH, aFix(SPOT));
+
+  expect(phone).toMatchObject({ label: PHONE, coordinates: '51.87120°\u00a0N  13.76340°\u00a0E' });
+  expect(register).toMatchObject({
+    label: REGISTER,
+    coordinates: '51.00000°\u00a0N  13.00000°\u00a0E',
+  });
+});

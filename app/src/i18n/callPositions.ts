@@ -2,8 +2,8 @@ import type { Turbine } from '@turmlog/contract';
 
 import type { Wording } from './createLocale';
 import { fixQuality } from './positionFacts';
-import { worryingGapM } from '../rules/emergency';
-import { isRoughFix, isRoughPosition } from '../rules/roughPosition';
+import { isAtTurbine } from '../rules/emergency';
+import { isRoughFix, isRoughRegisterPosition } from '../rules/roughPosition';
 import type { Fix } from '../types/location';
 
 export interface CallPosition {
@@ -26,16 +26,16 @@ export function callPositions({ turbine, fix, now }: Sources, wording: Wording):
   if (!fix) return [register];
 
   const phone = phonePosition(fix, now, wording);
-  if (isRoughPosition(turbine)) return [phone, register];
+  if (isRoughRegisterPosition(turbine)) return [phone, register];
 
-  return worryingGapM(turbine, fix) === null ? [register] : [register, phone];
+  return isAtTurbine(turbine, fix) ? [register] : [register, phone];
 }
 
 function registerPosition(turbine: Turbine, { t, format }: Wording): CallPosition {
   return {
     label: t('call.registerPosition'),
     coordinates: format.coordinates(turbine),
-    caveat: isRoughPosition(turbine) ? t('call.rough') : null,
+    caveat: isRoughRegisterPosition(turbine) ? t('call.rough') : null,
   };
 }
 

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { Format } from './createLocale';
 import { dotted } from '../rules/dotted';
-import { isRoughPosition } from '../rules/roughPosition';
+import { isRoughRegisterPosition } from '../rules/roughPosition';
 import type { Fact } from '../types/fact';
 
 type Machine = 'hubHeight' | 'rotor' | 'power' | 'manufacturer' | 'model' | 'commissioning';
@@ -29,7 +29,10 @@ export function turbineFacts(
       dotted(turbine.district, t(`states.${state}`)),
     ),
     coordinates: fact(t('turbine.coordinates'), turbine, (position) =>
-      dotted(format.coordinates(position), isRoughPosition(position) ? t('position.rough') : null),
+      dotted(
+        format.coordinates(position),
+        isRoughRegisterPosition(position) ? t('position.rough') : null,
+      ),
     ),
     registerNumber: fact(t('turbine.registerNumber'), turbine.id, String),
   };

@@ -3,6 +3,7 @@ import type { Position, Turbine } from '@turmlog/contract';
 import { distanceM } from './geo';
 import { isWithinLast, MINUTE_MS } from './time';
 import type { Fix } from '../types/location';
+import type { NotedSite } from '../types/siteNotes';
 
 export const CASUALTY_PLACES = ['ground', 'tower', 'nacelle', 'hub', 'rope'] as const;
 export type CasualtyPlace = (typeof CASUALTY_PLACES)[number];
@@ -10,11 +11,22 @@ export type CasualtyPlace = (typeof CASUALTY_PLACES)[number];
 const SAME_SITE_M = 200;
 const FIX_CURRENT_MS = 5 * MINUTE_MS;
 
+/** The phone counts as at the turbine unless it is clearly elsewhere, given its accuracy. */
+export function isAtTurbine(turbine: Position, phone: Fix): boolean {
+  return distanceM(turbine, phone) <= Math.max(SAME_SITE_M, phone.accuracyM ?? 0);
+}
+
 /** How far the phone is from the turbine, if that is too far to be standing at it. */
 export function worryingGapM(turbine: Position, phone: Fix): number | null {
-  const gapM = distanceM(turbine, phone);
+  return isAtTurbine(turbine, phone) ? null : distanceM(turbine, phone);
+}
 
-  return gapM > Math.max(SAME_SITE_M, phone.accuracyM ?? 0) ? gapM : null;
+/** Gives the noted turbines at the phone's position that have left the register. */
+export function formerTurbinesAt(phone: Fix, sites: NotedSite[]): Turbine[] {
+  return sites
+    .filter(({ isRegistered }) => !isRegistered)
+    .flatMap(({ turbine }) => turbine ?? [])
+    .filter((turbine) => isAtTurbine(turbine, phone));
 }
 
 export function isOldFix({ at }: Fix, now: Date): boolean {

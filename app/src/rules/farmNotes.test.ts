@@ -9,7 +9,12 @@ const NEAR = aTurbine({ id: 'near', lat: 53.915 });
 const FAR = aTurbine({ id: 'far', lat: 53.925 });
 
 function noted(turbine: Turbine, access: string): NotedSite {
-  return { turbine, isRegistered: true, notes: { towerId: 'V 1', controlRoom: '', access } };
+  return {
+    turbineId: turbine.id,
+    turbine,
+    isRegistered: true,
+    notes: { towerId: 'V 1', controlRoom: '', access },
+  };
 }
 
 test('a turbine’s own note goes before a neighbour’s', () => {

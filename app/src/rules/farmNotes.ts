@@ -12,11 +12,14 @@ export function findFarmNote(
 ): FarmNote | null {
   const noted = sites.filter(({ notes }) => notes[field] !== '');
 
-  const own = noted.find((site) => site.turbine.id === turbine.id);
+  const own = noted.find((site) => site.turbineId === turbine.id);
   if (own) return { text: own.notes[field], neighbour: null };
 
   const [nearest] = noted
-    .filter((site) => isSameFarm(turbine, site.turbine))
-    .sort((a, b) => distanceM(turbine, a.turbine) - distanceM(turbine, b.turbine));
-  return nearest ? { text: nearest.notes[field], neighbour: nearest.turbine } : null;
+    .flatMap(({ turbine: neighbour, notes }) =>
+      neighbour ? [{ text: notes[field], neighbour }] : [],
+    )
+    .filter(({ neighbour }) => isSameFarm(turbine, neighbour))
+    .sort((a, b) => distanceM(turbine, a.neighbour) - distanceM(turbine, b.neighbour));
+  return nearest ?? null;
 }

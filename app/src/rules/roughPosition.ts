@@ -6,7 +6,7 @@ import type { Fix } from '../types/location';
 export const MAX_POSITION_ERROR_M = 100;
 
 /** A register position with two decimals is a kilometre wide at best, and often a placeholder. */
-export function isRoughPosition({ lat, lon }: Position): boolean {
+export function isRoughRegisterPosition({ lat, lon }: Position): boolean {
   return [lat, lon].every((degrees) => Math.round(degrees * 100) / 100 === degrees);
 }
 

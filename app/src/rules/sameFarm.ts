@@ -1,9 +1,10 @@
 import type { Turbine } from '@turmlog/contract';
 
 import { distanceM } from './geo';
+import { isRoughRegisterPosition } from './roughPosition';
 import { foldWords } from './search/words';
 
-type FarmTurbine = Pick<Turbine, 'windFarm' | 'lat' | 'lon'>;
+type FarmTurbine = Pick<Turbine, 'windFarm' | 'lat' | 'lon' | 'municipality' | 'district'>;
 
 /** Farms in different parts of the country share names. */
 const MAX_FARM_WIDTH_M = 20_000;
@@ -13,20 +14,42 @@ const GENERIC_WORDS = new Set(
   foldWords(`Windpark WP Windfeld WF Windfarm Windkraftpark Windenergiepark WEP Energiepark
     Bürgerwindpark Bürgerwind BWP Offshore OWP Wind Park Windkraft Windenergie
     GmbH mbH Co KG GbR UG AG eG und Nr
-    WEA WKA Anlage Windkraftanlage Windenergieanlage Windrad Einzelanlage Einzel kein keiner ohne`),
+    WEA WKA Anlage Windkraftanlage Windenergieanlage Windrad Einzelanlage Einzel`),
 );
+/** Operators write "kein Windpark vorhanden" and the like in place of a name. */
+const NO_FARM = /^(?:kein|keine|keiner|nicht|ohne|unbekannt)\b/;
+/** Some operators add each turbine's number to its farm's name, as in "WP Nordfeld WEA 4". */
+const TURBINE_NUMBER = /\b(?:wea|wka|windrad|(?:windkraft|windenergie)?anlage)(?: nr)?(?: \d+)+/g;
+/** The space after these words is sometimes missing, as in "WPNordfeld". */
+const JOINED_PREFIX = /^(?:wp|windpark)/;
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x'];
 
 /** Two turbines are in the same farm if its name is the same, spelling aside, and they are near each other. */
 export function isSameFarm(a: FarmTurbine, b: FarmTurbine): boolean {
   const name = plainFarmName(a.windFarm);
 
-  return name !== null && name === plainFarmName(b.windFarm) && distanceM(a, b) <= MAX_FARM_WIDTH_M;
+  return name !== null && name === plainFarmName(b.windFarm) && areNear(a, b);
+}
+
+/** A rough position can be far off, so its municipality counts as well. */
+function areNear(a: FarmTurbine, b: FarmTurbine): boolean {
+  if (distanceM(a, b) <= MAX_FARM_WIDTH_M) return true;
+
+  const isSameMunicipality =
+    a.municipality !== null && a.municipality === b.municipality && a.district === b.district;
+  return isSameMunicipality && [a, b].some(isRoughRegisterPosition);
 }
 
 /** "WP Groß-Beuchte II" gives "grossbeuchte2". "Einzelanlage" and "WEA 1" name no farm and give null. */
 function plainFarmName(windFarm: string | null): string | null {
-  const name = foldWords(windFarm ?? '')
+  const folded = foldWords(windFarm ?? '').join(' ');
+  if (NO_FARM.test(folded)) return null;
+
+  const name = folded
+    .replace(JOINED_PREFIX, '')
+    .replace(TURBINE_NUMBER, '')
+    .replace(/\bsankt\b/g, 'st')
+    .split(' ')
     .filter((word) => !GENERIC_WORDS.has(word))
     .map((word) => (ROMAN_NUMERALS.includes(word) ? ROMAN_NUMERALS.indexOf(word) + 1 : word))
     .join('');

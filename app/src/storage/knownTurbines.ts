@@ -31,7 +31,7 @@ export async function listNotedSites(databases: Databases): Promise<NotedSite[]>
   const sites: NotedSite[] = [];
   for (const [id, notes] of notesById) {
     const turbine = registered.get(id) ?? (await findKnownTurbine(databases, id));
-    if (turbine) sites.push({ turbine, notes, isRegistered: registered.has(id) });
+    sites.push({ turbineId: id, turbine, notes, isRegistered: registered.has(id) });
   }
   return sites;
 }

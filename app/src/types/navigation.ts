@@ -23,7 +23,7 @@ export type StackParams = {
   Turbine: { turbineId: string };
   Forecast: { turbineId: string };
   Nearby: { turbineId: string };
-  SiteNotes: { turbine: Turbine };
+  SiteNotes: { turbineId: string; label: string };
   NotedSites: undefined;
   FarmPlan: { turbine: Turbine };
   Emergency: { turbine?: Turbine };

@@ -15,7 +15,9 @@ export interface SiteNote {
 }
 
 export interface NotedSite {
-  turbine: Turbine;
+  turbineId: string;
+  /** This is null if the turbine has left the register and this phone has no facts of it. */
+  turbine: Turbine | null;
   isRegistered: boolean;
   notes: SiteNotes;
 }

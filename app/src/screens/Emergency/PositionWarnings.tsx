@@ -5,7 +5,7 @@ import { Notice } from '../../components/Notice';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../i18n/LocaleProvider';
 import { isOldFix, worryingGapM } from '../../rules/emergency';
-import { isRoughPosition } from '../../rules/roughPosition';
+import { isRoughRegisterPosition } from '../../rules/roughPosition';
 import type { Fix } from '../../types/location';
 
 interface Props {
@@ -24,7 +24,9 @@ export function PositionWarnings({ turbine, fix }: Props): ReactElement | null {
     : null;
 
   if (turbine && gapM !== null) {
-    const hint = t(isRoughPosition(turbine) ? 'emergency.apartRoughHint' : 'emergency.apartHint');
+    const hint = t(
+      isRoughRegisterPosition(turbine) ? 'emergency.apartRoughHint' : 'emergency.apartHint',
+    );
 
     return (
       <Notice

@@ -17,7 +17,7 @@ import { useWording } from '../../i18n/LocaleProvider';
 import { fixQuality } from '../../i18n/positionFacts';
 import { isOldFix } from '../../rules/emergency';
 import { bearingDeg, distanceM } from '../../rules/geo';
-import { isRoughFix, isRoughPosition } from '../../rules/roughPosition';
+import { isRoughFix, isRoughRegisterPosition } from '../../rules/roughPosition';
 import { radius, size, space } from '../../theme/metrics';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { Fix } from '../../types/location';
@@ -47,7 +47,7 @@ export function ChosenCard({ turbine, position, onDetails }: Props): ReactElemen
         <Column justify="center" style={{ minHeight: size.control }}>
           {position.fix ? <Way fix={position.fix} turbine={turbine} /> : <NoWay {...position} />}
         </Column>
-        {isRoughPosition(turbine) && (
+        {isRoughRegisterPosition(turbine) && (
           <Text variant="small" color="panelCaution">
             {t('turbine.rough')}
           </Text>

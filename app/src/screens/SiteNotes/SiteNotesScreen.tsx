@@ -12,25 +12,22 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { useSiteNotes, useSiteNoteText } from '../../hooks/useSiteNotes';
 import { isRegisterNumber } from '../../rules/emergency';
 import { dialable } from '../../rules/phoneNumber';
-import { nameAndSite } from '../../rules/turbineLabels';
 import type { ScreenProps } from '../../types/navigation';
 import type { SiteNoteField, SiteNotes } from '../../types/siteNotes';
 
 export function SiteNotesScreen({ navigation, route }: ScreenProps<'SiteNotes'>): ReactElement {
   const { t } = useTranslation();
-  const { turbine } = route.params;
-  const query = useSiteNotes(turbine.id);
+  const { turbineId, label } = route.params;
+  const query = useSiteNotes(turbineId);
 
   return (
     <Screen>
       <BackHeader
         title={t('siteNotes.title')}
-        subtitle={nameAndSite(turbine)}
+        subtitle={label}
         onBack={() => navigation.goBack()}
       />
-      <Loaded query={query}>
-        {(notes) => <NoteFields turbineId={turbine.id} notes={notes} />}
-      </Loaded>
+      <Loaded query={query}>{(notes) => <NoteFields turbineId={turbineId} notes={notes} />}</Loaded>
       <Dock>
         <Button label={t('common.done')} onPress={() => navigation.goBack()} />
       </Dock>

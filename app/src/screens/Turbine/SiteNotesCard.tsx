@@ -12,6 +12,7 @@ import { useLinks } from '../../hooks/useLinks';
 import { useFarmNote, useSiteNotes } from '../../hooks/useSiteNotes';
 import { farmNoteFact } from '../../i18n/siteNoteFacts';
 import { dialable } from '../../rules/phoneNumber';
+import { nameAndSite } from '../../rules/turbineLabels';
 import { SITE_NOTE_FIELDS, type SiteNotes } from '../../types/siteNotes';
 
 export function SiteNotesCard({ turbine }: { turbine: Turbine }): ReactElement {
@@ -53,7 +54,9 @@ function NoteRows({ turbine, notes }: { turbine: Turbine; notes: SiteNotes }): R
         icon="pencil-outline"
         title={t(noted.length === 0 ? 'siteNotes.add' : 'siteNotes.edit')}
         detail={noted.length === 0 ? t('siteNotes.summary') : undefined}
-        onPress={() => navigation.navigate('SiteNotes', { turbine })}
+        onPress={() =>
+          navigation.navigate('SiteNotes', { turbineId: turbine.id, label: nameAndSite(turbine) })
+        }
       />
     </ListCard>
   );

@@ -22,7 +22,7 @@ import { TextButton } from '../../components/TextButton';
 import { useAddress } from '../../hooks/useAddress';
 import { useLinks } from '../../hooks/useLinks';
 import { useKnownTurbine, useTurbine } from '../../hooks/useTurbines';
-import { isRoughPosition } from '../../rules/roughPosition';
+import { isRoughRegisterPosition } from '../../rules/roughPosition';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { ScreenProps } from '../../types/navigation';
 import { WithTurbine } from '../common/WithTurbine';
@@ -56,7 +56,7 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
             {turbine.temporarilyShutDown && <Notice tone="caution" title={t('turbine.shutDown')} />}
             <CurrentWeather turbine={turbine} />
             <Actions turbine={turbine} />
-            {isRoughPosition(turbine) && (
+            {isRoughRegisterPosition(turbine) && (
               <Notice tone="caution" title={t('turbine.rough')} detail={t('turbine.roughHint')} />
             )}
             <Facts turbine={turbine} />
