@@ -41,9 +41,11 @@ export function TurbineRow({
     turbine.ratedPowerKw === null ? null : format.power(turbine.ratedPowerKw),
     turbine.municipality === site ? null : turbine.municipality,
   );
+  // Twins may differ in a fact that the row shows anyway, such as the municipality.
+  const isAlreadyShown = distinction !== null && facts.includes(distinction);
   const addition = dotted(
     towerId === undefined ? null : t('search.towerId', { towerId }),
-    distinction !== null && facts.includes(distinction) ? null : distinction,
+    isAlreadyShown ? null : distinction,
   );
 
   return (

@@ -1,7 +1,7 @@
 import type { PlaceCategory, Position } from '@turmlog/contract';
 
 import type { Reach } from '../storage/directory/nearest';
-import type { Filters, StatusFilter, TowerIds } from '../types/directory';
+import type { Filters, NotedTower, StatusFilter } from '../types/directory';
 import type { Bounds, Viewport } from '../types/map';
 
 /** All that reads the turbines begins with this, so that a sync can refresh it at once. */
@@ -22,8 +22,8 @@ export const queryKeys = {
     term: string,
     filters: Filters,
     near: Position | null,
-    towerIds: TowerIds,
-  ): unknown[] => [...directory, 'search', term, filters, near, towerIds],
+    notedTowers: NotedTower[],
+  ): unknown[] => [...directory, 'search', term, filters, near, notedTowers],
   nearestTurbines: (position: Position | null, reach: Reach): unknown[] => [
     ...directory,
     'nearest',
@@ -63,7 +63,6 @@ export const queryKeys = {
   logo: ['logo'],
   lastBackup: ['lastBackup'],
   siteNotes: [...directory, 'siteNotes'],
-  towerIds: [...directory, 'siteNotes', 'towerIds'],
   wrenches: ['wrenches'],
 
   directorySync: ['directorySync'],

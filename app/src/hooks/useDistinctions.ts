@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { distinctionOf } from '../rules/turbineLabels';
 
-/** Words what tells a turbine from the others of its label in a list. Null where it has no twin. */
+/** Gives the text that tells a turbine from others of its label in a list, or null if it has no twin. */
 export function useDistinctions(listed: Turbine[]): (turbine: Turbine) => string | null {
   const { t } = useTranslation();
 
   return (turbine) => {
     const distinction = distinctionOf(turbine, listed);
-    if (distinction?.fact !== 'year') return distinction?.value ?? null;
+    if (!distinction) return null;
+    if (distinction.fact !== 'year') return distinction.value;
 
     return t(`search.year.${turbine.status}`, { year: distinction.value });
   };

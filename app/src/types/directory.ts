@@ -15,8 +15,11 @@ export interface ManufacturerCount {
   count: number;
 }
 
-/** The tower IDs that the user noted, by turbine id. */
-export type TowerIds = Record<string, string>;
+/** A turbine with the tower ID that the user noted for it. */
+export interface NotedTower {
+  turbine: Turbine;
+  towerId: string;
+}
 
 export interface SearchResult {
   /** The best matches, up to the cap. */

@@ -1,3 +1,4 @@
+import { SHORT_SAINT, shortenSaints } from './saint';
 import { brandsOfSerial, isFiller, isNumberLabel } from './vocabulary';
 import { foldWords, isNumber } from './words';
 
@@ -12,7 +13,8 @@ const MIN_DIGITS_AFTER_PREFIX = 3;
 const MIN_DIGITS_ALONE = 9;
 /** A maker's letter before fewer digits names a type, such as V112. */
 const MIN_SERIAL_DIGITS = 4;
-const SPACED_REGISTER_NUMBER = /\bsee(\s*\d){12}\b/i;
+/** Fewer digits in groups are separate numbers, as in "WEA 1 2" or "3.2 MW". */
+const GROUPED_NUMBER = /\d(?:[\s.]*\d){4,}/g;
 
 /** A part of a query that a turbine has to match. */
 export interface SearchTerm {
@@ -41,19 +43,19 @@ export interface SearchQuery {
 export function parseQuery(text: string): SearchQuery | null {
   if (text.length > MAX_CHARACTERS) return null;
 
-  const words = foldWords(
-    text.replace(SPACED_REGISTER_NUMBER, (found) => found.replace(/\s/g, '')),
-  );
+  const words = foldWords(text);
   if (words.length === 0 || words.length > MAX_WORDS) return null;
 
   return queryOf(words);
 }
 
+/** Turns "E 824 598" into "E 824598", and "1.150.846" into "1150846". */
+export function joinDigitGroups(text: string): string {
+  return text.replace(GROUPED_NUMBER, (groups) => groups.replace(/\D/g, ''));
+}
+
 export function queryOf(foldedWords: string[]): SearchQuery {
-  // "Sankt Wendel" and "St. Wendel" are one query. A lone "st" would be found in most turbines.
-  const words = foldedWords.map((word, index) =>
-    word === 'sankt' && index < foldedWords.length - 1 ? 'st' : word,
-  );
+  const words = shortenSaints(foldedWords);
   const terms = toTerms(words, 0);
   const essential = terms.filter(({ value }) => !isFiller(value));
 
@@ -76,7 +78,7 @@ function toTerms(words: string[], index: number): SearchTerm[] {
 
 function kindOfPair(word: string, next: string): SearchTerm['kind'] | null {
   if (isNumber(word) || next === '') return null;
-  if (!isNumber(next)) return word === 'st' ? 'saint' : null;
+  if (!isNumber(next)) return word === SHORT_SAINT ? 'saint' : null;
 
   if (word === REGISTER_PREFIX && next.length >= MIN_DIGITS_AFTER_PREFIX) return 'registerNumber';
   if (brandsOfSerial(word).length > 0 && next.length >= MIN_SERIAL_DIGITS) return 'serial';

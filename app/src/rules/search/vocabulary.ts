@@ -9,13 +9,25 @@ const NUMBER_LABELS = new Set([
   'windenergieanlage',
   'windrad',
   'turbine',
+  'turm',
+  'standort',
   'nr',
   'nummer',
   'sn',
   'seriennummer',
 ]);
 
-const OTHER_FILLERS = new Set(['wp', 'windpark', 'typ', 'mastr', 'serien', 'gmbh', 'co', 'kg']);
+/** These words say that something is a wind farm, but not which one. */
+// prettier-ignore
+export const FARM_WORDS = [
+  'windpark', 'wp', 'windfeld', 'wf', 'windfarm', 'windkraftpark', 'windenergiepark', 'wep',
+  'energiepark', 'burgerwindpark', 'burgerwind', 'bwp', 'offshore', 'owp',
+  'wind', 'park', 'windkraft', 'windenergie',
+];
+
+export const LEGAL_FORMS = ['gmbh', 'mbh', 'co', 'kg', 'gbr', 'ug', 'ag', 'eg'];
+
+const OTHER_FILLERS = new Set([...FARM_WORDS, ...LEGAL_FORMS, 'typ', 'mastr', 'serien']);
 
 /** Operators write these either way, even within one farm. REpower was renamed Senvion. */
 const SYNONYMS = [

@@ -11,7 +11,7 @@ export function foldWords(text: string): string[] {
   return folded.match(/[a-z]+|[1-9]\d*|0(?!\d)/g) ?? [];
 }
 
-/** Gives the runs of letters with their "ae", "oe" and "ue", which may be a slip and no umlaut. */
+/** Gives the runs of letters in lower case. Unlike `foldWords`, it keeps "ae", "oe" and "ue". */
 export function wordsAsTyped(text: string): string[] {
   return toPlainText(text).match(/[a-z]+/g) ?? [];
 }

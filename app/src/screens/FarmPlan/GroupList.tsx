@@ -20,7 +20,7 @@ interface Props {
 /** Names the turbines of one spot. It covers the plan until one is picked. */
 export function GroupList({ turbines, onPick, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const distinctionOf = useDistinctions(turbines);
+  const distinctionText = useDistinctions(turbines);
 
   return (
     <Column background="surface" style={StyleSheet.absoluteFill}>
@@ -32,7 +32,7 @@ export function GroupList({ turbines, onPick, onClose }: Props): ReactElement {
         renderItem={({ item }) => (
           <TurbineRow
             turbine={item}
-            distinction={distinctionOf(item)}
+            distinction={distinctionText(item)}
             onPress={() => onPick(item)}
           />
         )}

@@ -32,7 +32,7 @@ function FavoriteList({ favorites }: { favorites: ListedFavorite[] }): ReactElem
   const { t } = useTranslation();
   const remove = useRemoveFavorite();
   const refresh = useRefreshWeather();
-  const distinctionOf = useDistinctions(favorites.map(({ turbine }) => turbine));
+  const distinctionText = useDistinctions(favorites.map(({ turbine }) => turbine));
   if (favorites.length === 0) {
     return (
       <EmptyState
@@ -57,7 +57,7 @@ function FavoriteList({ favorites }: { favorites: ListedFavorite[] }): ReactElem
       renderItem={({ item }) => (
         <SwipeToRemove onRemove={() => remove.mutate(item)}>
           <Column background="background" paddingX="l" paddingY="icon">
-            <FavoriteCard favorite={item} distinction={distinctionOf(item.turbine)} />
+            <FavoriteCard favorite={item} distinction={distinctionText(item.turbine)} />
           </Column>
         </SwipeToRemove>
       )}

@@ -21,7 +21,7 @@ export function History({
   const { t } = useTranslation();
   const history = useHistory();
   const forget = useForgetHistory();
-  const distinctionOf = useDistinctions(history.data?.map(({ turbine }) => turbine) ?? []);
+  const distinctionText = useDistinctions(history.data?.map(({ turbine }) => turbine) ?? []);
 
   if (history.data?.length === 0) {
     return (
@@ -35,7 +35,7 @@ export function History({
         <Column grow>
           <TurbineRow
             turbine={visit.turbine}
-            distinction={distinctionOf(visit.turbine)}
+            distinction={distinctionText(visit.turbine)}
             onPress={() => onOpen(visit.turbineId, visit.query)}
           />
         </Column>

@@ -14,7 +14,7 @@ import { TabHeader } from '../Frame/TabHeader';
 
 export function SearchScreen({ navigation }: TabScreenProps<'Search'>): ReactElement {
   const [text, setText] = useState('');
-  const search = useTurbineSearch(text, useFilters());
+  const { search, isBusy } = useTurbineSearch(text, useFilters());
   const recordVisit = useRecordVisit();
 
   function open(turbineId: string, query: string): void {
@@ -27,11 +27,7 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>): ReactEle
   return (
     <Screen>
       <TabHeader tab="Search" />
-      <SearchField
-        value={text}
-        isBusy={text !== '' && search.isPlaceholderData}
-        onChange={setText}
-      />
+      <SearchField value={text} isBusy={isBusy} onChange={setText} />
       <SharedFilterBar />
       {showsHistory ? (
         <History onOpen={open} />

@@ -18,7 +18,7 @@ export function SharedPositionScreen({
 }: ScreenProps<'SharedPosition'>): ReactElement {
   const { t } = useTranslation();
   const turbines = useTurbinesWithin(route.params.bounds);
-  const distinctionOf = useDistinctions(turbines.data ?? []);
+  const distinctionText = useDistinctions(turbines.data ?? []);
 
   return (
     <Screen>
@@ -36,7 +36,7 @@ export function SharedPositionScreen({
             renderItem={({ item }) => (
               <TurbineRow
                 turbine={item}
-                distinction={distinctionOf(item)}
+                distinction={distinctionText(item)}
                 onPress={() => navigation.navigate('Turbine', { turbineId: item.id })}
               />
             )}

@@ -39,9 +39,9 @@ function Results({
   onOpen: Props['onOpen'];
 }): ReactElement {
   const { t } = useTranslation();
-  const { term, near, typedPosition, turbines, similar, towerIds, hiddenByFilters } = result;
+  const { term, near, typedPosition, turbines, similar, notedTowers, hiddenByFilters } = result;
   const listed = similar.length > 0 ? similar : turbines;
-  const distinctionOf = useDistinctions(listed);
+  const distinctionText = useDistinctions(listed);
 
   if (listed.length === 0) {
     const hint = t(typedPosition ? 'search.nothingAtPosition' : 'search.nothingHint');
@@ -68,8 +68,8 @@ function Results({
             turbine={item}
             term={typedPosition ? '' : term}
             seenFrom={typedPosition ?? near}
-            distinction={distinctionOf(item)}
-            towerId={towerIds[item.id]}
+            distinction={distinctionText(item)}
+            towerId={notedTowers.find(({ turbine }) => turbine.id === item.id)?.towerId}
             onPress={() => onOpen(item, term)}
           />
         )}

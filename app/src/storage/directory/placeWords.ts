@@ -1,28 +1,28 @@
 import { isOneEditApart } from '../../rules/search/typingErrors';
-import { foldWords } from '../../rules/search/words';
+import { foldWords, isNumber } from '../../rules/search/words';
 import type { SqlDriver, SqlReader } from '../../types/database';
 
 /** Too many places are one letter away from a shorter word. */
 const MIN_LETTERS = 4;
 
+export function isPlaceLike(word: string): boolean {
+  return word.length >= MIN_LETTERS && !isNumber(word);
+}
+
 /** Lists the words of all names, farms and municipalities, from which typing errors are corrected. */
 export async function rebuildPlaceWords(transaction: SqlDriver): Promise<void> {
-  const municipalities = await transaction.getFirstAsync<{ names: string | null }>(
-    'SELECT group_concat(DISTINCT municipality) AS names FROM turbines',
+  const columns = await transaction.getAllAsync<{ text: string | null }>(
+    `SELECT group_concat(nameWords) AS text FROM turbines
+     UNION ALL SELECT group_concat(DISTINCT farmWords) FROM turbines
+     UNION ALL SELECT group_concat(DISTINCT municipality) FROM turbines`,
     [],
   );
+  const words = new Set(columns.flatMap(({ text }) => foldWords(text ?? '')));
 
   await transaction.execAsync('DELETE FROM placeWords');
-  // SQLite splits a text only as JSON. Folded words hold nothing that JSON would have to escape.
-  await transaction.runAsync(
-    `WITH texts (words) AS (
-       SELECT nameWords FROM turbines UNION ALL SELECT DISTINCT farmWords FROM turbines UNION ALL SELECT ?
-     )
-     INSERT OR IGNORE INTO placeWords
-     SELECT value FROM texts, json_each('["' || replace(trim(words), ' ', '","') || '"]')
-     WHERE length(value) >= ${MIN_LETTERS} AND value GLOB '[a-z]*'`,
-    [foldWords(municipalities?.names ?? '').join(' ')],
-  );
+  await transaction.runAsync('INSERT INTO placeWords SELECT value FROM json_each(?)', [
+    JSON.stringify([...words].filter(isPlaceLike)),
+  ]);
 }
 
 /** Finds the place words that are one typing error away from a word. */
@@ -31,7 +31,8 @@ export async function findSimilarWords(db: SqlReader, typed: string): Promise<st
   const middle = Math.floor(typed.length / 2);
   const candidates = await db.getAllAsync<{ word: string }>(
     `SELECT word FROM placeWords
-     WHERE length(word) BETWEEN $length - 1 AND $length + 1 AND (word GLOB $start OR word GLOB $end)`,
+     WHERE length(word) BETWEEN $length - 1 AND $length + 1 AND (word GLOB $start OR word GLOB $end)
+     ORDER BY word`,
     {
       $length: typed.length,
       $start: `${typed.slice(0, middle)}*`,

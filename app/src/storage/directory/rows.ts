@@ -28,21 +28,12 @@ export function toRows(turbines: Turbine[], downloadNumber: number): SqlValue[][
   const fold = rememberingFold();
 
   return turbines.map((turbine) => {
-    // A register number that stands in for a name would match "see" and nearly every digit.
-    const name = fold(turbine.name === turbine.id ? null : turbine.name);
-    const farm = fold(turbine.windFarm);
-    const haystack = [
-      name.compact,
-      farm.compact,
-      fold(turbine.manufacturer).compact,
-      fold(turbine.model).compact,
-      fold(turbine.municipality).compact,
-    ].join(FIELD_END);
+    const { haystack, nameWords, farmWords } = searchColumnsOf(turbine, fold);
     const { x, y } = toPoint(turbine);
 
     // prettier-ignore
     return [
-      haystack, name.spaced, farm.spaced, x, y, downloadNumber,
+      haystack, nameWords, farmWords, x, y, downloadNumber,
       turbine.id, turbine.name, turbine.windFarm, turbine.manufacturer, turbine.model,
       turbine.status, Number(turbine.temporarilyShutDown), turbine.commissioningDate,
       turbine.lat, turbine.lon, Number(turbine.offshore),
@@ -50,6 +41,24 @@ export function toRows(turbines: Turbine[], downloadNumber: number): SqlValue[][
       turbine.hubHeightM, turbine.rotorDiameterM, turbine.ratedPowerKw, turbine.updatedAt,
     ];
   });
+}
+
+export function searchColumnsOf(
+  turbine: Turbine,
+  fold = rememberingFold(),
+): Record<'haystack' | 'nameWords' | 'farmWords', string> {
+  // A register number that stands in for a name would match "see" and nearly every digit.
+  const name = fold(turbine.name === turbine.id ? null : turbine.name);
+  const farm = fold(turbine.windFarm);
+  const haystack = [
+    name.compact,
+    farm.compact,
+    fold(turbine.manufacturer).compact,
+    fold(turbine.model).compact,
+    fold(turbine.municipality).compact,
+  ].join(FIELD_END);
+
+  return { haystack, nameWords: name.spaced, farmWords: farm.spaced };
 }
 
 /** Neighbours share their farm, maker, type and municipality, so most texts come many times. */

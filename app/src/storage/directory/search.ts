@@ -8,11 +8,11 @@ import { isPlaceTerm, isSimilarSql, scoreSql, type Corrections } from './searchS
 import { matchesSql } from './searchSql';
 import { isFiltering } from '../../rules/filters';
 import { SEARCH_CAP, SIMILAR_CAP } from '../../rules/search/cap';
-import { parseQuery, queryOf, type SearchQuery } from '../../rules/search/query';
+import { joinDigitGroups, parseQuery, queryOf, type SearchQuery } from '../../rules/search/query';
 import { parsePosition } from '../../rules/search/typedPosition';
 import { foldWords, wordsAsTyped } from '../../rules/search/words';
 import type { SqlReader } from '../../types/database';
-import type { Filters, SearchResult, TowerIds } from '../../types/directory';
+import type { Filters, NotedTower, SearchResult } from '../../types/directory';
 
 const AROUND_TYPED_POSITION = { radiusM: 25_000, most: 20 };
 
@@ -29,7 +29,7 @@ export async function searchTurbines(
   text: string,
   filters: Filters,
   near: Position | null = null,
-  towerIds: TowerIds = {},
+  notedTowers: NotedTower[] = [],
 ): Promise<SearchResult> {
   const query = parseQuery(text);
   if (query === null) return NOTHING;
@@ -37,22 +37,38 @@ export async function searchTurbines(
   const typedPosition = parsePosition(text);
   if (typedPosition) return searchAround(db, typedPosition, filters);
 
-  const scope = { db, filters, near, towerIds };
+  const scope = { db, filters, near, notedTowers };
+  // "824 598" is read as one number only if nothing is found for two.
+  const joinedText = joinDigitGroups(text);
+  const joinedQuery = joinedText === text ? null : parseQuery(joinedText);
+  const readings = joinedQuery ? [query, joinedQuery] : [query];
+
+  for (const reading of readings) {
+    const result = await findFullMatches(scope, reading);
+    if (result.turbines.length + result.hiddenByFilters > 0) return result;
+  }
+  for (const reading of readings) {
+    const similar = await findSimilar(scope, reading, text);
+    if (similar.length > 0) return { ...NOTHING, similar };
+  }
+  return NOTHING;
+}
+
+async function findFullMatches(scope: SearchScope, query: SearchQuery): Promise<SearchResult> {
   // One more than the cap tells that there are more.
   const matches = await findRanked(scope, SEARCH_CAP + 1, (bind) => ({
     where: matchesSql(query, bind),
-    orderBy: rankSql(query, bind, near !== null),
+    orderBy: rankSql(query, bind, scope.near !== null),
   }));
-  const hiddenByFilters = isFiltering(filters)
+  const hiddenByFilters = isFiltering(scope.filters)
     ? await countHidden(scope, (bind) => matchesSql(query, bind))
     : 0;
 
   return {
+    ...NOTHING,
     turbines: matches.slice(0, SEARCH_CAP),
-    similar: matches.length + hiddenByFilters === 0 ? await findSimilar(scope, query, text) : [],
     capped: matches.length > SEARCH_CAP,
     hiddenByFilters,
-    typedPosition: null,
   };
 }
 
@@ -77,6 +93,7 @@ async function findSimilar(
   text: string,
 ): Promise<Turbine[]> {
   const corrections = await findCorrections(scope.db, query, text);
+  // The score weighs every correction. The ranking only breaks its ties, so one correction is enough.
   const corrected = queryOf(query.words.map((word) => corrections.get(word)?.[0] ?? word));
 
   return findRanked(scope, SIMILAR_CAP, (bind) => ({
@@ -95,11 +112,16 @@ async function findCorrections(
   for (const { value } of terms.filter(isPlaceTerm)) {
     if (await isPlaceWord(db, value)) continue;
 
-    const typed = wordsAsTyped(text).find((word) => word !== value && foldWords(word)[0] === value);
+    const unfolded = unfoldedSpelling(text, value);
     corrections.set(value, [
-      ...(typed ? await findSimilarWords(db, typed) : []),
+      ...(unfolded ? await findSimilarWords(db, unfolded) : []),
       ...(await findSimilarWords(db, value)),
     ]);
   }
   return corrections;
+}
+
+/** Folding turns "Buechte" into "buchte", which hides that two letters of "Beuchte" were swapped. */
+function unfoldedSpelling(text: string, folded: string): string | undefined {
+  return wordsAsTyped(text).find((word) => word !== folded && foldWords(word)[0] === folded);
 }

@@ -4,32 +4,39 @@ import { searchTurbines } from './search';
 import { aDirectoryOf } from '../../../tests/fixtures/directory';
 import { aTurbine, PLANNED_VESTAS } from '../../../tests/fixtures/turbine';
 import { NO_FILTERS } from '../../rules/filters';
-import type { TowerIds } from '../../types/directory';
 
 type Facts = Partial<Turbine>;
 
-async function search(query: string, among: Facts[], towerIds: TowerIds = {}) {
+const WEA_07 = { name: 'WEA 07', windFarm: 'Windpark Nordfeld' };
+
+async function search(query: string, among: Facts[]) {
   const db = await aDirectoryOf(
     among.map((facts, index) => aTurbine({ id: `T${index}`, ...facts })),
   );
-  const { turbines, similar } = await searchTurbines(db, query, NO_FILTERS, null, towerIds);
+  const { turbines, similar } = await searchTurbines(db, query, NO_FILTERS);
 
   return { full: turbines.map(({ name }) => name), similar: similar.map(({ name }) => name) };
 }
 
-test.each<[string, Facts]>([
-  ['E 820001', { name: '820001' }],
-  ['NX-70001', { name: 'WEA Heide 70001', manufacturer: 'Nordex' }],
-  ['R 300001', { name: '300001', manufacturer: 'Senvion' }],
-  ['SN 1150001', { name: 'WKA 1150001' }],
-  ['Nordfeld WEA 3', { name: 'WPN-03' }],
-  ['Windpark Eichfeld', { windFarm: 'Eichfeld' }],
-  ['Nordfeld Nr. 7', {}],
-  ['MaStR-Nr. SEE912345678901', { id: 'SEE912345678901' }],
-  ['Itzehoe WEA 7 REpower', { manufacturer: 'Senvion' }],
-  ['Sankt Wendel', { municipality: 'St. Wendel' }],
-  ['St. Wendel', { municipality: 'Sankt Wendel' }],
-])('"%s" matches %j in full', async (query, facts) => {
+test.each<[string, string, Facts]>([
+  ['Enercon’s letter', 'E 820001', { name: '820001', manufacturer: 'Enercon' }],
+  ['Nordex’s letters', 'NX-70001', { name: 'WEA Heide 70001', manufacturer: 'Nordex' }],
+  ['a former maker’s letter', 'R 300001', { name: '300001', manufacturer: 'Senvion' }],
+  ['a serial’s label', 'SN 1150001', { name: 'WKA 1150001' }],
+  ['an added "WEA"', 'Nordfeld WEA 3', { name: 'WPN-03', windFarm: 'Nordfeld' }],
+  ['an added "Windpark"', 'Windpark Eichfeld', { windFarm: 'Eichfeld' }],
+  ['another label', 'Nordfeld Nr. 7', WEA_07],
+  ['a register number’s label', 'MaStR-Nr. SEE912345678901', { id: 'SEE912345678901' }],
+  ['a maker’s former name', 'WEA 7 REpower', { ...WEA_07, manufacturer: 'Senvion' }],
+  ['"Sankt" for "St."', 'Sankt Wendel', { municipality: 'St. Wendel' }],
+  ['"St." for "Sankt"', 'St. Wendel', { municipality: 'Sankt Wendel' }],
+  ['digits in groups', 'E 820 001', { name: '820001', manufacturer: 'Enercon' }],
+  ['a group that looks like a type', 'E 82 4001', { name: '824001', manufacturer: 'Enercon' }],
+  ['a group with a leading zero', '115 0001', { name: 'WKA 1150001' }],
+  ['dots between groups', '1.150.001', { name: 'WKA 1150001' }],
+  ['a register number in groups', '912 345 678 901', { id: 'SEE912345678901' }],
+  ['a register number’s first groups', 'SEE 912 345 678', { id: 'SEE912345678901' }],
+])('a query with %s matches in full: %s', async (_rule, query, facts) => {
   expect(await search(query, [PLANNED_VESTAS, facts])).toEqual({
     full: [aTurbine(facts).name],
     similar: [],
@@ -54,6 +61,32 @@ test.each<[string, Facts]>([
   expect(similar[0]).toBe(aTurbine(facts).name);
 });
 
+test.each([
+  'Bürgerwindpark Eichfeld 7',
+  'Windfeld Eichfeld 7',
+  'Energiepark Eichfeld 7',
+  'Windfarm Eichfeld 7',
+  'Standort Eichfeld 7',
+  'Eichfeld Turm 7',
+  'Eichfeld GbR 7',
+])('the generic word in "%s" does not lead to another farm', async (query) => {
+  const otherFarm = { name: 'WKA 7', windFarm: query.replace('Eichfeld', 'Nackel') };
+
+  expect((await search(query, [otherFarm, { name: 'WEA 07', windFarm: 'Eichfeld' }])).full).toEqual(
+    ['WEA 07'],
+  );
+});
+
+test('numbers that match as typed are not joined', async () => {
+  expect((await search('820 001', [{ name: '820001' }, { name: '820-1' }])).full).toEqual([
+    '820-1',
+  ]);
+});
+
+test('two short numbers are not joined', async () => {
+  expect((await search('WEA 2 3', [{ name: 'WEA 23' }])).full).toEqual([]);
+});
+
 test('a maker’s letters with a whole serial come before a name that only begins so', async () => {
   const among = [{ name: 'V 220010-03' }, { name: 'WEA 22001', manufacturer: 'Vestas' }];
 
@@ -61,7 +94,10 @@ test('a maker’s letters with a whole serial come before a name that only begin
 });
 
 test('the same serial of another maker is only similar', async () => {
-  expect(await search('V 22001', [{ name: '22001' }])).toEqual({ full: [], similar: ['22001'] });
+  expect(await search('V 22001', [{ name: '22001', manufacturer: 'Enercon' }])).toEqual({
+    full: [],
+    similar: ['22001'],
+  });
 });
 
 test('a turbine’s number is not found in a type', async () => {
@@ -71,11 +107,13 @@ test('a turbine’s number is not found in a type', async () => {
 });
 
 test('a number before the last word matches only whole', async () => {
-  expect((await search('7 Nordfeld', [{ name: 'WEA 70' }, {}])).full).toEqual(['WEA 07']);
+  expect((await search('7 Nordfeld', [{ name: 'WEA 70' }, WEA_07])).full).toEqual(['WEA 07']);
 });
 
 test('a filler alone finds only the turbines that have it', async () => {
-  expect((await search('Windpark', [{ name: 'A', windFarm: null }, {}])).full).toEqual(['WEA 07']);
+  expect((await search('Windpark', [{ name: 'A', windFarm: null }, WEA_07])).full).toEqual([
+    'WEA 07',
+  ]);
 });
 
 test('"Sankt" alone does not find every "st"', async () => {
@@ -84,26 +122,11 @@ test('"Sankt" alone does not find every "st"', async () => {
   expect((await search('Sankt', among)).full).toEqual(['WEA 07']);
 });
 
-test('a noted tower ID comes before the same name in the register', async () => {
-  expect((await search('b 12', [{ name: 'B12' }, {}], { T1: 'B-12' })).full).toEqual([
-    'WEA 07',
-    'B12',
-  ]);
-});
-
-test('a noted tower ID can be typed with its farm', async () => {
-  expect((await search('Nordfeld B12', [{}], { T0: 'B-12' })).full).toEqual(['WEA 07']);
-});
-
-test('a turbine with a noted tower ID is listed once', async () => {
-  expect((await search('Nordfeld', [{}], { T0: 'B-12' })).full).toEqual(['WEA 07']);
-});
-
 test('coordinates find the turbines around them, nearest first', async () => {
   const among = [
     { name: 'Far', lat: 52.01, lon: 10.53 },
     { name: 'Near', lat: 52, lon: 10.53 },
-    {},
+    { name: 'Out of reach', lat: 53.91, lon: 9.12 },
   ];
 
   expect((await search('51,9974, 10,527', among)).full).toEqual(['Near', 'Far']);

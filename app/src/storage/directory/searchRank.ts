@@ -3,64 +3,70 @@ import { FIELD_END } from './rows';
 import { anyOf, isInNameOrFarm, isWholeWord, isWordOf, type Bind } from './searchSql';
 import { NATURAL_ORDER } from './turbines';
 import type { SearchQuery, SearchTerm } from '../../rules/search/query';
+import { saintSpellingsOf } from '../../rules/search/saint';
 import { spellingsOf } from '../../rules/search/vocabulary';
 import { compact, spaced } from '../../rules/search/words';
 
 const ON_SITE_M = 10_000;
 const NEXT_DOOR_M = 500;
+const LONGER_NAME_FACTOR = 2;
 
 /** The keys of ORDER BY. Each one only breaks the ties of those before it. */
 export function rankSql(query: SearchQuery, bind: Bind, hasPosition: boolean): string {
   const isExactName = isExactNameSql(query, bind);
-  const lesserMatches = [`(isNoted AND ${isExactName})`, ...lesserKeys(query, bind)]
+  const isExactTowerId = `(isTowerIdRow AND ${isExactName})`;
+  const byTieBreakers = [isExactTowerId, ...tieBreakers(query, bind)]
     .map((key) => `${key} DESC`)
     .join(', ');
-  if (!hasPosition) return `${isExactName} DESC, ${lesserMatches}, ${NATURAL_ORDER}`;
+  if (!hasPosition) return `${isExactName} DESC, ${byTieBreakers}, ${NATURAL_ORDER}`;
 
   // On site, "WEA 7" also means the one that is registered as "Lochtum WKA 07 (1150546)".
   const isOnSite = `${NEARNESS} < ${nearnessAt(ON_SITE_M)}`;
-  const isCalledSo = `(${isExactName} OR (${isOnSite} AND ${isPhraseOfName(query.words, bind)}))`;
+  const isExactOrOnSiteName = `(${isExactName} OR (${isOnSite} AND ${isPhraseOfName(query.words, bind)}))`;
 
   // Among those the distance decides. A longer name counts as twice as far and no nearer than next door,
-  // so that "WEA 7" comes before its neighbour "WEA 7a".
-  const weighed = `iif(${isExactName}, ${NEARNESS}, 4 * (${NEARNESS}) + ${nearnessAt(NEXT_DOOR_M)})`;
+  // so that "WEA 7" comes before its neighbour "WEA 7a". NEARNESS is the square of a distance.
+  const longerNameNearness = `${LONGER_NAME_FACTOR ** 2} * (${NEARNESS}) + ${nearnessAt(NEXT_DOOR_M)}`;
+  const weighed = `iif(${isExactName}, ${NEARNESS}, ${longerNameNearness})`;
 
-  return `${isCalledSo} DESC, iif(${isCalledSo}, ${weighed}, 0), ${lesserMatches}, ${NEARNESS}, ${NATURAL_ORDER}`;
+  return `${isExactOrOnSiteName} DESC, iif(${isExactOrOnSiteName}, ${weighed}, 0), ${byTieBreakers}, ${NEARNESS}, ${NATURAL_ORDER}`;
 }
 
 function isExactNameSql({ words, terms }: SearchQuery, bind: Bind): string {
   return anyOf([
-    ...phrasesOf(words).map((phrase) => beginsName(compact(phrase) + FIELD_END, bind)),
+    ...saintSpellingsOf(words).map((phrase) => beginsName(compact(phrase) + FIELD_END, bind)),
     ...valuesOf('serial', terms).map((serial) => isWordOf('nameWords', serial, bind)),
   ]);
 }
 
-function lesserKeys({ words, terms }: SearchQuery, bind: Bind): string[] {
-  const phrases = phrasesOf(words);
-  const count = (counted: string[], test: (word: string, bind: Bind) => string) =>
-    [...new Set(counted)].map((word) => test(word, bind)).join(' + ');
-  const isInName = (word: string) => isWordOf('nameWords', word, bind);
+function tieBreakers({ words, terms }: SearchQuery, bind: Bind): string[] {
+  const phrases = saintSpellingsOf(words);
   const typed = bind(phrases.map(spaced).join(FIELD_END));
-  const typedInFull = (column: string) => `(instr(${typed}, ${column}) > 0) * length(${column})`;
+
+  const startsName = anyOf(phrases.map((phrase) => beginsName(compact(phrase), bind)));
+  const wholeTermCount = countTrue(terms.map(({ value }) => isWholeWord(value, bind)));
+  const hasTurbineNumber = valuesOf('turbineNumber', terms).map((number) =>
+    isWordOf('nameWords', number, bind),
+  );
+  const wordsInNameOrFarm = countTrue(words.map((word) => isInNameOrFarm(word, bind)));
+  const lengthTypedInFull = ['nameWords', 'farmWords']
+    .map((column) => `iif(instr(${typed}, ${column}), length(${column}), 0)`)
+    .join(' + ');
+  const wordsInName = countTrue(words.map((word) => isWordOf('nameWords', word, bind)));
 
   return [
-    anyOf(phrases.map((phrase) => beginsName(compact(phrase), bind))),
-    count(
-      terms.map(({ value }) => value),
-      isWholeWord,
-    ),
-    ...valuesOf('turbineNumber', terms).map(isInName),
-    count(words, isInNameOrFarm),
-    `${typedInFull('nameWords')} + ${typedInFull('farmWords')}`,
-    count(words, isInName),
+    startsName,
+    wholeTermCount,
+    ...hasTurbineNumber,
+    wordsInNameOrFarm,
+    lengthTypedInFull,
+    wordsInName,
   ];
 }
 
-/** A query always says "st", while the register also writes "Sankt". */
-function phrasesOf(words: string[]): string[][] {
-  if (!words.includes('st')) return [words];
-
-  return [words, words.map((word) => (word === 'st' ? 'sankt' : word))];
+/** A word that was typed twice counts once. */
+function countTrue(conditions: string[]): string {
+  return [...new Set(conditions)].join(' + ');
 }
 
 function valuesOf(kind: SearchTerm['kind'], terms: SearchTerm[]): string[] {

@@ -2,84 +2,112 @@ import type { Position, Turbine } from '@turmlog/contract';
 
 import { filterParams, PASSES_FILTERS } from './filters';
 import { nearnessParams } from './nearest';
-import { FIELD_END } from './rows';
+import { FIELD_END, searchColumnsOf } from './rows';
 import type { Bind } from './searchSql';
 import { findTurbines } from './turbines';
 import { compact, foldWords, spaced } from '../../rules/search/words';
 import type { SqlReader, SqlValue } from '../../types/database';
-import type { Filters, TowerIds } from '../../types/directory';
+import type { Filters, NotedTower } from '../../types/directory';
+
+type NamedParams = Record<string, SqlValue>;
 
 export interface SearchScope {
   db: SqlReader;
   filters: Filters;
   near: Position | null;
-  towerIds: TowerIds;
+  notedTowers: NotedTower[];
 }
 
-/** A turbine with a noted tower ID is searched a second time, with that ID as its name. */
-const NOTED_TURBINES = `(
-  SELECT (note.value ->> 'name') || haystack AS haystack, note.value ->> 'nameWords' AS nameWords,
-    turbines.id AS id, farmWords, status, manufacturer, lat, lon
-  FROM json_each($notes) AS note CROSS JOIN turbines ON turbines.id = note.value ->> 'id'
+/**
+ * A turbine with a noted tower ID is searched a second time, with that ID as its name. Its facts come
+ * with the note, since it may have left the register.
+ */
+const TOWER_ID_ROWS = `(
+  SELECT value ->> 'id' AS id, value ->> 'haystack' AS haystack,
+    value ->> 'nameWords' AS nameWords, value ->> 'farmWords' AS farmWords,
+    value ->> 'status' AS status, value ->> 'manufacturer' AS manufacturer,
+    value ->> 'lat' AS lat, value ->> 'lon' AS lon
+  FROM json_each($towerIdRows)
 )`;
 
 const RANKED_COLUMNS = 'id, haystack, nameWords, farmWords, lat, lon';
 
 function rowsWhere(condition: string): string {
   return `(
-    SELECT ${RANKED_COLUMNS}, FALSE AS isNoted FROM turbines WHERE ${condition}
+    SELECT ${RANKED_COLUMNS}, FALSE AS isTowerIdRow FROM turbines WHERE ${condition}
     UNION ALL
-    SELECT ${RANKED_COLUMNS}, TRUE FROM ${NOTED_TURBINES} WHERE ${condition}
+    SELECT ${RANKED_COLUMNS}, TRUE FROM ${TOWER_ID_ROWS} WHERE ${condition}
   )`;
 }
 
 export async function findRanked(
-  { db, filters, near, towerIds }: SearchScope,
+  { db, filters, near, notedTowers }: SearchScope,
   limit: number,
   toSql: (bind: Bind) => { where: string; orderBy: string },
 ): Promise<Turbine[]> {
-  const params = { ...rowParams(filters, towerIds), ...(near && nearnessParams(near)) };
-  const { where, orderBy } = toSql(bindInto(params));
+  const { bind, params } = createBinder({
+    ...rowParams(filters, notedTowers),
+    ...(near && nearnessParams(near)),
+  });
+  const { where, orderBy } = toSql(bind);
+  // A noted turbine can match under both of its names.
+  const maxDuplicates = notedTowers.length;
   const rows = await db.getAllAsync<{ id: string }>(
     `SELECT id FROM ${rowsWhere(`${where} AND ${PASSES_FILTERS}`)}
-     ORDER BY ${orderBy} LIMIT ${limit + Object.keys(towerIds).length}`,
+     ORDER BY ${orderBy} LIMIT ${limit + maxDuplicates}`,
     params,
   );
 
   const ids = [...new Set(rows.map(({ id }) => id))].slice(0, limit);
   const turbines = await findTurbines(db, ids);
-  return ids.flatMap((id) => turbines.get(id) ?? []);
+  const noted = new Map(notedTowers.map(({ turbine }) => [turbine.id, turbine]));
+  return ids.flatMap((id) => turbines.get(id) ?? noted.get(id) ?? []);
 }
 
 export async function countHidden(
-  { db, filters, towerIds }: SearchScope,
+  { db, filters, notedTowers }: SearchScope,
   toCondition: (bind: Bind) => string,
 ): Promise<number> {
-  const params = rowParams(filters, towerIds);
+  const { bind, params } = createBinder(rowParams(filters, notedTowers));
   // For an unknown manufacturer the filter is NULL, which a plain NOT would leave uncounted.
-  const isHidden = `${toCondition(bindInto(params))} AND ${PASSES_FILTERS} IS NOT TRUE`;
+  const isHidden = `${toCondition(bind)} AND ${PASSES_FILTERS} IS NOT TRUE`;
   const sql = `SELECT count(DISTINCT id) AS count FROM ${rowsWhere(isHidden)}`;
   const row = await db.getFirstAsync<{ count: number }>(sql, params);
 
   return row?.count ?? 0;
 }
 
-function rowParams(filters: Filters, towerIds: TowerIds): Record<string, SqlValue> {
-  const notes = Object.entries(towerIds).map(([id, towerId]) => {
-    const words = foldWords(towerId);
-    return { id, name: compact(words) + FIELD_END, nameWords: spaced(words) };
-  });
-
-  return { ...filterParams(filters), $notes: JSON.stringify(notes) };
+function rowParams(filters: Filters, notedTowers: NotedTower[]): NamedParams {
+  return { ...filterParams(filters), $towerIdRows: JSON.stringify(notedTowers.map(toTowerIdRow)) };
 }
 
-function bindInto(params: Record<string, SqlValue>): Bind {
+function toTowerIdRow({ turbine, towerId }: NotedTower) {
+  const { id, status, manufacturer, lat, lon } = turbine;
+  const { haystack, farmWords } = searchColumnsOf(turbine);
+  const words = foldWords(towerId);
+
+  return {
+    id,
+    haystack: compact(words) + FIELD_END + haystack,
+    nameWords: spaced(words),
+    farmWords,
+    status,
+    manufacturer,
+    lat,
+    lon,
+  };
+}
+
+/** Each text that is given to `bind` is added to `params`. */
+function createBinder(base: NamedParams): { bind: Bind; params: NamedParams } {
+  const params = { ...base };
   const names = new Map<string, string>();
 
-  return (text) => {
+  function bind(text: string): string {
     const name = names.get(text) ?? `$text${names.size}`;
     names.set(text, name);
     params[name] = text;
     return name;
-  };
+  }
+  return { bind, params };
 }

@@ -1,3 +1,4 @@
+import { isPlaceLike } from './placeWords';
 import { anyOf, contains, isWholeWord, isWordOf, matchesTerm, type Bind } from './searchSql';
 import type { SearchQuery, SearchTerm } from '../../rules/search/query';
 import { isBrand, isFiller } from '../../rules/search/vocabulary';
@@ -14,7 +15,6 @@ const POINTS = {
   anyTerm: 1,
 };
 
-const MIN_PLACE_LETTERS = 4;
 /** A number of four digits without a maker's letters is more often a year or a power. */
 const MIN_BARE_SERIAL_DIGITS = 5;
 
@@ -22,16 +22,14 @@ const MIN_BARE_SERIAL_DIGITS = 5;
 export type Corrections = Map<string, string[]>;
 
 export function isPlaceTerm({ value }: SearchTerm): boolean {
-  return (
-    value.length >= MIN_PLACE_LETTERS && !isNumber(value) && !isBrand(value) && !isFiller(value)
-  );
+  return isPlaceLike(value) && !isBrand(value) && !isFiller(value);
 }
 
 function isSerialTerm({ kind, value }: SearchTerm): boolean {
   return kind === 'serial' || (isNumber(value) && value.length >= MIN_BARE_SERIAL_DIGITS);
 }
 
-/** The condition that a turbine holds a place or a serial number of the query, or all that was typed. */
+/** The condition that a turbine holds a place or a serial number of the query or, for a lone number, its digits. */
 export function isSimilarSql({ terms }: SearchQuery, corrections: Corrections, bind: Bind): string {
   const conditions = terms.flatMap((term) => {
     if (isPlaceTerm(term))

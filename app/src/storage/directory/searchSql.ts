@@ -1,7 +1,10 @@
 import { FIELD_END } from './rows';
 import type { SearchQuery, SearchTerm } from '../../rules/search/query';
+import { LONG_SAINT, SHORT_SAINT } from '../../rules/search/saint';
 import { brandsOfSerial, isBrand, spellingsOf } from '../../rules/search/vocabulary';
 import { spaced } from '../../rules/search/words';
+
+const NON_DIGIT = '[^0-9]';
 
 /** Hands a text to SQLite as a parameter, and returns the name to write in its place. */
 export type Bind = (text: string) => string;
@@ -16,50 +19,99 @@ export function matchesSql({ terms }: SearchQuery, bind: Bind): string {
 }
 
 export function matchesTerm(term: SearchTerm, bind: Bind): string {
-  return anyOf(waysToMatch(term, bind));
+  switch (term.kind) {
+    case 'word':
+      return anyOf(spellingsOf(term.value).map((spelling) => contains(spelling, bind)));
+    case 'saint':
+      return matchesSaint(term, bind);
+    case 'number':
+      return matchesNumber(term, bind);
+    case 'turbineNumber':
+      return matchesTurbineNumber(term, bind);
+    case 'designation':
+      return matchesDesignation(term, bind);
+    case 'serial':
+      return matchesSerial(term, bind);
+    case 'registerNumber':
+      return matchesRegisterNumber(term, bind);
+  }
 }
 
-function waysToMatch({ kind, prefix, value, isLast }: SearchTerm, bind: Bind): string[] {
-  const has = (text: string) => contains(text, bind);
-  const hasNumberAfter = (before: string) =>
-    `(' ' || haystack || ' ') GLOB ${bind(`*${before}${value}${isLast ? '' : '[^0-9]'}*`)}`;
-  // Looking for the bare digits first spares most rows the slower tests.
-  const withDigits = (ways: string[]) => [`${has(value)} AND ${anyOf(ways)}`];
-  const asTyped = () => [
-    hasNumberAfter(prefix),
-    // Anywhere else, the "e" and the "82" of E-82 would be found in most turbines.
-    `${isInNameOrFarm(prefix, bind)} AND ${isInNameOrFarm(value, bind)}`,
-  ];
+// The conditions below look for the bare value first, which spares most rows the slower tests.
 
-  switch (kind) {
-    case 'word':
-      return spellingsOf(value).map(has);
-    case 'saint':
-      return [
-        has(`st${value}`),
-        has(`sankt${value}`),
-        `${has(value)} AND ${isInNameOrFarm(prefix, bind)}`,
-      ];
-    case 'number':
-      return withDigits([hasNumberAfter('[^0-9]')]);
-    case 'turbineNumber':
-      return withDigits([
-        isInNameOrFarm(value, bind),
-        // "WEA 11" may be the start of "WEA 112", but not of a serial elsewhere in a name.
-        ...(isLast ? spellingsOf('wea').map((label) => has(label + value)) : []),
-      ]);
-    case 'designation':
-      return withDigits(asTyped());
-    case 'serial': {
-      const isOfMaker = brandsOfSerial(prefix).map((brand) => has(FIELD_END + brand + FIELD_END));
-      return withDigits([...asTyped(), `${anyOf(isOfMaker)} AND ${hasNumberAfter('[^0-9]')}`]);
-    }
-    case 'registerNumber':
-      return [
-        `instr(id, ${bind((prefix + value).toUpperCase())}) > 0`,
-        `${has(value)} AND ${has(prefix)}`,
-      ];
-  }
+/** "St. Wendel" matches "Sankt Wendel". */
+function matchesSaint({ value }: SearchTerm, bind: Bind): string {
+  return allOf([
+    contains(value, bind),
+    anyOf([
+      contains(SHORT_SAINT + value, bind),
+      contains(LONG_SAINT + value, bind),
+      isInNameOrFarm(SHORT_SAINT, bind),
+    ]),
+  ]);
+}
+
+/** "100" matches "Vensys 100", but not "2100". */
+function matchesNumber(term: SearchTerm, bind: Bind): string {
+  return allOf([
+    contains(term.value, bind),
+    containsPattern(NON_DIGIT + digitsPattern(term), bind),
+  ]);
+}
+
+/** "WEA 11" matches "WPN-11". At a query's end it also matches "WEA 112", but no serial that begins so. */
+function matchesTurbineNumber({ value, isLast }: SearchTerm, bind: Bind): string {
+  const startsNumber = isLast
+    ? spellingsOf('wea').map((label) => contains(label + value, bind))
+    : [];
+
+  return allOf([contains(value, bind), anyOf([isInNameOrFarm(value, bind), ...startsNumber])]);
+}
+
+/** "E 82" matches the type "E-82", and a name or farm that has both as words. */
+function matchesDesignation(term: SearchTerm, bind: Bind): string {
+  const { prefix, value } = term;
+  const standTogether = containsPattern(prefix + digitsPattern(term), bind);
+  const standApart = allOf([isInNameOrFarm(prefix, bind), isInNameOrFarm(value, bind)]);
+
+  return allOf([contains(value, bind), anyOf([standTogether, standApart])]);
+}
+
+/** "E 824598" matches "E-824598", and an Enercon that is named "824598". */
+function matchesSerial(term: SearchTerm, bind: Bind): string {
+  const isOfMaker = anyOf(
+    brandsOfSerial(term.prefix).map((brand) => contains(FIELD_END + brand + FIELD_END, bind)),
+  );
+
+  return allOf([
+    contains(term.value, bind),
+    anyOf([matchesDesignation(term, bind), allOf([isOfMaker, matchesNumber(term, bind)])]),
+  ]);
+}
+
+/** "SEE910690" matches that part of a register number, also where a name quotes one. */
+function matchesRegisterNumber({ prefix, value }: SearchTerm, bind: Bind): string {
+  const typedWords = prefix === '' ? [value] : [value, prefix];
+
+  return anyOf([
+    `instr(id, ${bind((prefix + value).toUpperCase())}) > 0`,
+    allOf(typedWords.map((word) => contains(word, bind))),
+  ]);
+}
+
+function digitsPattern({ value, isLast }: SearchTerm): string {
+  return isLast ? value : value + NON_DIGIT;
+}
+
+/** The spaces let NON_DIGIT match at both ends of the haystack. */
+function containsPattern(glob: string, bind: Bind): string {
+  const anywhere = bind(`*${glob}*`);
+
+  return `(' ' || haystack || ' ') GLOB ${anywhere}`;
+}
+
+function allOf(conditions: string[]): string {
+  return `(${conditions.join(' AND ')})`;
 }
 
 export function anyOf(conditions: string[]): string {
