@@ -2,19 +2,21 @@ import type { Position, Turbine } from '@turmlog/contract';
 
 import { findNearestTurbines } from './nearest';
 import { findSimilarWords, isPlaceWord } from './placeWords';
-import { rankSql } from './searchRank';
+import { ranksFirstSql, rankSql } from './searchRank';
 import { countHidden, findRanked, type SearchScope } from './searchRows';
 import { isPlaceTerm, isSimilarSql, scoreSql, type Corrections } from './searchSimilar';
-import { matchesSql } from './searchSql';
+import { matchesSql, type Bind } from './searchSql';
 import { isFiltering } from '../../rules/filters';
 import { SEARCH_CAP, SIMILAR_CAP } from '../../rules/search/cap';
 import { joinDigitGroups, parseQuery, queryOf, type SearchQuery } from '../../rules/search/query';
 import { parsePosition } from '../../rules/search/typedPosition';
-import { foldWords, wordsAsTyped } from '../../rules/search/words';
+import { compact, foldWords, wordsAsTyped } from '../../rules/search/words';
 import type { SqlReader } from '../../types/database';
 import type { Filters, NotedTower, SearchResult } from '../../types/directory';
 
 const AROUND_TYPED_POSITION = { radiusM: 25_000, most: 20 };
+/** A word up to this length can be found in most of the directory. */
+const MAX_COMMON_WORD_LENGTH = 4;
 
 const NOTHING: SearchResult = {
   turbines: [],
@@ -55,11 +57,7 @@ export async function searchTurbines(
 }
 
 async function findFullMatches(scope: SearchScope, query: SearchQuery): Promise<SearchResult> {
-  // One more than the cap tells that there are more.
-  const matches = await findRanked(scope, SEARCH_CAP + 1, (bind) => ({
-    where: matchesSql(query, bind),
-    orderBy: rankSql(query, bind, scope.near !== null),
-  }));
+  const matches = await findBestMatches(scope, query);
   const hiddenByFilters = isFiltering(scope.filters)
     ? await countHidden(scope, (bind) => matchesSql(query, bind))
     : 0;
@@ -70,6 +68,23 @@ async function findFullMatches(scope: SearchScope, query: SearchQuery): Promise<
     capped: matches.length > SEARCH_CAP,
     hiddenByFilters,
   };
+}
+
+/** Gives one more than the cap, which tells that there are more. */
+async function findBestMatches(scope: SearchScope, query: SearchQuery): Promise<Turbine[]> {
+  const hasPosition = scope.near !== null;
+  const findAmong = (toCondition: (bind: Bind) => string) =>
+    findRanked(scope, SEARCH_CAP + 1, (bind) => ({
+      where: `${toCondition(bind)} AND ${matchesSql(query, bind)}`,
+      orderBy: rankSql(query, bind, hasPosition),
+    }));
+
+  // Ranking every turbine with an "e" is slow, and those whose name starts so fill the list anyway.
+  if (query.words.length === 1 && compact(query.words).length <= MAX_COMMON_WORD_LENGTH) {
+    const first = await findAmong((bind) => ranksFirstSql(query, bind, hasPosition));
+    if (first.length > SEARCH_CAP) return first;
+  }
+  return findAmong(() => 'TRUE');
 }
 
 async function searchAround(

@@ -20,9 +20,7 @@ export function rankSql(query: SearchQuery, bind: Bind, hasPosition: boolean): s
     .join(', ');
   if (!hasPosition) return `${isExactName} DESC, ${byTieBreakers}, ${NATURAL_ORDER}`;
 
-  // On site, "WEA 7" also means the one that is registered as "Lochtum WKA 07 (1150546)".
-  const isOnSite = `${NEARNESS} < ${nearnessAt(ON_SITE_M)}`;
-  const isExactOrOnSiteName = `(${isExactName} OR (${isOnSite} AND ${isPhraseOfName(query.words, bind)}))`;
+  const isExactOrOnSiteName = anyOf([isExactName, isOnSiteName(query, bind)]);
 
   // Among those the distance decides. A longer name counts as twice as far and no nearer than next door,
   // so that "WEA 7" comes before its neighbour "WEA 7a". NEARNESS is the square of a distance.
@@ -30,6 +28,18 @@ export function rankSql(query: SearchQuery, bind: Bind, hasPosition: boolean): s
   const weighed = `iif(${isExactName}, ${NEARNESS}, ${longerNameNearness})`;
 
   return `${isExactOrOnSiteName} DESC, iif(${isExactOrOnSiteName}, ${weighed}, 0), ${byTieBreakers}, ${NEARNESS}, ${NATURAL_ORDER}`;
+}
+
+/** For a lone word, the turbines that meet this condition rank before all others. */
+export function ranksFirstSql(query: SearchQuery, bind: Bind, hasPosition: boolean): string {
+  const startsName = startsNameSql(query.words, bind);
+
+  return hasPosition ? anyOf([startsName, isOnSiteName(query, bind)]) : startsName;
+}
+
+/** On site, "WEA 7" also means the one that is registered as "Lochtum WKA 07 (1150546)". */
+function isOnSiteName({ words }: SearchQuery, bind: Bind): string {
+  return `(${NEARNESS} < ${nearnessAt(ON_SITE_M)} AND ${isPhraseOfName(words, bind)})`;
 }
 
 function isExactNameSql({ words, terms }: SearchQuery, bind: Bind): string {
@@ -43,7 +53,7 @@ function tieBreakers({ words, terms }: SearchQuery, bind: Bind): string[] {
   const phrases = saintSpellingsOf(words);
   const typed = bind(phrases.map(spaced).join(FIELD_END));
 
-  const startsName = anyOf(phrases.map((phrase) => beginsName(compact(phrase), bind)));
+  const startsName = startsNameSql(words, bind);
   const wholeTermCount = countTrue(terms.map(({ value }) => isWholeWord(value, bind)));
   const hasTurbineNumber = valuesOf('turbineNumber', terms).map((number) =>
     isWordOf('nameWords', number, bind),
@@ -71,6 +81,10 @@ function countTrue(conditions: string[]): string {
 
 function valuesOf(kind: SearchTerm['kind'], terms: SearchTerm[]): string[] {
   return terms.filter((term) => term.kind === kind).map(({ value }) => value);
+}
+
+function startsNameSql(words: string[], bind: Bind): string {
+  return anyOf(saintSpellingsOf(words).map((phrase) => beginsName(compact(phrase), bind)));
 }
 
 /** The haystack begins with the name. */
