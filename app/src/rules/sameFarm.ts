@@ -2,6 +2,7 @@ import type { Turbine } from '@turmlog/contract';
 
 import { distanceM } from './geo';
 import { isRoughRegisterPosition } from './roughPosition';
+import { FARM_WORDS, LEGAL_FORMS } from './search/vocabulary';
 import { foldWords } from './search/words';
 
 type FarmTurbine = Pick<Turbine, 'windFarm' | 'lat' | 'lon' | 'municipality' | 'district'>;
@@ -10,12 +11,12 @@ type FarmTurbine = Pick<Turbine, 'windFarm' | 'lat' | 'lon' | 'municipality' | '
 const MAX_FARM_WIDTH_M = 20_000;
 
 /** These words say that it is a farm, a company or a single turbine, but not which one. */
-const GENERIC_WORDS = new Set(
-  foldWords(`Windpark WP Windfeld WF Windfarm Windkraftpark Windenergiepark WEP Energiepark
-    Bürgerwindpark Bürgerwind BWP Offshore OWP Wind Park Windkraft Windenergie
-    GmbH mbH Co KG GbR UG AG eG und Nr
-    WEA WKA Anlage Windkraftanlage Windenergieanlage Windrad Einzelanlage Einzel`),
-);
+const GENERIC_WORDS = new Set([
+  ...FARM_WORDS,
+  ...LEGAL_FORMS,
+  ...['wea', 'wka', 'anlage', 'windkraftanlage', 'windenergieanlage', 'windrad'],
+  ...['einzelanlage', 'einzel', 'und', 'nr'],
+]);
 /** Operators write "kein Windpark vorhanden" and the like in place of a name. */
 const NO_FARM = /^(?:kein|keine|keiner|nicht|ohne|unbekannt)\b/;
 /** Some operators add each turbine's number to its farm's name, as in "WP Nordfeld WEA 4". */
