@@ -117,7 +117,7 @@ test('an ambiguous gust is answered with both readings', async () => {
 
   await type('Measured gust', '1.250');
 
-  expect(screen.getByText(/Is that 1.25 or 1250/)).toBeVisible();
+  expect(screen.getByText(/Do you mean 1.25 or 1250/)).toBeVisible();
 });
 
 describe('with no signal and no weather', () => {

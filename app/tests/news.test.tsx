@@ -64,6 +64,15 @@ test('a pull fetches the news at once', async () => {
   expect(screen.getByText('A newer story')).toBeVisible();
 });
 
+test('an empty answer keeps the saved news', async () => {
+  const phone = await openNews();
+  phone.server.news = [];
+
+  await pullToRefresh();
+
+  expect(screen.getByText(STORY.title)).toBeVisible();
+});
+
 test.each(['none', 'hanging'] as const)(
   'with the signal %s, old news shows with its age',
   async (signal) => {

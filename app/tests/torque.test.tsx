@@ -59,8 +59,8 @@ describe('converting', () => {
   });
 
   test.each([
-    ['1.250', /^Is that 1\.25 or 1250\?/],
-    ['10.000', /^Is that 10 or 10000\?/],
+    ['1.250', /^Do you mean 1\.25 or 1250\?/],
+    ['10.000', /^Do you mean 10 or 10000\?/],
     ['12abc', 'This is not a number.'],
     ['-5', 'Enter a number greater than 0.'],
     ['0', 'Enter a number greater than 0.'],

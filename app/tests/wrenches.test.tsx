@@ -112,7 +112,7 @@ test('a bad row is explained, and stays as typed', async () => {
 
   await tap('Save wrench');
 
-  expect(screen.getByText(/^Is that 3\.09 or 3090\?/)).toBeVisible();
+  expect(screen.getByText(/^Do you mean 3\.09 or 3090\?/)).toBeVisible();
   expect(screen.getByLabelText('Torque, row 2')).toHaveDisplayValue('3.090');
 });
 
@@ -166,4 +166,48 @@ test('a wrench can be deleted', async () => {
   await tap('Delete wrench');
 
   expect(screen.getByText('Add a wrench with its pressure chart.')).toBeVisible();
+});
+
+test('a new wrench is the chosen one once it is saved', async () => {
+  await openTorque('Hydraulic', [aWrench(), LARGE_WRENCH]);
+  await tap(/^HS 10/, 'radio');
+
+  await typeWrench('HS 5');
+  await tap('Save wrench');
+
+  expect(screen.getByRole('radio', { name: /^HS 5/ })).toBeChecked();
+});
+
+test('deleting the chosen wrench gives no pressure from the one that is left', async () => {
+  await openTorque('Hydraulic', [aWrench(), LARGE_WRENCH]);
+  await type(REQUIRED, '2800');
+  await tap(/^HS 3/, 'radio');
+
+  await tap('Edit HS 3');
+  await tap('Delete wrench');
+
+  expect(screen.getByLabelText('Set pump to: – bar')).toBeVisible();
+});
+
+test('a row with swapped digits is questioned before it is saved', async () => {
+  const phone = await openTorque('Hydraulic');
+  phone.dialogs.userConfirms = false;
+  await typeWrench();
+  await tap('Add row');
+  await type('Pressure, row 3', '700');
+  await type('Torque, row 3', '4500');
+
+  await tap('Save wrench');
+
+  expect(phone.dialogs.shown).toEqual([expect.stringContaining('Is 4500 Nm right for 700 bar?')]);
+  expect(await listWrenches(phone.databases.workDb)).toEqual([]);
+});
+
+test('a tap settles an ambiguous torque', async () => {
+  await openTorque('Hydraulic', [aWrench()]);
+  await type(REQUIRED, '2.800');
+
+  await tap('2800');
+
+  expect(screen.getByLabelText('Set pump to: 363 bar')).toBeVisible();
 });

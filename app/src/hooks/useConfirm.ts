@@ -6,10 +6,10 @@ interface Question {
   title: string;
   /** Without one, it says that this cannot be undone. */
   message?: string;
-  action: 'delete' | 'discard' | 'clearAndChange';
+  action: 'delete' | 'discard' | 'clearAndChange' | 'saveAnyway';
 }
 
-/** Asks before something is destroyed. */
+/** Asks before something is destroyed, or saved in spite of a doubt. */
 export function useConfirm(): (question: Question, onConfirm: () => void) => void {
   const { t } = useTranslation();
   const { dialogs } = useServices();

@@ -23,7 +23,13 @@ export function useNews(): News {
   const news = useSavedAnswer({
     question: 'news',
     schema: newsSchema,
-    ask: () => api.getNews(),
+    async ask() {
+      const items = await api.getNews();
+      // An empty answer counts as a failure, so that it does not replace the saved news.
+      if (items.length === 0) throw new Error('The server has no news.');
+
+      return items;
+    },
     freshMs: NEWS_FRESH_MS,
   });
   const refresh = useMutation({

@@ -3,11 +3,13 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { useAskBeforeLeaving } from './useAskBeforeLeaving';
+import { useConfirm } from './useConfirm';
 import { useDeleteWrench, useSaveWrench } from './useWrenches';
 import { useServices } from '../contexts/ServicesContext';
+import { useChangeTorqueEntries } from '../contexts/TorqueContext';
 import type { Format } from '../i18n/createLocale';
-import { useFormat } from '../i18n/LocaleProvider';
-import { readChart, type RowProblem } from '../rules/torque/chart';
+import { useWording } from '../i18n/LocaleProvider';
+import { findSuspectRow, readChart, type RowProblem } from '../rules/torque/chart';
 import { cleanWrenchName } from '../rules/torque/wrenchName';
 import type { TypedChartRow, TypedWrench, Wrench } from '../types/torque';
 
@@ -26,7 +28,9 @@ interface WrenchForm {
 /** Edits a wrench, or a new one. It leaves the screen once the wrench is saved or deleted. */
 export function useWrenchForm(wrench: Wrench | undefined): WrenchForm {
   const navigation = useNavigation();
-  const format = useFormat();
+  const { t, format } = useWording();
+  const confirm = useConfirm();
+  const changeEntries = useChangeTorqueEntries();
   const { newId } = useServices();
   const [id] = useState(() => wrench?.id ?? newId());
   const saving = useSaveWrench();
@@ -45,11 +49,30 @@ export function useWrenchForm(wrench: Wrench | undefined): WrenchForm {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
 
+  function saveUnlessSuspect(entered: Omit<Wrench, 'updatedAt'>): void {
+    // Whoever adds a wrench is about to use it, and must not read the pressure of the one before.
+    const choose = () => changeEntries({ wrenchId: id });
+    const save = () => saving.mutate(entered, { onSuccess: wrench ? undefined : choose });
+
+    const suspect = findSuspectRow(entered.chart);
+    if (!suspect) {
+      save();
+      return;
+    }
+
+    const title = t('wrenches.suspectTitle', {
+      torque: `${format.plainNumber(suspect.torque)} ${entered.torqueUnit}`,
+      pressure: `${format.plainNumber(suspect.pressure)} ${entered.pressureUnit}`,
+    });
+    confirm({ title, message: t('wrenches.suspectMessage'), action: 'saveAnyway' }, save);
+  }
+
   const submit = handleSubmit(({ name, torqueUnit }) => {
     // In a long chart the bad row may be far out of sight.
     const problem = problems.find(Boolean);
     if (problem) setFocus(`rows.${problems.indexOf(problem)}.${problem.column}`);
-    if (chart) saving.mutate({ id, name: cleanWrenchName(name), pressureUnit, torqueUnit, chart });
+    if (chart)
+      saveUnlessSuspect({ id, name: cleanWrenchName(name), pressureUnit, torqueUnit, chart });
   });
 
   function findFault(): WrenchForm['fault'] {
@@ -69,7 +92,7 @@ export function useWrenchForm(wrench: Wrench | undefined): WrenchForm {
   };
 }
 
-function toTyped(wrench: Wrench | undefined, { plainNumber }: Format): TypedWrench {
+function toTyped(wrench: Wrench | undefined, { fieldNumber }: Format): TypedWrench {
   if (!wrench) {
     return {
       name: '',
@@ -79,13 +102,10 @@ function toTyped(wrench: Wrench | undefined, { plainNumber }: Format): TypedWren
     };
   }
 
-  // "770.125" would be refused as ambiguous, where "770.1250" is not.
-  const asText = (value: number) => plainNumber(value).replace(/[.,]\d{3}$/, '$&0');
-
   const { name, pressureUnit, torqueUnit, chart } = wrench;
   const rows = chart.map(({ pressure, torque }) => ({
-    pressure: asText(pressure),
-    torque: asText(torque),
+    pressure: fieldNumber(pressure),
+    torque: fieldNumber(torque),
   }));
   return { name, pressureUnit, torqueUnit, rows };
 }

@@ -19,6 +19,8 @@ export interface NumberFormat {
   number: (value: number, decimals?: number) => string;
   /** As it would be typed. It has no thousands separator, which could pass for a decimal point. */
   plainNumber: Measure;
+  /** The text is for a field, which would refuse "770.125" as ambiguous but takes "770.1250". */
+  fieldNumber: (value: number) => string;
   /** Like a plain number, with one decimal. */
   torque: Measure;
   /** At most four characters, for a cluster. */
@@ -44,6 +46,7 @@ export function createNumberFormat(language: Language, units: Units, t: TFunctio
   const digits = createDigits(language, { useGrouping: true });
   const plainDigits = createDigits(language, { useGrouping: false });
   const number = (value: number, decimals = 0) => digits(value, 0, decimals);
+  const plainNumber = orUnknown((value) => plainDigits(value, 0, 6));
   const system = UNIT_SYSTEMS[units];
   const [, windUnit] = system.wind(0);
   const inWindUnit = (ms: number) => system.wind(ms)[0];
@@ -54,7 +57,8 @@ export function createNumberFormat(language: Language, units: Units, t: TFunctio
 
   return {
     number,
-    plainNumber: orUnknown((value) => plainDigits(value, 0, 6)),
+    plainNumber,
+    fieldNumber: (value) => plainNumber(value).replace(/[.,]\d{3}$/, '$&0'),
     torque: orUnknown((value) => (value < 0.05 ? `< ${number(0.1, 1)}` : plainDigits(value, 1, 1))),
     shortCount: (count) =>
       count < 1000 ? number(count) : `${number(count / 1000, count < 10_000 ? 1 : 0)}k`,
@@ -69,7 +73,13 @@ export function createNumberFormat(language: Language, units: Units, t: TFunctio
     temperature: measure(system.temperature),
     precipitation: measure(system.precipitation),
     fileSize: measure((bytes) => (bytes < 1e6 ? [bytes / 1e3, 'kB', 0] : [bytes / 1e6, 'MB', 1])),
-    numberProblem: ({ kind, ...values }) => t(`numberProblem.${kind}`, values),
+    numberProblem: (problem) =>
+      problem.kind === 'ambiguous'
+        ? t('numberProblem.ambiguous', {
+            asDecimal: plainNumber(problem.asDecimal),
+            asThousands: plainNumber(problem.asThousands),
+          })
+        : t(`numberProblem.${problem.kind}`, problem),
     direction: orUnknown((deg) => t(`compass.${COMPASS_POINTS[Math.round(deg / 45)] ?? 'n'}`)),
     coordinates: ({ lat, lon }) =>
       [

@@ -6,6 +6,7 @@ const en = {
     cannotBeUndone: 'This cannot be undone.',
     countOf: '{{done}} of {{total}}',
     clearAndChange: 'Clear and change',
+    saveAnyway: 'Save anyway',
     delete: 'Delete',
     discard: 'Discard',
     done: 'Done',
@@ -34,8 +35,7 @@ const en = {
     notANumber: 'This is not a number.',
     notPositive: 'Enter a number greater than 0.',
     tooFine: 'Use at most one decimal.',
-    ambiguous:
-      'Is that {{asDecimal, number}} or {{asThousands}}? Leave out the separator, or add a 0 to the decimals.',
+    ambiguous: 'Do you mean {{asDecimal}} or {{asThousands}}?',
     outOfRange: 'Enter a number from {{min, number}} to {{max, number}}.',
   },
   age: {
@@ -63,6 +63,7 @@ const de: typeof en = {
     cannotBeUndone: 'Das lässt sich nicht rückgängig machen.',
     countOf: '{{done}} von {{total}}',
     clearAndChange: 'Leeren und wechseln',
+    saveAnyway: 'Trotzdem speichern',
     delete: 'Löschen',
     discard: 'Verwerfen',
     done: 'Fertig',
@@ -97,8 +98,7 @@ const de: typeof en = {
     notANumber: 'Das ist keine Zahl.',
     notPositive: 'Gib eine Zahl größer als 0 ein.',
     tooFine: 'Nimm höchstens eine Nachkommastelle.',
-    ambiguous:
-      'Meinst du {{asDecimal, number}} oder {{asThousands}}? Lass das Trennzeichen weg oder häng den Nachkommastellen eine 0 an.',
+    ambiguous: 'Meinst du {{asDecimal}} oder {{asThousands}}?',
     outOfRange: 'Gib eine Zahl von {{min, number}} bis {{max, number}} ein.',
   },
   age: {

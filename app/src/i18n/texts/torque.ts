@@ -58,6 +58,8 @@ const en = {
     chartHint:
       'Copy two rows or more from this wrench’s chart. Turmlog calculates between rows, never beyond them.',
     cell: { pressure: 'Pressure, row {{row}}', torque: 'Torque, row {{row}}' },
+    suspectTitle: 'Is {{torque}} right for {{pressure}}?',
+    suspectMessage: 'This row lies far off the line of its neighbours. Check its digits.',
     addRow: 'Add row',
     mostRows: 'At most {{most}} rows',
     removeRow: 'Remove row {{row}}',
@@ -131,6 +133,8 @@ const de: typeof en = {
     chartHint:
       'Übernimm mindestens zwei Zeilen aus der Tabelle dieses Schraubers. Turmlog rechnet zwischen den Zeilen, nie darüber hinaus.',
     cell: { pressure: 'Druck, Zeile {{row}}', torque: 'Drehmoment, Zeile {{row}}' },
+    suspectTitle: 'Stimmen {{torque}} bei {{pressure}}?',
+    suspectMessage: 'Diese Zeile weicht stark von ihren Nachbarn ab. Prüfe die Ziffern.',
     addRow: 'Zeile hinzufügen',
     mostRows: 'Höchstens {{most}} Zeilen',
     removeRow: 'Zeile {{row}} entfernen',

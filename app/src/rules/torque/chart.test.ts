@@ -1,4 +1,4 @@
-import { readChart, type ChartReading } from './chart';
+import { findSuspectRow, readChart, type ChartReading } from './chart';
 import { aWrench } from '../../../tests/fixtures/wrench';
 
 /** Each row is written "pressure=torque". */
@@ -35,4 +35,15 @@ test.each([
     chart: null,
     problems: [null, null, problem],
   });
+});
+
+test.each([
+  [[2700, 3610, 4490, 5400], undefined],
+  [[2700, 3600, 4050, 5400], 4050],
+  [[2070, 3600, 4500, 5400], 2070],
+  [[2700, 3600, 4500, 5040], 5040],
+])('among the torques %j the suspect one is %s', (torques, suspect) => {
+  const chart = torques.map((torque, index) => ({ pressure: 300 + 100 * index, torque }));
+
+  expect(findSuspectRow(chart)?.torque).toBe(suspect);
 });

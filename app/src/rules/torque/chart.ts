@@ -8,6 +8,8 @@ const HIGHEST_PRESSURE: Record<PressureUnit, number> = { bar: 1000, psi: 15_000 
 
 /** Torque is nearly proportional to pressure. A row that is off by this factor has a digit wrong. */
 const OUT_OF_LINE_FACTOR = 2;
+/** A chart is calibrated to about 3%. A row that is further than this off its neighbours' line is questioned. */
+const MAX_DEVIATION = 0.05;
 
 export type RowProblem =
   | { kind: 'number'; column: keyof ChartRow; problem: NumberProblem }
@@ -74,4 +76,27 @@ function isOutOfLine(rows: ChartRow[], row: ChartRow): boolean {
     return Math.max(factor, 1 / factor) < OUT_OF_LINE_FACTOR;
   });
   return similar.length <= rows.length / 2;
+}
+
+/** Returns the row that most likely has a wrong digit, if any lies far off its neighbours' line. */
+export function findSuspectRow(chart: ChartRow[]): ChartRow | undefined {
+  const ratioOf = ({ torque, pressure }: ChartRow) => torque / pressure;
+  const distanceToOthers = (row: ChartRow) =>
+    chart.reduce((sum, other) => sum + Math.abs(ratioOf(row) - ratioOf(other)), 0);
+
+  // A wrong row bends the lines of its neighbours too, so the one that is least like the rest is named.
+  return chart
+    .filter((row, index) => isOffNeighboursLine(row, index, chart))
+    .sort((a, b) => distanceToOthers(b) - distanceToOthers(a))[0];
+}
+
+/** No pressure gives no torque, so the origin is the first row's neighbour. The last row has the two before it. */
+function isOffNeighboursLine(row: ChartRow, index: number, chart: ChartRow[]): boolean {
+  const origin = { pressure: 0, torque: 0 };
+  const from = chart[index - 1] ?? origin;
+  const to = chart[index + 1] ?? chart[index - 2] ?? origin;
+
+  const slope = (to.torque - from.torque) / (to.pressure - from.pressure);
+  const expected = from.torque + slope * (row.pressure - from.pressure);
+  return Math.abs(row.torque - expected) > expected * MAX_DEVIATION;
 }

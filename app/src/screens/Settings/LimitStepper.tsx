@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { Input } from '../../components/Input';
 import { Column, Row } from '../../components/Layout';
+import { NumberError } from '../../components/NumberError';
 import { Text } from '../../components/Text';
 import { TwoLines } from '../../components/TwoLines';
 import { useFormat } from '../../i18n/LocaleProvider';
@@ -76,8 +76,10 @@ export function LimitStepper({ label, detail, limitMs, onChange }: Props): React
       </Row>
       <SpeedInMph typed={shownText} align="center" />
       {problem && (
-        <FieldError
-          message={`${format.numberProblem(problem)} ${t('settings.limitStays', { limit: format.number(limitMs, 1) })}`}
+        <NumberError
+          problem={problem}
+          consequence={t('settings.limitStays', { limit: format.number(limitMs, 1) })}
+          onCorrect={type}
         />
       )}
     </Column>

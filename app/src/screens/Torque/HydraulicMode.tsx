@@ -22,8 +22,8 @@ export function HydraulicMode(): ReactElement {
   const torque = readTorqueFields(entries).torque.value;
 
   // Among several wrenches none is assumed: another's chart gives a pressure that only looks right.
-  const wrench =
-    wrenches.length === 1 ? wrenches[0] : wrenches.find(({ id }) => id === entries.wrenchId);
+  const isOnlyChoice = wrenches.length === 1 && entries.wrenchId === null;
+  const wrench = isOnlyChoice ? wrenches[0] : wrenches.find(({ id }) => id === entries.wrenchId);
   const setting = wrench && torque !== null ? pumpSetting(wrench, torque, entries.unit) : null;
 
   function working(): string {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 
 import { ChartCell } from './ChartCell';
+import { ChartRowError } from './ChartRowError';
 import { Button } from '../../components/Button';
-import { FieldError } from '../../components/FieldError';
 import { Hint } from '../../components/Hint';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
@@ -20,15 +20,10 @@ interface Props {
 }
 
 export function ChartRows({ control, problems }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t } = useWording();
   const { fields, append, remove } = useFieldArray({ control, name: 'rows' });
   const [pressureUnit, torqueUnit] = useWatch({ control, name: ['pressureUnit', 'torqueUnit'] });
   const isFull = fields.length >= MOST_CHART_ROWS;
-
-  const explain = (fault: RowProblem) =>
-    fault.kind === 'number'
-      ? format.numberProblem(fault.problem)
-      : t(`wrenches.rowProblem.${fault.kind}`);
 
   return (
     <Section title={t('wrenches.chart')} aside={dotted(pressureUnit, torqueUnit)}>
@@ -50,7 +45,7 @@ export function ChartRows({ control, problems }: Props): ReactElement {
                 onPress={() => remove(index)}
               />
             </Row>
-            {problem && <FieldError message={explain(problem)} />}
+            {problem && <ChartRowError control={control} index={index} problem={problem} />}
           </Column>
         );
       })}
