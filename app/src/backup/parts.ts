@@ -1,4 +1,7 @@
-import type { Work } from '../types/backup';
+import { filesOf } from './contentSchema';
+import { buildWork } from '../rules/work';
+import { RECORD_KINDS } from '../storage/work/allWork';
+import type { Work } from '../types/work';
 import { LARGEST_ZIP_BYTES } from '../zip/zipWriter';
 
 /** The rest of the zip is left for the records, the headers and the manifest. */
@@ -16,8 +19,8 @@ interface Part {
 /** The ids of the jobs in each zip. A job is never split, and work without jobs is one part too. */
 export function splitIntoParts(work: Work, sizeOf: (filePath: string) => number): string[][] {
   const fileSizes = new Map<string, number[]>(work.jobs.map(({ id }) => [id, []]));
-  for (const { jobId, filePath } of [...work.photos, ...work.reports, ...work.heldPictures]) {
-    fileSizes.get(jobId)?.push(sizeOf(filePath));
+  for (const { jobId, filePath } of filesOf(work)) {
+    if (jobId !== null) fileSizes.get(jobId)?.push(sizeOf(filePath));
   }
 
   let part: Part = { jobIds: [], files: 0, bytes: 0 };
@@ -43,15 +46,11 @@ export function splitIntoParts(work: Work, sizeOf: (filePath: string) => number)
 
 /** What belongs to no job stays, so each part can be restored by itself. */
 export function withJobs(work: Work, isWanted: (jobId: string) => boolean): Work {
-  const isOfWantedJob = ({ jobId }: { jobId: string }) => isWanted(jobId);
+  return buildWork((kind) =>
+    work[kind].filter((record) => {
+      const jobId = RECORD_KINDS[kind].jobIdOf(record);
 
-  return {
-    ...work,
-    jobs: work.jobs.filter(({ id }) => isWanted(id)),
-    photos: work.photos.filter(isOfWantedJob),
-    lmras: work.lmras.filter(isOfWantedJob),
-    reports: work.reports.filter(isOfWantedJob),
-    lmraDrafts: work.lmraDrafts.filter(isOfWantedJob),
-    heldPictures: work.heldPictures.filter(isOfWantedJob),
-  };
+      return jobId === null || isWanted(jobId);
+    }),
+  );
 }

@@ -2,20 +2,18 @@ import { forEachFile } from './forEachFile';
 import type { BackupTools } from './format';
 import type { Backup } from './openBackup';
 import { planRestore } from '../rules/restore/planRestore';
-import { readAllWork } from '../storage/work/allWork';
+import { readAllWork, RECORD_KINDS, writeWork } from '../storage/work/allWork';
 import { clearAwayStrayFiles } from '../storage/work/keptFiles';
-import { writeRestoredRows } from '../storage/work/restoredRows';
-import type { RestorePlan } from '../types/backup';
+import type { Choices, RestorePlan } from '../types/restore';
 import type { Running } from '../types/running';
-import type { Settings } from '../types/settings';
 
 export function planFor(
   { workDb, files }: BackupTools,
   backup: Backup,
-  settings: Settings,
+  choices: Choices,
 ): Promise<RestorePlan> {
   return workDb.write(async (transaction) =>
-    planRestore({ work: await readAllWork(transaction, files), settings }, backup),
+    planRestore(RECORD_KINDS, await readAllWork(transaction, files), backup.work, choices),
   );
 }
 
@@ -33,7 +31,8 @@ export async function restoreWork(
       await forEachFile(filesToCopy(backup, plan), running, async ({ from, to }) =>
         files.write(to, await backup.readFile(from)),
       );
-      await writeRestoredRows(transaction, plan);
+      await writeWork(transaction, plan.added);
+      await writeWork(transaction, plan.updated);
       running.signal.throwIfAborted();
     });
   } catch (error) {

@@ -11,7 +11,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { useServices } from './ServicesContext';
 import { useProvided } from './useProvided';
-import { readSettings } from '../rules/settings';
+import { readSettings, SETTINGS_VERSION } from '../rules/settings';
 import type { Preferences, Settings } from '../types/settings';
 
 const SettingsContext = createContext<ReturnType<typeof createSettingsStore> | null>(null);
@@ -50,6 +50,8 @@ function createSettingsStore(preferences: Preferences) {
     persist(() => readSettings(), {
       name: 'settings',
       storage: createJSONStorage(() => preferences),
+      version: SETTINGS_VERSION,
+      migrate: (saved) => readSettings(saved),
       merge: (saved) => readSettings(saved),
       skipHydration: true,
     }),

@@ -21,7 +21,7 @@ export function useAddPosition(jobId: string): (photoId: string) => void {
       if (fix === 'denied' || fix === 'unavailable' || isRoughFix(fix)) return;
 
       if (isWithinLast(SAME_PLACE_FOR_MS, askedAt, now())) {
-        await changePhoto(workDb, photoId, { lat: fix.lat, lon: fix.lon }, now());
+        await changePhoto(workDb, photoId, { lat: fix.lat, lon: fix.lon });
       }
     },
     onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.photos(jobId) }),

@@ -6,12 +6,8 @@ import { type Save, useSave } from './useSave';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { findTurbines } from '../storage/directory/turbines';
-import {
-  addFavorite,
-  type Favorite,
-  listFavorites,
-  removeFavorite,
-} from '../storage/work/favorites';
+import { addFavorite, listFavorites, removeFavorite } from '../storage/work/favorites';
+import type { Favorite } from '../types/favorite';
 
 export interface ListedFavorite extends Favorite {
   isRegistered: boolean;

@@ -26,9 +26,9 @@ export function usePhotos(jobId: string): UseQueryResult<ShownPhoto[]> {
 }
 
 export function useCaption({ id, jobId, caption }: Photo): SavedText {
-  const { workDb, now } = useServices();
+  const { workDb } = useServices();
   const save = useSave({
-    write: (text: string) => changePhoto(workDb, id, { caption: fitCaption(text).caption }, now()),
+    write: (text: string) => changePhoto(workDb, id, { caption: fitCaption(text).caption }),
     refreshes: queryKeys.photos(jobId),
   });
 
@@ -36,10 +36,10 @@ export function useCaption({ id, jobId, caption }: Photo): SavedText {
 }
 
 export function useSetFinding({ id, jobId }: Photo): Save<Finding | null> {
-  const { workDb, now } = useServices();
+  const { workDb } = useServices();
 
   return useSave({
-    write: (finding) => changePhoto(workDb, id, { finding }, now()),
+    write: (finding) => changePhoto(workDb, id, { finding }),
     refreshes: queryKeys.photos(jobId),
   });
 }

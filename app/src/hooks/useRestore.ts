@@ -1,32 +1,47 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { queryKeys } from './queryKeys';
-import { useSaveSettings } from './useChangeSettings';
+import { useChangeSettings } from './useChangeSettings';
 import { useLongTask } from './useLongTask';
 import { useTask } from './useTask';
 import { BackupError, problemOf } from '../backup/format';
 import { openBackup, type Backup } from '../backup/openBackup';
+import { previewRestore, type RestorePreview } from '../backup/previewRestore';
 import { planFor, restoreWork } from '../backup/restoreBackup';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
 import { withRestoredSettings } from '../rules/restore/settings';
-import type { BackupPart, BackupProblem, RestorePlan } from '../types/backup';
+import { hasRecords } from '../rules/work';
+import type { BackupPart, BackupProblem } from '../types/backup';
 import type { PickedFile } from '../types/files';
+import type { Choices } from '../types/restore';
 import type { Progress } from '../types/running';
+import type { SettingName } from '../types/settings';
+import type { Kind } from '../types/work';
 
-const RESTORED_QUERIES = [
-  queryKeys.jobs,
-  queryKeys.favorites,
-  queryKeys.siteNotes,
-  queryKeys.wrenches,
-  queryKeys.logo,
-];
+const QUERY_OF_KIND: Record<Kind, QueryKey> = {
+  jobs: queryKeys.jobs,
+  photos: queryKeys.jobs,
+  lmras: queryKeys.jobs,
+  reports: queryKeys.jobs,
+  lmraDrafts: queryKeys.jobs,
+  heldPictures: queryKeys.jobs,
+  favorites: queryKeys.favorites,
+  siteNotes: queryKeys.siteNotes,
+  wrenches: queryKeys.wrenches,
+  logos: queryKeys.logo,
+};
 
-interface Offer {
+export interface Offer {
   file: PickedFile;
   backup: Backup;
-  plan: RestorePlan;
+  preview: RestorePreview;
+}
+
+export interface Answers {
+  choices: Choices;
+  tickedSettings: SettingName[];
 }
 
 type Step =
@@ -37,6 +52,10 @@ type Step =
 
 export interface Restore {
   step: Step;
+  answers: Answers;
+  /** This many differences have no choice yet. */
+  openCount: number;
+  answer: (change: Partial<Answers>) => void;
   isReading: boolean;
   isRestoring: boolean;
   progress: Progress | null;
@@ -49,9 +68,11 @@ export interface Restore {
 export function useRestore(): Restore {
   const services = useServices();
   const settings = useSettings();
-  const saveSettings = useSaveSettings();
+  const changeSettings = useChangeSettings();
   const client = useQueryClient();
   const [step, setStep] = useState<Step>({ name: 'choose' });
+  const [answers, setAnswers] = useState<Answers>({ choices: {}, tickedSettings: [] });
+  const differences = step.name === 'offer' ? step.preview.plan.differences : [];
   const restoredParts = useRef(new Set<number>());
   const refuse = (error: Error) => setStep({ name: 'refused', problem: problemOf(error) });
 
@@ -66,30 +87,39 @@ export function useRestore(): Restore {
 
     try {
       const backup = await openBackup(services, file);
-      return { file, backup, plan: await planFor(services, backup, settings) };
+      return { file, backup, preview: await previewRestore(services, backup, settings) };
     } catch (error) {
       file.close();
       throw error;
     }
   }
 
+  function showOffer(offer: Offer): void {
+    const { phone, offeredSettings } = offer.preview;
+
+    setAnswers({ choices: {}, tickedSettings: hasRecords(phone) ? [] : offeredSettings });
+    setStep({ name: 'offer', ...offer });
+  }
+
   const reading = useTask({
     mutationKey: ['readBackup'],
     mutationFn: readChosenFile,
-    onSuccess: (offer) => offer && setStep({ name: 'offer', ...offer }),
+    onSuccess: (offer) => offer && showOffer(offer),
     onError: refuse,
   });
 
   const restoring = useLongTask({
     mutationKey: ['restore'],
-    run: async ({ backup, plan }: Offer, running) => {
+    run: async ({ backup, choices, tickedSettings }: Offer & Answers, running) => {
+      const plan = await planFor(services, backup, choices);
       await restoreWork(services, backup, plan, running);
-      saveSettings(withRestoredSettings(settings, backup.settings));
+      changeSettings(withRestoredSettings(settings, backup.settings, tickedSettings));
 
       return backup.part;
     },
     onSuccess: (part) => {
-      for (const queryKey of RESTORED_QUERIES) void client.invalidateQueries({ queryKey });
+      for (const queryKey of new Set(Object.values(QUERY_OF_KIND)))
+        void client.invalidateQueries({ queryKey });
 
       restoredParts.current.add(part.number);
       setStep(
@@ -101,12 +131,17 @@ export function useRestore(): Restore {
 
   return {
     step,
+    answers,
+    openCount: differences.filter(({ id }) => !(id in answers.choices)).length,
+    answer: (change) => {
+      if (!restoring.isRunning) setAnswers({ ...answers, ...change });
+    },
     isReading: reading.isRunning,
     isRestoring: restoring.isRunning,
     progress: restoring.progress,
     chooseFile: () => reading.start(),
     confirm: () => {
-      if (step.name === 'offer') restoring.start(step);
+      if (step.name === 'offer') restoring.start({ ...step, ...answers });
     },
     cancel: restoring.cancel,
   };

@@ -11,14 +11,29 @@ export function chartRange(wrench: Wrench, unit: TorqueUnit, { t, format }: Word
 
 /** Names the two rows, so that the user can check them against the printed chart. */
 export function betweenRows(
-  { pressureUnit, torqueUnit }: Wrench,
+  wrench: Wrench,
   { lower, upper }: PumpSetting,
-  { t, format }: Wording,
+  wording: Wording,
 ): string {
-  const describe = ({ pressure, torque }: ChartRow) =>
-    [format.plainNumber(pressure), pressureUnit, '=', format.plainNumber(torque), torqueUnit].join(
-      '\u00a0',
-    );
+  return wording.t('wrenches.between', {
+    lower: chartRowText(wrench, lower, wording),
+    upper: chartRowText(wrench, upper, wording),
+  });
+}
 
-  return t('wrenches.between', { lower: describe(lower), upper: describe(upper) });
+/** Returns a text such as "300 bar = 2310 Nm". */
+export function chartRowText(
+  { pressureUnit, torqueUnit }: Wrench,
+  { pressure, torque }: ChartRow,
+  { format }: Wording,
+): string {
+  const parts = [
+    format.plainNumber(pressure),
+    pressureUnit,
+    '=',
+    format.plainNumber(torque),
+    torqueUnit,
+  ];
+
+  return parts.join('\u00a0');
 }

@@ -5,7 +5,10 @@ import {
   HIGHEST_LIMIT_M_PER_S,
   LOWEST_LIMIT_M_PER_S,
 } from './weather/limit';
-import { SETTING_NAMES, type SettingName, type Settings } from '../types/settings';
+import type { SettingName, Settings } from '../types/settings';
+
+/** The saved settings carry this number. Version 0 also had a time for each change. */
+export const SETTINGS_VERSION = 1;
 
 const limit = z
   .number()
@@ -26,7 +29,6 @@ export const settingsSchema = z.object({
   company: z.string().catch(''),
   companyContact: z.string().catch(''),
   technician: z.string().catch(''),
-  changedAt: z.partialRecord(z.enum(SETTING_NAMES), z.iso.datetime()).catch({}),
 });
 
 export function readSettings(saved: unknown = {}): Settings {
@@ -36,8 +38,4 @@ export function readSettings(saved: unknown = {}): Settings {
 /** Each activity's limit counts as a setting of its own. */
 export function settingValues(settings: Settings): Record<SettingName, string | number> {
   return { ...settings, ...settings.activityLimitsMs };
-}
-
-export function differingSettings(a: Settings, b: Settings): SettingName[] {
-  return SETTING_NAMES.filter((name) => settingValues(a)[name] !== settingValues(b)[name]);
 }

@@ -1,8 +1,9 @@
-import { type Turbine, turbineSchema } from '@turmlog/contract';
+import type { Turbine } from '@turmlog/contract';
 
 import { findFormerTurbine } from './directory/formerTurbines';
 import { findTurbine, findTurbines } from './directory/turbines';
 import { listNotesByTurbine } from './work/siteNotes';
+import { turbineFromJson } from './work/turbineJson';
 import type { SqlReader } from '../types/database';
 import type { NotedSite } from '../types/siteNotes';
 
@@ -45,5 +46,5 @@ async function findCopyInWork(workDb: SqlReader, id: string): Promise<Turbine | 
     { $id: id },
   );
 
-  return row && turbineSchema.parse(JSON.parse(row.turbine));
+  return row && turbineFromJson(row.turbine);
 }

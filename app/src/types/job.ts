@@ -1,7 +1,8 @@
-import type { Turbine } from '@turmlog/contract';
+import { z } from 'zod';
 
 import type { Lmra, LmraOutcome } from './lmra';
 import type { Photo } from './photo';
+import { idSchema, storedTurbineSchema, timeSchema } from './stored';
 
 export const TASK_TYPES = ['inspection', 'repair', 'service', 'other'] as const;
 export type TaskType = (typeof TASK_TYPES)[number];
@@ -9,30 +10,28 @@ export type TaskType = (typeof TASK_TYPES)[number];
 export const STATES_LEFT = ['running', 'limited', 'stopped'] as const;
 export type StateLeft = (typeof STATES_LEFT)[number];
 
-/** What the job form asks for. */
-export interface JobDetails {
-  title: string;
-  taskType: TaskType;
-  /** An ISO day. */
-  date: string;
-  customer: string;
-  orderNumber: string;
-}
+export const jobSchema = z.object({
+  id: idSchema,
+  /** The turbine is kept as it was when the job was opened, since it may change or leave the register. */
+  turbine: storedTurbineSchema,
+  title: z.string(),
+  taskType: z.enum(TASK_TYPES),
+  date: z.iso.date(),
+  customer: z.string(),
+  orderNumber: z.string(),
+  status: z.enum(['open', 'done']),
+  notes: z.string(),
+  stateLeft: z.enum(STATES_LEFT).nullable(),
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
+});
+export type Job = z.infer<typeof jobSchema>;
 
-/** What changes as the work goes on. */
-export interface JobProgress {
-  status: 'open' | 'done';
-  notes: string;
-  stateLeft: StateLeft | null;
-}
+/** The job form asks for these fields. */
+export type JobDetails = Pick<Job, 'title' | 'taskType' | 'date' | 'customer' | 'orderNumber'>;
 
-export interface Job extends JobDetails, JobProgress {
-  id: string;
-  /** As it was when the job was opened, since it may change or leave the register. */
-  turbine: Turbine;
-  createdAt: string;
-  updatedAt: string;
-}
+/** These fields change as the work goes on. */
+export type JobProgress = Pick<Job, 'status' | 'notes' | 'stateLeft'>;
 
 /** A job as a list shows it. */
 export interface JobSummary extends Pick<Job, 'id' | 'title' | 'taskType' | 'date' | 'status'> {
@@ -40,6 +39,8 @@ export interface JobSummary extends Pick<Job, 'id' | 'title' | 'taskType' | 'dat
   turbineLabel: string;
   photoCount: number;
   reportCount: number;
+  /** This many of the job's LMRAs are stops. */
+  stopCount: number;
   latestLmra: LmraOutcome | null;
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { idSchema, timeSchema } from './stored';
 import { hazardSchema } from './weather';
 
 export const ACTIVITIES = ['ground', 'tower', 'roof', 'hub', 'rope', 'crane'] as const;
@@ -41,10 +42,13 @@ export const lmraFormSchema = z.object({
 });
 export type LmraForm = z.infer<typeof lmraFormSchema>;
 
-export interface LmraDraft {
-  form: LmraForm;
-  touchedAt: string;
-}
+export const jobDraftSchema = z.object({
+  jobId: idSchema,
+  form: lmraFormSchema,
+  touchedAt: timeSchema,
+});
+export type JobDraft = z.infer<typeof jobDraftSchema>;
+export type LmraDraft = Omit<JobDraft, 'jobId'>;
 
 const stopReasonSchema = z.enum([
   'answeredNo',
@@ -120,13 +124,18 @@ const assessmentSchema = z.object({
 });
 export type Assessment = z.infer<typeof assessmentSchema>;
 
-/** A submitted LMRA. Stored ones are never rewritten, so a new field here needs a default. */
+/** A stored LMRA without a version has version 1. */
+export const LMRA_VERSION = 2;
+
+/** A submitted LMRA is never rewritten, so a new field needs a default, and raises the version. */
 export const lmraSchema = assessmentSchema.extend({
   id: z.string(),
   jobId: z.string(),
   answers: z.array(replySchema.extend({ wording: z.object({ en: z.string(), de: z.string() }) })),
   result: z.enum(['go', 'stop']),
   submittedAt: z.string(),
+  /** The form showed the crew these stops. A record of version 1 names none. */
+  seenStopIds: z.array(z.string()).default([]),
 });
 export type Lmra = z.infer<typeof lmraSchema>;
 

@@ -1,11 +1,18 @@
-export interface PdfReport {
-  id: string;
-  jobId: string;
-  /** Relative to the documents folder. It ends in the name that the recipient sees. */
-  filePath: string;
-  sizeBytes: number;
-  createdAt: string;
-}
+import { z } from 'zod';
+
+import { idSchema, timeSchema } from './stored';
+
+export const reportSchema = z.object({
+  id: idSchema,
+  jobId: idSchema,
+  /** The path is relative to the documents folder, and ends in the name that the recipient sees. */
+  filePath: z.string().regex(/^reports\/[\w-]+\.pdf$/),
+  sizeBytes: z.int(),
+  createdAt: timeSchema,
+});
+export type PdfReport = z.infer<typeof reportSchema>;
+
+export const logoSchema = z.object({ dataUrl: z.string().startsWith('data:image/png;base64,') });
 
 /** TrueType files in base64. */
 export interface ReportFonts {

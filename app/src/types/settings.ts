@@ -9,8 +9,6 @@ export interface Settings extends Sender {
   activityLimitsMs: Record<ExposedActivity, number>;
   units: Units;
   language: Language | 'system';
-  /** By these a restore tells which value is the newer one. */
-  changedAt: Partial<Record<SettingName, string>>;
 }
 
 export const SETTING_NAMES = [

@@ -1,4 +1,7 @@
 import type { Turbine } from '@turmlog/contract';
+import { z } from 'zod';
+
+import { timeSchema } from './stored';
 
 export const SITE_NOTE_FIELDS = ['towerId', 'controlRoom', 'access'] as const;
 export type SiteNoteField = (typeof SITE_NOTE_FIELDS)[number];
@@ -6,13 +9,13 @@ export type SiteNoteField = (typeof SITE_NOTE_FIELDS)[number];
 /** Empty where nothing is noted. */
 export type SiteNotes = Record<SiteNoteField, string>;
 
-/** Each field has its own time, so that a restore can merge them one by one. */
-export interface SiteNote {
-  turbineId: string;
-  field: SiteNoteField;
-  text: string;
-  updatedAt: string;
-}
+export const siteNoteSchema = z.object({
+  turbineId: z.string(),
+  field: z.enum(SITE_NOTE_FIELDS),
+  text: z.string(),
+  updatedAt: timeSchema,
+});
+export type SiteNote = z.infer<typeof siteNoteSchema>;
 
 export interface NotedSite {
   turbineId: string;

@@ -1,3 +1,7 @@
+import { z } from 'zod';
+
+import { idSchema, timeSchema } from './stored';
+
 export const TORQUE_MODES = ['convert', 'extension', 'multiplier', 'hydraulic'] as const;
 export type TorqueMode = (typeof TORQUE_MODES)[number];
 
@@ -16,21 +20,20 @@ export interface TorqueEntries extends Record<TorqueFieldName, string> {
   wrenchId: string | null;
 }
 
-export interface ChartRow {
-  pressure: number;
-  torque: number;
-}
+const chartRowSchema = z.object({ pressure: z.number(), torque: z.number() });
+export type ChartRow = z.infer<typeof chartRowSchema>;
 
-/** A hydraulic wrench. Its chart keeps the units that it is printed in. */
-export interface Wrench {
-  id: string;
-  name: string;
-  pressureUnit: PressureUnit;
-  torqueUnit: TorqueUnit;
-  /** Two rows or more, in which pressure and torque both rise. */
-  chart: ChartRow[];
-  updatedAt: string;
-}
+/** A hydraulic wrench's chart keeps the units that it is printed in. */
+export const wrenchSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  pressureUnit: z.enum(PRESSURE_UNITS),
+  torqueUnit: z.enum(TORQUE_UNITS),
+  /** A chart has two rows or more, in which pressure and torque both rise. */
+  chart: z.array(chartRowSchema),
+  updatedAt: timeSchema,
+});
+export type Wrench = z.infer<typeof wrenchSchema>;
 
 export type TypedChartRow = Record<keyof ChartRow, string>;
 

@@ -15,6 +15,7 @@ import { photos } from './photos';
 import { privacy } from './privacy';
 import { questions } from './questions';
 import { report } from './report';
+import { restore } from './restore';
 import { settings } from './settings';
 import { site } from './site';
 import { torque } from './torque';
@@ -43,6 +44,7 @@ function collect(language: Language) {
     ...site[language],
     ...settings[language],
     ...backup[language],
+    ...restore[language],
     ...billing[language],
     ...about[language],
     ...privacy[language],

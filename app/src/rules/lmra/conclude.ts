@@ -1,9 +1,10 @@
 import { assess, comingResult, type Situation } from './assess';
 import { hasLapsed } from './draft';
 import { gapsOf } from './gaps';
+import { recentStops } from './recent';
 import type { Assessment, Lmra, LmraDraft } from '../../types/lmra';
 
-export type Conclusion = Assessment & Pick<Lmra, 'result' | 'submittedAt'>;
+export type Conclusion = Assessment & Pick<Lmra, 'result' | 'submittedAt' | 'seenStopIds'>;
 
 /** The only way to a result. Null for a draft that cannot be submitted at this moment. */
 export function conclude(draft: LmraDraft, situation: Situation): Conclusion | null {
@@ -16,5 +17,6 @@ export function conclude(draft: LmraDraft, situation: Situation): Conclusion | n
     ...assessment,
     result: comingResult(assessment),
     submittedAt: situation.now.toISOString(),
+    seenStopIds: recentStops(situation.recentLmras, situation.now).map(({ id }) => id),
   };
 }

@@ -10,6 +10,19 @@ export function recentStops(lmras: Lmra[], now: Date): Lmra[] {
   return lockedWithin(STOP_SHOWS_FOR_MILLIS, lmras, now).filter(({ result }) => result === 'stop');
 }
 
+/**
+ * A recent stop stands until a crew that has seen it assesses the same activity again. Times and
+ * order have no say in this, because the LMRAs may come from phones whose clocks differ.
+ */
+export function standingStops(lmras: Lmra[], now: Date): Lmra[] {
+  const isReassessed = (stop: Lmra) =>
+    lmras.some(
+      ({ activity, seenStopIds }) => activity === stop.activity && seenStopIds.includes(stop.id),
+    );
+
+  return recentStops(lmras, now).filter((stop) => !isReassessed(stop));
+}
+
 /** Returns the newest reading that was locked in the last 30 minutes and suits the activity. */
 export function newestReading(lmras: Lmra[], activity: Activity, now: Date): EarlierReading | null {
   const readings = lockedWithin(READING_COUNTS_FOR_MILLIS, lmras, now).flatMap(

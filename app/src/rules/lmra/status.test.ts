@@ -64,8 +64,17 @@ test('a stop for another activity stands beside a later go', () => {
   expect(lmraStatus(GO, aSituation({ recentLmras: [ROPE_STOP, GO] })).stops).toEqual([ROPE_STOP]);
 });
 
-test('a later go for the same activity supersedes a stop', () => {
-  const go = anLmra({ activity: 'rope' });
+test('a stop stands beside a later go whose crew had not seen it', () => {
+  const now = minutesLater(10);
+  const go = anLmra({ activity: 'rope' }, { now });
+
+  expect(lmraStatus(go, aSituation({ recentLmras: [ROPE_STOP, go], now })).stops).toEqual([
+    ROPE_STOP,
+  ]);
+});
+
+test('a go for the same activity supersedes a stop that its crew had seen', () => {
+  const go = anLmra({ activity: 'rope' }, { recentLmras: [ROPE_STOP] });
 
   expect(lmraStatus(go, aSituation({ recentLmras: [ROPE_STOP, go] })).tone).toBe('go');
 });

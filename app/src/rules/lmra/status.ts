@@ -2,7 +2,7 @@ import { subHours } from 'date-fns/subHours';
 
 import type { Situation } from './assess';
 import { limitFor } from './limit';
-import { newestReading, recentStops } from './recent';
+import { newestReading, standingStops } from './recent';
 import { heightOf } from './weather';
 import type { Assessment, Lmra, LmraOutcome } from '../../types/lmra';
 import type { Tone } from '../../types/tone';
@@ -50,9 +50,7 @@ export function lmraStatus(lmra: Lmra, situation: Situation | null): LmraStatus 
     (hazard) => blocksWork(hazard) && !isGap(hazard) && !wasKnown(hazard, lmra),
   );
   const hazards = present.filter((hazard) => isCaution(hazard, lmra));
-  const stops = recentStops(situation.recentLmras, situation.now).filter((stop) =>
-    isLatestOfItsActivity(stop, situation.recentLmras),
-  );
+  const stops = standingStops(situation.recentLmras, situation.now);
 
   return {
     tone: turns.length + hazards.length + stops.length > 0 ? 'caution' : 'go',
@@ -116,14 +114,4 @@ function wasKnown(hazard: Hazard, go: Assessment): boolean {
   const recorded = findPresent(go.weather?.hazards ?? [], hazard.kind);
 
   return recorded !== undefined && (recorded.gustMs ?? 0) >= (hazard.gustMs ?? 0);
-}
-
-/** Within one job the list's order says which LMRA is later, since the clock may have been changed. */
-function isLatestOfItsActivity(lmra: Lmra, lmras: Lmra[]): boolean {
-  const isLater = (other: Lmra) =>
-    other.jobId === lmra.jobId
-      ? lmras.indexOf(other) > lmras.indexOf(lmra)
-      : other.submittedAt > lmra.submittedAt;
-
-  return !lmras.some((other) => other.activity === lmra.activity && isLater(other));
 }

@@ -1,70 +1,63 @@
-import { withFreeNames, withFreePaths } from './freeNames';
-import { mergedJob, mergedSiteNote, mergedWrench, withLaterFields } from './merge';
-import { settingsToRestore } from './settings';
-import type { BackupContent, RestorePlan, Work } from '../../types/backup';
-import type { SiteNote } from '../../types/siteNotes';
+import { mergeRecord } from './mergeRecord';
+import type { Choices, Difference, KindRules, RestorePlan, RulesByKind } from '../../types/restore';
+import { KINDS, type ComparedFields, type Kind, type Records, type Work } from '../../types/work';
+import { buildWork, emptyWork } from '../work';
 
-const idOf = ({ id }: { id: string }) => id;
-const noteKeyOf = ({ turbineId, field }: SiteNote) => `${turbineId} ${field}`;
-
-/** Nothing is deleted, and nothing gives way to an older state of itself. */
-export function planRestore(phone: BackupContent, backup: BackupContent): RestorePlan {
-  const own = phone.work;
-  const theirs = backup.work;
-
-  return {
-    added: missingWork(own, theirs),
-    updated: {
-      jobs: later(own.jobs, theirs.jobs, idOf, mergedJob),
-      photos: later(own.photos, theirs.photos, idOf, withLaterFields),
-      siteNotes: later(own.siteNotes, theirs.siteNotes, noteKeyOf, mergedSiteNote),
-      wrenches: withFreeNames(
-        later(own.wrenches, theirs.wrenches, idOf, mergedWrench),
-        own.wrenches,
-      ),
-    },
-    settings: settingsToRestore(phone.settings, backup.settings),
+/** No clock has a say in the plan. A difference without a choice keeps the phone's value. */
+export function planRestore(
+  rulesByKind: RulesByKind,
+  phone: Work,
+  file: Work,
+  choices: Choices,
+): RestorePlan {
+  const plan: RestorePlan = {
+    added: emptyWork(),
+    updated: emptyWork(),
+    filledCount: 0,
+    differences: [],
+    skipped: [],
   };
+  const onlyOnPhone = buildWork((kind) =>
+    without(phone[kind], file[kind], rulesByKind[kind].keyOf),
+  );
+
+  function planKind<K extends Kind>(kind: K): void {
+    const { keyOf, adapt, skipReason }: KindRules<K> = rulesByKind[kind];
+    const phoneByKey = new Map(phone[kind].map((record) => [keyOf(record), record]));
+
+    for (const inFile of adapt?.(phone, file) ?? file[kind]) {
+      const onPhone = phoneByKey.get(keyOf(inFile));
+      if (onPhone) {
+        planMerge(kind, onPhone, inFile);
+        continue;
+      }
+
+      const reason = skipReason?.(inFile, onlyOnPhone);
+      if (reason) plan.skipped.push(reason);
+      else plan.added[kind].push(inFile);
+    }
+  }
+
+  function planMerge<K extends Kind>(kind: K, onPhone: Records[K], inFile: Records[K]): void {
+    const { keyOf, fields }: KindRules<K> = rulesByKind[kind];
+    const idOf = (field: ComparedFields[K]) => [kind, keyOf(onPhone), field].join('/');
+    const merged = mergeRecord(onPhone, inFile, fields, (field) => choices[idOf(field)]);
+
+    if (merged.record !== onPhone) plan.updated[kind].push(merged.record);
+    plan.filledCount += merged.filledCount;
+    for (const { field, canKeepBoth } of merged.differing) {
+      const id = idOf(field);
+      const difference: Difference<K> = { id, kind, field, onPhone, inFile, canKeepBoth };
+      plan.differences.push(difference);
+    }
+  }
+
+  KINDS.forEach(planKind);
+  return plan;
 }
 
-function missingWork(own: Work, theirs: Work): Work {
-  const jobs = missing(own.jobs, theirs.jobs, idOf);
-  const newJobIds = new Set(jobs.map(idOf));
-  // On a job that the phone has, a draft may since have become an LMRA, and a held picture a photo.
-  const isOfNewJob = ({ jobId }: { jobId: string }) => newJobIds.has(jobId);
+function without<Item>(items: Item[], others: Item[], keyOf: (item: Item) => string): Item[] {
+  const otherKeys = new Set(others.map(keyOf));
 
-  return {
-    jobs,
-    photos: missing(own.photos, theirs.photos, idOf),
-    lmras: missing(own.lmras, theirs.lmras, idOf),
-    reports: withFreePaths(missing(own.reports, theirs.reports, idOf), own.reports),
-    lmraDrafts: theirs.lmraDrafts.filter(isOfNewJob),
-    heldPictures: theirs.heldPictures.filter(isOfNewJob),
-    favorites: missing(own.favorites, theirs.favorites, ({ turbine }) => turbine.id),
-    siteNotes: missing(own.siteNotes, theirs.siteNotes, noteKeyOf),
-    wrenches: withFreeNames(missing(own.wrenches, theirs.wrenches, idOf), own.wrenches),
-    logo: own.logo === null ? theirs.logo : null,
-  };
-}
-
-function missing<Item>(own: Item[], theirs: Item[], keyOf: (item: Item) => string): Item[] {
-  const ownKeys = new Set(own.map(keyOf));
-
-  return theirs.filter((item) => !ownKeys.has(keyOf(item)));
-}
-
-function later<Item>(
-  own: Item[],
-  theirs: Item[],
-  keyOf: (item: Item) => string,
-  merge: (own: Item, theirs: Item) => Item | null,
-): Item[] {
-  const ownByKey = new Map(own.map((item) => [keyOf(item), item]));
-
-  return theirs.flatMap((item) => {
-    const ownItem = ownByKey.get(keyOf(item));
-    const merged = ownItem && merge(ownItem, item);
-
-    return merged ? [merged] : [];
-  });
+  return items.filter((item) => !otherKeys.has(keyOf(item)));
 }

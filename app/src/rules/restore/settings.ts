@@ -1,28 +1,23 @@
-import type { SettingName, Settings } from '../../types/settings';
-import { differingSettings, readSettings, settingValues } from '../settings';
+import { isEmpty } from './mergeRecord';
+import { SETTING_NAMES, type SettingName, type Settings } from '../../types/settings';
+import { readSettings, settingValues } from '../settings';
 
-/** Those that were changed later than on this phone, or that this phone has never changed. */
-export function settingsToRestore(own: Settings, theirs: Settings): SettingName[] {
-  const notDefault = differingSettings(own, readSettings());
+/** Lists the settings that are filled in the file and differ from the phone's. */
+export function offeredSettings(phone: Settings, file: Settings): SettingName[] {
+  const onPhone = settingValues(phone);
+  const inFile = settingValues(file);
 
-  return differingSettings(own, theirs).filter((name) => {
-    const changedAt = own.changedAt[name];
-
-    return changedAt === undefined
-      ? !notDefault.includes(name)
-      : (theirs.changedAt[name] ?? '') > changedAt;
-  });
+  return SETTING_NAMES.filter((name) => !isEmpty(inFile[name]) && inFile[name] !== onPhone[name]);
 }
 
-export function withRestoredSettings(own: Settings, theirs: Settings): Settings {
-  const values: Record<string, unknown> = settingValues(own);
-  const changedAt = { ...own.changedAt };
-
-  for (const name of settingsToRestore(own, theirs)) {
-    values[name] = settingValues(theirs)[name];
-    if (theirs.changedAt[name]) changedAt[name] = theirs.changedAt[name];
-  }
+export function withRestoredSettings(
+  phone: Settings,
+  file: Settings,
+  ticked: SettingName[],
+): Settings {
+  const values = settingValues(phone);
+  for (const name of ticked) values[name] = settingValues(file)[name];
 
   const { roof, hub, rope, ...others } = values;
-  return readSettings({ ...others, activityLimitsMs: { roof, hub, rope }, changedAt });
+  return readSettings({ ...others, activityLimitsMs: { roof, hub, rope } });
 }

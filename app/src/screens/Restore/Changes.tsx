@@ -1,57 +1,71 @@
 import type { ReactElement } from 'react';
 
-import { ListCard } from '../../components/Card';
+import { Counts } from './Counts';
+import { Differences } from './Differences';
+import { OfferedSettings } from './OfferedSettings';
 import { EmptyState } from '../../components/EmptyState';
 import { Hint } from '../../components/Hint';
-import { Row } from '../../components/Layout';
 import { ScrollBody } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import type { Answers, Offer } from '../../hooks/useRestore';
 import { useWording } from '../../i18n/LocaleProvider';
-import type { ChangeGroup } from '../../i18n/restoreChanges';
 import { dotted } from '../../rules/dotted';
-import type { BackupPart } from '../../types/backup';
+import { KINDS } from '../../types/work';
 
 interface Props {
-  createdAt: string;
-  part: BackupPart;
-  changes: ChangeGroup[];
+  offer: Offer;
+  answers: Answers;
+  onAnswer: (change: Partial<Answers>) => void;
 }
 
-export function Changes({ createdAt, part, changes }: Props): ReactElement {
+export function Changes({ offer: { backup, preview }, answers, onAnswer }: Props): ReactElement {
   const { t, format } = useWording();
+  const { added, filledCount, skipped, differences } = preview.plan;
   const origin = dotted(
-    t('backup.madeOn', { time: format.dateAndTime(createdAt) }),
-    part.total > 1 ? t('backup.part', { ...part }) : null,
+    t('backup.madeOn', { time: format.dateAndTime(backup.createdAt) }),
+    backup.part.total > 1 ? t('backup.part', { ...backup.part }) : null,
   );
 
-  if (changes.length === 0)
+  if (!preview.hasChanges)
     return <EmptyState icon="check-circle-outline" title={t('backup.nothingNew')} hint={origin} />;
 
   return (
     <ScrollBody>
       <Text variant="heading">{origin}</Text>
-      <Hint>{t('backup.keeps')}</Hint>
-      {changes.map(({ title, rows }) => (
-        <Section key={title} title={title}>
-          <ListCard>
-            {rows.map(({ label, count }) => (
-              <Row
-                key={label}
-                accessible
-                aria-label={dotted(label, count?.toString())}
-                justify="space-between"
-                gap="m"
-                paddingX="l"
-                paddingY="m"
-              >
-                <Text>{label}</Text>
-                {count !== undefined && <Text variant="label">{format.number(count)}</Text>}
-              </Row>
-            ))}
-          </ListCard>
-        </Section>
-      ))}
+      <Hint>{t(differences.length > 0 ? 'restore.youDecide' : 'restore.onlyAdds')}</Hint>
+      <Counts
+        title={t('restore.adds')}
+        rows={[
+          ...KINDS.map((kind) => ({
+            label: t(`restore.kinds.${kind}`),
+            count: added[kind].length,
+          })),
+          { label: t('restore.filled'), count: filledCount },
+        ]}
+      />
+      <Counts
+        title={t('restore.skips')}
+        rows={[...new Set(skipped)].map((reason) => ({
+          label: t(`restore.skipped.${reason}`),
+          count: skipped.filter((other) => other === reason).length,
+        }))}
+      />
+      {differences.length > 0 && (
+        <Differences
+          differences={differences}
+          context={preview}
+          choices={answers.choices}
+          onChange={(choices) => onAnswer({ choices })}
+        />
+      )}
+      {preview.offeredSettings.length > 0 && (
+        <OfferedSettings
+          names={preview.offeredSettings}
+          inFile={backup.settings}
+          ticked={answers.tickedSettings}
+          onChange={(tickedSettings) => onAnswer({ tickedSettings })}
+        />
+      )}
     </ScrollBody>
   );
 }

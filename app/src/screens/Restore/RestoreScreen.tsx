@@ -9,13 +9,22 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TaskProgress } from '../../components/TaskProgress';
 import { useRestore } from '../../hooks/useRestore';
-import { restoreChanges } from '../../i18n/restoreChanges';
 import type { ScreenProps } from '../../types/navigation';
 
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {
   const { t } = useTranslation();
-  const { step, isReading, isRestoring, progress, chooseFile, confirm, cancel } = useRestore();
-  const changes = step.name === 'offer' ? restoreChanges(step.plan, t) : [];
+  const {
+    step,
+    answers,
+    openCount,
+    answer,
+    isReading,
+    isRestoring,
+    progress,
+    chooseFile,
+    confirm,
+    cancel,
+  } = useRestore();
 
   function mainAction(): ReactElement {
     if (progress) {
@@ -29,7 +38,9 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
     }
     if (step.name === 'done')
       return <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
-    if (changes.length > 0)
+    if (openCount > 0)
+      return <Button disabled label={t('restore.open', { count: openCount })} onPress={confirm} />;
+    if (step.name === 'offer' && step.preview.hasChanges)
       return <Button label={t('backup.confirm')} busy={isRestoring} onPress={confirm} />;
 
     return (
@@ -55,9 +66,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
           hint={t(`backup.problem.${step.problem}`)}
         />
       )}
-      {step.name === 'offer' && (
-        <Changes createdAt={step.backup.createdAt} part={step.backup.part} changes={changes} />
-      )}
+      {step.name === 'offer' && <Changes offer={step} answers={answers} onAnswer={answer} />}
       {step.name === 'partDone' && (
         <EmptyState
           icon="progress-check"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { JobCard } from '../../components/jobs/JobCard';
 import { useSituation } from '../../hooks/useSituation';
+import { standingStops } from '../../rules/lmra/recent';
 import { isGoOfToday, lmraStatus } from '../../rules/lmra/status';
 import type { JobSummary } from '../../types/job';
 
@@ -11,12 +12,13 @@ interface Props {
   onPress: () => void;
 }
 
-/** Only a go of today depends on the weather, so the other rows of a list read none. */
+/** Only a go of today or a stop depends on the situation, so the other rows of a list do not read it. */
 export function JobRow(props: Props): ReactElement {
   const { job, now } = props;
-  const hasGo = job.latestLmra !== null && isGoOfToday(job.latestLmra, now);
+  if (job.latestLmra !== null && isGoOfToday(job.latestLmra, now))
+    return <JobRowWithGo {...props} />;
 
-  return hasGo ? <JobRowWithGo {...props} /> : <JobCard {...props} />;
+  return job.stopCount > 0 ? <JobRowWithStop {...props} /> : <JobCard {...props} />;
 }
 
 function JobRowWithGo(props: Props): ReactElement {
@@ -25,4 +27,13 @@ function JobRowWithGo(props: Props): ReactElement {
   const go = situation?.recentLmras.findLast(({ jobId }) => jobId === id);
 
   return <JobCard {...props} lmraStatus={go && lmraStatus(go, situation)} />;
+}
+
+/** A standing stop takes the row, also from a last LMRA that a wrong clock put on another day. */
+function JobRowWithStop({ job, ...props }: Props): ReactElement {
+  const situation = useSituation(job.turbineId);
+  const stops = standingStops(situation?.recentLmras ?? [], props.now);
+  const latestLmra = stops.findLast(({ jobId }) => jobId === job.id) ?? job.latestLmra;
+
+  return <JobCard {...props} job={{ ...job, latestLmra }} />;
 }

@@ -1,34 +1,45 @@
-import { listFavorites } from './favorites';
-import { listHeldPictures } from './heldPictures';
-import { listAllJobs } from './jobs';
-import { listLmraDrafts } from './lmraDrafts';
-import { listAllLmras } from './lmras';
-import { findLogo } from './logo';
-import { listAllPhotos } from './photos';
-import { listWrenches } from './wrenches';
-import type { Work } from '../../types/backup';
-import type { SqlReader } from '../../types/database';
+import { favoriteKind } from './favorites';
+import { heldPictureKind } from './heldPictures';
+import { jobKind } from './jobs';
+import { lmraDraftKind } from './lmraDrafts';
+import { lmraKind } from './lmras';
+import { logoKind } from './logo';
+import { photoKind } from './photos';
+import type { RecordKind } from './recordKind';
+import { reportKind } from './reports';
+import { siteNoteKind } from './siteNotes';
+import { wrenchKind } from './wrenches';
+import { emptyWork } from '../../rules/work';
+import type { SqlDriver, SqlReader } from '../../types/database';
 import type { Files } from '../../types/files';
-import type { PdfReport } from '../../types/report';
-import type { SiteNote } from '../../types/siteNotes';
+import { KINDS, type Kind, type Work } from '../../types/work';
+
+export const RECORD_KINDS: { [K in Kind]: RecordKind<K> } = {
+  jobs: jobKind,
+  photos: photoKind,
+  lmras: lmraKind,
+  reports: reportKind,
+  lmraDrafts: lmraDraftKind,
+  heldPictures: heldPictureKind,
+  favorites: favoriteKind,
+  siteNotes: siteNoteKind,
+  wrenches: wrenchKind,
+  logos: logoKind,
+};
 
 export async function readAllWork(db: SqlReader, files: Files): Promise<Work> {
-  const held = await listHeldPictures(files);
-
-  return {
-    jobs: await listAllJobs(db),
-    photos: await listAllPhotos(db),
-    lmras: await listAllLmras(db),
-    reports: await db.getAllAsync<PdfReport>('SELECT * FROM reports ORDER BY id', []),
-    lmraDrafts: await listLmraDrafts(db),
-    heldPictures: held.map(({ jobId, filePath }) => ({ jobId, filePath })),
-    favorites: await listFavorites(db),
-    // An emptied note counts as deleted, so that it never wipes out a tower ID.
-    siteNotes: await db.getAllAsync<SiteNote>(
-      "SELECT * FROM siteNotes WHERE text <> '' ORDER BY turbineId, field",
-      [],
-    ),
-    wrenches: await listWrenches(db),
-    logo: await findLogo(db),
+  const work = emptyWork();
+  const readInto = async <K extends Kind>(kind: K, list: Work[K]) => {
+    for (const record of await RECORD_KINDS[kind].readAll(db, files)) list.push(record);
   };
+  for (const kind of KINDS) await readInto(kind, work[kind]);
+
+  return work;
+}
+
+export async function writeWork(transaction: SqlDriver, work: Work): Promise<void> {
+  const write = <K extends Kind>(kind: K, records: Work[K]) =>
+    RECORD_KINDS[kind].writeAll(transaction, records);
+
+  for (const kind of KINDS) await write(kind, work[kind]);
 }

@@ -1,12 +1,7 @@
-import { type Turbine, turbineSchema } from '@turmlog/contract';
-
-import type { Database, SqlReader } from '../../types/database';
-
-export interface Favorite {
-  /** As it was when it was starred, since it may leave the register. */
-  turbine: Turbine;
-  addedAt: string;
-}
+import type { RecordKind } from './recordKind';
+import { turbineFromJson, turbineToJson } from './turbineJson';
+import type { Database, SqlDriver, SqlReader } from '../../types/database';
+import type { Favorite } from '../../types/favorite';
 
 /** Newest first. */
 export async function listFavorites(db: SqlReader): Promise<Favorite[]> {
@@ -16,18 +11,22 @@ export async function listFavorites(db: SqlReader): Promise<Favorite[]> {
   );
 
   return rows.map(({ turbine, addedAt }) => ({
-    turbine: turbineSchema.parse(JSON.parse(turbine)),
+    turbine: turbineFromJson(turbine),
     addedAt,
   }));
 }
 
-export async function addFavorite(db: Database, { turbine, addedAt }: Favorite): Promise<void> {
-  await db.write((transaction) =>
-    transaction.runAsync(
+export function addFavorite(db: Database, favorite: Favorite): Promise<void> {
+  return db.write((transaction) => writeFavorites(transaction, [favorite]));
+}
+
+async function writeFavorites(transaction: SqlDriver, favorites: Favorite[]): Promise<void> {
+  for (const { turbine, addedAt } of favorites) {
+    await transaction.runAsync(
       'INSERT OR IGNORE INTO favorites (turbineId, turbine, addedAt) VALUES (?, ?, ?)',
-      [turbine.id, JSON.stringify(turbine), addedAt],
-    ),
-  );
+      [turbine.id, turbineToJson(turbine), addedAt],
+    );
+  }
 }
 
 export async function removeFavorite(db: Database, turbineId: string): Promise<void> {
@@ -35,3 +34,11 @@ export async function removeFavorite(db: Database, turbineId: string): Promise<v
     transaction.runAsync('DELETE FROM favorites WHERE turbineId = ?', [turbineId]),
   );
 }
+
+export const favoriteKind: RecordKind<'favorites'> = {
+  keyOf: ({ turbine }) => turbine.id,
+  jobIdOf: () => null,
+  fields: {},
+  readAll: listFavorites,
+  writeAll: writeFavorites,
+};

@@ -1,4 +1,5 @@
 import type { KeptFile } from './keptFiles';
+import type { RecordKind } from './recordKind';
 import { fileNameOf } from '../../rules/fileNames';
 import type { Files } from '../../types/files';
 import type { IncomingPicture } from '../../types/photo';
@@ -24,14 +25,37 @@ export async function holdPicture(
 export type HeldPicture = IncomingPicture & KeptFile & { jobId: string };
 
 export async function listHeldPictures(files: Files): Promise<HeldPicture[]> {
-  return (await files.list(FOLDER)).sort().map((filePath) => {
-    const [jobId = '', takenAtMs] = fileNameOf(filePath).split('_');
-    const takenAt = takenAtMs ? new Date(Number(takenAtMs)).toISOString() : null;
+  return (await files.list(FOLDER)).sort().map((filePath) => ({
+    ...readFileName(filePath),
+    filePath,
+    uri: files.uriOf(filePath),
+    position: null,
+  }));
+}
 
-    return { filePath, jobId, uri: files.uriOf(filePath), takenAt, position: null };
-  });
+function readFileName(filePath: string): Pick<HeldPicture, 'jobId' | 'takenAt'> {
+  const [jobId = '', takenAtMillis] = fileNameOf(filePath).split('_');
+
+  return { jobId, takenAt: takenAtMillis ? new Date(Number(takenAtMillis)).toISOString() : null };
 }
 
 export async function heldPicturesOf(files: Files, jobId: string): Promise<HeldPicture[]> {
   return (await listHeldPictures(files)).filter((picture) => picture.jobId === jobId);
 }
+
+export const heldPictureKind: RecordKind<'heldPictures'> = {
+  keyOf: ({ filePath }) => filePath,
+  jobIdOf: ({ jobId }) => jobId,
+  filePathOf: ({ filePath }) => filePath,
+  fields: {},
+  skipReason: ({ filePath }, { photos }) => {
+    const { jobId, takenAt } = readFileName(filePath);
+    const isPhoto = photos.some((photo) => photo.jobId === jobId && photo.takenAt === takenAt);
+
+    return takenAt !== null && isPhoto ? 'alreadyPhoto' : null;
+  },
+  readAll: async (_db, files) =>
+    (await listHeldPictures(files)).map(({ jobId, filePath }) => ({ jobId, filePath })),
+  // A held picture has a file and no row.
+  writeAll: () => Promise.resolve(),
+};

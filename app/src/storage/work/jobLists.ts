@@ -17,7 +17,8 @@ export async function listJobs(
     `SELECT id, title, taskType, date, status, turbineId, turbineLabel,
             result, activity, submittedAt,
             (SELECT count(*) FROM photos WHERE jobId = jobs.id) AS photoCount,
-            (SELECT count(*) FROM reports WHERE jobId = jobs.id) AS reportCount
+            (SELECT count(*) FROM reports WHERE jobId = jobs.id) AS reportCount,
+            (SELECT count(*) FROM lmras WHERE jobId = jobs.id AND result = 'stop') AS stopCount
      FROM jobs
      LEFT JOIN lmras ON lmras.jobId = jobs.id
        AND sequence = (SELECT max(sequence) FROM lmras WHERE jobId = jobs.id)

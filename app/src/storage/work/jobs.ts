@@ -1,36 +1,41 @@
-import { turbineSchema } from '@turmlog/contract';
-
 import { heldPicturesOf } from './heldPictures';
 import { removeKeptFiles, type KeptFile, type WorkStore } from './keptFiles';
 import { listLmras } from './lmras';
 import { listPhotos } from './photos';
-import { insertRow, readChangeTimes, updateRow } from './rows';
+import type { RecordKind } from './recordKind';
+import { updateRow, upsertRow, type RowOf } from './rows';
+import { turbineFromJson, turbineToJson } from './turbineJson';
+import { LONGEST_JOB_TEXT } from '../../rules/jobDetails';
+import { joinInLine, joinParagraphs } from '../../rules/restore/joinTexts';
 import { nameAndSite } from '../../rules/turbineLabels';
-import type { ChangeTimes, Edited } from '../../types/backup';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
-import type { Job, JobDetails, JobProgress, WholeJob } from '../../types/job';
+import {
+  jobSchema,
+  type Job,
+  type JobDetails,
+  type JobProgress,
+  type WholeJob,
+} from '../../types/job';
 
-type JobRow = Omit<Job, 'turbine'> & { turbine: string };
+type JobRow = RowOf<Job>;
 
-const COLUMNS = `id, turbine, title, taskType, date, customer, orderNumber, status, notes,
-  stateLeft, createdAt, updatedAt`;
+const COLUMNS = jobSchema.keyof().options.join();
 
 export function addJob(db: Database, job: Job): Promise<void> {
-  return db.write((transaction) => insertJob(transaction, job));
+  return db.write((transaction) => writeJobs(transaction, [job]));
 }
 
-export function insertJob(
-  transaction: SqlDriver,
-  job: Job,
-  changedAt: ChangeTimes = {},
-): Promise<void> {
-  return insertRow(transaction, 'jobs', {
-    ...job,
-    turbineId: job.turbine.id,
-    turbineLabel: nameAndSite(job.turbine),
-    turbine: JSON.stringify(job.turbine),
-    changedAt: JSON.stringify(changedAt),
-  });
+async function writeJobs(transaction: SqlDriver, jobs: Job[]): Promise<void> {
+  for (const { id, turbine, ...changing } of jobs) {
+    const fixed = {
+      id,
+      turbineId: turbine.id,
+      turbineLabel: nameAndSite(turbine),
+      turbine: turbineToJson(turbine),
+    };
+
+    await upsertRow(transaction, 'jobs', fixed, changing);
+  }
 }
 
 export async function findJob(db: SqlReader, id: string): Promise<Job | null> {
@@ -48,17 +53,14 @@ export async function findLastJob(db: SqlReader): Promise<Job | null> {
   return row && toJob(row);
 }
 
-export async function listAllJobs(db: SqlReader): Promise<Edited<Job>[]> {
-  const rows = await db.getAllAsync<JobRow & { changedAt: string }>(
-    `SELECT ${COLUMNS}, changedAt FROM jobs ORDER BY id`,
-    [],
-  );
+async function listAllJobs(db: SqlReader): Promise<Job[]> {
+  const rows = await db.getAllAsync<JobRow>(`SELECT ${COLUMNS} FROM jobs ORDER BY id`, []);
 
-  return rows.map((row) => ({ ...toJob(row), changedAt: readChangeTimes(row) }));
+  return rows.map(toJob);
 }
 
 function toJob(row: JobRow): Job {
-  return { ...row, turbine: turbineSchema.parse(JSON.parse(row.turbine)) };
+  return { ...row, turbine: turbineFromJson(row.turbine) };
 }
 
 /** Waits for the writes before it, so that it has the last letter that was typed. */
@@ -78,7 +80,7 @@ export function readWholeJob(db: Database, id: string): Promise<WholeJob> {
 export type JobChange = Partial<JobDetails & JobProgress>;
 
 export function changeJob(db: Database, id: string, change: JobChange, now: Date): Promise<void> {
-  return updateRow(db, 'jobs', id, { ...change, updatedAt: now.toISOString() }, now);
+  return updateRow(db, 'jobs', id, { ...change, updatedAt: now.toISOString() });
 }
 
 /** Its photos, LMRAs and PDFs go with it. */
@@ -96,3 +98,20 @@ export async function deleteJob({ workDb, files }: WorkStore, id: string): Promi
 
   await removeKeptFiles(files, [...kept, ...(await heldPicturesOf(files, id))]);
 }
+
+export const jobKind: RecordKind<'jobs'> = {
+  keyOf: ({ id }) => id,
+  jobIdOf: ({ id }) => id,
+  fields: {
+    title: { keepBoth: (a, b) => joinInLine(a.title, b.title, LONGEST_JOB_TEXT) },
+    taskType: {},
+    date: {},
+    customer: { keepBoth: (a, b) => joinInLine(a.customer, b.customer, LONGEST_JOB_TEXT) },
+    orderNumber: { keepBoth: (a, b) => joinInLine(a.orderNumber, b.orderNumber, LONGEST_JOB_TEXT) },
+    status: {},
+    notes: { keepBoth: (a, b) => joinParagraphs(a.notes, b.notes) },
+    stateLeft: {},
+  },
+  readAll: listAllJobs,
+  writeAll: writeJobs,
+};

@@ -1,6 +1,8 @@
-import type { Work } from '../../types/backup';
+import type { RecordKind } from './recordKind';
+import { upsertRow, type RowOf } from './rows';
+import { wasSubmittedAs } from '../../rules/restore/submittedDraft';
 import type { Database, SqlReader } from '../../types/database';
-import { lmraFormSchema, type LmraDraft } from '../../types/lmra';
+import { lmraFormSchema, type JobDraft, type LmraDraft } from '../../types/lmra';
 
 export async function findLmraDraft(db: SqlReader, jobId: string): Promise<LmraDraft | null> {
   const row = await db.getFirstAsync<{ form: string; touchedAt: string }>(
@@ -11,11 +13,8 @@ export async function findLmraDraft(db: SqlReader, jobId: string): Promise<LmraD
   return row && { form: lmraFormSchema.parse(JSON.parse(row.form)), touchedAt: row.touchedAt };
 }
 
-export async function listLmraDrafts(db: SqlReader): Promise<Work['lmraDrafts']> {
-  const rows = await db.getAllAsync<{ jobId: string; form: string; touchedAt: string }>(
-    'SELECT * FROM lmraDrafts ORDER BY jobId',
-    [],
-  );
+async function listLmraDrafts(db: SqlReader): Promise<JobDraft[]> {
+  const rows = await db.getAllAsync<RowOf<JobDraft>>('SELECT * FROM lmraDrafts ORDER BY jobId', []);
 
   return rows.map((row) => ({ ...row, form: lmraFormSchema.parse(JSON.parse(row.form)) }));
 }
@@ -54,3 +53,23 @@ export async function discardLmraDraft(db: Database, jobId: string): Promise<voi
     transaction.runAsync('DELETE FROM lmraDrafts WHERE jobId = ?', [jobId]),
   );
 }
+
+export const lmraDraftKind: RecordKind<'lmraDrafts'> = {
+  keyOf: ({ jobId }) => jobId,
+  jobIdOf: ({ jobId }) => jobId,
+  // A form keeps its own time, or old answers could pass for fresh ones.
+  fields: { form: { togetherWith: ['touchedAt'] } },
+  skipReason: (draft, { lmras }) =>
+    lmras.some((lmra) => wasSubmittedAs(draft, lmra)) ? 'alreadySubmitted' : null,
+  readAll: listLmraDrafts,
+  writeAll: async (transaction, drafts) => {
+    for (const { jobId, form, ...rest } of drafts) {
+      await upsertRow(
+        transaction,
+        'lmraDrafts',
+        { jobId },
+        { ...rest, form: JSON.stringify(form) },
+      );
+    }
+  },
+};

@@ -1,7 +1,9 @@
+import type { RecordKind } from './recordKind';
 import { insertRow, nextSequence } from './rows';
 import { RECENT_MILLIS } from '../../rules/lmra/recent';
+import { interleaveLmras } from '../../rules/restore/interleaveLmras';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
-import { lmraSchema, type Lmra } from '../../types/lmra';
+import { LMRA_VERSION, lmraSchema, type Lmra } from '../../types/lmra';
 
 /** The oldest first. */
 export async function listLmras(db: SqlReader, jobId: string): Promise<Lmra[]> {
@@ -29,7 +31,7 @@ export async function listRecentLmras(
   return rows.map(toLmra);
 }
 
-export async function listAllLmras(db: SqlReader): Promise<Lmra[]> {
+async function listAllLmras(db: SqlReader): Promise<Lmra[]> {
   const rows = await db.getAllAsync<{ record: string }>(
     'SELECT record FROM lmras ORDER BY jobId, sequence',
     [],
@@ -50,45 +52,27 @@ export function submitLmra(db: Database, lmra: Lmra): Promise<void> {
   });
 }
 
-/**
- * Puts each before the first LMRA of its job that was submitted later, so that an earlier go cannot
- * hide a later stop. Locked rows cannot be renumbered, so such a sequence is a fraction.
- */
-export async function insertLmrasByTime(transaction: SqlDriver, lmras: Lmra[]): Promise<void> {
-  // Looked up before any is inserted, so that the given order holds whatever its clock said.
-  const placed = [];
-  for (const lmra of lmras)
-    placed.push({ lmra, follower: await firstLaterSequence(transaction, lmra) });
+/** Numbers the job's whole list anew, above the numbers that are in use. */
+async function addRestoredLmras(
+  transaction: SqlDriver,
+  jobId: string,
+  restored: Lmra[],
+): Promise<void> {
+  const own = await listLmras(transaction, jobId);
+  const firstSequence = await nextSequence(transaction, 'lmras', jobId);
 
-  for (const { lmra, follower } of placed) {
-    const sequence =
-      follower === null
-        ? await nextSequence(transaction, 'lmras', lmra.jobId)
-        : await sequenceJustBefore(transaction, lmra.jobId, follower);
+  for (const [index, lmra] of interleaveLmras(own, restored).entries()) {
+    const sequence = firstSequence + index;
 
-    await insertLmra(transaction, lmra, sequence);
+    if (restored.includes(lmra)) {
+      await insertLmra(transaction, lmra, sequence);
+    } else {
+      await transaction.runAsync(
+        "UPDATE lmras SET sequence = ? WHERE jobId = ? AND record ->> 'id' = ?",
+        [sequence, jobId, lmra.id],
+      );
+    }
   }
-}
-
-async function firstLaterSequence(
-  db: SqlReader,
-  { jobId, submittedAt }: Lmra,
-): Promise<number | null> {
-  const row = await db.getFirstAsync<{ first: number | null }>(
-    'SELECT min(sequence) AS first FROM lmras WHERE jobId = ? AND submittedAt > ?',
-    [jobId, submittedAt],
-  );
-
-  return row?.first ?? null;
-}
-
-async function sequenceJustBefore(db: SqlReader, jobId: string, follower: number): Promise<number> {
-  const row = await db.getFirstAsync<{ last: number | null }>(
-    'SELECT max(sequence) AS last FROM lmras WHERE jobId = ? AND sequence < ?',
-    [jobId, follower],
-  );
-
-  return ((row?.last ?? 0) + follower) / 2;
 }
 
 function insertLmra(transaction: SqlDriver, lmra: Lmra, sequence: number): Promise<void> {
@@ -99,7 +83,7 @@ function insertLmra(transaction: SqlDriver, lmra: Lmra, sequence: number): Promi
     result,
     activity,
     submittedAt,
-    record: JSON.stringify(lmraSchema.parse(lmra)),
+    record: JSON.stringify({ version: LMRA_VERSION, ...lmraSchema.parse(lmra) }),
   };
 
   return insertRow(transaction, 'lmras', row);
@@ -119,3 +103,17 @@ export async function findLastCrew(db: SqlReader): Promise<string[]> {
 function toLmra({ record }: { record: string }): Lmra {
   return lmraSchema.parse(JSON.parse(record));
 }
+
+export const lmraKind: RecordKind<'lmras'> = {
+  keyOf: ({ id }) => id,
+  jobIdOf: ({ jobId }) => jobId,
+  fields: {},
+  readAll: listAllLmras,
+  writeAll: async (transaction, lmras) => {
+    for (const jobId of new Set(lmras.map((lmra) => lmra.jobId))) {
+      const ofJob = lmras.filter((lmra) => lmra.jobId === jobId);
+
+      await addRestoredLmras(transaction, jobId, ofJob);
+    }
+  },
+};

@@ -1,4 +1,5 @@
-import type { Database, SqlReader } from '../../types/database';
+import type { RecordKind } from './recordKind';
+import type { Database, SqlDriver, SqlReader } from '../../types/database';
 
 /** The company's logo as a data URL. It is small, so it needs no file. */
 export async function findLogo(db: SqlReader): Promise<string | null> {
@@ -7,9 +8,22 @@ export async function findLogo(db: SqlReader): Promise<string | null> {
   return row?.dataUrl ?? null;
 }
 
-export async function saveLogo(db: Database, dataUrl: string | null): Promise<void> {
-  await db.write(async (transaction) => {
-    await transaction.execAsync('DELETE FROM logo');
-    if (dataUrl !== null) await transaction.runAsync('INSERT INTO logo VALUES (?)', [dataUrl]);
-  });
+export function saveLogo(db: Database, dataUrl: string | null): Promise<void> {
+  return db.write((transaction) => writeLogo(transaction, dataUrl));
 }
+
+async function writeLogo(transaction: SqlDriver, dataUrl: string | null): Promise<void> {
+  await transaction.execAsync('DELETE FROM logo');
+  if (dataUrl !== null) await transaction.runAsync('INSERT INTO logo VALUES (?)', [dataUrl]);
+}
+
+export const logoKind: RecordKind<'logos'> = {
+  // A phone has one logo at most.
+  keyOf: () => 'logo',
+  jobIdOf: () => null,
+  fields: { dataUrl: {} },
+  readAll: (db) => db.getAllAsync('SELECT dataUrl FROM logo', []),
+  writeAll: async (transaction, [logo]) => {
+    if (logo) await writeLogo(transaction, logo.dataUrl);
+  },
+};

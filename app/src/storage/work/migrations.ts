@@ -91,4 +91,12 @@ export const workMigrations: string[] = [
    ALTER TABLE photos ADD COLUMN changedAt TEXT NOT NULL DEFAULT '{}';`,
 
   `CREATE INDEX jobsAsListed ON jobs (status, date, createdAt, turbineId);`,
+
+  // An LMRA's place in its job's list may change, so that a restore can put others before it.
+  `ALTER TABLE jobs DROP COLUMN changedAt;
+   ALTER TABLE photos DROP COLUMN changedAt;
+   DROP TRIGGER lmraIsNotUpdated;
+   CREATE TRIGGER lmraIsNotUpdated
+   BEFORE UPDATE OF jobId, result, activity, submittedAt, record ON lmras
+   BEGIN SELECT RAISE(ABORT, 'A submitted LMRA cannot be altered.'); END;`,
 ];

@@ -1,30 +1,27 @@
 import { PHOTO_FOLDER, removeKeptFiles, type WorkStore } from './keptFiles';
-import { insertRow, nextSequence, readChangeTimes, updateRow } from './rows';
-import { MOST_PHOTOS } from '../../rules/photos';
-import type { Edited } from '../../types/backup';
-import type { Database, SqlReader } from '../../types/database';
-import type { Photo, PhotoChange } from '../../types/photo';
+import type { RecordKind } from './recordKind';
+import { nextSequence, updateRow, upsertRow, type RowOf } from './rows';
+import { LONGEST_CAPTION, MOST_PHOTOS } from '../../rules/photos';
+import { joinInLine } from '../../rules/restore/joinTexts';
+import type { Database, SqlDriver, SqlReader } from '../../types/database';
+import { photoSchema, type Photo, type PhotoChange } from '../../types/photo';
 
-const COLUMNS = 'id, jobId, filePath, caption, finding, takenAt, addedAt, lat, lon';
+const COLUMNS = photoSchema.keyof().options.join();
 
 export function photoPath(id: string): string {
   return `${PHOTO_FOLDER}/${id}.jpg`;
 }
 
-export async function listAllPhotos(db: SqlReader): Promise<Edited<Photo>[]> {
-  const rows = await db.getAllAsync<Photo & { changedAt: string }>(
-    `SELECT ${COLUMNS}, changedAt FROM photos ORDER BY jobId, sequence`,
-    [],
-  );
-
-  return rows.map((row) => ({ ...row, changedAt: readChangeTimes(row) }));
+function listAllPhotos(db: SqlReader): Promise<Photo[]> {
+  return db.getAllAsync<RowOf<Photo>>(`SELECT ${COLUMNS} FROM photos ORDER BY jobId, sequence`, []);
 }
 
 /** In the order in which they were added. */
 export function listPhotos(db: SqlReader, jobId: string): Promise<Photo[]> {
-  return db.getAllAsync<Photo>(`SELECT ${COLUMNS} FROM photos WHERE jobId = ? ORDER BY sequence`, [
-    jobId,
-  ]);
+  return db.getAllAsync<RowOf<Photo>>(
+    `SELECT ${COLUMNS} FROM photos WHERE jobId = ? ORDER BY sequence`,
+    [jobId],
+  );
 }
 
 /** Takes over the temporary JPEG at `uri`. */
@@ -37,11 +34,18 @@ export function addPhoto(
     if ((await roomForPhotos(transaction, photo.jobId)) === 0) throw new Error('The job is full.');
 
     const filePath = photoPath(photo.id);
-    const sequence = await nextSequence(transaction, 'photos', photo.jobId);
 
     await files.keep(uri, filePath);
-    await insertRow(transaction, 'photos', { ...photo, filePath, sequence });
+    await writePhotos(transaction, [{ ...photo, filePath }]);
   });
+}
+
+async function writePhotos(transaction: SqlDriver, photos: Photo[]): Promise<void> {
+  for (const { id, jobId, ...changing } of photos) {
+    const sequence = await nextSequence(transaction, 'photos', jobId);
+
+    await upsertRow(transaction, 'photos', { id, jobId, sequence }, changing);
+  }
 }
 
 export async function roomForPhotos(db: SqlReader, jobId: string): Promise<number> {
@@ -54,13 +58,8 @@ export async function roomForPhotos(db: SqlReader, jobId: string): Promise<numbe
   return Math.max(0, MOST_PHOTOS - (row?.count ?? 0));
 }
 
-export function changePhoto(
-  db: Database,
-  id: string,
-  change: PhotoChange,
-  now: Date,
-): Promise<void> {
-  return updateRow(db, 'photos', id, change, now);
+export function changePhoto(db: Database, id: string, change: PhotoChange): Promise<void> {
+  return updateRow(db, 'photos', id, change);
 }
 
 export async function deletePhoto({ workDb, files }: WorkStore, photo: Photo): Promise<void> {
@@ -69,3 +68,16 @@ export async function deletePhoto({ workDb, files }: WorkStore, photo: Photo): P
   );
   await removeKeptFiles(files, [photo]);
 }
+
+export const photoKind: RecordKind<'photos'> = {
+  keyOf: ({ id }) => id,
+  jobIdOf: ({ jobId }) => jobId,
+  filePathOf: ({ filePath }) => filePath,
+  fields: {
+    caption: { keepBoth: (a, b) => joinInLine(a.caption, b.caption, LONGEST_CAPTION) },
+    finding: {},
+    lat: { togetherWith: ['lon'] },
+  },
+  readAll: listAllPhotos,
+  writeAll: writePhotos,
+};

@@ -1,6 +1,8 @@
 import { removeKeptFiles, REPORT_FOLDER, type KeptFile, type WorkStore } from './keptFiles';
-import { insertRow } from './rows';
+import type { RecordKind } from './recordKind';
+import { insertRow, type RowOf } from './rows';
 import { createReportNamer, fileNameOf } from '../../rules/fileNames';
+import { withFreePaths } from '../../rules/restore/freeNames';
 import type { SqlReader } from '../../types/database';
 import type { Job } from '../../types/job';
 import type { PdfReport } from '../../types/report';
@@ -38,3 +40,15 @@ export async function deleteReport({ workDb, files }: WorkStore, report: PdfRepo
   );
   await removeKeptFiles(files, [report]);
 }
+
+export const reportKind: RecordKind<'reports'> = {
+  keyOf: ({ id }) => id,
+  jobIdOf: ({ jobId }) => jobId,
+  filePathOf: ({ filePath }) => filePath,
+  fields: {},
+  adapt: (phone, file) => withFreePaths(file.reports, phone.reports),
+  readAll: (db) => db.getAllAsync<RowOf<PdfReport>>('SELECT * FROM reports ORDER BY id', []),
+  writeAll: async (transaction, reports) => {
+    for (const report of reports) await insertRow(transaction, 'reports', report);
+  },
+};

@@ -1,5 +1,7 @@
-import { replaceRow } from './rows';
-import type { Database, SqlReader } from '../../types/database';
+import type { RecordKind } from './recordKind';
+import { upsertRow, type RowOf } from './rows';
+import { joinParagraphs } from '../../rules/restore/joinTexts';
+import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import type { SiteNote, SiteNotes } from '../../types/siteNotes';
 
 const NO_NOTES: SiteNotes = { towerId: '', controlRoom: '', access: '' };
@@ -13,7 +15,13 @@ export async function findSiteNotes(db: SqlReader, turbineId: string): Promise<S
 }
 
 export function saveSiteNote(db: Database, note: SiteNote): Promise<void> {
-  return db.write((transaction) => replaceRow(transaction, 'siteNotes', { ...note }));
+  return db.write((transaction) => writeSiteNotes(transaction, [note]));
+}
+
+async function writeSiteNotes(transaction: SqlDriver, notes: SiteNote[]): Promise<void> {
+  for (const { turbineId, field, ...changing } of notes) {
+    await upsertRow(transaction, 'siteNotes', { turbineId, field }, changing);
+  }
 }
 
 /** Lists the notes by turbine id, the most recently noted turbine first. */
@@ -29,3 +37,19 @@ export async function listNotesByTurbine(db: SqlReader): Promise<Map<string, Sit
   }
   return byTurbine;
 }
+
+export const siteNoteKind: RecordKind<'siteNotes'> = {
+  keyOf: ({ turbineId, field }) => `${turbineId}/${field}`,
+  jobIdOf: () => null,
+  fields: {
+    // An emergency call needs one tower ID and one number.
+    text: { keepBoth: (a, b) => (a.field === 'access' ? joinParagraphs(a.text, b.text) : null) },
+  },
+  // An emptied note counts as deleted.
+  readAll: (db) =>
+    db.getAllAsync<RowOf<SiteNote>>(
+      "SELECT * FROM siteNotes WHERE text != '' ORDER BY turbineId, field",
+      [],
+    ),
+  writeAll: writeSiteNotes,
+};

@@ -1,15 +1,13 @@
-import { z } from 'zod';
-
-import { replaceRow } from './rows';
+import type { RecordKind } from './recordKind';
+import { upsertRow, type RowOf } from './rows';
+import { withFreeNames, withOwnIds } from '../../rules/restore/freeNames';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
-import type { Wrench } from '../../types/torque';
+import { wrenchSchema, type Wrench } from '../../types/torque';
 
-type WrenchRow = Omit<Wrench, 'chart'> & { chart: string };
-
-export const chartSchema = z.array(z.object({ pressure: z.number(), torque: z.number() }));
+const chartSchema = wrenchSchema.shape.chart;
 
 export async function listWrenches(db: SqlReader): Promise<Wrench[]> {
-  const rows = await db.getAllAsync<WrenchRow>(
+  const rows = await db.getAllAsync<RowOf<Wrench>>(
     'SELECT * FROM wrenches ORDER BY name COLLATE NOCASE, id',
     [],
   );
@@ -18,13 +16,24 @@ export async function listWrenches(db: SqlReader): Promise<Wrench[]> {
 }
 
 export function saveWrench(db: Database, wrench: Wrench): Promise<void> {
-  return db.write((transaction) => writeWrench(transaction, wrench));
+  return db.write((transaction) => writeWrenches(transaction, [wrench]));
 }
 
-export function writeWrench(transaction: SqlDriver, wrench: Wrench): Promise<void> {
-  return replaceRow(transaction, 'wrenches', { ...wrench, chart: JSON.stringify(wrench.chart) });
+async function writeWrenches(transaction: SqlDriver, wrenches: Wrench[]): Promise<void> {
+  for (const { id, chart, ...rest } of wrenches) {
+    await upsertRow(transaction, 'wrenches', { id }, { ...rest, chart: JSON.stringify(chart) });
+  }
 }
 
 export async function deleteWrench(db: Database, id: string): Promise<void> {
   await db.write((transaction) => transaction.runAsync('DELETE FROM wrenches WHERE id = ?', [id]));
 }
+
+export const wrenchKind: RecordKind<'wrenches'> = {
+  keyOf: ({ id }) => id,
+  jobIdOf: () => null,
+  fields: { name: {}, chart: { togetherWith: ['pressureUnit', 'torqueUnit'] } },
+  adapt: (phone, file) => withFreeNames(withOwnIds(file.wrenches, phone.wrenches), phone.wrenches),
+  readAll: listWrenches,
+  writeAll: writeWrenches,
+};

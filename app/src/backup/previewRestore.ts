@@ -1,0 +1,41 @@
+import { planRestore } from '../rules/restore/planRestore';
+import { offeredSettings } from '../rules/restore/settings';
+import { nameAndSite } from '../rules/turbineLabels';
+import { hasRecords } from '../rules/work';
+import { listNotedSites } from '../storage/knownTurbines';
+import { readAllWork, RECORD_KINDS } from '../storage/work/allWork';
+import type { BackupContent } from '../types/backup';
+import type { RestorePlan } from '../types/restore';
+import type { Services } from '../types/services';
+import type { SettingName, Settings } from '../types/settings';
+import type { Work } from '../types/work';
+
+/** The user reads this, and answers it, before a restore changes anything. */
+export interface RestorePreview {
+  phone: Work;
+  /** These are the names of the turbines that have site notes, by id. */
+  turbineLabels: Map<string, string>;
+  plan: RestorePlan;
+  offeredSettings: SettingName[];
+  hasChanges: boolean;
+}
+
+export async function previewRestore(
+  tools: Pick<Services, 'workDb' | 'directoryDb' | 'files'>,
+  backup: BackupContent,
+  settings: Settings,
+): Promise<RestorePreview> {
+  const phone = await tools.workDb.write((transaction) => readAllWork(transaction, tools.files));
+  const plan = planRestore(RECORD_KINDS, phone, backup.work, {});
+  const offered = offeredSettings(settings, backup.settings);
+  const turbines = (await listNotedSites(tools)).flatMap(({ turbine }) => turbine ?? []);
+
+  return {
+    phone,
+    turbineLabels: new Map(turbines.map((turbine) => [turbine.id, nameAndSite(turbine)])),
+    plan,
+    offeredSettings: offered,
+    hasChanges:
+      hasRecords(plan.added) || plan.filledCount + plan.differences.length + offered.length > 0,
+  };
+}

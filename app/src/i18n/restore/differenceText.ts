@@ -1,0 +1,118 @@
+import { draftText } from './draftText';
+import { dotted } from '../../rules/dotted';
+import type { Difference } from '../../types/restore';
+import type { ComparedFields, Kind, Records, Work } from '../../types/work';
+import type { Wording } from '../createLocale';
+import { photoPosition } from '../photoFacts';
+import { chartRowText } from '../wrenchFacts';
+
+/** A difference names its record by what the phone knows of it. */
+export interface DifferenceContext {
+  phone: Work;
+  turbineLabels: Map<string, string>;
+}
+
+export interface FieldText {
+  label: string;
+  value: string | { imageUri: string } | null;
+}
+
+export interface DifferenceText {
+  subject: string;
+  onPhone: FieldText;
+  inFile: FieldText;
+}
+
+interface KindTexts<K extends Kind> {
+  subject: (record: Records[K]) => string;
+  fields: Record<ComparedFields[K], (record: Records[K]) => FieldText>;
+}
+
+const NEVER_DIFFERS = { subject: () => '', fields: {} };
+
+export function differenceText<K extends Kind>(
+  { kind, field, onPhone, inFile }: Difference<K>,
+  context: DifferenceContext,
+  wording: Wording,
+): DifferenceText {
+  const { subject, fields }: KindTexts<K> = textsByKind(context, wording)[kind];
+
+  return {
+    subject: subject(onPhone),
+    onPhone: fields[field](onPhone),
+    inFile: fields[field](inFile),
+  };
+}
+
+function textsByKind(
+  { phone, turbineLabels }: DifferenceContext,
+  wording: Wording,
+): { [K in Kind]: KindTexts<K> } {
+  const { t, format } = wording;
+  const text = (label: string, value: FieldText['value']) => ({ label, value });
+
+  function jobName(jobId: string): string {
+    const job = phone.jobs.find(({ id }) => id === jobId);
+
+    return dotted(job?.title, job?.turbine.name);
+  }
+
+  function photoName({ id, jobId }: Records['photos']): string {
+    const ofJob = phone.photos.filter((photo) => photo.jobId === jobId);
+    const number = ofJob.findIndex((photo) => photo.id === id) + 1;
+
+    return dotted(t('photos.numbered', { number }), jobName(jobId));
+  }
+
+  return {
+    jobs: {
+      subject: ({ id }) => jobName(id),
+      fields: {
+        title: (job) => text(t('jobForm.title'), job.title),
+        taskType: (job) => text(t('jobForm.taskType'), t(`taskTypes.${job.taskType}`)),
+        date: (job) => text(t('jobForm.date'), format.weekdayAndDate(job.date)),
+        customer: (job) => text(t('jobForm.customer'), job.customer),
+        orderNumber: (job) => text(t('jobForm.orderNumber'), job.orderNumber),
+        status: (job) => text(t('restore.fields.status'), t(`jobs.status.${job.status}`)),
+        notes: (job) => text(t('jobs.notes'), job.notes),
+        stateLeft: ({ stateLeft }) =>
+          text(t('jobs.stateLeft'), stateLeft && t(`statesLeft.${stateLeft}`)),
+      },
+    },
+    photos: {
+      subject: photoName,
+      fields: {
+        caption: (photo) => text(t('photos.caption'), photo.caption),
+        finding: (photo) => text(t('photos.finding'), t(`findings.${photo.finding ?? 'none'}`)),
+        lat: (photo) => text(t('restore.fields.position'), photoPosition(photo, wording)),
+      },
+    },
+    lmras: NEVER_DIFFERS,
+    reports: NEVER_DIFFERS,
+    lmraDrafts: {
+      subject: ({ jobId }) => jobName(jobId),
+      fields: { form: (draft) => text(t('restore.fields.draft'), draftText(draft, wording)) },
+    },
+    heldPictures: NEVER_DIFFERS,
+    favorites: NEVER_DIFFERS,
+    siteNotes: {
+      subject: ({ turbineId }) => turbineLabels.get(turbineId) ?? turbineId,
+      fields: { text: (note) => text(t(`siteNotes.fields.${note.field}`), note.text) },
+    },
+    wrenches: {
+      subject: ({ name }) => name,
+      fields: {
+        name: (wrench) => text(t('wrenches.name'), wrench.name),
+        chart: (wrench) =>
+          text(
+            t('wrenches.chart'),
+            wrench.chart.map((row) => chartRowText(wrench, row, wording)).join('\n'),
+          ),
+      },
+    },
+    logos: {
+      subject: () => t('settings.reports'),
+      fields: { dataUrl: (logo) => text(t('settings.logo'), { imageUri: logo.dataUrl }) },
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { OptionRow } from './OptionRow';
+import { ListCard } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { DifferenceText, FieldText } from '../../i18n/restore/differenceText';
+import { dotted } from '../../rules/dotted';
+import { size, space } from '../../theme/metrics';
+import { palettes } from '../../theme/palettes';
+import type { Choice } from '../../types/restore';
+
+interface Props {
+  text: DifferenceText;
+  canKeepBoth: boolean;
+  choice: Choice | undefined;
+  onChoose: (choice: Choice) => void;
+}
+
+export function DifferenceCard({ text, canKeepBoth, choice, onChoose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { subject, onPhone, inFile } = text;
+
+  const renderSide = (side: Choice, { label, value }: FieldText) => (
+    <OptionRow role="radio" checked={choice === side} onPress={() => onChoose(side)}>
+      <Text variant="small" color="textMuted">
+        {t(`restore.choice.${side}`)}
+      </Text>
+      {value === null || typeof value === 'string' ? (
+        <Text>{value}</Text>
+      ) : (
+        <Image
+          source={{ uri: value.imageUri }}
+          alt={label}
+          contentFit="contain"
+          style={styles.image}
+        />
+      )}
+    </OptionRow>
+  );
+
+  return (
+    <Column role="radiogroup" aria-label={dotted(onPhone.label, subject)}>
+      <ListCard>
+        <Row wrap justify="space-between" paddingX="l" paddingY="m" style={styles.heading}>
+          <Text variant="label">{onPhone.label}</Text>
+          <Text variant="caption" color="textMuted">
+            {subject}
+          </Text>
+        </Row>
+        {renderSide('phone', onPhone)}
+        {renderSide('file', inFile)}
+        {canKeepBoth && (
+          <OptionRow role="radio" checked={choice === 'both'} onPress={() => onChoose('both')}>
+            <Text>{t('restore.choice.both')}</Text>
+          </OptionRow>
+        )}
+      </ListCard>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { columnGap: space.m },
+  // A logo is made for paper, so its ground is white by night too.
+  image: { height: size.control, marginTop: space.xs, backgroundColor: palettes.light.surface },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { OptionRow } from './OptionRow';
+import { ListCard } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useSettings } from '../../contexts/SettingsContext';
+import { useWording } from '../../i18n/LocaleProvider';
+import { settingText } from '../../i18n/restore/settingText';
+import type { SettingName, Settings } from '../../types/settings';
+
+interface Props {
+  names: SettingName[];
+  inFile: Settings;
+  ticked: SettingName[];
+  onChange: (ticked: SettingName[]) => void;
+}
+
+export function OfferedSettings({ names, inFile, ticked, onChange }: Props): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
+  const onPhone = useSettings();
+
+  function toggle(name: SettingName): void {
+    onChange(ticked.includes(name) ? ticked.filter((other) => other !== name) : [...ticked, name]);
+  }
+
+  return (
+    <Section title={t('settings.title')} aside={t('restore.onlyTicked')}>
+      <ListCard>
+        {names.map((name) => (
+          <OptionRow
+            key={name}
+            role="checkbox"
+            checked={ticked.includes(name)}
+            onPress={() => toggle(name)}
+          >
+            <Text variant="label">{t(`restore.settings.${name}`)}</Text>
+            <Text variant="caption" color="textMuted">
+              {`${t('restore.soFar', { value: settingText(name, onPhone, wording) })} → `}
+              <Text variant="caption" weight="semibold">
+                {settingText(name, inFile, wording)}
+              </Text>
+            </Text>
+          </OptionRow>
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

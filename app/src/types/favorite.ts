@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+import { storedTurbineSchema, timeSchema } from './stored';
+
+export const favoriteSchema = z.object({
+  /** The turbine is kept as it was when it was starred, since it may leave the register. */
+  turbine: storedTurbineSchema,
+  addedAt: timeSchema,
+});
+export type Favorite = z.infer<typeof favoriteSchema>;

@@ -1,0 +1,52 @@
+import type { ComparedFields, Kind, Records, Work } from './work';
+
+/** A rule without options compares the field as one value, also where it is a list. */
+export interface FieldRule<Item> {
+  /** These fields mean nothing without this one, so they are compared and taken with it. */
+  togetherWith?: (keyof Item)[];
+  /** Returns a text that holds both values, or null if the field cannot hold both. */
+  keepBoth?: (onPhone: Item, inFile: Item) => string | null;
+}
+
+export type SkipReason = 'alreadySubmitted' | 'alreadyPhoto';
+
+/** These rules tell a restore how to compare the records of one kind. */
+export interface KindRules<K extends Kind> {
+  /** Two phones' records are the same record if their keys are equal. */
+  keyOf: (record: Records[K]) => string;
+  /** Returns null for a record that belongs to no job. */
+  jobIdOf: (record: Records[K]) => string | null;
+  fields: Record<ComparedFields[K], FieldRule<Records[K]>>;
+  /** Returns the file's records under the ids and names that they get on this phone. */
+  adapt?: (phone: Work, file: Work) => Records[K][];
+  /** Tells whether the phone has a missing record in another form. `onlyOnPhone` is the work that the file lacks. */
+  skipReason?: (record: Records[K], onlyOnPhone: Work) => SkipReason | null;
+}
+
+export type RulesByKind = { [K in Kind]: KindRules<K> };
+
+export type Choice = 'phone' | 'file' | 'both';
+/** The user's choices are kept by the id of their difference. */
+export type Choices = Record<string, Choice>;
+
+/** One field of one record is filled on the phone and in the file, and the values differ. */
+export interface Difference<K extends Kind = Kind> {
+  id: string;
+  kind: K;
+  field: ComparedFields[K];
+  onPhone: Records[K];
+  inFile: Records[K];
+  canKeepBoth: boolean;
+}
+
+/** A plan says what a restore does to this phone, given the choices so far. */
+export interface RestorePlan {
+  added: Work;
+  /** The phone has these records, and they gain or change a value. */
+  updated: Work;
+  /** The file fills this many fields that are empty on the phone. */
+  filledCount: number;
+  differences: Difference[];
+  /** The list has one reason for each record that is left out. */
+  skipped: SkipReason[];
+}

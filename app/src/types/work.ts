@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { favoriteSchema } from './favorite';
+import { jobSchema } from './job';
+import { jobDraftSchema, lmraSchema } from './lmra';
+import { heldFileSchema, photoSchema } from './photo';
+import { logoSchema, reportSchema } from './report';
+import { siteNoteSchema } from './siteNotes';
+import { wrenchSchema } from './torque';
+
+/** This lists every kind of record that a user makes. The compiler asks for all else that a new kind needs. */
+export const workSchema = z.object({
+  // A restore writes the kinds in this order, so each stands after those that it refers to.
+  jobs: z.array(jobSchema),
+  photos: z.array(photoSchema),
+  lmras: z.array(lmraSchema),
+  reports: z.array(reportSchema),
+  lmraDrafts: z.array(jobDraftSchema),
+  heldPictures: z.array(heldFileSchema),
+  favorites: z.array(favoriteSchema),
+  siteNotes: z.array(siteNoteSchema),
+  wrenches: z.array(wrenchSchema),
+  logos: z.array(logoSchema).max(1),
+});
+
+export const KINDS = workSchema.keyof().options;
+export type Kind = keyof typeof workSchema.shape;
+
+export type Records = { [K in Kind]: z.infer<typeof workSchema>[K][number] };
+export type Work = { [K in Kind]: Records[K][] };
+
+/**
+ * A restore asks no question of its own about these fields, because they never change or go with
+ * another field. Every other field needs a rule and a text, so a new one cannot be forgotten.
+ */
+interface UnaskedFields {
+  jobs: 'id' | 'turbine' | 'createdAt' | 'updatedAt';
+  photos: 'id' | 'jobId' | 'filePath' | 'takenAt' | 'addedAt' | 'lon';
+  lmras: keyof Records['lmras'];
+  reports: 'id' | 'jobId' | 'filePath' | 'sizeBytes' | 'createdAt';
+  lmraDrafts: 'jobId' | 'touchedAt';
+  heldPictures: 'jobId' | 'filePath';
+  favorites: 'turbine' | 'addedAt';
+  siteNotes: 'turbineId' | 'field' | 'updatedAt';
+  wrenches: 'id' | 'pressureUnit' | 'torqueUnit' | 'updatedAt';
+  logos: never;
+}
+
+export type ComparedFields = { [K in Kind]: Exclude<keyof Records[K], UnaskedFields[K]> };
