@@ -34,6 +34,7 @@ import { PhotoScreen } from './screens/Photo/PhotoScreen';
 import { ReportScreen } from './screens/Report/ReportScreen';
 import { RestoreScreen } from './screens/Restore/RestoreScreen';
 import { SearchScreen } from './screens/Search/SearchScreen';
+import { BackupScreen } from './screens/Settings/BackupScreen';
 import { SettingsScreen } from './screens/Settings/SettingsScreen';
 import { SharedPositionScreen } from './screens/SharedPosition/SharedPositionScreen';
 import { SiteNotesScreen } from './screens/SiteNotes/SiteNotesScreen';
@@ -87,6 +88,7 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Torque" component={TorqueScreen} />
         <Stack.Screen name="Wrench" component={WrenchScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Sources" component={SourcesScreen} />

@@ -113,3 +113,32 @@ test('an export without jobs says so', async () => {
 
   expect(screen.getByText('There are no jobs to export.')).toBeVisible();
 });
+
+describe('an export that outgrows one zip', () => {
+  let phone: TestPhone;
+
+  beforeEach(async () => {
+    phone = await openSettingsWithJobs(3, 'Oil sample');
+    phone.files.sizeOf = () => 1_500_000_000;
+    await tap(/^Export all/);
+  });
+
+  test('says how many jobs are left', () => {
+    expect(screen.getByText('1 job did not fit into this zip')).toBeVisible();
+  });
+
+  test('comes in several zips', async () => {
+    await tap(/^Export the next zip/);
+
+    expect(sharedZips(phone).map((pdfs) => pdfs.length)).toEqual([2, 1]);
+  });
+
+  test('can be unpacked into one folder, since no name is used twice', async () => {
+    await tap(/^Export the next zip/);
+
+    const names = phone.sharing.shared.flatMap((uri) =>
+      Object.keys(unzipSync(phone.files.read(uri))),
+    );
+    expect(new Set(names).size).toBe(3);
+  });
+});

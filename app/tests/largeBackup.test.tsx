@@ -14,6 +14,7 @@ async function makeFirstPart(): Promise<TestPhone> {
   await phone.openApp();
   await tap('Settings');
   await tap(/^Make a backup/);
+  await tap('Yes, it is saved');
 
   return phone;
 }
@@ -59,19 +60,12 @@ test('a first part alone does not count as a backup', async () => {
   expect(screen.getByText('None made on this phone yet')).toBeVisible();
 });
 
-test('a part whose share sheet was closed too soon can be made again', async () => {
-  const { sharing } = await makeFirstPart();
-
-  await tap('Make part 1 again');
-
-  expect(sharing.shared[1]).toContain('1-of-2.zip');
-});
-
-test('the last part can be made again without the others', async () => {
+test('a part that was not saved is made again, without the others', async () => {
   const { sharing } = await makeFirstPart();
   await tap(/^Make part 2 of 2/);
 
-  await tap('Make part 2 again');
+  await tap('Not saved');
+  await tap(/^Make part 2 of 2/);
 
   expect(sharing.shared[2]).toContain('2-of-2.zip');
 });

@@ -54,6 +54,9 @@ export async function openBrowserFiles(): Promise<BrowserFiles> {
         close: () => undefined,
       };
     },
+    // The browser's downloads stand in for the folder.
+    pickFolder: () =>
+      Promise.resolve({ saveCopy: (uri) => Promise.try(() => download(uri, read(uri).name)) }),
     list: (folder) => Promise.resolve([...uris.keys()].filter((path) => path.startsWith(folder))),
     async remove(uri) {
       const path = files.get(uri)?.name ?? '';
@@ -61,9 +64,12 @@ export async function openBrowserFiles(): Promise<BrowserFiles> {
       uris.delete(path);
       files.delete(uri);
     },
+    exists: (uri) => files.has(uri),
     sizeOf: (uri) => read(uri).size,
     readBytes: (uri) => bytesOf(read(uri)),
     readBase64: (uri) => base64Of(read(uri)),
+    readCache: (name) => Promise.resolve(sessionStorage.getItem(name) ?? ''),
+    writeCache: (name, text) => Promise.try(() => sessionStorage.setItem(name, text)),
     startExport(name) {
       const parts: BlobPart[] = [];
 
@@ -73,6 +79,10 @@ export async function openBrowserFiles(): Promise<BrowserFiles> {
       });
     },
   };
+}
+
+function download(uri: string, name: string): void {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }
 
 function chooseFile(): Promise<File | undefined> {

@@ -67,7 +67,7 @@ test('backup and restore', async ({ tour, page }) => {
 
   await openSettingsAfter(favorites.add);
   const [download] = await Promise.all([page.waitForEvent('download'), tour.tap(backup.make)]);
-  await tour.shootFrom(tour.text(backup.make), 'settings-backup');
+  await tour.shootFrom(tour.text(tour.texts.backupFiles.wasSaved), 'settings-backup');
   await tour.back();
 
   await openSettingsAfter(favorites.remove);

@@ -1,4 +1,4 @@
-import type { Files, FileWriter, PickedFile } from '../../app/src/types/files';
+import type { Files, FileWriter, PickedFile, PickedFolder } from '../../app/src/types/files';
 
 const CACHE = 'file:///cache/';
 
@@ -16,6 +16,9 @@ export class MemoryFiles implements Files {
   isFull = false;
   /** What the user chooses in the file picker. */
   toPick: Uint8Array | null = null;
+  /** The user chooses this folder in the folder picker. It holds the copies that were saved to it. */
+  folder: Buffer[] | null = [];
+  readonly cache = new Map<string, string>();
   private documents = 'file:///documents/';
   private contents = new Map<string, Buffer>();
   private temporaryCount = 0;
@@ -62,10 +65,20 @@ export class MemoryFiles implements Files {
   pick = (): Promise<PickedFile | null> =>
     Promise.resolve(this.toPick && asPickedFile(this.toPick));
 
+  pickFolder = (): Promise<PickedFolder | null> => {
+    const { folder } = this;
+
+    return Promise.resolve(
+      folder && { saveCopy: (uri) => Promise.try(() => void folder.push(this.read(uri))) },
+    );
+  };
+
   list = (folder: string): Promise<string[]> =>
     Promise.resolve(this.kept.filter((path) => path.startsWith(`${folder}/`)));
 
   remove = (uri: string): Promise<void> => Promise.try(() => void this.contents.delete(uri));
+
+  exists = (uri: string): boolean => this.contents.has(uri);
 
   sizeOf = (uri: string): number => this.read(uri).length;
 
@@ -73,6 +86,17 @@ export class MemoryFiles implements Files {
 
   readBase64 = (uri: string): Promise<string> =>
     Promise.try(() => this.read(uri).toString('base64'));
+
+  readCache = (name: string): Promise<string> =>
+    Promise.try(() => {
+      const text = this.cache.get(name);
+      if (text === undefined) throw new Error(`There is no file ${name}.`);
+
+      return text;
+    });
+
+  writeCache = (name: string, text: string): Promise<void> =>
+    Promise.try(() => void this.cache.set(name, text));
 
   startExport = (name: string): Promise<FileWriter> =>
     Promise.try(() => {

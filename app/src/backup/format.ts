@@ -1,7 +1,9 @@
+import { strToU8 } from 'fflate';
 import { z } from 'zod';
 
 import type { BackupProblem } from '../types/backup';
 import type { Services } from '../types/services';
+import type { Work } from '../types/work';
 
 export const FORMAT = 'turmlog-backup';
 /** Raise it whenever an older app could not restore all of a backup. */
@@ -18,9 +20,16 @@ export type BackupTools = Pick<Services, 'workDb' | 'files' | 'sha256' | 'now'>;
 /** What every version of the manifest has. */
 export const manifestHeadSchema = z.object({ format: z.literal(FORMAT), version: z.int() });
 
+const MAX_PARTS = 1000;
+const partNumberSchema = z.int().min(1).max(MAX_PARTS);
+
 export const manifestSchema = manifestHeadSchema.extend({
+  /** All parts of one backup have the same id. Format 1 has none. */
+  backupId: z.string().optional(),
   createdAt: z.iso.datetime(),
-  part: z.object({ number: z.int(), total: z.int() }).default({ number: 1, total: 1 }),
+  part: z
+    .object({ number: partNumberSchema, total: partNumberSchema })
+    .default({ number: 1, total: 1 }),
   /** Each file's SHA-256 in hex, by its path. */
   checksums: z.record(z.string(), z.string()),
 });
@@ -40,4 +49,9 @@ export async function checksumOf(bytes: Uint8Array, { sha256 }: BackupTools): Pr
   const digest = new Uint8Array(await sha256(bytes));
 
   return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+/** A backup's id is the checksum of all records, so it changes whenever a record of any kind does. */
+export function backupIdOf(work: Work, tools: BackupTools): Promise<string> {
+  return checksumOf(strToU8(JSON.stringify(work)), tools);
 }

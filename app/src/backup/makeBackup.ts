@@ -1,9 +1,11 @@
 import { strToU8 } from 'fflate';
 
+import { readChecksumCache, saveChecksumCache } from './checksumCache';
 import { contentSchema, filePathsOf } from './contentSchema';
 import { forEachFile } from './forEachFile';
 import {
   BackupError,
+  backupIdOf,
   checksumOf,
   CONTENT_PATH,
   FORMAT,
@@ -13,10 +15,12 @@ import {
   type BackupTools,
   type Manifest,
 } from './format';
+import { describeLostFiles } from './lostFiles';
 import { splitIntoParts, withJobs } from './parts';
 import { berlinDay } from '../rules/berlin';
 import { readAllWork } from '../storage/work/allWork';
-import type { BackupContent, BackupPart, MadeBackup } from '../types/backup';
+import type { BackupContent, BackupPart } from '../types/backup';
+import type { MadeBackup } from '../types/backupFiles';
 import type { Running } from '../types/running';
 import type { Settings } from '../types/settings';
 import { writeZip, type ZipWriter } from '../zip/zipWriter';
@@ -34,48 +38,69 @@ export async function makeBackup(
 
   const allWork = await tools.workDb.write((transaction) => readAllWork(transaction, files));
   const unsaved = withJobs(allWork, (id) => !savedBefore.has(id));
-  const partsLeft = splitIntoParts(unsaved, (path) => files.sizeOf(files.uriOf(path)));
+  const partsLeft = splitIntoParts(unsaved, (path) => {
+    const uri = files.uriOf(path);
+
+    return files.exists(uri) ? files.sizeOf(uri) : 0;
+  });
 
   const jobIds = new Set(partsLeft[0]);
   const work = withJobs(unsaved, (id) => jobIds.has(id));
   const part = { number: partsBefore + 1, total: partsBefore + partsLeft.length };
-  const uri = await writePart(tools, { work, settings }, part, running);
+  const backupId = before?.backupId ?? (await backupIdOf(allWork, tools));
 
-  return { uri, part, savedJobIds: [...savedBefore, ...jobIds] };
+  const { uri, result: lostPaths } = await writeZip(files, fileNameFor(tools.now(), part), (zip) =>
+    fillPart(zip, tools, { work, settings }, { backupId, part }, running),
+  );
+
+  return {
+    uri,
+    backupId,
+    part,
+    savedJobIds: [...savedBefore, ...jobIds],
+    lostFiles: [...(before?.lostFiles ?? []), ...describeLostFiles(work, lostPaths)],
+  };
 }
 
-async function writePart(
+/** Gives the paths of the files that could not be read. Their records are saved all the same. */
+async function fillPart(
+  zip: ZipWriter,
   tools: BackupTools,
   content: BackupContent,
-  part: BackupPart,
+  identity: Pick<Manifest, 'backupId' | 'part'>,
   running: Running,
-): Promise<string> {
+): Promise<string[]> {
   const { files, now } = tools;
+  const crcs = await readChecksumCache(tools);
+  const lostPaths: string[] = [];
   const manifest: Manifest = {
     format: FORMAT,
     version: FORMAT_VERSION,
     createdAt: now().toISOString(),
-    part,
+    ...identity,
     checksums: {},
   };
 
-  async function add(zip: ZipWriter, path: string, bytes: Uint8Array): Promise<void> {
+  async function add(path: string, bytes: Uint8Array): Promise<void> {
     if (bytes.length > LARGEST_ENTRY_BYTES) throw new BackupError('fileTooLarge');
 
-    manifest.checksums[path] = await checksumOf(bytes, tools);
-    await zip.add(path, bytes);
+    const checksum = await checksumOf(bytes, tools);
+    manifest.checksums[path] = checksum;
+    crcs.set(checksum, await zip.add(path, bytes, crcs.get(checksum)));
   }
 
-  const { uri } = await writeZip(files, fileNameFor(now(), part), async (zip) => {
-    // Checked as a restore will check it, while the phone still has the work.
-    await add(zip, CONTENT_PATH, strToU8(JSON.stringify(contentSchema.parse(content))));
-    await forEachFile(filePathsOf(content.work), running, async (path) =>
-      add(zip, path, await files.readBytes(files.uriOf(path))),
-    );
-    await zip.add(MANIFEST_PATH, strToU8(JSON.stringify(manifest)));
-  });
+  // The records are checked as a restore will check them, while the phone still has the work.
+  await add(CONTENT_PATH, strToU8(JSON.stringify(contentSchema.parse(content))));
+  await forEachFile(filePathsOf(content.work), running, async (path) => {
+    const bytes = await files.readBytes(files.uriOf(path)).catch(() => null);
 
-  return uri;
+    if (bytes === null || bytes.length === 0) lostPaths.push(path);
+    else await add(path, bytes);
+  });
+  await zip.add(MANIFEST_PATH, strToU8(JSON.stringify(manifest)));
+  await saveChecksumCache(tools, crcs);
+
+  return lostPaths;
 }
 
 function fileNameFor(now: Date, { number, total }: BackupPart): string {

@@ -2,10 +2,12 @@ import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 
 import { contentSchema, filePathsOf } from './contentSchema';
+import { forEachFile } from './forEachFile';
 import {
   BackupError,
   checksumOf,
   CONTENT_PATH,
+  FORMAT,
   FORMAT_VERSION,
   LARGEST_ENTRY_BYTES,
   MANIFEST_PATH,
@@ -14,66 +16,106 @@ import {
   type BackupTools,
   type Manifest,
 } from './format';
+import { describeLostFiles } from './lostFiles';
+import { berlinDay } from '../rules/berlin';
+import { fileNameOf } from '../rules/fileNames';
 import type { BackupContent, BackupPart, BackupProblem } from '../types/backup';
+import type { LostFile } from '../types/backupFiles';
 import type { PickedFile } from '../types/files';
+import type { Running } from '../types/running';
 import { listZipEntries, readZipEntry, startsLikeZip, type ZipEntry } from '../zip/zipReader';
 import { LARGEST_ZIP_BYTES } from '../zip/zipWriter';
 
-/** "/a", "C:a", "..\a" or "a/../b". */
-const LEAVES_ITS_FOLDER = /^[/\\]|^[a-z]:|(^|[/\\])\.\.([/\\]|$)/i;
+/** This matches "/a", "C:a" and "a/../b". */
+const LEAVES_ITS_FOLDER = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
 export interface Backup extends BackupContent {
+  backupId: string;
   createdAt: string;
   part: BackupPart;
+  /** These files have a record in the backup, but are missing from it or fail their checksum. */
+  lostFiles: LostFile[];
   /** Rejects unless the bytes have the manifest's checksum. */
   readFile: (path: string) => Promise<Uint8Array>;
 }
 
-/** Reads the records, and changes nothing. It rejects with a BackupError that names the cause. */
-export async function openBackup(tools: BackupTools, file: PickedFile): Promise<Backup> {
-  const entries = await listEntries(file);
+/** Reads the records, checks every file, and changes nothing. A BackupError names why it is refused. */
+export async function openBackup(
+  tools: BackupTools,
+  file: PickedFile,
+  running: Running = { signal: new AbortController().signal, onProgress: () => undefined },
+): Promise<Backup> {
+  const entries = inBackupFolder(await listEntries(file));
 
-  async function readStored(path: string): Promise<Uint8Array | null> {
+  async function readEntry(path: string): Promise<Uint8Array> {
     const entry = entries.get(path);
-    const isAsWeWriteIt = entry && !entry.isCompressed && entry.sizeBytes <= LARGEST_ENTRY_BYTES;
+    if (!entry || Math.max(entry.sizeBytes, entry.packedBytes) > LARGEST_ENTRY_BYTES)
+      refuseAsDamaged();
 
-    return isAsWeWriteIt ? readZipEntry(file, entry) : null;
+    return readZipEntry(file, entry).catch(refuseAsDamaged);
   }
 
-  const { createdAt, part, checksums } = readManifest(await readStored(MANIFEST_PATH));
+  const manifest = readManifest(await readEntry(MANIFEST_PATH));
+  const { createdAt, part, checksums, backupId = guessFormat1Id(manifest) } = manifest;
 
   async function readFile(path: string): Promise<Uint8Array> {
-    const bytes = await readStored(path);
-    if (!bytes || (await checksumOf(bytes, tools)) !== checksums[path])
-      throw new BackupError('damaged');
+    const bytes = await readEntry(path);
+    if ((await checksumOf(bytes, tools)) !== checksums[path]) refuseAsDamaged();
 
     return bytes;
   }
 
   const content = parse(await readFile(CONTENT_PATH), contentSchema, 'damaged');
-  if (!filePathsOf(content.work).every((path) => entries.has(path)))
-    throw new BackupError('damaged');
 
-  return { ...content, createdAt, part, readFile };
+  const lostPaths: string[] = [];
+  await forEachFile(filePathsOf(content.work), running, async (path) => {
+    await readFile(path).catch(() => lostPaths.push(path));
+  });
+  const lostFiles = describeLostFiles(content.work, lostPaths);
+
+  return { ...content, backupId, createdAt, part, lostFiles, readFile };
 }
 
-async function listEntries(file: PickedFile): Promise<Map<string, ZipEntry>> {
+async function listEntries(file: PickedFile): Promise<ZipEntry[]> {
   if (file.sizeBytes > LARGEST_ZIP_BYTES) throw new BackupError('tooLarge');
   if (!(await startsLikeZip(file))) throw new BackupError('foreign');
 
-  const entries = await listZipEntries(file);
-  if (entries === null) throw new BackupError('damaged');
+  const entries = await listZipEntries(file).catch(refuseAsDamaged);
   if (entries.some(({ name }) => LEAVES_ITS_FOLDER.test(name))) throw new BackupError('unsafePath');
 
-  return new Map(entries.map((entry) => [entry.name, entry]));
+  return entries;
 }
 
-function readManifest(bytes: Uint8Array | null): Manifest {
-  if (bytes === null) throw new BackupError('foreign');
-  if (parse(bytes, manifestHeadSchema, 'foreign').version > FORMAT_VERSION)
+/** A backup that was zipped again may lie in a folder, so paths count from where its manifest is. */
+function inBackupFolder(entries: ZipEntry[]): Map<string, ZipEntry> {
+  const [manifest, ...others] = entries.filter(({ name }) => fileNameOf(name) === MANIFEST_PATH);
+  if (!manifest) throw new BackupError('foreign');
+  if (others.length > 0) throw new BackupError('severalBackups');
+
+  const folder = manifest.name.slice(0, -MANIFEST_PATH.length);
+
+  return new Map(
+    entries
+      .filter(({ name }) => name.startsWith(folder))
+      .map((entry) => [entry.name.slice(folder.length), entry]),
+  );
+}
+
+function readManifest(bytes: Uint8Array): Manifest {
+  const problem = strFromU8(bytes).includes(FORMAT) ? 'damaged' : 'foreign';
+  if (parse(bytes, manifestHeadSchema, problem).version > FORMAT_VERSION)
     throw new BackupError('newerFormat');
 
   return parse(bytes, manifestSchema, 'damaged');
+}
+
+/** The parts of a backup in format 1 share only their day and their count, as their file names do. */
+function guessFormat1Id({ createdAt, part }: Manifest): string {
+  return `${berlinDay(new Date(createdAt))}_${part.total}`;
+}
+
+function refuseAsDamaged(): never {
+  throw new BackupError('damaged');
 }
 
 function parse<Value>(json: Uint8Array, schema: z.ZodType<Value>, otherwise: BackupProblem): Value {

@@ -62,6 +62,7 @@ export const queryKeys = {
   savedLmraDraft: (jobId: string): unknown[] => ['savedLmraDraft', jobId],
   logo: ['logo'],
   lastBackup: ['lastBackup'],
+  isBackupDue: (lastBackupAt?: string | null): unknown[] => ['isBackupDue', lastBackupAt],
   siteNotes: [...directory, 'siteNotes'],
   wrenches: ['wrenches'],
 

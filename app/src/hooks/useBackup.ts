@@ -1,57 +1,80 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
-import { useLongTask, ZIP_TASK, type LongTask } from './useLongTask';
+import { useLongTask, ZIP_TASK } from './useLongTask';
 import { useSave } from './useSave';
-import { useSharing } from './useSharing';
 import { problemOf } from '../backup/format';
+import { recordBackup } from '../backup/lastBackup';
 import { makeBackup } from '../backup/makeBackup';
+import { saveToFolder } from '../backup/saveToFolder';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
-import type { MadeBackup } from '../types/backup';
-import type { Running } from '../types/running';
+import { useShowToast } from '../contexts/ToastContext';
+import type { MadeBackup } from '../types/backupFiles';
+import type { Progress, Running } from '../types/running';
 
-const LAST_BACKUP = 'lastBackupAt';
+type Destination = 'shareSheet' | 'folder';
 
-export function useLastBackupAt(): string | null | undefined {
-  const { preferences } = useServices();
-
-  return useQuery({
-    queryKey: queryKeys.lastBackup,
-    queryFn: () => preferences.getItem(LAST_BACKUP),
-  }).data;
-}
-
-/** `start` takes the parts so far, and makes the one after them. */
-interface BackupTask extends LongTask<MadeBackup[], MadeBackup> {
-  /** Those of the latest backup. The phone keeps only the last one's file. */
-  madeParts: MadeBackup[];
+interface BackupTask {
+  /** Makes the next part of an unfinished backup, or else starts a new one. */
+  start: (destination: Destination) => void;
+  cancel: () => void;
+  /** The zip that is being made goes here. */
+  runningFor: Destination | null;
+  progress: Progress | null;
+  /** This is the latest part that is known to be saved. */
+  saved: MadeBackup | null;
+  /** This part went to the share sheet, which does not tell what became of it. */
+  unconfirmed: MadeBackup | null;
+  answerWasSaved: (wasSaved: boolean) => void;
 }
 
 export function useBackup(): BackupTask {
   const { t } = useTranslation();
   const services = useServices();
   const settings = useSettings();
-  const { shareZip } = useSharing();
+  const showToast = useShowToast();
 
-  const [madeParts, setMadeParts] = useState<MadeBackup[]>([]);
-  const noteTime = useSave({
-    write: () => services.preferences.setItem(LAST_BACKUP, services.now().toISOString()),
+  const [runningFor, setRunningFor] = useState<Destination | null>(null);
+  const [saved, setSaved] = useState<MadeBackup | null>(null);
+  const [unconfirmed, setUnconfirmed] = useState<MadeBackup | null>(null);
+  const record = useSave({
+    write: (backupId: string) => recordBackup(services, backupId),
     refreshes: queryKeys.lastBackup,
   });
 
-  const task = useLongTask({
-    mutationKey: ZIP_TASK,
-    run: (earlier: MadeBackup[], running: Running) =>
-      makeBackup(services, settings, running, earlier.at(-1)),
-    onSuccess: (made) => {
-      const { number, total } = made.part;
+  function countAsSaved(made: MadeBackup): void {
+    setSaved(made);
+    if (made.part.number === made.part.total) record.mutate(made.backupId);
+  }
 
-      if (number === total) noteTime.mutate();
-      setMadeParts((parts) => [...parts.slice(0, number - 1), made]);
-      shareZip(made.uri);
+  async function run(destination: Destination, running: Running) {
+    const before = saved && saved.part.number < saved.part.total ? saved : undefined;
+    const make = () => makeBackup(services, settings, running, before);
+
+    setUnconfirmed(null);
+    setRunningFor(destination);
+    const making = destination === 'folder' ? saveToFolder(services.files, make, running) : make();
+
+    return { destination, made: await making.finally(() => setRunningFor(null)) };
+  }
+
+  const { start, cancel, progress } = useLongTask({
+    mutationKey: ZIP_TASK,
+    run,
+    onSuccess: ({ destination, made }) => {
+      if (made === null) return;
+
+      if (destination === 'folder') {
+        countAsSaved(made);
+        showToast({ message: t('backupFiles.savedAndChecked') });
+      } else {
+        services.sharing.share(made.uri, 'zip').then(
+          () => setUnconfirmed(made),
+          () => showToast({ message: t('common.shareFailed') }),
+        );
+      }
     },
     onFailure: (error) =>
       services.dialogs.tell({
@@ -60,5 +83,10 @@ export function useBackup(): BackupTask {
       }),
   });
 
-  return { ...task, madeParts };
+  function answerWasSaved(wasSaved: boolean): void {
+    if (wasSaved && unconfirmed) countAsSaved(unconfirmed);
+    setUnconfirmed(null);
+  }
+
+  return { start, cancel, runningFor, progress, saved, unconfirmed, answerWasSaved };
 }

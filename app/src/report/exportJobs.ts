@@ -1,13 +1,13 @@
 import type { Stationery } from './content';
-import { PHOTO_BUDGET_BYTES, printReport, type PrintTools } from './printReport';
+import { printReport, type PrintTools } from './printReport';
 import { berlinDay } from '../rules/berlin';
 import { createReportNamer } from '../rules/fileNames';
 import type { JobSummary, WholeJob } from '../types/job';
 import type { Running } from '../types/running';
 import { LARGEST_ZIP_BYTES, writeZip, type ZipWriter } from '../zip/zipWriter';
 
-/** The rest of the zip is left for text, fonts and logos. */
-const PHOTO_SHARE_OF_ZIP = 0.6;
+/** The rest of a zip is left for its headers and its directory. */
+const MAX_PDF_BYTES_PER_ZIP = 0.95 * LARGEST_ZIP_BYTES;
 
 interface ExportRequest extends Running {
   jobs: JobSummary[];
@@ -17,61 +17,68 @@ interface ExportRequest extends Running {
 
 export interface ExportOutcome {
   zipUri: string;
-  exported: number;
+  zipNumber: number;
+  /** These two cover this zip and those before it. */
+  pdfNames: string[];
   failed: JobSummary[];
+  /** These jobs did not fit, and wait for the next zip. */
+  remaining: JobSummary[];
 }
 
-/** A job whose PDF fails is left out.  */
+/** Makes one zip, which follows `before` if that is given. A job whose PDF fails is left out. */
 export async function exportJobs(
   tools: PrintTools,
   request: ExportRequest,
+  before: ExportOutcome | null,
 ): Promise<ExportOutcome> {
-  const name = `Turmlog_${berlinDay(request.stationery.createdAt)}.zip`;
-  const { uri, result: failed } = await writeZip(tools.files, name, (zip) =>
-    fill(zip, tools, request),
-  );
+  const { jobs, stationery, onProgress, signal } = request;
+  const zipNumber = (before?.zipNumber ?? 0) + 1;
+  const pdfNames = [...(before?.pdfNames ?? [])];
+  const failed = [...(before?.failed ?? [])];
+  const nameFor = createReportNamer(pdfNames);
 
-  return { zipUri: uri, exported: request.jobs.length - failed.length, failed };
-}
+  async function addWhatFits(zip: ZipWriter): Promise<JobSummary[]> {
+    let zipBytes = 0;
 
-async function fill(
-  zip: ZipWriter,
-  tools: PrintTools,
-  request: ExportRequest,
-): Promise<JobSummary[]> {
-  const nameFor = createReportNamer();
-  const failed: JobSummary[] = [];
+    for (const [done, summary] of jobs.entries()) {
+      onProgress({ done, total: jobs.length });
 
-  for (const [done, summary] of request.jobs.entries()) {
-    request.onProgress({ done, total: request.jobs.length });
+      const printed = await printJob(summary.id, tools, request).catch(() => null);
+      signal.throwIfAborted();
 
-    const printed = await printJob(summary.id, tools, request).catch(() => null);
-    request.signal.throwIfAborted();
+      if (printed === null) {
+        failed.push(summary);
+        continue;
+      }
+      if (zipBytes > 0 && zipBytes + printed.sizeBytes > MAX_PDF_BYTES_PER_ZIP)
+        return jobs.slice(done);
 
-    if (printed === null) {
-      failed.push(summary);
-    } else {
-      await zip.add(nameFor(printed.job), printed.pdf);
+      const name = nameFor(printed.job);
+      await zip.add(name, printed.pdf);
+      pdfNames.push(name);
+      zipBytes += printed.sizeBytes;
     }
+
+    return [];
   }
 
-  return failed;
+  const zipName = `Turmlog_${berlinDay(stationery.createdAt)}${before ? `_${zipNumber}` : ''}.zip`;
+  const { uri, result: remaining } = await writeZip(tools.files, zipName, addWhatFits);
+
+  return { zipUri: uri, zipNumber, pdfNames, failed, remaining };
 }
 
 async function printJob(
   id: string,
   tools: PrintTools,
-  { jobs, readJob, stationery, signal }: ExportRequest,
+  { readJob, stationery, signal }: ExportRequest,
 ) {
   const wholeJob = await readJob(id);
-  const photoBudgetBytes = Math.min(
-    PHOTO_BUDGET_BYTES,
-    (LARGEST_ZIP_BYTES * PHOTO_SHARE_OF_ZIP) / jobs.length,
-  );
 
-  const uri = await printReport(tools, wholeJob, stationery, { photoBudgetBytes, signal });
+  const uri = await printReport(tools, wholeJob, stationery, { signal });
+  const sizeBytes = tools.files.sizeOf(uri);
   const pdf = await tools.files.readBytes(uri);
   await tools.files.remove(uri);
 
-  return { job: wholeJob.job, pdf };
+  return { job: wholeJob.job, pdf, sizeBytes };
 }

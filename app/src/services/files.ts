@@ -3,6 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
+import { pickFolder } from './pickFolder';
 import type { Files } from '../types/files';
 
 /* eslint-disable @typescript-eslint/require-await -- Some calls of expo-file-system throw at once, and our callers expect a rejection. */
@@ -47,6 +48,8 @@ export const files: Files = {
     };
   },
 
+  pickFolder,
+
   async list(folder) {
     const directory = new Directory(Paths.document, folder);
 
@@ -61,9 +64,13 @@ export const files: Files = {
     if (file.exists) file.delete();
   },
 
+  exists: (uri) => new File(uri).exists,
   sizeOf: (uri) => new File(uri).size,
   readBytes: (uri) => new File(uri).bytes(),
   readBase64: (uri) => new File(uri).base64(),
+
+  readCache: (name) => new File(Paths.cache, name).text(),
+  writeCache: (name, text) => new File(Paths.cache, name).write(text),
 
   // An export outlives its share sheet, because on Android the other app reads it afterwards.
   async startExport(name) {

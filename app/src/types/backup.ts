@@ -12,12 +12,13 @@ export interface BackupPart {
   total: number;
 }
 
-export interface MadeBackup {
-  uri: string;
-  part: BackupPart;
-  /** In this part and those before it. */
-  savedJobIds: string[];
-}
-
 export type BackupProblem =
-  'notOpened' | 'foreign' | 'newerFormat' | 'tooLarge' | 'unsafePath' | 'damaged' | 'fileTooLarge';
+  | 'notOpened'
+  | 'foreign'
+  | 'newerFormat'
+  | 'tooLarge'
+  | 'unsafePath'
+  | 'damaged'
+  | 'fileTooLarge'
+  | 'severalBackups'
+  | 'notSavedToFolder';

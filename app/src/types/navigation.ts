@@ -38,6 +38,7 @@ export type StackParams = {
   Torque: undefined;
   Wrench: { wrench?: Wrench };
   Settings: undefined;
+  Backup: undefined;
   Restore: undefined;
   Privacy: undefined;
   Sources: undefined;

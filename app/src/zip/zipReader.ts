@@ -1,37 +1,36 @@
-import { strFromU8 } from 'fflate';
+import { inflateSync, strFromU8 } from 'fflate';
 
 import type { PickedFile } from '../types/files';
 
-// fflate's streaming reader finds the end of a stored entry by looking for the next signature, which
-// a photo can contain by chance. So entries are found through the directory at the zip's end.
-// The offsets are those of sections 4.3.7, 4.3.12 and 4.3.16 of the zip specification.
+// This module finds the entries and fflate inflates them. docs/backup.md says why no library does both.
+// The offsets are those of sections 4.3.7 to 4.3.16 and 4.5.3 of the zip specification.
 
-const END = {
-  signature: 0x06054b50,
-  length: 22,
-  longestComment: 0xffff,
-  countAt: 10,
-  sizeAt: 12,
-  offsetAt: 16,
-};
+const HEADER = { signature: 0x04034b50, length: 30, nameLengthAt: 26, extraLengthAt: 28 };
 const ENTRY = {
   signature: 0x02014b50,
   length: 46,
   methodAt: 10,
-  sizeAt: 20,
+  packedSizeAt: 20,
+  sizeAt: 24,
   nameLengthAt: 28,
   extraLengthAt: 30,
   commentLengthAt: 32,
   offsetAt: 42,
 };
-const HEADER = { signature: 0x04034b50, length: 30, nameLengthAt: 26, extraLengthAt: 28 };
-/** Far more than the most entries with our longest names take. */
-const LARGEST_DIRECTORY_BYTES = 32_000_000;
+const END = { signature: 0x06054b50, length: 22, sizeAt: 12, offsetAt: 16 };
+const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20, offsetAt: 8 };
+const ZIP64_END = { length: 56, sizeAt: 40, offsetAt: 48 };
+const ZIP64_FIELD_ID = 1;
+const SEE_ZIP64_FIELD = 0xffffffff;
+
+const MAX_COMMENT_BYTES = 0xffff;
+const MAX_DIRECTORY_BYTES = 32_000_000;
 
 export interface ZipEntry {
   name: string;
   isCompressed: boolean;
   sizeBytes: number;
+  packedBytes: number;
   headerOffset: number;
 }
 
@@ -39,59 +38,90 @@ export async function startsLikeZip(file: PickedFile): Promise<boolean> {
   return file.sizeBytes >= 4 && uint32(await file.read(0, 4), 0) === HEADER.signature;
 }
 
-/** Null without a whole directory, as in a file that was cut off. */
-export async function listZipEntries(file: PickedFile): Promise<ZipEntry[] | null> {
-  const end = await readEnd(file);
-  if (end === null) return null;
-
-  const directory = await file.read(
-    uint32(end, END.offsetAt),
-    Math.min(uint32(end, END.sizeAt), LARGEST_DIRECTORY_BYTES),
-  );
+/** Rejects if the directory at the zip's end is not whole, as in a file that was cut off. */
+export async function listZipEntries(file: PickedFile): Promise<ZipEntry[]> {
   const entries: ZipEntry[] = [];
 
-  for (let rest = directory; entries.length < uint16(end, END.countAt);) {
-    if (rest.length < ENTRY.length || uint32(rest, 0) !== ENTRY.signature) return null;
+  let rest = await readDirectory(file);
+  while (rest.length > 0) {
+    if (uint32(rest, 0) !== ENTRY.signature) throw new Error('The zip’s directory is damaged.');
 
     const nameEnd = ENTRY.length + uint16(rest, ENTRY.nameLengthAt);
+    const extraEnd = nameEnd + uint16(rest, ENTRY.extraLengthAt);
     entries.push({
-      name: strFromU8(rest.subarray(ENTRY.length, nameEnd), true),
+      // Some Windows tools separate folders with a backslash.
+      name: strFromU8(rest.subarray(ENTRY.length, nameEnd), true).replaceAll('\\', '/'),
       isCompressed: uint16(rest, ENTRY.methodAt) !== 0,
-      sizeBytes: uint32(rest, ENTRY.sizeAt),
-      headerOffset: uint32(rest, ENTRY.offsetAt),
+      ...sizesAndOffset(rest, rest.subarray(nameEnd, extraEnd)),
     });
-    rest = rest.subarray(
-      nameEnd + uint16(rest, ENTRY.extraLengthAt) + uint16(rest, ENTRY.commentLengthAt),
-    );
+    rest = rest.subarray(extraEnd + uint16(rest, ENTRY.commentLengthAt));
   }
-  const isInFile = ({ headerOffset }: ZipEntry) => headerOffset + HEADER.length <= file.sizeBytes;
-  return entries.every(isInFile) ? entries : null;
+
+  return entries;
 }
 
-/** The entry's bytes as they are stored. Nothing here checks them. */
-export async function readZipEntry(
-  file: PickedFile,
-  { headerOffset, sizeBytes }: ZipEntry,
-): Promise<Uint8Array> {
-  const header = await file.read(headerOffset, HEADER.length);
+/** Gives the entry's unpacked bytes. The caller has to check them. */
+export async function readZipEntry(file: PickedFile, entry: ZipEntry): Promise<Uint8Array> {
+  const header = await file.read(entry.headerOffset, HEADER.length);
+  const headerLength =
+    HEADER.length + uint16(header, HEADER.nameLengthAt) + uint16(header, HEADER.extraLengthAt);
+  const packed = await file.read(entry.headerOffset + headerLength, entry.packedBytes);
 
-  return file.read(
-    headerOffset +
-      HEADER.length +
-      uint16(header, HEADER.nameLengthAt) +
-      uint16(header, HEADER.extraLengthAt),
-    sizeBytes,
+  return entry.isCompressed
+    ? inflateSync(packed, { out: new Uint8Array(entry.sizeBytes) })
+    : packed;
+}
+
+async function readDirectory(file: PickedFile): Promise<Uint8Array> {
+  const { offset, size } = await findDirectory(file);
+  if (size > MAX_DIRECTORY_BYTES || offset + size > file.sizeBytes)
+    throw new Error('The zip’s directory is damaged.');
+
+  return file.read(offset, size);
+}
+
+async function findDirectory(file: PickedFile): Promise<{ offset: number; size: number }> {
+  const tailLength = Math.min(
+    file.sizeBytes,
+    ZIP64_LOCATOR.length + END.length + MAX_COMMENT_BYTES,
   );
-}
-
-async function readEnd(file: PickedFile): Promise<Uint8Array | null> {
-  const tailLength = Math.min(file.sizeBytes, END.length + END.longestComment);
   const tail = await file.read(file.sizeBytes - tailLength, tailLength);
 
-  for (let start = tail.length - END.length; start >= 0; start--) {
-    if (uint32(tail, start) === END.signature) return tail.subarray(start);
+  for (let endAt = tail.length - END.length; endAt >= ZIP64_LOCATOR.length; endAt--) {
+    if (uint32(tail, endAt) !== END.signature) continue;
+
+    const locator = tail.subarray(endAt - ZIP64_LOCATOR.length);
+    if (uint32(locator, 0) !== ZIP64_LOCATOR.signature)
+      return { offset: uint32(tail, endAt + END.offsetAt), size: uint32(tail, endAt + END.sizeAt) };
+
+    const end = await file.read(uint64(locator, ZIP64_LOCATOR.offsetAt), ZIP64_END.length);
+    return { offset: uint64(end, ZIP64_END.offsetAt), size: uint64(end, ZIP64_END.sizeAt) };
   }
-  return null;
+  throw new Error('The zip has no directory.');
+}
+
+/** A tool that zips as a stream may use Zip64 for small files too. Its field lists the numbers in this order. */
+function sizesAndOffset(entry: Uint8Array, extraFields: Uint8Array) {
+  let zip64Count = 0;
+  function numberAt(offset: number): number {
+    const value = uint32(entry, offset);
+
+    return value === SEE_ZIP64_FIELD ? uint64(zip64Field(extraFields), 8 * zip64Count++) : value;
+  }
+
+  return {
+    sizeBytes: numberAt(ENTRY.sizeAt),
+    packedBytes: numberAt(ENTRY.packedSizeAt),
+    headerOffset: numberAt(ENTRY.offsetAt),
+  };
+}
+
+/** Each extra field starts with two bytes for its id and two for its length. */
+function zip64Field(extraFields: Uint8Array): Uint8Array {
+  let rest = extraFields;
+  while (uint16(rest, 0) !== ZIP64_FIELD_ID) rest = rest.subarray(4 + uint16(rest, 2));
+
+  return rest.subarray(4);
 }
 
 function uint16(bytes: Uint8Array, offset: number): number {
@@ -100,4 +130,8 @@ function uint16(bytes: Uint8Array, offset: number): number {
 
 function uint32(bytes: Uint8Array, offset: number): number {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length).getUint32(offset, true);
+}
+
+function uint64(bytes: Uint8Array, offset: number): number {
+  return uint32(bytes, offset) + uint32(bytes, offset + 4) * 2 ** 32;
 }

@@ -1,4 +1,4 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, ZipPassThrough, type ZipInputFile } from 'fflate';
 
 import type { Files, FileWriter } from '../types/files';
 
@@ -6,7 +6,8 @@ import type { Files, FileWriter } from '../types/files';
 export const LARGEST_ZIP_BYTES = 4_000_000_000;
 
 export interface ZipWriter {
-  add: (name: string, bytes: Uint8Array) => Promise<void>;
+  /** Gives the bytes' CRC-32. Working it out takes most of the time, so pass it if it is known. */
+  add: (name: string, bytes: Uint8Array, crc?: number) => Promise<number>;
   end: () => Promise<void>;
 }
 
@@ -50,12 +51,12 @@ function zipInto(file: FileWriter): ZipWriter {
   }
 
   return {
-    add(name, bytes) {
-      const entry = new ZipPassThrough(name);
-      zip.add(entry);
-      entry.push(bytes, true);
+    async add(name, bytes, crc) {
+      const entry =
+        crc === undefined ? addEntry(zip, name, bytes) : addEntryWithCrc(zip, name, bytes, crc);
+      await writePending();
 
-      return writePending();
+      return entry.crc;
     },
     end() {
       zip.end();
@@ -63,4 +64,21 @@ function zipInto(file: FileWriter): ZipWriter {
       return writePending();
     },
   };
+}
+
+function addEntry(zip: Zip, filename: string, bytes: Uint8Array): ZipInputFile {
+  const entry = new ZipPassThrough(filename);
+  zip.add(entry);
+  entry.push(bytes, true);
+
+  return entry;
+}
+
+function addEntryWithCrc(zip: Zip, filename: string, bytes: Uint8Array, crc: number): ZipInputFile {
+  const entry: ZipInputFile = { filename, crc, size: bytes.length, compression: 0 };
+  // Adding the entry gives it the `ondata` through which the zip takes its bytes.
+  zip.add(entry);
+  entry.ondata?.(null, new Uint8Array(bytes), true);
+
+  return entry;
 }

@@ -7,7 +7,7 @@ const en = {
     part: 'Part {{number}} of {{total}}',
     incomplete: 'The backup is not complete yet',
     incompleteHint:
-      'Your work needs {{total}} files. Wait until part {{number}} is saved, then make the next one. Stay on this screen until the last.',
+      'Your work needs {{total}} files. Part {{number}} is saved, so make the next one. Stay on this screen until the last.',
     partRestored: 'Part {{number}} of {{total}} is restored',
     partRestoredHint:
       'Your work is complete once you have restored all {{total}} parts, in any order.',
@@ -28,8 +28,10 @@ const en = {
     notRestored: 'Nothing was changed',
     problem: {
       foreign:
-        'This file is not a Turmlog backup. Choose the zip as Turmlog made it, without unpacking it.',
+        'This file is not a Turmlog backup. Choose the zip whose name starts with “Turmlog-Backup”.',
       newerFormat: 'A newer version of Turmlog made this backup. Update the app first.',
+      severalBackups: 'This zip holds several backups or parts. Zip each folder by itself.',
+      notSavedToFolder: 'The file did not arrive whole in that folder. Choose another one.',
       tooLarge: 'This file is larger than 4 GB, which no Turmlog backup is.',
       unsafePath: 'This zip has paths that lead out of its folder, which no Turmlog backup has.',
       damaged: 'The file is cut off or damaged. Copy it to this phone again.',
@@ -50,7 +52,7 @@ const de: typeof en = {
     part: 'Teil {{number}} von {{total}}',
     incomplete: 'Die Sicherung ist noch nicht vollständig',
     incompleteHint:
-      'Deine Arbeit braucht {{total}} Dateien. Warte, bis Teil {{number}} abgelegt ist, und erstelle dann den nächsten. Bleib bis zum letzten in dieser Ansicht.',
+      'Deine Arbeit braucht {{total}} Dateien. Teil {{number}} ist gespeichert, erstelle jetzt den nächsten. Bleib bis zum letzten in dieser Ansicht.',
     partRestored: 'Teil {{number}} von {{total}} ist eingespielt',
     partRestoredHint:
       'Deine Arbeit ist vollständig, wenn du alle {{total}} Teile eingespielt hast. Die Reihenfolge ist egal.',
@@ -71,9 +73,13 @@ const de: typeof en = {
     notRestored: 'Nichts wurde geändert',
     problem: {
       foreign:
-        'Diese Datei ist keine Turmlog-Sicherung. Wähle die ZIP-Datei so, wie Turmlog sie erstellt hat, ohne sie zu entpacken.',
+        'Diese Datei ist keine Turmlog-Sicherung. Wähle die ZIP-Datei, deren Name mit „Turmlog-Backup“ beginnt.',
       newerFormat:
         'Diese Sicherung stammt aus einer neueren Version von Turmlog. Aktualisiere zuerst die App.',
+      severalBackups:
+        'Diese ZIP-Datei enthält mehrere Sicherungen oder Teile. Packe jeden Ordner einzeln.',
+      notSavedToFolder:
+        'Die Datei ist in diesem Ordner nicht vollständig angekommen. Wähle einen anderen.',
       tooLarge: 'Diese Datei ist größer als 4 GB. So groß ist keine Turmlog-Sicherung.',
       unsafePath:
         'Diese ZIP-Datei enthält Pfade, die aus ihrem Ordner führen. Die hat keine Turmlog-Sicherung.',

@@ -1,5 +1,6 @@
 import { about } from './about';
 import { backup } from './backup';
+import { backupFiles } from './backupFiles';
 import { billing } from './billing';
 import { common } from './common';
 import { directory } from './directory';
@@ -45,6 +46,7 @@ function collect(language: Language) {
     ...settings[language],
     ...backup[language],
     ...restore[language],
+    ...backupFiles[language],
     ...billing[language],
     ...about[language],
     ...privacy[language],

@@ -15,6 +15,11 @@ const en = {
     deleteTitle: 'Delete this PDF?',
   },
   export: {
+    next: 'Export the next zip',
+    remaining_one: '1 job did not fit into this zip',
+    remaining_other: '{{count}} jobs did not fit into this zip',
+    remainingHint:
+      'Wait until zip {{number}} is saved, then export the next one. Stay on this screen until the last.',
     start: 'Export all jobs as PDFs',
     hint: 'One zip to share',
     progress: '{{done}} of {{total}} jobs',
@@ -93,6 +98,11 @@ const de: typeof en = {
     deleteTitle: 'Dieses PDF löschen?',
   },
   export: {
+    next: 'Nächste ZIP-Datei exportieren',
+    remaining_one: '1 Auftrag passte nicht mehr in diese ZIP-Datei',
+    remaining_other: '{{count}} Aufträge passten nicht mehr in diese ZIP-Datei',
+    remainingHint:
+      'Warte, bis Datei {{number}} gespeichert ist, und exportiere dann die nächste. Bleib bis zur letzten in dieser Ansicht.',
     start: 'Alle Aufträge als PDF exportieren',
     hint: 'Eine Zip-Datei zum Teilen',
     progress: '{{done}} von {{total}} Aufträgen',

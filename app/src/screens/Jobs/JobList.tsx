@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BackupReminder } from './BackupReminder';
 import { Column } from '../../components/Layout';
 import { RowList } from '../../components/RowList';
 import { Section } from '../../components/Section';
@@ -37,6 +38,7 @@ export function JobList({ jobs, counts, onEndReached, onOpen }: Props): ReactEle
       data={headingsAndJobs}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
+      ListHeaderComponent={BackupReminder}
       ItemSeparatorComponent={null}
       contentContainerStyle={{ paddingBottom: ROOM_AT_END }}
       onEndReached={onEndReached}

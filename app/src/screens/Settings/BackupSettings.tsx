@@ -4,24 +4,46 @@ import type { ReactElement } from 'react';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Hint } from '../../components/Hint';
+import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { TaskProgress } from '../../components/TaskProgress';
-import { useBackup, useLastBackupAt } from '../../hooks/useBackup';
+import { TextButton } from '../../components/TextButton';
+import { useBackup } from '../../hooks/useBackup';
+import { useLastBackupAt } from '../../hooks/useLastBackup';
 import { useWording } from '../../i18n/LocaleProvider';
+import { LostFiles } from '../common/LostFiles';
 
 export function BackupSettings(): ReactElement {
   const { t, format } = useWording();
   const navigation = useNavigation();
   const lastBackupAt = useLastBackupAt();
-  const { start, cancel, progress, madeParts } = useBackup();
+  const { start, cancel, runningFor, progress, saved, unconfirmed, answerWasSaved } = useBackup();
 
-  const { number, total } = madeParts.at(-1)?.part ?? { number: 0, total: 0 };
+  const { number, total } = saved?.part ?? { number: 0, total: 0 };
   const isUnfinished = number < total;
+  const nextPart = { number: number + 1, total };
 
   return (
     <Section title={t('backup.title')}>
-      {isUnfinished && (
+      {unconfirmed && (
+        <Notice
+          tone="caution"
+          icon="help-circle-outline"
+          title={
+            unconfirmed.part.total > 1
+              ? t('backupFiles.wasPartSaved', { ...unconfirmed.part })
+              : t('backupFiles.wasSaved')
+          }
+          detail={t('backupFiles.wasSavedHint')}
+        >
+          <Row gap="xl" wrap>
+            <TextButton label={t('backupFiles.saved')} onPress={() => answerWasSaved(true)} />
+            <TextButton label={t('backupFiles.notSaved')} onPress={() => answerWasSaved(false)} />
+          </Row>
+        </Notice>
+      )}
+      {isUnfinished && !unconfirmed && (
         <Notice
           tone="caution"
           title={t('backup.incomplete')}
@@ -32,16 +54,22 @@ export function BackupSettings(): ReactElement {
         <ActionRow
           kind="acts"
           icon="tray-arrow-up"
-          title={
-            isUnfinished ? t('backup.makePart', { number: number + 1, total }) : t('backup.make')
-          }
+          title={isUnfinished ? t('backup.makePart', nextPart) : t('backup.make')}
           detail={
             lastBackupAt
               ? t('backup.last', { time: format.dateAndTime(lastBackupAt) })
               : t('backup.never')
           }
-          busy={progress !== null}
-          onPress={() => start(isUnfinished ? madeParts : [])}
+          busy={runningFor === 'shareSheet'}
+          onPress={() => start('shareSheet')}
+        />
+        <ActionRow
+          kind="acts"
+          icon="folder-outline"
+          title={t('backupFiles.saveToFolder')}
+          detail={isUnfinished ? t('backup.part', nextPart) : t('backupFiles.saveToFolderHint')}
+          busy={runningFor === 'folder'}
+          onPress={() => start('folder')}
         />
         {progress && (
           <TaskProgress
@@ -50,16 +78,8 @@ export function BackupSettings(): ReactElement {
             onCancel={cancel}
           />
         )}
-        {!progress && total > 1 && (
-          <ActionRow
-            kind="acts"
-            icon="refresh"
-            title={t('backup.remakePart', { number })}
-            onPress={() => start(madeParts.slice(0, -1))}
-          />
-        )}
         {/* A restore between two parts would add to jobs that are already saved. */}
-        {!progress && !isUnfinished && (
+        {!runningFor && !isUnfinished && (
           <ActionRow
             icon="tray-arrow-down"
             title={t('backup.restore')}
@@ -67,6 +87,7 @@ export function BackupSettings(): ReactElement {
           />
         )}
       </ListCard>
+      <LostFiles where="onPhone" files={(unconfirmed ?? saved)?.lostFiles ?? []} />
       <Hint>{t('backup.hint')}</Hint>
     </Section>
   );

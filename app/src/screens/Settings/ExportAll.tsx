@@ -15,17 +15,25 @@ export function ExportAll(): ReactElement {
   const access = useAccess('export');
   const { start, cancel, progress, result } = useExportJobs();
   const nameOf = (job: JobSummary) => dotted(job.title, job.turbineLabel, format.date(job.date));
+  const unfinished = result && result.remaining.length > 0 ? result : null;
 
   return (
     <>
+      {unfinished && (
+        <Notice
+          tone="caution"
+          title={t('export.remaining', { count: unfinished.remaining.length })}
+          detail={t('export.remainingHint', { number: unfinished.zipNumber })}
+        />
+      )}
       <ListCard>
         <ActionRow
           kind="acts"
           icon="folder-zip-outline"
-          title={t('export.start')}
+          title={unfinished ? t('export.next') : t('export.start')}
           detail={t('export.hint')}
           busy={progress !== null}
-          onPress={access.isAllowed ? start : access.showPaywall}
+          onPress={access.isAllowed ? () => start(unfinished) : access.showPaywall}
         />
         {progress && (
           <TaskProgress
@@ -39,8 +47,8 @@ export function ExportAll(): ReactElement {
         <Notice
           tone="caution"
           title={t('export.partly', {
-            done: result.exported,
-            total: result.exported + result.failed.length,
+            done: result.pdfNames.length,
+            total: result.pdfNames.length + result.failed.length,
           })}
           detail={[t('export.missing'), ...result.failed.map(nameOf)].join('\n')}
         />

@@ -55,3 +55,12 @@ export async function listOpenJobTurbineIds(
 
   return rows.map(({ turbineId }) => turbineId);
 }
+
+export async function findFirstJobTime(db: SqlReader): Promise<string | null> {
+  const row = await db.getFirstAsync<{ createdAt: string | null }>(
+    'SELECT min(createdAt) AS createdAt FROM jobs',
+    [],
+  );
+
+  return row?.createdAt ?? null;
+}

@@ -1,0 +1,51 @@
+const en = {
+  backupFiles: {
+    saveToFolder: 'Save to a folder',
+    saveToFolderHint: 'Makes a backup there and checks it',
+    savedAndChecked: 'The file is saved and checked.',
+    wasSaved: 'Was the backup saved?',
+    wasPartSaved: 'Was part {{number}} of {{total}} saved?',
+    wasSavedHint: 'Turmlog cannot see whether the file arrived. It counts once you say so.',
+    saved: 'Yes, it is saved',
+    notSaved: 'Not saved',
+    reminder: 'Back up your latest work',
+    onPhone_one: '1 file is not in the backup',
+    onPhone_other: '{{count}} files are not in the backup',
+    onPhoneHint:
+      'Everything else is in it. Restoring an earlier backup puts back what is missing on this phone:',
+    inBackup_one: '1 file of this backup is damaged or missing',
+    inBackup_other: '{{count}} files of this backup are damaged or missing',
+    inBackupHint: 'Everything else is intact. Another copy or an earlier backup may have:',
+    kinds: { photo: 'Photo {{number}}', report: 'PDF', heldPicture: 'Unsaved camera picture' },
+    fileOfJob: '• {{file}} ({{job}})',
+    showAll: 'Show all',
+  },
+};
+
+const de: typeof en = {
+  backupFiles: {
+    saveToFolder: 'In Ordner speichern',
+    saveToFolderHint: 'Legt dort eine Sicherung ab und prüft sie',
+    savedAndChecked: 'Die Datei ist gespeichert und geprüft.',
+    wasSaved: 'Wurde die Sicherung gespeichert?',
+    wasPartSaved: 'Wurde Teil {{number}} von {{total}} gespeichert?',
+    wasSavedHint:
+      'Turmlog sieht nicht, ob die Datei angekommen ist. Sie zählt, sobald du es bestätigst.',
+    saved: 'Ja, gespeichert',
+    notSaved: 'Nein',
+    reminder: 'Sichere deine Arbeit',
+    onPhone_one: '1 Datei fehlt in der Sicherung',
+    onPhone_other: '{{count}} Dateien fehlen in der Sicherung',
+    onPhoneHint:
+      'Alles andere ist enthalten. Eine frühere Sicherung bringt zurück, was auf diesem Handy fehlt:',
+    inBackup_one: '1 Datei dieser Sicherung ist beschädigt oder fehlt',
+    inBackup_other: '{{count}} Dateien dieser Sicherung sind beschädigt oder fehlen',
+    inBackupHint:
+      'Alles andere ist intakt. Eine andere Kopie oder frühere Sicherung hat vielleicht noch:',
+    kinds: { photo: 'Foto {{number}}', report: 'PDF', heldPicture: 'Ungespeichertes Kamerabild' },
+    fileOfJob: '• {{file}} ({{job}})',
+    showAll: 'Alle anzeigen',
+  },
+};
+
+export const backupFiles = { en, de };

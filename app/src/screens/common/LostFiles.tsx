@@ -1,0 +1,41 @@
+import { useState, type ReactElement } from 'react';
+
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useWording } from '../../i18n/LocaleProvider';
+import { dotted } from '../../rules/dotted';
+import type { LostFile } from '../../types/backupFiles';
+
+const MAX_SHOWN_AT_FIRST = 5;
+
+interface Props {
+  files: LostFile[];
+  where: 'onPhone' | 'inBackup';
+}
+
+export function LostFiles({ files, where }: Props): ReactElement | null {
+  const { t, format } = useWording();
+  const [showsAll, setShowsAll] = useState(false);
+  if (files.length === 0) return null;
+
+  const shown = showsAll ? files : files.slice(0, MAX_SHOWN_AT_FIRST);
+  const showAll = { label: t('backupFiles.showAll'), onPress: () => setShowsAll(true) };
+
+  return (
+    <Notice
+      tone="caution"
+      title={t(`backupFiles.${where}`, { count: files.length })}
+      detail={t(`backupFiles.${where}Hint`)}
+      action={shown.length < files.length ? showAll : undefined}
+    >
+      {shown.map(({ filePath, kind, number, label, job }) => (
+        <Text key={filePath} variant="caption">
+          {t('backupFiles.fileOfJob', {
+            file: dotted(t(`backupFiles.kinds.${kind}`, { number }), label),
+            job: dotted(job.title, job.turbineName, format.date(job.date)),
+          })}
+        </Text>
+      ))}
+    </Notice>
+  );
+}

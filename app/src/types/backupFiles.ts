@@ -1,0 +1,29 @@
+import type { BackupPart } from './backup';
+
+/** A file that a record points to, but that is missing or damaged. */
+export interface LostFile {
+  kind: 'photo' | 'report' | 'heldPicture';
+  filePath: string;
+  job: { title: string; date: string; turbineName: string };
+  /** A photo's place in its job, counted from 1. */
+  number?: number;
+  /** A photo's caption or a PDF's name. */
+  label?: string;
+}
+
+export interface MadeBackup {
+  uri: string;
+  backupId: string;
+  part: BackupPart;
+  /** These two cover this part and those before it. */
+  savedJobIds: string[];
+  lostFiles: LostFile[];
+}
+
+/** A backup in several parts, of which some have been restored. */
+export interface PartsStatus {
+  backupId: string;
+  createdAt: string;
+  total: number;
+  missing: number[];
+}
