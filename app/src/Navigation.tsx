@@ -38,6 +38,7 @@ import { BackupScreen } from './screens/Settings/BackupScreen';
 import { SettingsScreen } from './screens/Settings/SettingsScreen';
 import { SharedPositionScreen } from './screens/SharedPosition/SharedPositionScreen';
 import { SiteNotesScreen } from './screens/SiteNotes/SiteNotesScreen';
+import { StrayFilesScreen } from './screens/StrayFiles/StrayFilesScreen';
 import { ToolsScreen } from './screens/Tools/ToolsScreen';
 import { TorqueScreen } from './screens/Torque/TorqueScreen';
 import { TurbineScreen } from './screens/Turbine/TurbineScreen';
@@ -90,6 +91,7 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="StrayFiles" component={StrayFilesScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Sources" component={SourcesScreen} />
         <Stack.Screen name="Libraries" component={LibrariesScreen} />

@@ -20,8 +20,8 @@ export function browserPrinting(
       }),
       async print(html) {
         const response = await fetch(`${serverUrl}/dev/print`, { method: 'PUT', body: html });
-        if (!response.ok || readSwitch('storage') === 'full')
-          throw new Error('Nothing was printed.');
+        if (readSwitch('storage') === 'full') throw new Error('No space left on device');
+        if (!response.ok) throw new Error('Nothing was printed.');
 
         return files.writeTemporary(await response.blob());
       },

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { openDatabaseAsync } from 'expo-sqlite';
 
 import { BrowserDayPicker, browserDialogs } from './browserDialogs';
 import { openBrowserFiles } from './browserFiles';
@@ -9,6 +8,7 @@ import { PreviewMap } from './map/PreviewMap';
 import { switchedBilling } from './switchedBilling';
 import { switchedCamera } from './switchedCamera';
 import { switchedLocation } from './switchedLocation';
+import { openSwitchedSqlite } from './switchedSqlite';
 import { readSwitch, switches, watchSwitch } from './switches';
 import { createApi } from '../../app/src/services/api';
 import { openDatabases } from '../../app/src/storage/openDatabases';
@@ -27,7 +27,7 @@ export async function openPreviewServices(): Promise<Services> {
   const files = await openBrowserFiles();
 
   return {
-    ...(await openDatabases(openDatabaseAsync)),
+    ...(await openDatabases(openSwitchedSqlite)),
     ...switchedCamera(files),
     ...browserPrinting(serverUrl, files),
     files,

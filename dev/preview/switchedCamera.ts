@@ -33,7 +33,7 @@ export function switchedCamera(files: BrowserFiles): Pick<Services, 'camera' | '
     },
 
     async shrinkPicture(uri, size) {
-      if (readSwitch('storage') === 'full') throw new Error('The storage is switched to full.');
+      if (readSwitch('storage') === 'full') throw new Error('No space left on device');
 
       const source = size.format === 'jpeg' ? await onWhite(uri) : uri;
       const shrunk = await fetch(await saveShrunkCopy(source, size));

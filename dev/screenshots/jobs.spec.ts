@@ -94,11 +94,13 @@ test('a stop, and a list of jobs', async ({ tour, page }) => {
 
 test('a lift with no signal, no camera and no storage', async ({ tour, page, preview }) => {
   const { texts } = tour;
-  await tour.start({ entitlement: 'active', storage: 'full' });
+  await tour.start({ entitlement: 'active' });
   await preview.setSwitch('network', 'drop');
   await createJob(tour, page, 'Generatortausch');
+  await preview.setSwitch('storage', 'full');
   await tour.tap(texts.photos.camera);
   await tour.text(texts.photos.heldHint_one).waitFor();
+  await preview.setSwitch('storage', 'free');
   await preview.setSwitch('camera', 'denied');
   await tour.tap(texts.photos.camera);
   await tour.shootFrom(tour.text(texts.lmra.start), 'job-photo-problems');

@@ -3,7 +3,8 @@ import type { BackupTools } from './format';
 import type { Backup } from './openBackup';
 import { planRestore } from '../rules/restore/planRestore';
 import { readAllWork, RECORD_KINDS, writeWork } from '../storage/work/allWork';
-import { clearAwayStrayFiles } from '../storage/work/keptFiles';
+import { removeKeptFiles } from '../storage/work/keptFiles';
+import { listStrayFiles } from '../storage/work/strayFiles';
 import type { Choices, RestorePlan } from '../types/restore';
 import type { Running } from '../types/running';
 
@@ -25,6 +26,7 @@ export async function restoreWork(
   running: Running,
 ): Promise<void> {
   const { workDb, files } = tools;
+  const strayPaths = new Set((await listStrayFiles(tools)).map(({ filePath }) => filePath));
 
   try {
     await workDb.write(async (transaction) => {
@@ -36,8 +38,11 @@ export async function restoreWork(
       running.signal.throwIfAborted();
     });
   } catch (error) {
-    // If this fails too, the next start clears them away.
-    await clearAwayStrayFiles(tools).catch(() => undefined);
+    const ownFiles = filesToCopy(backup, plan).filter(({ to }) => !strayPaths.has(to));
+    await removeKeptFiles(
+      files,
+      ownFiles.map(({ to }) => ({ filePath: to })),
+    );
     throw error;
   }
 }

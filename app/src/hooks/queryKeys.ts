@@ -49,6 +49,7 @@ export const queryKeys = {
   jobs,
   jobList: (most: number): unknown[] => [...jobs, 'list', most],
   turbineJobs: (turbineId: string): unknown[] => [...jobs, 'ofTurbine', turbineId],
+  strayFiles: ['strayFiles'],
   lastJob: [...jobs, 'last'],
   openJobTurbines: [...jobs, 'openTurbines'],
   job: (id: string): unknown[] => [...jobs, 'job', id],

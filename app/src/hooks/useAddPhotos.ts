@@ -7,6 +7,7 @@ import { useAddPosition } from './useAddPosition';
 import { useTask, type Task } from './useTask';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { failureMessage } from '../i18n/failureMessage';
 import { readExif } from '../rules/exif';
 import { setJobAwaitingPictures } from '../storage/work/awaitedPictures';
 import { heldPicturesOf, holdPicture } from '../storage/work/heldPictures';
@@ -71,7 +72,8 @@ export function useAddPhotos(jobId: string): AddPhotos {
       return { ...(await importPictures(services, jobId, held, setProgress)), source };
     }
 
-    await setJobAwaitingPictures(workDb, jobId);
+    // This row only helps if the app is killed meanwhile, so a refused one does not bar the camera.
+    await setJobAwaitingPictures(workDb, jobId).catch(() => undefined);
 
     return source === 'camera' ? fromCamera() : fromGallery();
   }
@@ -79,7 +81,7 @@ export function useAddPhotos(jobId: string): AddPhotos {
   const task = useTask({
     mutationKey: ADD_PHOTOS,
     mutationFn: add,
-    onError: () => showToast({ message: t('photos.pickFailed') }),
+    onError: (error) => showToast({ message: failureMessage(t, t('photos.pickFailed'), error) }),
     onSettled: async () => {
       setProgress(null);
       await Promise.allSettled([

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useWriteSettings } from '../contexts/SettingsContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { failureMessage } from '../i18n/failureMessage';
 import type { Settings } from '../types/settings';
 
 export function useChangeSettings(): (change: Partial<Settings>) => void {
@@ -10,6 +11,8 @@ export function useChangeSettings(): (change: Partial<Settings>) => void {
   const showToast = useShowToast();
 
   return (change) => {
-    writeSettings(change).catch(() => showToast({ message: t('common.saveFailed') }));
+    writeSettings(change).catch((error: unknown) =>
+      showToast({ message: failureMessage(t, t('common.saveFailed'), error) }),
+    );
   };
 }

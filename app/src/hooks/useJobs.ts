@@ -9,6 +9,7 @@ import { useSavedText, type SavedText } from './useSavedText';
 import { useTask, type Task } from './useTask';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { failureMessage } from '../i18n/failureMessage';
 import { listJobs } from '../storage/work/jobLists';
 import {
   addJob,
@@ -69,7 +70,7 @@ export function useCreateJob(): Task<JobDetails & { turbine: Turbine }, string> 
       return id;
     },
     onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.jobs }),
-    onError: () => showToast({ message: t('common.saveFailed') }),
+    onError: (error) => showToast({ message: failureMessage(t, t('common.saveFailed'), error) }),
   });
 }
 

@@ -22,7 +22,8 @@ export interface LmraEditor {
   /** The draft lay untouched for too long, and has lost its checks. */
   wasCleared: boolean;
   dismissCleared: () => void;
-  hasFailed: boolean;
+  /** This is null unless the last write failed. */
+  saveError: Error | null;
   retry: () => void;
 }
 
@@ -35,15 +36,15 @@ export function useLmraForm(jobId: string, saved: LmraDraft): LmraEditor {
   const form = useWatch({ control, compute: (values: LmraForm) => values });
   const [touchedAt, setTouchedAt] = useState(saved.touchedAt);
   const [wasCleared, setWasCleared] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [saveError, setSaveError] = useState<Error | null>(null);
   const showsLapsed = hasLapsed(touchedAt, useNow()) && hasChecks(form);
   const shownForm = showsLapsed ? withoutChecks(form) : form;
 
   const save = useMutation({
     mutationFn: (draft: LmraDraft) => saveLmraDraft(workDb, jobId, draft),
-    onSettled: (_result, error) => setHasFailed(error !== null),
+    onSettled: (_result, error) => setSaveError(error),
   });
-  useAskBeforeLeaving(hasFailed);
+  useAskBeforeLeaving(saveError !== null);
 
   function touch(change?: () => void): void {
     // Otherwise one touch would make old answers count for another 30 minutes.
@@ -86,7 +87,7 @@ export function useLmraForm(jobId: string, saved: LmraDraft): LmraEditor {
     chooseActivity,
     wasCleared: showsLapsed || wasCleared,
     dismissCleared: () => touch(() => setWasCleared(false)),
-    hasFailed,
+    saveError,
     retry: () => touch(),
   };
 }

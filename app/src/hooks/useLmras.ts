@@ -7,6 +7,7 @@ import { useTask, type Task } from './useTask';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { failureMessage } from '../i18n/failureMessage';
 import { withWording } from '../i18n/lmra/withWording';
 import { conclude } from '../rules/lmra/conclude';
 import { listLmras, listRecentLmras, submitLmra } from '../storage/work/lmras';
@@ -61,6 +62,6 @@ export function useSubmitLmra(job: Job): Task<Submission, Lmra | null> {
     mutationKey: ['submitLmra'],
     mutationFn: submit,
     onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.jobs }),
-    onError: () => showToast({ message: t('common.saveFailed') }),
+    onError: (error) => showToast({ message: failureMessage(t, t('common.saveFailed'), error) }),
   });
 }

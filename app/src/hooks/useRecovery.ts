@@ -9,18 +9,14 @@ import { readExif } from '../rules/exif';
 import { findJobAwaitingPictures, setJobAwaitingPictures } from '../storage/work/awaitedPictures';
 import { holdPicture } from '../storage/work/heldPictures';
 import { importPictures } from '../storage/work/importPictures';
-import { clearAwayStrayFiles } from '../storage/work/keptFiles';
 
-/** Once at each start, deals with what a killed app or a failed write left behind. */
+/** Once at each start, this adds the pictures that a killed app left behind. */
 export function useRecovery(): void {
-  const services = useServices();
   const { mutate: recoverPictures } = useRecoverPictures();
 
   useEffect(() => {
     recoverPictures();
-    // What this cannot clear away now, it will at the next start.
-    clearAwayStrayFiles(services).catch(console.error);
-  }, [recoverPictures, services]);
+  }, [recoverPictures]);
 }
 
 function useRecoverPictures(): Save {

@@ -7,6 +7,7 @@ import { useSave, type Save } from './useSave';
 import { useStationery } from './useStationery';
 import { useTask, type Task } from './useTask';
 import { useServices } from '../contexts/ServicesContext';
+import { failureMessage } from '../i18n/failureMessage';
 import { printReport } from '../report/printReport';
 import { readWholeJob } from '../storage/work/jobs';
 import { addReport, deleteReport, listReports } from '../storage/work/reports';
@@ -23,17 +24,19 @@ export function useReports(jobId: string): UseQueryResult<PdfReport[]> {
   });
 }
 
+/** The task takes the notes as they stand on the screen, because saving them may have failed. */
 export function useCreateReport(
   jobId: string,
-): Task<void, PdfReport> & { progress: Progress | null } {
+): Task<{ notes: string }, PdfReport> & { progress: Progress | null } {
   const { t } = useTranslation();
   const services = useServices();
   const client = useQueryClient();
   const readStationery = useStationery();
   const [progress, setProgress] = useState<Progress | null>(null);
 
-  async function create(): Promise<PdfReport> {
-    const wholeJob = await readWholeJob(services.workDb, jobId);
+  async function create({ notes }: { notes: string }): Promise<PdfReport> {
+    const saved = await readWholeJob(services.workDb, jobId);
+    const wholeJob = { ...saved, job: { ...saved.job, notes } };
     const stationery = await readStationery();
     const uri = await printReport(services, wholeJob, stationery, { onProgress: setProgress });
 
@@ -48,7 +51,11 @@ export function useCreateReport(
     mutationKey: ['createReport', jobId],
     mutationFn: () => services.keepAwakeDuring(create),
     onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.jobs }),
-    onError: () => services.dialogs.tell({ title: t('pdf.failed'), message: t('pdf.failedHint') }),
+    onError: (error) =>
+      services.dialogs.tell({
+        title: t('pdf.failed'),
+        message: failureMessage(t, t('pdf.failedHint'), error),
+      }),
     onSettled: () => setProgress(null),
   });
 

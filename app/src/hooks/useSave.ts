@@ -7,6 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../contexts/ToastContext';
+import { failureMessage } from '../i18n/failureMessage';
 
 export type Save<Input = void, Result = void> = UseMutationResult<Result, Error, Input>;
 
@@ -30,7 +31,7 @@ export function useSave<Input = void, Result = void>({
   return useMutation({
     mutationFn: write,
     onSuccess: onSaved,
-    onError: () => showToast({ message: t('common.saveFailed') }),
+    onError: (error) => showToast({ message: failureMessage(t, t('common.saveFailed'), error) }),
     onSettled: () => client.invalidateQueries({ queryKey: refreshes }),
   });
 }

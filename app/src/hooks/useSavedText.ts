@@ -7,7 +7,8 @@ import type { Save } from './useSave';
 export interface SavedText {
   text: string;
   type: (text: string) => void;
-  hasFailed: boolean;
+  /** This is null unless the last write failed. */
+  saveError: Error | null;
   /** A write has failed, or the text does not fit. */
   isUnsaved: boolean;
   retry: () => void;
@@ -21,7 +22,8 @@ export function useSavedText(
 ): SavedText {
   const navigation = useNavigation();
   const [typed, setTyped] = useState<string | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [saveError, setSaveError] = useState<Error | null>(null);
+  const hasFailed = saveError !== null;
   const text = typed ?? savedText;
 
   const isUnsaved = hasFailed || !fits(text);
@@ -35,8 +37,8 @@ export function useSavedText(
 
   function type(newText: string): void {
     setTyped(newText);
-    save.mutate(newText, { onSettled: (_result, error) => setHasFailed(error !== null) });
+    save.mutate(newText, { onSettled: (_result, error) => setSaveError(error) });
   }
 
-  return { text, type, hasFailed, isUnsaved, retry: () => type(text) };
+  return { text, type, saveError, isUnsaved, retry: () => type(text) };
 }

@@ -5,6 +5,7 @@ import { useShowToast } from '../contexts/ToastContext';
 import type { PdfReport } from '../types/report';
 
 interface FileHandOffs {
+  share: (uri: string, kind: 'jpeg' | 'pdf') => void;
   previewReport: (report: PdfReport) => void;
   shareReport: (report: PdfReport) => void;
   shareZip: (uri: string) => void;
@@ -15,11 +16,12 @@ export function useSharing(): FileHandOffs {
   const { sharing, files } = useServices();
   const showToast = useShowToast();
 
-  function share(uri: string, kind: 'pdf' | 'zip'): void {
+  function share(uri: string, kind: 'jpeg' | 'pdf' | 'zip'): void {
     sharing.share(uri, kind).catch(() => showToast({ message: t('common.shareFailed') }));
   }
 
   return {
+    share,
     previewReport({ filePath }) {
       sharing
         .preview(files.uriOf(filePath))

@@ -5,6 +5,7 @@ import type { Sharing } from '../types/files';
 
 /** Android goes by the MIME type, and iOS by the UTI. */
 const KINDS = {
+  jpeg: { mimeType: 'image/jpeg', UTI: 'public.jpeg' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 };

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { isStorageFull } from '../rules/storageFull';
 import type { Database, SqlDriver } from '../types/database';
 
 /** Migrations are only ever appended: the file remembers how many of them it has had. */
@@ -34,8 +35,15 @@ async function inTransaction<Result>(
   } catch (error) {
     // On a full disk SQLite has rolled back by itself, and a second rollback would hide the cause.
     if (await driver.isInTransactionAsync()) await driver.execAsync('ROLLBACK');
+    if (isStorageFull(error)) await reuseLog(driver);
     throw error;
   }
+}
+
+/** After a checkpoint the next write starts at the top of SQLite's log, so that file need not grow. */
+async function reuseLog(driver: SqlDriver): Promise<void> {
+  // The checkpoint may lack room too, and the caller already reports the full disk.
+  await driver.execAsync('PRAGMA wal_checkpoint(RESTART)').catch(() => undefined);
 }
 
 async function migrate(database: Database, migrations: string[]): Promise<void> {

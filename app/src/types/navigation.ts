@@ -41,6 +41,7 @@ export type StackParams = {
   Backup: undefined;
   Restore: undefined;
   Privacy: undefined;
+  StrayFiles: undefined;
   Sources: undefined;
   Libraries: undefined;
   Licence: { library: Library };

@@ -60,6 +60,8 @@ export class TestPhone {
 
   async restartApp(): Promise<void> {
     await screen.unmount();
+    // A killed app never gets to do what it had put off.
+    jest.clearAllTimers();
     await this.openApp();
   }
 

@@ -22,8 +22,10 @@ export async function tap(name: string | RegExp, role: Role = 'button'): Promise
 }
 
 export async function tapFirst(name: string, role: Role = 'button'): Promise<void> {
-  const [first] = screen.getAllByRole(role, { name });
-  if (first) await fireEvent.press(first);
+  const [first] = screen.queryAllByRole(role, { name });
+  if (!first) throw new Error(`There is no ${role} named "${name}".`);
+
+  await fireEvent.press(first);
   await settle();
 }
 

@@ -54,9 +54,12 @@ export async function openJob(work?: Work): Promise<TestPhone> {
   return phone;
 }
 
-/** Until the returned function is called, as on a full disk. */
-export function failWrites({ databases }: TestPhone): () => void {
-  const write = jest.spyOn(databases.workDb, 'write').mockRejectedValue(new Error('Disk full'));
+/** Writes fail until the returned function is called. */
+export function failWrites(
+  { databases }: TestPhone,
+  message = 'database or disk is full',
+): () => void {
+  const write = jest.spyOn(databases.workDb, 'write').mockRejectedValue(new Error(message));
 
   return () => write.mockRestore();
 }

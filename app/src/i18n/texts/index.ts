@@ -19,6 +19,7 @@ import { report } from './report';
 import { restore } from './restore';
 import { settings } from './settings';
 import { site } from './site';
+import { strayFiles } from './strayFiles';
 import { torque } from './torque';
 import { turbine } from './turbine';
 import { weather } from './weather';
@@ -34,6 +35,7 @@ function collect(language: Language) {
     ...hazards[language],
     ...jobs[language],
     ...photos[language],
+    ...strayFiles[language],
     ...lmra[language],
     ...lmraForm[language],
     ...questions[language],

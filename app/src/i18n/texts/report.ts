@@ -6,7 +6,7 @@ const en = {
     creating: 'Creating the PDF',
     withoutDraft: 'The unfinished LMRA will not be in the PDF.',
     failed: 'PDF could not be created',
-    failedHint: 'The job is unchanged. Is the phone’s storage full?',
+    failedHint: 'The job is unchanged.',
     created: 'Created {{time}}',
     asItWas: 'A PDF shows the job as it was at that time. After a change, create a new one.',
     preview: 'Open PDF',
@@ -88,7 +88,7 @@ const de: typeof en = {
     creating: 'Das PDF wird erstellt',
     withoutDraft: 'Die offene LMRA kommt nicht ins PDF.',
     failed: 'PDF konnte nicht erstellt werden',
-    failedHint: 'Der Auftrag ist unverändert. Ist der Speicher voll?',
+    failedHint: 'Der Auftrag ist unverändert.',
     created: 'Erstellt {{time}}',
     asItWas:
       'Ein PDF zeigt den Auftrag zu diesem Zeitpunkt. Erstelle nach einer Änderung ein neues.',

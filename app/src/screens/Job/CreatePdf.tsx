@@ -13,7 +13,7 @@ import { useCreateReport } from '../../hooks/useReports';
 import { useSharing } from '../../hooks/useSharing';
 import type { PdfReport } from '../../types/report';
 
-export function CreatePdf({ jobId }: { jobId: string }): ReactElement {
+export function CreatePdf({ jobId, notes }: { jobId: string; notes: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const access = useAccess('pdf');
@@ -42,7 +42,7 @@ export function CreatePdf({ jobId }: { jobId: string }): ReactElement {
         label={t('pdf.create')}
         disabled={isAddingPhotos}
         busy={isRunning}
-        onPress={access.isAllowed ? () => start(undefined, show) : access.showPaywall}
+        onPress={access.isAllowed ? () => start({ notes }, show) : access.showPaywall}
       />
     </Dock>
   );

@@ -6,14 +6,17 @@ import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useHeldPictures } from '../../hooks/useHeldPictures';
+import { failureMessage } from '../../i18n/failureMessage';
 import { space } from '../../theme/metrics';
 
 interface Props {
   jobId: string;
+  /** The cause is unknown once the screen has been left. */
+  error: unknown;
   onRetry: () => void;
 }
 
-export function HeldPictures({ jobId, onRetry }: Props): ReactElement | null {
+export function HeldPictures({ jobId, error, onRetry }: Props): ReactElement | null {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { count, discard } = useHeldPictures(jobId);
@@ -23,7 +26,7 @@ export function HeldPictures({ jobId, onRetry }: Props): ReactElement | null {
     <Notice
       tone="caution"
       title={t('photos.failed', { count })}
-      detail={t('photos.heldHint', { count })}
+      detail={failureMessage(t, t('photos.heldHint', { count }), error)}
     >
       <Row wrap gap="xl" style={{ marginBottom: -space.m }}>
         <TextButton label={t('common.retry')} onPress={onRetry} />

@@ -1,17 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CreatePdf } from './CreatePdf';
-import { EarlierReports } from './EarlierReports';
-import { JobActions } from './JobActions';
-import { JobHeading } from './JobHeading';
-import { LmraSection } from './LmraSection';
-import { Notes } from './Notes';
-import { PhotoSection } from './PhotoSection';
-import { StateLeftChoice } from './StateLeftChoice';
+import { JobBody } from './JobBody';
 import { BackHeader } from '../../components/BackHeader';
 import { IconButton } from '../../components/IconButton';
-import { Screen, ScrollBody } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { useJob } from '../../hooks/useJobs';
 import type { ScreenProps } from '../../types/navigation';
 import { WithJob } from '../common/WithJob';
@@ -32,22 +25,7 @@ export function JobScreen({ navigation, route }: ScreenProps<'Job'>): ReactEleme
           onPress={() => navigation.navigate('EditJob', { jobId })}
         />
       </BackHeader>
-      <WithJob jobId={jobId}>
-        {(job) => (
-          <>
-            <ScrollBody>
-              <JobHeading job={job} />
-              <LmraSection job={job} />
-              <PhotoSection jobId={jobId} />
-              <Notes job={job} />
-              <StateLeftChoice job={job} />
-              <EarlierReports jobId={jobId} />
-              <JobActions job={job} />
-            </ScrollBody>
-            <CreatePdf jobId={jobId} />
-          </>
-        )}
-      </WithJob>
+      <WithJob jobId={jobId}>{(job) => <JobBody job={job} />}</WithJob>
     </Screen>
   );
 }

@@ -3,24 +3,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Field } from '../../components/Field';
 import { NotSaved } from '../../components/NotSaved';
-import { useJobNotes } from '../../hooks/useJobs';
-import type { Job } from '../../types/job';
+import type { SavedText } from '../../hooks/useSavedText';
 
-export function Notes({ job }: { job: Job }): ReactElement {
+export function Notes({ notes }: { notes: SavedText }): ReactElement {
   const { t } = useTranslation();
-  const { text, type, hasFailed, retry } = useJobNotes(job);
+  const { text, type, saveError, retry } = notes;
 
   return (
     <>
       <Field
         multiline
         label={t('jobs.notes')}
-        aside={hasFailed ? undefined : t('common.savedAsTyped')}
+        aside={saveError ? undefined : t('common.savedAsTyped')}
         placeholder={t('jobs.notesPlaceholder')}
         value={text}
         onChangeText={type}
       />
-      {hasFailed && <NotSaved onRetry={retry} />}
+      {saveError && <NotSaved error={saveError} onRetry={retry} />}
     </>
   );
 }

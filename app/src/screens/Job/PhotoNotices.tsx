@@ -6,6 +6,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import type { AddPhotos } from '../../hooks/useAddPhotos';
 import { useLinks } from '../../hooks/useLinks';
+import { failureMessage } from '../../i18n/failureMessage';
 import { MOST_PHOTOS } from '../../rules/photos';
 
 /** How adding photos is going, or how it went. */
@@ -41,7 +42,7 @@ export function PhotoNotices({ add, isFull }: { add: AddPhotos; isFull: boolean 
         <Notice
           tone="caution"
           title={t('photos.failed', { count: outcome.failed })}
-          detail={t('photos.failedHint')}
+          detail={failureMessage(t, t('photos.failedHint'), outcome.lastError)}
         />
       )}
       {isFull && leftOut > 0 && (

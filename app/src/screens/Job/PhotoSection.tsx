@@ -46,7 +46,13 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
         />
       </Row>
       <PhotoNotices add={add} isFull={count >= MOST_PHOTOS} />
-      {!add.isRunning && <HeldPictures jobId={jobId} onRetry={() => add.start('held')} />}
+      {!add.isRunning && (
+        <HeldPictures
+          jobId={jobId}
+          error={add.result === 'denied' ? null : add.result?.lastError}
+          onRetry={() => add.start('held')}
+        />
+      )}
       <Loaded query={photos}>
         {(data) => (
           <PhotoGrid

@@ -48,7 +48,7 @@ export function FormStatus({ editor }: { editor: LmraEditor }): ReactElement {
           action={{ label: t('common.close'), onPress: editor.dismissCleared }}
         />
       )}
-      {editor.hasFailed && <NotSaved onRetry={editor.retry} />}
+      {editor.saveError && <NotSaved error={editor.saveError} onRetry={editor.retry} />}
     </Column>
   );
 }

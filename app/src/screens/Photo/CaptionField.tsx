@@ -7,7 +7,7 @@ import type { SavedText } from '../../hooks/useSavedText';
 import { fitCaption, LONGEST_CAPTION } from '../../rules/photos';
 
 export function CaptionField({
-  caption: { text, type, hasFailed, retry },
+  caption: { text, type, saveError, retry },
 }: {
   caption: SavedText;
 }): ReactElement {
@@ -30,7 +30,7 @@ export function CaptionField({
         }
         onChangeText={type}
       />
-      {hasFailed && <NotSaved onRetry={retry} />}
+      {saveError && <NotSaved error={saveError} onRetry={retry} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { BackupSettings } from './BackupSettings';
 import { DataSettings } from './DataSettings';
 import { LimitSettings } from './LimitSettings';
 import { ReportSettings } from './ReportSettings';
+import { StrayFilesRow } from './StrayFilesRow';
 import { Subscription } from './Subscription';
 import { BackHeader } from '../../components/BackHeader';
 import { Screen, ScrollBody } from '../../components/Screen';
@@ -46,6 +47,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         </Section>
         <ReportSettings />
         <BackupSettings />
+        <StrayFilesRow />
         <DataSettings />
         <About />
       </ScrollBody>

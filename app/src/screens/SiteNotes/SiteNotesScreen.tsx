@@ -76,12 +76,12 @@ interface NoteFieldProps extends Site, Omit<ComponentProps<typeof Field>, 'label
 
 function NoteField({ turbineId, notes, field, ...input }: NoteFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { text, type, hasFailed, retry } = useSiteNoteText(turbineId, field, notes[field]);
+  const { text, type, saveError, retry } = useSiteNoteText(turbineId, field, notes[field]);
 
   return (
     <>
       <Field label={t(`siteNotes.fields.${field}`)} value={text} onChangeText={type} {...input} />
-      {hasFailed && <NotSaved onRetry={retry} />}
+      {saveError && <NotSaved error={saveError} onRetry={retry} />}
     </>
   );
 }

@@ -10,6 +10,8 @@ type Tools = WorkStore & Pick<Services, 'shrinkPicture' | 'newId' | 'now'>;
 export interface ImportOutcome {
   addedIds: string[];
   failed: number;
+  /** This is why the last of the failed pictures failed. */
+  lastError: unknown;
   /** How many found the job full. */
   leftOut: number;
 }
@@ -26,7 +28,7 @@ export async function importPictures(
 ): Promise<ImportOutcome> {
   const room = await roomForPhotos(tools.workDb, jobId);
   const addedIds: string[] = [];
-  let failed = 0;
+  const errors: unknown[] = [];
 
   for (const picture of pictures) {
     if (addedIds.length === room) break;
@@ -34,12 +36,17 @@ export async function importPictures(
     onProgress?.({ done: addedIds.length, total: Math.min(pictures.length, room) });
     try {
       addedIds.push(await importPicture(tools, jobId, picture));
-    } catch {
-      failed++;
+    } catch (error) {
+      errors.push(error);
     }
   }
 
-  return { addedIds, failed, leftOut: pictures.length - addedIds.length - failed };
+  return {
+    addedIds,
+    failed: errors.length,
+    lastError: errors.at(-1),
+    leftOut: pictures.length - addedIds.length - errors.length,
+  };
 }
 
 async function importPicture(

@@ -1,5 +1,5 @@
 import { heldPicturesOf } from './heldPictures';
-import { removeKeptFiles, type KeptFile, type WorkStore } from './keptFiles';
+import { deleteWithFiles, type KeptFile, type WorkStore } from './keptFiles';
 import { listLmras } from './lmras';
 import { listPhotos } from './photos';
 import type { RecordKind } from './recordKind';
@@ -84,19 +84,17 @@ export function changeJob(db: Database, id: string, change: JobChange, now: Date
 }
 
 /** Its photos, LMRAs and PDFs go with it. */
-export async function deleteJob({ workDb, files }: WorkStore, id: string): Promise<void> {
-  const kept = await workDb.write(async (transaction) => {
-    const ofJob = await transaction.getAllAsync<KeptFile>(
-      `SELECT filePath FROM photos WHERE jobId = $id
-       UNION ALL SELECT filePath FROM reports WHERE jobId = $id`,
-      { $id: id },
-    );
-    await transaction.runAsync('DELETE FROM jobs WHERE id = ?', [id]);
+export async function deleteJob(store: WorkStore, id: string): Promise<void> {
+  const kept = await store.workDb.getAllAsync<KeptFile>(
+    `SELECT filePath FROM photos WHERE jobId = $id
+     UNION ALL SELECT filePath FROM reports WHERE jobId = $id`,
+    { $id: id },
+  );
+  const held = await heldPicturesOf(store.files, id);
 
-    return ofJob;
-  });
-
-  await removeKeptFiles(files, [...kept, ...(await heldPicturesOf(files, id))]);
+  await deleteWithFiles(store, [...kept, ...held], (transaction) =>
+    transaction.runAsync('DELETE FROM jobs WHERE id = ?', [id]),
+  );
 }
 
 export const jobKind: RecordKind<'jobs'> = {

@@ -1,5 +1,5 @@
 import { addJob, deleteJob } from './jobs';
-import { clearAwayStrayFiles } from './keptFiles';
+import { removeKeptFiles } from './keptFiles';
 import { workMigrations } from './migrations';
 import { addPhoto, deletePhoto, listPhotos } from './photos';
 import { addReport, deleteReport, listReports } from './reports';
@@ -8,6 +8,7 @@ import { openNodeSqlite } from '../../../../dev/stand-ins/nodeSqlite';
 import { aJob, aPhoto } from '../../../tests/fixtures/job';
 import { MORNING } from '../../../tests/fixtures/weather';
 import { openDatabase } from '../openDatabase';
+import { listStrayFiles } from './strayFiles';
 
 /** More than any write has. */
 const STEPS = [1, 2, 3, 4, 5, 6];
@@ -80,25 +81,25 @@ describe.each<[string, (store: Store) => Promise<unknown>]>([
   });
 
   test.each(STEPS)(
-    'at step %d, clearing away leaves just the files that have a row',
+    'at step %d, discarding the stray files leaves just the files that have a row',
     async (step) => {
       const store = await failedAt(step);
 
-      await clearAwayStrayFiles(store);
+      await removeKeptFiles(store.files, await listStrayFiles(store));
 
       expect(new Set(store.files.kept)).toEqual(new Set(await pathsInRows(store)));
     },
   );
 });
 
-test('clearing away spares a photo that is being added', async () => {
+test('a photo that is being added is no stray file', async () => {
   const store = await aBreakableStore();
   const photo = aPhoto({ id: 'new' });
 
-  await Promise.all([
+  const [, strays] = await Promise.all([
     addPhoto(store, photo, store.files.writeTemporary('jpeg')),
-    clearAwayStrayFiles(store),
+    listStrayFiles(store),
   ]);
 
-  expect(store.files.kept).toContain(photo.filePath);
+  expect(strays).toEqual([]);
 });

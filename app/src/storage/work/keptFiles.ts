@@ -1,9 +1,10 @@
-import { listHeldPictures } from './heldPictures';
+import { isStorageFull } from '../../rules/storageFull';
+import type { SqlDriver } from '../../types/database';
 import type { Files } from '../../types/files';
 import type { Services } from '../../types/services';
 
-// No row ever points to a missing file: a file is kept before its row is inserted, and removed
-// after its row is deleted. A failure in between leaves a file without a row, which is cleared away.
+// A file is kept before its row is committed, and removed after its row is deleted. If the app is
+// killed in between, a file is left without a row, and Settings offers it to the user.
 
 export type WorkStore = Pick<Services, 'workDb' | 'files'>;
 
@@ -14,26 +15,44 @@ export interface KeptFile {
   filePath: string;
 }
 
-/** For files whose rows are gone. One that cannot be removed now is left to `clearAwayStrayFiles`. */
+/** This never rejects. A file that cannot be removed now becomes a stray file. */
 export async function removeKeptFiles(files: Files, kept: KeptFile[]): Promise<void> {
   await Promise.allSettled(kept.map(({ filePath }) => files.remove(files.uriOf(filePath))));
 }
 
-/** A file and its row are added within one write, and since writes take turns, this never comes between them. */
-export async function clearAwayStrayFiles({ workDb, files }: WorkStore): Promise<void> {
-  await workDb.write(async (transaction) => {
-    const paths = [...(await files.list(PHOTO_FOLDER)), ...(await files.list(REPORT_FOLDER))];
-    const strays = await transaction.getAllAsync<KeptFile>(
-      `SELECT value AS filePath FROM json_each(?)
-       WHERE value NOT IN (SELECT filePath FROM photos) AND value NOT IN (SELECT filePath FROM reports)`,
-      [JSON.stringify(paths)],
-    );
-    const heldForNoJob = await transaction.getAllAsync<KeptFile>(
-      `SELECT value ->> 'filePath' AS filePath FROM json_each(?)
-       WHERE value ->> 'jobId' NOT IN (SELECT id FROM jobs)`,
-      [JSON.stringify(await listHeldPictures(files))],
-    );
+/** Runs a write that moves new files into place with `keep`, and removes them again if it fails. */
+export async function addWithFiles<Result>(
+  { workDb, files }: WorkStore,
+  add: (transaction: SqlDriver, keep: Files['keep']) => Promise<Result>,
+): Promise<Result> {
+  const kept: KeptFile[] = [];
 
-    await removeKeptFiles(files, [...strays, ...heldForNoJob]);
-  });
+  async function keep(uri: string, filePath: string): Promise<void> {
+    await files.keep(uri, filePath);
+    kept.push({ filePath });
+  }
+
+  try {
+    return await workDb.write((transaction) => add(transaction, keep));
+  } catch (error) {
+    await removeKeptFiles(files, kept);
+    throw error;
+  }
+}
+
+/** Deletes rows and their files. On a full disk the files go first, since SQLite needs room to delete. */
+export async function deleteWithFiles(
+  { workDb, files }: WorkStore,
+  kept: KeptFile[],
+  deleteRows: (transaction: SqlDriver) => Promise<unknown>,
+): Promise<void> {
+  try {
+    await workDb.write(deleteRows);
+    await removeKeptFiles(files, kept);
+  } catch (error) {
+    if (!isStorageFull(error)) throw error;
+
+    await removeKeptFiles(files, kept);
+    await workDb.write(deleteRows);
+  }
 }

@@ -1,4 +1,4 @@
-import { PHOTO_FOLDER, removeKeptFiles, type WorkStore } from './keptFiles';
+import { PHOTO_FOLDER, addWithFiles, deleteWithFiles, type WorkStore } from './keptFiles';
 import type { RecordKind } from './recordKind';
 import { nextSequence, updateRow, upsertRow, type RowOf } from './rows';
 import { LONGEST_CAPTION, MOST_PHOTOS } from '../../rules/photos';
@@ -26,16 +26,16 @@ export function listPhotos(db: SqlReader, jobId: string): Promise<Photo[]> {
 
 /** Takes over the temporary JPEG at `uri`. */
 export function addPhoto(
-  { workDb, files }: WorkStore,
+  store: WorkStore,
   photo: Omit<Photo, 'filePath'>,
   uri: string,
 ): Promise<void> {
-  return workDb.write(async (transaction) => {
+  return addWithFiles(store, async (transaction, keep) => {
     if ((await roomForPhotos(transaction, photo.jobId)) === 0) throw new Error('The job is full.');
 
     const filePath = photoPath(photo.id);
 
-    await files.keep(uri, filePath);
+    await keep(uri, filePath);
     await writePhotos(transaction, [{ ...photo, filePath }]);
   });
 }
@@ -62,11 +62,10 @@ export function changePhoto(db: Database, id: string, change: PhotoChange): Prom
   return updateRow(db, 'photos', id, change);
 }
 
-export async function deletePhoto({ workDb, files }: WorkStore, photo: Photo): Promise<void> {
-  await workDb.write((transaction) =>
+export async function deletePhoto(store: WorkStore, photo: Photo): Promise<void> {
+  await deleteWithFiles(store, [photo], (transaction) =>
     transaction.runAsync('DELETE FROM photos WHERE id = ?', [photo.id]),
   );
-  await removeKeptFiles(files, [photo]);
 }
 
 export const photoKind: RecordKind<'photos'> = {

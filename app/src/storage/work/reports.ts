@@ -1,4 +1,10 @@
-import { removeKeptFiles, REPORT_FOLDER, type KeptFile, type WorkStore } from './keptFiles';
+import {
+  addWithFiles,
+  deleteWithFiles,
+  REPORT_FOLDER,
+  type KeptFile,
+  type WorkStore,
+} from './keptFiles';
 import type { RecordKind } from './recordKind';
 import { insertRow, type RowOf } from './rows';
 import { createReportNamer, fileNameOf } from '../../rules/fileNames';
@@ -15,30 +21,33 @@ export function listReports(db: SqlReader, jobId: string): Promise<PdfReport[]> 
   );
 }
 
-/** Takes over the temporary PDF at `uri`, under a name that no other report has. */
+/** Takes over the temporary PDF at `uri`, under a name that no other PDF has, with or without a row. */
 export function addReport(
-  { workDb, files }: WorkStore,
+  store: WorkStore,
   { id, job, createdAt }: { id: string; job: Job; createdAt: string },
   uri: string,
 ): Promise<PdfReport> {
-  return workDb.write(async (transaction) => {
+  return addWithFiles(store, async (transaction, keep) => {
     const others = await transaction.getAllAsync<KeptFile>('SELECT filePath FROM reports', []);
-    const nameFor = createReportNamer(others.map(({ filePath }) => fileNameOf(filePath)));
+    const takenPaths = [
+      ...others.map(({ filePath }) => filePath),
+      ...(await store.files.list(REPORT_FOLDER)),
+    ];
+    const nameFor = createReportNamer(takenPaths.map(fileNameOf));
     const filePath = `${REPORT_FOLDER}/${nameFor(job)}`;
-    const report = { id, jobId: job.id, filePath, sizeBytes: files.sizeOf(uri), createdAt };
+    const report = { id, jobId: job.id, filePath, sizeBytes: store.files.sizeOf(uri), createdAt };
 
-    await files.keep(uri, filePath);
+    await keep(uri, filePath);
     await insertRow(transaction, 'reports', report);
 
     return report;
   });
 }
 
-export async function deleteReport({ workDb, files }: WorkStore, report: PdfReport): Promise<void> {
-  await workDb.write((transaction) =>
+export async function deleteReport(store: WorkStore, report: PdfReport): Promise<void> {
+  await deleteWithFiles(store, [report], (transaction) =>
     transaction.runAsync('DELETE FROM reports WHERE id = ?', [report.id]),
   );
-  await removeKeptFiles(files, [report]);
 }
 
 export const reportKind: RecordKind<'reports'> = {

@@ -1,0 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { queryKeys } from './queryKeys';
+import { useSave, type Save } from './useSave';
+import { useServices } from '../contexts/ServicesContext';
+import { fileNameOf } from '../rules/fileNames';
+import { listStrayFiles } from '../storage/work/strayFiles';
+
+export interface StrayFile {
+  uri: string;
+  name: string;
+  kind: 'jpeg' | 'pdf';
+}
+
+/** The folders are read anew each time the screen comes to the front, as after a restore. */
+export function useStrayFiles(): UseQueryResult<StrayFile[]> {
+  const services = useServices();
+
+  async function list(): Promise<StrayFile[]> {
+    return (await listStrayFiles(services)).map(({ filePath }) => ({
+      uri: services.files.uriOf(filePath),
+      name: fileNameOf(filePath),
+      kind: filePath.endsWith('.pdf') ? 'pdf' : 'jpeg',
+    }));
+  }
+
+  return useQuery({
+    queryKey: queryKeys.strayFiles,
+    queryFn: list,
+    enabled: useIsFocused(),
+    staleTime: 0,
+  });
+}
+
+/** A file that has got its row back since it was listed is spared. */
+export function useDiscardStrayFiles(): Save<StrayFile[]> {
+  const services = useServices();
+
+  async function discard(chosen: StrayFile[]): Promise<void> {
+    const chosenUris = new Set(chosen.map(({ uri }) => uri));
+
+    for (const { filePath } of await listStrayFiles(services)) {
+      const uri = services.files.uriOf(filePath);
+      if (chosenUris.has(uri)) await services.files.remove(uri);
+    }
+  }
+
+  return useSave({ write: discard, refreshes: queryKeys.strayFiles });
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { CreatePdf } from './CreatePdf';
+import { EarlierReports } from './EarlierReports';
+import { JobActions } from './JobActions';
+import { JobHeading } from './JobHeading';
+import { LmraSection } from './LmraSection';
+import { Notes } from './Notes';
+import { PhotoSection } from './PhotoSection';
+import { StateLeftChoice } from './StateLeftChoice';
+import { ScrollBody } from '../../components/Screen';
+import { useJobNotes } from '../../hooks/useJobs';
+import type { Job } from '../../types/job';
+
+export function JobBody({ job }: { job: Job }): ReactElement {
+  const notes = useJobNotes(job);
+
+  return (
+    <>
+      <ScrollBody>
+        <JobHeading job={job} />
+        <LmraSection job={job} />
+        <PhotoSection jobId={job.id} />
+        <Notes notes={notes} />
+        <StateLeftChoice job={job} />
+        <EarlierReports jobId={job.id} />
+        <JobActions job={job} />
+      </ScrollBody>
+      <CreatePdf jobId={job.id} notes={notes.text} />
+    </>
+  );
+}
