@@ -78,6 +78,18 @@ describe.each([
     expect(screen.queryByText(BLAMES_STORAGE) !== null).toBe(isBlamed);
   });
 
+  test('for an export', async () => {
+    const phone = await openJob();
+    jest.spyOn(phone.files, 'startExport').mockRejectedValue(new Error(message));
+    await tap('Back');
+    await tap('Settings');
+
+    await tap(/^Export all jobs/);
+
+    expect(screen.getByText(/The export failed/)).toBeVisible();
+    expect(screen.queryByText(BLAMES_STORAGE) !== null).toBe(isBlamed);
+  });
+
   test('for a PDF', async () => {
     const phone = await openJob();
     jest.spyOn(phone.printer, 'print').mockRejectedValue(new Error(message));

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { BackupProblem } from '../types/backup';
 import type { Services } from '../types/services';
 import type { Work } from '../types/work';
+import { isStorageFull } from '../rules/storageFull';
 
 export const FORMAT = 'turmlog-backup';
 /** Raise it whenever an older app could not restore all of a backup. */
@@ -42,7 +43,9 @@ export class BackupError extends Error {
 }
 
 export function problemOf(error: Error): BackupProblem | 'storage' {
-  return error instanceof BackupError ? error.problem : 'storage';
+  if (isStorageFull(error)) return 'storage';
+
+  return error instanceof BackupError ? error.problem : 'other';
 }
 
 export async function checksumOf(bytes: Uint8Array, { sha256 }: BackupTools): Promise<string> {

@@ -6,6 +6,7 @@ import { useSharing } from './useSharing';
 import { useStationery } from './useStationery';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { failureMessage } from '../i18n/failureMessage';
 import { exportJobs, type ExportOutcome } from '../report/exportJobs';
 import { listJobs } from '../storage/work/jobLists';
 import { readWholeJob } from '../storage/work/jobs';
@@ -42,7 +43,7 @@ export function useExportJobs(): LongTask<ExportOutcome | null, ExportOutcome | 
       if (outcome === null) showToast({ message: t('export.nothing') });
       else if (outcome.pdfNames.length > 0) shareZip(outcome.zipUri);
     },
-    onFailure: () => showToast({ message: t('export.failed') }),
+    onFailure: (error) => showToast({ message: failureMessage(t, t('export.failed'), error) }),
   });
 
   return { ...task, result };

@@ -14,6 +14,7 @@ export interface BackupPart {
 
 export type BackupProblem =
   | 'notOpened'
+  | 'other'
   | 'foreign'
   | 'newerFormat'
   | 'tooLarge'

@@ -38,7 +38,8 @@ const en = {
       fileTooLarge:
         'A backup cannot hold a file of more than 200 MB. Share that PDF, then delete it.',
       notOpened: 'The file could not be opened. Save it on this phone, then choose it again.',
-      storage: 'A file could not be read or written. Is the phone’s storage full?',
+      storage: 'The phone’s storage is full. Free some space and try again.',
+      other: 'A file could not be read or written. Try again.',
     },
   },
 };
@@ -89,7 +90,8 @@ const de: typeof en = {
         'Eine Sicherung fasst keine Datei über 200 MB. Teile dieses PDF und lösche es dann.',
       notOpened:
         'Die Datei ließ sich nicht öffnen. Speichere sie auf diesem Handy und wähle sie noch einmal.',
-      storage: 'Eine Datei ließ sich nicht lesen oder schreiben. Ist der Speicher voll?',
+      storage: 'Der Speicher ist voll. Gib Platz frei und versuche es erneut.',
+      other: 'Eine Datei ließ sich nicht lesen oder schreiben. Versuche es erneut.',
     },
   },
 };
