@@ -1,10 +1,10 @@
 import { strToU8 } from 'fflate';
 import { z } from 'zod';
 
+import { isStorageFull } from '../rules/storageFull';
 import type { BackupProblem } from '../types/backup';
 import type { Services } from '../types/services';
 import type { Work } from '../types/work';
-import { isStorageFull } from '../rules/storageFull';
 
 export const FORMAT = 'turmlog-backup';
 /** Raise it whenever an older app could not restore all of a backup. */

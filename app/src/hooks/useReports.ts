@@ -49,7 +49,7 @@ export function useCreateReport(
 
   const task = useTask({
     mutationKey: ['createReport', jobId],
-    mutationFn: () => services.keepAwakeDuring(create),
+    mutationFn: (input: { notes: string }) => services.keepAwakeDuring(() => create(input)),
     onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.jobs }),
     onError: (error) =>
       services.dialogs.tell({
