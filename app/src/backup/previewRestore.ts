@@ -28,7 +28,9 @@ export async function previewRestore(
   const phone = await tools.workDb.write((transaction) => readAllWork(transaction, tools.files));
   const plan = planRestore(RECORD_KINDS, phone, backup.work, {});
   const offered = offeredSettings(settings, backup.settings);
-  const turbines = (await listNotedSites(tools)).flatMap(({ turbine }) => turbine ?? []);
+  // The names come from the directory. If that is damaged, a note goes by its register number.
+  const sites = await listNotedSites(tools).catch(() => []);
+  const turbines = sites.flatMap(({ turbine }) => turbine ?? []);
 
   return {
     phone,

@@ -21,9 +21,9 @@ export function planRestore(
     without(phone[kind], file[kind], rulesByKind[kind].keyOf),
   );
 
-  function planKind<K extends Kind>(kind: K): void {
+  function planKind<K extends Kind>(kind: K, ownRecords: Work[K]): void {
     const { keyOf, adapt, skipReason }: KindRules<K> = rulesByKind[kind];
-    const phoneByKey = new Map(phone[kind].map((record) => [keyOf(record), record]));
+    const phoneByKey = new Map(ownRecords.map((record) => [keyOf(record), record]));
 
     for (const inFile of adapt?.(phone, file) ?? file[kind]) {
       const onPhone = phoneByKey.get(keyOf(inFile));
@@ -52,7 +52,7 @@ export function planRestore(
     }
   }
 
-  KINDS.forEach(planKind);
+  for (const kind of KINDS) planKind(kind, phone[kind]);
   return plan;
 }
 

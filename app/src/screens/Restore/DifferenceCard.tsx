@@ -25,7 +25,12 @@ export function DifferenceCard({ text, canKeepBoth, choice, onChoose }: Props): 
   const { subject, onPhone, inFile } = text;
 
   const renderSide = (side: Choice, { label, value }: FieldText) => (
-    <OptionRow role="radio" checked={choice === side} onPress={() => onChoose(side)}>
+    <OptionRow
+      role="radio"
+      label={dotted(t(`restore.choice.${side}`), typeof value === 'string' ? value : label)}
+      checked={choice === side}
+      onPress={() => onChoose(side)}
+    >
       <Text variant="small" color="textMuted">
         {t(`restore.choice.${side}`)}
       </Text>
@@ -54,7 +59,12 @@ export function DifferenceCard({ text, canKeepBoth, choice, onChoose }: Props): 
         {renderSide('phone', onPhone)}
         {renderSide('file', inFile)}
         {canKeepBoth && (
-          <OptionRow role="radio" checked={choice === 'both'} onPress={() => onChoose('both')}>
+          <OptionRow
+            role="radio"
+            label={t('restore.choice.both')}
+            checked={choice === 'both'}
+            onPress={() => onChoose('both')}
+          >
             <Text>{t('restore.choice.both')}</Text>
           </OptionRow>
         )}

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useWording } from '../../i18n/LocaleProvider';
 import { settingText } from '../../i18n/restore/settingText';
+import { dotted } from '../../rules/dotted';
 import type { SettingName, Settings } from '../../types/settings';
 
 interface Props {
@@ -25,26 +26,33 @@ export function OfferedSettings({ names, inFile, ticked, onChange }: Props): Rea
     onChange(ticked.includes(name) ? ticked.filter((other) => other !== name) : [...ticked, name]);
   }
 
+  function renderSetting(name: SettingName): ReactElement {
+    const title = t(`restore.settings.${name}`);
+    const before = t('restore.soFar', { value: settingText(name, onPhone, wording) });
+    const after = settingText(name, inFile, wording);
+
+    return (
+      <OptionRow
+        key={name}
+        role="checkbox"
+        label={dotted(title, `${before} → ${after}`)}
+        checked={ticked.includes(name)}
+        onPress={() => toggle(name)}
+      >
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="textMuted">
+          {`${before} → `}
+          <Text variant="caption" weight="semibold">
+            {after}
+          </Text>
+        </Text>
+      </OptionRow>
+    );
+  }
+
   return (
     <Section title={t('settings.title')} aside={t('restore.onlyTicked')}>
-      <ListCard>
-        {names.map((name) => (
-          <OptionRow
-            key={name}
-            role="checkbox"
-            checked={ticked.includes(name)}
-            onPress={() => toggle(name)}
-          >
-            <Text variant="label">{t(`restore.settings.${name}`)}</Text>
-            <Text variant="caption" color="textMuted">
-              {`${t('restore.soFar', { value: settingText(name, onPhone, wording) })} → `}
-              <Text variant="caption" weight="semibold">
-                {settingText(name, inFile, wording)}
-              </Text>
-            </Text>
-          </OptionRow>
-        ))}
-      </ListCard>
+      <ListCard>{names.map(renderSetting)}</ListCard>
     </Section>
   );
 }

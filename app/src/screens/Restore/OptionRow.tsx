@@ -12,14 +12,17 @@ const ICONS = {
 
 interface Props extends PropsWithChildren {
   role: keyof typeof ICONS;
+  /** A screen reader says this in place of the children. */
+  label: string;
   checked: boolean;
   onPress: () => void;
 }
 
-export function OptionRow({ role, checked, onPress, children }: Props): ReactElement {
+export function OptionRow({ role, label, checked, onPress, children }: Props): ReactElement {
   return (
     <Touchable
       role={role}
+      aria-label={label}
       aria-checked={checked}
       background={checked ? 'primarySoft' : 'surface'}
       style={{ minHeight: size.control }}

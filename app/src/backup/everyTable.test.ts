@@ -1,0 +1,25 @@
+import { aFullStore, anEmptyStore, backUp, restore } from '../../tests/fixtures/backup';
+
+const TABLES_IN_NO_BACKUP = [
+  // This notes which job the open camera belongs to.
+  'awaitedPictures',
+  // The search history is not the user's work.
+  'history',
+];
+
+// A new table fails this test until it has a kind in `RECORD_KINDS` and a row in `aFullStore`.
+test('a restore fills every table, apart from the named exceptions', async () => {
+  const phone = await anEmptyStore();
+  await restore(phone, await backUp(await aFullStore()));
+
+  const tables = await phone.workDb.getAllAsync<{ name: string }>(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+    [],
+  );
+  const empty: string[] = [];
+  for (const { name } of tables) {
+    if ((await phone.workDb.getFirstAsync(`SELECT 1 FROM ${name}`, [])) === null) empty.push(name);
+  }
+
+  expect(empty.filter((name) => !TABLES_IN_NO_BACKUP.includes(name))).toEqual([]);
+});
