@@ -90,6 +90,17 @@ describe.each([
     expect(screen.queryByText(BLAMES_STORAGE) !== null).toBe(isBlamed);
   });
 
+  test('for a backup', async () => {
+    const phone = await openJob();
+    jest.spyOn(phone.files, 'startExport').mockRejectedValue(new Error(message));
+    await tap('Back');
+    await tap('Settings');
+
+    await tap(/^Make a backup/);
+
+    expect(phone.dialogs.shown.map((text) => BLAMES_STORAGE.test(text))).toEqual([isBlamed]);
+  });
+
   test('for a PDF', async () => {
     const phone = await openJob();
     jest.spyOn(phone.printer, 'print').mockRejectedValue(new Error(message));
