@@ -43,9 +43,9 @@ export function Differences({ differences, context, choices, onChange }: Props):
         <Row wrap gap="s">
           {renderChooseAll('phone', differences)}
           {renderChooseAll('file', differences)}
-          {texts.length > 1 && renderChooseAll('both', texts)}
         </Row>
       )}
+      {texts.length > 1 && renderChooseAll('both', texts)}
       {differences.map((difference) => (
         <DifferenceCard
           key={difference.id}
