@@ -95,3 +95,38 @@ test('a restored part does not pass for the whole', async () => {
 
   expect(screen.getByText('Part 1 of 2 is restored')).toBeVisible();
 });
+
+test('parts of two different backups do not make a whole', async () => {
+  const oldPhone = await makeFirstPart();
+  const first = lastSharedZip(oldPhone);
+  await storeWork(oldPhone, { job: { id: 'winter' } });
+  await oldPhone.restartApp();
+  await tap('Settings');
+  await tap(/^Save to a folder/);
+  await tap(/^Make part 2 of 2/);
+
+  await restoreOnNewPhone([first, lastSharedZip(oldPhone)]);
+
+  expect(screen.getAllByText(/^Part \d of 2 is still missing/)).toHaveLength(2);
+});
+
+test('the missing part is still known after a restart', async () => {
+  const phone = await restoreOnNewPhone([lastSharedZip(await makeFirstPart())]);
+
+  await phone.restartApp();
+  await tap('Settings');
+  await tap('Restore a backup');
+
+  expect(screen.getByText('Part 2 of 2 is still missing.')).toBeVisible();
+});
+
+test('an intact last part does not make up for a damaged first one', async () => {
+  const oldPhone = await makeFirstPart();
+  const first = lastSharedZip(oldPhone);
+  first.write('J', first.indexOf('jpeg'));
+  await tap(/^Make part 2 of 2/);
+
+  await restoreOnNewPhone([first, lastSharedZip(oldPhone)]);
+
+  expect(screen.getByText('Part 1 of 2 is still missing.')).toBeVisible();
+});

@@ -42,7 +42,7 @@ export class BackupError extends Error {
   }
 }
 
-export function problemOf(error: Error): BackupProblem | 'storage' {
+export function problemOf(error: Error): BackupProblem {
   if (isStorageFull(error)) return 'storage';
 
   return error instanceof BackupError ? error.problem : 'other';

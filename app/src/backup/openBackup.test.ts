@@ -35,7 +35,11 @@ test.each<[string, BackupProblem, (zip: Uint8Array) => Uint8Array]>([
   ],
   ['half a backup', 'damaged', (zip) => zip.subarray(0, zip.length / 2)],
   ['a backup without its last byte', 'damaged', (zip) => zip.subarray(0, -1)],
-  ['a changed photo', 'damaged', (zip) => withEntry(zip, 'photos/first.jpg', () => 'other')],
+  [
+    'a broken manifest',
+    'damaged',
+    (zip) => withEntry(zip, 'manifest.json', (json) => json.slice(1)),
+  ],
   [
     'a changed record',
     'damaged',

@@ -1,10 +1,11 @@
+import type { Backup } from './openBackup';
+import { filesToPutBack } from './restoreFiles';
 import { planRestore } from '../rules/restore/planRestore';
 import { offeredSettings } from '../rules/restore/settings';
 import { nameAndSite } from '../rules/turbineLabels';
 import { hasRecords } from '../rules/work';
 import { listNotedSites } from '../storage/knownTurbines';
 import { readAllWork, RECORD_KINDS } from '../storage/work/allWork';
-import type { BackupContent } from '../types/backup';
 import type { RestorePlan } from '../types/restore';
 import type { Services } from '../types/services';
 import type { SettingName, Settings } from '../types/settings';
@@ -17,17 +18,19 @@ export interface RestorePreview {
   turbineLabels: Map<string, string>;
   plan: RestorePlan;
   offeredSettings: SettingName[];
+  putBackCount: number;
   hasChanges: boolean;
 }
 
 export async function previewRestore(
   tools: Pick<Services, 'workDb' | 'directoryDb' | 'files'>,
-  backup: BackupContent,
+  backup: Backup,
   settings: Settings,
 ): Promise<RestorePreview> {
   const phone = await tools.workDb.write((transaction) => readAllWork(transaction, tools.files));
   const plan = planRestore(RECORD_KINDS, phone, backup.work, {});
   const offered = offeredSettings(settings, backup.settings);
+  const putBackCount = filesToPutBack(backup, phone, tools.files).length;
   // The names come from the directory. If that is damaged, a note goes by its register number.
   const sites = await listNotedSites(tools).catch(() => []);
   const turbines = sites.flatMap(({ turbine }) => turbine ?? []);
@@ -37,7 +40,9 @@ export async function previewRestore(
     turbineLabels: new Map(turbines.map((turbine) => [turbine.id, nameAndSite(turbine)])),
     plan,
     offeredSettings: offered,
+    putBackCount,
     hasChanges:
-      hasRecords(plan.added) || plan.filledCount + plan.differences.length + offered.length > 0,
+      hasRecords(plan.added) ||
+      plan.filledCount + plan.differences.length + offered.length + putBackCount > 0,
   };
 }

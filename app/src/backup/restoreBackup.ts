@@ -1,10 +1,10 @@
 import { forEachFile } from './forEachFile';
 import type { BackupTools } from './format';
 import type { Backup } from './openBackup';
+import { filesToCopy, filesToPutBack, isMissing } from './restoreFiles';
 import { planRestore } from '../rules/restore/planRestore';
 import { readAllWork, RECORD_KINDS, writeWork } from '../storage/work/allWork';
 import { removeKeptFiles } from '../storage/work/keptFiles';
-import { listStrayFiles } from '../storage/work/strayFiles';
 import type { Choices, RestorePlan } from '../types/restore';
 import type { Running } from '../types/running';
 
@@ -26,11 +26,15 @@ export async function restoreWork(
   running: Running,
 ): Promise<void> {
   const { workDb, files } = tools;
-  const strayPaths = new Set((await listStrayFiles(tools)).map(({ filePath }) => filePath));
+  const phone = await readAllWork(workDb, files);
+  const copies = [...filesToCopy(backup, plan.added), ...filesToPutBack(backup, phone, files)];
+  const newFiles = copies
+    .filter(({ to }) => isMissing(files, to))
+    .map(({ to }) => ({ filePath: to }));
 
   try {
     await workDb.write(async (transaction) => {
-      await forEachFile(filesToCopy(backup, plan), running, async ({ from, to }) =>
+      await forEachFile(copies, running, async ({ from, to }) =>
         files.write(to, await backup.readFile(from)),
       );
       await writeWork(transaction, plan.added);
@@ -38,28 +42,7 @@ export async function restoreWork(
       running.signal.throwIfAborted();
     });
   } catch (error) {
-    const ownFiles = filesToCopy(backup, plan).filter(({ to }) => !strayPaths.has(to));
-    await removeKeptFiles(
-      files,
-      ownFiles.map(({ to }) => ({ filePath: to })),
-    );
+    await removeKeptFiles(files, newFiles);
     throw error;
   }
-}
-
-/** A PDF gets another name if its own is taken. */
-function filesToCopy({ work }: Backup, { added }: RestorePlan): { from: string; to: string }[] {
-  const newPaths = new Map(added.reports.map(({ id, filePath }) => [id, filePath]));
-
-  return [
-    ...[...added.photos, ...added.heldPictures].map(({ filePath }) => ({
-      from: filePath,
-      to: filePath,
-    })),
-    ...work.reports.flatMap(({ id, filePath }) => {
-      const to = newPaths.get(id);
-
-      return to === undefined ? [] : { from: filePath, to };
-    }),
-  ];
 }

@@ -1,4 +1,5 @@
 import { BackupError } from './format';
+import { isStorageFull } from '../rules/storageFull';
 import type { MadeBackup } from '../types/backupFiles';
 import type { Files } from '../types/files';
 import type { Running } from '../types/running';
@@ -22,6 +23,6 @@ export async function saveToFolder(
   return made;
 }
 
-function blameFolder(): never {
-  throw new BackupError('notSavedToFolder');
+function blameFolder(error: unknown): never {
+  throw new BackupError(isStorageFull(error) ? 'storage' : 'notSavedToFolder');
 }

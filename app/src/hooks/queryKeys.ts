@@ -64,6 +64,7 @@ export const queryKeys = {
   logo: ['logo'],
   lastBackup: ['lastBackup'],
   isBackupDue: (lastBackupAt?: string | null): unknown[] => ['isBackupDue', lastBackupAt],
+  restoredParts: ['restoredParts'],
   siteNotes: [...directory, 'siteNotes'],
   wrenches: ['wrenches'],
 

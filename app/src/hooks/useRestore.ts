@@ -1,22 +1,22 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { queryKeys } from './queryKeys';
 import { useChangeSettings } from './useChangeSettings';
-import { useLongTask } from './useLongTask';
-import { useTask } from './useTask';
+import { useLongTask, type LongTask } from './useLongTask';
 import { BackupError, problemOf } from '../backup/format';
 import { openBackup, type Backup } from '../backup/openBackup';
 import { previewRestore, type RestorePreview } from '../backup/previewRestore';
 import { planFor, restoreWork } from '../backup/restoreBackup';
+import { recordRestoredPart } from '../backup/restoredParts';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
 import { withRestoredSettings } from '../rules/restore/settings';
 import { hasRecords } from '../rules/work';
-import type { BackupPart, BackupProblem } from '../types/backup';
+import type { BackupProblem } from '../types/backup';
 import type { PickedFile } from '../types/files';
 import type { Choices } from '../types/restore';
-import type { Progress } from '../types/running';
+import type { Progress, Running } from '../types/running';
 import type { SettingName } from '../types/settings';
 import type { Kind } from '../types/work';
 
@@ -45,9 +45,9 @@ export interface Answers {
 }
 
 type Step =
-  | { name: 'choose' | 'done' }
-  | { name: 'partDone'; part: BackupPart }
-  | { name: 'refused'; problem: BackupProblem | 'storage' }
+  | { name: 'choose' }
+  | { name: 'done'; backup: Backup }
+  | { name: 'refused'; problem: BackupProblem }
   | ({ name: 'offer' } & Offer);
 
 export interface Restore {
@@ -73,21 +73,29 @@ export function useRestore(): Restore {
   const [step, setStep] = useState<Step>({ name: 'choose' });
   const [answers, setAnswers] = useState<Answers>({ choices: {}, tickedSettings: [] });
   const differences = step.name === 'offer' ? step.preview.plan.differences : [];
-  const restoredParts = useRef(new Set<number>());
   const refuse = (error: Error) => setStep({ name: 'refused', problem: problemOf(error) });
 
   // The file is open for as long as it is on offer.
   useEffect(() => (step.name === 'offer' ? step.file.close : undefined), [step]);
 
-  async function readChosenFile(): Promise<Offer | null> {
+  /** A failure to note the part must not report the restore as failed. It only asks for the part again. */
+  async function notePart(backup: Backup): Promise<void> {
+    await recordRestoredPart(services.preferences, backup).catch(() => undefined);
+    await client.invalidateQueries({ queryKey: queryKeys.restoredParts });
+  }
+
+  async function readChosenFile(running: Running): Promise<Offer | null> {
     const file = await services.files.pick().catch(() => {
       throw new BackupError('notOpened');
     });
     if (file === null) return null;
 
     try {
-      const backup = await openBackup(services, file);
-      return { file, backup, preview: await previewRestore(services, backup, settings) };
+      const backup = await openBackup(services, file, running);
+      const preview = await previewRestore(services, backup, settings);
+      if (!preview.hasChanges) await notePart(backup);
+
+      return { file, backup, preview };
     } catch (error) {
       file.close();
       throw error;
@@ -101,11 +109,11 @@ export function useRestore(): Restore {
     setStep({ name: 'offer', ...offer });
   }
 
-  const reading = useTask({
+  const reading: LongTask<void, Offer | null> = useLongTask({
     mutationKey: ['readBackup'],
-    mutationFn: readChosenFile,
+    run: (_input, running) => readChosenFile(running),
     onSuccess: (offer) => offer && showOffer(offer),
-    onError: refuse,
+    onFailure: refuse,
   });
 
   const restoring = useLongTask({
@@ -114,17 +122,15 @@ export function useRestore(): Restore {
       const plan = await planFor(services, backup, choices);
       await restoreWork(services, backup, plan, running);
       changeSettings(withRestoredSettings(settings, backup.settings, tickedSettings));
+      await notePart(backup);
 
-      return backup.part;
+      return backup;
     },
-    onSuccess: (part) => {
+    onSuccess: (backup) => {
       for (const queryKey of new Set(Object.values(QUERY_OF_KIND)))
         void client.invalidateQueries({ queryKey });
 
-      restoredParts.current.add(part.number);
-      setStep(
-        restoredParts.current.size < part.total ? { name: 'partDone', part } : { name: 'done' },
-      );
+      setStep({ name: 'done', backup });
     },
     onFailure: refuse,
   });
@@ -138,11 +144,11 @@ export function useRestore(): Restore {
     },
     isReading: reading.isRunning,
     isRestoring: restoring.isRunning,
-    progress: restoring.progress,
+    progress: reading.progress ?? restoring.progress,
     chooseFile: () => reading.start(),
     confirm: () => {
       if (step.name === 'offer') restoring.start({ ...step, ...answers });
     },
-    cancel: restoring.cancel,
+    cancel: reading.isRunning ? reading.cancel : restoring.cancel,
   };
 }

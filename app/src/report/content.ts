@@ -13,7 +13,7 @@ export interface Stationery extends Wording {
 }
 
 export interface PrintedPhoto extends Photo {
-  /** The web view that prints cannot load a file on iOS. */
+  /** The web view that prints cannot load a file on iOS. This is empty if the file is lost. */
   jpegBase64: string;
 }
 

@@ -19,6 +19,8 @@ export async function printCopy(
   mostBytes: number,
 ): Promise<string> {
   const storedUri = files.uriOf(photo.filePath);
+  if (!files.exists(storedUri)) return '';
+
   const storedBytes = files.sizeOf(storedUri);
   if (storedBytes <= mostBytes) return files.readBase64(storedUri);
 

@@ -22,4 +22,5 @@ export type BackupProblem =
   | 'damaged'
   | 'fileTooLarge'
   | 'severalBackups'
-  | 'notSavedToFolder';
+  | 'notSavedToFolder'
+  | 'storage';

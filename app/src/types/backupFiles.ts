@@ -19,11 +19,3 @@ export interface MadeBackup {
   savedJobIds: string[];
   lostFiles: LostFile[];
 }
-
-/** A backup in several parts, of which some have been restored. */
-export interface PartsStatus {
-  backupId: string;
-  createdAt: string;
-  total: number;
-  missing: number[];
-}

@@ -9,8 +9,6 @@ const en = {
     incompleteHint:
       'Your work needs {{total}} files. Part {{number}} is saved, so make the next one. Stay on this screen until the last.',
     partRestored: 'Part {{number}} of {{total}} is restored',
-    partRestoredHint:
-      'Your work is complete once you have restored all {{total}} parts, in any order.',
     last: 'Last made {{time}}',
     never: 'None made on this phone yet',
     hint: 'Keep the file somewhere other than this phone. It is not encrypted, and holds your photos and notes.',
@@ -55,8 +53,6 @@ const de: typeof en = {
     incompleteHint:
       'Deine Arbeit braucht {{total}} Dateien. Teil {{number}} ist gespeichert, erstelle jetzt den nächsten. Bleib bis zum letzten in dieser Ansicht.',
     partRestored: 'Teil {{number}} von {{total}} ist eingespielt',
-    partRestoredHint:
-      'Deine Arbeit ist vollständig, wenn du alle {{total}} Teile eingespielt hast. Die Reihenfolge ist egal.',
     last: 'Zuletzt {{time}}',
     never: 'Auf diesem Handy noch keine',
     hint: 'Leg die Datei außerhalb dieses Handys ab. Sie ist unverschlüsselt und enthält deine Fotos und Notizen.',

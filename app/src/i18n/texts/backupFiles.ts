@@ -19,6 +19,13 @@ const en = {
     kinds: { photo: 'Photo {{number}}', report: 'PDF', heldPicture: 'Unsaved camera picture' },
     fileOfJob: '• {{file}} ({{job}})',
     showAll: 'Show all',
+    checking: '{{done}} of {{total}} files checked',
+    putBack: 'Files that this phone has lost',
+    intactRestored: 'All that is intact is restored',
+    intactIsHere: 'This phone already has all that is intact',
+    missingParts_one: 'Part {{numbers}} of {{total}} is still missing.',
+    missingParts_other: 'Parts {{numbers}} of {{total}} are still missing.',
+    missingPicture: 'The picture is missing.',
   },
 };
 
@@ -45,6 +52,13 @@ const de: typeof en = {
     kinds: { photo: 'Foto {{number}}', report: 'PDF', heldPicture: 'Ungespeichertes Kamerabild' },
     fileOfJob: '• {{file}} ({{job}})',
     showAll: 'Alle anzeigen',
+    checking: '{{done}} von {{total}} Dateien geprüft',
+    putBack: 'Dateien, die diesem Handy fehlen',
+    intactRestored: 'Alles Intakte ist eingespielt',
+    intactIsHere: 'Alles Intakte ist schon auf diesem Handy',
+    missingParts_one: 'Teil {{numbers}} von {{total}} fehlt noch.',
+    missingParts_other: 'Die Teile {{numbers}} von {{total}} fehlen noch.',
+    missingPicture: 'Das Bild fehlt.',
   },
 };
 

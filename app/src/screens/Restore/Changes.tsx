@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Counts } from './Counts';
 import { Differences } from './Differences';
 import { OfferedSettings } from './OfferedSettings';
-import { EmptyState } from '../../components/EmptyState';
+import { Outcome } from './Outcome';
 import { Hint } from '../../components/Hint';
 import { ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -11,6 +11,7 @@ import type { Answers, Offer } from '../../hooks/useRestore';
 import { useWording } from '../../i18n/LocaleProvider';
 import { dotted } from '../../rules/dotted';
 import { KINDS } from '../../types/work';
+import { LostFiles } from '../common/LostFiles';
 
 interface Props {
   offer: Offer;
@@ -26,13 +27,13 @@ export function Changes({ offer: { backup, preview }, answers, onAnswer }: Props
     backup.part.total > 1 ? t('backup.part', { ...backup.part }) : null,
   );
 
-  if (!preview.hasChanges)
-    return <EmptyState icon="check-circle-outline" title={t('backup.nothingNew')} hint={origin} />;
+  if (!preview.hasChanges) return <Outcome backup={backup} hasChanged={false} hint={origin} />;
 
   return (
     <ScrollBody>
       <Text variant="heading">{origin}</Text>
       <Hint>{t(differences.length > 0 ? 'restore.youDecide' : 'restore.onlyAdds')}</Hint>
+      <LostFiles where="inBackup" files={backup.lostFiles} />
       <Counts
         title={t('restore.adds')}
         rows={[
@@ -41,6 +42,7 @@ export function Changes({ offer: { backup, preview }, answers, onAnswer }: Props
             count: added[kind].length,
           })),
           { label: t('restore.filled'), count: filledCount },
+          { label: t('backupFiles.putBack'), count: preview.putBackCount },
         ]}
       />
       <Counts

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Changes } from './Changes';
+import { MissingParts } from './MissingParts';
+import { Outcome } from './Outcome';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { Dock } from '../../components/Dock';
@@ -9,6 +11,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TaskProgress } from '../../components/TaskProgress';
 import { useRestore } from '../../hooks/useRestore';
+import { useIsComplete } from '../../hooks/useRestoredParts';
 import type { ScreenProps } from '../../types/navigation';
 
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {
@@ -25,18 +28,19 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
     confirm,
     cancel,
   } = useRestore();
+  const isComplete = useIsComplete();
 
   function mainAction(): ReactElement {
     if (progress) {
       return (
         <TaskProgress
           progress={progress}
-          label={t('backup.progress', { ...progress })}
+          label={t(isReading ? 'backupFiles.checking' : 'backup.progress', { ...progress })}
           onCancel={cancel}
         />
       );
     }
-    if (step.name === 'done')
+    if (step.name === 'done' && isComplete(step.backup))
       return <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
     if (openCount > 0)
       return <Button disabled label={t('restore.open', { count: openCount })} onPress={confirm} />;
@@ -57,7 +61,9 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
     <Screen>
       <BackHeader title={t('backup.restore')} onBack={() => navigation.goBack()} />
       {step.name === 'choose' && (
-        <EmptyState icon="tray-arrow-down" title={t('backup.start')} hint={t('backup.startHint')} />
+        <EmptyState icon="tray-arrow-down" title={t('backup.start')} hint={t('backup.startHint')}>
+          <MissingParts />
+        </EmptyState>
       )}
       {step.name === 'refused' && (
         <EmptyState
@@ -67,16 +73,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
         />
       )}
       {step.name === 'offer' && <Changes offer={step} answers={answers} onAnswer={answer} />}
-      {step.name === 'partDone' && (
-        <EmptyState
-          icon="progress-check"
-          title={t('backup.partRestored', { ...step.part })}
-          hint={t('backup.partRestoredHint', { ...step.part })}
-        />
-      )}
-      {step.name === 'done' && (
-        <EmptyState icon="check-circle-outline" title={t('backup.restored')} />
-      )}
+      {step.name === 'done' && <Outcome backup={step.backup} hasChanged />}
       <Dock>{mainAction()}</Dock>
     </Screen>
   );

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MissingParts } from './MissingParts';
+import { EmptyState } from '../../components/EmptyState';
+import { Column } from '../../components/Layout';
+import type { Offer } from '../../hooks/useRestore';
+import { useIsComplete } from '../../hooks/useRestoredParts';
+import { LostFiles } from '../common/LostFiles';
+
+interface Props {
+  backup: Offer['backup'];
+  /** This is false if the file had nothing new for the phone. */
+  hasChanged: boolean;
+  hint?: string;
+}
+
+export function Outcome({ backup, hasChanged, hint }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isComplete = useIsComplete();
+
+  if (isComplete(backup)) {
+    const title = t(hasChanged ? 'backup.restored' : 'backup.nothingNew');
+
+    return <EmptyState icon="check-circle-outline" title={title} hint={hint} />;
+  }
+
+  if (backup.lostFiles.length > 0) {
+    const title = t(hasChanged ? 'backupFiles.intactRestored' : 'backupFiles.intactIsHere');
+
+    return (
+      <EmptyState icon="file-alert-outline" title={title} hint={hint}>
+        <Column style={{ alignSelf: 'stretch' }}>
+          <LostFiles where="inBackup" files={backup.lostFiles} />
+        </Column>
+        <MissingParts />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <EmptyState
+      icon="progress-check"
+      title={t('backup.partRestored', { ...backup.part })}
+      hint={hint}
+    >
+      <MissingParts />
+    </EmptyState>
+  );
+}
