@@ -18,7 +18,7 @@ export function fillableSqlite<Driver extends SqlDriver>(
   }
 
   driver.execAsync = async (sql) => {
-    if (sql.startsWith('BEGIN')) changesAtBegin = await countChanges();
+    if (sql.startsWith('BEGIN') && isFull()) changesAtBegin = await countChanges();
     if (sql === 'COMMIT' && isFull() && (await countChanges()) > changesAtBegin) {
       await exec('ROLLBACK');
       throw new Error('Error code 13: database or disk is full');
