@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { z } from 'zod';
 
-import { openPhoneServices } from './openPhoneServices';
+import { phoneServices } from './phoneServices';
 import { createApi } from './src/services/api';
 import { TrialOnlyBilling } from './src/services/TrialOnlyBilling';
 import { startApp } from './src/startApp';
@@ -10,13 +10,9 @@ const { serverUrl, ...publisher } = z
   .object({ serverUrl: z.url(), legalNoticeUrl: z.url(), termsUrl: z.url(), privacyUrl: z.url() })
   .parse(Constants.expoConfig?.extra);
 
-startApp(async () => {
-  const phone = await openPhoneServices();
-
-  return {
-    ...phone,
-    api: createApi(serverUrl),
-    billing: new TrialOnlyBilling(phone.preferences, phone.now),
-    publisher,
-  };
+startApp({
+  ...phoneServices,
+  api: createApi(serverUrl),
+  billing: new TrialOnlyBilling(phoneServices.preferences, phoneServices.now),
+  publisher,
 });

@@ -33,5 +33,5 @@ test('a first launch against a failing server carries on after Retry', async ({
   await preview.setSwitch('network', 'normal');
   await page.getByRole('button', { name: 'Retry' }).click();
 
-  await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'My location' })).toBeVisible();
 });

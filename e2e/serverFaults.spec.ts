@@ -15,7 +15,7 @@ for (const fault of ['delay', '503', 'drop']) {
     preview,
   }) => {
     await preview.open();
-    await page.getByRole('tablist').waitFor();
+    await page.getByRole('button', { name: 'My location' }).waitFor();
     await preview.setSwitch('network', fault);
 
     await openTurbine(page, 'wea');
@@ -48,7 +48,7 @@ test('with a failing server, Nearby needs a connection', async ({ page, preview 
 
 test('with a failing server and nothing saved, there is no news yet', async ({ page, preview }) => {
   await preview.open();
-  await page.getByRole('tablist').waitFor();
+  await page.getByRole('button', { name: 'My location' }).waitFor();
   await preview.setSwitch('network', '503');
 
   await page.getByRole('tab', { name: 'Tools' }).click();

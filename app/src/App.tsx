@@ -12,39 +12,43 @@ import { ServicesContext } from './contexts/ServicesContext';
 import { SettingsProvider, useSettings } from './contexts/SettingsContext';
 import { ToastProvider } from './contexts/ToastContext';
 import { TorqueProvider } from './contexts/TorqueContext';
-import { useDirectorySync } from './hooks/useDirectorySync';
 import { useLanguage } from './hooks/useLanguage';
 import { LocaleProvider } from './i18n/LocaleProvider';
 import { Navigation } from './Navigation';
+import { LostLimitsScreen } from './screens/Failure/LostLimitsScreen';
 import { StartFailedScreen } from './screens/Failure/StartFailedScreen';
-import { FirstLaunchScreen } from './screens/FirstLaunch/FirstLaunchScreen';
 import type { Services } from './types/services';
 
-export function App({ services }: { services: Services }): ReactElement {
+interface Props {
+  services: Services;
+  opensRestore?: boolean;
+}
+
+export function App({ services, opensRestore = false }: Props): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="auto" />
         <ErrorBoundary
-          fallbackRender={({ resetErrorBoundary }) => (
-            <StartFailedScreen onRetry={resetErrorBoundary} />
+          fallbackRender={({ error, resetErrorBoundary }) => (
+            <StartFailedScreen services={services} error={error} onRetry={resetErrorBoundary} />
           )}
         >
           <ServicesContext value={services}>
-            <QueryProvider>
-              <SettingsProvider>
-                <FiltersProvider>
-                  <TorqueProvider>
-                    <ToastProvider>
+            <QueryProvider watchConnection={services.watchConnection}>
+              <ToastProvider>
+                <SettingsProvider LostLimits={LostLimitsScreen}>
+                  <FiltersProvider>
+                    <TorqueProvider>
                       <KeyboardProvider>
                         <TapFilterProvider>
-                          <Screens />
+                          <Screens opensRestore={opensRestore} />
                         </TapFilterProvider>
                       </KeyboardProvider>
-                    </ToastProvider>
-                  </TorqueProvider>
-                </FiltersProvider>
-              </SettingsProvider>
+                    </TorqueProvider>
+                  </FiltersProvider>
+                </SettingsProvider>
+              </ToastProvider>
             </QueryProvider>
           </ServicesContext>
         </ErrorBoundary>
@@ -53,15 +57,13 @@ export function App({ services }: { services: Services }): ReactElement {
   );
 }
 
-function Screens(): ReactElement | null {
+function Screens({ opensRestore }: { opensRestore: boolean }): ReactElement {
   const language = useLanguage();
   const { units } = useSettings();
-  const sync = useDirectorySync();
-  if (sync.isReadingState) return null;
 
   return (
     <LocaleProvider language={language} units={units}>
-      {sync.state?.usable ? <Navigation /> : <FirstLaunchScreen sync={sync} />}
+      <Navigation opensRestore={opensRestore} />
     </LocaleProvider>
   );
 }

@@ -1,33 +1,61 @@
 import { loadAsync } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from './App';
-import { StartFailedScreen } from './screens/Failure/StartFailedScreen';
+import { QueryProvider } from './contexts/QueryProvider';
+import { WorkFailedScreen } from './screens/Failure/WorkFailedScreen';
+import { openDatabases } from './storage/openDatabases';
 import { fontFiles } from './theme/typography';
-import type { Services } from './types/services';
+import type { BaseServices, Services } from './types/services';
 
 interface Props {
-  openServices: () => Promise<Services>;
+  services: BaseServices;
   onSettled?: () => void;
 }
 
-export function Launcher({ openServices, onSettled }: Props): ReactElement | null {
-  const [outcome, setOutcome] = useState<Services | 'opening' | 'failed'>('opening');
+type Start =
+  | { state: 'opening' }
+  | { state: 'open'; services: Services }
+  | { state: 'failed'; error: unknown };
+
+export function Launcher({ services, onSettled }: Props): ReactElement | null {
+  const [start, setStart] = useState<Start>({ state: 'opening' });
+  const [opensRestore, setOpensRestore] = useState(false);
 
   useEffect(() => {
-    if (outcome !== 'opening') return;
+    if (start.state !== 'opening') return;
 
-    Promise.all([openServices(), loadAsync(fontFiles)])
-      .then(([services]) => setOutcome(services))
+    // If the fonts fail to load, the system's font serves.
+    void loadAsync(fontFiles)
+      .catch(console.error)
+      .then(() => openDatabases(services.databaseFiles))
+      .then((databases) => setStart({ state: 'open', services: { ...services, ...databases } }))
       .catch((error: unknown) => {
-        console.error(error);
-        setOutcome('failed');
+        console.warn(error);
+        setStart({ state: 'failed', error });
       })
       .finally(onSettled);
-  }, [outcome, openServices, onSettled]);
+  }, [start, services, onSettled]);
 
-  if (outcome === 'opening') return null;
-  if (outcome === 'failed') return <StartFailedScreen onRetry={() => setOutcome('opening')} />;
+  if (start.state === 'opening') return null;
+  if (start.state === 'open') return <App services={start.services} opensRestore={opensRestore} />;
 
-  return <App services={outcome} />;
+  return (
+    <SafeAreaProvider>
+      <StatusBar style="auto" />
+      <QueryProvider watchConnection={services.watchConnection}>
+        <WorkFailedScreen
+          services={services}
+          error={start.error}
+          onRetry={() => setStart({ state: 'opening' })}
+          onSetAside={() => {
+            setOpensRestore(true);
+            setStart({ state: 'opening' });
+          }}
+        />
+      </QueryProvider>
+    </SafeAreaProvider>
+  );
 }

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { useKeepDirectoryCurrent } from './hooks/useDirectorySync';
 import { useWatchEntitlement } from './hooks/useEntitlement';
 import { useRecovery } from './hooks/useRecovery';
 import { useWeatherAhead } from './hooks/useWeatherAhead';
@@ -16,6 +17,7 @@ import { EmergencyTurbineScreen } from './screens/Emergency/EmergencyTurbineScre
 import { CrashScreen } from './screens/Failure/CrashScreen';
 import { FarmPlanScreen } from './screens/FarmPlan/FarmPlanScreen';
 import { FavoritesScreen } from './screens/Favorites/FavoritesScreen';
+import { WithDirectory } from './screens/FirstLaunch/WithDirectory';
 import { ForecastScreen } from './screens/Forecast/ForecastScreen';
 import { ScreenFrame } from './screens/Frame/ScreenFrame';
 import { TabBar } from './screens/Frame/TabBar';
@@ -49,11 +51,14 @@ import type { StackParams, TabParams } from './types/navigation';
 const Stack = createNativeStackNavigator<StackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
 
-export function Navigation(): ReactElement {
+const AT_RESTORE = { routes: [{ name: 'Tabs' }, { name: 'Settings' }, { name: 'Restore' }] };
+
+export function Navigation({ opensRestore }: { opensRestore: boolean }): ReactElement {
   const { background } = useColors();
 
   return (
     <NavigationContainer
+      initialState={opensRestore ? AT_RESTORE : undefined}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
     >
       <Stack.Navigator
@@ -116,8 +121,16 @@ function Tabs(): ReactElement {
         <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
       )}
     >
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Group
+        screenLayout={({ children }) => (
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <WithDirectory>{children}</WithDirectory>
+          </ErrorBoundary>
+        )}
+      >
+        <Tab.Screen name="Map" component={MapScreen} />
+        <Tab.Screen name="Search" component={SearchScreen} />
+      </Tab.Group>
       <Tab.Screen name="Favorites" component={FavoritesScreen} />
       <Tab.Screen name="Jobs" component={JobsScreen} />
       <Tab.Screen name="Tools" component={ToolsScreen} />
@@ -127,6 +140,7 @@ function Tabs(): ReactElement {
 
 /** What runs for as long as the app is open, whichever screen shows. */
 function BackgroundWork(): null {
+  useKeepDirectoryCurrent();
   useWatchEntitlement();
   useWeatherAhead();
   useRecovery();

@@ -2,11 +2,11 @@ import { registerRootComponent } from 'expo';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 
 import { Launcher } from './Launcher';
-import type { Services } from './types/services';
+import type { BaseServices } from './types/services';
 
-/** Keeps the splash screen up until the services are open. */
-export function startApp(openServices: () => Promise<Services>): void {
+/** Keeps the splash screen up until the databases are open. */
+export function startApp(services: BaseServices): void {
   void preventAutoHideAsync();
 
-  registerRootComponent(() => <Launcher openServices={openServices} onSettled={hide} />);
+  registerRootComponent(() => <Launcher services={services} onSettled={hide} />);
 }

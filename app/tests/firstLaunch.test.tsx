@@ -42,7 +42,7 @@ test('Retry loads the turbines once there is a signal', async () => {
   phone.server.signal = 'good';
   await tap('Retry');
 
-  expect(screen.getByRole('tab', { name: 'Map' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'My location' })).toBeVisible();
 });
 
 test('the download starts by itself when the signal returns', async () => {
@@ -51,7 +51,7 @@ test('the download starts by itself when the signal returns', async () => {
 
   await phone.setSignal('good');
 
-  expect(screen.getByRole('tab', { name: 'Map' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'My location' })).toBeVisible();
 });
 
 test('an interrupted download shows how far it came', async () => {

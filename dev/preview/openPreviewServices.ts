@@ -7,19 +7,19 @@ import { browserPrinting } from './browserPrinting';
 import { PreviewMap } from './map/PreviewMap';
 import { switchedBilling } from './switchedBilling';
 import { switchedCamera } from './switchedCamera';
+import { switchedDatabaseFiles } from './switchedDatabaseFiles';
 import { switchedLocation } from './switchedLocation';
-import { openSwitchedSqlite } from './switchedSqlite';
 import { readSwitch, switches, watchSwitch } from './switches';
 import { createApi } from '../../app/src/services/api';
-import { openDatabases } from '../../app/src/storage/openDatabases';
-import type { Services } from '../../app/src/types/services';
+import type { BaseServices } from '../../app/src/types/services';
 import { PORTS } from '../ports';
 import { samplePublisher } from '../stand-ins/samplePublisher';
 
 const serverUrl = `http://${window.location.hostname}:${switches.getState().port ?? PORTS.server}`;
 
-export async function openPreviewServices(): Promise<Services> {
+export async function openPreviewServices(): Promise<BaseServices> {
   watchSwitch('language', () => window.location.reload());
+  watchSwitch('damaged', (name) => name !== 'nothing' && window.location.reload());
   watchSwitch('weather', (spell) => void switchServer('weather', spell));
   await switchServer('weather', readSwitch('weather'));
   await switchServer('fault', readSwitch('network'));
@@ -27,7 +27,7 @@ export async function openPreviewServices(): Promise<Services> {
   const files = await openBrowserFiles();
 
   return {
-    ...(await openDatabases(openSwitchedSqlite)),
+    databaseFiles: switchedDatabaseFiles(),
     ...switchedCamera(files),
     ...browserPrinting(serverUrl, files),
     files,

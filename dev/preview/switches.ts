@@ -11,6 +11,7 @@ export const SWITCHES = {
   accuracy: ['5', '50', '2000', 'unknown'],
   camera: ['granted', 'denied'],
   storage: ['free', 'full'],
+  damaged: ['nothing', 'directory.db', 'work.db'],
   language: ['browser', 'en', 'de'],
 };
 

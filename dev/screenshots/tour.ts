@@ -27,7 +27,9 @@ export class Tour {
 
   async start(switches: Record<string, string> = {}): Promise<void> {
     await this.preview.open(switches);
-    await this.page.getByRole('tablist').waitFor({ timeout: 60_000 });
+    await this.page
+      .getByRole('button', { name: this.texts.map.myLocation })
+      .waitFor({ timeout: 60_000 });
   }
 
   async shoot(name: string): Promise<void> {

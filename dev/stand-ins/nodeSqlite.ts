@@ -1,9 +1,9 @@
 import { DatabaseSync } from 'node:sqlite';
 
-import type { SqlDriver, SqlParams, SqlValue } from '../../app/src/types/database';
+import type { SqlConnection, SqlParams, SqlValue } from '../../app/src/types/database';
 
 /** Node's SQLite behind the methods of expo-sqlite, with the phone's defaults. */
-export function openNodeSqlite(path = ':memory:'): SqlDriver {
+export function openNodeSqlite(path = ':memory:'): SqlConnection {
   const sqlite = new DatabaseSync(path, { enableForeignKeyConstraints: false });
 
   function run(sql: string, params: SqlParams): { changes: number } {
@@ -22,6 +22,7 @@ export function openNodeSqlite(path = ':memory:'): SqlDriver {
     getFirstAsync: <Row>(sql: string, params: SqlParams) =>
       Promise.try(() => all<Row>(sql, params)[0] ?? null),
     isInTransactionAsync: () => Promise.resolve(sqlite.isTransaction),
+    closeAsync: () => Promise.try(() => sqlite.close()),
   };
 }
 

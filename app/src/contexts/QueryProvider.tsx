@@ -7,10 +7,12 @@ import {
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices } from './ServicesContext';
+import type { Services } from '../types/services';
 
-export function QueryProvider({ children }: PropsWithChildren): ReactElement {
-  const { watchConnection } = useServices();
+export function QueryProvider({
+  watchConnection,
+  children,
+}: PropsWithChildren<Pick<Services, 'watchConnection'>>): ReactElement {
   const [client] = useState(createQueryClient);
 
   useEffect(

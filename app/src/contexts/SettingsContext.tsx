@@ -1,37 +1,65 @@
 import {
+  type ComponentType,
   createContext,
   type PropsWithChildren,
   type ReactElement,
   useEffect,
   useState,
 } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
-import { createStore, useStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { useServices } from './ServicesContext';
 import { useProvided } from './useProvided';
-import { readSettings, SETTINGS_VERSION } from '../rules/settings';
+import { parseSavedSettings, toSavedSettings } from '../rules/savedSettings';
+import { readSettings } from '../rules/settings';
+import type { WindLimits } from '../rules/windLimits';
 import type { Preferences, Settings } from '../types/settings';
 
-const SettingsContext = createContext<ReturnType<typeof createSettingsStore> | null>(null);
+const STORAGE_KEY = 'settings';
 
-/** Shows nothing until the settings are read, so that no gust is judged by the wrong limit. */
-export function SettingsProvider({ children }: PropsWithChildren): ReactElement {
+const SettingsContext = createContext<StoreApi<Settings> | null>(null);
+
+export interface LostLimitsProps {
+  /** The limits hold at once. The promise tells whether they reached the phone's storage. */
+  onSave: (limits: WindLimits) => Promise<void>;
+  onRetry: () => void;
+}
+
+/** Holds its children back until the limits are read or entered again, so that no gust is judged by the wrong one. */
+export function SettingsProvider({
+  LostLimits,
+  children,
+}: PropsWithChildren<{ LostLimits: ComponentType<LostLimitsProps> }>): ReactElement {
   const { preferences } = useServices();
-  const [store] = useState(() => createSettingsStore(preferences));
-  const [isRead, setIsRead] = useState(false);
-  const { showBoundary } = useErrorBoundary();
+  const [store] = useState(() => createStore(() => readSettings()));
+  const [limits, setLimits] = useState<'reading' | 'known' | 'lost'>('reading');
 
   useEffect(() => {
-    // zustand resolves this promise even when the read fails.
-    void Promise.resolve(store.persist.rehydrate()).then(() => {
-      if (store.persist.hasHydrated()) setIsRead(true);
-      else showBoundary(new Error('The settings could not be read.'));
-    });
-  }, [store, showBoundary]);
+    if (limits !== 'reading') return;
 
-  return <SettingsContext value={store}>{isRead && children}</SettingsContext>;
+    preferences
+      .getItem(STORAGE_KEY)
+      .then(parseSavedSettings)
+      .then(({ settings, areLimitsLost }) => {
+        store.setState(settings);
+        setLimits(areLimitsLost ? 'lost' : 'known');
+      })
+      .catch(() => setLimits('lost'));
+  }, [limits, store, preferences]);
+
+  function save(entered: WindLimits): Promise<void> {
+    const saving = writeSettings(store, preferences, entered);
+    setLimits('known');
+
+    return saving;
+  }
+
+  return (
+    <SettingsContext value={store}>
+      {limits === 'known' && children}
+      {limits === 'lost' && <LostLimits onSave={save} onRetry={() => setLimits('reading')} />}
+    </SettingsContext>
+  );
 }
 
 export function useSettings(): Settings {
@@ -39,21 +67,19 @@ export function useSettings(): Settings {
 }
 
 /** The change shows at once. The promise tells whether it reached the phone's storage. */
-export function useWriteSettings(): (change: Partial<Settings>) => Promise<unknown> {
+export function useWriteSettings(): (change: Partial<Settings>) => Promise<void> {
   const store = useProvided(SettingsContext);
+  const { preferences } = useServices();
 
-  return (change) => Promise.resolve(store.setState(change));
+  return (change) => writeSettings(store, preferences, change);
 }
 
-function createSettingsStore(preferences: Preferences) {
-  return createStore(
-    persist(() => readSettings(), {
-      name: 'settings',
-      storage: createJSONStorage(() => preferences),
-      version: SETTINGS_VERSION,
-      migrate: (saved) => readSettings(saved),
-      merge: (saved) => readSettings(saved),
-      skipHydration: true,
-    }),
-  );
+function writeSettings(
+  store: StoreApi<Settings>,
+  preferences: Preferences,
+  change: Partial<Settings>,
+): Promise<void> {
+  store.setState(change);
+
+  return preferences.setItem(STORAGE_KEY, toSavedSettings(store.getState()));
 }

@@ -68,6 +68,8 @@ export const queryKeys = {
   siteNotes: [...directory, 'siteNotes'],
   wrenches: ['wrenches'],
 
+  setAsideWork: ['setAsideWork'],
+  turbinesInWork: ['turbinesInWork'],
   directorySync: ['directorySync'],
   entitlement: ['entitlement'],
   offer: ['offer'],

@@ -5,7 +5,7 @@ import { queryKeys } from './queryKeys';
 import { type Save, useSave } from './useSave';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
-import { findTurbines } from '../storage/directory/turbines';
+import { findRegisteredTurbines } from '../storage/knownTurbines';
 import { addFavorite, listFavorites, removeFavorite } from '../storage/work/favorites';
 import type { Favorite } from '../types/favorite';
 
@@ -21,8 +21,8 @@ export function useFavorites(): UseQueryResult<ListedFavorite[]> {
     queryKey: queryKeys.favorites,
     queryFn: async () => {
       const favorites = await listFavorites(workDb);
-      const registered = await findTurbines(
-        directoryDb,
+      const registered = await findRegisteredTurbines(
+        { directoryDb, workDb },
         favorites.map(({ turbine }) => turbine.id),
       );
 

@@ -3,6 +3,8 @@ import type { DirectoryState } from '../types/directory';
 
 const CHECK_EVERY_MS = 7 * DAY_MS;
 
-export function isSyncDue({ checkedAt, download }: DirectoryState, now: Date): boolean {
-  return download !== null || checkedAt === null || !isWithinLast(CHECK_EVERY_MS, checkedAt, now);
+export function isSyncDue({ usable, checkedAt, download }: DirectoryState, now: Date): boolean {
+  if (!usable || download !== null) return true;
+
+  return checkedAt === null || !isWithinLast(CHECK_EVERY_MS, checkedAt, now);
 }

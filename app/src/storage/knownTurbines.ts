@@ -1,6 +1,7 @@
 import type { Turbine } from '@turmlog/contract';
 
 import { findFormerTurbine } from './directory/formerTurbines';
+import { readDirectoryState } from './directory/state';
 import { findTurbine, findTurbines } from './directory/turbines';
 import { listNotesByTurbine } from './work/siteNotes';
 import { turbineFromJson } from './work/turbineJson';
@@ -24,15 +25,43 @@ export async function findKnownTurbine(
   );
 }
 
+/** Finds turbines that are in the register. Until the directory is whole, those of the user's work count as such. */
+export async function findRegisteredTurbines(
+  { directoryDb, workDb }: Databases,
+  ids: string[],
+): Promise<Map<string, Turbine>> {
+  const found = await findTurbines(directoryDb, ids);
+  if ((await readDirectoryState(directoryDb)).usable) return found;
+
+  for (const copy of await listTurbinesInWork(workDb)) {
+    if (ids.includes(copy.id) && !found.has(copy.id)) found.set(copy.id, copy);
+  }
+  return found;
+}
+
+/** Lists the latest copy of each turbine that a job or a favorite holds, newest first. */
+export async function listTurbinesInWork(workDb: SqlReader): Promise<Turbine[]> {
+  const rows = await workDb.getAllAsync<{ turbine: string }>(
+    `SELECT turbine, max(copiedAt) AS latest
+     FROM (SELECT turbineId, turbine, createdAt AS copiedAt FROM jobs
+           UNION ALL SELECT turbineId, turbine, addedAt FROM favorites)
+     GROUP BY turbineId ORDER BY latest DESC`,
+    [],
+  );
+
+  return rows.map((row) => turbineFromJson(row.turbine));
+}
+
 /** Lists the turbines that have site notes, the most recently noted first. */
 export async function listNotedSites(databases: Databases): Promise<NotedSite[]> {
   const notesById = await listNotesByTurbine(databases.workDb);
   const registered = await findTurbines(databases.directoryDb, [...notesById.keys()]);
+  const { usable } = await readDirectoryState(databases.directoryDb);
 
   const sites: NotedSite[] = [];
   for (const [id, notes] of notesById) {
     const turbine = registered.get(id) ?? (await findKnownTurbine(databases, id));
-    sites.push({ turbineId: id, turbine, notes, isRegistered: registered.has(id) });
+    sites.push({ turbineId: id, turbine, notes, isRegistered: !usable || registered.has(id) });
   }
   return sites;
 }

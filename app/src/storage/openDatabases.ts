@@ -1,19 +1,13 @@
-import type { SqlDriver } from '../types/database';
-import type { Services } from '../types/services';
-import { fillMissingDerivedTables } from './directory/derivedTables';
-import { directoryMigrations } from './directory/migrations';
-import { openDatabase } from './openDatabase';
+import type { DatabaseFiles } from '../types/database';
+import type { Databases } from '../types/services';
+import { RecoveringDirectory } from './directory/RecoveringDirectory';
+import { openDatabaseFile } from './openDatabaseFile';
 import { workMigrations } from './work/migrations';
+import { WORK_FILE } from './workFiles';
 
-export async function openDatabases(
-  openFile: (name: string) => Promise<SqlDriver>,
-): Promise<Pick<Services, 'directoryDb' | 'workDb'>> {
-  const directoryDb = await openDatabase(await openFile('directory.db'), directoryMigrations);
-  // The map and search work without these tables, so a full disk only puts them off to the next start.
-  await fillMissingDerivedTables(directoryDb).catch(() => undefined);
+/** Only the user's work can make this fail or wait. The directory opens in the background. */
+export async function openDatabases(files: DatabaseFiles): Promise<Databases> {
+  const work = await openDatabaseFile(files, WORK_FILE, workMigrations);
 
-  return {
-    directoryDb,
-    workDb: await openDatabase(await openFile('work.db'), workMigrations),
-  };
+  return { workDb: work.db, directoryDb: new RecoveringDirectory(files) };
 }

@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 import type { Api } from './api';
 import type { Billing } from './billing';
 import type { Camera, ShrinkPicture } from './camera';
-import type { Database } from './database';
+import type { Database, DatabaseFiles, DirectoryDatabase } from './database';
 import type { DayPickerProps, Dialogs } from './dialogs';
 import type { Files, Sharing } from './files';
 import type { LocationService } from './location';
@@ -29,14 +29,11 @@ export interface Publisher {
 }
 
 /** All that the app needs from outside. Each entry point builds its own. */
-export interface Services {
+export interface BaseServices {
   api: Api;
   billing: Billing;
   publisher: Publisher;
-  /** What can be downloaded again. */
-  directoryDb: Database;
-  /** What the user made. */
-  workDb: Database;
+  databaseFiles: DatabaseFiles;
   preferences: Preferences;
   location: LocationService;
   files: Files;
@@ -58,3 +55,13 @@ export interface Services {
   now: () => Date;
   newId: () => string;
 }
+
+export interface Databases {
+  /** What can be downloaded again. */
+  directoryDb: DirectoryDatabase;
+  /** What the user made. */
+  workDb: Database;
+}
+
+/** `Launcher` opens the databases, and adds them to what the entry point handed in. */
+export interface Services extends BaseServices, Databases {}

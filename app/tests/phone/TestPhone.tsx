@@ -14,15 +14,14 @@ import { TestSharing } from './TestSharing';
 import { settle } from './user';
 import { FakeBilling } from '../../../dev/FakeBilling';
 import { MemoryFiles } from '../../../dev/stand-ins/MemoryFiles';
+import { memoryDatabaseFiles } from '../../../dev/stand-ins/nodeDatabaseFiles';
 import { nodeSha256 } from '../../../dev/stand-ins/nodeSha256';
 import { samplePublisher } from '../../../dev/stand-ins/samplePublisher';
 import { App } from '../../src/App';
 import type { PictureSize } from '../../src/types/camera';
-import type { Services } from '../../src/types/services';
+import type { Databases, Services } from '../../src/types/services';
 import { openEmptyDatabases, syncWith } from '../fixtures/directory';
 import { aTurbine } from '../fixtures/turbine';
-
-type Databases = Pick<Services, 'directoryDb' | 'workDb'>;
 
 /** All that outlives the app: the phone's storage and surroundings, and the server. */
 export class TestPhone {
@@ -71,9 +70,10 @@ export class TestPhone {
     await settle();
   }
 
-  private services(): Services {
+  protected services(): Services {
     return {
       ...this.databases,
+      databaseFiles: memoryDatabaseFiles,
       api: this.server,
       billing: this.billing,
       publisher: samplePublisher,

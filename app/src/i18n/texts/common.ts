@@ -51,7 +51,6 @@ const en = {
   compass: { n: 'N', ne: 'NE', e: 'E', se: 'SE', s: 'S', sw: 'SW', w: 'W', nw: 'NW' },
   failure: {
     startTitle: 'Turmlog could not start',
-    startHint: 'Nothing was deleted. Free some storage on the phone and try again.',
     crashTitle: 'This screen stopped working',
     crashHint: 'Your saved work is not affected.',
   },
@@ -116,7 +115,6 @@ const de: typeof en = {
   compass: { n: 'N', ne: 'NO', e: 'O', se: 'SO', s: 'S', sw: 'SW', w: 'W', nw: 'NW' },
   failure: {
     startTitle: 'Turmlog konnte nicht starten',
-    startHint: 'Nichts wurde gelöscht. Gib Speicher auf dem Handy frei und versuche es erneut.',
     crashTitle: 'Diese Ansicht ist abgestürzt',
     crashHint: 'Deine gespeicherte Arbeit ist nicht betroffen.',
   },

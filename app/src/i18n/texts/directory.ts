@@ -6,6 +6,11 @@ const en = {
     progress: '{{loaded, number}} of {{total, number}} turbines',
     offline: 'Connect once to load turbines',
     offlineHint: 'After that, map and search work without a signal.',
+    storageFull: 'No room for the turbines',
+    storageFullHint: 'The phone’s storage is full. Free some and try again.',
+    damaged: 'The turbine directory was damaged. Your work is not affected.',
+    incomplete: 'The turbines are not all loaded yet',
+    incompleteHint: 'Yours may be missing here. Give your own position instead.',
     promise: 'No account. Your work stays on this phone.',
   },
   filters: {
@@ -73,6 +78,11 @@ const de: typeof en = {
     progress: '{{loaded, number}} von {{total, number}} Anlagen',
     offline: 'Einmal verbinden, um die Anlagen zu laden',
     offlineHint: 'Danach funktionieren Karte und Suche ohne Netz.',
+    storageFull: 'Kein Platz für die Anlagen',
+    storageFullHint: 'Der Speicher des Handys ist voll. Gib Speicher frei und versuche es erneut.',
+    damaged: 'Das Anlagenverzeichnis war beschädigt. Deine Arbeit ist nicht betroffen.',
+    incomplete: 'Noch sind nicht alle Anlagen geladen',
+    incompleteHint: 'Deine kann hier fehlen. Nenne dann deine eigene Position.',
     promise: 'Kein Konto. Deine Arbeit bleibt auf diesem Handy.',
   },
   filters: {

@@ -3,6 +3,7 @@ import { backup } from './backup';
 import { backupFiles } from './backupFiles';
 import { billing } from './billing';
 import { common } from './common';
+import { damage } from './damage';
 import { directory } from './directory';
 import { emergency } from './emergency';
 import { forecast } from './forecast';
@@ -28,6 +29,7 @@ import type { Language } from '../../types/language';
 function collect(language: Language) {
   return {
     ...common[language],
+    ...damage[language],
     ...directory[language],
     ...turbine[language],
     ...weather[language],

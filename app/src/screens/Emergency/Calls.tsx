@@ -2,6 +2,7 @@ import type { Turbine } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Call112 } from '../../components/Call112';
 import { Card } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
 import { Icon } from '../../components/Icon';
@@ -18,6 +19,7 @@ import { size } from '../../theme/metrics';
 /** At sea the farm's control room runs the rescue, so it comes first. */
 export function Calls({ turbine }: { turbine: Turbine | undefined }): ReactElement {
   const { t } = useTranslation();
+  const { dial } = useLinks();
   const controlRoom = useFarmNote(turbine, 'controlRoom');
   const controlRoomCall = controlRoom && (
     <>
@@ -36,35 +38,13 @@ export function Calls({ turbine }: { turbine: Turbine | undefined }): ReactEleme
         detail={t(controlRoom ? 'emergency.offshoreHint' : 'emergency.offshoreNoNumber')}
       />
       {controlRoomCall}
-      <Call112 />
+      <Call112 onDial={dial} />
     </Column>
   ) : (
     <Column gap="s">
-      <Call112 />
+      <Call112 onDial={dial} />
       {controlRoomCall}
     </Column>
-  );
-}
-
-function Call112(): ReactElement {
-  const { t } = useTranslation();
-  const { dial } = useLinks();
-
-  return (
-    <Touchable
-      aria-label={t('emergency.call')}
-      background="stop"
-      corners="card"
-      style={{ minHeight: size.tile }}
-      onPress={() => dial('112')}
-    >
-      <Row justify="center" gap="m" padding="s">
-        <Icon name="phone" color="onStop" size="header" />
-        <Text variant="title" color="onStop">
-          {t('emergency.call')}
-        </Text>
-      </Row>
-    </Touchable>
   );
 }
 

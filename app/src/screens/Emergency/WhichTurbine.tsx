@@ -7,6 +7,7 @@ import { ListCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { TurbineRow } from '../../components/TurbineRow';
+import { useIsDirectoryMissing } from '../../hooks/useDirectorySync';
 import { useDistinctions } from '../../hooks/useDistinctions';
 import { useNearestTurbines } from '../../hooks/useNearestTurbines';
 import { useNotedSites } from '../../hooks/useSiteNotes';
@@ -31,6 +32,7 @@ export function WhichTurbine({ fix, onPick }: Props): ReactElement {
   const navigation = useNavigation();
   const { data: nearest = [] } = useNearestTurbines(fix, REACH);
   const { data: sites = [] } = useNotedSites();
+  const isDirectoryMissing = useIsDirectoryMissing();
   const former = fix ? formerTurbinesAt(fix, sites) : [];
   const distinctionText = useDistinctions([...nearest, ...former]);
   const isRough = fix !== null && isRoughFix(fix);
@@ -44,6 +46,13 @@ export function WhichTurbine({ fix, onPick }: Props): ReactElement {
           tone="caution"
           title={t('emergency.roughFix')}
           detail={t('emergency.roughFixHint')}
+        />
+      )}
+      {isDirectoryMissing && (
+        <Notice
+          tone="caution"
+          title={t('firstLaunch.incomplete')}
+          detail={t('firstLaunch.incompleteHint')}
         />
       )}
       <ListCard>

@@ -1,39 +1,36 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FailureFrame } from './FailureFrame';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Column } from '../../components/Layout';
-import { LocaleProvider } from '../../i18n/LocaleProvider';
-import { firstSupportedLanguage } from '../../rules/language';
+import { failureMessage } from '../../i18n/failureMessage';
+import type { BaseServices } from '../../types/services';
 
-interface Props {
+export interface StartFailure {
+  services: BaseServices;
+  error: unknown;
   onRetry: () => void;
 }
 
-/** It needs neither services nor settings, since those are what may have failed. */
-export function StartFailedScreen({ onRetry }: Props): ReactElement {
-  const { locale } = new Intl.DateTimeFormat().resolvedOptions();
-
+export function StartFailedScreen(props: StartFailure): ReactElement {
   return (
-    <LocaleProvider language={firstSupportedLanguage(locale.split('-'))} units="metric">
-      <Message onRetry={onRetry} />
-    </LocaleProvider>
+    <FailureFrame services={props.services}>
+      <Message {...props} />
+    </FailureFrame>
   );
 }
 
-function Message({ onRetry }: Props): ReactElement {
+function Message({ error, onRetry }: StartFailure): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Column grow background="background">
-      <EmptyState
-        icon="alert-circle-outline"
-        title={t('failure.startTitle')}
-        hint={t('failure.startHint')}
-      >
-        <Button label={t('common.retry')} onPress={onRetry} />
-      </EmptyState>
-    </Column>
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t('failure.startTitle')}
+      hint={failureMessage(t, t('damage.nothingDeleted'), error)}
+    >
+      <Button label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
   );
 }

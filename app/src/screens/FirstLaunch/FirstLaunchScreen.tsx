@@ -1,30 +1,39 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DownloadCard } from './DownloadCard';
 import mark from '../../../assets/mark.png';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { IconLine } from '../../components/IconLine';
-import { Column } from '../../components/Layout';
-import { ProgressBar } from '../../components/ProgressBar';
+import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import type { DirectorySync } from '../../hooks/useDirectorySync';
 import { space } from '../../theme/metrics';
 import { useIsCramped } from '../../theme/useIsCramped';
-import type { DownloadProgress } from '../../types/directory';
+import { EmergencyPill } from '../Frame/EmergencyPill';
 
-export function FirstLaunchScreen({ sync }: { sync: DirectorySync }): ReactElement {
+export function FirstLaunchScreen(): ReactElement {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { top } = useSafeAreaInsets();
   const isCramped = useIsCramped();
-  const download = sync.state?.download ?? null;
 
   return (
-    <Column grow background="panel" style={{ paddingTop: top, paddingBottom: bottom }}>
-      <StatusBar style="light" />
+    <Column grow background="panel" style={{ paddingTop: top }}>
+      {isFocused && <StatusBar style="light" />}
+      <Row justify="flex-end" gap="xs" paddingX="xs">
+        <EmergencyPill />
+        <IconButton
+          icon="cog-outline"
+          color="onPanel"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Row>
       <ScrollView contentContainerStyle={styles.page}>
         <Column align="center" justify="center" gap="s" style={styles.brand}>
           {!isCramped && <Image source={mark} style={styles.mark} />}
@@ -36,18 +45,7 @@ export function FirstLaunchScreen({ sync }: { sync: DirectorySync }): ReactEleme
           </Text>
         </Column>
 
-        <Card padding="xl" gap="m">
-          <Text variant="heading" aria-live="polite">
-            {t(sync.hasFailed ? 'firstLaunch.offline' : 'firstLaunch.loading')}
-          </Text>
-          {(download !== null || !sync.hasFailed) && <Progress download={download} />}
-          {sync.hasFailed && (
-            <>
-              <Text color="textMuted">{t('firstLaunch.offlineHint')}</Text>
-              <Button label={t('common.retry')} icon="refresh" onPress={sync.retry} />
-            </>
-          )}
-        </Card>
+        <DownloadCard />
 
         <Column align="center">
           <IconLine icon="shield-lock-outline" color="onPanelMuted" weight="regular">
@@ -59,18 +57,8 @@ export function FirstLaunchScreen({ sync }: { sync: DirectorySync }): ReactEleme
   );
 }
 
-function Progress({ download }: { download: DownloadProgress | null }): ReactElement {
-  const { t } = useTranslation();
-  if (download === null) return <ProgressBar share={0} label={t('firstLaunch.connecting')} />;
-
-  const { loaded, total } = download;
-  return (
-    <ProgressBar share={loaded / total} label={t('firstLaunch.progress', { loaded, total })} />
-  );
-}
-
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: space.xl, padding: space.l },
+  page: { flexGrow: 1, gap: space.l, padding: space.l },
   brand: { flexGrow: 1 },
-  mark: { width: 160, height: 160, marginBottom: space.l },
+  mark: { width: 96, height: 96 },
 });

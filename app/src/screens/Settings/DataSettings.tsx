@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
+import { useServices } from '../../contexts/ServicesContext';
 import { useDirectorySummary, useUpdateDirectory } from '../../hooks/useDirectorySync';
 import { useForgetHistory } from '../../hooks/useHistory';
+import { useHasSetAsideWork, useShareWorkFiles } from '../../hooks/useWorkFiles';
 import { useFormat } from '../../i18n/LocaleProvider';
 
 export function DataSettings(): ReactElement {
@@ -14,6 +16,9 @@ export function DataSettings(): ReactElement {
   const { data: summary } = useDirectorySummary();
   const update = useUpdateDirectory();
   const forgetHistory = useForgetHistory();
+  const services = useServices();
+  const hasSetAsideWork = useHasSetAsideWork(services);
+  const shareWorkFiles = useShareWorkFiles(services);
 
   return (
     <Section title={t('settings.directory')}>
@@ -39,6 +44,16 @@ export function DataSettings(): ReactElement {
           title={t('settings.clearHistory')}
           onPress={() => forgetHistory.mutate('all')}
         />
+        {hasSetAsideWork && (
+          <ActionRow
+            icon="database-alert-outline"
+            kind="acts"
+            title={t('damage.shareSetAside')}
+            detail={t('damage.shareSetAsideHint')}
+            busy={shareWorkFiles.isPending}
+            onPress={shareWorkFiles.mutate}
+          />
+        )}
       </ListCard>
     </Section>
   );

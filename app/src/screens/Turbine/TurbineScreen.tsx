@@ -20,6 +20,7 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { SmallPrint } from '../../components/SmallPrint';
 import { TextButton } from '../../components/TextButton';
 import { useAddress } from '../../hooks/useAddress';
+import { useIsDirectoryMissing } from '../../hooks/useDirectorySync';
 import { useLinks } from '../../hooks/useLinks';
 import { useKnownTurbine, useTurbine } from '../../hooks/useTurbines';
 import { isRoughRegisterPosition } from '../../rules/roughPosition';
@@ -33,12 +34,13 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
   const { turbineId } = route.params;
   const PlanButton = useIsCramped() ? IconButton : TextButton;
   const registered = useTurbine(turbineId).data ?? undefined;
+  const isDirectoryMissing = useIsDirectoryMissing();
   const known = useKnownTurbine(turbineId).data ?? undefined;
 
   return (
     <Screen>
       <BackHeader onBack={() => navigation.goBack()}>
-        {registered && (
+        {registered && !isDirectoryMissing && (
           <PlanButton
             icon="map-marker-radius-outline"
             color="primary"

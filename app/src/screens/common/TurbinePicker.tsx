@@ -2,6 +2,7 @@ import type { Turbine } from '@turmlog/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OwnTurbines } from './OwnTurbines';
 import { SearchResults } from './SearchResults';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Divider } from '../../components/Layout';
@@ -9,6 +10,7 @@ import { RowList } from '../../components/RowList';
 import { SearchField } from '../../components/SearchField';
 import { Section } from '../../components/Section';
 import { TurbineRow } from '../../components/TurbineRow';
+import { useIsDirectoryMissing } from '../../hooks/useDirectorySync';
 import { useDistinctions } from '../../hooks/useDistinctions';
 import { useFavorites } from '../../hooks/useFavorites';
 import { useTurbineSearch } from '../../hooks/useTurbineSearch';
@@ -19,6 +21,8 @@ export function TurbinePicker({ onPick }: { onPick: (turbine: Turbine) => void }
   // A filter that was forgotten on the map must not hide the turbine of an emergency.
   const { search, isBusy } = useTurbineSearch(text, NO_FILTERS);
   const isSearching = text.trim() !== '' && search.data?.term !== '';
+  const isDirectoryMissing = useIsDirectoryMissing();
+  if (isDirectoryMissing) return <OwnTurbines onPick={onPick} />;
 
   return (
     <>

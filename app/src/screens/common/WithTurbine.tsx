@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
+import { ScrollBody } from '../../components/Screen';
+import { useIsDirectoryMissing } from '../../hooks/useDirectorySync';
 import { useFavorites } from '../../hooks/useFavorites';
 import { useTurbine } from '../../hooks/useTurbines';
+import { DownloadCard } from '../FirstLaunch/DownloadCard';
 
 interface Props {
   turbineId: string;
@@ -17,6 +20,15 @@ interface Props {
 /** The body of a screen about one turbine, or the news that it has left the register. */
 export function WithTurbine({ turbineId, whenGone, children }: Props): ReactElement {
   const query = useTurbine(turbineId);
+  const isDirectoryMissing = useIsDirectoryMissing();
+
+  if (isDirectoryMissing && query.data === null) {
+    return (
+      <ScrollBody>
+        <DownloadCard />
+      </ScrollBody>
+    );
+  }
 
   return (
     <Loaded query={query}>

@@ -13,7 +13,7 @@ export async function findAnswer<Answer>(
   schema: z.ZodType<Answer>,
 ): Promise<SavedAnswer<Answer> | null> {
   const row = await db.getFirstAsync<{ body: string; fetchedAt: string }>(
-    'SELECT body, fetchedAt FROM answers WHERE question = ?',
+    'SELECT body, fetchedAt FROM answers WHERE question = ? AND json_valid(body)',
     [question],
   );
   if (!row) return null;

@@ -2,6 +2,7 @@ import { directoryMigrations } from './migrations';
 import { COLUMNS, toRows } from './rows';
 import { searchTurbines } from './search';
 import { findTurbine } from './turbines';
+import { memoryDatabaseFiles } from '../../../../dev/stand-ins/nodeDatabaseFiles';
 import { openNodeSqlite } from '../../../../dev/stand-ins/nodeSqlite';
 import { aTurbine } from '../../../tests/fixtures/turbine';
 import { NO_FILTERS } from '../../rules/filters';
@@ -19,9 +20,10 @@ async function upgradeFrom(version: number): Promise<Database> {
   );
   await driver.execAsync('UPDATE syncState SET usable = 1');
 
-  const { directoryDb } = await openDatabases((name) =>
-    Promise.resolve(name === 'directory.db' ? driver : openNodeSqlite()),
-  );
+  const { directoryDb } = await openDatabases({
+    ...memoryDatabaseFiles,
+    open: (name) => Promise.resolve(name === 'directory.db' ? driver : openNodeSqlite()),
+  });
   return directoryDb;
 }
 

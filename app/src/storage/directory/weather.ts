@@ -5,14 +5,16 @@ import { savedWeatherSchema, type SavedWeather, type WeatherStamps } from '../..
 
 const OTHERS_KEPT = 50;
 
+/** SQLite does not notice damage inside a text, so each query leaves out a body that is no JSON. */
 interface WeatherRow {
   body: string;
 }
 
 export async function findWeather(db: SqlReader, turbineId: string): Promise<SavedWeather | null> {
-  const row = await db.getFirstAsync<WeatherRow>('SELECT body FROM weather WHERE turbineId = ?', [
-    turbineId,
-  ]);
+  const row = await db.getFirstAsync<WeatherRow>(
+    'SELECT body FROM weather WHERE turbineId = ? AND json_valid(body)',
+    [turbineId],
+  );
 
   return row && toWeather(row);
 }
@@ -32,7 +34,7 @@ export async function saveWeather(db: Database, weather: SavedWeather): Promise<
 /** The hours are left out, because they are nearly all of the bytes. */
 export async function listSavedWeather(db: SqlReader): Promise<WeatherStamps[]> {
   const rows = await db.getAllAsync<WeatherRow>(
-    `SELECT json_set(body, '$.hours', json('[]')) AS body FROM weather`,
+    `SELECT json_set(body, '$.hours', json('[]')) AS body FROM weather WHERE json_valid(body)`,
     [],
   );
 
@@ -43,7 +45,7 @@ export async function listSavedWeather(db: SqlReader): Promise<WeatherStamps[]> 
 export async function markChangedHubHeights(transaction: SqlDriver): Promise<void> {
   await transaction.runAsync(
     `UPDATE weather SET body = json_set(body, '$.hubHeightChanged', json('true'))
-     WHERE body ->> '$.hubHeightM' !=
+     WHERE json_valid(body) AND body ->> '$.hubHeightM' !=
        (SELECT coalesce(hubHeightM, ?) FROM turbines WHERE id = weather.turbineId)`,
     [ASSUMED_HUB_HEIGHT_M],
   );

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { openDatabaseAsync } from 'expo-sqlite';
 
 import { camera } from './src/services/camera';
 import { watchConnection } from './src/services/connection';
+import { databaseFiles } from './src/services/databaseFiles';
 import { dialogs } from './src/services/dialogs';
 import { files } from './src/services/files';
 import { keepAwakeDuring } from './src/services/keepAwake';
@@ -15,31 +15,26 @@ import { PhoneDayPicker } from './src/services/PhoneDayPicker';
 import { printer } from './src/services/printer';
 import { sharing } from './src/services/sharing';
 import { shrinkPicture } from './src/services/shrinkPicture';
-import { openDatabases } from './src/storage/openDatabases';
-import type { Services } from './src/types/services';
+import type { BaseServices } from './src/types/services';
 
 /** What the phone itself provides. An entry point adds the rest. */
-export async function openPhoneServices(): Promise<
-  Omit<Services, 'api' | 'billing' | 'publisher'>
-> {
-  return {
-    ...(await openDatabases(openDatabaseAsync)),
-    preferences: AsyncStorage,
-    location,
-    files,
-    camera,
-    shrinkPicture,
-    printer,
-    sharing,
-    dialogs,
-    links,
-    MapView: PhoneMap,
-    DayPicker: PhoneDayPicker,
-    watchConnection,
-    phoneLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
-    keepAwakeDuring,
-    now: () => new Date(),
-    sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes.slice()),
-    newId: randomUUID,
-  };
-}
+export const phoneServices: Omit<BaseServices, 'api' | 'billing' | 'publisher'> = {
+  databaseFiles,
+  preferences: AsyncStorage,
+  location,
+  files,
+  camera,
+  shrinkPicture,
+  printer,
+  sharing,
+  dialogs,
+  links,
+  MapView: PhoneMap,
+  DayPicker: PhoneDayPicker,
+  watchConnection,
+  phoneLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
+  keepAwakeDuring,
+  now: () => new Date(),
+  sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes.slice()),
+  newId: randomUUID,
+};

@@ -1,0 +1,57 @@
+import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { queryKeys } from './queryKeys';
+import { shareWorkFiles } from '../backup/shareWorkFiles';
+import { failureMessage } from '../i18n/failureMessage';
+import { hasSetAsideWork, setWorkAside } from '../storage/workFiles';
+import type { BaseServices } from '../types/services';
+
+// These hooks take their services as an argument, because they also run when the databases did not open.
+
+type Action = UseMutationResult<void, Error, void>;
+
+export function useShareWorkFiles(services: BaseServices): Action {
+  return useMutation({
+    mutationFn: () => shareWorkFiles(services),
+    onError: useTellFailure(services),
+  });
+}
+
+export function useSetWorkAside(services: BaseServices, onDone: () => void): Action {
+  const { t } = useTranslation();
+
+  async function askAndSetAside(): Promise<void> {
+    const isConfirmed = await services.dialogs.confirm({
+      title: t('damage.startEmptyQuestion'),
+      message: t('damage.startEmptyMessage'),
+      confirmLabel: t('damage.startEmptyConfirm'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (!isConfirmed) return;
+
+    await setWorkAside(services.databaseFiles, services.now());
+    onDone();
+  }
+
+  return useMutation({ mutationFn: askAndSetAside, onError: useTellFailure(services) });
+}
+
+export function useHasSetAsideWork({ databaseFiles }: BaseServices): boolean {
+  const { data = false } = useQuery({
+    queryKey: queryKeys.setAsideWork,
+    queryFn: () => hasSetAsideWork(databaseFiles),
+  });
+
+  return data;
+}
+
+function useTellFailure({ dialogs }: BaseServices): (error: Error) => void {
+  const { t } = useTranslation();
+
+  return (error) =>
+    dialogs.tell({
+      title: t('damage.actionFailed'),
+      message: failureMessage(t, t('damage.nothingDeleted'), error),
+    });
+}

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { HIGHEST_LIMIT_M_PER_S, LOWEST_LIMIT_M_PER_S, parseLimit } from './weather/limit';
+import { EXPOSED_ACTIVITIES } from '../types/lmra';
+
+export const LIMIT_NAMES = ['windLimitMs', ...EXPOSED_ACTIVITIES] as const;
+
+const limit = z.number().min(LOWEST_LIMIT_M_PER_S).max(HIGHEST_LIMIT_M_PER_S);
+const limitsSchema = z.object({
+  windLimitMs: limit,
+  activityLimitsMs: z.record(z.enum(EXPOSED_ACTIVITIES), limit),
+});
+
+export type WindLimits = z.infer<typeof limitsSchema>;
+
+export function hasAllLimits(saved: unknown): boolean {
+  return limitsSchema.safeParse(saved).success;
+}
+
+/** Gives null until each of the typed limits is valid. */
+export function parseLimits(
+  typed: Record<(typeof LIMIT_NAMES)[number], string>,
+): WindLimits | null {
+  const { windLimitMs, ...activityLimitsMs } = Object.fromEntries(
+    LIMIT_NAMES.map((name) => [name, parseLimit(typed[name]).value]),
+  );
+
+  return limitsSchema.safeParse({ windLimitMs, activityLimitsMs }).data ?? null;
+}

@@ -1,0 +1,96 @@
+import { fillMissingDerivedTables } from './derivedTables';
+import { directoryMigrations } from './migrations';
+import { readSyncState } from './state';
+import { isStorageFull } from '../../rules/storageFull';
+import type {
+  Database,
+  DatabaseFiles,
+  DirectoryDatabase,
+  SqlDriver,
+  SqlParams,
+} from '../../types/database';
+import { openDatabaseFile, type OpenFile } from '../openDatabaseFile';
+
+const DIRECTORY_FILE = 'directory.db';
+
+// expo-sqlite passes SQLite's errors on only as text.
+const DAMAGE = /disk image is malformed|malformed database schema|file is not a database/;
+const NO_ACCESS = /disk I\/O error|unable to open|could not open|database is locked/i;
+
+/** The directory can be downloaded again, so trouble with its file never has to stop the app. */
+export class RecoveringDirectory implements DirectoryDatabase {
+  wasReplaced = false;
+  private readonly files: DatabaseFiles;
+  private readonly listeners = new Set<() => void>();
+  private current: Promise<OpenFile>;
+
+  constructor(files: DatabaseFiles) {
+    this.files = files;
+    this.current = this.openAtStart();
+  }
+
+  getAllAsync<Row>(sql: string, params: SqlParams): Promise<Row[]> {
+    return this.run((db) => db.getAllAsync<Row>(sql, params));
+  }
+
+  getFirstAsync<Row>(sql: string, params: SqlParams): Promise<Row | null> {
+    return this.run((db) => db.getFirstAsync<Row>(sql, params));
+  }
+
+  write<Result>(work: (transaction: SqlDriver) => Promise<Result>): Promise<Result> {
+    return this.run((db) => db.write(work));
+  }
+
+  watchReplacement(listener: () => void): () => void {
+    this.listeners.add(listener);
+
+    return () => this.listeners.delete(listener);
+  }
+
+  /** A query that meets damage runs again on the new file, as do those that were under way with it. */
+  private async run<Result>(query: (db: Database) => Promise<Result>): Promise<Result> {
+    const used = this.current;
+    const file = await used;
+    try {
+      return await query(file.db);
+    } catch (error) {
+      if (this.current === used) {
+        if (!DAMAGE.test(String(error))) throw error;
+        this.current = this.replace(file);
+      }
+      return query((await this.current).db);
+    }
+  }
+
+  private async openAtStart(): Promise<OpenFile> {
+    try {
+      const file = await this.open(DIRECTORY_FILE);
+      // The map and search work without these tables, so a full disk only puts them off to the next start.
+      await fillMissingDerivedTables(file.db).catch(() => undefined);
+
+      return file;
+    } catch (error) {
+      const mayOpenLater = isStorageFull(error) || NO_ACCESS.test(String(error));
+
+      return mayOpenLater ? this.open(':memory:') : this.replace();
+    }
+  }
+
+  private async replace(damaged?: OpenFile): Promise<OpenFile> {
+    this.wasReplaced = true;
+    try {
+      await damaged?.close();
+      await this.files.remove(DIRECTORY_FILE);
+
+      return await this.open(DIRECTORY_FILE);
+    } catch {
+      return await this.open(':memory:');
+    } finally {
+      this.listeners.forEach((listener) => listener());
+    }
+  }
+
+  private open(name: string): Promise<OpenFile> {
+    return openDatabaseFile(this.files, name, directoryMigrations, readSyncState);
+  }
+}
