@@ -66,8 +66,8 @@ export async function openBrowserFiles(): Promise<BrowserFiles> {
     },
     exists: (uri) => files.has(uri),
     sizeOf: (uri) => read(uri).size,
-    readBytes: (uri) => bytesOf(read(uri)),
-    readBase64: (uri) => base64Of(read(uri)),
+    readBytes: async (uri) => bytesOf(read(uri)),
+    readBase64: async (uri) => base64Of(read(uri)),
     readCache: (name) => Promise.resolve(sessionStorage.getItem(name) ?? ''),
     writeCache: (name, text) => Promise.try(() => sessionStorage.setItem(name, text)),
     startExport(name) {
