@@ -8,7 +8,7 @@ import { aPhoneWithJob } from './phone/work';
 import { saveWrench } from '../src/storage/work/wrenches';
 
 const NO_BACKUP = 'None made on this phone yet';
-const REMINDER = /^Back up your latest work/;
+const REMINDER = /^Time for a backup/;
 
 let phone: TestPhone;
 

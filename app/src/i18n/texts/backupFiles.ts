@@ -8,7 +8,7 @@ const en = {
     wasSavedHint: 'Turmlog cannot see whether the file arrived. It counts once you say so.',
     saved: 'Yes, it is saved',
     notSaved: 'Not saved',
-    reminder: 'Back up your latest work',
+    reminder: 'Time for a backup',
     onPhone_one: '1 file is not in the backup',
     onPhone_other: '{{count}} files are not in the backup',
     onPhoneHint:
@@ -32,7 +32,7 @@ const en = {
 const de: typeof en = {
   backupFiles: {
     saveToFolder: 'In Ordner speichern',
-    saveToFolderHint: 'Legt dort eine Sicherung ab und prüft sie',
+    saveToFolderHint: 'Sichert dorthin und prüft die Datei',
     savedAndChecked: 'Die Datei ist gespeichert und geprüft.',
     wasSaved: 'Wurde die Sicherung gespeichert?',
     wasPartSaved: 'Wurde Teil {{number}} von {{total}} gespeichert?',
@@ -40,7 +40,7 @@ const de: typeof en = {
       'Turmlog sieht nicht, ob die Datei angekommen ist. Sie zählt, sobald du es bestätigst.',
     saved: 'Ja, gespeichert',
     notSaved: 'Nein',
-    reminder: 'Sichere deine Arbeit',
+    reminder: 'Zeit für eine Sicherung',
     onPhone_one: '1 Datei fehlt in der Sicherung',
     onPhone_other: '{{count}} Dateien fehlen in der Sicherung',
     onPhoneHint:
