@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import journeys from '../../e2e/playwright.config.ts';
 
 export default defineConfig(journeys, {
-  metadata: { sampleCount: 40_000 },
+  metadata: { sampleCount: Number(process.env.TURBINES ?? 40_000) },
   use: { deviceScaleFactor: 2, actionTimeout: 20_000 },
   projects: [
     { name: 'en-light', use: { locale: 'en-GB', colorScheme: 'light' } },
