@@ -29,9 +29,12 @@ export function useWeatherDownload(): (turbineId: string) => DownloadQuery {
     const saved = await client.query(savedWeatherQuery(directoryDb, turbineId));
     const weather = mergeDownload({ ...answer, requestedAt, receivedAt }, saved);
 
-    // The weather is shown before it is saved, so that a full disk does not hide it.
-    client.setQueryData(queryKeys.savedWeather(turbineId), weather);
-    await saveWeather(directoryDb, weather);
+    try {
+      await saveWeather(directoryDb, weather);
+    } finally {
+      // A full disk must not hide the weather.
+      client.setQueryData(queryKeys.savedWeather(turbineId), weather);
+    }
 
     return { isNewer: isNewer(weather, saved) };
   }

@@ -59,8 +59,10 @@ export class TestPhone {
 
   async restartApp(): Promise<void> {
     await screen.unmount();
-    // A killed app never gets to do what it had put off.
+    // A killed app never gets to do what it had put off. Clearing the timers also resets the clock.
+    const now = Date.now();
     jest.clearAllTimers();
+    jest.setSystemTime(now);
     await this.openApp();
   }
 
