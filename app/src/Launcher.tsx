@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from './App';
+import { CloseWorkContext } from './contexts/CloseWorkContext';
 import { QueryProvider } from './contexts/QueryProvider';
 import { WorkFailedScreen } from './screens/Failure/WorkFailedScreen';
 import { openDatabases } from './storage/openDatabases';
@@ -17,8 +18,8 @@ interface Props {
 
 type Start =
   | { state: 'opening' }
-  | { state: 'open'; services: Services }
-  | { state: 'failed'; error: unknown };
+  | { state: 'open'; services: Services; closeWork: () => Promise<void> }
+  | { state: 'failed'; error?: unknown };
 
 export function Launcher({ services, onSettled }: Props): ReactElement | null {
   const [start, setStart] = useState<Start>({ state: 'opening' });
@@ -31,7 +32,9 @@ export function Launcher({ services, onSettled }: Props): ReactElement | null {
     void loadAsync(fontFiles)
       .catch(console.error)
       .then(() => openDatabases(services.databaseFiles))
-      .then((databases) => setStart({ state: 'open', services: { ...services, ...databases } }))
+      .then(({ closeWork, ...databases }) =>
+        setStart({ state: 'open', services: { ...services, ...databases }, closeWork }),
+      )
       .catch((error: unknown) => {
         console.warn(error);
         setStart({ state: 'failed', error });
@@ -40,7 +43,19 @@ export function Launcher({ services, onSettled }: Props): ReactElement | null {
   }, [start, services, onSettled]);
 
   if (start.state === 'opening') return null;
-  if (start.state === 'open') return <App services={start.services} opensRestore={opensRestore} />;
+  if (start.state === 'open') {
+    const closeWork = () =>
+      void start
+        .closeWork()
+        .catch(console.warn)
+        .then(() => setStart({ state: 'failed' }));
+
+    return (
+      <CloseWorkContext value={closeWork}>
+        <App services={start.services} opensRestore={opensRestore} />
+      </CloseWorkContext>
+    );
+  }
 
   return (
     <SafeAreaProvider>

@@ -58,7 +58,7 @@ test.each(['turbines', 'placeWords'])(
   'damage that only a query on %s meets is mended without a restart',
   async (table) => {
     const phone = await aDiskPhone();
-    await phone.damageDirectoryTable(table);
+    await phone.damageTable('directory.db', table);
     await phone.openApp();
     await search('nordfled');
 
@@ -70,7 +70,7 @@ test.each(['turbines', 'placeWords'])(
 
 test('damage that an update meets leads to a whole directory', async () => {
   const phone = await aDiskPhone();
-  await phone.damageDirectoryTable('formerTurbines');
+  await phone.damageTable('directory.db', 'formerTurbines');
   phone.server.publish([aTurbine({ id: 'SEE900000000002', name: 'WEA 08' })]);
   jest.setSystemTime(new Date('2027-03-01'));
   await phone.openApp();

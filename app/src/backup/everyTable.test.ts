@@ -5,6 +5,8 @@ const TABLES_IN_NO_BACKUP = [
   'awaitedPictures',
   // The search history is not the user's work.
   'history',
+  // This notes which parts of a backup this phone has.
+  'restoredParts',
 ];
 
 // A new table fails this test until it has a kind in `RECORD_KINDS` and a row in `aFullStore`.

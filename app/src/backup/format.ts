@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 import { z } from 'zod';
 
+import { isDamage } from '../rules/damage';
 import { isStorageFull } from '../rules/storageFull';
 import type { BackupProblem } from '../types/backup';
 import type { Services } from '../types/services';
@@ -44,6 +45,7 @@ export class BackupError extends Error {
 
 export function problemOf(error: Error): BackupProblem {
   if (isStorageFull(error)) return 'storage';
+  if (isDamage(error)) return 'workDamaged';
 
   return error instanceof BackupError ? error.problem : 'other';
 }

@@ -34,7 +34,6 @@ test.each<[string, BackupProblem, (zip: Uint8Array) => Uint8Array]>([
     (zip) => withEntry(zip, 'manifest.json', () => '{"format":"turmlog-backup","version":999}'),
   ],
   ['half a backup', 'damaged', (zip) => zip.subarray(0, zip.length / 2)],
-  ['a backup without its last byte', 'damaged', (zip) => zip.subarray(0, -1)],
   [
     'a broken manifest',
     'damaged',
@@ -55,6 +54,29 @@ test.each<[string, BackupProblem, (zip: Uint8Array) => Uint8Array]>([
     problem,
   });
   expect(await everythingIn(store)).toEqual(before);
+});
+
+function withFlippedBit(zip: Buffer, at: number): Uint8Array {
+  return zip.map((byte, index) => (index === at ? byte ^ 1 : byte));
+}
+
+test.each<[string, (zip: Buffer) => Uint8Array]>([
+  ['without its last ten bytes', (zip) => zip.subarray(0, -10)],
+  ['cut off in its directory', (zip) => zip.subarray(0, zip.lastIndexOf('content.json'))],
+  [
+    'with a flipped bit in its directory',
+    (zip) => withFlippedBit(zip, zip.lastIndexOf('PK\x01\x02')),
+  ],
+  ['with a flipped bit in its first byte', (zip) => withFlippedBit(zip, 0)],
+])('a backup %s restores like the intact one', async (_damage, spoil) => {
+  const zip = await backUp(await aFullStore());
+  const fromIntact = await anEmptyStore();
+  await restore(fromIntact, zip);
+  const store = await anEmptyStore();
+
+  await restore(store, spoil(zip));
+
+  expect(await everythingIn(store)).toEqual(await everythingIn(fromIntact));
 });
 
 test('a record whose path leaves its folder is not accepted', async () => {

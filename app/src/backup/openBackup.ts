@@ -23,6 +23,7 @@ import type { BackupContent, BackupPart, BackupProblem } from '../types/backup';
 import type { LostFile } from '../types/backupFiles';
 import type { PickedFile } from '../types/files';
 import type { Running } from '../types/running';
+import { salvageZipEntries } from '../zip/salvageEntries';
 import { listZipEntries, readZipEntry, startsLikeZip, type ZipEntry } from '../zip/zipReader';
 import { LARGEST_ZIP_BYTES } from '../zip/zipWriter';
 
@@ -78,17 +79,28 @@ export async function openBackup(
 
 async function listEntries(file: PickedFile): Promise<ZipEntry[]> {
   if (file.sizeBytes > LARGEST_ZIP_BYTES) throw new BackupError('tooLarge');
-  if (!(await startsLikeZip(file))) throw new BackupError('foreign');
 
-  const entries = await listZipEntries(file).catch(refuseAsDamaged);
+  const entries = await listZipEntries(file).catch(() => listWithoutDirectory(file));
   if (entries.some(({ name }) => LEAVES_ITS_FOLDER.test(name))) throw new BackupError('unsafePath');
 
   return entries;
 }
 
+async function listWithoutDirectory(file: PickedFile): Promise<ZipEntry[]> {
+  if (!(await startsLikeZip(file))) throw new BackupError('foreign');
+
+  const entries = await salvageZipEntries(file).catch(refuseAsDamaged);
+
+  return entries.some(isManifest) ? entries : refuseAsDamaged();
+}
+
+function isManifest({ name }: ZipEntry): boolean {
+  return fileNameOf(name) === MANIFEST_PATH;
+}
+
 /** A backup that was zipped again may lie in a folder, so paths count from where its manifest is. */
 function inBackupFolder(entries: ZipEntry[]): Map<string, ZipEntry> {
-  const [manifest, ...others] = entries.filter(({ name }) => fileNameOf(name) === MANIFEST_PATH);
+  const [manifest, ...others] = entries.filter(isManifest);
   if (!manifest) throw new BackupError('foreign');
   if (others.length > 0) throw new BackupError('severalBackups');
 

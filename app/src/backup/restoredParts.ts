@@ -1,47 +1,42 @@
-import { z } from 'zod';
-
 import type { Backup } from './openBackup';
-import type { Preferences } from '../types/settings';
+import { insertRow } from '../storage/work/rows';
+import type { Database, SqlReader } from '../types/database';
 
-const KEY = 'restoredParts';
+// The record lies in work.db, so that it is lost or rolled back together with the work that it describes.
 
-const partsStatusSchema = z.object({
-  backupId: z.string(),
-  createdAt: z.string(),
-  total: z.int(),
-  restored: z.array(z.int()),
-});
 /** Tells which parts of one backup this phone has. */
-export type PartsStatus = z.infer<typeof partsStatusSchema>;
+export interface PartsStatus {
+  backupId: string;
+  createdAt: string;
+  total: number;
+  restored: number[];
+}
 
-/** A damaged record counts as empty, which at worst asks for a part again. */
-export async function readRestoredParts(preferences: Preferences): Promise<PartsStatus[]> {
-  const json = await preferences.getItem(KEY);
+type PartRow = Omit<PartsStatus, 'restored'> & { number: number; isWhole: number };
 
-  try {
-    return z.array(partsStatusSchema).parse(JSON.parse(json ?? '[]'));
-  } catch {
-    return [];
+/** The backup that was restored last comes first. */
+export async function readRestoredParts(db: SqlReader): Promise<PartsStatus[]> {
+  const rows = await db.getAllAsync<PartRow>('SELECT * FROM restoredParts ORDER BY rowid DESC', []);
+  const statuses = new Map<string, PartsStatus>();
+
+  for (const { number, isWhole, ...backup } of rows) {
+    const status = statuses.get(backup.backupId) ?? { ...backup, restored: [] };
+    if (isWhole && !status.restored.includes(number)) status.restored.push(number);
+    statuses.set(backup.backupId, status);
   }
+
+  return [...statuses.values()];
 }
 
 /** A damaged part stays missing, so that its backup is never called complete. */
 export async function recordRestoredPart(
-  preferences: Preferences,
-  { backupId, createdAt, part: { number, total }, lostFiles }: Backup,
+  db: Database,
+  { backupId, createdAt, part, lostFiles }: Backup,
 ): Promise<void> {
-  if (total === 1) return;
+  if (part.total === 1) return;
 
-  const statuses = await readRestoredParts(preferences);
-  const earlier = statuses.find((status) => status.backupId === backupId);
-  const others = statuses.filter((status) => status !== earlier);
-  const restored = earlier?.restored ?? [];
-  if (lostFiles.length === 0 && !restored.includes(number)) restored.push(number);
-
-  await preferences.setItem(
-    KEY,
-    JSON.stringify([{ backupId, createdAt, total, restored }, ...others]),
-  );
+  const row: PartRow = { backupId, createdAt, ...part, isWhole: lostFiles.length === 0 ? 1 : 0 };
+  await db.write((transaction) => insertRow(transaction, 'restoredParts', row));
 }
 
 export function missingParts({ total, restored }: PartsStatus): number[] {

@@ -1,13 +1,18 @@
 import {
   focusManager,
+  MutationCache,
   onlineManager,
+  QueryCache,
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { isDamage } from '../rules/damage';
 import type { Services } from '../types/services';
+
+export const HAS_MET_DAMAGE_KEY = ['hasMetDamage'];
 
 export function QueryProvider({
   watchConnection,
@@ -31,7 +36,13 @@ export function QueryProvider({
 }
 
 function createQueryClient(): QueryClient {
-  return new QueryClient({
+  function noteDamage(error: Error): void {
+    if (isDamage(error)) client.setQueryData(HAS_MET_DAMAGE_KEY, true);
+  }
+
+  const client = new QueryClient({
+    queryCache: new QueryCache({ onError: noteDamage }),
+    mutationCache: new MutationCache({ onError: noteDamage }),
     defaultOptions: {
       queries: {
         // By default everything pauses while offline, also what only reads SQLite.
@@ -45,4 +56,7 @@ function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  client.setQueryDefaults(HAS_MET_DAMAGE_KEY, { gcTime: Infinity });
+
+  return client;
 }

@@ -80,7 +80,7 @@ export function useRestore(): Restore {
 
   /** A failure to note the part must not report the restore as failed. It only asks for the part again. */
   async function notePart(backup: Backup): Promise<void> {
-    await recordRestoredPart(services.preferences, backup).catch(() => undefined);
+    await recordRestoredPart(services.workDb, backup).catch(() => undefined);
     await client.invalidateQueries({ queryKey: queryKeys.restoredParts });
   }
 

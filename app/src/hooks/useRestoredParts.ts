@@ -6,10 +6,10 @@ import { missingParts, readRestoredParts, type PartsStatus } from '../backup/res
 import { useServices } from '../contexts/ServicesContext';
 
 function useRestoredParts(): PartsStatus[] {
-  const { preferences } = useServices();
+  const { workDb } = useServices();
   const { data = [] } = useQuery({
     queryKey: queryKeys.restoredParts,
-    queryFn: () => readRestoredParts(preferences),
+    queryFn: () => readRestoredParts(workDb),
   });
 
   return data;

@@ -1,8 +1,9 @@
-import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { skipToken, useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
 import { shareWorkFiles } from '../backup/shareWorkFiles';
+import { HAS_MET_DAMAGE_KEY } from '../contexts/QueryProvider';
 import { failureMessage } from '../i18n/failureMessage';
 import { hasSetAsideWork, setWorkAside } from '../storage/workFiles';
 import type { BaseServices } from '../types/services';
@@ -41,6 +42,16 @@ export function useHasSetAsideWork({ databaseFiles }: BaseServices): boolean {
   const { data = false } = useQuery({
     queryKey: queryKeys.setAsideWork,
     queryFn: () => hasSetAsideWork(databaseFiles),
+  });
+
+  return data;
+}
+
+/** `QueryProvider` sets this when any read or write meets damage. */
+export function useHasMetDamage(): boolean {
+  const { data = false } = useQuery<boolean>({
+    queryKey: HAS_MET_DAMAGE_KEY,
+    queryFn: skipToken,
   });
 
   return data;

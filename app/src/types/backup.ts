@@ -19,6 +19,7 @@ export type BackupProblem =
   | 'newerFormat'
   | 'tooLarge'
   | 'unsafePath'
+  | 'workDamaged'
   | 'damaged'
   | 'fileTooLarge'
   | 'severalBackups'

@@ -1,11 +1,12 @@
 import { inflateSync, strFromU8 } from 'fflate';
 
+import { uint16, uint32, uint64 } from './littleEndian';
 import type { PickedFile } from '../types/files';
 
 // This module finds the entries and fflate inflates them. docs/backup.md says why no library does both.
 // The offsets are those of sections 4.3.7 to 4.3.16 and 4.5.3 of the zip specification.
 
-const HEADER = { signature: 0x04034b50, length: 30, nameLengthAt: 26, extraLengthAt: 28 };
+export const HEADER = { signature: 0x04034b50, length: 30, nameLengthAt: 26, extraLengthAt: 28 };
 const ENTRY = {
   signature: 0x02014b50,
   length: 46,
@@ -24,7 +25,7 @@ const ZIP64_FIELD_ID = 1;
 const SEE_ZIP64_FIELD = 0xffffffff;
 
 const MAX_COMMENT_BYTES = 0xffff;
-const MAX_DIRECTORY_BYTES = 32_000_000;
+export const MAX_DIRECTORY_BYTES = 32_000_000;
 
 export interface ZipEntry {
   name: string;
@@ -102,36 +103,32 @@ async function findDirectory(file: PickedFile): Promise<{ offset: number; size: 
 
 /** A tool that zips as a stream may use Zip64 for small files too. Its field lists the numbers in this order. */
 function sizesAndOffset(entry: Uint8Array, extraFields: Uint8Array) {
-  let zip64Count = 0;
-  function numberAt(offset: number): number {
-    const value = uint32(entry, offset);
+  const wide = readZip64Numbers(extraFields);
+  const size = uint32(entry, ENTRY.sizeAt);
+  const packedSize = uint32(entry, ENTRY.packedSizeAt);
+  const offset = uint32(entry, ENTRY.offsetAt);
 
-    return value === SEE_ZIP64_FIELD ? uint64(zip64Field(extraFields), 8 * zip64Count++) : value;
-  }
+  const sizeBytes = size === SEE_ZIP64_FIELD ? wide.shift() : size;
+  const packedBytes = packedSize === SEE_ZIP64_FIELD ? wide.shift() : packedSize;
+  const headerOffset = offset === SEE_ZIP64_FIELD ? wide.shift() : offset;
+  if (sizeBytes === undefined || packedBytes === undefined || headerOffset === undefined)
+    throw new Error('An entry lacks its Zip64 numbers.');
 
-  return {
-    sizeBytes: numberAt(ENTRY.sizeAt),
-    packedBytes: numberAt(ENTRY.packedSizeAt),
-    headerOffset: numberAt(ENTRY.offsetAt),
-  };
+  return { sizeBytes, packedBytes, headerOffset };
 }
 
 /** Each extra field starts with two bytes for its id and two for its length. */
-function zip64Field(extraFields: Uint8Array): Uint8Array {
+function readZip64Numbers(extraFields: Uint8Array): number[] {
   let rest = extraFields;
-  while (uint16(rest, 0) !== ZIP64_FIELD_ID) rest = rest.subarray(4 + uint16(rest, 2));
+  while (rest.length >= 4) {
+    const field = rest.subarray(4, 4 + uint16(rest, 2));
+    if (uint16(rest, 0) === ZIP64_FIELD_ID)
+      return Array.from({ length: Math.floor(field.length / 8) }, (_, index) =>
+        uint64(field, 8 * index),
+      );
 
-  return rest.subarray(4);
-}
+    rest = rest.subarray(4 + field.length);
+  }
 
-function uint16(bytes: Uint8Array, offset: number): number {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length).getUint16(offset, true);
-}
-
-function uint32(bytes: Uint8Array, offset: number): number {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length).getUint32(offset, true);
-}
-
-function uint64(bytes: Uint8Array, offset: number): number {
-  return uint32(bytes, offset) + uint32(bytes, offset + 4) * 2 ** 32;
+  return [];
 }

@@ -57,8 +57,8 @@ export class DiskPhone extends TestPhone {
   }
 
   /** The file still opens, and only a query on this table meets the damage. */
-  async damageDirectoryTable(table: string): Promise<void> {
-    const connection = await this.databaseFiles.open('directory.db');
+  async damageTable(name: string, table: string): Promise<void> {
+    const connection = await this.databaseFiles.open(name);
     const pages = await connection.getAllAsync<{ rootpage: number }>(
       'SELECT rootpage FROM sqlite_schema WHERE tbl_name = ?',
       [table],
@@ -67,7 +67,7 @@ export class DiskPhone extends TestPhone {
 
     for (const { rootpage } of pages) {
       const end = rootpage * PAGE_BYTES;
-      this.damage('directory.db', (bytes) => bytes.fill(0xff, end - PAGE_BYTES, end));
+      this.damage(name, (bytes) => bytes.fill(0xff, end - PAGE_BYTES, end));
     }
   }
 

@@ -31,6 +31,8 @@ const en = {
       severalBackups: 'This zip holds several backups or parts. Zip each folder by itself.',
       notSavedToFolder: 'The file did not arrive whole in that folder. Choose another one.',
       tooLarge: 'This file is larger than 4 GB, which no Turmlog backup is.',
+      workDamaged:
+        'The database on this phone is damaged. In Settings, tap “Some of your work is damaged”.',
       unsafePath: 'This zip has paths that lead out of its folder, which no Turmlog backup has.',
       damaged: 'The file is cut off or damaged. Copy it to this phone again.',
       fileTooLarge:
@@ -78,6 +80,8 @@ const de: typeof en = {
       notSavedToFolder:
         'Die Datei ist in diesem Ordner nicht vollständig angekommen. Wähle einen anderen.',
       tooLarge: 'Diese Datei ist größer als 4 GB. So groß ist keine Turmlog-Sicherung.',
+      workDamaged:
+        'Die Datenbank auf diesem Handy ist beschädigt. Tippe in den Einstellungen auf „Ein Teil deiner Arbeit ist beschädigt“.',
       unsafePath:
         'Diese ZIP-Datei enthält Pfade, die aus ihrem Ordner führen. Die hat keine Turmlog-Sicherung.',
       damaged:

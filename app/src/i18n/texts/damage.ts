@@ -5,6 +5,8 @@ const en = {
     workTitle: 'Your work could not be opened',
     workHint:
       'Its database may be damaged. Nothing was deleted. You can share the files for repair, and go on with a backup.',
+    partlyTitle: 'Some of your work is damaged',
+    partlyHint: 'Share the database for repair, or go on with a backup.',
     shareFiles: 'Share the database files',
     startEmpty: 'Set aside and restore',
     startEmptyQuestion: 'Set the database aside?',
@@ -28,6 +30,8 @@ const de: typeof en = {
     workTitle: 'Deine Arbeit ließ sich nicht öffnen',
     workHint:
       'Die Datenbank ist vielleicht beschädigt. Nichts wurde gelöscht. Du kannst die Dateien zur Reparatur teilen und mit einer Sicherung weitermachen.',
+    partlyTitle: 'Ein Teil deiner Arbeit ist beschädigt',
+    partlyHint: 'Teile die Datenbank zur Reparatur oder mach mit einer Sicherung weiter.',
     shareFiles: 'Datenbank teilen',
     startEmpty: 'Beiseitelegen, Sicherung einspielen',
     startEmptyQuestion: 'Datenbank beiseitelegen?',

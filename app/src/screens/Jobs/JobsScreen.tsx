@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { useJobList } from '../../hooks/useJobList';
 import { space } from '../../theme/metrics';
 import type { TabScreenProps } from '../../types/navigation';
+import { DamagedWorkNotice } from '../Failure/DamagedWorkNotice';
 import { TabHeader } from '../Frame/TabHeader';
 
 export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement {
@@ -20,6 +21,7 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
   return (
     <Screen>
       <TabHeader tab="Jobs" />
+      <DamagedWorkNotice style={styles.notice} />
       <Loaded query={list}>
         {({ jobs, counts }) =>
           jobs.length === 0 ? (
@@ -50,5 +52,6 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
 }
 
 const styles = StyleSheet.create({
+  notice: { marginHorizontal: space.l, marginBottom: space.m },
   floating: { position: 'absolute', right: space.l, bottom: space.m },
 });

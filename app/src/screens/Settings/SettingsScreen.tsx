@@ -15,6 +15,7 @@ import { Segments } from '../../components/Segments';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useChangeSettings } from '../../hooks/useChangeSettings';
 import type { ScreenProps } from '../../types/navigation';
+import { DamagedWorkNotice } from '../Failure/DamagedWorkNotice';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     <Screen>
       <BackHeader title={t('settings.title')} onBack={() => navigation.goBack()} />
       <ScrollBody>
+        <DamagedWorkNotice />
         <Subscription />
         <LimitSettings />
         <Section title={t('settings.units')}>

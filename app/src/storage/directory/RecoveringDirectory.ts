@@ -1,6 +1,7 @@
 import { fillMissingDerivedTables } from './derivedTables';
 import { directoryMigrations } from './migrations';
 import { readSyncState } from './state';
+import { isDamage } from '../../rules/damage';
 import { isStorageFull } from '../../rules/storageFull';
 import type {
   Database,
@@ -14,7 +15,6 @@ import { openDatabaseFile, type OpenFile } from '../openDatabaseFile';
 const DIRECTORY_FILE = 'directory.db';
 
 // expo-sqlite passes SQLite's errors on only as text.
-const DAMAGE = /disk image is malformed|malformed database schema|file is not a database/;
 const NO_ACCESS = /disk I\/O error|unable to open|could not open|database is locked/i;
 
 /** The directory can be downloaded again, so trouble with its file never has to stop the app. */
@@ -54,10 +54,11 @@ export class RecoveringDirectory implements DirectoryDatabase {
     try {
       return await query(file.db);
     } catch (error) {
-      if (this.current === used) {
-        if (!DAMAGE.test(String(error))) throw error;
-        this.current = this.replace(file);
-      }
+      const wasReplacedMeanwhile = this.current !== used;
+      if (wasReplacedMeanwhile) return query((await this.current).db);
+      if (!isDamage(error)) throw error;
+
+      this.current = this.replace(file);
       return query((await this.current).db);
     }
   }
@@ -70,9 +71,8 @@ export class RecoveringDirectory implements DirectoryDatabase {
 
       return file;
     } catch (error) {
-      const mayOpenLater = isStorageFull(error) || NO_ACCESS.test(String(error));
-
-      return mayOpenLater ? this.open(':memory:') : this.replace();
+      // Any other failure would come back at each start, and a new file is the only cure.
+      return isTemporary(error) ? this.open(':memory:') : this.replace();
     }
   }
 
@@ -93,4 +93,8 @@ export class RecoveringDirectory implements DirectoryDatabase {
   private open(name: string): Promise<OpenFile> {
     return openDatabaseFile(this.files, name, directoryMigrations, readSyncState);
   }
+}
+
+function isTemporary(error: unknown): boolean {
+  return isStorageFull(error) || NO_ACCESS.test(String(error));
 }

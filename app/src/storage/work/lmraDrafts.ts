@@ -1,3 +1,4 @@
+import { parseStored } from './parseStored';
 import type { RecordKind } from './recordKind';
 import { upsertRow, type RowOf } from './rows';
 import { wasSubmittedAs } from '../../rules/restore/submittedDraft';
@@ -10,13 +11,13 @@ export async function findLmraDraft(db: SqlReader, jobId: string): Promise<LmraD
     [jobId],
   );
 
-  return row && { form: lmraFormSchema.parse(JSON.parse(row.form)), touchedAt: row.touchedAt };
+  return row && { form: parseStored(lmraFormSchema, row.form), touchedAt: row.touchedAt };
 }
 
 async function listLmraDrafts(db: SqlReader): Promise<JobDraft[]> {
   const rows = await db.getAllAsync<RowOf<JobDraft>>('SELECT * FROM lmraDrafts ORDER BY jobId', []);
 
-  return rows.map((row) => ({ ...row, form: lmraFormSchema.parse(JSON.parse(row.form)) }));
+  return rows.map((row) => ({ ...row, form: parseStored(lmraFormSchema, row.form) }));
 }
 
 /** A job has one draft at most, and one that is already there stays as it is. */

@@ -1,3 +1,4 @@
+import { parseStored } from './parseStored';
 import type { RecordKind } from './recordKind';
 import { insertRow, nextSequence } from './rows';
 import { RECENT_MILLIS } from '../../rules/lmra/recent';
@@ -101,7 +102,7 @@ export async function findLastCrew(db: SqlReader): Promise<string[]> {
 }
 
 function toLmra({ record }: { record: string }): Lmra {
-  return lmraSchema.parse(JSON.parse(record));
+  return parseStored(lmraSchema, record);
 }
 
 export const lmraKind: RecordKind<'lmras'> = {

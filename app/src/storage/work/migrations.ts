@@ -99,4 +99,15 @@ export const workMigrations: string[] = [
    CREATE TRIGGER lmraIsNotUpdated
    BEFORE UPDATE OF jobId, result, activity, submittedAt, record ON lmras
    BEGIN SELECT RAISE(ABORT, 'A submitted LMRA cannot be altered.'); END;`,
+
+  `CREATE TABLE restoredParts (
+     backupId TEXT NOT NULL,
+     number INTEGER NOT NULL,
+     total INTEGER NOT NULL,
+     createdAt TEXT NOT NULL,
+     isWhole INTEGER NOT NULL
+   );`,
 ];
+
+/** Only a restore needs the migrations after this version. Raise it with one that other code needs. */
+export const MIN_USABLE_VERSION = 7;

@@ -8,17 +8,19 @@ import { PHOTO_FOLDER, REPORT_FOLDER, type KeptFile, type WorkStore } from './ke
 export function listStrayFiles({ workDb, files }: WorkStore): Promise<KeptFile[]> {
   return workDb.write(async (transaction) => {
     const paths = [...(await files.list(REPORT_FOLDER)), ...(await files.list(PHOTO_FOLDER))];
-    const withoutRow = await transaction.getAllAsync<KeptFile>(
-      `SELECT value AS filePath FROM json_each(?)
-       WHERE value NOT IN (SELECT filePath FROM photos) AND value NOT IN (SELECT filePath FROM reports)`,
-      [JSON.stringify(paths)],
+    const fileRows = await transaction.getAllAsync<KeptFile>(
+      'SELECT filePath FROM photos UNION ALL SELECT filePath FROM reports',
+      [],
     );
-    const heldForNoJob = await transaction.getAllAsync<KeptFile>(
-      `SELECT value ->> 'filePath' AS filePath FROM json_each(?)
-       WHERE value ->> 'jobId' NOT IN (SELECT id FROM jobs)`,
-      [JSON.stringify(await listHeldPictures(files))],
-    );
+    const jobRows = await transaction.getAllAsync<{ id: string }>('SELECT id FROM jobs', []);
+    const rowPaths = new Set(fileRows.map(({ filePath }) => filePath));
+    const jobIds = new Set(jobRows.map(({ id }) => id));
 
-    return [...withoutRow, ...heldForNoJob];
+    const withoutRow = paths.filter((path) => !rowPaths.has(path));
+    const heldForNoJob = (await listHeldPictures(files))
+      .filter(({ jobId }) => !jobIds.has(jobId))
+      .map(({ filePath }) => filePath);
+
+    return [...withoutRow, ...heldForNoJob].map((filePath) => ({ filePath }));
   });
 }

@@ -1,3 +1,4 @@
+import { parseStored } from './parseStored';
 import { storedTurbineSchema, TURBINE_VERSION, type StoredTurbine } from '../../types/stored';
 
 export function turbineToJson(turbine: StoredTurbine): string {
@@ -5,5 +6,5 @@ export function turbineToJson(turbine: StoredTurbine): string {
 }
 
 export function turbineFromJson(json: string): StoredTurbine {
-  return storedTurbineSchema.parse(JSON.parse(json));
+  return parseStored(storedTurbineSchema, json);
 }

@@ -1,3 +1,4 @@
+import { parseStored } from './parseStored';
 import type { RecordKind } from './recordKind';
 import { upsertRow, type RowOf } from './rows';
 import { withFreeNames, withOwnIds } from '../../rules/restore/freeNames';
@@ -12,7 +13,7 @@ export async function listWrenches(db: SqlReader): Promise<Wrench[]> {
     [],
   );
 
-  return rows.map((row) => ({ ...row, chart: chartSchema.parse(JSON.parse(row.chart)) }));
+  return rows.map((row) => ({ ...row, chart: parseStored(chartSchema, row.chart) }));
 }
 
 export function saveWrench(db: Database, wrench: Wrench): Promise<void> {
