@@ -49,18 +49,34 @@ test('work with a damaged table can be set aside for a backup', async () => {
   expect(screen.getByText(/^Your work is restored/)).toBeVisible();
 });
 
-test('a backup that meets a damaged record leads to the way out', async () => {
+async function openSettingsWithDamagedWrench(): Promise<DiskPhone> {
   const phone = await aDiskPhone();
   await phone.runSql('work.db', "INSERT INTO wrenches VALUES ('a', 'HS 3', 'bar', 'Nm', '[x', '')");
   await phone.openApp();
   await tap('Jobs', 'tab');
   await tap('Settings');
 
+  return phone;
+}
+
+test('a backup names the damaged record that it leaves out', async () => {
+  await openSettingsWithDamagedWrench();
+
   await tap(/^Make a backup/);
 
-  expect(phone.dialogs.shown).toEqual([
-    expect.stringContaining('database on this phone is damaged'),
-  ]);
+  expect(screen.getByText('Damaged records are not in this backup')).toBeVisible();
+  expect(screen.getByText(/wrenches: 1/i)).toBeVisible();
+});
+
+test('a restore that meets a damaged record on the phone points to the way out', async () => {
+  const phone = await openSettingsWithDamagedWrench();
+  phone.files.toPick = await backUp(await aFullStore());
+
+  await tap('Restore a backup');
+  await tap('Choose a file');
+  expect(screen.getByText(/^The database on this phone is damaged/)).toBeVisible();
+
+  await tap('Back');
   expect(screen.getByText(NOTICE)).toBeVisible();
 });
 

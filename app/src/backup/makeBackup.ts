@@ -36,7 +36,10 @@ export async function makeBackup(
   const savedBefore = new Set(before?.savedJobIds);
   const partsBefore = before?.part.number ?? 0;
 
-  const allWork = await tools.workDb.write((transaction) => readAllWork(transaction, files));
+  const damagedRecords: MadeBackup['damagedRecords'] = [];
+  const allWork = await tools.workDb.write((transaction) =>
+    readAllWork(transaction, files, (kind) => damagedRecords.push(kind)),
+  );
   const unsaved = withJobs(allWork, (id) => !savedBefore.has(id));
   const partsLeft = splitIntoParts(unsaved, (path) => {
     const uri = files.uriOf(path);
@@ -57,6 +60,7 @@ export async function makeBackup(
     uri,
     backupId,
     part,
+    damagedRecords,
     savedJobIds: [...savedBefore, ...jobIds],
     lostFiles: [...(before?.lostFiles ?? []), ...describeLostFiles(work, lostPaths)],
   };

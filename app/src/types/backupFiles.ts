@@ -1,4 +1,5 @@
 import type { BackupPart } from './backup';
+import type { Kind } from './work';
 
 /** A file that a record points to, but that is missing or damaged. */
 export interface LostFile {
@@ -15,6 +16,8 @@ export interface MadeBackup {
   uri: string;
   backupId: string;
   part: BackupPart;
+  /** This has the kind of each record that could not be read and was left out. */
+  damagedRecords: Kind[];
   /** These two cover this part and those before it. */
   savedJobIds: string[];
   lostFiles: LostFile[];

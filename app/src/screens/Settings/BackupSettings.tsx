@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { DamagedRecords } from './DamagedRecords';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Hint } from '../../components/Hint';
@@ -50,6 +51,7 @@ export function BackupSettings(): ReactElement {
           detail={t('backup.incompleteHint', { number, total })}
         />
       )}
+      <DamagedRecords kinds={(unconfirmed ?? saved)?.damagedRecords ?? []} />
       <ListCard>
         <ActionRow
           kind="acts"

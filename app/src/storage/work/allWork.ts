@@ -27,10 +27,20 @@ export const RECORD_KINDS: { [K in Kind]: RecordKind<K> } = {
   logos: logoKind,
 };
 
-export async function readAllWork(db: SqlReader, files: Files): Promise<Work> {
+/** Rejects at a damaged record, unless `onDamaged` is given to hear of each one that is left out. */
+export async function readAllWork(
+  db: SqlReader,
+  files: Files,
+  onDamaged?: (kind: Kind) => void,
+): Promise<Work> {
   const work = emptyWork();
   const readInto = async <K extends Kind>(kind: K, list: Work[K]) => {
-    for (const record of await RECORD_KINDS[kind].readAll(db, files)) list.push(record);
+    const records = await RECORD_KINDS[kind].readAll(
+      db,
+      files,
+      onDamaged && (() => onDamaged(kind)),
+    );
+    for (const record of records) list.push(record);
   };
   for (const kind of KINDS) await readInto(kind, work[kind]);
 

@@ -1,19 +1,24 @@
+import { toRecords, type OnDamaged } from './parseStored';
 import type { RecordKind } from './recordKind';
 import { turbineFromJson, turbineToJson } from './turbineJson';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import type { Favorite } from '../../types/favorite';
 
 /** Newest first. */
-export async function listFavorites(db: SqlReader): Promise<Favorite[]> {
+export async function listFavorites(db: SqlReader, onDamaged?: OnDamaged): Promise<Favorite[]> {
   const rows = await db.getAllAsync<{ turbine: string; addedAt: string }>(
     'SELECT turbine, addedAt FROM favorites ORDER BY addedAt DESC, turbineId',
     [],
   );
 
-  return rows.map(({ turbine, addedAt }) => ({
-    turbine: turbineFromJson(turbine),
-    addedAt,
-  }));
+  return toRecords(
+    rows,
+    ({ turbine, addedAt }) => ({
+      turbine: turbineFromJson(turbine),
+      addedAt,
+    }),
+    onDamaged,
+  );
 }
 
 export function addFavorite(db: Database, favorite: Favorite): Promise<void> {
@@ -39,6 +44,6 @@ export const favoriteKind: RecordKind<'favorites'> = {
   keyOf: ({ turbine }) => turbine.id,
   jobIdOf: () => null,
   fields: {},
-  readAll: listFavorites,
+  readAll: (db, _files, onDamaged) => listFavorites(db, onDamaged),
   writeAll: writeFavorites,
 };

@@ -1,6 +1,7 @@
 import { heldPicturesOf } from './heldPictures';
 import { deleteWithFiles, type KeptFile, type WorkStore } from './keptFiles';
 import { listLmras } from './lmras';
+import { toRecords, type OnDamaged } from './parseStored';
 import { listPhotos } from './photos';
 import type { RecordKind } from './recordKind';
 import { updateRow, upsertRow, type RowOf } from './rows';
@@ -53,10 +54,10 @@ export async function findLastJob(db: SqlReader): Promise<Job | null> {
   return row && toJob(row);
 }
 
-async function listAllJobs(db: SqlReader): Promise<Job[]> {
+async function listAllJobs(db: SqlReader, onDamaged?: OnDamaged): Promise<Job[]> {
   const rows = await db.getAllAsync<JobRow>(`SELECT ${COLUMNS} FROM jobs ORDER BY id`, []);
 
-  return rows.map(toJob);
+  return toRecords(rows, toJob, onDamaged);
 }
 
 function toJob(row: JobRow): Job {
@@ -110,6 +111,6 @@ export const jobKind: RecordKind<'jobs'> = {
     notes: { keepBoth: (a, b) => joinParagraphs(a.notes, b.notes) },
     stateLeft: {},
   },
-  readAll: listAllJobs,
+  readAll: (db, _files, onDamaged) => listAllJobs(db, onDamaged),
   writeAll: writeJobs,
 };

@@ -1,4 +1,4 @@
-import { parseStored } from './parseStored';
+import { parseStored, toRecords, type OnDamaged } from './parseStored';
 import type { RecordKind } from './recordKind';
 import { upsertRow, type RowOf } from './rows';
 import { wasSubmittedAs } from '../../rules/restore/submittedDraft';
@@ -14,10 +14,14 @@ export async function findLmraDraft(db: SqlReader, jobId: string): Promise<LmraD
   return row && { form: parseStored(lmraFormSchema, row.form), touchedAt: row.touchedAt };
 }
 
-async function listLmraDrafts(db: SqlReader): Promise<JobDraft[]> {
+async function listLmraDrafts(db: SqlReader, onDamaged?: OnDamaged): Promise<JobDraft[]> {
   const rows = await db.getAllAsync<RowOf<JobDraft>>('SELECT * FROM lmraDrafts ORDER BY jobId', []);
 
-  return rows.map((row) => ({ ...row, form: parseStored(lmraFormSchema, row.form) }));
+  return toRecords(
+    rows,
+    (row) => ({ ...row, form: parseStored(lmraFormSchema, row.form) }),
+    onDamaged,
+  );
 }
 
 /** A job has one draft at most, and one that is already there stays as it is. */
@@ -62,7 +66,7 @@ export const lmraDraftKind: RecordKind<'lmraDrafts'> = {
   fields: { form: { togetherWith: ['touchedAt'] } },
   skipReason: (draft, { lmras }) =>
     lmras.some((lmra) => wasSubmittedAs(draft, lmra)) ? 'alreadySubmitted' : null,
-  readAll: listLmraDrafts,
+  readAll: (db, _files, onDamaged) => listLmraDrafts(db, onDamaged),
   writeAll: async (transaction, drafts) => {
     for (const { jobId, form, ...rest } of drafts) {
       await upsertRow(

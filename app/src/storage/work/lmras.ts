@@ -1,4 +1,4 @@
-import { parseStored } from './parseStored';
+import { parseStored, toRecords, type OnDamaged } from './parseStored';
 import type { RecordKind } from './recordKind';
 import { insertRow, nextSequence } from './rows';
 import { RECENT_MILLIS } from '../../rules/lmra/recent';
@@ -32,13 +32,13 @@ export async function listRecentLmras(
   return rows.map(toLmra);
 }
 
-async function listAllLmras(db: SqlReader): Promise<Lmra[]> {
+async function listAllLmras(db: SqlReader, onDamaged?: OnDamaged): Promise<Lmra[]> {
   const rows = await db.getAllAsync<{ record: string }>(
     'SELECT record FROM lmras ORDER BY jobId, sequence',
     [],
   );
 
-  return rows.map(toLmra);
+  return toRecords(rows, toLmra, onDamaged);
 }
 
 /** The job's draft becomes this record, so one draft never gives two. */
@@ -109,7 +109,7 @@ export const lmraKind: RecordKind<'lmras'> = {
   keyOf: ({ id }) => id,
   jobIdOf: ({ jobId }) => jobId,
   fields: {},
-  readAll: listAllLmras,
+  readAll: (db, _files, onDamaged) => listAllLmras(db, onDamaged),
   writeAll: async (transaction, lmras) => {
     for (const jobId of new Set(lmras.map((lmra) => lmra.jobId))) {
       const ofJob = lmras.filter((lmra) => lmra.jobId === jobId);

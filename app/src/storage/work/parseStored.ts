@@ -9,3 +9,24 @@ export function parseStored<Value>(schema: z.ZodType<Value>, json: string): Valu
     throw new DamagedRecordError('A stored record cannot be read.', { cause });
   }
 }
+
+/** A reader that is given this leaves a damaged record out and calls it. Without it, the reader throws. */
+export type OnDamaged = () => void;
+
+export function toRecords<Row, Item>(
+  rows: Row[],
+  toRecord: (row: Row) => Item,
+  onDamaged?: OnDamaged,
+): Item[] {
+  const records: Item[] = [];
+  for (const row of rows) {
+    try {
+      records.push(toRecord(row));
+    } catch (error) {
+      if (onDamaged && error instanceof DamagedRecordError) onDamaged();
+      else throw error;
+    }
+  }
+
+  return records;
+}

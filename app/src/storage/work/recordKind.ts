@@ -1,3 +1,4 @@
+import type { OnDamaged } from './parseStored';
 import type { SqlDriver, SqlReader } from '../../types/database';
 import type { Files } from '../../types/files';
 import type { KindRules } from '../../types/restore';
@@ -7,7 +8,7 @@ import type { Kind, Records } from '../../types/work';
 export interface RecordKind<K extends Kind> extends KindRules<K> {
   /** Only a kind whose records each own a file has this. */
   filePathOf?: (record: Records[K]) => string;
-  readAll: (db: SqlReader, files: Files) => Promise<Records[K][]>;
+  readAll: (db: SqlReader, files: Files, onDamaged?: OnDamaged) => Promise<Records[K][]>;
   /** Adds the records, or overwrites those that have the same key. */
   writeAll: (transaction: SqlDriver, records: Records[K][]) => Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { parseStored } from './parseStored';
+import { parseStored, toRecords, type OnDamaged } from './parseStored';
 import type { RecordKind } from './recordKind';
 import { upsertRow, type RowOf } from './rows';
 import { withFreeNames, withOwnIds } from '../../rules/restore/freeNames';
@@ -7,13 +7,17 @@ import { wrenchSchema, type Wrench } from '../../types/torque';
 
 const chartSchema = wrenchSchema.shape.chart;
 
-export async function listWrenches(db: SqlReader): Promise<Wrench[]> {
+export async function listWrenches(db: SqlReader, onDamaged?: OnDamaged): Promise<Wrench[]> {
   const rows = await db.getAllAsync<RowOf<Wrench>>(
     'SELECT * FROM wrenches ORDER BY name COLLATE NOCASE, id',
     [],
   );
 
-  return rows.map((row) => ({ ...row, chart: parseStored(chartSchema, row.chart) }));
+  return toRecords(
+    rows,
+    (row) => ({ ...row, chart: parseStored(chartSchema, row.chart) }),
+    onDamaged,
+  );
 }
 
 export function saveWrench(db: Database, wrench: Wrench): Promise<void> {
@@ -35,6 +39,6 @@ export const wrenchKind: RecordKind<'wrenches'> = {
   jobIdOf: () => null,
   fields: { name: {}, chart: { togetherWith: ['pressureUnit', 'torqueUnit'] } },
   adapt: (phone, file) => withFreeNames(withOwnIds(file.wrenches, phone.wrenches), phone.wrenches),
-  readAll: listWrenches,
+  readAll: (db, _files, onDamaged) => listWrenches(db, onDamaged),
   writeAll: writeWrenches,
 };
