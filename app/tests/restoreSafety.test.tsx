@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { anEmptyStore, backUp } from './fixtures/backup';
 import { aJob } from './fixtures/job';
-import { aForm, anLmra, storeLmra } from './fixtures/lmra';
+import { aForm, anLmra, DRAFT_STARTED_AT, storeLmra } from './fixtures/lmra';
 import { readReleased } from './fixtures/releasedFiles';
 import { minutesLater, MORNING } from './fixtures/weather';
 import { aPhone } from './phone/TestPhone';
@@ -56,7 +56,7 @@ test('a restored go supersedes the stop that its crew had seen', async () => {
 
 test('the screen says why a draft that was locked since does not arrive', async () => {
   const other = await anotherPhoneWithJob({ notes: 'Ladder checked' });
-  await startLmraDraft(other.workDb, aJob().id, aDraft());
+  await startLmraDraft(other.workDb, aJob().id, { ...aDraft(), touchedAt: DRAFT_STARTED_AT });
 
   await openOffer(await aPhoneWithJob({ lmras: [anLmra()] }), await backUp(other));
 

@@ -3,6 +3,7 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { backupIdOf, type BackupTools } from './format';
 import { readAllWork } from '../storage/work/allWork';
 import { findFirstJobTime } from '../storage/work/jobLists';
+import type { MadeBackup } from '../types/backupFiles';
 import type { Services } from '../types/services';
 import type { Preferences } from '../types/settings';
 
@@ -15,8 +16,12 @@ export function readLastBackupAt(preferences: Preferences): Promise<string | nul
   return preferences.getItem(TIME_KEY);
 }
 
-export async function recordBackup({ preferences, now }: Tools, backupId: string): Promise<void> {
-  await preferences.setItem(ID_KEY, backupId);
+/** A backup that left out an unreadable file is noted without its id, so that another is due in a week. */
+export async function recordBackup(
+  { preferences, now }: Tools,
+  { backupId, unreadableCount }: MadeBackup,
+): Promise<void> {
+  await preferences.setItem(ID_KEY, unreadableCount === 0 ? backupId : '');
   await preferences.setItem(TIME_KEY, now().toISOString());
 }
 

@@ -1,13 +1,14 @@
+import { filesOf } from './contentSchema';
 import { fileNameOf } from '../rules/fileNames';
 import type { LostFile } from '../types/backupFiles';
-import type { Work } from '../types/work';
+import type { KindWithFile, Work } from '../types/work';
 
 /** Describes the files at these paths as the user knows them, job by job. */
 export function describeLostFiles(work: Work, paths: string[]): LostFile[] {
   const lostPaths = new Set(paths);
   const isLost = ({ filePath }: { filePath: string }) => lostPaths.has(filePath);
   const jobIds = new Set(
-    [...work.photos, ...work.reports, ...work.heldPictures]
+    filesOf(work)
       .filter(isLost)
       .map(({ jobId }) => jobId),
   );
@@ -22,26 +23,24 @@ function filesOfJob(work: Work, { id, title, date, turbine }: Work['jobs'][numbe
   const job = { title, date, turbineName: turbine.name };
   const isOfJob = ({ jobId }: { jobId: string }) => jobId === id;
 
-  return [
-    ...work.photos
-      .filter(isOfJob)
-      .map(({ filePath, caption }, index): LostFile => ({
-        kind: 'photo',
-        job,
-        filePath,
-        number: index + 1,
-        label: caption,
-      })),
-    ...work.reports
-      .filter(isOfJob)
-      .map(({ filePath }): LostFile => ({
-        kind: 'report',
-        job,
-        filePath,
-        label: fileNameOf(filePath),
-      })),
-    ...work.heldPictures
+  const filesByKind: Record<KindWithFile, LostFile[]> = {
+    photos: work.photos.filter(isOfJob).map(({ filePath, caption }, index): LostFile => ({
+      kind: 'photo',
+      job,
+      filePath,
+      number: index + 1,
+      label: caption,
+    })),
+    reports: work.reports.filter(isOfJob).map(({ filePath }): LostFile => ({
+      kind: 'report',
+      job,
+      filePath,
+      label: fileNameOf(filePath),
+    })),
+    heldPictures: work.heldPictures
       .filter(isOfJob)
       .map(({ filePath }): LostFile => ({ kind: 'heldPicture', job, filePath })),
-  ];
+  };
+
+  return Object.values(filesByKind).flat();
 }

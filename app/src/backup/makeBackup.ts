@@ -19,6 +19,7 @@ import { describeLostFiles } from './lostFiles';
 import { splitIntoParts, withJobs } from './parts';
 import { berlinDay } from '../rules/berlin';
 import { readAllWork } from '../storage/work/allWork';
+import { keptSize } from '../storage/work/keptFiles';
 import type { BackupContent, BackupPart } from '../types/backup';
 import type { MadeBackup } from '../types/backupFiles';
 import type { Running } from '../types/running';
@@ -41,20 +42,17 @@ export async function makeBackup(
     readAllWork(transaction, files, (kind) => damagedRecords.push(kind)),
   );
   const unsaved = withJobs(allWork, (id) => !savedBefore.has(id));
-  const partsLeft = splitIntoParts(unsaved, (path) => {
-    const uri = files.uriOf(path);
-
-    return files.exists(uri) ? files.sizeOf(uri) : 0;
-  });
+  const partsLeft = splitIntoParts(unsaved, (path) => keptSize(files, path));
 
   const jobIds = new Set(partsLeft[0]);
   const work = withJobs(unsaved, (id) => jobIds.has(id));
   const part = { number: partsBefore + 1, total: partsBefore + partsLeft.length };
   const backupId = before?.backupId ?? (await backupIdOf(allWork, tools));
 
-  const { uri, result: lostPaths } = await writeZip(files, fileNameFor(tools.now(), part), (zip) =>
+  const { uri, result: leftOut } = await writeZip(files, fileNameFor(tools.now(), part), (zip) =>
     fillPart(zip, tools, { work, settings }, { backupId, part }, running),
   );
+  const lostPaths = [...leftOut.missingPaths, ...leftOut.unreadablePaths];
 
   return {
     uri,
@@ -63,20 +61,22 @@ export async function makeBackup(
     damagedRecords,
     savedJobIds: [...savedBefore, ...jobIds],
     lostFiles: [...(before?.lostFiles ?? []), ...describeLostFiles(work, lostPaths)],
+    unreadableCount: (before?.unreadableCount ?? 0) + leftOut.unreadablePaths.length,
   };
 }
 
-/** Gives the paths of the files that could not be read. Their records are saved all the same. */
+/** Gives the paths of the files that are left out. Their records are saved all the same. */
 async function fillPart(
   zip: ZipWriter,
   tools: BackupTools,
   content: BackupContent,
   identity: Pick<Manifest, 'backupId' | 'part'>,
   running: Running,
-): Promise<string[]> {
+): Promise<{ missingPaths: string[]; unreadablePaths: string[] }> {
   const { files, now } = tools;
   const crcs = await readChecksumCache(tools);
-  const lostPaths: string[] = [];
+  const missingPaths: string[] = [];
+  const unreadablePaths: string[] = [];
   const manifest: Manifest = {
     format: FORMAT,
     version: FORMAT_VERSION,
@@ -96,15 +96,19 @@ async function fillPart(
   // The records are checked as a restore will check them, while the phone still has the work.
   await add(CONTENT_PATH, strToU8(JSON.stringify(contentSchema.parse(content))));
   await forEachFile(filePathsOf(content.work), running, async (path) => {
-    const bytes = await files.readBytes(files.uriOf(path)).catch(() => null);
+    if (keptSize(files, path) === 0) {
+      missingPaths.push(path);
+      return;
+    }
 
-    if (bytes === null || bytes.length === 0) lostPaths.push(path);
+    const bytes = await files.readBytes(files.uriOf(path)).catch(() => null);
+    if (bytes === null) unreadablePaths.push(path);
     else await add(path, bytes);
   });
   await zip.add(MANIFEST_PATH, strToU8(JSON.stringify(manifest)));
   await saveChecksumCache(tools, crcs);
 
-  return lostPaths;
+  return { missingPaths, unreadablePaths };
 }
 
 function fileNameFor(now: Date, { number, total }: BackupPart): string {

@@ -17,6 +17,7 @@ import {
   type Manifest,
 } from './format';
 import { describeLostFiles } from './lostFiles';
+import { upgradeContent } from './upgradeContent';
 import { berlinDay } from '../rules/berlin';
 import { fileNameOf } from '../rules/fileNames';
 import type { BackupContent, BackupPart, BackupProblem } from '../types/backup';
@@ -34,6 +35,9 @@ export interface Backup extends BackupContent {
   backupId: string;
   createdAt: string;
   part: BackupPart;
+  checksums: Manifest['checksums'];
+  /** This has the size in bytes of each file that passes its checksum, by its path. */
+  intactSizes: Map<string, number>;
   /** These files have a record in the backup, but are missing from it or fail their checksum. */
   lostFiles: LostFile[];
   /** Rejects unless the bytes have the manifest's checksum. */
@@ -66,15 +70,22 @@ export async function openBackup(
     return bytes;
   }
 
-  const content = parse(await readFile(CONTENT_PATH), contentSchema, 'damaged');
+  const upgradedSchema = z.preprocess(
+    (json) => upgradeContent(json, manifest.version),
+    contentSchema,
+  );
+  const content = parse(await readFile(CONTENT_PATH), upgradedSchema, 'damaged');
 
-  const lostPaths: string[] = [];
-  await forEachFile(filePathsOf(content.work), running, async (path) => {
-    await readFile(path).catch(() => lostPaths.push(path));
+  const paths = filePathsOf(content.work);
+  const intactSizes = new Map<string, number>();
+  await forEachFile(paths, running, async (path) => {
+    const bytes = await readFile(path).catch(() => null);
+    if (bytes !== null) intactSizes.set(path, bytes.length);
   });
+  const lostPaths = paths.filter((path) => !intactSizes.has(path));
   const lostFiles = describeLostFiles(content.work, lostPaths);
 
-  return { ...content, backupId, createdAt, part, lostFiles, readFile };
+  return { ...content, backupId, createdAt, part, checksums, intactSizes, lostFiles, readFile };
 }
 
 async function listEntries(file: PickedFile): Promise<ZipEntry[]> {

@@ -1,11 +1,12 @@
+import type { BackupTools } from './format';
 import type { Backup } from './openBackup';
+import { planRestore } from './planRestore';
 import { filesToPutBack } from './restoreFiles';
-import { planRestore } from '../rules/restore/planRestore';
 import { offeredSettings } from '../rules/restore/settings';
 import { nameAndSite } from '../rules/turbineLabels';
 import { hasRecords } from '../rules/work';
 import { listNotedSites } from '../storage/knownTurbines';
-import { readAllWork, RECORD_KINDS } from '../storage/work/allWork';
+import { readAllWork } from '../storage/work/allWork';
 import type { RestorePlan } from '../types/restore';
 import type { Services } from '../types/services';
 import type { SettingName, Settings } from '../types/settings';
@@ -23,12 +24,13 @@ export interface RestorePreview {
 }
 
 export async function previewRestore(
-  tools: Pick<Services, 'workDb' | 'directoryDb' | 'files'>,
+  tools: BackupTools & Pick<Services, 'directoryDb'>,
   backup: Backup,
   settings: Settings,
 ): Promise<RestorePreview> {
   const phone = await tools.workDb.write((transaction) => readAllWork(transaction, tools.files));
-  const plan = planRestore(RECORD_KINDS, phone, backup.work, {});
+  const plan = await planRestore(tools, phone, backup, {});
+  const replacedCount = plan.replaced.lmraDrafts.length + plan.replaced.heldPictures.length;
   const offered = offeredSettings(settings, backup.settings);
   const putBackCount = filesToPutBack(backup, phone, tools.files).length;
   // The names come from the directory. If that is damaged, a note goes by its register number.
@@ -43,6 +45,7 @@ export async function previewRestore(
     putBackCount,
     hasChanges:
       hasRecords(plan.added) ||
-      plan.filledCount + plan.differences.length + offered.length + putBackCount > 0,
+      plan.filledCount + plan.differences.length + offered.length + putBackCount + replacedCount >
+        0,
   };
 }

@@ -1,46 +1,44 @@
 import { forEachFile } from './forEachFile';
 import type { BackupTools } from './format';
 import type { Backup } from './openBackup';
-import { filesToCopy, filesToPutBack, isMissing } from './restoreFiles';
-import { planRestore } from '../rules/restore/planRestore';
-import { readAllWork, RECORD_KINDS, writeWork } from '../storage/work/allWork';
-import { removeKeptFiles } from '../storage/work/keptFiles';
-import type { Choices, RestorePlan } from '../types/restore';
+import { planRestore } from './planRestore';
+import { filesToCopy, filesToPutBack, hasSameFile } from './restoreFiles';
+import { readAllWork, writeWork } from '../storage/work/allWork';
+import { keptSize, removeKeptFiles, type KeptFile } from '../storage/work/keptFiles';
+import { deleteLmraDraft } from '../storage/work/lmraDrafts';
+import type { Choices } from '../types/restore';
 import type { Running } from '../types/running';
 
-export function planFor(
-  { workDb, files }: BackupTools,
-  backup: Backup,
-  choices: Choices,
-): Promise<RestorePlan> {
-  return workDb.write(async (transaction) =>
-    planRestore(RECORD_KINDS, await readAllWork(transaction, files), backup.work, choices),
-  );
-}
-
-/** All or nothing: the files come first, and the rows that point to them follow in one transaction. */
+/** One transaction reads, plans and writes. If it fails, the files that it added are removed again. */
 export async function restoreWork(
   tools: BackupTools,
   backup: Backup,
-  plan: RestorePlan,
+  choices: Choices,
   running: Running,
 ): Promise<void> {
   const { workDb, files } = tools;
-  const phone = await readAllWork(workDb, files);
-  const copies = [...filesToCopy(backup, plan.added), ...filesToPutBack(backup, phone, files)];
-  const newFiles = copies
-    .filter(({ to }) => isMissing(files, to))
-    .map(({ to }) => ({ filePath: to }));
+  const newFiles: KeptFile[] = [];
 
   try {
-    await workDb.write(async (transaction) => {
-      await forEachFile(copies, running, async ({ from, to }) =>
-        files.write(to, await backup.readFile(from)),
-      );
-      await writeWork(transaction, plan.added);
-      await writeWork(transaction, plan.updated);
+    const replacedFiles = await workDb.write(async (transaction) => {
+      const phone = await readAllWork(transaction, files);
+      const { added, updated, replaced } = await planRestore(tools, phone, backup, choices);
+      const copies = [...filesToCopy(backup, added), ...filesToPutBack(backup, phone, files)];
+
+      await forEachFile(copies, running, async (copy) => {
+        if (await hasSameFile(tools, backup, copy)) return;
+
+        if (keptSize(files, copy.to) === 0) newFiles.push({ filePath: copy.to });
+        await files.write(copy.to, await backup.readFile(copy.from));
+      });
+      for (const { jobId } of replaced.lmraDrafts) await deleteLmraDraft(transaction, jobId);
+      await writeWork(transaction, added);
+      await writeWork(transaction, updated);
       running.signal.throwIfAborted();
+
+      return replaced.heldPictures;
     });
+    await removeKeptFiles(files, replacedFiles);
   } catch (error) {
     await removeKeptFiles(files, newFiles);
     throw error;

@@ -1,7 +1,9 @@
+import { filesOf } from './contentSchema';
+import { checksumOf, type BackupTools } from './format';
 import type { Backup } from './openBackup';
-import { RECORD_KINDS } from '../storage/work/allWork';
+import { keptSize } from '../storage/work/keptFiles';
 import type { Files } from '../types/files';
-import { KINDS, type Kind, type Work } from '../types/work';
+import type { Work } from '../types/work';
 
 /** The two paths differ where a PDF's name was taken on the phone. */
 interface FileCopy {
@@ -11,31 +13,31 @@ interface FileCopy {
 
 /** Lists the intact files that the backup has for the records of `work`. */
 export function filesToCopy(backup: Backup, work: Work): FileCopy[] {
-  const lostPaths = new Set(backup.lostFiles.map(({ filePath }) => filePath));
+  const sources = new Map(filesOf(backup.work).map(({ owner, filePath }) => [owner, filePath]));
 
-  function copiesOfKind<K extends Kind>(kind: K, records: Work[K], inBackup: Work[K]): FileCopy[] {
-    const { keyOf, filePathOf } = RECORD_KINDS[kind];
-    if (!filePathOf) return [];
+  return filesOf(work).flatMap(({ owner, filePath }) => {
+    const from = sources.get(owner);
 
-    const sources = new Map(inBackup.map((record) => [keyOf(record), filePathOf(record)]));
-    return records.flatMap((record) => {
-      const from = sources.get(keyOf(record));
-
-      return from === undefined || lostPaths.has(from) ? [] : { from, to: filePathOf(record) };
-    });
-  }
-
-  return KINDS.flatMap((kind) => copiesOfKind(kind, work[kind], backup.work[kind]));
+    return from !== undefined && backup.intactSizes.has(from) ? { from, to: filePath } : [];
+  });
 }
 
-/** Lists the files that the phone has lost while it still has their records. */
+/** A record's file never changes, so one that is shorter than the backup's is lost or cut off. */
 export function filesToPutBack(backup: Backup, phone: Work, files: Files): FileCopy[] {
-  return filesToCopy(backup, phone).filter(({ to }) => isMissing(files, to));
+  return filesToCopy(backup, phone).filter(
+    ({ from, to }) => keptSize(files, to) < (backup.intactSizes.get(from) ?? 0),
+  );
 }
 
-/** An empty file is what a crash leaves of a write, so it counts as missing. */
-export function isMissing(files: Files, path: string): boolean {
-  const uri = files.uriOf(path);
+export async function hasSameFile(
+  tools: BackupTools,
+  backup: Backup,
+  { from, to }: FileCopy,
+): Promise<boolean> {
+  const { files } = tools;
+  if (keptSize(files, to) === 0) return false;
 
-  return !files.exists(uri) || files.sizeOf(uri) === 0;
+  const bytes = await files.readBytes(files.uriOf(to)).catch(() => null);
+
+  return bytes !== null && (await checksumOf(bytes, tools)) === backup.checksums[from];
 }

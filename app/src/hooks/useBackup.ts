@@ -36,34 +36,35 @@ export function useBackup(): BackupTask {
   const settings = useSettings();
   const showToast = useShowToast();
 
-  const [runningFor, setRunningFor] = useState<Destination | null>(null);
   const [saved, setSaved] = useState<MadeBackup | null>(null);
   const [unconfirmed, setUnconfirmed] = useState<MadeBackup | null>(null);
   const record = useSave({
-    write: (backupId: string) => recordBackup(services, backupId),
+    write: (made: MadeBackup) => recordBackup(services, made),
     refreshes: queryKeys.lastBackup,
   });
 
   function countAsSaved(made: MadeBackup): void {
     setSaved(made);
-    if (made.part.number === made.part.total) record.mutate(made.backupId);
+    if (isLastPart(made)) record.mutate(made);
   }
 
-  async function run(destination: Destination, running: Running) {
-    const before = saved && saved.part.number < saved.part.total ? saved : undefined;
+  function run(destination: Destination, running: Running): Promise<MadeBackup | null> {
+    const before = saved && !isLastPart(saved) ? saved : undefined;
     const make = () => makeBackup(services, settings, running, before);
 
     setUnconfirmed(null);
-    setRunningFor(destination);
-    const making = destination === 'folder' ? saveToFolder(services.files, make, running) : make();
-
-    return { destination, made: await making.finally(() => setRunningFor(null)) };
+    return destination === 'folder' ? saveToFolder(services.files, make, running) : make();
   }
 
-  const { start, cancel, progress } = useLongTask({
+  const {
+    start,
+    cancel,
+    progress,
+    pendingInput: runningFor,
+  } = useLongTask({
     mutationKey: ZIP_TASK,
     run,
-    onSuccess: ({ destination, made }) => {
+    onSuccess: (made, destination) => {
       if (made === null) return;
 
       if (destination === 'folder') {
@@ -89,4 +90,8 @@ export function useBackup(): BackupTask {
   }
 
   return { start, cancel, runningFor, progress, saved, unconfirmed, answerWasSaved };
+}
+
+function isLastPart({ part }: MadeBackup): boolean {
+  return part.number === part.total;
 }

@@ -47,15 +47,12 @@ export function useSubmitLmra(job: Job): Task<Submission, Lmra | null> {
       return null;
     }
 
-    const lmra = {
+    return submitLmra(workDb, {
       ...conclusion,
       id: newId(),
       jobId: job.id,
       answers: withWording(conclusion.answers),
-    };
-    await submitLmra(workDb, lmra);
-
-    return lmra;
+    });
   }
 
   return useTask({

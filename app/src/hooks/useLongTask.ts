@@ -20,7 +20,7 @@ export interface LongTask<Input, Result> extends Task<Input, Result> {
 interface Options<Input, Result> {
   mutationKey: MutationKey;
   run: (input: Input, running: Running) => Promise<Result>;
-  onSuccess: (result: Result) => void;
+  onSuccess: (result: Result, input: Input) => void;
   /** Not called for a task that was cancelled. */
   onFailure: (error: Error) => void;
 }
@@ -50,7 +50,7 @@ export function useLongTask<Input, Result>({
 
       return keepAwakeDuring(() => run(input, { signal, onProgress }));
     },
-    onSuccess: (result) => onSuccess(result),
+    onSuccess: (result, input) => onSuccess(result, input),
     onError: (error) => {
       if (!running.current?.signal.aborted) onFailure(error);
     },

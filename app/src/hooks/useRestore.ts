@@ -1,16 +1,16 @@
-import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { queryKeys } from './queryKeys';
-import { useChangeSettings } from './useChangeSettings';
 import { useLongTask, type LongTask } from './useLongTask';
+import { useTask } from './useTask';
 import { BackupError, problemOf } from '../backup/format';
 import { openBackup, type Backup } from '../backup/openBackup';
 import { previewRestore, type RestorePreview } from '../backup/previewRestore';
-import { planFor, restoreWork } from '../backup/restoreBackup';
+import { restoreWork } from '../backup/restoreBackup';
 import { recordRestoredPart } from '../backup/restoredParts';
 import { useServices } from '../contexts/ServicesContext';
-import { useSettings } from '../contexts/SettingsContext';
+import { useSettings, useWriteSettings } from '../contexts/SettingsContext';
 import { withRestoredSettings } from '../rules/restore/settings';
 import { hasRecords } from '../rules/work';
 import type { BackupProblem } from '../types/backup';
@@ -18,20 +18,6 @@ import type { PickedFile } from '../types/files';
 import type { Choices } from '../types/restore';
 import type { Progress, Running } from '../types/running';
 import type { SettingName } from '../types/settings';
-import type { Kind } from '../types/work';
-
-const QUERY_OF_KIND: Record<Kind, QueryKey> = {
-  jobs: queryKeys.jobs,
-  photos: queryKeys.jobs,
-  lmras: queryKeys.jobs,
-  reports: queryKeys.jobs,
-  lmraDrafts: queryKeys.jobs,
-  heldPictures: queryKeys.jobs,
-  favorites: queryKeys.favorites,
-  siteNotes: queryKeys.siteNotes,
-  wrenches: queryKeys.wrenches,
-  logos: queryKeys.logo,
-};
 
 export interface Offer {
   file: PickedFile;
@@ -44,9 +30,16 @@ export interface Answers {
   tickedSettings: SettingName[];
 }
 
+/** The work of this backup is on the phone, and its ticked settings are still to be saved. */
+interface Restored {
+  backup: Backup;
+  tickedSettings: SettingName[];
+}
+
 type Step =
   | { name: 'choose' }
   | { name: 'done'; backup: Backup }
+  | ({ name: 'settingsNotSaved'; error: Error } & Restored)
   | { name: 'refused'; problem: BackupProblem }
   | ({ name: 'offer' } & Offer);
 
@@ -61,14 +54,15 @@ export interface Restore {
   progress: Progress | null;
   chooseFile: () => void;
   confirm: () => void;
+  retrySettings: () => void;
   cancel: () => void;
 }
 
-/** Has a screen of its own, so that nothing on the phone changes between the plan and the restore. */
+/** The restore has a screen of its own, so that the user changes no work while its offer is shown. */
 export function useRestore(): Restore {
   const services = useServices();
   const settings = useSettings();
-  const changeSettings = useChangeSettings();
+  const writeSettings = useWriteSettings();
   const client = useQueryClient();
   const [step, setStep] = useState<Step>({ name: 'choose' });
   const [answers, setAnswers] = useState<Answers>({ choices: {}, tickedSettings: [] });
@@ -116,38 +110,46 @@ export function useRestore(): Restore {
     onFailure: refuse,
   });
 
+  const savingSettings = useTask({
+    mutationKey: ['restoreSettings'],
+    mutationFn: async ({ backup, tickedSettings }: Restored) => {
+      if (tickedSettings.length > 0)
+        await writeSettings(withRestoredSettings(settings, backup.settings, tickedSettings));
+    },
+    onSuccess: (_result, { backup }) => setStep({ name: 'done', backup }),
+    onError: (error, restored) => setStep({ ...restored, name: 'settingsNotSaved', error }),
+  });
+
   const restoring = useLongTask({
     mutationKey: ['restore'],
-    run: async ({ backup, choices, tickedSettings }: Offer & Answers, running) => {
-      const plan = await planFor(services, backup, choices);
-      await restoreWork(services, backup, plan, running);
-      changeSettings(withRestoredSettings(settings, backup.settings, tickedSettings));
+    run: async ({ backup, choices }: Offer & Answers, running) => {
+      await restoreWork(services, backup, choices, running);
       await notePart(backup);
-
-      return backup;
     },
-    onSuccess: (backup) => {
-      for (const queryKey of new Set(Object.values(QUERY_OF_KIND)))
-        void client.invalidateQueries({ queryKey });
-
-      setStep({ name: 'done', backup });
+    onSuccess: (_result, { backup, tickedSettings }) => {
+      void client.invalidateQueries();
+      savingSettings.start({ backup, tickedSettings });
     },
     onFailure: refuse,
   });
+  const isRestoring = restoring.isRunning || savingSettings.isRunning;
 
   return {
     step,
     answers,
     openCount: differences.filter(({ id }) => !(id in answers.choices)).length,
     answer: (change) => {
-      if (!restoring.isRunning) setAnswers({ ...answers, ...change });
+      if (!isRestoring) setAnswers({ ...answers, ...change });
     },
     isReading: reading.isRunning,
-    isRestoring: restoring.isRunning,
+    isRestoring,
     progress: reading.progress ?? restoring.progress,
     chooseFile: () => reading.start(),
     confirm: () => {
       if (step.name === 'offer') restoring.start({ ...step, ...answers });
+    },
+    retrySettings: () => {
+      if (step.name === 'settingsNotSaved') savingSettings.start(step);
     },
     cancel: reading.isRunning ? reading.cancel : restoring.cancel,
   };

@@ -10,6 +10,8 @@ export interface Task<Input = void, Result = void> {
   /** `onDone` is not called once the screen has gone. */
   start: (input: Input, onDone?: (result: Result) => void) => void;
   isRunning: boolean;
+  /** This is the input of the run that this hook started, and null once that has ended. */
+  pendingInput: Input | null;
   result: Result | undefined;
 }
 
@@ -30,6 +32,7 @@ export function useTask<Input = void, Result = void>(
       if (client.isMutating({ mutationKey }) === 0) mutation.mutate(input, { onSuccess: onDone });
     },
     isRunning: useIsMutating({ mutationKey }) > 0,
+    pendingInput: mutation.isPending ? mutation.variables : null,
     result: mutation.data,
   };
 }

@@ -1,3 +1,4 @@
+import type { Unfinished } from '../types/restore';
 import { KINDS, type Kind, type Records, type Work } from '../types/work';
 
 export function buildWork(recordsOf: <K extends Kind>(kind: K) => Records[K][]): Work {
@@ -27,4 +28,12 @@ export function emptyWork(): Work {
 
 export function hasRecords(work: Work): boolean {
   return KINDS.some((kind) => work[kind].length > 0);
+}
+
+export function withoutRecords(work: Work, { lmraDrafts, heldPictures }: Unfinished): Work {
+  return {
+    ...work,
+    lmraDrafts: work.lmraDrafts.filter((draft) => !lmraDrafts.includes(draft)),
+    heldPictures: work.heldPictures.filter((picture) => !heldPictures.includes(picture)),
+  };
 }

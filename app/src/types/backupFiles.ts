@@ -18,7 +18,9 @@ export interface MadeBackup {
   part: BackupPart;
   /** This has the kind of each record that could not be read and was left out. */
   damagedRecords: Kind[];
-  /** These two cover this part and those before it. */
+  /** The fields below cover this part and those before it. */
   savedJobIds: string[];
   lostFiles: LostFile[];
+  /** This many of the lost files are on the phone but could not be read, so a later backup may get them. */
+  unreadableCount: number;
 }

@@ -45,10 +45,12 @@ export type LmraForm = z.infer<typeof lmraFormSchema>;
 export const jobDraftSchema = z.object({
   jobId: idSchema,
   form: lmraFormSchema,
+  /** This time never changes, so it tells one draft of a job from the next. */
+  startedAt: timeSchema,
   touchedAt: timeSchema,
 });
 export type JobDraft = z.infer<typeof jobDraftSchema>;
-export type LmraDraft = Omit<JobDraft, 'jobId'>;
+export type LmraDraft = Pick<JobDraft, 'form' | 'touchedAt'>;
 
 const stopReasonSchema = z.enum([
   'answeredNo',
@@ -134,9 +136,12 @@ export const lmraSchema = assessmentSchema.extend({
   answers: z.array(replySchema.extend({ wording: z.object({ en: z.string(), de: z.string() }) })),
   result: z.enum(['go', 'stop']),
   submittedAt: z.string(),
+  /** This names the draft that became the LMRA. A record of version 1 names none. */
+  draftStartedAt: z.string().nullable().default(null),
   /** The form showed the crew these stops. A record of version 1 names none. */
   seenStopIds: z.array(z.string()).default([]),
 });
 export type Lmra = z.infer<typeof lmraSchema>;
+export type NewLmra = Omit<Lmra, 'draftStartedAt'>;
 
 export type LmraOutcome = Pick<Lmra, 'result' | 'activity' | 'submittedAt'>;

@@ -8,7 +8,8 @@ export interface FieldRule<Item> {
   keepBoth?: (onPhone: Item, inFile: Item) => string | null;
 }
 
-export type SkipReason = 'alreadySubmitted' | 'alreadyPhoto';
+/** A draft later becomes an LMRA, and a held picture a photo. */
+export type Unfinished = Pick<Work, 'lmraDrafts' | 'heldPictures'>;
 
 /** These rules tell a restore how to compare the records of one kind. */
 export interface KindRules<K extends Kind> {
@@ -17,13 +18,7 @@ export interface KindRules<K extends Kind> {
   /** Returns null for a record that belongs to no job. */
   jobIdOf: (record: Records[K]) => string | null;
   fields: Record<ComparedFields[K], FieldRule<Records[K]>>;
-  /** Returns the file's records under the ids and names that they get on this phone. */
-  adapt?: (phone: Work, file: Work) => Records[K][];
-  /** Tells whether the phone has a missing record in another form. `onlyOnPhone` is the work that the file lacks. */
-  skipReason?: (record: Records[K], onlyOnPhone: Work) => SkipReason | null;
 }
-
-export type RulesByKind = { [K in Kind]: KindRules<K> };
 
 export type Choice = 'phone' | 'file' | 'both';
 /** The user's choices are kept by the id of their difference. */
@@ -47,6 +42,8 @@ export interface RestorePlan {
   /** The file fills this many fields that are empty on the phone. */
   filledCount: number;
   differences: Difference[];
-  /** The list has one reason for each record that is left out. */
-  skipped: SkipReason[];
+  /** These records of the file are left out, because the phone has what became of them. */
+  skipped: Unfinished;
+  /** These records of the phone are removed, because the file has what became of them. */
+  replaced: Unfinished;
 }

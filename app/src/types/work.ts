@@ -8,7 +8,7 @@ import { logoSchema, reportSchema } from './report';
 import { siteNoteSchema } from './siteNotes';
 import { wrenchSchema } from './torque';
 
-/** This lists every kind of record that a user makes. The compiler asks for all else that a new kind needs. */
+/** This lists every kind of record that a user makes. docs/backup.md has the steps for a new kind. */
 export const workSchema = z.object({
   // A restore writes the kinds in this order, so each stands after those that it refers to.
   jobs: z.array(jobSchema),
@@ -29,6 +29,9 @@ export type Kind = keyof typeof workSchema.shape;
 export type Records = { [K in Kind]: z.infer<typeof workSchema>[K][number] };
 export type Work = { [K in Kind]: Records[K][] };
 
+/** A record that has a `filePath` owns that file, and a backup carries it along. */
+export type KindWithFile = { [K in Kind]: 'filePath' extends keyof Records[K] ? K : never }[Kind];
+
 /**
  * A restore asks no question of its own about these fields, because they never change or go with
  * another field. Every other field needs a rule and a text, so a new one cannot be forgotten.
@@ -38,7 +41,7 @@ interface UnaskedFields {
   photos: 'id' | 'jobId' | 'filePath' | 'takenAt' | 'addedAt' | 'lon';
   lmras: keyof Records['lmras'];
   reports: 'id' | 'jobId' | 'filePath' | 'sizeBytes' | 'createdAt';
-  lmraDrafts: 'jobId' | 'touchedAt';
+  lmraDrafts: 'jobId' | 'startedAt' | 'touchedAt';
   heldPictures: 'jobId' | 'filePath';
   favorites: 'turbine' | 'addedAt';
   siteNotes: 'turbineId' | 'field' | 'updatedAt';

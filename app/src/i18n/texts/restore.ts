@@ -1,7 +1,7 @@
 const en = {
   restore: {
     youDecide: 'Where this phone and the file differ, you decide what counts.',
-    onlyAdds: 'Your work on this phone stays as it is.',
+    onlyAdds: 'Your work on this phone is kept.',
     adds: 'Will be added',
     kinds: {
       jobs: 'Jobs',
@@ -17,9 +17,10 @@ const en = {
     },
     filled: 'Details that are empty here',
     skips: 'Will not be added again',
-    skipped: {
-      alreadySubmitted: 'Unfinished LMRAs that you have since locked',
-      alreadyPhoto: 'Waiting photos that you have since saved',
+    replaces: 'Will be replaced by the finished version',
+    superseded: {
+      lmraDrafts: 'Unfinished LMRAs that you have since locked',
+      heldPictures: 'Waiting photos that you have since saved',
     },
     differences: 'Differences',
     chosen: '{{done}} of {{total}} chosen',
@@ -37,6 +38,9 @@ const en = {
     onlyTicked: 'Taken only if ticked',
     soFar: 'So far {{value}}',
     emptySetting: 'empty',
+    settingsNotSaved: 'Not saved: {{names}}',
+    settingsNotSavedHint:
+      'The work has arrived, but the ticked settings only last until the app is closed.',
     settings: {
       windLimitMs: 'Wind limit',
       roof: 'Limit for the nacelle roof',
@@ -54,7 +58,7 @@ const en = {
 const de: typeof en = {
   restore: {
     youDecide: 'Wo Handy und Datei verschieden sind, entscheidest du, was gilt.',
-    onlyAdds: 'Deine Arbeit auf diesem Handy bleibt, wie sie ist.',
+    onlyAdds: 'Deine Arbeit auf diesem Handy bleibt erhalten.',
     adds: 'Kommt dazu',
     kinds: {
       jobs: 'Aufträge',
@@ -70,9 +74,10 @@ const de: typeof en = {
     },
     filled: 'Angaben, die hier leer sind',
     skips: 'Kommt nicht noch einmal dazu',
-    skipped: {
-      alreadySubmitted: 'Begonnene LMRAs, die du inzwischen abgeschlossen hast',
-      alreadyPhoto: 'Wartende Fotos, die du inzwischen gespeichert hast',
+    replaces: 'Wird durch die fertige Fassung ersetzt',
+    superseded: {
+      lmraDrafts: 'Begonnene LMRAs, die du inzwischen abgeschlossen hast',
+      heldPictures: 'Wartende Fotos, die du inzwischen gespeichert hast',
     },
     differences: 'Unterschiede',
     chosen: '{{done}} von {{total}} gewählt',
@@ -90,6 +95,9 @@ const de: typeof en = {
     onlyTicked: 'Nur mit Haken übernommen',
     soFar: 'Bisher {{value}}',
     emptySetting: 'leer',
+    settingsNotSaved: 'Nicht gespeichert: {{names}}',
+    settingsNotSavedHint:
+      'Die Arbeit ist angekommen, aber die angehakten Einstellungen gelten nur, bis die App geschlossen wird.',
     settings: {
       windLimitMs: 'Windgrenzwert',
       roof: 'Grenzwert fürs Gondeldach',

@@ -3,13 +3,16 @@ import type { Wrench } from '../../types/torque';
 import { freePdfName } from '../fileNames';
 import { isWrenchNameTaken } from '../torque/wrenchName';
 
-/** Another PDF of the same job may have been made on this phone. */
-export function withFreePaths(reports: PdfReport[], own: PdfReport[]): PdfReport[] {
-  const taken = new Set(own.map(({ filePath }) => filePath.toLowerCase()));
-  const ownIds = new Set(own.map(({ id }) => id));
+/** Gives each PDF that is not on the phone yet a path that no other file has. */
+export function withFreePaths(
+  reports: PdfReport[],
+  takenPaths: string[],
+  idsOnPhone: Set<string>,
+): PdfReport[] {
+  const taken = new Set(takenPaths.map((path) => path.toLowerCase()));
 
   return reports.map((report) => {
-    if (ownIds.has(report.id)) return report;
+    if (idsOnPhone.has(report.id)) return report;
 
     const filePath = freePdfName(report.filePath.replace(/\.pdf$/, ''), taken);
     taken.add(filePath.toLowerCase());

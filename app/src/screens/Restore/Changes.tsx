@@ -4,7 +4,9 @@ import { Counts } from './Counts';
 import { Differences } from './Differences';
 import { OfferedSettings } from './OfferedSettings';
 import { Outcome } from './Outcome';
+import { Superseded } from './Superseded';
 import { Hint } from '../../components/Hint';
+import { Column } from '../../components/Layout';
 import { ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { Answers, Offer } from '../../hooks/useRestore';
@@ -21,13 +23,20 @@ interface Props {
 
 export function Changes({ offer: { backup, preview }, answers, onAnswer }: Props): ReactElement {
   const { t, format } = useWording();
-  const { added, filledCount, skipped, differences } = preview.plan;
+  const { added, filledCount, skipped, replaced, differences } = preview.plan;
   const origin = dotted(
     t('backup.madeOn', { time: format.dateAndTime(backup.createdAt) }),
     backup.part.total > 1 ? t('backup.part', { ...backup.part }) : null,
   );
+  const skips = <Superseded title={t('restore.skips')} records={skipped} />;
 
-  if (!preview.hasChanges) return <Outcome backup={backup} hasChanged={false} hint={origin} />;
+  if (!preview.hasChanges) {
+    return (
+      <Outcome backup={backup} hasChanged={false} hint={origin}>
+        <Column style={{ alignSelf: 'stretch' }}>{skips}</Column>
+      </Outcome>
+    );
+  }
 
   return (
     <ScrollBody>
@@ -45,13 +54,8 @@ export function Changes({ offer: { backup, preview }, answers, onAnswer }: Props
           { label: t('backupFiles.putBack'), count: preview.putBackCount },
         ]}
       />
-      <Counts
-        title={t('restore.skips')}
-        rows={[...new Set(skipped)].map((reason) => ({
-          label: t(`restore.skipped.${reason}`),
-          count: skipped.filter((other) => other === reason).length,
-        }))}
-      />
+      <Superseded title={t('restore.replaces')} records={replaced} />
+      {skips}
       {differences.length > 0 && (
         <Differences
           differences={differences}

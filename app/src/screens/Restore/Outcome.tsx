@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MissingParts } from './MissingParts';
@@ -8,21 +8,25 @@ import type { Offer } from '../../hooks/useRestore';
 import { useIsComplete } from '../../hooks/useRestoredParts';
 import { LostFiles } from '../common/LostFiles';
 
-interface Props {
+interface Props extends PropsWithChildren {
   backup: Offer['backup'];
   /** This is false if the file had nothing new for the phone. */
   hasChanged: boolean;
   hint?: string;
 }
 
-export function Outcome({ backup, hasChanged, hint }: Props): ReactElement {
+export function Outcome({ backup, hasChanged, hint, children }: Props): ReactElement {
   const { t } = useTranslation();
   const isComplete = useIsComplete();
 
   if (isComplete(backup)) {
     const title = t(hasChanged ? 'backup.restored' : 'backup.nothingNew');
 
-    return <EmptyState icon="check-circle-outline" title={title} hint={hint} />;
+    return (
+      <EmptyState icon="check-circle-outline" title={title} hint={hint}>
+        {children}
+      </EmptyState>
+    );
   }
 
   if (backup.lostFiles.length > 0) {
@@ -34,6 +38,7 @@ export function Outcome({ backup, hasChanged, hint }: Props): ReactElement {
           <LostFiles where="inBackup" files={backup.lostFiles} />
         </Column>
         <MissingParts />
+        {children}
       </EmptyState>
     );
   }
@@ -45,6 +50,7 @@ export function Outcome({ backup, hasChanged, hint }: Props): ReactElement {
       hint={hint}
     >
       <MissingParts />
+      {children}
     </EmptyState>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Changes } from './Changes';
@@ -12,6 +12,8 @@ import { Screen } from '../../components/Screen';
 import { TaskProgress } from '../../components/TaskProgress';
 import { useRestore } from '../../hooks/useRestore';
 import { useIsComplete } from '../../hooks/useRestoredParts';
+import { failureMessage } from '../../i18n/failureMessage';
+import { DOUBLE_TAP_MILLIS } from '../../rules/doubleTap';
 import type { ScreenProps } from '../../types/navigation';
 
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {
@@ -26,9 +28,21 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
     progress,
     chooseFile,
     confirm,
+    retrySettings,
     cancel,
   } = useRestore();
   const isComplete = useIsComplete();
+  const confirmedAtMillis = useRef(0);
+
+  function restore(): void {
+    confirmedAtMillis.current = Date.now();
+    confirm();
+  }
+
+  /** After a quick restore, Done stands where Restore was, and a double tap would skip the outcome. */
+  function leave(): void {
+    if (Date.now() - confirmedAtMillis.current >= DOUBLE_TAP_MILLIS) navigation.goBack();
+  }
 
   function mainAction(): ReactElement {
     if (progress) {
@@ -41,11 +55,13 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
       );
     }
     if (step.name === 'done' && isComplete(step.backup))
-      return <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
+      return <Button label={t('common.done')} onPress={leave} />;
+    if (step.name === 'settingsNotSaved')
+      return <Button label={t('common.retry')} busy={isRestoring} onPress={retrySettings} />;
     if (openCount > 0)
       return <Button disabled label={t('restore.open', { count: openCount })} onPress={confirm} />;
     if (step.name === 'offer' && step.preview.hasChanges)
-      return <Button label={t('backup.confirm')} busy={isRestoring} onPress={confirm} />;
+      return <Button label={t('backup.confirm')} busy={isRestoring} onPress={restore} />;
 
     return (
       <Button
@@ -73,6 +89,15 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
         />
       )}
       {step.name === 'offer' && <Changes offer={step} answers={answers} onAnswer={answer} />}
+      {step.name === 'settingsNotSaved' && (
+        <EmptyState
+          icon="alert-outline"
+          title={t('restore.settingsNotSaved', {
+            names: step.tickedSettings.map((name) => t(`restore.settings.${name}`)).join(', '),
+          })}
+          hint={failureMessage(t, t('restore.settingsNotSavedHint'), step.error)}
+        />
+      )}
       {step.name === 'done' && <Outcome backup={step.backup} hasChanged />}
       <Dock>{mainAction()}</Dock>
     </Screen>

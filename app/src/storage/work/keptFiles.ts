@@ -15,6 +15,13 @@ export interface KeptFile {
   filePath: string;
 }
 
+/** A missing file has size 0, like the empty one that a crash leaves of a write. */
+export function keptSize(files: Files, path: string): number {
+  const uri = files.uriOf(path);
+
+  return files.exists(uri) ? files.sizeOf(uri) : 0;
+}
+
 /** This never rejects. A file that cannot be removed now becomes a stray file. */
 export async function removeKeptFiles(files: Files, kept: KeptFile[]): Promise<void> {
   await Promise.allSettled(kept.map(({ filePath }) => files.remove(files.uriOf(filePath))));

@@ -1,27 +1,36 @@
 import { parseStored, toRecords, type OnDamaged } from './parseStored';
 import type { RecordKind } from './recordKind';
 import { upsertRow, type RowOf } from './rows';
-import { wasSubmittedAs } from '../../rules/restore/submittedDraft';
-import type { Database, SqlReader } from '../../types/database';
-import { lmraFormSchema, type JobDraft, type LmraDraft } from '../../types/lmra';
+import type { Database, SqlDriver, SqlReader } from '../../types/database';
+import { lmraFormSchema, type JobDraft, type LmraDraft, type LmraForm } from '../../types/lmra';
+import { timeSchema } from '../../types/stored';
 
-export async function findLmraDraft(db: SqlReader, jobId: string): Promise<LmraDraft | null> {
-  const row = await db.getFirstAsync<{ form: string; touchedAt: string }>(
-    'SELECT form, touchedAt FROM lmraDrafts WHERE jobId = ?',
-    [jobId],
-  );
+// The start is stored in the form's JSON and not in a column, so that an LMRA can be made while a
+// full disk holds back the migrations. A draft that has no start takes the time of its last change.
+const storedFormSchema = lmraFormSchema.extend({ startedAt: timeSchema.optional() });
 
-  return row && { form: parseStored(lmraFormSchema, row.form), touchedAt: row.touchedAt };
+type DraftRow = RowOf<Omit<JobDraft, 'startedAt'>>;
+
+function toDraft({ jobId, form: json, touchedAt }: DraftRow): JobDraft {
+  const { startedAt = touchedAt, ...form } = parseStored(storedFormSchema, json);
+
+  return { jobId, form, startedAt, touchedAt };
+}
+
+function formToJson(form: LmraForm, startedAt: string): string {
+  return JSON.stringify({ ...form, startedAt });
+}
+
+export async function findLmraDraft(db: SqlReader, jobId: string): Promise<JobDraft | null> {
+  const row = await db.getFirstAsync<DraftRow>('SELECT * FROM lmraDrafts WHERE jobId = ?', [jobId]);
+
+  return row && toDraft(row);
 }
 
 async function listLmraDrafts(db: SqlReader, onDamaged?: OnDamaged): Promise<JobDraft[]> {
-  const rows = await db.getAllAsync<RowOf<JobDraft>>('SELECT * FROM lmraDrafts ORDER BY jobId', []);
+  const rows = await db.getAllAsync<DraftRow>('SELECT * FROM lmraDrafts ORDER BY jobId', []);
 
-  return toRecords(
-    rows,
-    (row) => ({ ...row, form: parseStored(lmraFormSchema, row.form) }),
-    onDamaged,
-  );
+  return toRecords(rows, toDraft, onDamaged);
 }
 
 /** A job has one draft at most, and one that is already there stays as it is. */
@@ -33,7 +42,7 @@ export async function startLmraDraft(
   await db.write((transaction) =>
     transaction.runAsync(
       'INSERT OR IGNORE INTO lmraDrafts (jobId, form, touchedAt) VALUES (?, ?, ?)',
-      [jobId, JSON.stringify(form), touchedAt],
+      [jobId, formToJson(form, touchedAt), touchedAt],
     ),
   );
 }
@@ -44,37 +53,34 @@ export async function saveLmraDraft(
   jobId: string,
   { form, touchedAt }: LmraDraft,
 ): Promise<void> {
-  await db.write((transaction) =>
-    transaction.runAsync('UPDATE lmraDrafts SET form = ?, touchedAt = ? WHERE jobId = ?', [
-      JSON.stringify(form),
-      touchedAt,
-      jobId,
-    ]),
-  );
+  await db.write(async (transaction) => {
+    const saved = await findLmraDraft(transaction, jobId);
+
+    if (saved) await writeLmraDrafts(transaction, [{ ...saved, form, touchedAt }]);
+  });
 }
 
-export async function discardLmraDraft(db: Database, jobId: string): Promise<void> {
-  await db.write((transaction) =>
-    transaction.runAsync('DELETE FROM lmraDrafts WHERE jobId = ?', [jobId]),
-  );
+async function writeLmraDrafts(transaction: SqlDriver, drafts: JobDraft[]): Promise<void> {
+  for (const { jobId, form, startedAt, ...rest } of drafts) {
+    const changing = { ...rest, form: formToJson(form, startedAt) };
+
+    await upsertRow(transaction, 'lmraDrafts', { jobId }, changing);
+  }
+}
+
+export function discardLmraDraft(db: Database, jobId: string): Promise<void> {
+  return db.write((transaction) => deleteLmraDraft(transaction, jobId));
+}
+
+export async function deleteLmraDraft(transaction: SqlDriver, jobId: string): Promise<void> {
+  await transaction.runAsync('DELETE FROM lmraDrafts WHERE jobId = ?', [jobId]);
 }
 
 export const lmraDraftKind: RecordKind<'lmraDrafts'> = {
   keyOf: ({ jobId }) => jobId,
   jobIdOf: ({ jobId }) => jobId,
-  // A form keeps its own time, or old answers could pass for fresh ones.
-  fields: { form: { togetherWith: ['touchedAt'] } },
-  skipReason: (draft, { lmras }) =>
-    lmras.some((lmra) => wasSubmittedAs(draft, lmra)) ? 'alreadySubmitted' : null,
+  // A form keeps its own times, or old answers could pass for fresh ones.
+  fields: { form: { togetherWith: ['startedAt', 'touchedAt'] } },
   readAll: (db, _files, onDamaged) => listLmraDrafts(db, onDamaged),
-  writeAll: async (transaction, drafts) => {
-    for (const { jobId, form, ...rest } of drafts) {
-      await upsertRow(
-        transaction,
-        'lmraDrafts',
-        { jobId },
-        { ...rest, form: JSON.stringify(form) },
-      );
-    }
-  },
+  writeAll: writeLmraDrafts,
 };

@@ -1,10 +1,11 @@
+import { deleteLmraDraft, findLmraDraft } from './lmraDrafts';
 import { parseStored, toRecords, type OnDamaged } from './parseStored';
 import type { RecordKind } from './recordKind';
 import { insertRow, nextSequence } from './rows';
 import { RECENT_MILLIS } from '../../rules/lmra/recent';
 import { interleaveLmras } from '../../rules/restore/interleaveLmras';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
-import { LMRA_VERSION, lmraSchema, type Lmra } from '../../types/lmra';
+import { LMRA_VERSION, lmraSchema, type Lmra, type NewLmra } from '../../types/lmra';
 
 /** The oldest first. */
 export async function listLmras(db: SqlReader, jobId: string): Promise<Lmra[]> {
@@ -42,14 +43,18 @@ async function listAllLmras(db: SqlReader, onDamaged?: OnDamaged): Promise<Lmra[
 }
 
 /** The job's draft becomes this record, so one draft never gives two. */
-export function submitLmra(db: Database, lmra: Lmra): Promise<void> {
+export function submitLmra(db: Database, lmra: NewLmra): Promise<Lmra> {
   const { jobId } = lmra;
 
   return db.write(async (transaction) => {
-    const drafts = await transaction.runAsync('DELETE FROM lmraDrafts WHERE jobId = ?', [jobId]);
-    if (drafts.changes === 0) throw new Error('The job has no LMRA to submit.');
+    const draft = await findLmraDraft(transaction, jobId);
+    if (draft === null) throw new Error('The job has no LMRA to submit.');
 
-    await insertLmra(transaction, lmra, await nextSequence(transaction, 'lmras', jobId));
+    const submitted = { ...lmra, draftStartedAt: draft.startedAt };
+    await deleteLmraDraft(transaction, jobId);
+    await insertLmra(transaction, submitted, await nextSequence(transaction, 'lmras', jobId));
+
+    return submitted;
   });
 }
 

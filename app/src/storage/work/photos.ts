@@ -71,7 +71,6 @@ export async function deletePhoto(store: WorkStore, photo: Photo): Promise<void>
 export const photoKind: RecordKind<'photos'> = {
   keyOf: ({ id }) => id,
   jobIdOf: ({ jobId }) => jobId,
-  filePathOf: ({ filePath }) => filePath,
   fields: {
     caption: { keepBoth: (a, b) => joinInLine(a.caption, b.caption, LONGEST_CAPTION) },
     finding: {},

@@ -6,8 +6,6 @@ import type { Kind, Records } from '../../types/work';
 
 /** The module of each kind exports this, which is all that a backup and a restore know of it. */
 export interface RecordKind<K extends Kind> extends KindRules<K> {
-  /** Only a kind whose records each own a file has this. */
-  filePathOf?: (record: Records[K]) => string;
   readAll: (db: SqlReader, files: Files, onDamaged?: OnDamaged) => Promise<Records[K][]>;
   /** Adds the records, or overwrites those that have the same key. */
   writeAll: (transaction: SqlDriver, records: Records[K][]) => Promise<void>;

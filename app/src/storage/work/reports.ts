@@ -8,8 +8,8 @@ import {
 import type { RecordKind } from './recordKind';
 import { insertRow, type RowOf } from './rows';
 import { createReportNamer, fileNameOf } from '../../rules/fileNames';
-import { withFreePaths } from '../../rules/restore/freeNames';
 import type { SqlReader } from '../../types/database';
+import type { Files } from '../../types/files';
 import type { Job } from '../../types/job';
 import type { PdfReport } from '../../types/report';
 
@@ -21,7 +21,12 @@ export function listReports(db: SqlReader, jobId: string): Promise<PdfReport[]> 
   );
 }
 
-/** Takes over the temporary PDF at `uri`, under a name that no other PDF has, with or without a row. */
+/** A path is taken by a row, and also by a file that has lost its row. */
+export async function takenReportPaths(files: Files, rows: KeptFile[]): Promise<string[]> {
+  return [...rows.map(({ filePath }) => filePath), ...(await files.list(REPORT_FOLDER))];
+}
+
+/** Takes over the temporary PDF at `uri`, under a name that no other PDF has. */
 export function addReport(
   store: WorkStore,
   { id, job, createdAt }: { id: string; job: Job; createdAt: string },
@@ -29,10 +34,7 @@ export function addReport(
 ): Promise<PdfReport> {
   return addWithFiles(store, async (transaction, keep) => {
     const others = await transaction.getAllAsync<KeptFile>('SELECT filePath FROM reports', []);
-    const takenPaths = [
-      ...others.map(({ filePath }) => filePath),
-      ...(await store.files.list(REPORT_FOLDER)),
-    ];
+    const takenPaths = await takenReportPaths(store.files, others);
     const nameFor = createReportNamer(takenPaths.map(fileNameOf));
     const filePath = `${REPORT_FOLDER}/${nameFor(job)}`;
     const report = { id, jobId: job.id, filePath, sizeBytes: store.files.sizeOf(uri), createdAt };
@@ -53,9 +55,7 @@ export async function deleteReport(store: WorkStore, report: PdfReport): Promise
 export const reportKind: RecordKind<'reports'> = {
   keyOf: ({ id }) => id,
   jobIdOf: ({ jobId }) => jobId,
-  filePathOf: ({ filePath }) => filePath,
   fields: {},
-  adapt: (phone, file) => withFreePaths(file.reports, phone.reports),
   readAll: (db) => db.getAllAsync<RowOf<PdfReport>>('SELECT * FROM reports ORDER BY id', []),
   writeAll: async (transaction, reports) => {
     for (const report of reports) await insertRow(transaction, 'reports', report);

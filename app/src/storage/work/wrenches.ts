@@ -1,7 +1,6 @@
 import { parseStored, toRecords, type OnDamaged } from './parseStored';
 import type { RecordKind } from './recordKind';
 import { upsertRow, type RowOf } from './rows';
-import { withFreeNames, withOwnIds } from '../../rules/restore/freeNames';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import { wrenchSchema, type Wrench } from '../../types/torque';
 
@@ -38,7 +37,6 @@ export const wrenchKind: RecordKind<'wrenches'> = {
   keyOf: ({ id }) => id,
   jobIdOf: () => null,
   fields: { name: {}, chart: { togetherWith: ['pressureUnit', 'torqueUnit'] } },
-  adapt: (phone, file) => withFreeNames(withOwnIds(file.wrenches, phone.wrenches), phone.wrenches),
   readAll: (db, _files, onDamaged) => listWrenches(db, onDamaged),
   writeAll: writeWrenches,
 };

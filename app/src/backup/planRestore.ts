@@ -1,0 +1,81 @@
+import type { BackupTools } from './format';
+import type { Backup } from './openBackup';
+import { hasSameFile } from './restoreFiles';
+import { withFreeNames, withFreePaths, withOwnIds } from '../rules/restore/freeNames';
+import { planKind } from '../rules/restore/planKind';
+import { findSuperseded } from '../rules/restore/superseded';
+import { emptyWork, withoutRecords } from '../rules/work';
+import { RECORD_KINDS } from '../storage/work/allWork';
+import { keptSize } from '../storage/work/keptFiles';
+import { takenReportPaths } from '../storage/work/reports';
+import type { PdfReport } from '../types/report';
+import type { Choices, RestorePlan } from '../types/restore';
+import { KINDS, type Kind, type Work } from '../types/work';
+
+/** Works out what a restore would do, and changes nothing. No clock has a say in it. */
+export async function planRestore(
+  tools: BackupTools,
+  phone: Work,
+  backup: Backup,
+  choices: Choices,
+): Promise<RestorePlan> {
+  const file = backup.work;
+
+  // A photo that has lost its file supersedes nothing, since the held picture is then the only copy.
+  const ownPhotos = phone.photos.filter(({ filePath }) => keptSize(tools.files, filePath) > 0);
+  const filePhotos = file.photos.filter(({ filePath }) => backup.intactSizes.has(filePath));
+  const skipped = findSuperseded(file, { ...phone, photos: ownPhotos });
+  const replaced = findSuperseded(phone, { ...file, photos: filePhotos });
+
+  const own = withoutRecords(phone, replaced);
+  const incoming = {
+    ...withoutRecords(file, skipped),
+    reports: await placeReports(tools, backup, phone.reports),
+    wrenches: withFreeNames(withOwnIds(file.wrenches, phone.wrenches), phone.wrenches),
+  };
+
+  const plan: RestorePlan = {
+    added: emptyWork(),
+    updated: emptyWork(),
+    filledCount: 0,
+    differences: [],
+    skipped,
+    replaced,
+  };
+  for (const kind of KINDS) addToPlan(plan, kind, own[kind], incoming[kind], choices);
+
+  return plan;
+}
+
+function addToPlan<K extends Kind>(
+  plan: RestorePlan,
+  kind: K,
+  own: Work[K],
+  incoming: Work[K],
+  choices: Choices,
+): void {
+  const planned = planKind(kind, RECORD_KINDS[kind], own, incoming, choices);
+
+  for (const record of planned.added) plan.added[kind].push(record);
+  for (const record of planned.updated) plan.updated[kind].push(record);
+  for (const difference of planned.differences) plan.differences.push(difference);
+  plan.filledCount += planned.filledCount;
+}
+
+/** A PDF that lies on the phone without a row gets its row back. No other file's path is reused. */
+async function placeReports(
+  tools: BackupTools,
+  backup: Backup,
+  own: PdfReport[],
+): Promise<PdfReport[]> {
+  const { reports } = backup.work;
+  const ownPaths = new Set(own.map(({ filePath }) => filePath));
+  const idsOnPhone = new Set(own.map(({ id }) => id));
+
+  for (const { id, filePath } of reports) {
+    if (ownPaths.has(filePath)) continue;
+    if (await hasSameFile(tools, backup, { from: filePath, to: filePath })) idsOnPhone.add(id);
+  }
+
+  return withFreePaths(reports, await takenReportPaths(tools.files, own), idsOnPhone);
+}
