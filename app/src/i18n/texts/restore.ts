@@ -38,9 +38,9 @@ const en = {
     onlyTicked: 'Taken only if ticked',
     soFar: 'So far {{value}}',
     emptySetting: 'empty',
-    settingsNotSaved: 'Not saved: {{names}}',
+    settingsNotSaved: 'The settings were not saved',
     settingsNotSavedHint:
-      'The work has arrived, but the ticked settings only last until the app is closed.',
+      'The work has arrived, but these settings only last until the app is closed: {{names}}.',
     settings: {
       windLimitMs: 'Wind limit',
       roof: 'Limit for the nacelle roof',
@@ -95,9 +95,9 @@ const de: typeof en = {
     onlyTicked: 'Nur mit Haken übernommen',
     soFar: 'Bisher {{value}}',
     emptySetting: 'leer',
-    settingsNotSaved: 'Nicht gespeichert: {{names}}',
+    settingsNotSaved: 'Einstellungen nicht gespeichert',
     settingsNotSavedHint:
-      'Die Arbeit ist angekommen, aber die angehakten Einstellungen gelten nur, bis die App geschlossen wird.',
+      'Die Arbeit ist angekommen, aber diese Einstellungen gelten nur, bis die App geschlossen wird: {{names}}.',
     settings: {
       windLimitMs: 'Windgrenzwert',
       roof: 'Grenzwert fürs Gondeldach',

@@ -92,10 +92,14 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
       {step.name === 'settingsNotSaved' && (
         <EmptyState
           icon="alert-outline"
-          title={t('restore.settingsNotSaved', {
-            names: step.tickedSettings.map((name) => t(`restore.settings.${name}`)).join(', '),
-          })}
-          hint={failureMessage(t, t('restore.settingsNotSavedHint'), step.error)}
+          title={t('restore.settingsNotSaved')}
+          hint={failureMessage(
+            t,
+            t('restore.settingsNotSavedHint', {
+              names: step.tickedSettings.map((name) => t(`restore.settings.${name}`)).join(', '),
+            }),
+            step.error,
+          )}
         />
       )}
       {step.name === 'done' && <Outcome backup={step.backup} hasChanged />}
