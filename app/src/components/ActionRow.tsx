@@ -19,7 +19,7 @@ interface Props {
   icon?: IconName;
   title: string;
   detail?: string;
-  /** A row opens a screen, leaves for a web page, does something in place, or deletes something. */
+  /** The kind says whether the row opens a screen, opens a web page, acts in place or deletes. */
   kind?: keyof typeof TRAILING_ICONS;
   busy?: boolean;
   onPress: () => void;

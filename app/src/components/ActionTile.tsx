@@ -12,7 +12,7 @@ interface Props {
   onPress: () => void;
 }
 
-/** Up to four of these share a wrapping row. */
+/** The tile is sized so that up to four fit in a row, which wraps with large text. */
 export function ActionTile({ icon, label, onPress }: Props): ReactElement {
   const flexBasis = useIsCramped() ? '40%' : 'auto';
 

@@ -10,9 +10,9 @@ import { size, space } from '../theme/metrics';
 interface Props extends PropsWithChildren {
   title?: string;
   subtitle?: string;
-  /** A sheet closes, where a page goes back. */
+  /** A sheet gets a close button instead of a back arrow. */
   isSheet?: boolean;
-  /** For a header on a coloured ground. */
+  /** This sets the colour of the text and the icon for a header on a coloured background. */
   color?: ColorName;
   onBack: () => void;
 }

@@ -29,7 +29,7 @@ interface Props {
   look?: keyof typeof LOOKS;
   disabled?: boolean;
   busy?: boolean;
-  /** Shares its row with other buttons. */
+  /** A growing button shares the width of its row with other buttons. */
   grow?: boolean;
   repeatable?: boolean;
   onPress: () => void;
@@ -45,11 +45,11 @@ export function Button({
   repeatable,
   onPress,
 }: Props): ReactElement {
-  const { color, ...ground }: Look = disabled ? DISABLED : LOOKS[look];
+  const { color, ...containerColors }: Look = disabled ? DISABLED : LOOKS[look];
 
   return (
     <Touchable
-      {...ground}
+      {...containerColors}
       corners="control"
       aria-label={label}
       aria-busy={busy}

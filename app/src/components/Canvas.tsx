@@ -7,7 +7,10 @@ interface Props {
   children: (width: number) => ReactNode;
 }
 
-/** An Svg as wide as its parent. What it draws must also be there in words. */
+/**
+ * Renders an Svg as wide as its parent. Screen readers skip it, so its content must also appear as
+ * text.
+ */
 export function Canvas({ height, children }: Props): ReactElement {
   const [width, setWidth] = useState(0);
 

@@ -25,7 +25,7 @@ export function Card({ style, ...props }: LayoutProps): ReactElement {
   );
 }
 
-/** A card with a line between its rows. */
+/** Shows a card with a divider between its rows. */
 export function ListCard({ children }: PropsWithChildren): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
 
@@ -41,7 +41,7 @@ export function ListCard({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** The navy ground of a screen's one large figure. */
+/** A panel is the navy background for the main figure of a screen. */
 export function Panel({ style, ...props }: LayoutProps): ReactElement {
   return (
     <Column

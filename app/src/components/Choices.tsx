@@ -9,7 +9,10 @@ import type { ColorName } from '../theme/colors';
 import { size } from '../theme/metrics';
 import { useIsCramped } from '../theme/useIsCramped';
 
-/** Only three to a row leave room for an icon: two have long names, and more are small. */
+/**
+ * Only the layout with three options a row has room for an icon. Two options have long names, and
+ * four or five are narrow.
+ */
 const LAYOUTS = {
   2: { share: '40%', minHeight: size.answer, hasIcon: false },
   3: { share: '25%', minHeight: size.answer, hasIcon: true },
@@ -19,12 +22,12 @@ const LAYOUTS = {
 
 interface Props<Value extends string> extends ChoiceProps<Value> {
   perRow?: keyof typeof LAYOUTS;
-  /** The option that shows in red once it is chosen. */
+  /** This option is shown in red when it is chosen. */
   stopsAt?: Value;
   repeatable?: boolean;
 }
 
-/** Large buttons, for a choice that is made  with gloves on. */
+/** Shows the options as large buttons that can be tapped with gloves. */
 export function Choices<Value extends string>({
   label,
   options,
@@ -42,12 +45,12 @@ export function Choices<Value extends string>({
     <Row wrap role="radiogroup" aria-label={label} align="stretch" gap={perRow === 5 ? 'xs' : 's'}>
       {options.map((option) => {
         const chosenLook = option === stopsAt ? STOP : CHOSEN;
-        const { icon, color, ...ground } = option === value ? chosenLook : OPEN;
+        const { icon, color, ...containerColors } = option === value ? chosenLook : UNCHOSEN;
 
         return (
           <Touchable
             key={option}
-            {...ground}
+            {...containerColors}
             role="radio"
             aria-label={nameOf(option)}
             aria-checked={option === value}
@@ -81,7 +84,7 @@ interface Look {
   border: ColorName;
 }
 
-const OPEN: Look = { color: 'text', background: 'surface', border: 'outline' };
+const UNCHOSEN: Look = { color: 'text', background: 'surface', border: 'outline' };
 const CHOSEN: Look = {
   icon: 'check-bold',
   color: 'onPanel',

@@ -8,11 +8,14 @@ import { Button } from './Button';
 import { Column, Divider } from './Layout';
 
 interface Props extends PropsWithChildren {
-  /** On an open keyboard it offers Done instead. A note or a number has no key for that on iOS. */
+  /**
+   * If this is set, the dock shows Done instead of its children while the keyboard is open, because
+   * iOS has no such key for multiline or number fields.
+   */
   endsTyping?: boolean;
 }
 
-/** Holds a screen's main action within reach of the thumb. */
+/** The dock keeps a screen's main action at the bottom, within reach of the thumb. */
 export function Dock({ endsTyping = false, children }: Props): ReactElement {
   const { t } = useTranslation();
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);

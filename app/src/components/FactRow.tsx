@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { useIsCramped } from '../theme/useIsCramped';
 import type { Fact } from '../types/fact';
 
-/** Up to three labelled values as one row of a card. The last takes the room that is left. */
+/** Shows up to three labelled values in one row of a card. The last takes the remaining width. */
 export function FactRow({ facts }: { facts: Fact[] }): ReactElement {
   const { t } = useTranslation();
   const isCramped = useIsCramped();

@@ -7,12 +7,12 @@ import { Section } from './Section';
 interface Props extends InputProps {
   label: string;
   aside?: string;
-  /** This stands between the input and its error. */
+  /** This is shown between the input and its error. */
   below?: ReactNode;
   error?: string;
 }
 
-/** An input with its label above it and its error under it. */
+/** Shows an input with its label above it and its error below it. */
 export function Field({ label, aside, below, error, ...input }: Props): ReactElement {
   return (
     <Section title={label} aside={aside}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-/** Along an edge. Across the 45° lines that is 5. */
+/** The pitch is measured along an edge, which puts the 45° lines about 5 points apart. */
 const PITCH = 7;
 const STROKE = 1.6;
 
@@ -13,7 +13,7 @@ interface Props {
   color: string;
 }
 
-/** A hatched box inside an Svg, so that "above the limit" does not depend on seeing red. */
+/** Draws a hatched box inside an Svg, so that "above the limit" does not depend on seeing red. */
 export function Hatch({ x, y, width, height, color }: Props): ReactElement {
   const lines: string[] = [];
   for (let reach = PITCH - ((x + y) % PITCH); reach < width + height; reach += PITCH) {

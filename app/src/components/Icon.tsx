@@ -15,7 +15,7 @@ interface Props {
   size?: keyof typeof iconSize;
 }
 
-/** Screen readers skip it, so a word or a label always goes with it. */
+/** Screen readers skip the icon, so it always needs a text or a label beside it. */
 export function Icon({ name, color = 'text', size = 'button' }: Props): ReactElement {
   const colors = useColors();
 

@@ -4,7 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-/** A short text behind an icon of the same colour. */
+/** Shows an icon followed by a short text of the same colour. */
 export function IconLine({
   icon,
   ...text

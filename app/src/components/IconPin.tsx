@@ -7,7 +7,10 @@ import { radius } from '../theme/metrics';
 
 const DIAMETER = 32;
 
-/** A landmark on a map. It is navy, because a blue dot would look like a turbine or a place. */
+/**
+ * Marks a landmark on a map. The pin is navy, because a blue dot would look like a turbine or a
+ * place.
+ */
 export function IconPin({ icon }: { icon: IconName }): ReactElement {
   const { onPanel } = useColors();
 

@@ -40,7 +40,7 @@ export function Input({
       <TextInput
         placeholderTextColor={colors.textMuted}
         maxFontSizeMultiplier={1.6}
-        // It grows with its text, and the screen scrolls.
+        // The input grows with its text, and the screen scrolls instead.
         scrollEnabled={false}
         style={[
           styles.text,

@@ -12,7 +12,7 @@ export interface LayoutProps extends ViewProps {
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   background?: ColorName;
-  /** Takes the room that is left in its parent. */
+  /** A growing view takes the remaining space in its parent. */
   grow?: boolean;
 }
 

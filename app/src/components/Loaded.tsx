@@ -12,7 +12,10 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** The loading and the failed state of a query. A failure never hides data that is already there. */
+/**
+ * Renders the children with a query's data, or else a spinner or an error. A failed refetch never
+ * hides data that is already there.
+ */
 export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
   const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);

@@ -13,7 +13,7 @@ interface Props {
   onCorrect: (text: string) => void;
 }
 
-/** Says what is wrong with a typed number. If it can be read in two ways, each is offered as a tap. */
+/** Says what is wrong with a typed number. An ambiguous number gets a button for each meaning. */
 export function NumberError({ problem, consequence = '', onCorrect }: Props): ReactElement {
   const format = useFormat();
 

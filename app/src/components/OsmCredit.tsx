@@ -11,7 +11,7 @@ interface Props {
   onOpen: (url: string) => void;
 }
 
-/** OpenStreetMap's licence asks for this beside its data. */
+/** OpenStreetMap's licence requires this credit beside its data. */
 export function OsmCredit({ of, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
 

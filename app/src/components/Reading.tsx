@@ -4,8 +4,8 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import type { ColorName } from '../theme/colors';
 
-/** More characters than this do not fit a small phone at full size. */
-const LONGEST_AT_FULL_SIZE = 6;
+/** A value with more characters is set smaller, so that it fits a small phone. */
+const MAX_FULL_SIZE_LENGTH = 6;
 
 export interface ReadingProps {
   label: string;
@@ -14,7 +14,7 @@ export interface ReadingProps {
   color?: ColorName;
 }
 
-/** The one large figure of a panel. */
+/** Shows the main figure of a panel in large type, with its label and unit. */
 export function Reading({ label, value, unit, color = 'onPanel' }: ReadingProps): ReactElement {
   return (
     <Column accessible aria-label={`${label}: ${value} ${unit}`} style={{ flexShrink: 1 }}>
@@ -22,7 +22,7 @@ export function Reading({ label, value, unit, color = 'onPanel' }: ReadingProps)
         {label}
       </Text>
       <Row wrap align="baseline" gap="icon">
-        <Text variant={value.length > LONGEST_AT_FULL_SIZE ? 'display' : 'reading'} color={color}>
+        <Text variant={value.length > MAX_FULL_SIZE_LENGTH ? 'display' : 'reading'} color={color}>
           {value}
         </Text>
         <Text variant="heading" weight="medium" color="onPanelMuted">

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider } from './Layout';
 
-/** A virtualised list with lines between its rows. A tap on a row works with the keyboard open. */
+/** Renders a virtualised list with dividers. A row can be tapped while the keyboard is open. */
 export function RowList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {
@@ -14,7 +14,7 @@ export function RowList<Item>(
     <FlashList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // By default the list follows its top row, and a new first row would be out of sight.
+      // By default the list keeps its top row in place, which would hide a new first row.
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Divider}
       contentContainerStyle={{ paddingBottom: bottom }}

@@ -6,10 +6,10 @@ import { Column } from './Layout';
 import { useColors, type ColorName } from '../theme/colors';
 import { space } from '../theme/metrics';
 
-/** This keeps a field, its value in mph and its error clear of the dock that rides on the keyboard. */
-const ROOM_UNDER_FIELD = 180;
+/** This keeps a field, its value in mph and its error clear of the dock above the keyboard. */
+const KEYBOARD_BOTTOM_OFFSET = 180;
 
-/** SafeAreaView measures for itself, so an iOS sheet gets no room for a status bar that it lacks. */
+/** SafeAreaView measures its own insets, so an iOS sheet gets no padding for the status bar. */
 export function Screen({
   background = 'background',
   children,
@@ -30,7 +30,10 @@ export function ScrollBody({ children }: PropsWithChildren): ReactElement {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <KeyboardAwareScrollView bottomOffset={ROOM_UNDER_FIELD} keyboardShouldPersistTaps="handled">
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_BOTTOM_OFFSET}
+      keyboardShouldPersistTaps="handled"
+    >
       <Column gap="m" paddingX="l" style={{ paddingBottom: bottom + space.l }}>
         {children}
       </Column>

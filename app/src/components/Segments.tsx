@@ -16,7 +16,7 @@ export interface ChoiceProps<Value extends string> {
 }
 
 interface Props<Value extends string> extends ChoiceProps<Value> {
-  /** With an icon above it a name can be small, so that five fit a row. */
+  /** With icons, the names are set smaller below them, so that five options fit in a row. */
   icons?: Record<Value, IconName>;
 }
 
@@ -28,7 +28,7 @@ export function Segments<Value extends string>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
-  // With large text they take two even rows, and the icons make way.
+  // With large text, options that have icons take two even rows and drop the icons.
   const takesTwoRows = useIsCramped() && icons !== undefined;
   const flexBasis = takesTwoRows ? (`${90 / Math.ceil(options.length / 2)}%` as const) : 'auto';
   return (

@@ -30,7 +30,7 @@ export function StatusLabel({ status, on = 'surface' }: Props): ReactElement {
   );
 }
 
-/** A circle for an existing turbine and a diamond for a planned one, as on the map. */
+/** Draws a circle for an existing turbine and a diamond for a planned one, as on the map. */
 export function StatusShape({ status, on = 'surface' }: Props): ReactElement {
   const { markerRing } = useColors();
 

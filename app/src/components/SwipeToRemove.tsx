@@ -5,7 +5,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { IconLine } from './IconLine';
 import { Column } from './Layout';
 
-/** A shortcut only. Whatever is wrapped in it also needs a button that removes it. */
+/** The swipe is only a shortcut, so the item must also be removable with a button. */
 export function SwipeToRemove({
   onRemove,
   children,
@@ -25,7 +25,7 @@ export function SwipeToRemove({
         </Column>
       )}
       onSwipeableOpen={() => {
-        // A list hands this row to the next item, which must not arrive swiped open.
+        // The list recycles this row for another item, which must not appear swiped open.
         swipeable.current?.reset();
         onRemove();
       }}

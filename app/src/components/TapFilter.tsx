@@ -11,7 +11,7 @@ import { isDoubleTap, type Tap } from '../rules/doubleTap';
 
 type AcceptTap = (tap: Tap) => boolean;
 
-/** The screen for a failed start is outside the provider, and accepts every tap. */
+/** The default accepts every tap, because the screen for a failed start is outside the provider. */
 const TapFilterContext = createContext<AcceptTap>(() => true);
 
 /** The provider remembers the last accepted tap across all screens. */

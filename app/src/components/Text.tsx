@@ -4,15 +4,18 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import { type ColorName, useColors } from '../theme/colors';
 import { fonts, textStyles } from '../theme/typography';
 
-/** Text follows the user's font size up to this, so that a large figure still fits its line. */
-const LARGEST_SCALED_SIZE = 40;
+/**
+ * Text scales with the user's font size up to this size, so that a large figure still fits its
+ * line.
+ */
+const MAX_SCALED_FONT_SIZE = 40;
 
 interface Props extends TextProps {
   variant?: keyof typeof textStyles;
   weight?: keyof typeof fonts;
   color?: ColorName;
   align?: 'center' | 'right';
-  /** Takes the room that is left in its row. */
+  /** A growing text takes the remaining width of its row. */
   grow?: boolean;
 }
 
@@ -30,7 +33,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.max(1, LARGEST_SCALED_SIZE / base.fontSize)}
+      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / base.fontSize)}
       style={[
         base,
         { color: colors[color], textAlign: align, flexShrink: 1 },

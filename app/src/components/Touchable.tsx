@@ -22,7 +22,10 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
 }
 
-/** Whatever can be tapped is large enough for a glove, shows a press, and takes a double tap as one. */
+/**
+ * This is the base of everything tappable. It is large enough for a glove, dims while pressed, and
+ * counts a double tap as one tap.
+ */
 export function Touchable({
   background,
   border,
@@ -36,8 +39,8 @@ export function Touchable({
   const acceptTap = useAcceptTap();
 
   function press({ nativeEvent, timeStamp }: GestureResponderEvent): void {
-    // The touch's own time stays right while the app is busy. A press that comes from
-    // a keyboard or a screen reader has no touch, and so only the event's time.
+    // The touch's timestamp is accurate even while the app is busy. A press from a keyboard or a
+    // screen reader has no touch, so it uses the event's timestamp.
     const atMillis = nativeEvent.timestamp || timeStamp;
     const repeatKey = repeatable ? props['aria-label'] : undefined;
 

@@ -7,13 +7,13 @@ const BLADE_ANGLES = [-40, 80, 200];
 const STROKE = 1.2;
 
 interface Props {
-  /** From the ground to the hub, in points. */
+  /** This is the distance from the ground to the hub, in points. */
   hubHeight: number;
   rotorRadius: number;
   showsSweep?: boolean;
 }
 
-/** A line drawing for the navy panel. The ground is its lower edge. */
+/** Draws the outline of a turbine for the navy panel, with the ground at its lower edge. */
 export function TurbineDrawing({
   hubHeight,
   rotorRadius,

@@ -15,13 +15,13 @@ const MIN_HEIGHT = 74;
 
 interface Props {
   turbine: Turbine;
-  /** The search whose words stand out. */
+  /** The words of this search term are shown in bold. */
   term?: string;
   /** With a position, the row shows how far away the turbine is. */
   seenFrom?: Position | null;
-  /** This tells the turbine from others of the same label in its list. */
+  /** This text tells the turbine apart from others with the same label in its list. */
   distinction: string | null;
-  /** The tower ID that the user noted. */
+  /** This is the tower ID from the user's site notes. */
   towerId?: string;
   onPress: () => void;
 }
@@ -41,7 +41,7 @@ export function TurbineRow({
     turbine.ratedPowerKw === null ? null : format.power(turbine.ratedPowerKw),
     turbine.municipality === site ? null : turbine.municipality,
   );
-  // Twins may differ in a fact that the row shows anyway, such as the municipality.
+  // The distinction may be a fact that the row shows anyway, such as the municipality.
   const isAlreadyShown = distinction !== null && facts.includes(distinction);
   const addition = dotted(
     towerId === undefined ? null : t('search.towerId', { towerId }),

@@ -10,7 +10,7 @@ interface Props {
   color?: ColorName;
 }
 
-/** The text of a row. It takes the room that the row has left. */
+/** Shows the title and the detail of a row, and takes the row's remaining width. */
 export function TwoLines({ title, detail = '', color }: Props): ReactElement {
   return (
     <Column grow>

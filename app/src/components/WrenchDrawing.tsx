@@ -10,10 +10,12 @@ import { useColors, type ColorName } from '../theme/colors';
 const HEIGHT = 128;
 const AXIS_Y = 68;
 const HAND_X = 31;
-/** From the axis to the lines that show L and E. */
-const MEASURE_Y = 32;
-/** E is drawn to scale as far as it fits between the ratchet and the edge. */
-const REACH = { shortest: 38, longest: 52 };
+/** This is the distance from the wrench's axis to the dimension lines for L and E. */
+const DIMENSION_LINE_Y = 32;
+/**
+ * The extension is drawn to scale within these lengths, which fit between the ratchet and the edge.
+ */
+const REACH = { min: 38, max: 52 };
 const JAW_RADIUS = 16;
 
 interface Props {
@@ -22,7 +24,10 @@ interface Props {
   angleDeg?: number | null;
 }
 
-/** A torque wrench with a crowfoot, which shows where L, E and the angle are measured. */
+/**
+ * Draws a torque wrench with a crowfoot, to show where the length L, the extension E and the angle
+ * are measured.
+ */
 export function WrenchDrawing({ lengthMm, extensionMm, angleDeg }: Props): ReactElement {
   const { t, format } = useWording();
   const angle = angleDeg ?? 0;
@@ -30,11 +35,11 @@ export function WrenchDrawing({ lengthMm, extensionMm, angleDeg }: Props): React
     mm ? `${letter} ${format.plainNumber(mm)} mm` : letter;
 
   function draw(width: number): ReactElement {
-    const driveX = width - REACH.longest - JAW_RADIUS;
+    const driveX = width - REACH.max - JAW_RADIUS;
     const toScale =
-      lengthMm && extensionMm ? ((driveX - HAND_X) * extensionMm) / lengthMm : REACH.longest;
-    const reach = Math.min(REACH.longest, Math.max(REACH.shortest, toScale));
-    const labelY = MEASURE_Y + 22;
+      lengthMm && extensionMm ? ((driveX - HAND_X) * extensionMm) / lengthMm : REACH.max;
+    const reach = Math.min(REACH.max, Math.max(REACH.min, toScale));
+    const labelY = DIMENSION_LINE_Y + 22;
 
     return (
       <G
@@ -47,11 +52,11 @@ export function WrenchDrawing({ lengthMm, extensionMm, angleDeg }: Props): React
           {angle > 0 && <AngleMark angle={angle} />}
           <G transform={`rotate(${-angle})`}>
             <Crowfoot reach={reach} />
-            <Measure from={0} to={reach} color="panelAccent" />
+            <DimensionLine from={0} to={reach} color="panelAccent" />
           </G>
         </G>
         <Ratchet driveX={driveX} />
-        <Measure from={HAND_X} to={driveX} color="onPanel" />
+        <DimensionLine from={HAND_X} to={driveX} color="onPanel" />
 
         <CanvasText x={HAND_X + 10} y={-28} anchor="start" color="onPanelMuted">
           {t('torque.hand')}
@@ -77,7 +82,7 @@ export function WrenchDrawing({ lengthMm, extensionMm, angleDeg }: Props): React
   return <Canvas height={HEIGHT}>{draw}</Canvas>;
 }
 
-/** From the grip, with the hand's arrow above it, to the square drive. */
+/** Draws the wrench from its grip to its square drive, with an arrow where the hand pushes. */
 function Ratchet({ driveX }: { driveX: number }): ReactElement {
   const colors = useColors();
   const knurling = [10, 17, 24, 31, 38, 45].map((x) => `M${x} 5l6 -10`).join('');
@@ -96,7 +101,7 @@ function Ratchet({ driveX }: { driveX: number }): ReactElement {
   );
 }
 
-/** From the drive, at 0, to the bolt. */
+/** Draws the crowfoot from the square drive, at x = 0, to the bolt. */
 function Crowfoot({ reach }: { reach: number }): ReactElement {
   const { panel, panelAccent, onPanel } = useColors();
 
@@ -110,7 +115,7 @@ function Crowfoot({ reach }: { reach: number }): ReactElement {
   );
 }
 
-/** The wedge between the wrench's own line and the extension. */
+/** Draws the angle between the wrench's axis and the extension as a wedge. */
 function AngleMark({ angle }: { angle: number }): ReactElement {
   const { panelCaution } = useColors();
   const radius = 28;
@@ -120,12 +125,12 @@ function AngleMark({ angle }: { angle: number }): ReactElement {
   return (
     <G stroke={panelCaution}>
       <Path d={`M0 0H${radius}A${radius} ${radius} 0 0 0 ${arcEnd}z`} fill={panelCaution} />
-      <Line x1={radius} y1={0} x2={REACH.longest + JAW_RADIUS} y2={0} strokeDasharray="2 4" />
+      <Line x1={radius} y1={0} x2={REACH.max + JAW_RADIUS} y2={0} strokeDasharray="2 4" />
     </G>
   );
 }
 
-function Measure({
+function DimensionLine({
   from,
   to,
   color,
@@ -138,7 +143,7 @@ function Measure({
   const arrowHeads = `M${from + 5} -4l-5 4l5 4M${to - 5} -4l5 4l-5 4`;
 
   return (
-    <G transform={`translate(0 ${MEASURE_Y})`}>
+    <G transform={`translate(0 ${DIMENSION_LINE_Y})`}>
       <Path d={`M${from} -13v19M${to} -13v19`} stroke={colors.panelLine} />
       <Path d={`M${from} 0H${to}${arrowHeads}`} stroke={colors[color]} strokeWidth={1.5} />
     </G>

@@ -7,13 +7,13 @@ import type { Judgement } from '../types/weather';
 interface ToneLook {
   icon: IconName;
   background: ColorName;
-  /** On its own background. */
+  /** This is the colour of text and icons on `background`. */
   color: ColorName;
   onSurface: ColorName;
   onPanel: ColorName;
 }
 
-/** A status is a shape as well as a colour. */
+/** Each tone has an icon of its own, so that a status never depends on colour alone. */
 export const TONES: Record<Tone, ToneLook> = {
   go: {
     icon: 'check-circle',

@@ -16,7 +16,7 @@ interface Props extends PropsWithChildren {
   now: Date;
 }
 
-/** A result never shows without its activity and time. */
+/** Shows an LMRA's result, always together with its activity and time. */
 export function LmraResult({
   lmra,
   status = uncheckedStatus(lmra),

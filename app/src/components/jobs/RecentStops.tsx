@@ -7,7 +7,7 @@ import { dotted } from '../../rules/dotted';
 import type { Lmra } from '../../types/lmra';
 import { Notice } from '../Notice';
 
-/** Reminds the crew of a job of what has stopped work at its turbine, and why. */
+/** Reminds a job's crew of the recent stops at its turbine and of their reasons. */
 export function RecentStops({ stops, jobId }: { stops: Lmra[]; jobId: string }): ReactElement[] {
   const wording = useWording();
 

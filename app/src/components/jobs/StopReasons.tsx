@@ -6,7 +6,7 @@ import type { Assessment } from '../../types/lmra';
 import { Column, Divider } from '../Layout';
 import { Text } from '../Text';
 
-/** Every reason for a stop, to stand on solid red. */
+/** Lists every reason for a stop. The text colour assumes a solid red background. */
 export function StopReasons({ assessment }: { assessment: Assessment }): ReactElement[] {
   return reasonTexts(assessment, useWording()).map(({ title, detail }) => (
     <Column key={title} gap="m">

@@ -10,7 +10,7 @@ interface Props extends Pick<Conditions, 'thunder' | 'icing'> {
   turbine: Turbine;
 }
 
-/** Our own hints, where there is cause for them. */
+/** Shows the app's own hints on thunder and icing, which are not official warnings. */
 export function HazardHints({ thunder, icing, turbine }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();

@@ -9,7 +9,7 @@ import { Column } from '../Layout';
 import { Text } from '../Text';
 import { TONES } from '../tones';
 
-/** A text this far in stands under the text of an icon line. */
+/** This indent aligns a text with the text of the `IconLine` above it. */
 export const UNDER_ICON_LINE = { paddingLeft: 24 };
 
 type Judged = Pick<Judgement, 'tone' | 'hazards'>;
@@ -46,7 +46,9 @@ export function HazardLine({ hazard, on = 'onPanel' }: Look & { hazard: Hazard }
   );
 }
 
-/** Follows `WorstHazard` on a panel, with what is behind that hazard and with all the others. */
+/**
+ * Shows the detail of the worst hazard and lists all other hazards. It belongs under `WorstHazard`.
+ */
 export function FurtherHazards({ hazards }: Pick<Judgement, 'hazards'>): (ReactElement | null)[] {
   const wording = useWording();
 

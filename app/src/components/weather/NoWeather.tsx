@@ -7,7 +7,10 @@ import { Icon } from '../Icon';
 import { Spinner } from '../Spinner';
 import { Text } from '../Text';
 
-/** About as tall as the weather, so that little moves when it arrives. */
+/**
+ * The placeholder is about as tall as the weather panel, so that little moves when the weather
+ * arrives.
+ */
 const MIN_HEIGHT = 320;
 
 export function NoWeather({

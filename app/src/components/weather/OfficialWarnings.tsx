@@ -32,16 +32,16 @@ function OfficialWarning({
 
   const { onset, expires } = warning;
   const isChecked = warningsCheck(weather, now) === 'checked';
-  const wording = language === 'en' && warning.en.headline !== null ? warning.en : warning.de;
+  const texts = language === 'en' && warning.en.headline !== null ? warning.en : warning.de;
   const tone = hasBegun(warning, serverTime(weather, now))
     ? worstTone(warningHazards(warning, context).map(hazardTone))
     : 'caution';
-  const detail = [wording.description, wording.instruction].filter(Boolean).join('\n');
+  const detail = [texts.description, texts.instruction].filter(Boolean).join('\n');
 
   return (
     <Notice
       tone={tone}
-      title={wording.headline ?? t('hazards.kinds.otherWarning')}
+      title={texts.headline ?? t('hazards.kinds.otherWarning')}
       detail={detail || undefined}
     >
       <Text variant="small" weight="semibold" color={TONES[tone].color}>

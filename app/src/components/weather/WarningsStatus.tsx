@@ -6,7 +6,10 @@ import { standingWarnings } from '../../rules/weather/warnings';
 import type { WeatherContext } from '../../types/weather';
 import { IconLine } from '../IconLine';
 
-/** "No warnings" is said only after a recent check. It is not green, since it judges nothing. */
+/**
+ * "No warnings" is shown only after a recent check. It is not green, because it does not mean that
+ * work is safe.
+ */
 export function WarningsStatus({
   context,
 }: {

@@ -7,7 +7,7 @@ import { isInHour } from '../../rules/weather/judge';
 import type { WeatherContext } from '../../types/weather';
 import { IconLine } from '../IconLine';
 
-/** Says on a panel how old the figures for this moment are. */
+/** Shows the age of the current weather figures, in colours for the navy panel. */
 export function WeatherAge({ context }: { context: WeatherContext }): ReactElement {
   const { t, format } = useWording();
   const { weather, now } = context;

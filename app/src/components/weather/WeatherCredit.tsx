@@ -11,7 +11,7 @@ interface Props {
   onOpen: (url: string) => void;
 }
 
-/** The provider's licence asks for this beside its data. */
+/** The provider's licence requires this credit beside its data. */
 export function WeatherCredit({ source: { name, url }, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const credit = (

@@ -11,7 +11,7 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { useLinks } from '../../hooks/useLinks';
 import type { ScreenProps } from '../../types/navigation';
 
-/** Each source with the links that its licence asks for. */
+/** Each source lists the links that its licence requires. */
 const SOURCES = [
   {
     id: 'register',

@@ -9,7 +9,7 @@ interface Props extends PropsWithChildren {
   text: string;
 }
 
-/** A card with a paragraph, and under it a row for each child. */
+/** Shows a card with a paragraph, followed by one row for each child. */
 export function Topic({ title, text, children }: Props): ReactElement {
   return (
     <ListCard>

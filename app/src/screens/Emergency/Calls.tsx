@@ -16,7 +16,7 @@ import { useFarmNote } from '../../hooks/useSiteNotes';
 import { dialable } from '../../rules/phoneNumber';
 import { size } from '../../theme/metrics';
 
-/** At sea the farm's control room runs the rescue, so it comes first. */
+/** Offshore, the farm's control room runs the rescue, so its number comes before 112. */
 export function Calls({ turbine }: { turbine: Turbine | undefined }): ReactElement {
   const { t } = useTranslation();
   const { dial } = useLinks();
@@ -48,7 +48,10 @@ export function Calls({ turbine }: { turbine: Turbine | undefined }): ReactEleme
   );
 }
 
-/** A note that is not clearly one number still shows, to be dialled by hand. */
+/**
+ * If the note is not clearly one phone number, it is shown as text so that it can be dialled by
+ * hand.
+ */
 function ControlRoomCall({ number }: { number: string }): ReactElement {
   const { t } = useTranslation();
   const { dial } = useLinks();

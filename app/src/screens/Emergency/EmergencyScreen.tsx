@@ -22,14 +22,17 @@ import { nameAndSite } from '../../rules/turbineLabels';
 import { space } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/navigation';
 
-/** Nothing on it waits: each part shows what is known so far. */
+/**
+ * The screen has no loading state, because it must open at once. Each part shows what is known so
+ * far.
+ */
 export function EmergencyScreen({ navigation, route }: ScreenProps<'Emergency'>): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const position = useLivePosition();
   const [place, setPlace] = useState<CasualtyPlace | null>(null);
 
-  // The copy that the card was opened with serves if the register has dropped the turbine.
+  // The copy in the route is the fallback for a turbine that is no longer in the directory.
   const given = route.params.turbine;
   const turbine = useTurbine(given?.id).data ?? given;
   const notes = useSiteNotes(turbine?.id).data;

@@ -20,7 +20,7 @@ interface Props {
   position: LivePosition;
 }
 
-/** The register's position and the phone's stand apart, since either can be wrong. */
+/** Shows the register's position and the phone's position separately, since either can be wrong. */
 export function Positions({ turbine, position }: Props): ReactElement {
   const wording = useWording();
   const { t, format } = wording;

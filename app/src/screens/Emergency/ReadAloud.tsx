@@ -14,7 +14,7 @@ import { useIsCramped } from '../../theme/useIsCramped';
 const inGerman = createLocale('de', 'metric');
 const LABEL_WIDTH = 96;
 
-/** The dispatcher speaks German, so the text is always there in German too. */
+/** The dispatcher speaks German, so the text is shown in German whatever the app's language. */
 export function ReadAloud(emergency: Emergency): ReactElement {
   const { t, i18n } = useTranslation();
   const wording = useWording();

@@ -19,24 +19,24 @@ import { isRoughFix } from '../../rules/roughPosition';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { Fix } from '../../types/location';
 
-const REACH = { radiusM: 5000, most: 4 };
+const NEAREST_OPTIONS = { radiusM: 5000, most: 4 };
 
 interface Props {
   fix: Fix | null;
   onPick: (turbine: Turbine) => void;
 }
 
-/** The user always picks. The nearest turbine need not be the right one. */
+/** The user always picks the turbine, because the nearest one need not be the right one. */
 export function WhichTurbine({ fix, onPick }: Props): ReactElement {
   const { t, format } = useWording();
   const navigation = useNavigation();
-  const { data: nearest = [] } = useNearestTurbines(fix, REACH);
+  const { data: nearest = [] } = useNearestTurbines(fix, NEAREST_OPTIONS);
   const { data: sites = [] } = useNotedSites();
   const isDirectoryMissing = useIsDirectoryMissing();
   const former = fix ? formerTurbinesAt(fix, sites) : [];
   const distinctionText = useDistinctions([...nearest, ...former]);
   const isRough = fix !== null && isRoughFix(fix);
-  // A distance from a rough position would point at the wrong tower.
+  // Distances are hidden for a rough position, because they could point to the wrong tower.
   const seenFrom = isRough ? null : fix;
 
   return (

@@ -12,7 +12,10 @@ interface Props {
   services: BaseServices;
 }
 
-/** Frames a screen that stands in place of the whole app. It needs no settings or databases, and keeps 112 in reach. */
+/**
+ * Wraps a screen that replaces the whole app after a failure. It works without the settings and the
+ * databases, and it offers a button that calls 112.
+ */
 export function FailureFrame({ services, children }: PropsWithChildren<Props>): ReactElement {
   return (
     <LocaleProvider language={firstSupportedLanguage(services.phoneLanguages())} units="metric">

@@ -14,7 +14,7 @@ interface Props extends StartFailure {
 }
 
 export function WorkFailedScreen(props: Props): ReactElement {
-  // On a full disk the file is intact, and must not be set aside.
+  // On a full disk the database is intact, so the user is not offered to set it aside.
   if (isStorageFull(props.error)) return <StartFailedScreen {...props} />;
 
   return (

@@ -22,7 +22,7 @@ import { radius, size, space } from '../../theme/metrics';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { Fix } from '../../types/location';
 
-const DIAL = 52;
+const ARROW_DIAMETER = 52;
 
 interface Props {
   turbine: Turbine;
@@ -45,7 +45,11 @@ export function ChosenCard({ turbine, position, onDetails }: Props): ReactElemen
           <StatusLabel status={turbine.status} on="panel" />
         </Row>
         <Column justify="center" style={{ minHeight: size.control }}>
-          {position.fix ? <Way fix={position.fix} turbine={turbine} /> : <NoWay {...position} />}
+          {position.fix ? (
+            <DistanceAndBearing fix={position.fix} turbine={turbine} />
+          ) : (
+            <NoPosition {...position} />
+          )}
         </Column>
         {isRoughRegisterPosition(turbine) && (
           <Text variant="small" color="panelCaution">
@@ -68,8 +72,8 @@ export function ChosenCard({ turbine, position, onDetails }: Props): ReactElemen
   );
 }
 
-/** The arrow is drawn like the plan, with north up. It is not a compass. */
-function Way({ fix, turbine }: { fix: Fix; turbine: Turbine }): ReactElement {
+/** The arrow is drawn with north up, like the plan. It does not turn with the phone. */
+function DistanceAndBearing({ fix, turbine }: { fix: Fix; turbine: Turbine }): ReactElement {
   const wording = useWording();
   const { t, format } = wording;
   const now = useNow();
@@ -84,8 +88,8 @@ function Way({ fix, turbine }: { fix: Fix; turbine: Turbine }): ReactElement {
           align="center"
           justify="center"
           style={{
-            width: DIAL,
-            height: DIAL,
+            width: ARROW_DIAMETER,
+            height: ARROW_DIAMETER,
             borderRadius: radius.full,
             transform: [{ rotate: `${bearing}deg` }],
           }}
@@ -111,7 +115,7 @@ function Way({ fix, turbine }: { fix: Fix; turbine: Turbine }): ReactElement {
   );
 }
 
-function NoWay({ problem, allow }: LivePosition): ReactElement {
+function NoPosition({ problem, allow }: LivePosition): ReactElement {
   const { t } = useTranslation();
 
   return problem === 'denied' ? (

@@ -17,7 +17,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Names the turbines of one spot. It covers the plan until one is picked. */
+/** Lists the turbines that share one spot. The list covers the plan until the user picks one. */
 export function GroupList({ turbines, onPick, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const distinctionText = useDistinctions(turbines);

@@ -27,12 +27,12 @@ import type { Fix } from '../../types/location';
 import type { Size } from '../../types/map';
 
 const ZOOM_STEP = 1.6;
-/** A label can reach into the screen from a spot this far outside. */
-const LABEL_REACH_PT = 140;
+/** A spot this far outside the screen is still drawn, because its label can be visible. */
+const OVERSCAN_PT = 140;
 
 interface Props {
   origin: Turbine;
-  /** Nearest to the origin first. */
+  /** The turbines are sorted by their distance from the origin, with the nearest first. */
   turbines: Turbine[];
   chosen: Turbine;
   fix: Fix | null;
@@ -40,7 +40,7 @@ interface Props {
   onPressSpot: (spot: Spot) => void;
 }
 
-/** Holds what part of the plan shows, and the gestures and buttons that change it. */
+/** Owns the plan's centre and zoom, and the gestures and buttons that change them. */
 export function Plan({ origin, turbines, chosen, fix, size, onPressSpot }: Props): ReactElement {
   const [view, setView] = useState(() => firstView(origin, turbines, size));
   const { metresPerPt } = view;
@@ -65,21 +65,25 @@ export function Plan({ origin, turbines, chosen, fix, size, onPressSpot }: Props
   const originAt = onScreen({ x: 0, y: 0 }, view, size);
   const spots = laidOut
     .map((spot) => ({ ...spot, x: spot.x + originAt.x, y: spot.y + originAt.y }))
-    .filter((spot) => isWithin(spot, size, LABEL_REACH_PT));
+    .filter((spot) => isWithin(spot, size, OVERSCAN_PT));
 
-  const chosenPlace = metresFrom(origin, chosen);
-  const chosenAt = onScreen(chosenPlace, view, size);
-  const ownPlace =
+  const chosenOffset = metresFrom(origin, chosen);
+  const chosenAt = onScreen(chosenOffset, view, size);
+  const phoneOffset =
     fix && distanceM(fix, chosen) <= PLAN_REACH.radiusM ? metresFrom(origin, fix) : null;
 
   function zoom(steps: number): void {
     setView(
-      zoomedAt(view, ZOOM_STEP ** steps, isWithin(chosenAt, size) ? chosenPlace : view.centre),
+      zoomedAt(view, ZOOM_STEP ** steps, isWithin(chosenAt, size) ? chosenOffset : view.centre),
     );
   }
 
   function centre(): void {
-    setView(ownPlace ? viewOfAll([ownPlace, chosenPlace], size) : { ...view, centre: chosenPlace });
+    setView(
+      phoneOffset
+        ? viewOfAll([phoneOffset, chosenOffset], size)
+        : { ...view, centre: chosenOffset },
+    );
   }
 
   return (
@@ -92,7 +96,7 @@ export function Plan({ origin, turbines, chosen, fix, size, onPressSpot }: Props
             originAt={originAt}
             spots={spots}
             chosenId={chosen.id}
-            way={ownPlace && { from: onScreen(ownPlace, view, size), to: chosenAt }}
+            bearingLine={phoneOffset && { from: onScreen(phoneOffset, view, size), to: chosenAt }}
           />
           <SpotButtons spots={spots.filter((spot) => isWithin(spot, size))} onPress={onPressSpot} />
         </Column>

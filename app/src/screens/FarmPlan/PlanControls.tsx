@@ -12,7 +12,7 @@ import { roundLengthWithin } from '../../i18n/units';
 import { useColors } from '../../theme/colors';
 import { radius, space } from '../../theme/metrics';
 
-const LONGEST_BAR_PT = 120;
+const MAX_SCALE_BAR_PT = 120;
 
 interface Props {
   metresPerPt: number;
@@ -20,11 +20,11 @@ interface Props {
   onCentre: () => void;
 }
 
-/** What floats over the plan: north, the scale bar and the buttons. */
+/** Shows the north arrow, the scale bar and the buttons on top of the plan. */
 export function PlanControls({ metresPerPt, onZoom, onCentre }: Props): ReactElement {
   const { t, format } = useWording();
   const { text } = useColors();
-  const barM = roundLengthWithin(LONGEST_BAR_PT * metresPerPt, useSettings().units);
+  const barM = roundLengthWithin(MAX_SCALE_BAR_PT * metresPerPt, useSettings().units);
 
   return (
     <>

@@ -18,8 +18,8 @@ interface Props {
   originAt: Offset;
   spots: Spot[];
   chosenId: string;
-  /** From the phone to the chosen turbine. */
-  way: { from: Offset; to: Offset } | null;
+  /** This line runs from the phone's position to the chosen turbine. */
+  bearingLine: { from: Offset; to: Offset } | null;
 }
 
 export function PlanDrawing({
@@ -28,7 +28,7 @@ export function PlanDrawing({
   originAt,
   spots,
   chosenId,
-  way,
+  bearingLine,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -45,12 +45,12 @@ export function PlanDrawing({
           fill={status === 'planned' ? colors.cautionSoft : colors.primarySoft}
         />
       ))}
-      {way && (
+      {bearingLine && (
         <Line
-          x1={way.from.x}
-          y1={way.from.y}
-          x2={way.to.x}
-          y2={way.to.y}
+          x1={bearingLine.from.x}
+          y1={bearingLine.from.y}
+          x2={bearingLine.to.x}
+          y2={bearingLine.to.y}
           stroke={colors.text}
           strokeWidth={2}
           strokeDasharray="1 6"
@@ -60,8 +60,8 @@ export function PlanDrawing({
       {spots.map((spot) => (
         <SpotDrawing key={spot.turbine.id} spot={spot} isChosen={spot.turbine.id === chosenId} />
       ))}
-      {way && (
-        <G transform={`translate(${way.from.x} ${way.from.y})`}>
+      {bearingLine && (
+        <G transform={`translate(${bearingLine.from.x} ${bearingLine.from.y})`}>
           <Circle r={15} fill={colors.text} stroke={colors.surface} strokeWidth={2} />
           <CanvasText x={0} y={4.5} color="surface">
             {t('plan.you')}
@@ -72,7 +72,7 @@ export function PlanDrawing({
   );
 }
 
-/** It moves with the ground, which shows a drag even where there are no turbines. */
+/** The grid moves with the plan, so that a drag is visible even where there are no turbines. */
 function gridPath({ x, y }: Offset, { width, height }: Size): string {
   const steps = (start: number, length: number) =>
     Array.from(

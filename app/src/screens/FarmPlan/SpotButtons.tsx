@@ -12,7 +12,7 @@ interface Props {
   onPress: (spot: Spot) => void;
 }
 
-/** Clear buttons over the drawing's names and symbols. */
+/** Places transparent buttons over the names and symbols in the drawing. */
 export function SpotButtons({ spots, onPress }: Props): ReactElement {
   const { t } = useTranslation();
 
@@ -32,7 +32,7 @@ export function SpotButtons({ spots, onPress }: Props): ReactElement {
             <Touchable
               key={spot.turbine.id}
               aria-hidden
-              style={placed(spot, spot.label.box)}
+              style={positionStyle(spot, spot.label.box)}
               onPress={() => onPress(spot)}
             />
           ),
@@ -41,7 +41,7 @@ export function SpotButtons({ spots, onPress }: Props): ReactElement {
         <Touchable
           key={spot.turbine.id}
           aria-label={nameOf(spot)}
-          style={placed(spot, targetOf(spot, spots))}
+          style={positionStyle(spot, tapTargetOf(spot, spots))}
           onPress={() => onPress(spot)}
         />
       ))}
@@ -49,8 +49,8 @@ export function SpotButtons({ spots, onPress }: Props): ReactElement {
   );
 }
 
-/** Large enough for a glove, but reaching no further than halfway to a neighbour. */
-function targetOf(spot: Spot, spots: Spot[]): LabelBox {
+/** A tap target is large enough for a glove, but ends halfway to the nearest other spot. */
+function tapTargetOf(spot: Spot, spots: Spot[]): LabelBox {
   const gaps = spots
     .filter((other) => other !== spot)
     .map(({ x, y }) => Math.hypot(x - spot.x, y - spot.y));
@@ -59,7 +59,7 @@ function targetOf(spot: Spot, spots: Spot[]): LabelBox {
   return { x: -side / 2, y: -side / 2, width: side, height: side };
 }
 
-function placed(spot: Spot, { x, y, width, height }: LabelBox): ViewStyle {
+function positionStyle(spot: Spot, { x, y, width, height }: LabelBox): ViewStyle {
   return {
     position: 'absolute',
     left: spot.x + x,

@@ -36,12 +36,14 @@ export function SpotDrawing({ spot, isChosen }: { spot: Spot; isChosen: boolean 
   );
 }
 
-/** Ties a name to its symbol, where it stands between two. */
+/** Returns a short line from a symbol towards its label, which shows whose label it is. */
 function tickTowards({ x, y, width, height }: LabelBox): string {
   return `M0 0L${Math.sign(x + width / 2) * 16} ${Math.sign(y + height / 2) * 16}`;
 }
 
-/** As on the map: a circle, a diamond for a planned turbine, and a count for several. */
+/**
+ * The symbols match the map: a circle, a diamond for a planned turbine, and a count for several.
+ */
 function SpotSymbol({ spot: { turbine, others } }: { spot: Spot }): ReactElement {
   const colors = useColors();
 

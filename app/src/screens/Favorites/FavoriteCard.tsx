@@ -20,14 +20,14 @@ export function FavoriteCard({
   distinction,
 }: {
   favorite: ListedFavorite;
-  /** This tells the turbine from other favorites of the same label. */
+  /** This text tells the turbine apart from other favorites with the same label. */
   distinction: string | null;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCramped = useIsCramped();
-  const saved = useWeatherContext(turbine.id);
-  const context = isRegistered ? saved.context : null;
+  const cached = useWeatherContext(turbine.id);
+  const context = isRegistered ? cached.context : null;
   const params = { turbineId: turbine.id };
 
   return (
@@ -45,7 +45,7 @@ export function FavoriteCard({
           </Row>
           {context && isCramped && <GustNow context={context} />}
           {context && <HazardsNow context={context} />}
-          {context === null && !saved.isPending && (
+          {context === null && !cached.isPending && (
             <Badge
               tone="unknown"
               label={t(isRegistered ? 'weather.unavailable' : 'turbine.gone')}

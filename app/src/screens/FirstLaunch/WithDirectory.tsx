@@ -4,7 +4,7 @@ import { FirstLaunchScreen } from './FirstLaunchScreen';
 import { Loaded } from '../../components/Loaded';
 import { useDirectoryState } from '../../hooks/useDirectorySync';
 
-/** A tab that is of no use without the turbines shows their download until all of them are in. */
+/** Wraps a tab that needs the directory, and shows the download instead until it is complete. */
 export function WithDirectory({ children }: PropsWithChildren): ReactElement {
   const state = useDirectoryState();
 

@@ -31,11 +31,11 @@ const VIEWS = ['week', 'day', 'hour'] as const;
 interface Props {
   turbine: Turbine;
   context: WeatherContext;
-  /** Shown when today is past the last day of the saved forecast. */
-  whenOutrun: ReactElement;
+  /** This is shown when today is after the last day of the cached forecast. */
+  expiredFallback: ReactElement;
 }
 
-export function Forecast({ turbine, context, whenOutrun }: Props): ReactElement {
+export function Forecast({ turbine, context, expiredFallback }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { weather, now } = context;
@@ -46,7 +46,7 @@ export function Forecast({ turbine, context, whenOutrun }: Props): ReactElement 
   const [chosenDate, setChosenDate] = useState(today);
 
   const day = open.find(({ date }) => date === chosenDate) ?? open[0];
-  if (day === undefined) return <ScrollBody>{whenOutrun}</ScrollBody>;
+  if (day === undefined) return <ScrollBody>{expiredFallback}</ScrollBody>;
 
   function showHoursOf(date: string): void {
     setChosenDate(date);

@@ -18,12 +18,12 @@ const PLOT = { top: 26, bottom: 174 };
 const BAR_GAP = 3;
 const AXIS_WIDTH = 26;
 const LABEL_EVERY_HOURS = 6;
-/** The label "Now" needs the room of this many bars to each side. */
-const ROOM_FOR_NOW = 3;
+/** The label "Now" covers this many bars on each side, so those bars get no label. */
+const NOW_LABEL_MARGIN_BARS = 3;
 
 interface Props {
   hours: JudgedHour[];
-  /** -1 on any day but today. */
+  /** This is the index of the current hour, or -1 on any day but today. */
   nowIndex: number;
   limitMs: number;
 }
@@ -38,7 +38,7 @@ export function HourChart({ hours, nowIndex, limitMs }: Props): ReactElement {
   function labelAt(index: number, time: string): string {
     if (index === nowIndex) return t('forecast.now');
 
-    const isBesideNow = nowIndex >= 0 && Math.abs(index - nowIndex) <= ROOM_FOR_NOW;
+    const isBesideNow = nowIndex >= 0 && Math.abs(index - nowIndex) <= NOW_LABEL_MARGIN_BARS;
     return berlinHour(time) % LABEL_EVERY_HOURS === 0 && !isBesideNow
       ? format.time(time).slice(0, 2)
       : '';

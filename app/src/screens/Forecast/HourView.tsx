@@ -16,7 +16,9 @@ interface Props {
   pager: ReactElement;
 }
 
-/** The bars are too thin to tap, so a list repeats them from now on. */
+/**
+ * The chart's bars are too thin to tap, so a list gives the details of the hours that are not over.
+ */
 export function HourView({ context, plan, pager }: Props): ReactElement {
   const { limitMs } = context;
   const nowIndex = plan.hours.findIndex(({ isNow }) => isNow);

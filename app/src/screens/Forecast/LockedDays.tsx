@@ -9,7 +9,9 @@ import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { radius } from '../../theme/metrics';
 
-/** Blank bars, since a blur can be seen through and Android does not draw one. */
+/**
+ * Locked days are drawn as blank bars, because a blur can be read through and Android draws none.
+ */
 export function LockedDays({
   dates,
   onPress,

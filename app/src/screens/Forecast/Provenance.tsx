@@ -7,7 +7,7 @@ import { weatherAge } from '../../i18n/weatherTexts';
 import { dotted } from '../../rules/dotted';
 import type { WeatherContext } from '../../types/weather';
 
-/** The height and the age that go with every wind figure. */
+/** Shows the hub height and the age of the forecast, which accompany every wind figure. */
 export function Provenance({ context }: { context: WeatherContext }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();

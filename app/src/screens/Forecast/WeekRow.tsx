@@ -21,7 +21,7 @@ import type { Verdict } from '../../types/weather';
 
 const BAR = { y: 4, height: 12 };
 const CANVAS_HEIGHT = 20;
-/** Fixed widths keep every row's limit line under the one above. */
+/** The widths are fixed so that the limit lines of all rows align. */
 const DAY_WIDTH = 56;
 const FIGURE_WIDTH = 48;
 
@@ -50,7 +50,7 @@ export function WeekRow({ plan, limitMs, today, topMs, isChosen, onPress }: Prop
   const summary = t(`forecast.outlook.${outlook}`, {
     windows: windows.map((window) => shortWindow(window, wording)).join(', '),
   });
-  const spoken = [
+  const ariaLabelParts = [
     format.day(date),
     `${gust} ${format.windUnit}`,
     ...(verdict === 'above' ? [t('hazards.kinds.aboveLimit')] : []),
@@ -59,7 +59,7 @@ export function WeekRow({ plan, limitMs, today, topMs, isChosen, onPress }: Prop
 
   return (
     <Touchable
-      aria-label={spoken.join(', ')}
+      aria-label={ariaLabelParts.join(', ')}
       aria-selected={isChosen}
       background={isChosen ? 'panelRaised' : 'panel'}
       onPress={onPress}

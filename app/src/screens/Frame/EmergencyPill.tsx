@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { useColors } from '../../theme/colors';
 import { radius, space } from '../../theme/metrics';
 
-/** Opens the emergency card. It does not dial. */
+/** Opens the emergency card, and does not dial by itself. */
 export function EmergencyPill({ turbine }: { turbine?: Turbine }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

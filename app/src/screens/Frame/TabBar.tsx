@@ -19,13 +19,13 @@ const TABS: { name: keyof TabParams; icon: IconName; activeIcon: IconName }[] = 
   { name: 'Tools', icon: 'wrench-outline', activeIcon: 'wrench' },
 ];
 
-/** Five German labels need this much at their full size. */
-const FULL_SIZE_FROM_DP = 350;
+/** The five German labels need this screen width at full size, and are scaled down below it. */
+const MIN_FULL_SIZE_WIDTH_DP = 350;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const fontSize = textStyles.small.fontSize * Math.min(1, width / FULL_SIZE_FROM_DP);
+  const fontSize = textStyles.small.fontSize * Math.min(1, width / MIN_FULL_SIZE_WIDTH_DP);
 
   return (
     <Column background="surface" style={{ paddingBottom: insets.bottom }}>

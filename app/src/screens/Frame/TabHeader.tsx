@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { size, space } from '../../theme/metrics';
 import type { TabParams } from '../../types/navigation';
 
-/** Its children stand before the gear. */
+/** The children are placed to the left of the settings button. */
 export function TabHeader({
   tab,
   children,

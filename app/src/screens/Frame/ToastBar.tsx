@@ -10,14 +10,14 @@ import { useShowToast, useToast } from '../../contexts/ToastContext';
 import { useColors } from '../../theme/colors';
 import { radius, size, space } from '../../theme/metrics';
 
-/** Clears the tab bar as well as a screen's main button. */
-const LIFT = 92;
+/** This offset puts the toast above the tab bar and above a screen's main button. */
+const BOTTOM_OFFSET = 92;
 
 export function ToastBar(): ReactElement | null {
   const colors = useColors();
   const toast = useToast();
   const showToast = useShowToast();
-  const bottom = useSafeAreaInsets().bottom + LIFT;
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   if (toast === null) return null;
 
   const { message, action } = toast;

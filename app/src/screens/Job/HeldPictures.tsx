@@ -11,7 +11,9 @@ import { space } from '../../theme/metrics';
 
 interface Props {
   jobId: string;
-  /** The cause is unknown once the screen has been left. */
+  /**
+   * This is the reason why saving failed. It is no longer known after the user leaves the screen.
+   */
   error: unknown;
   onRetry: () => void;
 }

@@ -23,7 +23,7 @@ export function JobActions({ job }: { job: Job }): ReactElement {
   const { data: reports } = useReports(job.id);
   const isDone = job.status === 'done';
 
-  function askToDelete(): void {
+  function confirmDelete(): void {
     if (!photos || !lmras || !reports) return;
 
     const message = t('jobs.deleteMessage', {
@@ -50,7 +50,7 @@ export function JobActions({ job }: { job: Job }): ReactElement {
           kind="deletes"
           icon="trash-can-outline"
           title={t('jobs.delete')}
-          onPress={askToDelete}
+          onPress={confirmDelete}
         />
       </ListCard>
     </Column>

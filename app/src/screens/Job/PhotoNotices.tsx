@@ -9,7 +9,7 @@ import { useLinks } from '../../hooks/useLinks';
 import { failureMessage } from '../../i18n/failureMessage';
 import { MOST_PHOTOS } from '../../rules/photos';
 
-/** How adding photos is going, or how it went. */
+/** Shows the progress while photos are added, and any problems afterwards. */
 export function PhotoNotices({ add, isFull }: { add: AddPhotos; isFull: boolean }): ReactElement {
   const { t } = useTranslation();
   const { openSystemSettings } = useLinks();

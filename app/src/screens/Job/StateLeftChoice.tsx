@@ -6,7 +6,7 @@ import { Segments } from '../../components/Segments';
 import { useChangeJob } from '../../hooks/useJobs';
 import { STATES_LEFT, type Job } from '../../types/job';
 
-/** A second tap takes the choice back, so that a slip of the glove does not end up in the report. */
+/** A second tap clears the choice, so that an accidental tap does not end up in the report. */
 export function StateLeftChoice({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const change = useChangeJob(job.id);

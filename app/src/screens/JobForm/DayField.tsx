@@ -15,7 +15,9 @@ interface Props {
   onChange: (day: string) => void;
 }
 
-/** The arrows are for gloves, and the phone's calendar for a day that is further off. */
+/**
+ * The arrows are easy to use with gloves. The phone's calendar is for a day that is further off.
+ */
 export function DayField({ day, onChange }: Props): ReactElement {
   const { t, format } = useWording();
   const { DayPicker } = useServices();

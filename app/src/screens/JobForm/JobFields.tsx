@@ -16,7 +16,7 @@ export function JobFields({ control }: { control: Control<JobDetails> }): ReactE
 
   return (
     <>
-      <Line control={control} name="title" placeholder={t('jobForm.titlePlaceholder')} />
+      <TextField control={control} name="title" placeholder={t('jobForm.titlePlaceholder')} />
       <Section title={t('jobForm.taskType')}>
         <Choices
           perRow={2}
@@ -28,8 +28,13 @@ export function JobFields({ control }: { control: Control<JobDetails> }): ReactE
         />
       </Section>
       <DayField day={date.value} onChange={date.onChange} />
-      <Line control={control} name="customer" aside={t('common.optional')} autoCapitalize="words" />
-      <Line
+      <TextField
+        control={control}
+        name="customer"
+        aside={t('common.optional')}
+        autoCapitalize="words"
+      />
+      <TextField
         control={control}
         name="orderNumber"
         aside={t('common.optional')}
@@ -40,12 +45,12 @@ export function JobFields({ control }: { control: Control<JobDetails> }): ReactE
   );
 }
 
-interface LineProps extends Omit<ComponentProps<typeof Field>, 'label'> {
+interface TextFieldProps extends Omit<ComponentProps<typeof Field>, 'label'> {
   control: Control<JobDetails>;
   name: 'title' | 'customer' | 'orderNumber';
 }
 
-function Line({ control, name, ...props }: LineProps): ReactElement {
+function TextField({ control, name, ...props }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange },

@@ -45,7 +45,10 @@ export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): Reac
     if (jobId !== undefined) navigation.replace('Job', { jobId });
   }, [jobId, navigation]);
 
-  /** A crew often does the same work on turbine after turbine, each under an order number of its own. */
+  /**
+   * Copies all but the date and the order number, because a crew often repeats the same work at the
+   * next turbine under a new order.
+   */
   function copyFrom(job: Job): void {
     for (const field of ['title', 'taskType', 'customer'] as const)
       setValue(field, job[field], { shouldDirty: true, shouldValidate: true });

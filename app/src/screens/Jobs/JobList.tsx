@@ -11,11 +11,11 @@ import { size, space } from '../../theme/metrics';
 import type { JobCount, JobSummary } from '../../types/job';
 import { JobRow } from '../common/JobRow';
 
-/** The last job can be scrolled clear of the floating button. */
-const ROOM_AT_END = size.control + space.xxl;
+/** This padding lets the last job scroll clear of the floating button. */
+const BOTTOM_PADDING = size.control + space.xxl;
 
 interface Props {
-  /** As many as have been read so far. */
+  /** These are the jobs that have been loaded so far, which may be fewer than `counts` says. */
   jobs: JobSummary[];
   counts: JobCount[];
   onEndReached: () => void;
@@ -40,7 +40,7 @@ export function JobList({ jobs, counts, onEndReached, onOpen }: Props): ReactEle
       getItemType={(item) => typeof item}
       ListHeaderComponent={BackupReminder}
       ItemSeparatorComponent={null}
-      contentContainerStyle={{ paddingBottom: ROOM_AT_END }}
+      contentContainerStyle={{ paddingBottom: BOTTOM_PADDING }}
       onEndReached={onEndReached}
       renderItem={({ item }) => (
         <Column paddingX="l" paddingY="icon">

@@ -16,7 +16,10 @@ import { recordedCautions } from '../../rules/lmra/status';
 import { radius } from '../../theme/metrics';
 import type { Assessment, LmraForm } from '../../types/lmra';
 
-/** A stop shows as soon as there is a reason. A go shows only once nothing but the toggle is missing. */
+/**
+ * A stop is shown as soon as it has a reason. A go is shown only when the form is complete, apart
+ * from the confirmation.
+ */
 export function ComingResult({
   form,
   assessment,

@@ -68,7 +68,7 @@ function Gust({
   const wording = useWording();
   const { t, format } = wording;
   const { hazards } = weather;
-  // Until a lift has its limit, nothing can be said to be below it.
+  // A lift without a limit gets no verdict, because the gust cannot be called "below limit".
   const isJudged = limitMs !== null || hazards.length > 0;
 
   return (

@@ -11,7 +11,7 @@ import type { ColorName } from '../../theme/colors';
 import { radius, space } from '../../theme/metrics';
 import type { Answer } from '../../types/lmra';
 
-/** Stays in sight above the form: its progress, and what has happened to it. */
+/** Shows the progress above the form, and says if the draft was cleared or could not be saved. */
 export function FormStatus({ editor }: { editor: LmraEditor }): ReactElement {
   const { t } = useTranslation();
   const { form } = editor.draft;
@@ -25,7 +25,7 @@ export function FormStatus({ editor }: { editor: LmraEditor }): ReactElement {
           <Column
             key={questionId}
             grow
-            background={MARKS[answer ?? 'none']}
+            background={ANSWER_COLORS[answer ?? 'none']}
             style={{ height: 6, borderRadius: radius.bar }}
           />
         ))}
@@ -53,7 +53,7 @@ export function FormStatus({ editor }: { editor: LmraEditor }): ReactElement {
   );
 }
 
-const MARKS: Record<Answer | 'none', ColorName> = {
+const ANSWER_COLORS: Record<Answer | 'none', ColorName> = {
   yes: 'primary',
   na: 'primary',
   no: 'stop',

@@ -20,7 +20,10 @@ interface Props {
   set: SetField;
 }
 
-/** Memoized, or each key that is typed anywhere in the form would draw all sixteen cards again. */
+/**
+ * The card is memoized, because every keystroke in the form would otherwise render all sixteen
+ * cards.
+ */
 export const QuestionCard = memo(function QuestionCard({
   question,
   activity,

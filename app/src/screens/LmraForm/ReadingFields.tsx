@@ -21,7 +21,7 @@ import {
 import type { Tone } from '../../types/tone';
 
 /** These reasons for a stop tell the crew to type a reading. */
-const ASK_FOR_READING: StopReason[] = ['gustUnknown', 'earlierReading'];
+const REASONS_NEEDING_READING: StopReason[] = ['gustUnknown', 'earlierReading'];
 
 interface Props {
   form: LmraForm;
@@ -29,7 +29,9 @@ interface Props {
   set: SetField;
 }
 
-/** Folded away while the forecast is enough. */
+/**
+ * The fields for a measured gust stay collapsed until a reading is needed or the user opens them.
+ */
 export function ReadingFields({ form, assessment, set }: Props): ReactElement {
   const { t, format } = useWording();
   const [wasOpened, setWasOpened] = useState(false);
@@ -37,7 +39,9 @@ export function ReadingFields({ form, assessment, set }: Props): ReactElement {
   const isLift = form.activity === 'crane';
   const isNearLimit = hasHazard(assessment, 'nearLimit') && !isLift;
   const isNeeded =
-    isLift || isNearLimit || assessment.reasons.some((reason) => ASK_FOR_READING.includes(reason));
+    isLift ||
+    isNearLimit ||
+    assessment.reasons.some((reason) => REASONS_NEEDING_READING.includes(reason));
   const isOpen = wasOpened || isNeeded || gust !== '' || note !== '';
   const mayOverruleWarning =
     hasHazard(assessment, 'windWarning') && !hasHazard(assessment, 'severeWindWarning');

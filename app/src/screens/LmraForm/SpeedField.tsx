@@ -13,7 +13,9 @@ interface Props {
   onChange: (text: string) => void;
 }
 
-/** Typed in m/s whatever the units, as control rooms give it. */
+/**
+ * The speed is typed in m/s whatever the chosen units, because control rooms report it that way.
+ */
 export function SpeedField({
   label,
   aside,

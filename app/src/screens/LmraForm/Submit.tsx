@@ -18,7 +18,7 @@ interface Props {
   onSubmit: (shownResult: Lmra['result']) => void;
 }
 
-/** Says what is missing, and names a coming stop, so that nobody locks one by surprise. */
+/** Says what is still missing and warns of a stop, because a submitted LMRA cannot be changed. */
 export function Submit({ form, assessment, busy, onSubmit }: Props): ReactElement {
   const wording = useWording();
   const { t } = wording;

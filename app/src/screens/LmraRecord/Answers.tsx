@@ -10,18 +10,18 @@ import { ANSWER_TONES } from '../../rules/lmra/answerTones';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { Lmra } from '../../types/lmra';
 
-/** In the wording that the crew saw. What was answered "No" comes first. */
+/** Lists the questions in the wording that the crew saw. Those answered with "No" come first. */
 export function Answers({ answers }: Pick<Lmra, 'answers'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isCramped = useIsCramped();
   const numbered = answers.map((reply, index) => ({ ...reply, number: index + 1 }));
-  const denied = numbered.filter(({ answer }) => answer === 'no');
+  const answeredNo = numbered.filter(({ answer }) => answer === 'no');
   const others = numbered.filter(({ answer }) => answer !== 'no');
 
   return (
     <ListCard>
-      {[...denied, ...others].map(({ number, wording, answer, note }) => {
+      {[...answeredNo, ...others].map(({ number, wording, answer, note }) => {
         const badge = (
           <Badge tone={ANSWER_TONES[answer ?? 'none']} label={t(`answers.${answer ?? 'none'}`)} />
         );

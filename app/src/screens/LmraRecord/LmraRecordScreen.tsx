@@ -48,7 +48,7 @@ function LmraRecord({ job, navigation, route }: Props & { job: Job }): ReactElem
 
   return (
     <Screen background={background}>
-      {/* The red is dark by day and light by night. */}
+      {/* A stop's red is dark in light mode and light in dark mode, so the style is inverted. */}
       {isFocused && lmra?.result === 'stop' && <StatusBar style={scheme} />}
       <BackHeader
         title={t('lmra.title')}
@@ -74,7 +74,7 @@ function LmraRecord({ job, navigation, route }: Props & { job: Job }): ReactElem
             label={t(hasDraft ? 'lmra.continue' : 'lmra.new')}
             onPress={() => enter(() => navigation.replace('LmraForm', { jobId }))}
           />
-          {/* A second line of buttons would cover the reasons for a stop. */}
+          {/* With large text this button would wrap and cover the reasons for a stop. */}
           {!isCramped && (
             <Button grow label={t('lmra.toJob')} onPress={() => navigation.goBack()} />
           )}

@@ -15,7 +15,7 @@ interface Props {
   text: string;
 }
 
-/** The amber arc is the share of planned turbines. */
+/** The amber arc shows the share of planned turbines in the cluster. */
 export function ClusterBubble({ count, plannedCount, text }: Props): ReactElement {
   const colors = useColors();
   const diameter = clusterDiameter(count);

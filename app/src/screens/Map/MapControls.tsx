@@ -11,7 +11,7 @@ interface Props {
   onLocate: () => void;
 }
 
-/** Gloves cannot pinch. */
+/** The map has zoom buttons because pinching does not work with gloves. */
 export function MapControls({ isLocating, onZoom, onLocate }: Props): ReactElement {
   const { t } = useTranslation();
 

@@ -10,21 +10,23 @@ import { SharedFilterBar } from '../common/SharedFilterBar';
 import { EmergencyPill } from '../Frame/EmergencyPill';
 import { TabHeader } from '../Frame/TabHeader';
 
-/** Floats over the map, on a veil that keeps the title and the status bar readable. */
+/**
+ * The header floats over the map, on a gradient that keeps the title and the status bar readable.
+ */
 export function MapHeader({ children }: PropsWithChildren): ReactElement {
   const { background } = useColors();
   const { top } = useSafeAreaInsets();
 
   return (
     <Column style={[styles.header, { paddingTop: top }]}>
-      <Svg width="100%" height={top + 2 * size.control} style={styles.veil}>
+      <Svg width="100%" height={top + 2 * size.control} style={styles.scrim}>
         <Defs>
-          <LinearGradient id="veil" x1="0" y1="0" x2="0" y2="1">
+          <LinearGradient id="scrim" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0.55" stopColor={background} stopOpacity={0.92} />
             <Stop offset="1" stopColor={background} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill="url(#veil)" />
+        <Rect width="100%" height="100%" fill="url(#scrim)" />
       </Svg>
       <TabHeader tab="Map">
         <EmergencyPill />
@@ -37,5 +39,5 @@ export function MapHeader({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   header: { pointerEvents: 'box-none' },
-  veil: { position: 'absolute', top: 0, pointerEvents: 'none' },
+  scrim: { position: 'absolute', top: 0, pointerEvents: 'none' },
 });

@@ -11,7 +11,7 @@ import { isFiltering, NO_FILTERS } from '../../rules/filters';
 import { space } from '../../theme/metrics';
 import type { MapMarker } from '../../types/map';
 
-/** Says why the map is bare, unless there simply are no turbines here. */
+/** Explains a map that is empty because of a read error or the filters. */
 export function MarkersNotice({
   markers,
 }: {

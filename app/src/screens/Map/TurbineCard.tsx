@@ -16,7 +16,7 @@ import { useIsCramped } from '../../theme/useIsCramped';
 
 interface Props {
   turbineId: string;
-  /** Set when the card offers the turbine as the nearest one. */
+  /** This is the user's position if the card shows the nearest turbine, and null otherwise. */
   nearestTo: Position | null;
   onPress: () => void;
 }

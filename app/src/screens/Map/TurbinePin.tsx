@@ -13,8 +13,8 @@ interface Props {
 }
 
 /**
- * A phone gives a pin every tap in its box, also where the box is clear. So a chosen pin keeps
- * its size, which fits a glove and reaches no neighbour.
+ * A pin receives every tap in its box, even where the box is transparent. A chosen pin therefore
+ * does not grow, because it would take taps from its neighbours.
  */
 export function TurbinePin({ status, isChosen }: Props): ReactElement {
   const { markerRing, surface, text } = useColors();

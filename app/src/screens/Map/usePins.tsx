@@ -9,7 +9,9 @@ import { useScheme } from '../../theme/colors';
 import type { ClusterMarker, MapMarker, TurbineMarker } from '../../types/map';
 import type { MapPin } from '../../types/mapView';
 
-/** Pins meet while the map zooms out. A standing turbine then lies above a planned one. */
+/**
+ * Pins can overlap while the map zooms out. An existing turbine is then drawn above a planned one.
+ */
 const LAYERS = { ownPosition: 0, planned: 1, existing: 2, cluster: 3 };
 
 interface Options {
@@ -26,7 +28,7 @@ export function usePins({ markers, chosenId, ownPosition, onPress }: Options): M
   const format = useFormat();
   const scheme = useScheme();
 
-  function ofCluster({ key, count, plannedCount }: ClusterMarker): Appearance {
+  function clusterAppearance({ key, count, plannedCount }: ClusterMarker): Appearance {
     const text = format.shortCount(count);
 
     return {
@@ -37,7 +39,7 @@ export function usePins({ markers, chosenId, ownPosition, onPress }: Options): M
     };
   }
 
-  function ofTurbine({ key, turbineId, name, status }: TurbineMarker): Appearance {
+  function turbineAppearance({ key, turbineId, name, status }: TurbineMarker): Appearance {
     const isChosen = turbineId === chosenId;
 
     return {
@@ -49,7 +51,7 @@ export function usePins({ markers, chosenId, ownPosition, onPress }: Options): M
   }
 
   const pins = markers.map((marker) => ({
-    ...(marker.kind === 'cluster' ? ofCluster(marker) : ofTurbine(marker)),
+    ...(marker.kind === 'cluster' ? clusterAppearance(marker) : turbineAppearance(marker)),
     lat: marker.lat,
     lon: marker.lon,
     onPress: () => onPress(marker),

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 
-/** Whoever looks for a hospital may need an ambulance instead. */
+/** The notice is shown with hospitals, because someone who looks for one may need an ambulance. */
 export function EmergencyNotice({ category }: { category: PlaceCategory }): ReactElement | null {
   const { t } = useTranslation();
   if (category !== 'hospital') return null;

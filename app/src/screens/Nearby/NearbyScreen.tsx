@@ -25,14 +25,14 @@ const CATEGORY_ICONS: Record<PlaceCategory, IconName> = {
 export function NearbyScreen({ navigation, route }: ScreenProps<'Nearby'>): ReactElement {
   const { t } = useTranslation();
   const { turbineId } = route.params;
-  const { data: named } = useTurbine(turbineId);
+  const { data: headerTurbine } = useTurbine(turbineId);
   const [category, setCategory] = useState<PlaceCategory>('hotel');
 
   return (
     <Screen>
       <BackHeader
         title={t('nearby.title')}
-        subtitle={named ? nameAndSite(named) : undefined}
+        subtitle={headerTurbine ? nameAndSite(headerTurbine) : undefined}
         onBack={() => navigation.goBack()}
       />
       <Column paddingX="l" style={{ paddingBottom: space.m }}>

@@ -7,7 +7,7 @@ import { radius } from '../../theme/metrics';
 
 const DIAMETER = 32;
 
-/** Looks the same on the map and in the list. */
+/** The map and the list both use this badge, so that a pin is easy to match to its row. */
 export function PlaceNumber({
   number,
   isChosen,

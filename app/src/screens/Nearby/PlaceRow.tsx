@@ -28,7 +28,7 @@ export function PlaceRow({ place, category, number, isChosen }: Props): ReactEle
   const distance = format.distance(place.distanceKm * 1000);
   const hours = place.openingHours === null ? null : openingHours(place.openingHours, t);
   const phone = place.phone === null ? null : dialable(place.phone);
-  // A number that is not clearly one number is shown, to be dialled by hand.
+  // Text that is not clearly one phone number is shown, so that it can be dialled by hand.
   const writtenPhone = phone === null ? place.phone : null;
 
   return (

@@ -18,7 +18,9 @@ interface Props {
   places: Place[];
 }
 
-/** A map and a list with the same numbers. A tap on a pin finds its row. */
+/**
+ * Shows the places on a map and in a list with the same numbers. A tap on a pin scrolls to its row.
+ */
 export function Places({ turbine, category, places }: Props): ReactElement {
   const { t } = useTranslation();
   const { openWebPage } = useLinks();

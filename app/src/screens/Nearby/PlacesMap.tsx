@@ -28,7 +28,7 @@ export function PlacesMap({
   const { MapView } = useServices();
   const scheme = useScheme();
 
-  // Nearer places lie above farther ones, and the turbine lies above them.
+  // Nearer places are drawn above farther ones, and the turbine is drawn above them all.
   const turbineLayer = places.length + 1;
   const placePins = (isChosen: boolean) =>
     places.map(({ id, name, lat, lon }, index): MapPin => ({
@@ -45,7 +45,7 @@ export function PlacesMap({
     }));
   const { name: label, lat, lon } = turbine;
 
-  // Android cannot restack pins, so the chosen one is drawn again above all.
+  // Android cannot reorder pins, so the chosen pin is drawn a second time on top.
   const pins = [
     ...placePins(false),
     {

@@ -9,7 +9,10 @@ import { dotted } from '../../rules/dotted';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { NotedSite } from '../../types/siteNotes';
 
-/** A turbine without facts stands under its register number, and its row opens the notes alone. */
+/**
+ * A turbine whose details are unknown is listed by its register number, and its row opens only the
+ * notes.
+ */
 export function NotedSiteList({ sites }: { sites: NotedSite[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

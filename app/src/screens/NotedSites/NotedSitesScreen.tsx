@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { useNotedSites } from '../../hooks/useSiteNotes';
 import type { ScreenProps } from '../../types/navigation';
 
-/** This list also leads to the notes of turbines that map and search no longer have. */
+/** This list also leads to the notes of turbines that are no longer on the map or in the search. */
 export function NotedSitesScreen({ navigation }: ScreenProps<'NotedSites'>): ReactElement {
   const { t } = useTranslation();
   const query = useNotedSites();

@@ -75,6 +75,6 @@ export function DifferenceCard({ text, canKeepBoth, choice, onChoose }: Props): 
 
 const styles = StyleSheet.create({
   heading: { columnGap: space.m },
-  // A logo is made for paper, so its ground is white by night too.
+  // A logo is made for paper, so its background is white in dark mode too.
   image: { height: size.control, marginTop: space.xs, backgroundColor: palettes.light.surface },
 });

@@ -39,7 +39,10 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
     confirm();
   }
 
-  /** After a quick restore, Done stands where Restore was, and a double tap would skip the outcome. */
+  /**
+   * Ignores a tap right after Restore. A quick restore puts Done in the same place, so a double tap
+   * would close the screen before the outcome is read.
+   */
   function leave(): void {
     if (Date.now() - confirmedAtMillis.current >= DOUBLE_TAP_MILLIS) navigation.goBack();
   }

@@ -6,7 +6,9 @@ import { BackHeader } from '../../components/BackHeader';
 import { Screen, ScrollBody } from '../../components/Screen';
 import type { ScreenProps } from '../../types/navigation';
 
-/** The reminder on Jobs leads here, because these rows are far down in Settings. */
+/**
+ * The reminder on the Jobs tab opens this screen, because the backup rows are far down in Settings.
+ */
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
   const { t } = useTranslation();
 

@@ -80,7 +80,7 @@ export function BackupSettings(): ReactElement {
             onCancel={cancel}
           />
         )}
-        {/* A restore between two parts would add to jobs that are already saved. */}
+        {/* A restore between two parts would change jobs that are already backed up. */}
         {!runningFor && !isUnfinished && (
           <ActionRow
             icon="tray-arrow-down"

@@ -18,13 +18,14 @@ interface Props {
   onChange: (limitMs: number) => void;
 }
 
-/** Limits are typed in m/s whatever the units, as control rooms give them. */
+/** Limits are typed in m/s whatever the chosen units, because control rooms give them that way. */
 export function LimitStepper({ label, detail, limitMs, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [typing, setTyping] = useState<{ text: string; limitBeforeMs: number } | null>(null);
 
-  // On the way to "35" the field holds a valid "3", which must not stay when the whole is refused.
+  // Invalid text restores the limit from before the edit. Otherwise typing "35", which is refused,
+  // would leave the limit at the valid "3".
   function type(text: string): void {
     const limitBeforeMs = typing?.limitBeforeMs ?? limitMs;
     setTyping({ text, limitBeforeMs });

@@ -47,7 +47,7 @@ export function LogoSetting(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // White by night too, as in the report.
+  // The background is white in dark mode too, as it is in the report.
   paper: {
     backgroundColor: palettes.light.surface,
     borderColor: palettes.light.divider,

@@ -11,7 +11,7 @@ import { useDistinctions } from '../../hooks/useDistinctions';
 import { useTurbinesWithin } from '../../hooks/useTurbines';
 import type { ScreenProps } from '../../types/navigation';
 
-/** The turbines of a cluster that zooming cannot split. */
+/** Lists the turbines of a cluster that zooming cannot split. */
 export function SharedPositionScreen({
   navigation,
   route,

@@ -22,7 +22,7 @@ export function StrayFileList({ files }: { files: StrayFile[] }): ReactElement {
       : t('strayFiles.photo', { number: photos.indexOf(file) + 1 });
   }
 
-  function askToDiscard(title: string, chosen: StrayFile[]): void {
+  function confirmDiscard(title: string, chosen: StrayFile[]): void {
     confirm({ title, action: 'discard' }, () => discard.mutate(chosen));
   }
 
@@ -40,7 +40,7 @@ export function StrayFileList({ files }: { files: StrayFile[] }): ReactElement {
           file={item}
           title={titleOf(item)}
           onDiscard={() =>
-            askToDiscard(t('strayFiles.discardOne', { name: titleOf(item) }), [item])
+            confirmDiscard(t('strayFiles.discardOne', { name: titleOf(item) }), [item])
           }
         />
       )}
@@ -54,7 +54,7 @@ export function StrayFileList({ files }: { files: StrayFile[] }): ReactElement {
                 title={t('strayFiles.discardAll')}
                 busy={discard.isPending}
                 onPress={() =>
-                  askToDiscard(t('strayFiles.discardAllTitle', { total: files.length }), files)
+                  confirmDiscard(t('strayFiles.discardAllTitle', { total: files.length }), files)
                 }
               />
             </ListCard>

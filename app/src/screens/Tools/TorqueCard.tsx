@@ -28,7 +28,7 @@ export function TorqueCard(): ReactElement {
           </Column>
           <Icon name="chevron-right" color="onPanelMuted" size="header" />
         </Row>
-        {/* The drawing keeps room at its top for an angled extension. */}
+        {/* The margins trim the room that the drawing leaves for an angled extension. */}
         <Column style={{ marginTop: -space.l, marginBottom: -space.xs }}>
           <WrenchDrawing />
         </Column>

@@ -22,15 +22,15 @@ const MODE_ICONS: Record<TorqueMode, IconName> = {
 
 interface Props extends PropsWithChildren {
   result: ReadingProps;
-  /** Stands beside the result. */
+  /** This text is shown beside the result. */
   aside?: string;
   drawing?: ReactNode;
-  /** How the result comes about, or what it still needs. */
-  working: string;
+  /** This text says how the result is calculated, or which input is still missing. */
+  explanation: string;
 }
 
-/** What the modes have in common: the choice of mode, and the result above their fields. */
-export function Calculator({ result, aside, drawing, working, children }: Props): ReactElement {
+/** Lays out what all modes share: the choice of mode, and the result above the mode's fields. */
+export function Calculator({ result, aside, drawing, explanation, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { mode } = useTorqueEntries();
   const change = useChangeTorqueEntries();
@@ -60,7 +60,7 @@ export function Calculator({ result, aside, drawing, working, children }: Props)
           </Column>
           <Column background="panelRaised" paddingX="xl" paddingY="m">
             <Text variant="caption" color="onPanelMuted">
-              {working}
+              {explanation}
             </Text>
           </Column>
         </Panel>

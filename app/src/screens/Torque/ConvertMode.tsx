@@ -36,7 +36,7 @@ export function ConvertMode(): ReactElement {
           ))}
         </Row>
       }
-      working={`1 ${foreignUnit} = ${factor} Nm`}
+      explanation={`1 ${foreignUnit} = ${factor} Nm`}
     >
       <TorqueAndUnit label={t('torque.toConvert')} />
     </Calculator>

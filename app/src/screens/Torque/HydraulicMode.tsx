@@ -21,12 +21,13 @@ export function HydraulicMode(): ReactElement {
   const entries = useTorqueEntries();
   const torque = readTorqueFields(entries).torque.value;
 
-  // Among several wrenches none is assumed: another's chart gives a pressure that only looks right.
+  // With several wrenches the user must choose, because the wrong chart gives a plausible but wrong
+  // pressure.
   const isOnlyChoice = wrenches.length === 1 && entries.wrenchId === null;
   const wrench = isOnlyChoice ? wrenches[0] : wrenches.find(({ id }) => id === entries.wrenchId);
   const setting = wrench && torque !== null ? pumpSetting(wrench, torque, entries.unit) : null;
 
-  function working(): string {
+  function explanation(): string {
     if (!wrench) return t(wrenches.length === 0 ? 'wrenches.addFirst' : 'wrenches.choose');
     if (torque === null) return t('torque.fillIn');
 
@@ -41,7 +42,7 @@ export function HydraulicMode(): ReactElement {
         unit: wrench?.pressureUnit ?? 'bar',
       }}
       aside={wrench?.name}
-      working={working()}
+      explanation={explanation()}
     >
       <TorqueAndUnit label={t('torque.required')} />
       {wrench && torque !== null && !setting && (

@@ -9,7 +9,7 @@ import { Column, Row } from '../../components/Layout';
 import type { ReadingProps } from '../../components/Reading';
 import { Text } from '../../components/Text';
 
-/** The keyboard can push the panel out of sight, so the result also rides on top of it. */
+/** Repeats the result above the keyboard, which can push the result panel out of sight. */
 export function ResultOnKeyboard({ label, value, unit }: ReadingProps): ReactElement | null {
   const { t } = useTranslation();
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);

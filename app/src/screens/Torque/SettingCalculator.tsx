@@ -15,7 +15,7 @@ interface Props extends PropsWithChildren {
   drawing?: ReactNode;
 }
 
-/** A calculator whose result is a torque wrench's setting, on both of its scales. */
+/** Shows the setting for a torque wrench as the result, in the units of both of its scales. */
 export function SettingCalculator({ setting, ...props }: Props): ReactElement {
   const { t, format } = useWording();
   const { unit } = useTorqueEntries();
@@ -29,7 +29,7 @@ export function SettingCalculator({ setting, ...props }: Props): ReactElement {
           ? `${format.torque(convertTorque(setting.torque, unit, otherUnit))} ${otherUnit}`
           : undefined
       }
-      working={setting?.formula ?? t('torque.fillIn')}
+      explanation={setting?.formula ?? t('torque.fillIn')}
       {...props}
     />
   );

@@ -9,7 +9,9 @@ import { ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { nameAndSite } from '../../rules/turbineLabels';
 
-/** A turbine that has left the register may still stand, and crews come to take it down. */
+/**
+ * Shows a turbine that has left the register. It may still stand, and crews come to take it down.
+ */
 export function FormerTurbine({ turbine }: { turbine: Turbine }): ReactElement {
   const { t } = useTranslation();
 

@@ -9,8 +9,8 @@ import { dotted } from '../../rules/dotted';
 import { siteOf } from '../../rules/turbineLabels';
 import { radius } from '../../theme/metrics';
 
-/** A longer name would push the weather off the screen at the size of a title. */
-const SHORT_NAME = 12;
+/** A longer name is set smaller, because at title size it would push the weather off the screen. */
+const MAX_TITLE_LENGTH = 12;
 
 export function Heading({ turbine }: { turbine: Turbine }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function Heading({ turbine }: { turbine: Turbine }): ReactElement {
       <Row wrap justify="space-between" gap="xs">
         <Text
           role="heading"
-          variant={turbine.name.length <= SHORT_NAME ? 'title' : 'figure'}
+          variant={turbine.name.length <= MAX_TITLE_LENGTH ? 'title' : 'figure'}
           weight="semibold"
         >
           {turbine.name}

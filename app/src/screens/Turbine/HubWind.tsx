@@ -15,10 +15,12 @@ import { space } from '../../theme/metrics';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { Judgement, WeatherContext } from '../../types/weather';
 
-/** The drawn hub is this high, and all that stands under the hub's line fills the same height. */
-const HUB_PT = 168;
+/**
+ * This is the height of the drawn hub. The text under the hub's line is as high, so the two align.
+ */
+const HUB_HEIGHT_PT = 168;
 const TOWER_FROM_RIGHT_PT = 82;
-const LARGEST_ROTOR_PT = 74;
+const MAX_ROTOR_RADIUS_PT = 74;
 
 interface Props {
   context: WeatherContext;
@@ -26,7 +28,7 @@ interface Props {
   rotorDiameterM: number | null;
 }
 
-/** The gust at the hub and at 10 m, each on the line of its height. */
+/** Shows the gusts at the hub and at 10 m, each level with that height in the drawing. */
 export function HubWind({ context, judgement, rotorDiameterM }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -37,15 +39,15 @@ export function HubWind({ context, judgement, rotorDiameterM }: Props): ReactEle
   const { conditions } = judgement;
   const tone = gustTone(judgement);
   const mean = (windMs: number | null) => t('weather.mean', { wind: format.wind(windMs) });
-  const rotorToScale = ((rotorDiameterM ?? hubHeightM) / 2 / hubHeightM) * HUB_PT;
+  const rotorToScale = ((rotorDiameterM ?? hubHeightM) / 2 / hubHeightM) * HUB_HEIGHT_PT;
 
   return (
     <Column style={[styles.readings, { paddingRight: isCramped ? space.xl : TOWER_FROM_RIGHT_PT }]}>
       {!isCramped && (
         <Column align="center" style={styles.drawing}>
           <TurbineDrawing
-            hubHeight={HUB_PT}
-            rotorRadius={Math.min(rotorToScale, LARGEST_ROTOR_PT)}
+            hubHeight={HUB_HEIGHT_PT}
+            rotorRadius={Math.min(rotorToScale, MAX_ROTOR_RADIUS_PT)}
             showsSweep
           />
         </Column>
@@ -96,5 +98,5 @@ export function HubWind({ context, judgement, rotorDiameterM }: Props): ReactEle
 const styles = StyleSheet.create({
   readings: { paddingTop: space.l, paddingLeft: space.xl },
   drawing: { position: 'absolute', right: 0, bottom: 0, width: 2 * TOWER_FROM_RIGHT_PT },
-  underHub: { minHeight: HUB_PT, paddingTop: space.xs, paddingBottom: space.m },
+  underHub: { minHeight: HUB_HEIGHT_PT, paddingTop: space.xs, paddingBottom: space.m },
 });

@@ -8,7 +8,7 @@ import { useTurbineJobs } from '../../hooks/useJobs';
 import { useNow } from '../../hooks/useNow';
 import { JobRow } from '../common/JobRow';
 
-const SHOWN_AT_FIRST = 5;
+const MAX_COLLAPSED_JOBS = 5;
 
 export function TurbineJobs({ turbineId }: { turbineId: string }): ReactElement | null {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function TurbineJobs({ turbineId }: { turbineId: string }): ReactElement 
   const [showsAll, setShowsAll] = useState(false);
   if (jobs.length === 0) return null;
 
-  const shown = showsAll ? jobs : jobs.slice(0, SHOWN_AT_FIRST);
+  const shown = showsAll ? jobs : jobs.slice(0, MAX_COLLAPSED_JOBS);
 
   return (
     <Section title={t('jobs.ofTurbine')}>

@@ -33,19 +33,19 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
   const { t } = useTranslation();
   const { turbineId } = route.params;
   const PlanButton = useIsCramped() ? IconButton : TextButton;
-  const registered = useTurbine(turbineId).data ?? undefined;
+  const directoryTurbine = useTurbine(turbineId).data ?? undefined;
   const isDirectoryMissing = useIsDirectoryMissing();
   const known = useKnownTurbine(turbineId).data ?? undefined;
 
   return (
     <Screen>
       <BackHeader onBack={() => navigation.goBack()}>
-        {registered && !isDirectoryMissing && (
+        {directoryTurbine && !isDirectoryMissing && (
           <PlanButton
             icon="map-marker-radius-outline"
             color="primary"
             label={t('plan.title')}
-            onPress={() => navigation.navigate('FarmPlan', { turbine: registered })}
+            onPress={() => navigation.navigate('FarmPlan', { turbine: directoryTurbine })}
           />
         )}
         <EmergencyPill turbine={known} />

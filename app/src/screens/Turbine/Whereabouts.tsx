@@ -8,7 +8,7 @@ import { useAddress } from '../../hooks/useAddress';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { turbineFacts } from '../../i18n/turbineFacts';
 
-/** At sea there is no municipality or district, so what is missing is left out. */
+/** Missing facts are left out, because an offshore turbine has no municipality or district. */
 export function Whereabouts({ turbine }: { turbine: Turbine }): ReactElement {
   const { t } = useTranslation();
   const facts = turbineFacts(turbine, t, useFormat());

@@ -31,7 +31,7 @@ export function ChartCell({ control, index, column, unit, problem }: Props): Rea
         aria-label={t(`wrenches.cell.${column}`, { row: index + 1 })}
         inputMode="decimal"
         invalid={problem?.column === column}
-        // With large text the number needs all the room.
+        // With large text the number needs the full width, so the unit becomes the placeholder.
         placeholder={isCramped ? unit : undefined}
         after={
           !isCramped && (

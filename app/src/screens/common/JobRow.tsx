@@ -12,7 +12,10 @@ interface Props {
   onPress: () => void;
 }
 
-/** Only a go of today or a stop depends on the situation, so the other rows of a list do not read it. */
+/**
+ * Only a job with a go from today or with a stop depends on the turbine's situation, so other rows
+ * do not query it.
+ */
 export function JobRow(props: Props): ReactElement {
   const { job, now } = props;
   if (job.latestLmra !== null && isGoOfToday(job.latestLmra, now))
@@ -29,7 +32,10 @@ function JobRowWithGo(props: Props): ReactElement {
   return <JobCard {...props} lmraStatus={go && lmraStatus(go, situation)} />;
 }
 
-/** A standing stop takes the row, also from a last LMRA that a wrong clock put on another day. */
+/**
+ * The row shows a stop that still stands, even if a wrong clock dated the job's last LMRA to
+ * another day.
+ */
 function JobRowWithStop({ job, ...props }: Props): ReactElement {
   const situation = useSituation(job.turbineId);
   const stops = standingStops(situation?.recentLmras ?? [], props.now);

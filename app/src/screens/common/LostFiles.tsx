@@ -6,7 +6,7 @@ import { useWording } from '../../i18n/LocaleProvider';
 import { dotted } from '../../rules/dotted';
 import type { LostFile } from '../../types/backupFiles';
 
-const MAX_SHOWN_AT_FIRST = 5;
+const MAX_COLLAPSED_FILES = 5;
 
 interface Props {
   files: LostFile[];
@@ -18,7 +18,7 @@ export function LostFiles({ files, where }: Props): ReactElement | null {
   const [showsAll, setShowsAll] = useState(false);
   if (files.length === 0) return null;
 
-  const shown = showsAll ? files : files.slice(0, MAX_SHOWN_AT_FIRST);
+  const shown = showsAll ? files : files.slice(0, MAX_COLLAPSED_FILES);
   const showAll = { label: t('backupFiles.showAll'), onPress: () => setShowsAll(true) };
 
   return (

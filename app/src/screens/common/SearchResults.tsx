@@ -59,7 +59,7 @@ function Results({
       {similar.length > 0 ? <SimilarHeading /> : <Summary result={result} />}
       <Divider />
       <RowList
-        // New results start at the top.
+        // The key remounts the list, so that new results start at the top.
         key={`${term} ${hiddenByFilters}`}
         data={listed}
         keyExtractor={(turbine) => turbine.id}

@@ -18,7 +18,7 @@ import { NO_FILTERS } from '../../rules/filters';
 
 export function TurbinePicker({ onPick }: { onPick: (turbine: Turbine) => void }): ReactElement {
   const [text, setText] = useState('');
-  // A filter that was forgotten on the map must not hide the turbine of an emergency.
+  // Filters are ignored, so that one left on in the map cannot hide a turbine in an emergency.
   const { search, isBusy } = useTurbineSearch(text, NO_FILTERS);
   const isSearching = text.trim() !== '' && search.data?.term !== '';
   const isDirectoryMissing = useIsDirectoryMissing();

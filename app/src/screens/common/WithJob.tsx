@@ -11,7 +11,7 @@ interface Props {
   children: (job: Job) => ReactNode;
 }
 
-/** The body of a screen about one job, or the news that it has been deleted. */
+/** Loads a job and renders the children with it, or says that the job has been deleted. */
 export function WithJob({ jobId, children }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useJob(jobId);

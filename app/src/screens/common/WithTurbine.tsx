@@ -12,12 +12,12 @@ import { DownloadCard } from '../FirstLaunch/DownloadCard';
 
 interface Props {
   turbineId: string;
-  /** This replaces the plain news that the turbine has left the register. */
+  /** This replaces the default message that the turbine has left the register. */
   whenGone?: ReactElement;
   children: (turbine: Turbine) => ReactNode;
 }
 
-/** The body of a screen about one turbine, or the news that it has left the register. */
+/** Loads a turbine and renders the children with it, or says that it has left the register. */
 export function WithTurbine({ turbineId, whenGone, children }: Props): ReactElement {
   const query = useTurbine(turbineId);
   const isDirectoryMissing = useIsDirectoryMissing();
