@@ -8,7 +8,7 @@ import { logoSchema, reportSchema } from './report';
 import { siteNoteSchema } from './siteNotes';
 import { wrenchSchema } from './torque';
 
-/** This lists every kind of record that a user makes. docs/backup.md has the steps for a new kind. */
+/** This lists every kind of record that a user makes. docs/adding-data.md has the steps for a new kind. */
 export const workSchema = z.object({
   // A restore writes the kinds in this order, so each stands after those that it refers to.
   jobs: z.array(jobSchema),
