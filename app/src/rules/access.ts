@@ -12,7 +12,7 @@ const ALLOWED: Record<PaidFeature, EntitlementStatus[]> = {
   export: ['trial', 'active', 'expired'],
 };
 
-/** The one rule for who may use what. All that is not a paid feature is free. */
+/** This is the only rule for who may use what. Everything but a paid feature is free. */
 export function mayUse(feature: PaidFeature, status: EntitlementStatus): boolean {
   return ALLOWED[feature].includes(status);
 }
@@ -25,7 +25,7 @@ export function entitlementAt(entitlement: Entitlement, now: Date): Entitlement 
   return hasEnded ? { status: 'expired', trialEndsAt } : entitlement;
 }
 
-/** A calendar month later. 31 January ends on the last day of February. */
+/** A trial lasts a calendar month. One that starts on 31 January ends on the last day of February. */
 export function trialEnd(start: Date): string {
   return addMonths(start, 1).toISOString();
 }

@@ -8,20 +8,20 @@ const hourFormat = new Intl.DateTimeFormat('en-GB', {
   hourCycle: 'h23',
 });
 
-/** Intl is slow on a phone, and every forecast asks about the same hours. */
-const knownHours = new Map<number, number>();
+/** The hours are cached, because Intl is slow on a phone and every forecast needs the same ones. */
+const hourCache = new Map<number, number>();
 
-/** The hour that Berlin's clocks show, from 0 to 23. */
+/** Returns the hour that Berlin's clocks show, from 0 to 23. */
 export function berlinHour(time: string | Date): number {
   const hoursSince1970 = Math.floor(new Date(time).getTime() / HOUR_MS);
   const hour =
-    knownHours.get(hoursSince1970) ?? parseInt(hourFormat.format(new Date(time)), 10) % 24;
-  knownHours.set(hoursSince1970, hour);
+    hourCache.get(hoursSince1970) ?? parseInt(hourFormat.format(new Date(time)), 10) % 24;
+  hourCache.set(hoursSince1970, hour);
 
   return hour;
 }
 
-/** The day in Berlin, as an ISO day. */
+/** Returns the date in Berlin as YYYY-MM-DD. */
 export function berlinDay(time: string | Date): string {
   const moment = new Date(time);
   // Berlin is ahead of UTC, so a lower hour means that it is past midnight there.

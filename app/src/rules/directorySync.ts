@@ -1,10 +1,10 @@
 import { DAY_MS, isWithinLast } from './time';
 import type { DirectoryState } from '../types/directory';
 
-const CHECK_EVERY_MS = 7 * DAY_MS;
+const CHECK_INTERVAL_MILLIS = 7 * DAY_MS;
 
 export function isSyncDue({ usable, checkedAt, download }: DirectoryState, now: Date): boolean {
   if (!usable || download !== null) return true;
 
-  return checkedAt === null || !isWithinLast(CHECK_EVERY_MS, checkedAt, now);
+  return checkedAt === null || !isWithinLast(CHECK_INTERVAL_MILLIS, checkedAt, now);
 }

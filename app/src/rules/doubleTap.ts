@@ -10,11 +10,11 @@ export interface Tap {
   repeatKey?: string;
 }
 
-/** A double tap is told by place and time, since its first tap may have put another target there. */
+/** Compares place and time, not targets, because the first tap may have put another target there. */
 export function isDoubleTap(first: Tap, second: Tap): boolean {
   const isSoon = second.atMillis - first.atMillis < DOUBLE_TAP_MILLIS;
   const isNear = Math.hypot(second.x - first.x, second.y - first.y) < DOUBLE_TAP_RADIUS_DP;
-  const isMeant = first.repeatKey !== undefined && first.repeatKey === second.repeatKey;
+  const isIntended = first.repeatKey !== undefined && first.repeatKey === second.repeatKey;
 
-  return isSoon && isNear && !isMeant;
+  return isSoon && isNear && !isIntended;
 }

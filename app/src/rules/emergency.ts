@@ -9,19 +9,19 @@ export const CASUALTY_PLACES = ['ground', 'tower', 'nacelle', 'hub', 'rope'] as 
 export type CasualtyPlace = (typeof CASUALTY_PLACES)[number];
 
 const SAME_SITE_M = 200;
-const FIX_CURRENT_MS = 5 * MINUTE_MS;
+const MAX_FIX_AGE_MILLIS = 5 * MINUTE_MS;
 
 /** The phone counts as at the turbine unless it is clearly elsewhere, given its accuracy. */
 export function isAtTurbine(turbine: Position, phone: Fix): boolean {
   return distanceM(turbine, phone) <= Math.max(SAME_SITE_M, phone.accuracyM ?? 0);
 }
 
-/** How far the phone is from the turbine, if that is too far to be standing at it. */
+/** Returns the phone's distance from the turbine, or null if the phone is at the turbine. */
 export function worryingGapM(turbine: Position, phone: Fix): number | null {
   return isAtTurbine(turbine, phone) ? null : distanceM(turbine, phone);
 }
 
-/** Gives the noted turbines at the phone's position that have left the register. */
+/** Returns the turbines at the phone's position that have site notes but have left the directory. */
 export function formerTurbinesAt(phone: Fix, sites: NotedSite[]): Turbine[] {
   return sites
     .filter(({ isRegistered }) => !isRegistered)
@@ -30,10 +30,10 @@ export function formerTurbinesAt(phone: Fix, sites: NotedSite[]): Turbine[] {
 }
 
 export function isOldFix({ at }: Fix, now: Date): boolean {
-  return !isWithinLast(FIX_CURRENT_MS, at, now);
+  return !isWithinLast(MAX_FIX_AGE_MILLIS, at, now);
 }
 
-/** Only at the top is the height known. */
+/** Returns the hub height for a casualty in the nacelle or hub. Elsewhere the height is unknown. */
 export function casualtyHeightM(
   place: CasualtyPlace | null,
   turbine: Turbine | undefined,

@@ -6,7 +6,7 @@ export function isFiltering({ status, manufacturers }: Filters): boolean {
   return status !== 'both' || manufacturers.length > 0;
 }
 
-/** How many turbines a choice of manufacturers leaves. Choosing none leaves all. */
+/** Counts the turbines of the chosen manufacturers, or all turbines if none is chosen. */
 export function countChosen(counts: ManufacturerCount[], chosen: string[]): number {
   return counts
     .filter(({ name }) => chosen.length === 0 || (name !== null && chosen.includes(name)))

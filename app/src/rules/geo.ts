@@ -4,14 +4,14 @@ import type { Position } from '@turmlog/contract';
 
 import type { Bounds } from '../types/map';
 
-/** Along a meridian. */
+/** One degree of latitude is this long everywhere. */
 export const METRES_PER_DEGREE = 111_195;
 
 export function distanceM(from: Position, to: Position): number {
   return distance([from.lon, from.lat], [to.lon, to.lat], { units: 'meters' });
 }
 
-/** In whole degrees clockwise from north, 0 to 359. */
+/** Returns whole degrees clockwise from north, from 0 to 359. */
 export function bearingDeg(from: Position, to: Position): number {
   return Math.round(bearing([from.lon, from.lat], [to.lon, to.lat]) + 360) % 360;
 }
@@ -20,15 +20,15 @@ export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
-/** The box around a circle. */
+/** Returns the bounding box of a circle. */
 export function boundsAround({ lat, lon }: Position, radiusM: number): Bounds {
-  const latReach = radiusM / METRES_PER_DEGREE;
-  const lonReach = latReach / Math.cos(toRadians(lat));
+  const latDelta = radiusM / METRES_PER_DEGREE;
+  const lonDelta = latDelta / Math.cos(toRadians(lat));
 
   return {
-    north: lat + latReach,
-    east: lon + lonReach,
-    south: lat - latReach,
-    west: lon - lonReach,
+    north: lat + latDelta,
+    east: lon + lonDelta,
+    south: lat - latDelta,
+    west: lon - lonDelta,
   };
 }

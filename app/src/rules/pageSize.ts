@@ -1,11 +1,11 @@
 import { MAX_PAGE_SIZE, MIN_PAGE_SIZE } from '@turmlog/contract';
 
-/** Two steps, one for each retry, lead from the largest page to the smallest. */
-const STEP = 4;
+/** Each retry divides the page size by this factor, so two retries reach the minimum size. */
+const RESIZE_FACTOR = 4;
 const MAX_SHARE_OF_TIMEOUT = 0.5;
 
 export function pageSizeAfterFailure(size: number): number {
-  return Math.max(size / STEP, MIN_PAGE_SIZE);
+  return Math.max(size / RESIZE_FACTOR, MIN_PAGE_SIZE);
 }
 
 /**
@@ -13,7 +13,7 @@ export function pageSizeAfterFailure(size: number): number {
  * signal would exceed the number of pages that the server builds for a phone in a minute.
  */
 export function pageSizeAfterSuccess(size: number, shareOfTimeout: number): number {
-  return shareOfTimeout * STEP <= MAX_SHARE_OF_TIMEOUT
-    ? Math.min(size * STEP, MAX_PAGE_SIZE)
+  return shareOfTimeout * RESIZE_FACTOR <= MAX_SHARE_OF_TIMEOUT
+    ? Math.min(size * RESIZE_FACTOR, MAX_PAGE_SIZE)
     : size;
 }

@@ -3,17 +3,20 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 /** A label has no digits but those of "24h", of "24/7" and of a short number before a colon. */
 const LABEL = /^(?:[^\d+]|24\s?h|24\/7|\d{1,2}:)*/i;
 const REMARK_IN_BRACKETS = /\([^()]*(?:[a-z]|24\/7)[^()]*\)\s*$/i;
-const CLOSING_WORDS = /\s\p{L}\D*$/u;
-/** Without 0 or + in front it has no area code, and its first digits would be taken for one. */
-const WHOLE_NUMBER = /^[+0][\d\s()./-]*$/;
+const TRAILING_WORDS = /\s\p{L}\D*$/u;
+/** A number must start with 0 or +. Otherwise its first digits would be mistaken for an area code. */
+const FULL_NUMBER = /^[+0][\d\s()./-]*$/;
 const MAX_AREA_CODE_DIGITS = 5;
 const AREA_CODE = new RegExp(`^\\d{1,${MAX_AREA_CODE_DIGITS}}\\D*`);
 /** A dash that is spaced unlike the one before it starts another extension, as in "040-123411 -12". */
 const DETACHED_EXTENSION = /\d-\d+\s+-\d/;
-/** More digits than these after the 0 are two German numbers or extensions run together. */
+/** A German number with more digits after the 0 is two numbers or extensions run together. */
 const MAX_GERMAN_DIGITS = 12;
 
-/** "0421/123 45-0" and "+49 (0)421 123450" both give "+49421123450". Null unless it is clearly one number. */
+/**
+ * Turns both "0421/123 45-0" and "+49 (0)421 123450" into "+49421123450". Returns null unless the
+ * text is clearly one number.
+ */
 export function dialable(written: string): string | null {
   // A number that is copied from the contacts comes with invisible marks and typographic dashes.
   const number = written
@@ -21,9 +24,9 @@ export function dialable(written: string): string | null {
     .replace(/\p{Pd}/gu, '-')
     .replace(LABEL, '')
     .replace(REMARK_IN_BRACKETS, '')
-    .replace(CLOSING_WORDS, '')
+    .replace(TRAILING_WORDS, '')
     .replace(/^49\b/, '+49');
-  if (!WHOLE_NUMBER.test(number)) return null;
+  if (!FULL_NUMBER.test(number)) return null;
 
   const parsed = parsePhoneNumberFromString(number.replace(/[^\d+]/g, ''), 'DE');
   if (!parsed?.isPossible()) return null;

@@ -6,7 +6,7 @@ export const LONGEST_CAPTION = 200;
 
 export const PHOTO_SIZE: PictureSize = { longEdgePx: 1600, format: 'jpeg', quality: 0.8 };
 
-/** What fits, and how many characters the whole text has. An emoji is never cut in half. */
+/** Returns the caption cut to its limit, and the uncut length. An emoji is never cut in half. */
 export function fitCaption(text: string): { caption: string; length: number } {
   const characters = Array.from(text.normalize().trim());
 

@@ -3,11 +3,11 @@ import UPNG from '@pdf-lib/upng';
 const OPAQUE = 255;
 const WHITE = 255;
 
-/** Gives the PNG as it looks on white paper, or null if nothing in it is transparent. */
+/** Returns the PNG as it looks on white paper, or null if nothing in it is transparent. */
 export function pngOnWhite(png: ArrayBuffer): Uint8Array<ArrayBuffer> | null {
   const image = UPNG.decode(png);
   const [rgba] = UPNG.toRGBA8(image);
-  if (!rgba) throw new Error('The PNG has no picture');
+  if (!rgba) throw new Error('The PNG has no image');
 
   const pixels = new Uint8ClampedArray(rgba);
   let hasTransparency = false;

@@ -5,7 +5,10 @@ import type { Fix } from '../types/location';
 /** A position that may be further off than this could be the next turbine's. */
 export const MAX_POSITION_ERROR_M = 100;
 
-/** A register position with two decimals is a kilometre wide at best, and often a placeholder. */
+/**
+ * A register position with two decimals is accurate to a kilometre at best, and often a
+ * placeholder.
+ */
 export function isRoughRegisterPosition({ lat, lon }: Position): boolean {
   return [lat, lon].every((degrees) => Math.round(degrees * 100) / 100 === degrees);
 }

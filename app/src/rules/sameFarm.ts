@@ -7,10 +7,10 @@ import { foldWords } from './search/words';
 
 type FarmTurbine = Pick<Turbine, 'windFarm' | 'lat' | 'lon' | 'municipality' | 'district'>;
 
-/** Farms in different parts of the country share names. */
+/** The distance is limited because farms in different parts of the country share names. */
 const MAX_FARM_WIDTH_M = 20_000;
 
-/** These words say that it is a farm, a company or a single turbine, but not which one. */
+/** These words mark a name as that of a farm, a company or a single turbine, but do not identify it. */
 const GENERIC_WORDS = new Set([
   ...FARM_WORDS,
   ...LEGAL_FORMS,

@@ -16,7 +16,7 @@ const limit = z
   .max(HIGHEST_LIMIT_M_PER_S)
   .catch(DEFAULT_LIMIT_M_PER_S);
 
-/** Each setting falls back to its default by itself, so one that is missing costs no other. */
+/** Each setting has its own fallback, so a missing or invalid one does not reset the others. */
 export const settingsSchema = z.object({
   windLimitMs: limit,
   activityLimitsMs: z.object({ roof: limit, hub: limit, rope: limit }).catch({

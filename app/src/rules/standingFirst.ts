@@ -2,10 +2,10 @@ import type { Turbine } from '@turmlog/contract';
 
 import { distanceM } from './geo';
 
-/** A turbine that is planned this close to a standing one is going to replace it. */
+/** A turbine that is planned this close to an existing one is going to replace it. */
 export const SAME_SPOT_M = 100;
 
-/** Keeps the order, except that a standing turbine moves before a planned one on the same spot. */
+/** Keeps the order, except that an existing turbine moves before a planned one on the same spot. */
 export function standingFirst(turbines: Turbine[]): Turbine[] {
   const standing = turbines.filter(({ status }) => status === 'existing');
   const withRepeats = turbines.flatMap((turbine) =>

@@ -1,9 +1,8 @@
 import type { Turbine } from '@turmlog/contract';
 
-import { dotted } from './dotted';
 import { compact, foldWords } from './search/words';
 
-/** Hundreds of turbines are called "WEA 1", so a name never stands without this. */
+/** Returns the place that is shown with a name, because hundreds of turbines are called "WEA 1". */
 export function siteOf(turbine: Turbine): string {
   // Some operators enter the turbine's own name as its farm.
   const farm = turbine.windFarm === turbine.name ? null : turbine.windFarm;
@@ -11,7 +10,7 @@ export function siteOf(turbine: Turbine): string {
   return farm ?? turbine.municipality ?? turbine.district ?? turbine.id;
 }
 
-/** Null where the name has it already, as in "WEA 7 Windpark Nordfeld". */
+/** Returns null if the name already includes the site, as in "WEA 7 Windpark Nordfeld". */
 export function siteBesideName(turbine: Turbine): string | null {
   const site = siteOf(turbine);
 
@@ -19,10 +18,10 @@ export function siteBesideName(turbine: Turbine): string | null {
 }
 
 export function nameAndSite(turbine: Turbine): string {
-  return dotted(turbine.name, siteBesideName(turbine));
+  return [turbine.name, siteBesideName(turbine)].filter(Boolean).join(' · ');
 }
 
-/** "Vestas V90", also where the register's type already begins with the brand. */
+/** Returns a text such as "Vestas V90", without repeating a manufacturer that starts the model. */
 export function makeOf({ manufacturer, model }: Turbine): string | null {
   if (manufacturer === null || model === null) return manufacturer ?? model;
 
@@ -36,13 +35,16 @@ export interface Distinction {
 }
 
 /** The facts that a technician recognises soonest come first. */
-const TELLING_FACTS: [Distinction['fact'], (turbine: Turbine) => string | null][] = [
+const DISTINGUISHING_FACTS: [Distinction['fact'], (turbine: Turbine) => string | null][] = [
   ['municipality', ({ municipality }) => municipality],
   ['make', makeOf],
   ['year', ({ commissioningDate }) => commissioningDate?.slice(0, 4) ?? null],
 ];
 
-/** Gives a fact that no other listed turbine of the same name and site shares, if there is such a twin. */
+/**
+ * Returns a fact that tells a turbine from listed ones with the same name and site, or null if
+ * there are none.
+ */
 export function distinctionOf(turbine: Turbine, listed: Turbine[]): Distinction | null {
   const twins = listed.filter(
     (other) =>
@@ -50,15 +52,15 @@ export function distinctionOf(turbine: Turbine, listed: Turbine[]): Distinction 
   );
   if (twins.length === 0) return null;
 
-  for (const [fact, valueOf] of TELLING_FACTS) {
+  for (const [fact, valueOf] of DISTINGUISHING_FACTS) {
     const value = valueOf(turbine);
-    if (value !== null && !twins.some((twin) => readAlike(valueOf(twin) ?? '', value)))
+    if (value !== null && !twins.some((twin) => equalsFolded(valueOf(twin) ?? '', value)))
       return { fact, value };
   }
   return { fact: 'registerNumber', value: turbine.id };
 }
 
-/** "E-82" and "E82" tell nothing apart. */
-function readAlike(a: string, b: string): boolean {
+/** Ignores spelling, so that "E-82" equals "E82". */
+function equalsFolded(a: string, b: string): boolean {
   return compact(foldWords(a)) === compact(foldWords(b));
 }

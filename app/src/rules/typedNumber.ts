@@ -7,14 +7,14 @@ export type TypedNumber =
   { value: number; problem: null } | { value: null; problem: NumberProblem };
 
 interface Range {
-  /** Without one, the number must be greater than 0. */
+  /** Without a minimum, the number must be greater than 0. */
   min?: number;
   max?: number;
 }
 
-const LARGEST = 10_000_000;
+const DEFAULT_MAX = 10_000_000;
 
-/** Every way to write a number. Each captures its whole part and its decimals. */
+/** These are the accepted ways to write a number. Each captures the whole part and the decimals. */
 const NOTATIONS = [
   /^(?=.*\d)(\d*)(?:[.,](\d*))?$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
@@ -22,26 +22,26 @@ const NOTATIONS = [
   /^([1-9]\d{0,2}(?:\s\d{3})+)(?:[.,](\d*))?$/,
 ];
 
-/** The one parser for every number field. It ignores the language, since some keypads have no comma. */
-export function parseNumber(text: string, { min, max = LARGEST }: Range = {}): TypedNumber {
+/** Parses the text of any number field. It ignores the language, since some keypads have no comma. */
+export function parseNumber(text: string, { min, max = DEFAULT_MAX }: Range = {}): TypedNumber {
   const trimmed = text.trim();
   if (trimmed === '') return refuse({ kind: 'empty' });
 
   const isNegative = trimmed.startsWith('-');
-  const [reading, otherReading] = readingsOf(isNegative ? trimmed.slice(1) : trimmed);
-  if (reading === undefined) return refuse({ kind: 'notANumber' });
-  if (otherReading !== undefined && !isNegative) {
-    return refuse({ kind: 'ambiguous', asDecimal: reading, asThousands: otherReading });
+  const [parsed, alternative] = possibleValues(isNegative ? trimmed.slice(1) : trimmed);
+  if (parsed === undefined) return refuse({ kind: 'notANumber' });
+  if (alternative !== undefined && !isNegative) {
+    return refuse({ kind: 'ambiguous', asDecimal: parsed, asThousands: alternative });
   }
 
-  const value = isNegative ? -reading : reading;
+  const value = isNegative ? -parsed : parsed;
   if (min === undefined && value <= 0) return refuse({ kind: 'notPositive' });
   if (value < (min ?? 0) || value > max) return refuse({ kind: 'outOfRange', min: min ?? 0, max });
 
   return { value, problem: null };
 }
 
-function readingsOf(text: string): number[] {
+function possibleValues(text: string): number[] {
   return NOTATIONS.flatMap((notation) => {
     const [, whole, decimals = ''] = notation.exec(text) ?? [];
 

@@ -17,7 +17,7 @@ export function hasAllLimits(saved: unknown): boolean {
   return limitsSchema.safeParse(saved).success;
 }
 
-/** Gives null until each of the typed limits is valid. */
+/** Returns null until each of the typed limits is valid. */
 export function parseLimits(
   typed: Record<(typeof LIMIT_NAMES)[number], string>,
 ): WindLimits | null {

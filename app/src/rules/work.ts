@@ -34,6 +34,6 @@ export function withoutRecords(work: Work, { lmraDrafts, heldPictures }: Unfinis
   return {
     ...work,
     lmraDrafts: work.lmraDrafts.filter((draft) => !lmraDrafts.includes(draft)),
-    heldPictures: work.heldPictures.filter((picture) => !heldPictures.includes(picture)),
+    heldPictures: work.heldPictures.filter((photo) => !heldPictures.includes(photo)),
   };
 }

@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-const ROOMY_FROM_DP = 310;
+const MIN_ROW_WIDTH_DP = 310;
 
-/** True when the user's text is so large that what stands side by side must stack. */
+/** Tells whether the user's text size is so large that elements in a row must be stacked. */
 export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();
 
-  return width / fontScale < ROOMY_FROM_DP;
+  return width / fontScale < MIN_ROW_WIDTH_DP;
 }

@@ -6,7 +6,7 @@ export interface BackupContent {
   settings: Settings;
 }
 
-/** Which of a backup's zips. Most backups are 1 of 1. */
+/** A part is one of a backup's zip files. Most backups have only one. */
 export interface BackupPart {
   number: number;
   total: number;

@@ -1,14 +1,14 @@
 import type { BackupPart } from './backup';
 import type { Kind } from './work';
 
-/** A file that a record points to, but that is missing or damaged. */
+/** A lost file is one that a record points to, but that is missing or damaged. */
 export interface LostFile {
   kind: 'photo' | 'report' | 'heldPicture';
   filePath: string;
   job: { title: string; date: string; turbineName: string };
-  /** A photo's place in its job, counted from 1. */
+  /** A photo's number is its place in its job, counted from 1. */
   number?: number;
-  /** A photo's caption or a PDF's name. */
+  /** The label is a photo's caption or a PDF's name. */
   label?: string;
 }
 
@@ -16,7 +16,7 @@ export interface MadeBackup {
   uri: string;
   backupId: string;
   part: BackupPart;
-  /** This has the kind of each record that could not be read and was left out. */
+  /** The list has the kind of each record that could not be read and was left out. */
   damagedRecords: Kind[];
   /** The fields below cover this part and those before it. */
   savedJobIds: string[];

@@ -6,7 +6,7 @@ export interface Entitlement {
 }
 
 export interface Offer {
-  /** As the store writes it, with its currency. */
+  /** The price is formatted by the store, with its currency. */
   price: string;
   period: 'month' | 'year';
 }
@@ -15,9 +15,9 @@ export type PaidFeature = 'forecast' | 'lmra' | 'pdf' | 'export' | 'nearby';
 
 /** A call that fails rejects and changes nothing. A purchase that the user cancels does not fail. */
 export interface Billing {
-  /** Must answer offline. */
+  /** This call must work offline. */
   getEntitlement(): Promise<Entitlement>;
-  /** Null while nothing is on sale. */
+  /** Returns null while nothing is on sale. */
   getOffer(): Promise<Offer | null>;
   startTrial(): Promise<Entitlement>;
   purchase(): Promise<Entitlement>;

@@ -1,25 +1,25 @@
 export type Exif = Record<string, unknown>;
 
-/** A temporary copy of a picture from the camera or the gallery. */
+/** A picked image is a temporary file from the camera or the gallery. */
 export interface Picture {
   uri: string;
   exif: Exif;
 }
 
-/** A list is empty when the user cancels. */
+/** The methods return an empty list when the user cancels. */
 export interface Camera {
   takePicture: () => Promise<Picture[] | 'denied'>;
   pickPictures: (howMany: 'one' | 'several') => Promise<Picture[]>;
-  /** What the camera or the gallery handed over after Android had killed the app. */
+  /** Returns the images that the camera or the gallery delivered after Android had killed the app. */
   recoverPictures: () => Promise<Picture[]>;
 }
 
 export interface PictureSize {
   longEdgePx: number;
   format: 'jpeg' | 'png';
-  /** From 0 to 1. */
+  /** The quality ranges from 0 to 1. */
   quality: number;
 }
 
-/** Writes an upright copy that is never enlarged, and gives the URI of that temporary file. */
+/** Writes an upright copy that is never enlarged, and returns the URI of that temporary file. */
 export type ShrinkPicture = (uri: string, size: PictureSize) => Promise<string>;

@@ -5,7 +5,7 @@ interface Message {
   message: string;
 }
 
-/** The system's own alerts. */
+/** Dialogs are shown as the system's own alerts. */
 export interface Dialogs {
   tell: (message: Message) => void;
   /** Asks before something is destroyed. Anything but the confirm button is a no. */
@@ -13,7 +13,7 @@ export interface Dialogs {
 }
 
 export interface DayPickerProps {
-  /** An ISO day. */
+  /** The day is written as YYYY-MM-DD. */
   day: string;
   language: Language;
   onPick: (day: string) => void;

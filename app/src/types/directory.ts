@@ -5,28 +5,28 @@ export type StatusFilter = TurbineStatus | 'both';
 
 export interface Filters {
   status: StatusFilter;
-  /** Empty for all manufacturers. */
+  /** An empty list means all manufacturers. */
   manufacturers: string[];
 }
 
 export interface ManufacturerCount {
-  /** Null for the turbines whose manufacturer the register does not name. */
+  /** The name is null for the turbines whose manufacturer the register does not give. */
   name: string | null;
   count: number;
 }
 
-/** A turbine with the tower ID that the user noted for it. */
+/** This pairs a turbine with the tower ID that the user noted for it. */
 export interface NotedTower {
   turbine: Turbine;
   towerId: string;
 }
 
 export interface SearchResult {
-  /** The best matches, up to the cap. */
+  /** These are the best matches, up to `MAX_SEARCH_RESULTS`. */
   turbines: Turbine[];
-  /** The best guesses. There are some only when no turbine matches in full. */
+  /** Similar turbines are listed only when no turbine matches in full. */
   similar: Turbine[];
-  /** There are more matches than the cap. */
+  /** The search found more matches than it lists. */
   capped: boolean;
   hiddenByFilters: number;
   /** Where the text was coordinates, the turbines are those nearest to this position. */
@@ -41,15 +41,15 @@ export interface DownloadProgress {
 export interface DirectoryState {
   /** A first download has finished, so the app can work offline. */
   usable: boolean;
-  /** When the server last confirmed that the directory was current. */
+  /** The server last confirmed at this time that the directory was current. */
   checkedAt: string | null;
-  /** A download that has begun and not finished. */
+  /** This is the progress of an unfinished download, or null if there is none. */
   download: DownloadProgress | null;
 }
 
 export interface DirectorySummary {
   count: number;
-  /** The latest change to any turbine. */
+  /** This is the time of the latest change to any turbine. */
   updatedAt: string;
 }
 

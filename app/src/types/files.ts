@@ -1,18 +1,18 @@
 export interface FileWriter {
   append: (bytes: Uint8Array) => Promise<void>;
-  /** Gives the file's URI. */
+  /** Finishes the file and returns its URI. */
   close: () => Promise<string>;
 }
 
 export interface PickedFile {
   sizeBytes: number;
-  /** Gives fewer bytes at the end of the file. One read must finish before the next. */
+  /** Returns fewer bytes at the end of the file. One read must finish before the next starts. */
   read: (offset: number, length: number) => Promise<Uint8Array>;
   close: () => void;
 }
 
 export interface PickedFolder {
-  /** Copies a zip under a name that is free, and reads it back. If that fails, no copy stays. */
+  /** Copies a zip under an unused name and verifies the copy. A copy that fails is deleted. */
   saveCopy: (uri: string, signal: AbortSignal) => Promise<void>;
 }
 
@@ -22,13 +22,13 @@ export interface Files {
   /** Moves a temporary file into the documents folder. */
   keep: (uri: string, path: string) => Promise<void>;
   write: (path: string, bytes: Uint8Array) => Promise<void>;
-  /** Shows the system's file picker. Null if the user cancels. */
+  /** Shows the system's file picker, and returns null if the user cancels. */
   pick: () => Promise<PickedFile | null>;
-  /** Shows the system's folder picker, and gives null if the user cancels. */
+  /** Shows the system's folder picker, and returns null if the user cancels. */
   pickFolder: () => Promise<PickedFolder | null>;
-  /** The paths of the files that are kept in a folder. */
+  /** Returns the paths of the files in a folder. */
   list: (folder: string) => Promise<string[]>;
-  /** Does nothing where there is no such file. */
+  /** Does nothing if the file does not exist. */
   remove: (uri: string) => Promise<void>;
   exists: (uri: string) => boolean;
   sizeOf: (uri: string) => number;
@@ -37,7 +37,7 @@ export interface Files {
   /** Rejects if there is no such file. The system may clear the cache at any time. */
   readCache: (name: string) => Promise<string>;
   writeCache: (name: string, text: string) => Promise<void>;
-  /** Begins a temporary file to share, and removes the one before it. */
+  /** Creates a temporary file to share, and removes the previous one. */
   startExport: (name: string) => Promise<FileWriter>;
 }
 

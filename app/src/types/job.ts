@@ -12,7 +12,10 @@ export type StateLeft = (typeof STATES_LEFT)[number];
 
 export const jobSchema = z.object({
   id: idSchema,
-  /** The turbine is kept as it was when the job was opened, since it may change or leave the register. */
+  /**
+   * The turbine is saved as it was when the job was opened, since it may change or leave the
+   * directory.
+   */
   turbine: storedTurbineSchema,
   title: z.string(),
   taskType: z.enum(TASK_TYPES),
@@ -33,7 +36,7 @@ export type JobDetails = Pick<Job, 'title' | 'taskType' | 'date' | 'customer' | 
 /** These fields change as the work goes on. */
 export type JobProgress = Pick<Job, 'status' | 'notes' | 'stateLeft'>;
 
-/** A job as a list shows it. */
+/** A summary has what the job list shows of a job. */
 export interface JobSummary extends Pick<Job, 'id' | 'title' | 'taskType' | 'date' | 'status'> {
   turbineId: string;
   turbineLabel: string;
@@ -44,7 +47,7 @@ export interface JobSummary extends Pick<Job, 'id' | 'title' | 'taskType' | 'dat
   latestLmra: LmraOutcome | null;
 }
 
-/** A job with all that its report prints. */
+/** This is a job with all the records that its report prints. */
 export interface WholeJob {
   job: Job;
   lmras: Lmra[];

@@ -1,7 +1,7 @@
-/** An open-source library or font that is part of the app. */
+/** This describes an open-source library or font that is part of the app. */
 export interface Library {
   name: string;
   licence: string;
-  /** Its licence and notice files. */
+  /** The paragraphs are the text of the library's licence and notice files. */
   paragraphs: string[];
 }

@@ -6,7 +6,7 @@ import { hazardSchema } from './weather';
 export const ACTIVITIES = ['ground', 'tower', 'roof', 'hub', 'rope', 'crane'] as const;
 export type Activity = (typeof ACTIVITIES)[number];
 
-/** These have a wind limit of their own in Settings. */
+/** These activities have a wind limit of their own in Settings. */
 export const EXPOSED_ACTIVITIES = ['roof', 'hub', 'rope'] as const;
 export type ExposedActivity = (typeof EXPOSED_ACTIVITIES)[number];
 
@@ -22,7 +22,7 @@ const replySchema = z.object({
   note: z.string(),
 });
 
-/** As the crew filled it in, with numbers still as they were typed. */
+/** The form holds what the crew filled in, with numbers still as typed text. */
 export const lmraFormSchema = z.object({
   activity: z.enum(ACTIVITIES).nullable(),
   crew: z.array(z.string()),
@@ -32,10 +32,13 @@ export const lmraFormSchema = z.object({
     typedAt: z.string().nullable(),
     source: z.enum(READING_SOURCES).nullable(),
     note: z.string(),
-    /** The note as it was when the last reading was cleared. It does not explain the next one. */
+    /**
+     * This is the note as it was when the last reading was cleared. It cannot justify a new
+     * reading.
+     */
     earlierNote: z.string(),
   }),
-  /** By the question's id, like the notes. */
+  /** Answers and notes are keyed by the question's id. */
   answers: z.record(z.string(), answerSchema),
   notes: z.record(z.string(), z.string()),
   confirmed: z.boolean(),
@@ -65,14 +68,14 @@ const stopReasonSchema = z.enum([
 ]);
 export type StopReason = z.infer<typeof stopReasonSchema>;
 
-/** What the phone knew about the weather of this hour. */
+/** This is what the phone knew about the weather when the LMRA was assessed. */
 const lmraWeatherSchema = z.object({
   source: z.string(),
   fetchedAt: z.string(),
   isFresh: z.boolean(),
   heightM: z.number(),
   heightBasis: z.enum(['ground', 'calculated', 'estimated']),
-  /** At `heightM`, like the mean wind. */
+  /** The gust and the mean wind are those at `heightM`. */
   gustMs: z.number().nullable(),
   windMs: z.number().nullable(),
   tempC: z.number().nullable(),
@@ -91,7 +94,7 @@ const measuredGustSchema = z.object({
   gustMs: z.number(),
   typedAt: z.string().nullable(),
   source: z.enum([...READING_SOURCES, 'notGiven']),
-  /** Whether it clears the wind, and otherwise why not. */
+  /** The standing says whether the reading allows work despite the forecast, and otherwise why not. */
   standing: z.enum([
     'clears',
     'aboveLimit',
@@ -115,7 +118,7 @@ export type EarlierReading = z.infer<typeof earlierReadingSchema>;
 const assessmentSchema = z.object({
   activity: z.enum(ACTIVITIES),
   crew: z.array(z.string()),
-  /** Null for a lift without the limit from its plan. */
+  /** The limit is null for a crane lift whose lift plan's limit was not entered. */
   limitMs: z.number().nullable(),
   weather: lmraWeatherSchema.nullable(),
   reading: measuredGustSchema.nullable(),

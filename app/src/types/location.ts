@@ -10,10 +10,10 @@ export type NoFix = 'denied' | 'unavailable';
 export interface LocationService {
   /** Asks for the permission if need be, and gives up when no position arrives. */
   locate: (options?: { offersToSwitchOn: boolean }) => Promise<Fix | NoFix>;
-  /** What the phone already knows, however old. It asks for nothing. */
+  /** Returns the phone's last position, however old it is, without prompting the user. */
   lastKnown: () => Promise<Fix | null>;
-  /** Reports positions until the returned function is called. It asks for nothing. */
+  /** Reports positions until the returned function is called. It never prompts the user. */
   watch: (listener: (report: Fix | NoFix) => void) => () => void;
-  /** 'blocked' means that only the system's settings can allow it now. */
+  /** Returns 'blocked' if the permission can now be granted only in the system's settings. */
   askPermission: () => Promise<'answered' | 'blocked'>;
 }

@@ -14,14 +14,14 @@ export interface Size {
   height: number;
 }
 
-/** What the map shows, and its size on the screen in points. */
+/** A viewport is the area that the map shows, and its size on the screen in points. */
 export interface Viewport extends Size {
   bounds: Bounds;
 }
 
 export interface TurbineMarker extends Position {
   kind: 'turbine';
-  /** Stays the same while the marker looks the same. */
+  /** The key stays the same while the marker looks the same. */
   key: string;
   turbineId: string;
   name: string;
@@ -33,7 +33,7 @@ export interface ClusterMarker extends Position {
   key: string;
   count: number;
   plannedCount: number;
-  /** The box around its turbines. */
+  /** The bounds enclose the cluster's turbines. */
   bounds: Bounds;
 }
 

@@ -3,14 +3,17 @@ import type { ReactElement, Ref } from 'react';
 
 import type { Bounds, Viewport } from './map';
 
-/** Something on the map, centred on its position. */
+/** A pin is a view on the map that is centred on its position. */
 export interface MapPin extends Position {
-  /** Must change whenever the look does, because a phone draws a pin only once. */
+  /** The key must change whenever the pin's look does, because a phone draws a pin only once. */
   key: string;
   label: string;
   /** A higher layer lies on top. A pin keeps its layer, because iOS can lose one that changes it. */
   layer: number;
-  /** Its root needs a fixed size and `collapsable={false}`, since iOS measures the first native view. */
+  /**
+   * The view's root needs a fixed size and `collapsable={false}`, since iOS measures the first
+   * native view.
+   */
   view: ReactElement;
   onPress?: () => void;
 }
@@ -24,6 +27,6 @@ export interface MapViewProps {
   initialBounds: Bounds;
   pins: MapPin[];
   onViewportChange?: (viewport: Viewport) => void;
-  /** A tap beside the pins. */
+  /** This is called for a tap on the map that hits no pin. */
   onPress?: () => void;
 }

@@ -13,7 +13,7 @@ export const photoSchema = z.object({
   filePath: z.string(),
   caption: z.string(),
   finding: z.enum(FINDINGS).nullable(),
-  /** The time is null when the picture does not tell. */
+  /** The time is null if the photo's EXIF data has no usable one. */
   takenAt: timeSchema.nullable(),
   addedAt: timeSchema,
   lat: z.number().nullable(),
@@ -21,7 +21,7 @@ export const photoSchema = z.object({
 });
 export type Photo = z.infer<typeof photoSchema>;
 
-/** A held file is a camera picture that has not become a photo yet. */
+/** A pending photo is one from the camera that could not be saved to its job yet. */
 export const heldFileSchema = z.object({
   jobId: idSchema,
   filePath: z.string().regex(/^held\/[\w-]+\.jpg$/),
@@ -29,7 +29,7 @@ export const heldFileSchema = z.object({
 
 export type PhotoChange = Partial<Pick<Photo, 'caption' | 'finding' | 'lat' | 'lon'>>;
 
-/** A full-size picture on its way to becoming a photo. */
+/** An incoming photo is still at full size and has not been saved to a job yet. */
 export interface IncomingPicture extends Pick<Photo, 'takenAt'> {
   uri: string;
   position: Position | null;

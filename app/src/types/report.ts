@@ -14,7 +14,7 @@ export type PdfReport = z.infer<typeof reportSchema>;
 
 export const logoSchema = z.object({ dataUrl: z.string().startsWith('data:image/png;base64,') });
 
-/** TrueType files in base64. */
+/** Each font is a TrueType file in base64. */
 export interface ReportFonts {
   regular: string;
   semibold: string;
@@ -22,11 +22,11 @@ export interface ReportFonts {
 
 export interface Printer {
   readFonts: () => Promise<ReportFonts>;
-  /** Prints on A4, and gives the URI of a temporary PDF. */
+  /** Prints on A4, and returns the URI of a temporary PDF. */
   print: (html: string) => Promise<string>;
 }
 
-/** Who a report is from. */
+/** The sender is the company and technician that a report is from. */
 export interface Sender {
   company: string;
   companyContact: string;

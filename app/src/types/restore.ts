@@ -8,7 +8,7 @@ export interface FieldRule<Item> {
   keepBoth?: (onPhone: Item, inFile: Item) => string | null;
 }
 
-/** A draft later becomes an LMRA, and a held picture a photo. */
+/** A draft later becomes an LMRA, and a pending photo becomes a saved one. */
 export type Unfinished = Pick<Work, 'lmraDrafts' | 'heldPictures'>;
 
 /** These rules tell a restore how to compare the records of one kind. */
@@ -21,7 +21,7 @@ export interface KindRules<K extends Kind> {
 }
 
 export type Choice = 'phone' | 'file' | 'both';
-/** The user's choices are kept by the id of their difference. */
+/** The user's choices are keyed by the id of their difference. */
 export type Choices = Record<string, Choice>;
 
 /** One field of one record is filled on the phone and in the file, and the values differ. */

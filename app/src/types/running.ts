@@ -3,7 +3,7 @@ export interface Progress {
   total: number;
 }
 
-/** How long work reports to the screen, and is cancelled from it. */
+/** A long task uses this to report its progress and to learn that it was cancelled. */
 export interface Running {
   onProgress: (progress: Progress) => void;
   signal: AbortSignal;

@@ -12,7 +12,7 @@ import type { MapViewProps } from './mapView';
 import type { Printer } from './report';
 import type { Preferences } from './settings';
 
-/** Hand-offs to other apps. Each rejects when the phone has no app for it. */
+/** Each of these methods opens another app, and rejects if the phone has no suitable one. */
 export interface Links {
   openDirections: (destination: Position) => Promise<void>;
   /** Opens the dialler with the number filled in. It does not place the call. */
@@ -21,14 +21,14 @@ export interface Links {
   openSystemSettings: () => Promise<void>;
 }
 
-/** The legal pages of whoever publishes the app. */
+/** These are the legal pages of whoever publishes the app. */
 export interface Publisher {
   legalNoticeUrl: string;
   termsUrl: string;
   privacyUrl: string;
 }
 
-/** All that the app needs from outside. Each entry point builds its own. */
+/** The services are all that the app needs from outside. Each entry point builds its own. */
 export interface BaseServices {
   api: Api;
   billing: Billing;
@@ -47,9 +47,9 @@ export interface BaseServices {
   DayPicker: ComponentType<DayPickerProps>;
   /** Returns the function that stops listening. */
   watchConnection: (listener: (isOnline: boolean) => void) => () => void;
-  /** Language codes, the user's favorite first. */
+  /** Returns the phone's language codes, with the preferred one first. */
   phoneLanguages: () => string[];
-  /** A phone that locks itself would suspend long work. */
+  /** Keeps the screen on during the work, because a phone that locks itself would suspend it. */
   keepAwakeDuring: <Result>(work: () => Promise<Result>) => Promise<Result>;
   sha256: (bytes: Uint8Array) => Promise<ArrayBuffer>;
   now: () => Date;
@@ -57,9 +57,9 @@ export interface BaseServices {
 }
 
 export interface Databases {
-  /** What can be downloaded again. */
+  /** This database holds what can be downloaded again. */
   directoryDb: DirectoryDatabase;
-  /** What the user made. */
+  /** This database holds the user's own work. */
   workDb: Database;
 }
 

@@ -6,7 +6,7 @@ import { timeSchema } from './stored';
 export const SITE_NOTE_FIELDS = ['towerId', 'controlRoom', 'access'] as const;
 export type SiteNoteField = (typeof SITE_NOTE_FIELDS)[number];
 
-/** Empty where nothing is noted. */
+/** A field without a note is an empty string. */
 export type SiteNotes = Record<SiteNoteField, string>;
 
 export const siteNoteSchema = z.object({
@@ -19,7 +19,7 @@ export type SiteNote = z.infer<typeof siteNoteSchema>;
 
 export interface NotedSite {
   turbineId: string;
-  /** This is null if the turbine has left the register and this phone has no facts of it. */
+  /** This is null if the turbine has left the directory and this phone has no copy of it. */
   turbine: Turbine | null;
   isRegistered: boolean;
   notes: SiteNotes;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** An id can become part of a file's name. */
+/** An id allows only safe characters, because it can become part of a file's name. */
 export const idSchema = z.string().regex(/^[\w-]+$/);
 export const timeSchema = z.iso.datetime();
 

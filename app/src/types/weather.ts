@@ -3,11 +3,11 @@ import { z } from 'zod';
 
 import type { Tone } from './tone';
 
-/** The phone saves the server's weather together with what it knows about the download. */
+/** The phone caches the server's weather together with what it knows about the download. */
 export const savedWeatherSchema = z.compile(
   z.object({
     ...weatherSchema.shape,
-    /** The time of the download is the phone's own. */
+    /** The time of the download is by the phone's clock. */
     downloadedAt: z.string().nullable().default(null),
     /** The server's clock was this far ahead of the phone's at the download. */
     clockOffsetMillis: z.number().default(0),
@@ -17,10 +17,10 @@ export const savedWeatherSchema = z.compile(
 );
 export type SavedWeather = z.infer<typeof savedWeatherSchema>;
 
-/** Saved weather without its hours is enough to tell how current it is. */
+/** Cached weather without its hours is enough to tell how current it is. */
 export type WeatherStamps = Omit<SavedWeather, 'hours'>;
 
-/** A verdict says how a wind stands to a limit. */
+/** A verdict says how a wind speed compares with a limit. */
 export type Verdict = 'below' | 'near' | 'above' | 'unknown';
 
 /** Screens list hazards in this order, which follows how much each speaks against work. */

@@ -33,10 +33,10 @@ export type Work = { [K in Kind]: Records[K][] };
 export type KindWithFile = { [K in Kind]: 'filePath' extends keyof Records[K] ? K : never }[Kind];
 
 /**
- * A restore asks no question of its own about these fields, because they never change or go with
+ * A restore does not compare these fields by themselves, because they never change or go with
  * another field. Every other field needs a rule and a text, so a new one cannot be forgotten.
  */
-interface UnaskedFields {
+interface UncomparedFields {
   jobs: 'id' | 'turbine' | 'createdAt' | 'updatedAt';
   photos: 'id' | 'jobId' | 'filePath' | 'takenAt' | 'addedAt' | 'lon';
   lmras: keyof Records['lmras'];
@@ -49,4 +49,4 @@ interface UnaskedFields {
   logos: never;
 }
 
-export type ComparedFields = { [K in Kind]: Exclude<keyof Records[K], UnaskedFields[K]> };
+export type ComparedFields = { [K in Kind]: Exclude<keyof Records[K], UncomparedFields[K]> };

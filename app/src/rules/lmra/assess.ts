@@ -8,22 +8,22 @@ import type { Assessment, Lmra, LmraForm } from '../../types/lmra';
 import type { SavedWeather } from '../../types/weather';
 import { judgeGust } from '../weather/verdict';
 
-/** All that decides an LMRA besides its form. */
+/** A situation is everything besides the form that decides an LMRA. */
 export interface Situation {
   limits: Limits;
-  /** The latest that the phone has, however old. */
+  /** This is the latest weather that the phone has, however old it is. */
   weather: SavedWeather | null;
   /** These are the LMRAs of the last day at this turbine, from any job. */
   recentLmras: Lmra[];
   now: Date;
 }
 
-/** The result that the form is heading for. A go counts only once no gap is left. */
+/** Returns the result that the form would have now. A go counts only once the form is complete. */
 export function comingResult({ reasons }: Assessment): Lmra['result'] {
   return reasons.length === 0 ? 'go' : 'stop';
 }
 
-/** Null until an activity is chosen. */
+/** Returns null until an activity is chosen. */
 export function assess(form: LmraForm, situation: Situation): Assessment | null {
   const { activity } = form;
   if (activity === null) return null;

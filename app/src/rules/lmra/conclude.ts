@@ -6,7 +6,7 @@ import type { Assessment, Lmra, LmraDraft } from '../../types/lmra';
 
 export type Conclusion = Assessment & Pick<Lmra, 'result' | 'submittedAt' | 'seenStopIds'>;
 
-/** The only way to a result. Null for a draft that cannot be submitted at this moment. */
+/** Every LMRA result comes from here. Returns null if the draft cannot be submitted now. */
 export function conclude(draft: LmraDraft, situation: Situation): Conclusion | null {
   if (hasLapsed(draft.touchedAt, situation.now)) return null;
 

@@ -1,12 +1,15 @@
-/** For anything but work on the ground, so that one can rescue the other. */
+/** Work above the ground needs two people, so that one can rescue the other. */
 export const SMALLEST_CREW = 2;
 
-/** "Brandt, Jana" is one person and "Jana, Murat" are two, so a field is never split. The form asks. */
+/**
+ * "Brandt, Jana" is one person and "Jana, Murat" are two, so a field is never split. The form asks
+ * the user about such a field instead.
+ */
 export function mayNameSeveral(field: string): boolean {
   return /\S\s*([,;/&+]|\s(und|and)\s)\s*\S/i.test(field);
 }
 
-/** The people who are named. A field without a letter names nobody, and a name counts once. */
+/** Returns the distinct names in the crew fields. A field without a letter names nobody. */
 export function namedCrew(fields: string[]): string[] {
   const names = fields
     .map((field) => field.normalize().trim().replace(/\s+/g, ' '))

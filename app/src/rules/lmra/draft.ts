@@ -1,7 +1,7 @@
 import type { LmraForm } from '../../types/lmra';
 import { ageMs, MINUTE_MS } from '../time';
 
-const LAPSES_AFTER_MS = 30 * MINUTE_MS;
+const DRAFT_LIFETIME_MILLIS = 30 * MINUTE_MS;
 
 /** Nothing is preselected. There are fields for two names, since most work needs two people. */
 export function emptyForm([first = '', second = '', ...others]: string[]): LmraForm {
@@ -16,12 +16,12 @@ export function emptyForm([first = '', second = '', ...others]: string[]): LmraF
   };
 }
 
-/** Also when the clock was set back, since the draft's age is unknown then. */
+/** A draft also expires when the clock was set back, because its age is unknown then. */
 export function hasLapsed(touchedAt: string, now: Date): boolean {
-  return (ageMs(touchedAt, now) ?? Infinity) >= LAPSES_AFTER_MS;
+  return (ageMs(touchedAt, now) ?? Infinity) >= DRAFT_LIFETIME_MILLIS;
 }
 
-/** Clears all that holds only for one moment and one activity. Names and notes stay. */
+/** Clears the entries that are valid only for one moment and one activity. Names and notes stay. */
 export function withoutChecks(form: LmraForm): LmraForm {
   const { note } = form.reading;
   return {

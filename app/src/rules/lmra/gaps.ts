@@ -7,18 +7,18 @@ import { parseLimit } from '../weather/limit';
 export type Gap =
   'activity' | 'name' | 'liftLimit' | 'reading' | 'readingSource' | 'answers' | 'confirmation';
 
-/** Each of these settles the result, so nothing else stands in the way of recording it. */
-const SETTLING_REASONS: StopReason[] = ['answeredNo', 'readingAboveLimit'];
+/** Each of these reasons makes the result a stop, which may be submitted with an incomplete form. */
+const DECISIVE_REASONS: StopReason[] = ['answeredNo', 'readingAboveLimit'];
 
-/** What keeps a form from being submitted, from its top to its end. */
+/** Lists the missing or invalid fields that prevent submitting, in the order of the form. */
 export function gapsOf(form: LmraForm, assessment: Assessment | null): Gap[] {
   const answers = repliesOf(form).map(({ answer }) => answer);
-  const mustBeWhole = !assessment?.reasons.some((reason) => SETTLING_REASONS.includes(reason));
+  const mustBeComplete = !assessment?.reasons.some((reason) => DECISIVE_REASONS.includes(reason));
   const isLift = form.activity === 'crane';
   const hasLiftLimit = form.liftLimit.trim() !== '';
   const hasReading = form.reading.gust.trim() !== '';
-  const needsLiftLimit = isLift && (mustBeWhole || hasLiftLimit);
-  const needsReading = hasReading || (isLift && mustBeWhole);
+  const needsLiftLimit = isLift && (mustBeComplete || hasLiftLimit);
+  const needsReading = hasReading || (isLift && mustBeComplete);
 
   const gaps: Gap[] = [];
   if (form.activity === null) gaps.push('activity');
@@ -26,7 +26,7 @@ export function gapsOf(form: LmraForm, assessment: Assessment | null): Gap[] {
   if (needsLiftLimit && parseLimit(form.liftLimit).problem) gaps.push('liftLimit');
   if (needsReading && parseReading(form.reading.gust).problem) gaps.push('reading');
   if (hasReading && form.reading.source === null) gaps.push('readingSource');
-  if (mustBeWhole && answers.includes(null)) gaps.push('answers');
+  if (mustBeComplete && answers.includes(null)) gaps.push('answers');
   if (!form.confirmed) gaps.push('confirmation');
 
   return gaps;

@@ -4,7 +4,7 @@ import { parseLimit } from '../weather/limit';
 
 export type Limits = Pick<Settings, 'windLimitMs' | 'activityLimitsMs'>;
 
-/** Null for a lift, until the limit from its plan is typed. */
+/** Returns null for a crane lift until the limit from its lift plan is typed. */
 export function limitFor(activity: Activity, limits: Limits, liftLimit: string): number | null {
   if (activity === 'ground' || activity === 'tower') return limits.windLimitMs;
 

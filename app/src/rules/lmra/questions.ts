@@ -6,7 +6,7 @@ import {
   type LmraForm,
 } from '../../types/lmra';
 
-/** In the order of the form. "Yes" is always the good answer. */
+/** The questions are in the order of the form. "Yes" is always the safe answer. */
 export const QUESTIONS = [
   { id: 'rightTurbine', group: 'team', naFor: [] },
   { id: 'qualified', group: 'team', naFor: [] },
@@ -36,7 +36,7 @@ export function offeredAnswers(question: Question, activity: Activity | null): A
   return naFor.includes(activity) ? ['yes', 'no', 'na'] : ['yes', 'no'];
 }
 
-/** One reply for each question, in their order. An N/A that was not offered is no answer. */
+/** Returns one reply for each question, in order. An N/A that was not offered counts as unanswered. */
 export function repliesOf({ answers, notes, activity }: LmraForm): Assessment['answers'] {
   return QUESTIONS.map((question) => {
     const { id } = question;

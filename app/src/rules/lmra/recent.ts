@@ -2,17 +2,17 @@ import { parseReading, READING_COUNTS_FOR_MILLIS, suitsActivity } from './wind';
 import type { Activity, EarlierReading, Lmra, LmraForm } from '../../types/lmra';
 import { HOUR_MS } from '../time';
 
-/** No rule looks further back than this, which is the length of the longest day. */
+/** No rule looks further back than one day, which has 25 hours when the clocks go back. */
 export const RECENT_MILLIS = 25 * HOUR_MS;
-const STOP_SHOWS_FOR_MILLIS = 12 * HOUR_MS;
+const MAX_STOP_AGE_MILLIS = 12 * HOUR_MS;
 
 export function recentStops(lmras: Lmra[], now: Date): Lmra[] {
-  return lockedWithin(STOP_SHOWS_FOR_MILLIS, lmras, now).filter(({ result }) => result === 'stop');
+  return lockedWithin(MAX_STOP_AGE_MILLIS, lmras, now).filter(({ result }) => result === 'stop');
 }
 
 /**
- * A recent stop stands until a crew that has seen it assesses the same activity again. Times and
- * order have no say in this, because the LMRAs may come from phones whose clocks differ.
+ * A recent stop stays active until a crew that has seen it assesses the same activity again. Times
+ * and order are ignored, because the LMRAs may come from phones whose clocks differ.
  */
 export function standingStops(lmras: Lmra[], now: Date): Lmra[] {
   const isReassessed = (stop: Lmra) =>

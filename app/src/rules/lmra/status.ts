@@ -23,11 +23,11 @@ export interface LmraStatus {
   hazards: Hazard[];
   /** Since the go, a hazard that blocks work has come up or has grown. */
   hasTurned: boolean;
-  /** These recent stops at the turbine stand beside a go. */
+  /** These recent stops at the turbine are still active despite the go. */
   stops: Lmra[];
 }
 
-/** A result holds for its day in Berlin. */
+/** A result is valid until midnight in Berlin. */
 export function isPast({ submittedAt }: LmraOutcome, now: Date): boolean {
   return berlinDay(submittedAt) !== berlinDay(now);
 }
@@ -36,26 +36,26 @@ export function isGoOfToday(lmra: LmraOutcome, now: Date): boolean {
   return lmra.result === 'go' && !isPast(lmra, now);
 }
 
-/** Without a look at the weather, a stop is red and a go is not green. */
+/** Returns the status without checking the weather, so a stop is red but a go is not green. */
 export function uncheckedStatus({ result }: LmraOutcome): LmraStatus {
   return { tone: result === 'stop' ? 'stop' : 'unknown', hazards: [], hasTurned: false, stops: [] };
 }
 
-/** The situation is null while it is being read. */
+/** The situation is null while it is still loading. */
 export function lmraStatus(lmra: Lmra, situation: Situation | null): LmraStatus {
   if (situation === null || !isGoOfToday(lmra, situation.now)) return uncheckedStatus(lmra);
 
   const { present, since } = judgeForGo(lmra, situation);
-  const turns = [...present.filter(isPresent), ...since].filter(
+  const newBlockers = [...present.filter(isPresent), ...since].filter(
     (hazard) => blocksWork(hazard) && !isGap(hazard) && !wasKnown(hazard, lmra),
   );
   const hazards = present.filter((hazard) => isCaution(hazard, lmra));
   const stops = standingStops(situation.recentLmras, situation.now);
 
   return {
-    tone: turns.length + hazards.length + stops.length > 0 ? 'caution' : 'go',
+    tone: newBlockers.length + hazards.length + stops.length > 0 ? 'caution' : 'go',
     hazards,
-    hasTurned: turns.length > 0,
+    hasTurned: newBlockers.length > 0,
     stops,
   };
 }

@@ -6,12 +6,12 @@ import { isFresh, warningsCheck } from '../weather/freshness';
 import { findPresent } from '../weather/hazards';
 import { judgeNow } from '../weather/judge';
 
-/** All work above the ground is held against the wind at the hub, a lift too. */
+/** All work above the ground, including a crane lift, is judged by the wind at the hub. */
 export function heightOf(activity: Activity): WeatherContext['height'] {
   return activity === 'ground' ? 'ground' : 'hub';
 }
 
-/** Returns the judgement of this moment in the form that an LMRA's record keeps. */
+/** Returns the current weather judgement in the shape that is saved with an LMRA. */
 export function recordWeather(context: WeatherContext): LmraWeather {
   const { weather, height, now } = context;
   const { hazards, conditions, gustMs } = judgeNow(context);

@@ -13,7 +13,7 @@ import { findPresent } from '../weather/hazards';
 import { judgeGust } from '../weather/verdict';
 
 export const READING_COUNTS_FOR_MILLIS = 30 * MINUTE_MS;
-const READING_RANGE_M_PER_S = { min: 0.1, max: 100 };
+const READING_RANGE_MS = { min: 0.1, max: 100 };
 
 /** Each source suits these activities. A lift goes by the crane's anemometer alone. */
 const SUITED_ACTIVITIES: Record<MeasuredGust['source'], Activity[]> = {
@@ -29,14 +29,14 @@ type TypedReading = LmraForm['reading'];
 type WindContext = Pick<Assessment, 'activity' | 'limitMs' | 'weather' | 'earlierReading'>;
 
 export function parseReading(text: string): TypedNumber {
-  return parseNumber(text, READING_RANGE_M_PER_S);
+  return parseNumber(text, READING_RANGE_MS);
 }
 
 export function suitsActivity(source: MeasuredGust['source'], activity: Activity): boolean {
   return SUITED_ACTIVITIES[source].includes(activity);
 }
 
-/** Returns null until there is a number. One within the limit also waits for its source. */
+/** Returns null until a valid gust is typed. A gust within the limit also needs its source. */
 export function weighReading(
   typed: TypedReading,
   context: WindContext,

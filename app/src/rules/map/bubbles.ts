@@ -1,36 +1,39 @@
 import type { Box, Point } from './mercator';
 
-/** Turbines that are drawn as one marker: where it stands, and the box around them. */
+/** A bubble is a group of turbines that is drawn as one marker, with its position and bounding box. */
 export interface Bubble extends Point, Box {
   count: number;
   plannedCount: number;
 }
 
-/** A heavier bubble takes in those that it would touch. It stays in place, so it meets no others. */
+/**
+ * Merges each bubble into a larger one that it would touch. The larger one stays in place, so
+ * merging causes no new overlaps.
+ */
 export function absorbTouching(bubbles: Bubble[], spacing: number): Bubble[] {
-  const kept: Bubble[] = [];
+  const merged: Bubble[] = [];
 
-  for (const bubble of [...bubbles].sort(heaviestFirst)) {
-    const heavier = kept.find(
+  for (const bubble of [...bubbles].sort(largestFirst)) {
+    const larger = merged.find(
       ({ x, y }) => Math.abs(x - bubble.x) < spacing && Math.abs(y - bubble.y) < spacing,
     );
 
-    if (heavier) absorb(heavier, bubble);
-    else kept.push({ ...bubble });
+    if (larger) mergeInto(larger, bubble);
+    else merged.push({ ...bubble });
   }
-  return kept;
+  return merged;
 }
 
-/** Ties go by place, so that the outcome is the same wherever the map was panned from. */
-function heaviestFirst(a: Bubble, b: Bubble): number {
+/** Ties are broken by position, so that the result does not depend on how the map was panned. */
+function largestFirst(a: Bubble, b: Bubble): number {
   return b.count - a.count || a.x - b.x || a.y - b.y;
 }
 
-function absorb(heavier: Bubble, lighter: Bubble): void {
-  heavier.count += lighter.count;
-  heavier.plannedCount += lighter.plannedCount;
-  heavier.minX = Math.min(heavier.minX, lighter.minX);
-  heavier.minY = Math.min(heavier.minY, lighter.minY);
-  heavier.maxX = Math.max(heavier.maxX, lighter.maxX);
-  heavier.maxY = Math.max(heavier.maxY, lighter.maxY);
+function mergeInto(larger: Bubble, smaller: Bubble): void {
+  larger.count += smaller.count;
+  larger.plannedCount += smaller.plannedCount;
+  larger.minX = Math.min(larger.minX, smaller.minX);
+  larger.minY = Math.min(larger.minY, smaller.minY);
+  larger.maxX = Math.max(larger.maxX, smaller.maxX);
+  larger.maxY = Math.max(larger.maxY, smaller.maxY);
 }

@@ -16,31 +16,31 @@ export const TILE_SIZE = 2 ** 19;
 /** A smaller cell would grow too much if it were rounded up to whole tiles. */
 const MIN_TILED_CELL_SIZE = 2 * TILE_SIZE;
 
-/** Square cells that are fixed to the world, so that a pan moves no turbine to another cell. */
+/** The grid's square cells are fixed to the world, so panning moves no turbine to another cell. */
 export interface Grid {
   cellSize: number;
   /** Two markers that are closer than this would touch. */
   spacing: number;
   /** A marker whose centre is in here shows on the screen, at least in part. */
   visible: Box;
-  /** Whole cells: the visible ones, and those around them that could absorb one. */
+  /** This box covers the visible cells and their neighbours, whose markers could merge with them. */
   searched: Box;
 }
 
-/** In Mercator units. Null for a map that has no size yet. */
+/** Returns the grid in Mercator units, or null for a map that has no size yet. */
 export function gridFor(viewport: Viewport): Grid | null {
   const zoom = Math.floor((zoomOf(viewport) + ZOOM_JITTER) / ZOOM_STEP) * ZOOM_STEP;
   if (!Number.isFinite(zoom)) return null;
 
   const scale = unitsPerPt(zoom);
   const cellSize = roundCellSize(cellPtFor(viewport) * scale);
-  const visible = grown(toBox(viewport.bounds), (LARGEST_MARKER_PT / 2) * scale);
+  const visible = padBox(toBox(viewport.bounds), (LARGEST_MARKER_PT / 2) * scale);
 
   return {
     cellSize,
     spacing: (LARGEST_MARKER_PT + MARKER_GAP_PT) * scale,
     visible,
-    searched: grown(wholeCells(visible, cellSize), MARGIN_CELLS * cellSize),
+    searched: padBox(snapToCells(visible, cellSize), MARGIN_CELLS * cellSize),
   };
 }
 
@@ -65,11 +65,11 @@ function cellsAlong(sidePt: number, cellPt: number): number {
   return Math.ceil((sidePt + LARGEST_MARKER_PT) / cellPt) + 1;
 }
 
-function grown({ minX, minY, maxX, maxY }: Box, margin: number): Box {
+function padBox({ minX, minY, maxX, maxY }: Box, margin: number): Box {
   return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }
 
-function wholeCells({ minX, minY, maxX, maxY }: Box, cellSize: number): Box {
+function snapToCells({ minX, minY, maxX, maxY }: Box, cellSize: number): Box {
   const first = (value: number) => Math.floor(value / cellSize) * cellSize;
   const last = (value: number) => first(value) + cellSize - 1;
 

@@ -2,7 +2,7 @@ import type { Position } from '@turmlog/contract';
 
 import type { Bounds, Viewport } from '../../types/map';
 
-/** A place on the Web Mercator square, in whole units from its north-west corner. */
+/** A point lies on the Web Mercator square, in whole units from its north-west corner. */
 export interface Point {
   x: number;
   y: number;
@@ -58,7 +58,7 @@ export function unitsPerPt(zoom: number): number {
   return WORLD_UNITS / (WORLD_PT_AT_ZOOM_0 * 2 ** zoom);
 }
 
-/** The zoom at which the bounds just fit the size. */
+/** Returns the zoom at which the viewport's bounds just fit its size. */
 export function zoomOf({ bounds, width, height }: Viewport): number {
   const { minX, minY, maxX, maxY } = toBox(bounds);
   const scale = Math.max((maxX - minX) / width, (maxY - minY) / height);

@@ -5,14 +5,14 @@ import { metresFrom, viewOfAll, type PlanView } from './view';
 import type { Size } from '../../types/map';
 import { distanceM } from '../geo';
 
-const FIRST_SHOWN = { radiusM: 2500, most: 12 };
+const INITIAL_NEIGHBOURS = { radiusM: 2500, limit: 12 };
 
-/** The turbine with as many of its nearest neighbours as can all show their names. */
+/** Returns a view of the turbine and as many of its nearest neighbours as have room for a label. */
 export function firstView(origin: Turbine, nearestFirst: Turbine[], size: Size): PlanView {
   const close = nearestFirst
     .filter(isFirstAtItsPosition)
-    .slice(0, FIRST_SHOWN.most)
-    .filter((turbine) => distanceM(origin, turbine) <= FIRST_SHOWN.radiusM);
+    .slice(0, INITIAL_NEIGHBOURS.limit)
+    .filter((turbine) => distanceM(origin, turbine) <= INITIAL_NEIGHBOURS.radiusM);
 
   for (let count = close.length; count > 1; count--) {
     const shown = close.slice(0, count);

@@ -2,11 +2,14 @@ import type { Turbine } from '@turmlog/contract';
 
 import { distanceM } from '../geo';
 
-const LONGEST_LINE = 13;
+const MAX_LINE_LENGTH = 13;
 const FARM_WORD = /^(wp|\S*windpark|windfeld|gmbh|&|co\.?|(co\.?)?kg)$/i;
 const NEIGHBOURS_WITHIN_M = 2000;
 
-/** Like `nameLines`, but a turbine keeps its farm's words if a neighbour would else read the same. */
+/**
+ * Returns a function that works like `nameLines`, but keeps the farm's words in a name if a
+ * neighbour would otherwise get the same label.
+ */
 export function distinctNames(turbines: Turbine[]): (turbine: Turbine) => string[] {
   const byLabel = new Map<string, Turbine[]>();
   for (const turbine of turbines) {
@@ -16,19 +19,19 @@ export function distinctNames(turbines: Turbine[]): (turbine: Turbine) => string
 
   return (turbine) => {
     const lines = nameLines(turbine);
-    const isMistakable = byLabel
+    const isAmbiguous = byLabel
       .get(lines.join())
       ?.some(
         (other) => other.name !== turbine.name && distanceM(turbine, other) <= NEIGHBOURS_WITHIN_M,
       );
 
-    return isMistakable ? nameLines({ ...turbine, windFarm: null }) : lines;
+    return isAmbiguous ? nameLines({ ...turbine, windFarm: null }) : lines;
   };
 }
 
-/** A name in one or two short lines. A long one first loses what it shares with its farm. */
+/** Fits a name into one or two short lines. A long name first loses the words of its farm's name. */
 export function nameLines({ name, windFarm }: Turbine): string[] {
-  if (name.length <= LONGEST_LINE) return [name];
+  if (name.length <= MAX_LINE_LENGTH) return [name];
 
   const words = name.split(/[\s_]+/).filter((word) => word !== '-');
   const farmWords = (windFarm ?? '').toLowerCase().split(/[\s_]+/);
@@ -42,14 +45,14 @@ export function nameLines({ name, windFarm }: Turbine): string[] {
 
 /** Keeps the start and the end, where the numbers are. */
 function inTwoLines(text: string): string[] {
-  if (text.length <= LONGEST_LINE) return [text];
+  if (text.length <= MAX_LINE_LENGTH) return [text];
 
-  const lastBreak = text.slice(0, LONGEST_LINE + 1).search(/[ /-][^ /-]*$/);
-  const cut = lastBreak > 0 ? lastBreak : LONGEST_LINE;
+  const lastBreak = text.slice(0, MAX_LINE_LENGTH + 1).search(/[ /-][^ /-]*$/);
+  const cut = lastBreak > 0 ? lastBreak : MAX_LINE_LENGTH;
   const rest = text.slice(cut).trim();
 
   return [
     text.slice(0, cut),
-    rest.length <= LONGEST_LINE ? rest : `…${rest.slice(1 - LONGEST_LINE)}`,
+    rest.length <= MAX_LINE_LENGTH ? rest : `…${rest.slice(1 - MAX_LINE_LENGTH)}`,
   ];
 }

@@ -5,21 +5,24 @@ import { metresFrom, type Offset } from './view';
 import type { Size } from '../../types/map';
 
 export const LABEL_LINE_PT = 15;
-/** A wide character of the labels' font. */
+/** A wide character of the labels' font takes this much room. */
 const CHARACTER_PT = 8;
 const LABEL_PADDING_PT = 4;
 const SYMBOL_RADIUS_PT = 13;
-/** Symbols that are closer could not be tapped apart. */
-const APART_PT = 30;
+/** Symbols that are closer than this could not be tapped separately. */
+const MIN_SPACING_PT = 30;
 
 export type LabelBox = Offset & Size;
 
-/** One turbine, or several that stand too close to be drawn apart. In points from the plan's origin. */
+/**
+ * A spot is one turbine, or several that are too close to be drawn apart. Its offset is in points
+ * from the plan's origin.
+ */
 export interface Spot extends Offset {
-  /** The one whose position and name the spot has. */
+  /** The spot takes its position and name from this turbine. */
   turbine: Turbine;
   others: Turbine[];
-  /** Null where there is no room at this scale. Its box is relative to the spot. */
+  /** The label is null if there is no room at this scale. Its box is relative to the spot. */
   label: { lines: string[]; box: LabelBox } | null;
 }
 
@@ -27,13 +30,16 @@ interface Layout {
   origin: Position;
   chosenId: string;
   metresPerPt: number;
-  /** Labels keep clear of its marker. */
+  /** Labels keep clear of the marker at the phone's position. */
   phone?: Position | null;
 }
 
-/** No label covers a symbol or another label. The chosen turbine is served first, then the others in order. */
+/**
+ * Places the labels so that none covers a symbol or another label. The chosen turbine's label is
+ * placed first, and then the others in order.
+ */
 export function layOutSpots(turbines: Turbine[], layout: Layout): Spot[] {
-  const spots = gather(turbines, layout);
+  const spots = groupIntoSpots(turbines, layout);
   const side = 2 * SYMBOL_RADIUS_PT;
   const { origin, metresPerPt, phone } = layout;
   const symbols = phone ? [...spots, pointsFrom(origin, phone, metresPerPt)] : spots;
@@ -53,7 +59,7 @@ export function layOutSpots(turbines: Turbine[], layout: Layout): Spot[] {
   return spots;
 }
 
-function gather(turbines: Turbine[], { origin, chosenId, metresPerPt }: Layout): Spot[] {
+function groupIntoSpots(turbines: Turbine[], { origin, chosenId, metresPerPt }: Layout): Spot[] {
   const chosenFirst = [...turbines].sort(
     (a, b) => Number(b.id === chosenId) - Number(a.id === chosenId),
   );
@@ -62,7 +68,7 @@ function gather(turbines: Turbine[], { origin, chosenId, metresPerPt }: Layout):
   for (const turbine of chosenFirst) {
     const { x, y } = pointsFrom(origin, turbine, metresPerPt);
 
-    const shared = spots.find((spot) => Math.hypot(spot.x - x, spot.y - y) < APART_PT);
+    const shared = spots.find((spot) => Math.hypot(spot.x - x, spot.y - y) < MIN_SPACING_PT);
     if (shared) shared.others.push(turbine);
     else spots.push({ x, y, turbine, others: [], label: null });
   }
@@ -79,7 +85,7 @@ function withCount(lines: string[], others: Turbine[]): string[] {
   return others.length === 0 ? lines : [...lines.slice(0, -1), `${lines.at(-1)} +${others.length}`];
 }
 
-/** Below, above, right and left of a symbol. */
+/** Returns the candidate boxes for a label: below, above, right and left of its symbol. */
 function boxesAround(lines: string[]): LabelBox[] {
   const width =
     Math.max(...lines.map(({ length }) => length)) * CHARACTER_PT + 3 * LABEL_PADDING_PT;

@@ -3,25 +3,25 @@ import type { Position } from '@turmlog/contract';
 import type { Size } from '../../types/map';
 import { METRES_PER_DEGREE, toRadians } from '../geo';
 
-/** East and south: in metres on the ground, or in points on the screen. */
+/** An offset runs east (x) and south (y), in metres on the ground or in points on the screen. */
 export interface Offset {
   x: number;
   y: number;
 }
 
 export interface PlanView {
-  /** In metres from the turbine that the plan was opened on. */
+  /** The centre is in metres from the turbine for which the plan was opened. */
   centre: Offset;
   metresPerPt: number;
 }
 
 export const PLAN_REACH = { radiusM: 15_000, most: 250 };
 
-const CLOSEST_M_PER_PT = 0.5;
-const WIDEST_M_PER_PT = 100;
-/** A lone turbine still gets some country around it. */
-const CLOSEST_FIT_M_PER_PT = 2;
-/** Room for names and buttons, on both sides together. */
+const MIN_M_PER_PT = 0.5;
+const MAX_M_PER_PT = 100;
+/** This limit keeps some surroundings in view around a single turbine. */
+const MIN_FIT_M_PER_PT = 2;
+/** The margin leaves room for labels and buttons. Each value covers both sides together. */
 const MARGIN: Size = { width: 100, height: 180 };
 
 /** A farm is small enough to take the ground as flat. */
@@ -42,21 +42,17 @@ export function viewOfAll(places: Offset[], { width, height }: Size): PlanView {
 
   return {
     centre: { x: across.middle, y: down.middle },
-    metresPerPt: Math.max(
-      CLOSEST_FIT_M_PER_PT,
-      across.length / room.width,
-      down.length / room.height,
-    ),
+    metresPerPt: Math.max(MIN_FIT_M_PER_PT, across.length / room.width, down.length / room.height),
   };
 }
 
-/** The anchor keeps its place on the screen. */
+/** Zooms by a factor while the anchor keeps its place on the screen. */
 export function zoomedAt(
   { centre, metresPerPt }: PlanView,
   factor: number,
   anchor = centre,
 ): PlanView {
-  const zoomed = Math.min(WIDEST_M_PER_PT, Math.max(CLOSEST_M_PER_PT, metresPerPt / factor));
+  const zoomed = Math.min(MAX_M_PER_PT, Math.max(MIN_M_PER_PT, metresPerPt / factor));
   const share = zoomed / metresPerPt;
 
   return {

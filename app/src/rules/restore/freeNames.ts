@@ -21,7 +21,7 @@ export function withFreePaths(
   });
 }
 
-/** A wrench that was typed in on both phones has two ids, and is known by its name. */
+/** A wrench that was entered on both phones has two ids, so it is matched by its name. */
 export function withOwnIds(wrenches: Wrench[], own: Wrench[]): Wrench[] {
   const onlyOwn = own.filter(({ id }) => !wrenches.some((wrench) => wrench.id === id));
 
@@ -33,7 +33,7 @@ export function withOwnIds(wrenches: Wrench[], own: Wrench[]): Wrench[] {
   });
 }
 
-/** After a renaming, a name in the file can belong to another wrench on this phone. */
+/** Numbers a restored name that another wrench on this phone has, which can happen after a rename. */
 export function withFreeNames(wrenches: Wrench[], own: Wrench[]): Wrench[] {
   const named: Wrench[] = [];
 

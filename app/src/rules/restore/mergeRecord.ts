@@ -48,7 +48,7 @@ export function isEmpty(value: unknown): boolean {
   return value === null || (Array.isArray(value) && value.length === 0);
 }
 
-/** Texts that read the same are equal. A list is compared whole. */
+/** Compares texts after trimming and Unicode normalisation, and other values by their JSON. */
 function isSameValue(a: unknown, b: unknown): boolean {
   const comparable = (value: unknown) =>
     typeof value === 'string' ? value.normalize().trim() : JSON.stringify(value);

@@ -6,9 +6,9 @@ import { parseHeldPicturePath } from '../heldPictureName';
 import { namedCrew } from '../lmra/crew';
 import { parseReading } from '../lmra/wind';
 
-/** Finds the drafts and held pictures of `work` that have become LMRAs and photos in `other`. */
+/** Finds the drafts and pending photos of `work` that have become LMRAs and photos in `other`. */
 export function findSuperseded(work: Work, other: Work): Unfinished {
-  const stillHeld = new Set(other.heldPictures.map(({ filePath }) => filePath));
+  const stillPending = new Set(other.heldPictures.map(({ filePath }) => filePath));
 
   return {
     lmraDrafts: work.lmraDrafts.filter((draft) =>
@@ -16,13 +16,13 @@ export function findSuperseded(work: Work, other: Work): Unfinished {
     ),
     heldPictures: work.heldPictures.filter(
       ({ filePath }) =>
-        !stillHeld.has(filePath) && other.photos.some((photo) => wasSavedAs(filePath, photo)),
+        !stillPending.has(filePath) && other.photos.some((photo) => wasSavedAs(filePath, photo)),
     ),
   };
 }
 
-function wasSavedAs(heldPath: string, photo: Photo): boolean {
-  const { jobId, takenAt } = parseHeldPicturePath(heldPath);
+function wasSavedAs(pendingPath: string, photo: Photo): boolean {
+  const { jobId, takenAt } = parseHeldPicturePath(pendingPath);
 
   return takenAt !== null && photo.jobId === jobId && photo.takenAt === takenAt;
 }
@@ -32,15 +32,15 @@ function wasSubmittedAs({ jobId, startedAt, form }: JobDraft, lmra: Lmra): boole
   if (lmra.jobId !== jobId || lmra.draftStartedAt !== startedAt) return false;
 
   const replyTo = (id: string) => lmra.answers.find(({ questionId }) => questionId === id);
-  const isKept = (typed: string, locked?: string) => ['', locked].includes(typed.trim());
+  const isPreserved = (typed: string, locked?: string) => ['', locked].includes(typed.trim());
   const gustMs = parseReading(form.reading.gust).value;
 
   return (
     (form.activity === null || form.activity === lmra.activity) &&
     namedCrew(form.crew).every((name) => lmra.crew.includes(name)) &&
     (gustMs === null || gustMs === lmra.reading?.gustMs) &&
-    isKept(form.reading.note, lmra.windNote) &&
+    isPreserved(form.reading.note, lmra.windNote) &&
     Object.entries(form.answers).every(([id, answer]) => replyTo(id)?.answer === answer) &&
-    Object.entries(form.notes).every(([id, note]) => isKept(note, replyTo(id)?.note))
+    Object.entries(form.notes).every(([id, note]) => isPreserved(note, replyTo(id)?.note))
   );
 }

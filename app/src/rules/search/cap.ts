@@ -1,5 +1,4 @@
-/** The most turbines that a search lists. */
 export const SEARCH_CAP = 200;
 
-/** The most guesses that a search without a full match lists. */
+/** A search without a full match lists at most this many similar turbines. */
 export const SIMILAR_CAP = 50;

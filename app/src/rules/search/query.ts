@@ -13,10 +13,13 @@ const MIN_DIGITS_AFTER_PREFIX = 3;
 const MIN_DIGITS_ALONE = 9;
 /** A maker's letter before fewer digits names a type, such as V112. */
 const MIN_SERIAL_DIGITS = 4;
-/** Fewer digits in groups are separate numbers, as in "WEA 1 2" or "3.2 MW". */
+/**
+ * A grouped number has five digits or more. Fewer are separate numbers, as in "WEA 1 2" or "3.2
+ * MW".
+ */
 const GROUPED_NUMBER = /\d(?:[\s.]*\d){4,}/g;
 
-/** A part of a query that a turbine has to match. */
+/** A term is a part of a query that a turbine has to match. Each kind has an example beside it. */
 export interface SearchTerm {
   kind:
     | 'word' // Nordfeld
@@ -26,7 +29,7 @@ export interface SearchTerm {
     | 'designation' // E-82
     | 'serial' // E 824598
     | 'registerNumber'; // SEE912345678901
-  /** The word before the value, where the two form one term, and otherwise empty. */
+  /** The prefix is the word before the value if the two form one term, and is otherwise empty. */
   prefix: string;
   value: string;
   /** The last word may still be being typed, so a number there also matches longer ones. */
@@ -34,12 +37,12 @@ export interface SearchTerm {
 }
 
 export interface SearchQuery {
-  /** All typed words, with the fillers. */
+  /** These are all typed words, including filler words such as "Windpark". */
   words: string[];
   terms: SearchTerm[];
 }
 
-/** Null for a text that no turbine can match. */
+/** Returns null for a text that no turbine can match. */
 export function parseQuery(text: string): SearchQuery | null {
   if (text.length > MAX_CHARACTERS) return null;
 

@@ -1,5 +1,5 @@
 // People and the register write both "St. Wendel" and "Sankt Wendel". A query is brought to the
-// short form, and is then compared with the register in both forms.
+// short form, and is then compared with the directory in both forms.
 
 export const SHORT_SAINT = 'st';
 export const LONG_SAINT = 'sankt';
@@ -11,7 +11,7 @@ export function shortenSaints(words: string[]): string[] {
   );
 }
 
-/** Gives the words as they are and, if they hold "st", also with "sankt". */
+/** Returns the words as they are and, if they include "st", also with "sankt". */
 export function saintSpellingsOf(words: string[]): string[][] {
   if (!words.includes(SHORT_SAINT)) return [words];
 

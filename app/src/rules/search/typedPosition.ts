@@ -17,11 +17,11 @@ const LINK = /\b(?:geo|https?):/i;
 const PIN_IN_LINK = /!3d(\d+\.\d+)!4d(\d+\.\d+)/;
 const PAIR_IN_LINK = /[:=@/](\d+\.\d+)(?:,|%2C|\/|&m?lon=)\+?(\d+\.\d+)/i;
 
-/** Germany's latitudes and longitudes, with its seas. They do not overlap, so their order is free. */
+/** Germany's latitudes and longitudes, seas included, do not overlap, so either may be typed first. */
 const isLatitude = (degrees: number) => degrees >= 46 && degrees <= 57;
 const isLongitude = (degrees: number) => degrees >= 3 && degrees <= 16;
 
-/** Reads coordinates in Germany, and gives null for any other text. */
+/** Parses coordinates in Germany, and returns null for any other text. */
 export function parsePosition(typed: string): Position | null {
   const text = LINK.test(typed)
     ? anglesOfLink(typed)

@@ -70,7 +70,7 @@ export function spellingsOf(word: string): string[] {
   return SYNONYMS.find((synonyms) => synonyms.includes(word)) ?? [word];
 }
 
-/** Gives the brands that write these letters before a serial number, if any do. */
+/** Returns the brands that write these letters before a serial number, if any do. */
 export function brandsOfSerial(letters: string): string[] {
   return BRANDS_BY_SERIAL_LETTERS.get(letters) ?? [];
 }

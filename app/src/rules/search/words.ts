@@ -1,8 +1,8 @@
 const BEYOND_ASCII = /[^ -~]+/g;
 
 /**
- * The runs of letters and of digits in a text, each in one spelling. "MÜNSTER-07", "muenster 7" and
- * "Munster7" all give "munster" and "7".
+ * Splits a text into runs of letters and runs of digits, and normalises their spelling.
+ * "MÜNSTER-07", "muenster 7" and "Munster7" all give "munster" and "7".
  */
 export function foldWords(text: string): string[] {
   const folded = toPlainText(text).replace(/([aou])e+/g, '$1');
@@ -11,7 +11,7 @@ export function foldWords(text: string): string[] {
   return folded.match(/[a-z]+|[1-9]\d*|0(?!\d)/g) ?? [];
 }
 
-/** Gives the runs of letters in lower case. Unlike `foldWords`, it keeps "ae", "oe" and "ue". */
+/** Returns the runs of letters in lower case. Unlike `foldWords`, it keeps "ae", "oe" and "ue". */
 export function wordsAsTyped(text: string): string[] {
   return toPlainText(text).match(/[a-z]+/g) ?? [];
 }

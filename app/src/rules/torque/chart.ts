@@ -4,10 +4,10 @@ import { parseNumber, type NumberProblem } from '../typedNumber';
 export const MOST_CHART_ROWS = 100;
 
 /** Wrench pumps reach 700 to 800 bar. Far more means the wrong unit, or swapped columns. */
-const HIGHEST_PRESSURE: Record<PressureUnit, number> = { bar: 1000, psi: 15_000 };
+const MAX_PRESSURE: Record<PressureUnit, number> = { bar: 1000, psi: 15_000 };
 
 /** Torque is nearly proportional to pressure. A row that is off by this factor has a digit wrong. */
-const OUT_OF_LINE_FACTOR = 2;
+const OUTLIER_FACTOR = 2;
 /** A chart is calibrated to about 3%. A row that is further than this off its neighbours' line is questioned. */
 const MAX_DEVIATION = 0.05;
 
@@ -16,23 +16,23 @@ export type RowProblem =
   | { kind: 'tooHigh' | 'repeated' | 'notRising' | 'outOfLine'; column: keyof ChartRow };
 
 export interface ChartReading {
-  /** Null while a row has a problem, or fewer than two are filled in. */
+  /** The chart is null while a row has a problem or fewer than two rows are filled in. */
   chart: ChartRow[] | null;
-  /** One for each typed row. */
+  /** The list has one entry for each typed row. */
   problems: (RowProblem | null)[];
 }
 
-/** Rows may be typed in any order, and empty ones are passed over. */
+/** Rows may be typed in any order, and empty ones are skipped. */
 export function readChart(typedRows: TypedChartRow[], unit: PressureUnit): ChartReading {
-  const readings = typedRows.map((typed) => readRow(typed, unit));
-  const rows = readings.flatMap(({ row }) => row ?? []).sort((a, b) => a.pressure - b.pressure);
-  const problems = readings.map(({ row, problem }) => (row ? problemAmong(rows, row) : problem));
+  const parsedRows = typedRows.map((typed) => parseRow(typed, unit));
+  const rows = parsedRows.flatMap(({ row }) => row ?? []).sort((a, b) => a.pressure - b.pressure);
+  const problems = parsedRows.map(({ row, problem }) => (row ? problemAmong(rows, row) : problem));
 
-  const isSound = rows.length >= 2 && problems.every((problem) => problem === null);
-  return { chart: isSound ? rows : null, problems };
+  const isValid = rows.length >= 2 && problems.every((problem) => problem === null);
+  return { chart: isValid ? rows : null, problems };
 }
 
-function readRow(
+function parseRow(
   typed: TypedChartRow,
   unit: PressureUnit,
 ): { row: ChartRow | null; problem: RowProblem | null } {
@@ -46,7 +46,7 @@ function readRow(
     };
   }
 
-  if (pressure.value > HIGHEST_PRESSURE[unit]) {
+  if (pressure.value > MAX_PRESSURE[unit]) {
     return { row: null, problem: { kind: 'tooHigh', column: 'pressure' } };
   }
 
@@ -59,21 +59,21 @@ function readRow(
 }
 
 function problemAmong(rows: ChartRow[], row: ChartRow): RowProblem | null {
-  if (isOutOfLine(rows, row)) return { kind: 'outOfLine', column: 'torque' };
+  if (isOutlier(rows, row)) return { kind: 'outOfLine', column: 'torque' };
 
   const below = rows[rows.indexOf(row) - 1];
-  if (!below || isOutOfLine(rows, below)) return null;
+  if (!below || isOutlier(rows, below)) return null;
   if (row.pressure === below.pressure) return { kind: 'repeated', column: 'pressure' };
 
   return row.torque > below.torque ? null : { kind: 'notRising', column: 'torque' };
 }
 
-/** True unless most rows have a similar torque for each unit of pressure. */
-function isOutOfLine(rows: ChartRow[], row: ChartRow): boolean {
+/** A row is an outlier unless most rows have a similar ratio of torque to pressure. */
+function isOutlier(rows: ChartRow[], row: ChartRow): boolean {
   const similar = rows.filter((other) => {
     const factor = row.torque / row.pressure / (other.torque / other.pressure);
 
-    return Math.max(factor, 1 / factor) < OUT_OF_LINE_FACTOR;
+    return Math.max(factor, 1 / factor) < OUTLIER_FACTOR;
   });
   return similar.length <= rows.length / 2;
 }
@@ -90,7 +90,10 @@ export function findSuspectRow(chart: ChartRow[]): ChartRow | undefined {
     .sort((a, b) => distanceToOthers(b) - distanceToOthers(a))[0];
 }
 
-/** No pressure gives no torque, so the origin is the first row's neighbour. The last row has the two before it. */
+/**
+ * Zero pressure gives zero torque, so the origin serves as the first row's lower neighbour. The
+ * last row is compared with the two before it.
+ */
 function isOffNeighboursLine(row: ChartRow, index: number, chart: ChartRow[]): boolean {
   const origin = { pressure: 0, torque: 0 };
   const from = chart[index - 1] ?? origin;

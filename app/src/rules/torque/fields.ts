@@ -6,7 +6,7 @@ export const SHORTEST_USUAL_WRENCH_MM = 150;
 
 const ANGLE_RANGE = { min: 0, max: 90 };
 const RATIO_RANGE = { min: 1, max: 500 };
-/** Plates say "25:1" or "1:25". */
+/** A multiplier's nameplate gives its ratio as "25:1" or "1:25". */
 const TO_ONE = /^1\s*:|:\s*1$/;
 
 export function readTorqueFields(

@@ -13,7 +13,7 @@ const NM_PER_UNIT: Record<TorqueUnit, number> = {
 interface Lever {
   lengthMm: number;
   extensionMm: number;
-  /** 0 when the extension is in line with the wrench. */
+  /** The angle is 0 when the extension is in line with the wrench. */
   angleDeg: number;
 }
 
@@ -22,7 +22,7 @@ export function convertTorque(torque: number, from: TorqueUnit, to: TorqueUnit):
   return torque * (NM_PER_UNIT[from] / NM_PER_UNIT[to]);
 }
 
-/** The unit on a wrench's other scale. */
+/** Returns the unit on a wrench's second scale. */
 export function counterpartOf(unit: TorqueUnit): TorqueUnit {
   return unit === 'Nm' ? 'ft·lbf' : 'Nm';
 }

@@ -3,12 +3,12 @@ import type { ChartRow, TorqueUnit, Wrench } from '../../types/torque';
 
 export interface PumpSetting {
   pressure: number;
-  /** The two rows that it lies between. */
+  /** The pressure is interpolated between these two rows. */
   lower: ChartRow;
   upper: ChartRow;
 }
 
-/** Null beyond the chart, where nothing is known about the wrench. */
+/** Returns null for a torque outside the chart, where nothing is known about the wrench. */
 export function pumpSetting(
   { chart, torqueUnit }: Wrench,
   torque: number,
@@ -27,7 +27,10 @@ export function pumpSetting(
   return { pressure: Math.min(upper.pressure, Math.max(lower.pressure, rounded)), lower, upper };
 }
 
-/** The torques that the chart covers. Converted ends are rounded inwards, so that both can be typed. */
+/**
+ * Returns the chart's torque range. Converted ends are rounded inwards, so that both are valid
+ * input.
+ */
 export function torqueRange(
   { chart, torqueUnit }: Wrench,
   unit: TorqueUnit,

@@ -25,8 +25,3 @@ export function dayGust(hours: Judgement[]): DayGust {
 export function allKnown(values: (number | null)[]): number[] | null {
   return values.every((value) => value !== null) ? values : null;
 }
-
-/** Returns where a chart of these hours ends. The limit always has room above it. */
-export function chartTop(hours: Judgement[], limitMs: number): number {
-  return Math.max(limitMs * 1.35, dayGust(hours).gustMs ?? 0);
-}

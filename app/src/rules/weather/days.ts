@@ -8,18 +8,18 @@ export const PLANNING_DAYS = 7;
 
 export interface ForecastDay {
   date: string;
-  /** 24, but 23 and 25 on the days when the clocks change. */
+  /** A day has 24 hours, or 23 or 25 when the clocks change. */
   hours: ForecastHour[];
   isTrend: boolean;
 }
 
 export interface ForecastDays {
   open: ForecastDay[];
-  /** Only the dates, so that no screen can show what is locked. */
+  /** Days behind the paywall have only their dates, so that no screen can show their weather. */
   lockedDates: string[];
 }
 
-/** The Berlin days from today on. */
+/** Groups the forecast's hours into days in Berlin, from today on. */
 export function forecastDays(weather: Weather, today: string, maySeeAll: boolean): ForecastDays {
   const firstTrendDay = dayAfter(berlinDay(weather.snapshot.fetchedAt), PLANNING_DAYS);
   const firstLockedDay = dayAfter(today, FREE_FORECAST_DAYS);

@@ -1,7 +1,7 @@
 import type { WeatherStamps } from '../../types/weather';
 import { isWithinLast, MINUTE_MS } from '../time';
 
-const FRESH_FOR_MILLIS = 30 * MINUTE_MS;
+const MAX_FRESH_AGE_MILLIS = 30 * MINUTE_MS;
 const RETRY_AFTER_MILLIS = 15 * MINUTE_MS;
 
 export type WarningsCheck = 'checked' | 'notChecked' | 'notCovered';
@@ -19,7 +19,7 @@ export function earlierTime(weather: WeatherStamps, now: Date): Date {
 export function isFresh(weather: WeatherStamps, now: Date): boolean {
   if (weather.hubHeightChanged) return false;
 
-  return isWithinLast(FRESH_FOR_MILLIS, weather.snapshot.fetchedAt, serverTime(weather, now));
+  return isWithinLast(MAX_FRESH_AGE_MILLIS, weather.snapshot.fetchedAt, serverTime(weather, now));
 }
 
 export function warningsCheck(weather: WeatherStamps, now: Date): WarningsCheck {
@@ -27,7 +27,7 @@ export function warningsCheck(weather: WeatherStamps, now: Date): WarningsCheck 
   if (status === 'notCovered') return status;
 
   const isRecent =
-    checkedAt !== null && isWithinLast(FRESH_FOR_MILLIS, checkedAt, serverTime(weather, now));
+    checkedAt !== null && isWithinLast(MAX_FRESH_AGE_MILLIS, checkedAt, serverTime(weather, now));
   return status === 'checked' && isRecent ? 'checked' : 'notChecked';
 }
 
@@ -38,8 +38,8 @@ export function isUpToDate(weather: WeatherStamps, now: Date): boolean {
 }
 
 /**
- * Weather that arrived old or incomplete means that a provider is down. The phone then waits
- * before it asks again by itself, so that an outage does not multiply the server's load.
+ * Weather that arrived old or incomplete means that a provider is down. The phone then waits before
+ * it fetches again by itself, so that an outage does not multiply the server's load.
  */
 export function isDownloadDue(weather: WeatherStamps, now: Date): boolean {
   if (isUpToDate(weather, now)) return false;

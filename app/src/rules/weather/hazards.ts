@@ -27,7 +27,7 @@ export function blocksWork({ kind }: Hazard): boolean {
   return KINDS[kind].blocksWork;
 }
 
-/** A gap is data that is missing or old, where other hazards are known weather. */
+/** Tells whether a hazard stands for missing or old data rather than for known weather. */
 export function isGap({ kind }: Hazard): boolean {
   return KINDS[kind].tone === 'unknown';
 }

@@ -1,6 +1,6 @@
 import type { Turbine } from '@turmlog/contract';
 
-/** The usual screening distance for falling and thrown ice. Null where the register lacks a size. */
+/** Returns the usual safety distance for falling and thrown ice, or null if a dimension is unknown. */
 export function iceDistanceM({ hubHeightM, rotorDiameterM }: Turbine): number | null {
   if (hubHeightM === null || rotorDiameterM === null) return null;
 

@@ -64,7 +64,7 @@ export function judgeHour(context: WeatherContext, hour: ForecastHour): Judgemen
   return judge(context, {
     first,
     last: new Date(first.getTime() + HOUR_MS - 1),
-    conditions: roughest(reports),
+    conditions: worstConditions(reports),
     otherHazards: [
       // A work window needs the whole hour, so no report fills a gap in another.
       ...reports.flatMap((report) => modelHazards(report, context).filter(isGap)),
@@ -116,7 +116,7 @@ function currentConditions(context: WeatherContext): Conditions {
   const hour = weather.hours.find((candidate) => isInHour(candidate, time));
   const reports = hour ? reportsOn(hour, context) : [];
 
-  return roughest(isFresh(weather, now) ? [weather.snapshot, ...reports] : reports);
+  return worstConditions(isFresh(weather, now) ? [weather.snapshot, ...reports] : reports);
 }
 
 /** The snapshot counts for the hour in which it was made, and for the present one while it is fresh. */
@@ -129,6 +129,6 @@ function reportsOn(hour: ForecastHour, { weather, now }: WeatherContext): Condit
 }
 
 /** Returns the first report, with the worst wind, thunder and icing of them all. */
-function roughest([first = NOTHING_KNOWN, ...others]: Conditions[]): Conditions {
+function worstConditions([first = NOTHING_KNOWN, ...others]: Conditions[]): Conditions {
   return others.reduce((conditions, floor) => noCalmerThan(floor, conditions), first);
 }

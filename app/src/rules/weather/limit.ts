@@ -14,7 +14,7 @@ export function parseLimit(text: string): TypedNumber {
   return typed;
 }
 
-/** The next whole limit up or down, or null at the end of the range. */
+/** Returns the next whole limit up or down, or null at the end of the range. */
 export function steppedLimit(limitMs: number, step: 1 | -1): number | null {
   const next = step === 1 ? Math.floor(limitMs) + 1 : Math.ceil(limitMs) - 1;
 

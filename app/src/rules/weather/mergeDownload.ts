@@ -12,24 +12,27 @@ export interface WeatherDownload {
 }
 
 /** A download without a forecast, or with an older one, brings only its warnings. */
-export function mergeDownload(download: WeatherDownload, saved: SavedWeather | null): SavedWeather {
+export function mergeDownload(
+  download: WeatherDownload,
+  cached: SavedWeather | null,
+): SavedWeather {
   const { weather, receivedAt } = download;
-  const keepsSavedForecast = saved !== null && hasNewerForecast(saved, weather);
+  const keepsCachedForecast = cached !== null && hasNewerForecast(cached, weather);
 
   return {
-    ...(keepsSavedForecast ? saved : { ...weather, hubHeightChanged: false }),
-    warnings: saved ? mergeWarnings(weather.warnings, saved.warnings) : weather.warnings,
+    ...(keepsCachedForecast ? cached : { ...weather, hubHeightChanged: false }),
+    warnings: cached ? mergeWarnings(weather.warnings, cached.warnings) : weather.warnings,
     downloadedAt: receivedAt.toISOString(),
-    clockOffsetMillis: clockOffset(download, saved?.clockOffsetMillis ?? 0),
+    clockOffsetMillis: clockOffset(download, cached?.clockOffsetMillis ?? 0),
   };
 }
 
 /** Says whether a download has brought a newer forecast or another warning. */
-export function isNewer(weather: Weather, saved: Weather | null): boolean {
-  if (saved === null || hasNewerForecast(weather, saved)) return true;
+export function isNewer(weather: Weather, cached: Weather | null): boolean {
+  if (cached === null || hasNewerForecast(weather, cached)) return true;
 
   const idsOf = ({ warnings }: Weather) => warnings.items.map(({ id }) => id).join();
-  return idsOf(weather) !== idsOf(saved);
+  return idsOf(weather) !== idsOf(cached);
 }
 
 function hasNewerForecast(weather: Weather, other: Weather): boolean {
@@ -39,8 +42,9 @@ function hasNewerForecast(weather: Weather, other: Weather): boolean {
 }
 
 /**
- * The server sent its answer between the request and the receipt, which gives a range for the offset.
- * The known offset moves only as far as that range demands, so a late answer is not taken for a wrong clock.
+ * The server sent its response between the request and the receipt, which gives a range for the
+ * offset. The known offset moves only as far as that range demands, so a slow response is not
+ * mistaken for a wrong clock.
  */
 function clockOffset(
   { sentAt, requestedAt, receivedAt }: WeatherDownload,

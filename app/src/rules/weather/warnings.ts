@@ -28,13 +28,13 @@ export function hasBegun({ onset }: Warning, time: Date): boolean {
 }
 
 /** Only a later check lifts the warnings that the phone knows. A failure or "not covered" does not. */
-export function mergeWarnings(downloaded: Warnings, saved: Warnings): Warnings {
+export function mergeWarnings(downloaded: Warnings, cached: Warnings): Warnings {
   const { status, checkedAt } = downloaded;
-  if (status === 'notCovered' || checkedAt === null) return { ...saved, status };
+  if (status === 'notCovered' || checkedAt === null) return { ...cached, status };
 
   const isDropped = ({ id }: Warning) => !downloaded.items.some((warning) => warning.id === id);
-  const dropped = { ...saved, items: saved.items.filter(isDropped) };
-  const isLaterCheck = saved.checkedAt === null || checkedAt >= saved.checkedAt;
+  const dropped = { ...cached, items: cached.items.filter(isDropped) };
+  const isLaterCheck = cached.checkedAt === null || checkedAt >= cached.checkedAt;
   const stillKnown = isLaterCheck ? endedIceWarnings(dropped, new Date(checkedAt)) : dropped.items;
 
   return { ...downloaded, items: [...downloaded.items, ...stillKnown] };

@@ -109,7 +109,7 @@ function outlookOf(hasWindow: boolean, obstacles: Hazard[]): DayPlan['outlook'] 
   return obstacles.every(isGap) ? 'unknown' : 'none';
 }
 
-/** A day is red only if it has no window, and green only if all that is left of it is. */
+/** A day is red only if it has no window, and green only if all its remaining working hours are. */
 function toneOf(outlook: DayPlan['outlook'], workingHours: Judgement[]): Tone {
   if (outlook === 'none') return 'stop';
 

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Rect } from 'react-native-svg';
 
+import { chartTop } from './chartTop';
 import { SpeedAxis } from './SpeedAxis';
 import { Canvas } from '../../components/Canvas';
 import { CanvasText } from '../../components/CanvasText';
 import { Hatch } from '../../components/Hatch';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { berlinHour } from '../../rules/berlin';
-import { chartTop } from '../../rules/weather/daySummary';
 import type { JudgedHour } from '../../rules/weather/windows';
 import { useColors } from '../../theme/colors';
 import type { Verdict } from '../../types/weather';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { chartTop } from './chartTop';
 import { Provenance } from './Provenance';
 import { WeekRow } from './WeekRow';
 import { Panel } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { chartTop } from '../../rules/weather/daySummary';
 import type { DayPlan } from '../../rules/weather/windows';
 import type { WeatherContext } from '../../types/weather';
 
