@@ -15,7 +15,7 @@ test('a photo is stored as a JPEG of at most 1600 px', async () => {
   });
 });
 
-test('the full-size picture does not stay behind', async () => {
+test('the full-size photo does not stay behind', async () => {
   const phone = await openJob();
 
   await tap('Camera');
@@ -80,7 +80,7 @@ describe('when the disk fills up', () => {
     expect(screen.getByText('1 photo could not be saved')).toBeVisible();
   });
 
-  test('the picture outlives a restart and an emptied cache, with its time', async () => {
+  test('the photo outlives a restart and an emptied cache, with its time', async () => {
     const phone = await takePhotoOnFullDisk();
     await waitMinutes(90);
     phone.files.moveDocuments();
@@ -93,7 +93,7 @@ describe('when the disk fills up', () => {
     expect(screen.getByText('Taken Thu, 7 Jan 2027, 06:00')).toBeVisible();
   });
 
-  test('the picture still waits after a Retry that found the job full', async () => {
+  test('the photo still waits after a Retry that found the job full', async () => {
     const phone = await takePhotoOnFullDisk();
     phone.camera.gallery = Array<Exif>(50).fill({});
     await tap('Gallery');
@@ -103,7 +103,7 @@ describe('when the disk fills up', () => {
     expect(screen.getByText(/It waits here/)).toBeVisible();
   });
 
-  test.each(['Discard', 'Delete job'])('%s removes the picture', async (button) => {
+  test.each(['Discard', 'Delete job'])('%s removes the photo', async (button) => {
     const phone = await takePhotoOnFullDisk();
 
     await tap(button);
@@ -136,7 +136,7 @@ describe('when the disk fills up', () => {
     expect(screen.getByText('2 of 50')).toBeVisible();
   });
 
-  test('a camera that cannot write its picture is reported', async () => {
+  test('a camera that cannot write its photo is reported', async () => {
     const phone = await openJob();
     phone.files.isFull = true;
 
@@ -146,7 +146,7 @@ describe('when the disk fills up', () => {
   });
 });
 
-test('one damaged picture does not cost the others', async () => {
+test('one damaged photo does not cost the others', async () => {
   const phone = await openJob();
   phone.camera.gallery = [{}, {}, {}];
   phone.shrinkPicture.mockRejectedValueOnce(new Error('Cannot decode'));
@@ -157,18 +157,18 @@ test('one damaged picture does not cost the others', async () => {
 });
 
 describe('when Android kills the app while the camera is open', () => {
-  async function beKilled({ hasPictureToRecover }: { hasPictureToRecover: boolean }) {
+  async function killAppInCamera({ hasPhotoToRecover }: { hasPhotoToRecover: boolean }) {
     const phone = await openJob();
     phone.camera.state = 'staysOpen';
     await tap('Camera');
-    phone.camera.hasPictureToRecover = hasPictureToRecover;
+    phone.camera.hasPictureToRecover = hasPhotoToRecover;
     await phone.restartApp();
 
     return phone;
   }
 
   test('the photo lands in its job', async () => {
-    await beKilled({ hasPictureToRecover: true });
+    await killAppInCamera({ hasPhotoToRecover: true });
 
     await goToJob();
 
@@ -176,7 +176,7 @@ describe('when Android kills the app while the camera is open', () => {
   });
 
   test('the user is told once if it is lost', async () => {
-    const phone = await beKilled({ hasPictureToRecover: false });
+    const phone = await killAppInCamera({ hasPhotoToRecover: false });
 
     await phone.restartApp();
 

@@ -38,7 +38,7 @@ test('offline, a turbine that was never opened shows its postcode and municipali
   expect(screen.getByText(FROM_REGISTER)).toBeVisible();
 });
 
-test('an address is asked for once', async () => {
+test('an address is requested once', async () => {
   const phone = await openWithAddress(ADDRESS);
 
   await phone.restartApp();
@@ -49,7 +49,7 @@ test('an address is asked for once', async () => {
   ]);
 });
 
-test('a saved address still shows offline a year later', async () => {
+test('a cached address still shows offline a year later', async () => {
   const phone = await openWithAddress(ADDRESS);
   await phone.restartApp();
   await phone.setSignal('none');
@@ -66,7 +66,7 @@ test('a turbine with a rough position shows its municipality in place of an addr
   expect(screen.getByText(FROM_REGISTER)).toBeVisible();
 });
 
-test('no address is asked for at a rough position', async () => {
+test('no address is requested at a rough position', async () => {
   const phone = await openWithAddress(ADDRESS, ROUGH);
 
   expect(phone.server.requests.filter((request) => request.startsWith('address'))).toEqual([]);

@@ -4,7 +4,7 @@ import { openApp } from './phone/TestPhone';
 import { openTurbine, tap, waitMinutes } from './phone/user';
 import { openTurbineWith } from './phone/weather';
 
-/** Fetches at 06:00, and comes back to the turbine at 14:00 with one bar of signal. */
+/** Fetches the weather at 06:00, and reopens the turbine at 14:00 while requests hang. */
 async function reopenInTheAfternoon(gustHubMs: number) {
   const phone = await openTurbineWith({ inHour: { 14: { gustHubMs } } });
   phone.server.signal = 'hanging';
@@ -79,13 +79,13 @@ test('an open turbine gets new weather after 30 minutes', async () => {
   expect(screen.getByText('14.2')).toBeVisible();
 });
 
-test('saved weather shows at once, with its age', async () => {
+test('cached weather shows at once, with its age', async () => {
   await reopenInTheAfternoon(7.7);
 
   expect(screen.getByText(/8 h ago/)).toBeVisible();
 });
 
-test('old weather shows the saved forecast for this hour', async () => {
+test('old weather shows the cached forecast for this hour', async () => {
   await reopenInTheAfternoon(7.7);
 
   expect(screen.getByText('7.7')).toBeVisible();
@@ -97,7 +97,7 @@ test('old weather earns no "below limit"', async () => {
   expect(screen.getByText('Not current')).toBeVisible();
 });
 
-test('with no signal and nothing saved, the weather is unavailable', async () => {
+test('with no signal and nothing cached, the weather is unavailable', async () => {
   await openOffline();
 
   expect(screen.getByText('Weather unavailable')).toBeVisible();

@@ -80,7 +80,7 @@ test('damage that an update meets leads to a whole directory', async () => {
   expect(screen.getByRole('button', { name: /^WEA 08/ })).toBeVisible();
 });
 
-test('saved weather that is garbled is fetched again', async () => {
+test('cached weather that is garbled is fetched again', async () => {
   const phone = await aDiskPhone();
   await phone.runSql('directory.db', `INSERT INTO weather VALUES ('${aTurbine().id}', '', '{"s')`);
   await phone.openApp();

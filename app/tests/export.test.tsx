@@ -21,7 +21,7 @@ async function openSettingsWithJobs(count: number, title?: string) {
   return phone;
 }
 
-/** The contents of each zip that was shared. */
+/** Returns the text of each PDF in each zip that was shared. */
 function sharedZips({ sharing, files }: TestPhone): string[][] {
   return sharing.shared.map((uri) =>
     Object.values(unzipSync(files.read(uri))).map((pdf) => strFromU8(pdf)),

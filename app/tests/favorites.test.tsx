@@ -44,7 +44,7 @@ test('a fresh install has no favorites, and says how to get one', async () => {
   expect(screen.getByText(EMPTY)).toBeVisible();
 });
 
-test('offline, a favorite shows its saved weather with its age', async () => {
+test('offline, a favorite shows its cached weather with its age', async () => {
   const phone = await starATurbine();
   await phone.setSignal('none');
 
@@ -141,7 +141,7 @@ test('the weather of favorites is fetched ahead, without opening them', async ()
   expect(phone.server.requests).toHaveLength(8);
 });
 
-test('fetching ahead asks for a few at a time', async () => {
+test('prefetching sends only a few requests at a time', async () => {
   const phone = await phoneWithFavorites(8);
   phone.server.signal = 'hanging';
   const getWeather = jest.spyOn(phone.server, 'getWeather');

@@ -45,9 +45,9 @@ test('a job keeps its photos when deleting it fails for another reason', async (
 
 test('the PDF holds a note that is on the screen but could not be saved', async () => {
   const phone = await openJob();
-  const mend = failWrites(phone);
+  const allowWrites = failWrites(phone);
   await type('Notes', 'Bolt 14 cracked');
-  mend();
+  allowWrites();
 
   await tap('Create PDF');
 

@@ -73,9 +73,9 @@ test('notes outlive an app that is killed right after the last letter', async ()
 
 test('notes that could not be saved are saved by Retry', async () => {
   const phone = await openJob();
-  const mend = failWrites(phone);
+  const allowWrites = failWrites(phone);
   await type('Notes', 'Oil is low');
-  mend();
+  allowWrites();
 
   await tap('Retry');
 
@@ -106,7 +106,7 @@ test('a job that is open twice shows the notes that were typed last', async () =
   expect(screen.getByDisplayValue('First and second')).toBeVisible();
 });
 
-test('the state that the turbine was left in is kept', async () => {
+test('the state that the turbine was left in is saved', async () => {
   const phone = await openJob();
 
   await tap('Limited', 'radio');

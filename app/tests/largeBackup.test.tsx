@@ -5,7 +5,7 @@ import { aPhone, openApp, type TestPhone } from './phone/TestPhone';
 import { tap } from './phone/user';
 import { storeWork } from './phone/work';
 
-/** Two jobs that claim 3 GB each, where one zip holds 4. */
+/** The two jobs report 3 GB each and a zip holds 4 GB, so the backup needs two parts. */
 async function makeFirstPart(): Promise<TestPhone> {
   const phone = await aPhone();
   await storeWork(phone, { job: { id: 'spring' }, photos: [{}] });

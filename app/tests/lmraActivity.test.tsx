@@ -4,7 +4,7 @@ import { answerYes, startLmra } from './phone/crew';
 import { tap, type, waitMinutes } from './phone/user';
 import { goToJob, openJob } from './phone/work';
 
-async function threeAnswers() {
+async function answerThreeQuestions() {
   const phone = await openJob();
   await startLmra('Tower and nacelle');
   await answerYes(3);
@@ -13,7 +13,7 @@ async function threeAnswers() {
 }
 
 test('a change of activity asks before it clears answers', async () => {
-  const phone = await threeAnswers();
+  const phone = await answerThreeQuestions();
 
   await tap('Hub', 'radio');
 
@@ -23,7 +23,7 @@ test('a change of activity asks before it clears answers', async () => {
 });
 
 test('Cancel keeps the activity and its answers', async () => {
-  const phone = await threeAnswers();
+  const phone = await answerThreeQuestions();
   phone.dialogs.userConfirms = false;
 
   await tap('Hub', 'radio');
@@ -33,7 +33,7 @@ test('Cancel keeps the activity and its answers', async () => {
 });
 
 test('a confirmed change of activity outlives a restart', async () => {
-  const phone = await threeAnswers();
+  const phone = await answerThreeQuestions();
   await tap('Hub', 'radio');
 
   await phone.restartApp();
@@ -65,7 +65,7 @@ test('with nothing to clear, the activity changes without a question', async () 
 });
 
 test('answers that have lapsed are not asked about', async () => {
-  const phone = await threeAnswers();
+  const phone = await answerThreeQuestions();
   await waitMinutes(31);
 
   await tap('Hub', 'radio');

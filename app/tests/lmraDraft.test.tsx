@@ -5,7 +5,7 @@ import { answerQuestion, answerYes, confirmLmra, startLmra } from './phone/crew'
 import { settle, tap, tapFirst, type, waitMinutes } from './phone/user';
 import { aPhoneWithJob, failWrites, goToJob, storeWork } from './phone/work';
 
-async function nineAnswersAndHalfANote() {
+async function startPartialDraft() {
   const phone = await aPhoneWithJob();
   await storeWork(phone, { job: { id: 'other', title: 'Oil sample' } });
   await phone.openApp();
@@ -24,7 +24,7 @@ function expectNamesAndNote(): void {
 }
 
 test('a draft is all there after the app was killed', async () => {
-  const phone = await nineAnswersAndHalfANote();
+  const phone = await startPartialDraft();
 
   await phone.restartApp();
   await goToJob();
@@ -35,7 +35,7 @@ test('a draft is all there after the app was killed', async () => {
 });
 
 test('a draft is on no other job', async () => {
-  const phone = await nineAnswersAndHalfANote();
+  const phone = await startPartialDraft();
 
   await phone.restartApp();
   await goToJob('Oil sample');
@@ -45,7 +45,7 @@ test('a draft is on no other job', async () => {
 });
 
 test('a draft that is left and opened again has its latest answers', async () => {
-  await nineAnswersAndHalfANote();
+  await startPartialDraft();
 
   await tap('Back');
   await tap('Continue LMRA');
@@ -56,38 +56,38 @@ test('a draft that is left and opened again has its latest answers', async () =>
 describe.each([
   ['30 untouched minutes', () => waitMinutes(31)],
   ['a change of activity', () => tap('Hub', 'radio')],
-])('after %s', (_what, happen) => {
+])('after %s', (_what, trigger) => {
   test('the answers are cleared', async () => {
-    await nineAnswersAndHalfANote();
+    await startPartialDraft();
 
-    await happen();
+    await trigger();
 
     expect(screen.getByText('0 of 16 answered')).toBeVisible();
   });
 
   test('the reading and the confirmation are cleared', async () => {
-    await nineAnswersAndHalfANote();
+    await startPartialDraft();
     await tap('Enter a measured gust');
     await type('Measured gust', '8');
     await confirmLmra();
 
-    await happen();
+    await trigger();
 
     expect(screen.getByLabelText('Measured gust')).toHaveDisplayValue('');
     expect(screen.getByRole('checkbox')).not.toBeChecked();
   });
 
   test('names and notes stay', async () => {
-    await nineAnswersAndHalfANote();
+    await startPartialDraft();
 
-    await happen();
+    await trigger();
 
     expectNamesAndNote();
   });
 
   test('a new answer does not bring the old ones back', async () => {
-    await nineAnswersAndHalfANote();
-    await happen();
+    await startPartialDraft();
+    await trigger();
 
     await answerYes(1);
 
@@ -96,7 +96,7 @@ describe.each([
 });
 
 test('a lapsed draft says why its answers are gone', async () => {
-  await nineAnswersAndHalfANote();
+  await startPartialDraft();
 
   await waitMinutes(31);
 
@@ -104,7 +104,7 @@ test('a lapsed draft says why its answers are gone', async () => {
 });
 
 test('a draft lapses while the app is closed', async () => {
-  const phone = await nineAnswersAndHalfANote();
+  const phone = await startPartialDraft();
 
   jest.setSystemTime(minutesLater(45));
   await phone.restartApp();
@@ -115,7 +115,7 @@ test('a draft lapses while the app is closed', async () => {
 });
 
 test('a tap that comes before the form has noticed the time does not keep old answers', async () => {
-  await nineAnswersAndHalfANote();
+  await startPartialDraft();
 
   jest.setSystemTime(minutesLater(45));
   await answerQuestion(10, 'Yes');
@@ -125,7 +125,7 @@ test('a tap that comes before the form has noticed the time does not keep old an
 });
 
 test('a second tap on the chosen activity clears nothing', async () => {
-  await nineAnswersAndHalfANote();
+  await startPartialDraft();
 
   await tap('Tower and nacelle', 'radio');
 
@@ -133,7 +133,7 @@ test('a second tap on the chosen activity clears nothing', async () => {
 });
 
 test('a draft that cannot be saved says so', async () => {
-  failWrites(await nineAnswersAndHalfANote());
+  failWrites(await startPartialDraft());
 
   await answerYes(1);
 
@@ -141,7 +141,7 @@ test('a draft that cannot be saved says so', async () => {
 });
 
 test('a draft can be discarded', async () => {
-  await nineAnswersAndHalfANote();
+  await startPartialDraft();
 
   await tap('Discard this LMRA');
 

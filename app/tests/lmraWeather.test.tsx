@@ -59,7 +59,7 @@ describe('near the limit the form', () => {
   });
 });
 
-test('a warning that could not be saved still stops work when the form is submitted', async () => {
+test('a warning that could not be cached still stops work when the form is submitted', async () => {
   const phone = await startLmraIn({});
   await answerYes();
   jest.spyOn(phone.databases.directoryDb, 'write').mockRejectedValue(new Error('Disk full'));

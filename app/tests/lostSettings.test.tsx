@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { openApp } from './phone/TestPhone';
 import { openTurbine, tap, type } from './phone/user';
 
-const QUESTION = 'Enter your wind limits again';
+const LIMITS_PROMPT = 'Enter your wind limits again';
 
 const DAMAGES = {
   'are cut off': (text: string) => text.slice(0, 20),
@@ -41,7 +41,7 @@ async function enterLimits(limit: string) {
 test.each(Object.entries(DAMAGES))('settings that %s ask for the limits', async (_, damage) => {
   await restartWithDamage(damage);
 
-  expect(screen.getByText(QUESTION)).toBeVisible();
+  expect(screen.getByText(LIMITS_PROMPT)).toBeVisible();
 });
 
 test('no limit can be left out', async () => {
@@ -57,7 +57,7 @@ test('a restart does not get round the question', async () => {
 
   await phone.restartApp();
 
-  expect(screen.getByText(QUESTION)).toBeVisible();
+  expect(screen.getByText(LIMITS_PROMPT)).toBeVisible();
 });
 
 test('the limits that were entered again hold after a restart', async () => {

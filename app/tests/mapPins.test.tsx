@@ -4,7 +4,7 @@ import { aTurbine, PLANNED_VESTAS } from './fixtures/turbine';
 import { openApp } from './phone/TestPhone';
 import { settle, tap } from './phone/user';
 
-// The app gets the phone's own map here, and only the native views are stand-ins.
+// These tests render the real PhoneMap, and replace only the native views.
 jest.mock('./phone/TestMap', () => ({
   TestMap: jest.requireActual<{ PhoneMap: unknown }>('../src/services/map/PhoneMap').PhoneMap,
 }));
@@ -14,7 +14,7 @@ jest.mock('react-native-maps', () => ({
   Marker: jest.requireActual<{ NativeMarker: unknown }>('./phone/NativeMap').NativeMarker,
 }));
 
-const STANDING = 'WEA 07, Existing';
+const EXISTING = 'WEA 07, Existing';
 const PLANNED = 'WKA 2, Planned';
 
 const marker = (name: string) => screen.getByRole('button', { name });
@@ -28,25 +28,25 @@ beforeEach(async () => {
   await settle();
 });
 
-test.each([STANDING, PLANNED])('%s is a native view, since iOS loads no marker image', (name) => {
+test.each([EXISTING, PLANNED])('%s is a native view, since iOS loads no marker image', (name) => {
   expect(marker(name)).not.toHaveProp('image');
   expect(marker(name).children[0]).toHaveProp('collapsable', false);
 });
 
 test('a pin is centred on its turbine on both systems', () => {
-  expect(marker(STANDING)).toHaveProp('anchor', { x: 0.5, y: 0.5 });
-  expect(marker(STANDING)).not.toHaveProp('centerOffset');
+  expect(marker(EXISTING)).toHaveProp('anchor', { x: 0.5, y: 0.5 });
+  expect(marker(EXISTING)).not.toHaveProp('centerOffset');
 });
 
 test('a chosen pin takes taps in no larger a box than its neighbour', async () => {
-  await tap(STANDING);
+  await tap(EXISTING);
 
-  expect(marker(STANDING).children[0]).toHaveStyle({ width: 48, height: 48 });
+  expect(marker(EXISTING).children[0]).toHaveStyle({ width: 48, height: 48 });
   expect(marker(PLANNED).children[0]).toHaveStyle({ width: 48, height: 48 });
 });
 
 test('a standing turbine’s pin lies above a planned one’s', () => {
-  expect(layerOf(STANDING)).toBeGreaterThan(layerOf(PLANNED));
+  expect(layerOf(EXISTING)).toBeGreaterThan(layerOf(PLANNED));
 });
 
 test('a pin keeps its layer when another leaves the map', async () => {

@@ -24,7 +24,7 @@ const UNNAMED: Place = {
   openingHours: null,
 };
 
-async function onTurbine(status: EntitlementStatus = 'active') {
+async function openTurbineAs(status: EntitlementStatus = 'active') {
   const phone = await aPhone();
   phone.billing.setStatus(status);
   phone.server.places = { hotel: [INN], fuel: [UNNAMED] };
@@ -35,7 +35,7 @@ async function onTurbine(status: EntitlementStatus = 'active') {
 }
 
 async function openNearby() {
-  const phone = await onTurbine();
+  const phone = await openTurbineAs();
   await tap('Nearby');
 
   return phone;
@@ -44,7 +44,7 @@ async function openNearby() {
 test.each<EntitlementStatus>(['none', 'expired'])(
   'with the entitlement %s, Nearby opens the paywall',
   async (status) => {
-    await onTurbine(status);
+    await openTurbineAs(status);
 
     await tap('Nearby');
 
@@ -133,7 +133,7 @@ test('nothing within 25 km is a state of its own', async () => {
 });
 
 test('offline, the screen says "Needs connection"', async () => {
-  const phone = await onTurbine();
+  const phone = await openTurbineAs();
   await phone.setSignal('none');
 
   await tap('Nearby');
@@ -151,7 +151,7 @@ test('offline, whoever looks for a hospital is told to call 112', async () => {
 });
 
 test('the places load by themselves when the signal returns', async () => {
-  const phone = await onTurbine();
+  const phone = await openTurbineAs();
   await phone.setSignal('none');
   await tap('Nearby');
 
@@ -160,8 +160,8 @@ test('the places load by themselves when the signal returns', async () => {
   expect(screen.getByText('Landgasthof Moorkamp')).toBeVisible();
 });
 
-test('after a failed answer, Retry asks again', async () => {
-  const phone = await onTurbine();
+test('after a failed request, Retry sends it again', async () => {
+  const phone = await openTurbineAs();
   phone.server.answersLeft = 0;
   await tap('Nearby');
   phone.server.answersLeft = Infinity;
@@ -172,7 +172,7 @@ test('after a failed answer, Retry asks again', async () => {
 });
 
 test('a number that cannot be dialled is shown as it is written', async () => {
-  const phone = await onTurbine();
+  const phone = await openTurbineAs();
   phone.server.places = { hotel: [{ ...INN, phone: '04821 927-111 -112' }] };
 
   await tap('Nearby');

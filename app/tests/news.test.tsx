@@ -64,7 +64,7 @@ test('a pull fetches the news at once', async () => {
   expect(screen.getByText('A newer story')).toBeVisible();
 });
 
-test('an empty answer keeps the saved news', async () => {
+test('an empty response keeps the cached news', async () => {
   const phone = await openNews();
   phone.server.news = [];
 
@@ -95,7 +95,7 @@ test('a refresh that fails says so', async () => {
   expect(screen.getByText('The news could not be refreshed.')).toBeVisible();
 });
 
-test('offline with nothing saved, the screen says "No news yet"', async () => {
+test('offline with nothing cached, the screen says "No news yet"', async () => {
   const phone = await openApp();
   await phone.setSignal('none');
 

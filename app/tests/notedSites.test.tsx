@@ -7,8 +7,8 @@ import { aPhone } from './phone/TestPhone';
 import { tap } from './phone/user';
 import { saveSiteNote } from '../src/storage/work/siteNotes';
 
-async function openList({ registered, noted }: { registered: Turbine[]; noted: Turbine[] }) {
-  const phone = await aPhone(registered);
+async function openList({ inDirectory, noted }: { inDirectory: Turbine[]; noted: Turbine[] }) {
+  const phone = await aPhone(inDirectory);
   for (const { id } of noted) {
     await saveSiteNote(phone.databases.workDb, {
       turbineId: id,
@@ -24,7 +24,7 @@ async function openList({ registered, noted }: { registered: Turbine[]; noted: T
 }
 
 test('the notes of a turbine that this phone never knew open under its register number', async () => {
-  await openList({ registered: [PLANNED_VESTAS], noted: [aTurbine({ id: 'SEE900000000009' })] });
+  await openList({ inDirectory: [PLANNED_VESTAS], noted: [aTurbine({ id: 'SEE900000000009' })] });
 
   await tap(/^SEE900000000009/);
 
@@ -34,7 +34,7 @@ test('the notes of a turbine that this phone never knew open under its register 
 test('two noted turbines with one label are told apart', async () => {
   const twins = [aTurbine(), aTurbine({ id: 'SEE900000000008', municipality: 'Wilster' })];
 
-  await openList({ registered: twins, noted: twins });
+  await openList({ inDirectory: twins, noted: twins });
 
   expect(screen.getByRole('button', { name: /^WEA 07.*Itzehoe/ })).toBeVisible();
   expect(screen.getByRole('button', { name: /^WEA 07.*Wilster/ })).toBeVisible();

@@ -35,7 +35,7 @@ test('a photo is saved without a position when none ever arrives', async () => {
   expect(screen.queryByText(/° N/)).toBeNull();
 });
 
-test('a picture from the gallery does not get the position that the phone has now', async () => {
+test('a photo from the gallery does not get the position that the phone has now', async () => {
   const phone = await openJob();
   phone.location.position = aFix();
 
@@ -51,7 +51,7 @@ test.each([
     { DateTimeOriginal: '2027:01:05 09:30:00', OffsetTimeOriginal: '+01:00' },
   ],
   ['Added Thu, 7 Jan 2027, 06:00', {}],
-])('a picture says "%s" when its EXIF is %j', async (text, exif) => {
+])('a photo says "%s" when its EXIF is %j', async (text, exif) => {
   const phone = await openJob();
   phone.camera.gallery = [exif];
 
@@ -61,7 +61,7 @@ test.each([
   expect(screen.getByText(text)).toBeVisible();
 });
 
-test('a caption and a finding are kept', async () => {
+test('a caption and a finding are saved', async () => {
   const phone = await openJob({ photos: [{}] });
   await tap('Photo 1');
 

@@ -5,8 +5,10 @@ import { minutesLater } from './fixtures/weather';
 import { aPhone } from './phone/TestPhone';
 import { search } from './phone/user';
 
-/** A phone with 3 turbines, whose server has had that many for some days. */
-async function phoneBehind({ days, serverCount }: { days: number; serverCount: number }) {
+/**
+ * Returns a phone that downloaded 3 turbines `days` ago, while the server now has `serverCount`.
+ */
+async function anOutdatedPhone({ days, serverCount }: { days: number; serverCount: number }) {
   const phone = await aPhone(someTurbines(3));
   phone.server.publish(someTurbines(serverCount));
   jest.setSystemTime(minutesLater(days * 24 * 60));
@@ -14,8 +16,8 @@ async function phoneBehind({ days, serverCount }: { days: number; serverCount: n
   return phone;
 }
 
-test('within a week the server is not asked again', async () => {
-  const phone = await phoneBehind({ days: 6, serverCount: 8 });
+test('within a week no request goes to the server', async () => {
+  const phone = await anOutdatedPhone({ days: 6, serverCount: 8 });
 
   await phone.openApp();
 
@@ -23,7 +25,7 @@ test('within a week the server is not asked again', async () => {
 });
 
 test('after a week new turbines arrive', async () => {
-  const phone = await phoneBehind({ days: 8, serverCount: 8 });
+  const phone = await anOutdatedPhone({ days: 8, serverCount: 8 });
 
   await phone.openApp();
   await search('nordfeld');
@@ -32,7 +34,7 @@ test('after a week new turbines arrive', async () => {
 });
 
 test('after a week removed turbines are gone', async () => {
-  const phone = await phoneBehind({ days: 8, serverCount: 2 });
+  const phone = await anOutdatedPhone({ days: 8, serverCount: 2 });
 
   await phone.openApp();
   await search('nordfeld');
@@ -41,7 +43,7 @@ test('after a week removed turbines are gone', async () => {
 });
 
 test('the directory works in the middle of a refresh', async () => {
-  const phone = await phoneBehind({ days: 8, serverCount: 8 });
+  const phone = await anOutdatedPhone({ days: 8, serverCount: 8 });
   phone.server.answersLeft = 2;
 
   await phone.openApp();
@@ -51,7 +53,7 @@ test('the directory works in the middle of a refresh', async () => {
 });
 
 test('the next start finishes a refresh that was cut short', async () => {
-  const phone = await phoneBehind({ days: 8, serverCount: 8 });
+  const phone = await anOutdatedPhone({ days: 8, serverCount: 8 });
   phone.server.answersLeft = 2;
   await phone.openApp();
 

@@ -14,7 +14,7 @@ import { listWrenches, saveWrench } from '../src/storage/work/wrenches';
 import type { Job } from '../src/types/job';
 import type { SiteNoteField } from '../src/types/siteNotes';
 
-/** Returns a function that reads the job as the phone then has it. */
+/** Opens the preview of a restore, and returns a function that reads the job from the phone. */
 async function compareJobs(onPhone: Partial<Job>, inFile: Partial<Job>) {
   const phone = await aPhoneWithJob({ job: onPhone });
   await openOffer(phone, await backUp(await anotherPhoneWithJob(inFile)));

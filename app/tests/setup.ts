@@ -5,8 +5,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { MORNING } from './fixtures/weather';
 
-// Reanimated is a thousand modules for each test file to load. Only the swipe on a favorite uses it,
-// and that takes a finger, so it is tested in the browser.
+// Reanimated is mocked because each test file would load a thousand modules for it. Only swiping a
+// row away uses it, and the browser tests cover that gesture.
 jest.mock('react-native-reanimated', () => undefined);
 jest.mock('react-native-worklets', () => ({}));
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
@@ -18,7 +18,8 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
-// React reads this clock for every component that it draws, and the preset's mock records each call.
+// React reads this clock for every component that it renders. The preset's mock records each call,
+// so a plain function replaces it.
 performance.now = () => 0;
 
 beforeEach(() => {

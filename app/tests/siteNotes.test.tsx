@@ -73,9 +73,9 @@ test('the control room is called from the turbine', async () => {
 
 test('a note that could not be saved is saved by Retry', async () => {
   const phone = await note('Access', 'Gate');
-  const mend = failWrites(phone);
+  const allowWrites = failWrites(phone);
   await type('Access', 'Gate 3');
-  mend();
+  allowWrites();
 
   await tap('Retry');
   await tap('Done');

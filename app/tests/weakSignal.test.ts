@@ -39,7 +39,7 @@ beforeEach(() => {
   requests = [];
 });
 
-test('a page that times out is asked for again from the same cursor, smaller each time', async () => {
+test('a page that times out is requested again from the same cursor, smaller each time', async () => {
   await api.getTurbinePage({ cursor: 'a' });
 
   expect(requests).toEqual([

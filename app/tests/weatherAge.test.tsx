@@ -66,7 +66,7 @@ test('a pull on Favorites that brings nothing newer says so', async () => {
   expect(screen.getByText(NOTHING_NEWER)).toBeVisible();
 });
 
-test('a changed hub height outdates the saved weather', async () => {
+test('a changed hub height outdates the cached weather', async () => {
   const phone = await openTurbineWith({});
   phone.server.publish([aTurbine({ hubHeightM: 169 })]);
   await syncWith(phone.server, phone.databases.directoryDb);
@@ -78,7 +78,7 @@ test('a changed hub height outdates the saved weather', async () => {
   expect(screen.getByTestId('wind-panel')).toHaveTextContent(/Not current.*earlier hub height/);
 });
 
-test('during an outage of the warnings, an open favorite is asked for twice in half an hour', async () => {
+test('during an outage of the warnings, an open favorite is requested twice in half an hour', async () => {
   const phone = await openTurbineWith({ warnings: FAILED_CHECK });
   await tap('Add to favorites');
 
@@ -87,7 +87,7 @@ test('during an outage of the warnings, an open favorite is asked for twice in h
   expect(phone.server.requests.filter((request) => request.startsWith('weather'))).toHaveLength(2);
 });
 
-test('a warning that could not be saved is still known when the turbine is opened again', async () => {
+test('a warning that could not be cached is still known when the turbine is opened again', async () => {
   const phone = await openTurbineWith({});
   jest.spyOn(phone.databases.directoryDb, 'write').mockRejectedValue(new Error('Disk full'));
   phone.server.weather = { warnings: warningsWith({ thunderstorm: true }) };

@@ -56,7 +56,7 @@ export class DiskPhone extends TestPhone {
     writeFileSync(path.join(this.folder, name), change(this.read(name)));
   }
 
-  /** The file still opens, and only a query on this table meets the damage. */
+  /** Damages one table. The file still opens, and only a query on that table fails. */
   async damageTable(name: string, table: string): Promise<void> {
     const connection = await this.databaseFiles.open(name);
     const pages = await connection.getAllAsync<{ rootpage: number }>(
@@ -78,19 +78,19 @@ export class DiskPhone extends TestPhone {
   }
 
   /** From now on, SQLite reports a full disk when this file has to grow. */
-  stopGrowthOf(fullName: string): void {
+  stopGrowthOf(fileName: string): void {
     const files = nodeDatabaseFiles(this.folder);
 
     this.databaseFiles.open = async (name) => {
       const connection = await files.open(name);
-      if (name === fullName) await connection.execAsync('PRAGMA max_page_count = 1');
+      if (name === fileName) await connection.execAsync('PRAGMA max_page_count = 1');
 
       return connection;
     };
   }
 }
 
-/** A subscriber's phone with the directory, one job and its photo. The app is closed. */
+/** Returns a subscriber's phone with the directory and one job with a photo. The app is closed. */
 export async function aDiskPhone(): Promise<DiskPhone> {
   const folder = mkdtempSync(path.join(root, 'phone-'));
   const files = nodeDatabaseFiles(folder);

@@ -1,14 +1,14 @@
 import type { MemoryFiles } from '../../../dev/stand-ins/MemoryFiles';
 import type { Camera, Exif, Picture } from '../../src/types/camera';
 
-/** Its pictures are short texts, which can be found again wherever they end up. */
+/** The camera's photos are short texts, so that a test can find them in files and PDFs. */
 export class TestCamera implements Camera {
   state: 'works' | 'denied' | 'cancelled' | 'staysOpen' = 'works';
-  /** The EXIF of each picture that the user picks in the gallery. */
+  /** The user picks one photo from the gallery for each of these EXIF entries. */
   gallery: Exif[] = [{}];
-  /** Android hands the last picture over when the app starts again. */
+  /** If this is set, the camera returns its last photo at the next start, as Android does. */
   hasPictureToRecover = false;
-  private pictureCount = 0;
+  private photoCount = 0;
 
   constructor(private readonly files: MemoryFiles) {}
 
@@ -16,17 +16,18 @@ export class TestCamera implements Camera {
     if (this.state === 'staysOpen') return new Promise(() => undefined);
     if (this.state === 'denied') return Promise.resolve('denied');
 
-    return this.pictures(this.state === 'cancelled' ? [] : [{}]);
+    return this.createPhotos(this.state === 'cancelled' ? [] : [{}]);
   };
 
-  pickPictures = (): Promise<Picture[]> => this.pictures(this.gallery);
+  pickPictures = (): Promise<Picture[]> => this.createPhotos(this.gallery);
 
-  recoverPictures = (): Promise<Picture[]> => this.pictures(this.hasPictureToRecover ? [{}] : []);
+  recoverPictures = (): Promise<Picture[]> =>
+    this.createPhotos(this.hasPictureToRecover ? [{}] : []);
 
-  private pictures(exifs: Exif[]): Promise<Picture[]> {
+  private createPhotos(exifs: Exif[]): Promise<Picture[]> {
     return Promise.try(() =>
       exifs.map((exif) => ({
-        uri: this.files.writeTemporary(`picture ${++this.pictureCount}`),
+        uri: this.files.writeTemporary(`picture ${++this.photoCount}`),
         exif,
       })),
     );

@@ -5,7 +5,7 @@ import type { DayPickerProps, Dialogs } from '../../src/types/dialogs';
 
 export class TestDialogs implements Dialogs {
   userConfirms = true;
-  /** The title and message of each dialog so far. */
+  /** This lists the title and message of each dialog that has been shown. */
   readonly shown: string[] = [];
 
   tell: Dialogs['tell'] = ({ title, message }) => {

@@ -3,7 +3,7 @@ import type { Fix, LocationService, NoFix } from '../../src/types/location';
 import { aTurbine } from '../fixtures/turbine';
 
 export class TestLocation implements LocationService {
-  /** 'silent' is a steel tower, where nothing ever arrives. */
+  /** With 'silent', no position and no error ever arrives, as inside a steel tower. */
   position: Fix | NoFix | 'silent' = 'unavailable';
   earlierFix: Fix | null = null;
   readonly watchers = new Set<(report: Fix | NoFix) => void>();
@@ -30,7 +30,7 @@ export class TestLocation implements LocationService {
   }
 }
 
-/** A position this far south of the usual test turbine. */
+/** Returns a position that is this far south of `aTurbine`. */
 export function southOfTurbine(metresSouth: number, at = new Date()): Fix {
   const { lat, lon } = aTurbine();
 

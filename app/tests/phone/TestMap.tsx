@@ -6,7 +6,7 @@ import type { MapViewProps } from '../../src/types/mapView';
 
 const SIZE = { width: 390, height: 750 };
 
-/** A map whose pins are plain buttons. Like a real one, it widens bounds to fill its screen. */
+/** This map's pins are plain buttons. Like a real map, it widens the bounds to fill the screen. */
 export function TestMap({
   ref,
   initialBounds,

@@ -23,7 +23,9 @@ import type { Databases, Services } from '../../src/types/services';
 import { openEmptyDatabases, syncWith } from '../fixtures/directory';
 import { aTurbine } from '../fixtures/turbine';
 
-/** All that outlives the app: the phone's storage and surroundings, and the server. */
+/**
+ * A test phone holds everything that outlives a restart: the storage, the services and the server.
+ */
 export class TestPhone {
   language = 'en';
   MapView = TestMap;
@@ -59,7 +61,8 @@ export class TestPhone {
 
   async restartApp(): Promise<void> {
     await screen.unmount();
-    // A killed app never gets to do what it had put off. Clearing the timers also resets the clock.
+    // A killed app never runs its pending timers. Clearing them also resets the fake clock, so the
+    // time is set again.
     const now = Date.now();
     jest.clearAllTimers();
     jest.setSystemTime(now);
@@ -107,7 +110,7 @@ export async function aNewPhone(turbines: Turbine[] = [aTurbine()]): Promise<Tes
   return new TestPhone(new TestServer(turbines), await openEmptyDatabases());
 }
 
-/** A phone that has been through its first launch. */
+/** Returns a phone that has already downloaded the directory. */
 export async function aPhone(turbines?: Turbine[]): Promise<TestPhone> {
   const phone = await aNewPhone(turbines);
   await syncWith(phone.server, phone.databases.directoryDb);

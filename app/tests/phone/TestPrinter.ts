@@ -1,9 +1,11 @@
 import type { MemoryFiles } from '../../../dev/stand-ins/MemoryFiles';
 import type { Printer, ReportFonts } from '../../src/types/report';
 
-/** Its PDF is the HTML itself. Real ones are printed in e2e/report. */
+/**
+ * This printer writes the HTML itself in place of a PDF. The tests in e2e/report print real ones.
+ */
 export class TestPrinter implements Printer {
-  /** A document that holds this text cannot be printed. */
+  /** Printing fails for a document that contains this text. */
   failsOn: string | null = null;
   takesMs = 0;
 

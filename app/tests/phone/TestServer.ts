@@ -13,10 +13,10 @@ import type {
 import type { Api } from '../../src/types/api';
 import { aWeather, type WeatherOptions } from '../fixtures/weather';
 
-/** The API as the app sees it, behind a signal that a test controls. */
+/** This stands in for the API client. A test controls its signal and its responses. */
 export class TestServer implements Api {
   signal: 'good' | 'none' | 'hanging' = 'good';
-  /** The signal drops once this many more requests have been answered. */
+  /** The signal drops after this many more responses. */
   answersLeft = Infinity;
   /** The server's clock is this far ahead of the phone's. */
   minutesAhead = 0;
@@ -39,33 +39,33 @@ export class TestServer implements Api {
   }
 
   getDatasetVersion(): Promise<string> {
-    return this.answer('version', this.version);
+    return this.respond('version', this.version);
   }
 
   getTurbinePage({ since, cursor }: TurbinePageQuery): Promise<TurbinePage | 'outdatedCursor'> {
     const [version, page = '1'] = cursor?.split(':') ?? [this.version];
-    const answer = version === this.version ? this.page(Number(page), since) : 'outdatedCursor';
+    const response = version === this.version ? this.page(Number(page), since) : 'outdatedCursor';
 
-    return this.answer(`page ${page}${since === undefined ? '' : ` since ${since}`}`, answer);
+    return this.respond(`page ${page}${since === undefined ? '' : ` since ${since}`}`, response);
   }
 
   getWeather(turbineId: string): Promise<{ weather: Weather; sentAt: Date }> {
     const sentAt = new Date(Date.now() + this.minutesAhead * 60_000);
     const weather = aWeather({ turbineId, fetchedAt: sentAt, ...this.weather });
 
-    return this.answer(`weather ${turbineId}`, { weather, sentAt });
+    return this.respond(`weather ${turbineId}`, { weather, sentAt });
   }
 
   getAddress({ lat, lon }: Position): Promise<AddressAnswer> {
-    return this.answer(`address ${lat},${lon}`, { address: this.address });
+    return this.respond(`address ${lat},${lon}`, { address: this.address });
   }
 
   getPlaces({ lat, lon }: Position, category: PlaceCategory): Promise<Place[]> {
-    return this.answer(`${category} near ${lat},${lon}`, this.places[category] ?? []);
+    return this.respond(`${category} near ${lat},${lon}`, this.places[category] ?? []);
   }
 
   getNews(): Promise<NewsItem[]> {
-    return this.answer('news', this.news);
+    return this.respond('news', this.news);
   }
 
   private get version(): string {
@@ -89,12 +89,12 @@ export class TestServer implements Api {
     };
   }
 
-  private answer<Answer>(request: string, answer: Answer): Promise<Answer> {
+  private respond<Body>(request: string, response: Body): Promise<Body> {
     if (this.signal === 'hanging') return new Promise(() => undefined);
     if (this.signal === 'none' || this.answersLeft-- <= 0)
       return Promise.reject(new Error('No signal'));
 
     this.requests.push(request);
-    return Promise.resolve(answer);
+    return Promise.resolve(response);
   }
 }

@@ -12,7 +12,7 @@ export async function anotherPhoneWithJob(job: Partial<Job> = {}): Promise<Store
   return store;
 }
 
-/** Goes from any tab of the open app to what the backup would change. */
+/** Goes from any tab of the open app to the preview of what the backup would change. */
 export async function goToOffer(phone: TestPhone, zip: Uint8Array): Promise<void> {
   phone.files.toPick = zip;
   await tap('Jobs', 'tab');

@@ -4,7 +4,7 @@ import type { RefreshControlProps } from 'react-native';
 
 type Role = 'button' | 'tab' | 'radio' | 'checkbox' | 'link';
 
-/** Lets timers, queries and the renders that they cause run their course. */
+/** Lets timers, queries and the renders that they cause finish. */
 export async function settle(): Promise<void> {
   for (let round = 0; round < 8; round++) await act(() => jest.advanceTimersByTimeAsync(100));
 }
@@ -29,7 +29,7 @@ export async function tapFirst(name: string, role: Role = 'button'): Promise<voi
   await settle();
 }
 
-/** The next tap hits the same spot a quarter of a second later, as in a double tap. */
+/** Taps and waits only a quarter of a second, so that the next tap forms a double tap with it. */
 export async function tapQuickly(name: string | RegExp, role: Role = 'button'): Promise<void> {
   await fireEvent.press(screen.getByRole(role, { name }));
   for (let round = 0; round < 10; round++) await act(() => jest.advanceTimersByTimeAsync(25));
@@ -69,7 +69,7 @@ export async function pullToRefresh(): Promise<void> {
   await settle();
 }
 
-/** Nothing has a size under Jest, and charts wait for theirs. */
+/** Gives each chart a width. Jest does no layout, and a chart draws nothing until it has one. */
 export async function layOutCharts(): Promise<void> {
   for (const canvas of screen.getAllByTestId('canvas', { includeHiddenElements: true })) {
     await fireEvent(canvas, 'layout', { nativeEvent: { layout: { width: 320 } } });

@@ -31,7 +31,7 @@ export async function storeWork(
   }
 }
 
-/** A subscriber's phone that holds one job. */
+/** Returns a subscriber's phone that holds one job. */
 export async function aPhoneWithJob(work: Work = {}): Promise<TestPhone> {
   const phone = await aPhone();
   phone.billing.setStatus('active');
@@ -45,7 +45,7 @@ export async function goToJob(title = aJob().title): Promise<void> {
   await tap(new RegExp(title));
 }
 
-/** Opens the app, and in it the job. */
+/** Opens the app on a phone with one job, and goes to that job. */
 export async function openJob(work?: Work): Promise<TestPhone> {
   const phone = await aPhoneWithJob(work);
   await phone.openApp();
