@@ -1,5 +1,5 @@
 import { directoryMigrations } from './migrations';
-import { COLUMNS, toRows } from './rows';
+import { upsertTurbines } from './savePage';
 import { searchTurbines } from './search';
 import { findTurbine } from './turbines';
 import { memoryDatabaseFiles } from '../../../../dev/stand-ins/nodeDatabaseFiles';
@@ -14,10 +14,7 @@ import { openDatabases } from '../openDatabases';
 async function upgradeFrom(version: number): Promise<Database> {
   const driver = openNodeSqlite();
   await openDatabase(driver, directoryMigrations.slice(0, version));
-  await driver.runAsync(
-    `INSERT INTO turbines (${COLUMNS.join()}) VALUES (${COLUMNS.map(() => '?').join()})`,
-    toRows([aTurbine()], 1).flat(),
-  );
+  await upsertTurbines(driver, [aTurbine()], 1);
   await driver.execAsync('UPDATE syncState SET usable = 1');
 
   const { directoryDb } = await openDatabases({

@@ -4,49 +4,58 @@ import { toPoint } from '../../rules/map/mercator';
 import { compact, foldWords, spaced } from '../../rules/search/words';
 import type { SqlValue } from '../../types/database';
 
-/** Ends a field in the haystack. No query holds it, so no match runs from one field into the next. */
+/** This separates the fields in the haystack. No query contains it, so no match spans two fields. */
 export const FIELD_END = '|';
 
-/** The order of the values in a row. */
-// prettier-ignore
-export const COLUMNS = [
-  'haystack', 'nameWords', 'farmWords', 'x', 'y', 'downloadNumber',
-  'id', 'name', 'windFarm', 'manufacturer', 'model',
-  'status', 'temporarilyShutDown', 'commissioningDate',
-  'lat', 'lon', 'offshore',
-  'municipality', 'district', 'postcode', 'state',
-  'hubHeightM', 'rotorDiameterM', 'ratedPowerKw', 'updatedAt',
-];
+type SearchColumn = 'haystack' | 'nameWords' | 'farmWords';
+type TurbineRow = Record<keyof Turbine | SearchColumn | 'x' | 'y' | 'downloadNumber', SqlValue>;
 
 interface Folded {
   compact: string;
   spaced: string;
 }
 
-/** Rows are arrays because SQLite finds a value by position far sooner than by name. */
-export function toRows(turbines: Turbine[], downloadNumber: number): SqlValue[][] {
-  const fold = rememberingFold();
+export function toRows(turbines: Turbine[], downloadNumber: number): TurbineRow[] {
+  const fold = memoizedFold();
 
   return turbines.map((turbine) => {
     const { haystack, nameWords, farmWords } = searchColumnsOf(turbine, fold);
     const { x, y } = toPoint(turbine);
 
-    // prettier-ignore
-    return [
-      haystack, nameWords, farmWords, x, y, downloadNumber,
-      turbine.id, turbine.name, turbine.windFarm, turbine.manufacturer, turbine.model,
-      turbine.status, Number(turbine.temporarilyShutDown), turbine.commissioningDate,
-      turbine.lat, turbine.lon, Number(turbine.offshore),
-      turbine.municipality, turbine.district, turbine.postcode, turbine.state,
-      turbine.hubHeightM, turbine.rotorDiameterM, turbine.ratedPowerKw, turbine.updatedAt,
-    ];
+    return {
+      haystack,
+      nameWords,
+      farmWords,
+      x,
+      y,
+      downloadNumber,
+      id: turbine.id,
+      name: turbine.name,
+      windFarm: turbine.windFarm,
+      manufacturer: turbine.manufacturer,
+      model: turbine.model,
+      status: turbine.status,
+      temporarilyShutDown: Number(turbine.temporarilyShutDown),
+      commissioningDate: turbine.commissioningDate,
+      lat: turbine.lat,
+      lon: turbine.lon,
+      offshore: Number(turbine.offshore),
+      municipality: turbine.municipality,
+      district: turbine.district,
+      postcode: turbine.postcode,
+      state: turbine.state,
+      hubHeightM: turbine.hubHeightM,
+      rotorDiameterM: turbine.rotorDiameterM,
+      ratedPowerKw: turbine.ratedPowerKw,
+      updatedAt: turbine.updatedAt,
+    };
   });
 }
 
 export function searchColumnsOf(
   turbine: Turbine,
-  fold = rememberingFold(),
-): Record<'haystack' | 'nameWords' | 'farmWords', string> {
+  fold = memoizedFold(),
+): Record<SearchColumn, string> {
   // A register number that stands in for a name would match "see" and nearly every digit.
   const name = fold(turbine.name === turbine.id ? null : turbine.name);
   const farm = fold(turbine.windFarm);
@@ -61,17 +70,20 @@ export function searchColumnsOf(
   return { haystack, nameWords: name.spaced, farmWords: farm.spaced };
 }
 
-/** Neighbours share their farm, maker, type and municipality, so most texts come many times. */
-function rememberingFold(): (text: string | null) => Folded {
-  const known = new Map<string | null, Folded>();
+/**
+ * Caches the folded texts, because neighbouring turbines share their farm, maker, type and
+ * municipality.
+ */
+function memoizedFold(): (text: string | null) => Folded {
+  const cache = new Map<string | null, Folded>();
 
   return (text) => {
-    const remembered = known.get(text);
-    if (remembered) return remembered;
+    const cached = cache.get(text);
+    if (cached) return cached;
 
     const words = foldWords(text ?? '');
     const folded = { compact: compact(words), spaced: spaced(words) };
-    known.set(text, folded);
+    cache.set(text, folded);
     return folded;
   };
 }

@@ -1,16 +1,12 @@
-import type { TurbinePage } from '@turmlog/contract';
+import type { Turbine, TurbinePage } from '@turmlog/contract';
 
 import { rebuildDerivedTables } from './derivedTables';
 import { retireTurbines } from './formerTurbines';
 import { clearMapTiles } from './mapTiles';
-import { COLUMNS, toRows } from './rows';
+import { toRows } from './rows';
 import { readSyncState } from './state';
 import { markChangedHubHeights } from './weather';
 import type { SqlDriver } from '../../types/database';
-
-const UPSERT_ROWS = `
-  INSERT OR REPLACE INTO turbines (${COLUMNS.join(', ')})
-  SELECT ${COLUMNS.map((_, index) => `value ->> ${index}`).join(', ')} FROM jsonb_each(?)`;
 
 /** Saves the turbines together with the cursor, so that the two never disagree. */
 export async function savePage(
@@ -22,7 +18,7 @@ export async function savePage(
   if (cursor === null) await beginDownload(transaction, page);
 
   const { downloadNumber } = await readSyncState(transaction);
-  await transaction.runAsync(UPSERT_ROWS, [JSON.stringify(toRows(page.turbines, downloadNumber))]);
+  await upsertTurbines(transaction, page.turbines, downloadNumber);
   await retireTurbines(transaction, 'id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(page.removedIds),
   ]);
@@ -34,6 +30,23 @@ export async function savePage(
   // Each page outdates the tiles, so the map does without them until the last one is in.
   await clearMapTiles(transaction);
   if (page.nextCursor === null) await finishDownload(transaction, page, now);
+}
+
+export async function upsertTurbines(
+  transaction: SqlDriver,
+  turbines: Turbine[],
+  downloadNumber: number,
+): Promise<void> {
+  const rows = toRows(turbines, downloadNumber);
+  if (!rows[0]) return;
+
+  // The rows are sent as arrays, because SQLite finds a JSON value much faster by position than by name.
+  const columns = Object.keys(rows[0]);
+  await transaction.runAsync(
+    `INSERT OR REPLACE INTO turbines (${columns.join()})
+     SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM jsonb_each(?)`,
+    [JSON.stringify(rows.map((row) => Object.values(row)))],
+  );
 }
 
 async function beginDownload(transaction: SqlDriver, page: TurbinePage): Promise<void> {
