@@ -21,7 +21,7 @@ const setFault = (fault: string) => fetch(`${url}/dev/fault/${fault}`, { method:
 beforeAll(async () => {
   standIn = spawn(process.execPath, [STAND_IN]);
   url = String(await once(standIn.stdout, 'data')).trim();
-  api = createApi(url, { timeoutMs: 1500, firstBackoffMs: 1 });
+  api = createApi(url, { timeoutMillis: 1500, firstBackoffMillis: 1 });
   subscribe('http.client.request.start', countRequest);
 });
 

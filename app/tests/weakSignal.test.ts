@@ -35,7 +35,7 @@ afterAll(() => {
 
 beforeEach(() => {
   const { port } = z.object({ port: z.number() }).parse(server.address());
-  api = createApi(`http://127.0.0.1:${port}`, { timeoutMs: 1000, firstBackoffMs: 1 });
+  api = createApi(`http://127.0.0.1:${port}`, { timeoutMillis: 1000, firstBackoffMillis: 1 });
   requests = [];
 });
 

@@ -8,7 +8,7 @@ import { KINDS, workSchema, type Kind, type Records, type Work } from '../types/
 
 export const contentSchema: z.ZodType<BackupContent> = z.object({
   work: workSchema
-    // Under any other name a photo's file could replace that of another.
+    // A photo's path must match its id, or its file could replace that of another photo.
     .refine(({ photos }) => photos.every(({ id, filePath }) => filePath === photoPath(id))),
   settings: settingsSchema,
 });

@@ -1,11 +1,11 @@
 import { aFullStore, anEmptyStore, backUp, restore } from '../../tests/fixtures/backup';
 
 const TABLES_IN_NO_BACKUP = [
-  // This notes which job the open camera belongs to.
+  // This table records which job the open camera belongs to.
   'awaitedPictures',
   // The search history is not the user's work.
   'history',
-  // This notes which parts of a backup this phone has.
+  // This table records which parts of a backup this phone has restored.
   'restoredParts',
 ];
 

@@ -1,6 +1,6 @@
 import type { Running } from '../types/running';
 
-/** One file at a time, so that memory does not grow with their number. */
+/** Handles one file at a time, so that memory does not grow with the number of files. */
 export async function forEachFile<File>(
   files: File[],
   { onProgress, signal }: Running,

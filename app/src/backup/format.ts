@@ -8,18 +8,18 @@ import type { Services } from '../types/services';
 import type { Work } from '../types/work';
 
 export const FORMAT = 'turmlog-backup';
-/** Raise it whenever an older app could not restore all of a backup. */
+/** Raise this version whenever an older app could not restore all of a backup. */
 export const FORMAT_VERSION = 2;
 
 export const MANIFEST_PATH = 'manifest.json';
 export const CONTENT_PATH = 'content.json';
 
-/** An entry is read whole. */
+/** An entry is read into memory in one piece, so its size is limited. */
 export const LARGEST_ENTRY_BYTES = 200_000_000;
 
 export type BackupTools = Pick<Services, 'workDb' | 'files' | 'sha256' | 'now'>;
 
-/** What every version of the manifest has. */
+/** Every version of the manifest has these fields. */
 export const manifestHeadSchema = z.object({ format: z.literal(FORMAT), version: z.int() });
 
 const MAX_PARTS = 1000;
@@ -32,7 +32,7 @@ export const manifestSchema = manifestHeadSchema.extend({
   part: z
     .object({ number: partNumberSchema, total: partNumberSchema })
     .default({ number: 1, total: 1 }),
-  /** Each file's SHA-256 in hex, by its path. */
+  /** This maps each file's path to its SHA-256 in hex. */
   checksums: z.record(z.string(), z.string()),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

@@ -21,9 +21,9 @@ test('a backup is a zip that another reader opens', async () => {
 test('a cancelled backup leaves no file', async () => {
   const store = await aFullStore();
   const cancel = new AbortController();
-  const running = { signal: cancel.signal, onProgress: () => cancel.abort() };
+  const control = { signal: cancel.signal, onProgress: () => cancel.abort() };
 
-  await expect(makeBackup(store, readSettings(), running)).rejects.toThrow();
+  await expect(makeBackup(store, readSettings(), control)).rejects.toThrow();
   expect(store.files.temporary).toEqual([]);
 });
 

@@ -26,16 +26,16 @@ import type { Running } from '../types/running';
 import type { Settings } from '../types/settings';
 import { writeZip, type ZipWriter } from '../zip/zipWriter';
 
-/** Makes one zip. Work that needs several takes a call for each, with the result of the one before. */
+/** Makes one zip. A backup in several parts takes one call per part, each given the previous result. */
 export async function makeBackup(
   tools: BackupTools,
   settings: Settings,
-  running: Running,
-  before?: MadeBackup,
+  control: Running,
+  previous?: MadeBackup,
 ): Promise<MadeBackup> {
   const { files } = tools;
-  const savedBefore = new Set(before?.savedJobIds);
-  const partsBefore = before?.part.number ?? 0;
+  const savedBefore = new Set(previous?.savedJobIds);
+  const partsBefore = previous?.part.number ?? 0;
 
   const damagedRecords: MadeBackup['damagedRecords'] = [];
   const allWork = await tools.workDb.write((transaction) =>
@@ -47,10 +47,10 @@ export async function makeBackup(
   const jobIds = new Set(partsLeft[0]);
   const work = withJobs(unsaved, (id) => jobIds.has(id));
   const part = { number: partsBefore + 1, total: partsBefore + partsLeft.length };
-  const backupId = before?.backupId ?? (await backupIdOf(allWork, tools));
+  const backupId = previous?.backupId ?? (await backupIdOf(allWork, tools));
 
   const { uri, result: leftOut } = await writeZip(files, fileNameFor(tools.now(), part), (zip) =>
-    fillPart(zip, tools, { work, settings }, { backupId, part }, running),
+    fillPart(zip, tools, { work, settings }, { backupId, part }, control),
   );
   const lostPaths = [...leftOut.missingPaths, ...leftOut.unreadablePaths];
 
@@ -60,18 +60,18 @@ export async function makeBackup(
     part,
     damagedRecords,
     savedJobIds: [...savedBefore, ...jobIds],
-    lostFiles: [...(before?.lostFiles ?? []), ...describeLostFiles(work, lostPaths)],
-    unreadableCount: (before?.unreadableCount ?? 0) + leftOut.unreadablePaths.length,
+    lostFiles: [...(previous?.lostFiles ?? []), ...describeLostFiles(work, lostPaths)],
+    unreadableCount: (previous?.unreadableCount ?? 0) + leftOut.unreadablePaths.length,
   };
 }
 
-/** Gives the paths of the files that are left out. Their records are saved all the same. */
+/** Fills the zip and returns the paths of the files that it left out. Their records are still saved. */
 async function fillPart(
   zip: ZipWriter,
   tools: BackupTools,
   content: BackupContent,
   identity: Pick<Manifest, 'backupId' | 'part'>,
-  running: Running,
+  control: Running,
 ): Promise<{ missingPaths: string[]; unreadablePaths: string[] }> {
   const { files, now } = tools;
   const crcs = await readChecksumCache(tools);
@@ -95,7 +95,7 @@ async function fillPart(
 
   // The records are checked as a restore will check them, while the phone still has the work.
   await add(CONTENT_PATH, strToU8(JSON.stringify(contentSchema.parse(content))));
-  await forEachFile(filePathsOf(content.work), running, async (path) => {
+  await forEachFile(filePathsOf(content.work), control, async (path) => {
     if (keptSize(files, path) === 0) {
       missingPaths.push(path);
       return;

@@ -29,14 +29,14 @@ import { listZipEntries, readZipEntry, startsLikeZip, type ZipEntry } from '../z
 import { LARGEST_ZIP_BYTES } from '../zip/zipWriter';
 
 /** This matches "/a", "C:a" and "a/../b". */
-const LEAVES_ITS_FOLDER = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
+const UNSAFE_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
 export interface Backup extends BackupContent {
   backupId: string;
   createdAt: string;
   part: BackupPart;
   checksums: Manifest['checksums'];
-  /** This has the size in bytes of each file that passes its checksum, by its path. */
+  /** This maps the path of each file that passes its checksum to its size in bytes. */
   intactSizes: Map<string, number>;
   /** These files have a record in the backup, but are missing from it or fail their checksum. */
   lostFiles: LostFile[];
@@ -48,7 +48,7 @@ export interface Backup extends BackupContent {
 export async function openBackup(
   tools: BackupTools,
   file: PickedFile,
-  running: Running = { signal: new AbortController().signal, onProgress: () => undefined },
+  control: Running = { signal: new AbortController().signal, onProgress: () => undefined },
 ): Promise<Backup> {
   const entries = inBackupFolder(await listEntries(file));
 
@@ -78,7 +78,7 @@ export async function openBackup(
 
   const paths = filePathsOf(content.work);
   const intactSizes = new Map<string, number>();
-  await forEachFile(paths, running, async (path) => {
+  await forEachFile(paths, control, async (path) => {
     const bytes = await readFile(path).catch(() => null);
     if (bytes !== null) intactSizes.set(path, bytes.length);
   });
@@ -92,7 +92,7 @@ async function listEntries(file: PickedFile): Promise<ZipEntry[]> {
   if (file.sizeBytes > LARGEST_ZIP_BYTES) throw new BackupError('tooLarge');
 
   const entries = await listZipEntries(file).catch(() => listWithoutDirectory(file));
-  if (entries.some(({ name }) => LEAVES_ITS_FOLDER.test(name))) throw new BackupError('unsafePath');
+  if (entries.some(({ name }) => UNSAFE_PATH.test(name))) throw new BackupError('unsafePath');
 
   return entries;
 }

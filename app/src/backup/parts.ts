@@ -5,10 +5,10 @@ import type { Work } from '../types/work';
 import { LARGEST_ZIP_BYTES } from '../zip/zipWriter';
 
 /** The rest of the zip is left for the records, the headers and the manifest. */
-const MOST_BYTES = 0.95 * LARGEST_ZIP_BYTES;
-/** These keep the records small enough to be read whole, and the entries under a zip's 65,535. */
-const MOST_JOBS = 2_000;
-const MOST_FILES = 40_000;
+const MAX_PART_BYTES = 0.95 * LARGEST_ZIP_BYTES;
+/** These limits keep the records small enough to read at once, and the entries under a zip's 65,535. */
+const MAX_PART_JOBS = 2_000;
+const MAX_PART_FILES = 40_000;
 
 interface Part {
   jobIds: string[];
@@ -16,7 +16,7 @@ interface Part {
   bytes: number;
 }
 
-/** The ids of the jobs in each zip. A job is never split, and work without jobs is one part too. */
+/** Returns the job ids for each zip. A job is never split, and there is always at least one part. */
 export function splitIntoParts(work: Work, sizeOf: (filePath: string) => number): string[][] {
   const fileSizes = new Map<string, number[]>(work.jobs.map(({ id }) => [id, []]));
   for (const { jobId, filePath } of filesOf(work)) {
@@ -29,9 +29,9 @@ export function splitIntoParts(work: Work, sizeOf: (filePath: string) => number)
   for (const [jobId, sizes] of fileSizes) {
     const bytes = sizes.reduce((sum, size) => sum + size, 0);
     const fits =
-      part.jobIds.length < MOST_JOBS &&
-      part.files + sizes.length <= MOST_FILES &&
-      part.bytes + bytes <= MOST_BYTES;
+      part.jobIds.length < MAX_PART_JOBS &&
+      part.files + sizes.length <= MAX_PART_FILES &&
+      part.bytes + bytes <= MAX_PART_BYTES;
     if (!fits && part.jobIds.length > 0) {
       part = { jobIds: [], files: 0, bytes: 0 };
       parts.push(part);
@@ -44,7 +44,7 @@ export function splitIntoParts(work: Work, sizeOf: (filePath: string) => number)
   return parts.map(({ jobIds }) => jobIds);
 }
 
-/** What belongs to no job stays, so each part can be restored by itself. */
+/** Filters the records by job. Records without a job always pass, so each part can be restored alone. */
 export function withJobs(work: Work, isWanted: (jobId: string) => boolean): Work {
   return buildWork((kind) =>
     work[kind].filter((record) => {

@@ -12,7 +12,7 @@ import type { PdfReport } from '../types/report';
 import type { Choices, RestorePlan } from '../types/restore';
 import { KINDS, type Kind, type Work } from '../types/work';
 
-/** Works out what a restore would do, and changes nothing. No clock has a say in it. */
+/** Works out what a restore would do, and changes nothing. Timestamps never decide which value wins. */
 export async function planRestore(
   tools: BackupTools,
   phone: Work,
@@ -21,7 +21,7 @@ export async function planRestore(
 ): Promise<RestorePlan> {
   const file = backup.work;
 
-  // A photo that has lost its file supersedes nothing, since the held picture is then the only copy.
+  // A photo that has lost its file supersedes nothing, since the pending photo is then the only copy.
   const ownPhotos = phone.photos.filter(({ filePath }) => keptSize(tools.files, filePath) > 0);
   const filePhotos = file.photos.filter(({ filePath }) => backup.intactSizes.has(filePath));
   const skipped = findSuperseded(file, { ...phone, photos: ownPhotos });

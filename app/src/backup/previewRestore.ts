@@ -12,7 +12,7 @@ import type { Services } from '../types/services';
 import type { SettingName, Settings } from '../types/settings';
 import type { Work } from '../types/work';
 
-/** The user reads this, and answers it, before a restore changes anything. */
+/** The user reviews this preview and resolves its differences before a restore changes anything. */
 export interface RestorePreview {
   phone: Work;
   /** These are the names of the turbines that have site notes, by id. */
@@ -33,7 +33,7 @@ export async function previewRestore(
   const replacedCount = plan.replaced.lmraDrafts.length + plan.replaced.heldPictures.length;
   const offered = offeredSettings(settings, backup.settings);
   const putBackCount = filesToPutBack(backup, phone, tools.files).length;
-  // The names come from the directory. If that is damaged, a note goes by its register number.
+  // The names come from the directory. If it is damaged, a note shows its register number instead.
   const sites = await listNotedSites(tools).catch(() => []);
   const turbines = sites.flatMap(({ turbine }) => turbine ?? []);
 

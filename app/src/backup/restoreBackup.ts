@@ -14,7 +14,7 @@ export async function restoreWork(
   tools: BackupTools,
   backup: Backup,
   choices: Choices,
-  running: Running,
+  control: Running,
 ): Promise<void> {
   const { workDb, files } = tools;
   const newFiles: KeptFile[] = [];
@@ -25,7 +25,7 @@ export async function restoreWork(
       const { added, updated, replaced } = await planRestore(tools, phone, backup, choices);
       const copies = [...filesToCopy(backup, added), ...filesToPutBack(backup, phone, files)];
 
-      await forEachFile(copies, running, async (copy) => {
+      await forEachFile(copies, control, async (copy) => {
         if (await hasSameFile(tools, backup, copy)) return;
 
         if (keptSize(files, copy.to) === 0) newFiles.push({ filePath: copy.to });
@@ -34,7 +34,7 @@ export async function restoreWork(
       for (const { jobId } of replaced.lmraDrafts) await deleteLmraDraft(transaction, jobId);
       await writeWork(transaction, added);
       await writeWork(transaction, updated);
-      running.signal.throwIfAborted();
+      control.signal.throwIfAborted();
 
       return replaced.heldPictures;
     });

@@ -107,10 +107,10 @@ describe('on a second phone with the same job', () => {
     expect(await findLmraDraft(secondPhone.workDb, jobId)).toMatchObject({ form });
   });
 
-  test('a held picture arrives on a job that the phone has', async () => {
+  test('a pending photo arrives on a job that the phone has', async () => {
     const { files } = oldPhone;
-    const picture = { uri: files.writeTemporary('blade'), takenAt: null, position: null };
-    await holdPicture({ files, newId: () => 'blade' }, jobId, picture);
+    const photo = { uri: files.writeTemporary('blade'), takenAt: null, position: null };
+    await holdPicture({ files, newId: () => 'blade' }, jobId, photo);
 
     await restore(secondPhone, await backUp(oldPhone));
 

@@ -27,19 +27,19 @@ const FINISHED = {
 
 const workIn = ({ workDb, files }: Store) => readAllWork(workDb, files);
 
-/** This phone has a draft and a held picture. */
+/** This phone has a draft and a pending photo. */
 let behind: Store;
-/** This phone had the same two, and has since locked the draft and saved the picture. */
+/** This phone had the same two, and has since locked the draft and saved the pending photo. */
 let ahead: Store;
 
 beforeEach(async () => {
   const at = MORNING.toISOString();
   behind = await anEmptyStore();
   const { workDb, files } = behind;
-  const picture = { uri: files.writeTemporary('blade'), takenAt: at, position: null };
+  const photo = { uri: files.writeTemporary('blade'), takenAt: at, position: null };
   await addJob(workDb, aJob());
   await startLmraDraft(workDb, jobId, { form: aForm(), touchedAt: at });
-  await holdPicture({ files, newId: () => 'blade' }, jobId, picture);
+  await holdPicture({ files, newId: () => 'blade' }, jobId, photo);
 
   ahead = await anEmptyStore();
   await restore(ahead, await backUp(behind));
@@ -48,19 +48,19 @@ beforeEach(async () => {
     await addPhoto(ahead, aPhoto({ takenAt }), uri);
 });
 
-test('a locked draft and a saved picture do not come back', async () => {
+test('a locked draft and a saved photo do not come back', async () => {
   await restore(ahead, await backUp(behind));
 
   expect(await workIn(ahead)).toMatchObject(FINISHED);
 });
 
-test('the plan names the draft and the picture that it leaves out', async () => {
+test('the plan names the draft and the pending photo that it leaves out', async () => {
   const { skipped } = await restoreChoosing(ahead, await backUp(behind), () => 'phone');
 
   expect(skipped).toMatchObject({ lmraDrafts: [{ jobId }], heldPictures: [{ jobId }] });
 });
 
-test('an LMRA and a photo replace the draft and the picture that they came from', async () => {
+test('an LMRA and a photo replace the draft and the pending photo that they came from', async () => {
   await restore(behind, await backUp(ahead));
 
   expect(await workIn(behind)).toMatchObject(FINISHED);
@@ -96,13 +96,13 @@ test('a draft that has since got a No is not replaced', async () => {
 describe('when the photo has lost its file', () => {
   beforeEach(() => removeKeptFiles(ahead.files, [aPhoto()]));
 
-  test('the held picture is not replaced', async () => {
+  test('the pending photo is not replaced', async () => {
     await restore(behind, await backUp(ahead));
 
     expect(await heldPicturesOf(behind.files, jobId)).toHaveLength(1);
   });
 
-  test('the held picture arrives', async () => {
+  test('the pending photo arrives', async () => {
     await restore(ahead, await backUp(behind));
 
     expect(await heldPicturesOf(ahead.files, jobId)).toHaveLength(1);

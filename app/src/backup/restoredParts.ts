@@ -2,9 +2,10 @@ import type { Backup } from './openBackup';
 import { insertRow } from '../storage/work/rows';
 import type { Database, SqlReader } from '../types/database';
 
-// The record lies in work.db, so that it is lost or rolled back together with the work that it describes.
+// The restored parts are stored in work.db, so that they are lost or rolled back together with the
+// work.
 
-/** Tells which parts of one backup this phone has. */
+/** This says which parts of one backup this phone has restored. */
 export interface PartsStatus {
   backupId: string;
   createdAt: string;

@@ -4,18 +4,18 @@ import type { MadeBackup } from '../types/backupFiles';
 import type { Files } from '../types/files';
 import type { Running } from '../types/running';
 
-/** The folder is chosen first, so that nobody waits for a zip in vain. Gives null if none is chosen. */
+/** Lets the user pick the folder before the slow zip is made. Returns null if the user cancels. */
 export async function saveToFolder(
   files: Files,
   makeZip: () => Promise<MadeBackup>,
   { signal }: Running,
 ): Promise<MadeBackup | null> {
-  const folder = await files.pickFolder().catch(blameFolder);
+  const folder = await files.pickFolder().catch(throwFolderError);
   if (folder === null) return null;
 
   const made = await makeZip();
   try {
-    await folder.saveCopy(made.uri, signal).catch(blameFolder);
+    await folder.saveCopy(made.uri, signal).catch(throwFolderError);
   } finally {
     await files.remove(made.uri);
   }
@@ -23,6 +23,6 @@ export async function saveToFolder(
   return made;
 }
 
-function blameFolder(error: unknown): never {
+function throwFolderError(error: unknown): never {
   throw new BackupError(isStorageFull(error) ? 'storage' : 'notSavedToFolder');
 }

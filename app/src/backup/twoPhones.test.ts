@@ -21,7 +21,10 @@ const JOB_COLUMNS = [
   'stateLeft',
 ];
 
-/** Each query gives values with their places. A place is named like the id of a difference about it. */
+/**
+ * Each query returns values with a `place`, which has the same form as the id of a restore
+ * difference.
+ */
 const VALUE_QUERIES = [
   ...JOB_COLUMNS.map((column) => `SELECT 'jobs/' || id || '/${column}', ${column} FROM jobs`),
   "SELECT 'photos/' || id || '/caption', caption FROM photos",

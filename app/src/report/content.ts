@@ -3,17 +3,20 @@ import type { WholeJob } from '../types/job';
 import type { Photo } from '../types/photo';
 import type { ReportFonts, Sender } from '../types/report';
 
-/** What all reports of one user have in common. */
+/** All reports of one user share these values. */
 export interface Stationery extends Wording {
   sender: Sender;
-  /** A data URL. */
+  /** The logo is a data URL. */
   logo: string | null;
   fonts: ReportFonts;
   createdAt: string;
 }
 
 export interface PrintedPhoto extends Photo {
-  /** The web view that prints cannot load a file on iOS. This is empty if the file is lost. */
+  /**
+   * The photo is embedded, because iOS cannot load a file while printing. A lost file gives an
+   * empty text.
+   */
   jpegBase64: string;
 }
 

@@ -3,7 +3,7 @@ import { palettes } from '../theme/palettes';
 
 const { panel, panelAccent, primary, surface, text, outline } = palettes.light;
 
-/** It stands on the origin, with its hub at a height of 60. */
+/** Draws a turbine that stands on the origin, with its hub at a height of 60. */
 function turbine(rotation: number): Html {
   const blades = [0, 120, 240].map(
     (angle) => html`<path transform="rotate(${rotation + angle})" d="M-1 0 0-31 2.6-8 1 0Z" />`,

@@ -18,7 +18,7 @@ interface ExportRequest extends Running {
 export interface ExportOutcome {
   zipUri: string;
   zipNumber: number;
-  /** These two cover this zip and those before it. */
+  /** `pdfNames` and `failed` cover this zip and all earlier ones. */
   pdfNames: string[];
   failed: JobSummary[];
   /** These jobs did not fit, and wait for the next zip. */

@@ -1,6 +1,6 @@
 import { htmlEscape } from 'escape-goat';
 
-/** Markup that `html` made. Any other text is escaped on its way in. */
+/** This is trusted markup. The `html` tag inserts it unchanged, and escapes all other text. */
 export interface Html {
   markup: string;
 }

@@ -3,7 +3,7 @@ import type { Services } from '../types/services';
 
 export type PictureTools = Pick<Services, 'files' | 'shrinkPicture'>;
 
-/** `share` is about how much of a stored photo's bytes is left at that step. */
+/** `share` is the approximate fraction of a saved photo's bytes that remains at that step. */
 const STEPS = [
   { longEdgePx: 1280, quality: 0.7, share: 0.5 },
   { longEdgePx: 1024, quality: 0.7, share: 0.32 },
@@ -12,20 +12,20 @@ const STEPS = [
   { longEdgePx: 640, quality: 0.4, share: 0 },
 ];
 
-/** The photo in base64, at the first step down that fits into so many bytes, or else at the last. */
+/** Returns the photo in base64, at the largest step that fits `maxBytes`, or else at the smallest. */
 export async function printCopy(
   { files, shrinkPicture }: PictureTools,
   photo: Photo,
-  mostBytes: number,
+  maxBytes: number,
 ): Promise<string> {
   const storedUri = files.uriOf(photo.filePath);
   if (!files.exists(storedUri)) return '';
 
   const storedBytes = files.sizeOf(storedUri);
-  if (storedBytes <= mostBytes) return files.readBase64(storedUri);
+  if (storedBytes <= maxBytes) return files.readBase64(storedUri);
 
-  // Every try takes a moment, so those that have no chance are left out.
-  const worthTrying = STEPS.filter(({ share }) => storedBytes * share <= mostBytes);
+  // Resizing is slow, so steps that cannot fit are skipped.
+  const worthTrying = STEPS.filter(({ share }) => storedBytes * share <= maxBytes);
 
   let base64 = '';
   for (const { longEdgePx, quality } of worthTrying) {
@@ -33,7 +33,7 @@ export async function printCopy(
     base64 = await files.readBase64(uri);
     await files.remove(uri);
 
-    if (bytesIn(base64) <= mostBytes) break;
+    if (bytesIn(base64) <= maxBytes) break;
   }
 
   return base64;

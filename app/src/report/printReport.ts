@@ -17,11 +17,11 @@ interface Options {
   signal?: AbortSignal;
 }
 
-/** Gives the URI of a temporary PDF. */
+/** Prints the report and returns the URI of the temporary PDF. */
 export async function printReport(
   tools: PrintTools,
   wholeJob: WholeJob,
-  stationery: Stationery,
+  context: Stationery,
   { photoBudgetBytes = PHOTO_BUDGET_BYTES, onProgress, signal }: Options = {},
 ): Promise<string> {
   const total = wholeJob.photos.length;
@@ -31,7 +31,7 @@ export async function printReport(
   for (const photo of wholeJob.photos) {
     onProgress?.({ done: photos.length, total: total + 1 });
 
-    // What one photo leaves of its share goes to those after it.
+    // The bytes that one photo does not use are shared among the remaining photos.
     const jpegBase64 = await printCopy(tools, photo, bytesLeft / (total - photos.length));
     bytesLeft = Math.max(0, bytesLeft - bytesIn(jpegBase64));
     photos.push({ ...photo, jpegBase64 });
@@ -40,5 +40,5 @@ export async function printReport(
 
   onProgress?.({ done: total, total: total + 1 });
 
-  return tools.printer.print(reportHtml({ ...stationery, ...wholeJob, photos }));
+  return tools.printer.print(reportHtml({ ...context, ...wholeJob, photos }));
 }

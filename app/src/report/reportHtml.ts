@@ -11,7 +11,7 @@ import { styles } from './styles';
 import { dotted } from '../rules/dotted';
 import { nameAndSite } from '../rules/turbineLabels';
 
-/** One document that needs nothing from outside: fonts, logo and photos are in it. */
+/** Returns a self-contained document, with its fonts, logo and photos embedded. */
 export function reportHtml(content: ReportContent): string {
   const { job, language, fonts } = content;
   const sections = [

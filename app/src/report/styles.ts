@@ -6,7 +6,7 @@ import type { ReportFonts } from '../types/report';
 const colors = palettes.light;
 const { top, right, bottom, left } = PAPER_MARGINS;
 
-/** Two of these and their captions leave room to spare, as iOS prints everything 7% larger. */
+/** Two photos and their captions must leave spare room on a page, because iOS prints 7% larger. */
 const PHOTO_HEIGHT = '90mm';
 
 const PAGE = `

@@ -7,10 +7,10 @@ import { Platform } from 'react-native';
 import { useColors } from '../theme/colors';
 import type { DayPickerProps } from '../types/dialogs';
 
-/** Both kinds count days in the phone's zone. */
+/** Both pickers use the phone's time zone. */
 export const PhoneDayPicker = Platform.OS === 'ios' ? CalendarInPlace : CalendarDialog;
 
-/** It stays open, since turning its wheel of months counts as a pick too. */
+/** The calendar stays open after a pick, because turning its month wheel counts as a pick too. */
 function CalendarInPlace({ day, language, onPick }: DayPickerProps): ReactElement {
   const { primary } = useColors();
 
@@ -26,7 +26,7 @@ function CalendarInPlace({ day, language, onPick }: DayPickerProps): ReactElemen
   );
 }
 
-/** The library's own component would reset the open dialog with every render. */
+/** Opens the dialog once, because the library's component would reset it on every render. */
 function CalendarDialog({ day, onPick, onClose }: DayPickerProps): null {
   const open = useEffectEvent(() =>
     DateTimePickerAndroid.open({

@@ -1,7 +1,7 @@
 import { TrialOnlyBilling } from './TrialOnlyBilling';
 import { memoryPreferences } from '../../tests/phone/memoryPreferences';
 
-/** A trial that began on 31 January, as a later start of the app sees it. */
+/** Starts a trial on 31 January, and returns the billing of an app that is started on the given day. */
 async function trialSeenOn(day: string): Promise<TrialOnlyBilling> {
   const preferences = memoryPreferences();
   await new TrialOnlyBilling(preferences, () => new Date('2027-01-31T10:00Z')).startTrial();

@@ -4,7 +4,7 @@ import type { Preferences } from '../types/settings';
 
 const TRIAL_END_KEY = 'trialEndsAt';
 
-/** A real one-month trial, kept on the phone, with nothing on sale. */
+/** This billing offers a real one-month trial, which is saved on the phone, and sells nothing. */
 export class TrialOnlyBilling implements Billing {
   private readonly listeners = new Set<() => void>();
 

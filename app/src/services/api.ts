@@ -20,18 +20,21 @@ import { pageSizeAfterFailure, pageSizeAfterSuccess } from '../rules/pageSize';
 import type { Api } from '../types/api';
 
 const RETRIES = 2;
-const PATIENCE = { timeoutMs: 10_000, firstBackoffMs: 500 };
+const RETRY_DEFAULTS = { timeoutMillis: 10_000, firstBackoffMillis: 500 };
 
-export function createApi(serverUrl: string, { timeoutMs, firstBackoffMs } = PATIENCE): Api {
-  const http = axios.create({ baseURL: serverUrl, timeout: timeoutMs });
+export function createApi(
+  serverUrl: string,
+  { timeoutMillis, firstBackoffMillis } = RETRY_DEFAULTS,
+): Api {
+  const http = axios.create({ baseURL: serverUrl, timeout: timeoutMillis });
   axiosRetry(http, {
     retries: RETRIES,
-    retryCondition: (error) => !isRefusal(error),
-    retryDelay: (retry) => firstBackoffMs * 2 ** (retry - 1),
+    retryCondition: (error) => !isClientError(error),
+    retryDelay: (retry) => firstBackoffMillis * 2 ** (retry - 1),
     shouldResetTimeout: true,
   });
 
-  async function get<Answer>(path: string, schema: z.ZodType<Answer>, params = {}) {
+  async function get<Body>(path: string, schema: z.ZodType<Body>, params = {}) {
     const { data } = await http.get<unknown>(path, { params });
 
     return schema.parse(data);
@@ -44,7 +47,8 @@ export function createApi(serverUrl: string, { timeoutMs, firstBackoffMs } = PAT
     const { data } = await http.get<unknown>('/turbines', {
       params: { ...query, limit: pageSize },
       'axios-retry': {
-        // Every retry asks for less, because Android can report a timeout as a plain network error.
+        // Every retry requests a smaller page, because Android can report a timeout as a plain
+        // network error.
         onRetry(_retry, _error, request) {
           pageSize = pageSizeAfterFailure(pageSize);
           request.params = { ...query, limit: pageSize };
@@ -52,7 +56,7 @@ export function createApi(serverUrl: string, { timeoutMs, firstBackoffMs } = PAT
       },
     });
     // The time includes the failed tries, so a page that followed a timeout does not grow at once.
-    pageSize = pageSizeAfterSuccess(pageSize, (Date.now() - startedAt) / timeoutMs);
+    pageSize = pageSizeAfterSuccess(pageSize, (Date.now() - startedAt) / timeoutMillis);
 
     return turbinePageSchema.parse(data);
   }
@@ -90,7 +94,7 @@ export function createApi(serverUrl: string, { timeoutMs, firstBackoffMs } = PAT
   };
 }
 
-/** Asking again at once would only get the same answer. */
-function isRefusal({ response }: AxiosError): boolean {
+/** A 4xx response is not retried, because the same request would get the same response. */
+function isClientError({ response }: AxiosError): boolean {
   return response !== undefined && response.status >= 400 && response.status < 500;
 }

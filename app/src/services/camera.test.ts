@@ -32,13 +32,13 @@ test('a refused storage on an old Android is "denied"', async () => {
   expect(await camera.takePicture()).toBe('denied');
 });
 
-test('a cancelled gallery gives no pictures', async () => {
+test('a cancelled gallery gives no photos', async () => {
   picker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await camera.pickPictures('several')).toEqual([]);
 });
 
-test('a picture that Android kept is recovered', async () => {
+test('a photo that Android kept is recovered', async () => {
   const asset = { uri: 'file:///cache/1.jpg', width: 4000, height: 3000, exif: null };
   picker.getPendingResultAsync.mockResolvedValue({ canceled: false, assets: [asset] });
 

@@ -5,13 +5,16 @@ import { z } from 'zod';
 import { claimCachedPicture, withCameraNote } from './cameraCache';
 import type { Camera, Picture } from '../types/camera';
 
-/** At full quality the picker copies a picture as it is, so it is compressed only once, by us. */
+/** At full quality the picker copies a photo unchanged, so only the app compresses it. */
 const OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality: 1, exif: true };
 
-/** Before Android 10 the camera also asks for the storage, and rejects like this without it. */
+/**
+ * Before Android 10 the camera also needs the storage permission, and rejects with this error
+ * without it.
+ */
 const refusalSchema = z.object({ code: z.literal('ERR_USER_REJECTED_PERMISSIONS') });
 
-/** Only Android leaves the app for the camera, and so may kill it meanwhile. */
+/** Only Android opens the camera as a separate app, and it may kill this app meanwhile. */
 const isAndroid = () => Platform.OS === 'android';
 
 const openCamera = () => ImagePicker.launchCameraAsync(OPTIONS);
@@ -22,7 +25,7 @@ export const camera: Camera = {
     if (!granted) return 'denied';
 
     try {
-      return toPictures(await (isAndroid() ? withCameraNote(openCamera) : openCamera()));
+      return toImages(await (isAndroid() ? withCameraNote(openCamera) : openCamera()));
     } catch (error) {
       if (refusalSchema.safeParse(error).success) return 'denied';
       throw error;
@@ -30,7 +33,7 @@ export const camera: Camera = {
   },
 
   // The system's picker needs no permission. It gets no `selectionLimit`, because Android's older
-  // one lets the user choose more and then drops them without a word.
+  // picker lets the user choose more photos and then drops them silently.
   async pickPictures(howMany) {
     const result = await ImagePicker.launchImageLibraryAsync({
       ...OPTIONS,
@@ -38,7 +41,7 @@ export const camera: Camera = {
       orderedSelection: true,
     });
 
-    return toPictures(result);
+    return toImages(result);
   },
 
   async recoverPictures() {
@@ -46,10 +49,10 @@ export const camera: Camera = {
     const cached = isAndroid() ? await claimCachedPicture() : [];
 
     // The picker has a result if Android destroyed only the activity, and not the whole process.
-    return result && 'assets' in result ? toPictures(result) : cached;
+    return result && 'assets' in result ? toImages(result) : cached;
   },
 };
 
-function toPictures({ assets }: ImagePicker.ImagePickerResult): Picture[] {
+function toImages({ assets }: ImagePicker.ImagePickerResult): Picture[] {
   return (assets ?? []).map(({ uri, exif }) => ({ uri, exif: exif ?? {} }));
 }

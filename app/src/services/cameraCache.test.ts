@@ -13,7 +13,7 @@ const folder = new Directory(Paths.cache, 'ImagePicker');
 const recoveredNames = async () =>
   (await camera.recoverPictures()).map(({ uri }) => new File(uri).name);
 
-/** The camera writes its files, and the picker's promise never settles. */
+/** Simulates a killed process: the camera writes its files, and the picker's promise never settles. */
 async function killWithCameraOpen(written: Record<string, string>): Promise<void> {
   await new Promise<void>((opened) => {
     picker.launchCameraAsync.mockImplementation(() => new Promise(() => opened()));
@@ -47,12 +47,12 @@ test('a recovered photo was taken when its file was written', async () => {
   const writtenAt = new Date('2027-01-05T08:30:00.000Z');
   jest.spyOn(File.prototype, 'lastModified', 'get').mockReturnValueOnce(writtenAt.getTime());
 
-  const [picture] = await camera.recoverPictures();
+  const [photo] = await camera.recoverPictures();
 
-  expect(exifTime(picture?.exif ?? {}, writtenAt)).toBe(writtenAt.toISOString());
+  expect(exifTime(photo?.exif ?? {}, writtenAt)).toBe(writtenAt.toISOString());
 });
 
-test('a picture from an earlier pick is not recovered', async () => {
+test('an image from an earlier pick is not recovered', async () => {
   await new File(folder, 'logo.png').write('a large logo');
   await killWithCameraOpen({ 'photo.jpeg': 'whole' });
 

@@ -4,10 +4,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { Exif, Picture } from '../types/camera';
 
 // Android's camera app writes into a file that expo-image-picker has made in its cache folder. The
-// picker forgets that file when the process is killed. So while the camera is open, a note lists
-// the files that were there before, and the next start takes the file that is not on it.
+// picker forgets that file when the process is killed. So while the camera is open, a snapshot
+// lists the files that were there before, and the next start takes the file that is not in that
+// list.
 
-const noteFile = () => new File(Paths.cache, 'picturesBeforeCamera.txt');
+const snapshotFile = () => new File(Paths.cache, 'picturesBeforeCamera.txt');
 
 function cachedFiles(): File[] {
   const folder = new Directory(Paths.cache, 'ImagePicker');
@@ -16,8 +17,8 @@ function cachedFiles(): File[] {
 }
 
 export async function withCameraNote<Result>(openCamera: () => Promise<Result>): Promise<Result> {
-  const note = noteFile();
-  await note.write(
+  const snapshot = snapshotFile();
+  await snapshot.write(
     cachedFiles()
       .map(({ name }) => name)
       .join('\n'),
@@ -26,17 +27,17 @@ export async function withCameraNote<Result>(openCamera: () => Promise<Result>):
   try {
     return await openCamera();
   } finally {
-    if (note.exists) note.delete();
+    if (snapshot.exists) snapshot.delete();
   }
 }
 
-/** Gives the picture that the camera took for a killed process, and gives it only once. */
+/** Returns the photo that the camera took for a killed process. A second call returns nothing. */
 export async function claimCachedPicture(): Promise<Picture[]> {
-  const note = noteFile();
-  if (!note.exists) return [];
+  const snapshot = snapshotFile();
+  if (!snapshot.exists) return [];
 
-  const namesBefore = (await note.text()).split('\n');
-  note.delete();
+  const namesBefore = (await snapshot.text()).split('\n');
+  snapshot.delete();
 
   // A cancelled camera leaves an empty file, and a kill can leave half a copy beside the original.
   const [largest] = cachedFiles()

@@ -3,7 +3,8 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 export function watchConnection(listener: (isOnline: boolean) => void): () => void {
   const report = ({ isConnected }: NetworkState) => listener(isConnected === true);
 
-  // Android reports only changes. After a start offline, the signal would never count as back.
+  // Android reports only changes, so the initial state is read too. Otherwise an app that starts
+  // offline would miss the reconnection.
   void getNetworkStateAsync().then(report);
   const subscription = addNetworkStateListener(report);
 

@@ -3,7 +3,7 @@ import { Directory } from 'expo-file-system';
 import { databaseFiles } from './databaseFiles';
 import { files } from './files';
 
-// This runs against the file system in memory that expo-file-system brings for tests.
+// This test runs against the in-memory file system that expo-file-system provides.
 const mockNamesIn = (uri: string) =>
   Promise.resolve(new Directory(uri).list().map(({ name }) => name));
 jest.mock('expo-file-system/legacy', () => ({

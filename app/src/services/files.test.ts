@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { files } from './files';
 
-// These run against the file system in memory that expo-file-system brings for tests.
+// These tests run against the in-memory file system that expo-file-system provides.
 const mockNamesIn = (uri: string) =>
   Promise.resolve(new Directory(uri).list().map(({ name }) => name));
 jest.mock('expo-file-system/legacy', () => ({
@@ -20,13 +20,13 @@ async function aTemporaryFile(text: string): Promise<string> {
   return file.uri;
 }
 
-test('a kept file is listed by its relative path', async () => {
+test('a saved file is listed by its relative path', async () => {
   await files.keep(await aTemporaryFile('jpeg'), 'photos/1.jpg');
 
   expect(await files.list('photos')).toEqual(['photos/1.jpg']);
 });
 
-test('a kept file replaces a stray one of the same name', async () => {
+test('a saved file replaces a stray one of the same name', async () => {
   await files.keep(await aTemporaryFile('stray'), 'reports/a.pdf');
 
   await files.keep(await aTemporaryFile('new'), 'reports/a.pdf');

@@ -15,7 +15,7 @@ export const files: Files = {
     const destination = new File(Paths.document, path);
 
     destination.parentDirectory.create({ idempotent: true });
-    // A file that is in the way has no row. It is left from a write that failed.
+    // An existing file at this path is left over from a failed write and has no database row.
     await new File(uri).move(destination, { overwrite: true });
   },
 
@@ -28,7 +28,7 @@ export const files: Files = {
 
   // Any type may be picked, because mail and cloud apps give a zip many different ones.
   async pick() {
-    // `File.pickFileAsync` would report a failure as a cancel.
+    // The document picker is used because `File.pickFileAsync` would report a failure as a cancel.
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
     if (!assets?.[0]) return null;
 

@@ -4,7 +4,7 @@ import pTimeout from 'p-timeout';
 import type { Fix, LocationService, NoFix } from '../types/location';
 
 /** Inside a steel tower a position never arrives, and expo-location would wait for ever. */
-const GIVE_UP_AFTER_MS = 20_000;
+const TIMEOUT_MILLIS = 20_000;
 
 export const location: LocationService = {
   async locate({ offersToSwitchOn } = { offersToSwitchOn: true }) {
@@ -17,14 +17,14 @@ export const location: LocationService = {
       mayShowUserSettingsDialog: offersToSwitchOn,
     });
     try {
-      return toFix(await pTimeout(position, { milliseconds: GIVE_UP_AFTER_MS }));
+      return toFix(await pTimeout(position, { milliseconds: TIMEOUT_MILLIS }));
     } catch {
       return 'unavailable';
     }
   },
 
   async lastKnown() {
-    // It rejects without the permission.
+    // This call rejects when the permission is missing.
     const known = await Location.getLastKnownPositionAsync().catch(() => null);
 
     return known && toFix(known);
@@ -52,7 +52,8 @@ async function startWatching(
     listener('denied');
     return null;
   }
-  // Android then delivers once the location is switched on. On iOS the caller must watch again.
+  // Android starts to deliver positions once location is switched on. On iOS the caller must watch
+  // again.
   if (!(await Location.hasServicesEnabledAsync())) listener('unavailable');
 
   return Location.watchPositionAsync(

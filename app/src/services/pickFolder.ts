@@ -44,7 +44,10 @@ function freeName(file: File, folder: Directory): string {
   return name;
 }
 
-/** On Android, `File.copy` deletes a target file before it writes to it, and does not name a file that it makes. */
+/**
+ * Copies in chunks, because on Android `File.copy` deletes an existing target first and cannot name
+ * a new one.
+ */
 async function copyBytes(from: File, to: File, signal: AbortSignal): Promise<void> {
   const reader = from.open(FileMode.ReadOnly);
   const writer = to.open(FileMode.WriteOnly);

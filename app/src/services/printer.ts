@@ -9,8 +9,8 @@ import { MINUTE_MS } from '../rules/time';
 import { fontFiles, fonts } from '../theme/typography';
 import type { Printer } from '../types/report';
 
-/** When the system kills the web view that prints, expo-print never answers. */
-const GIVE_UP_AFTER_MS = 2 * MINUTE_MS;
+/** When the system kills the web view that prints, expo-print's promise never settles. */
+const TIMEOUT_MILLIS = 2 * MINUTE_MS;
 
 /** expo-print takes one document at a time. */
 const prints = new Mutex();
@@ -25,7 +25,7 @@ export const printer: Printer = {
     prints.runExclusive(async () => {
       // Only iOS reads `margins`. Without `textZoom`, Android prints in the user's font size.
       const printing = printToFileAsync({ html, ...PAPER, margins: PAPER_MARGINS, textZoom: 100 });
-      const { uri } = await pTimeout(printing, { milliseconds: GIVE_UP_AFTER_MS });
+      const { uri } = await pTimeout(printing, { milliseconds: TIMEOUT_MILLIS });
 
       return uri;
     }),

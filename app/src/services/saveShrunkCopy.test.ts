@@ -20,7 +20,7 @@ beforeEach(() => {
   mockImage.saveAsync.mockResolvedValue({ uri: 'file:///cache/small.jpg' });
 });
 
-test('a picture is loaded within bounds on both edges, which never enlarges it', async () => {
+test('an image is loaded within bounds on both edges, which never enlarges it', async () => {
   await saveShrunkCopy('file:///cache/portrait.heic', PHOTO_SIZE);
 
   expect(jest.mocked(ImageManipulator).manipulate.mock.lastCall?.[1]).toEqual({

@@ -4,7 +4,10 @@ import type { PictureSize } from '../types/camera';
 
 const FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
-/** Loading within bounds turns a picture upright, never enlarges it, and never decodes it in full. */
+/**
+ * Loading with a maximum size turns an image upright, never enlarges it, and never decodes it in
+ * full.
+ */
 export async function saveShrunkCopy(
   uri: string,
   { longEdgePx, format, quality }: PictureSize,

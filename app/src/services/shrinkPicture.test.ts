@@ -48,10 +48,10 @@ test.each([
   expect([...(await photo.bytes())]).toEqual(rgb);
 });
 
-test('a PNG that is held under the name of a JPEG is put on white too', async () => {
-  const held = await aPng([0, 0, 0, 0], 'held.jpg');
+test('a PNG that has the name of a JPEG is put on white too', async () => {
+  const pending = await aPng([0, 0, 0, 0], 'pending.jpg');
 
-  const photo = new File(await shrinkPicture(held.uri, PHOTO_SIZE));
+  const photo = new File(await shrinkPicture(pending.uri, PHOTO_SIZE));
 
   expect([...(await photo.bytes())]).toEqual([255, 255, 255]);
 });
@@ -62,10 +62,10 @@ test('the PNG that is made on the way is removed', async () => {
   expect(new File(Paths.cache, 'saved.png').exists).toBe(false);
 });
 
-test('a picture that stays a PNG keeps its transparency', async () => {
+test('an image that stays a PNG keeps its transparency', async () => {
   const logo = await aPng([0, 0, 0, 0]);
 
-  const shrunk = new File(await shrinkPicture(logo.uri, { ...PHOTO_SIZE, format: 'png' }));
+  const resized = new File(await shrinkPicture(logo.uri, { ...PHOTO_SIZE, format: 'png' }));
 
-  expect(await shrunk.bytes()).toEqual(await logo.bytes());
+  expect(await resized.bytes()).toEqual(await logo.bytes());
 });

@@ -4,7 +4,10 @@ import { saveShrunkCopy } from './saveShrunkCopy';
 import { pngOnWhite } from '../rules/pngOnWhite';
 import type { PictureSize, ShrinkPicture } from '../types/camera';
 
-/** PNG, GIF and WebP files start like this. The name does not tell, since every held picture is a ".jpg". */
+/**
+ * PNG, GIF and WebP files start with these bytes. The extension is no guide, since every pending
+ * photo is a ".jpg".
+ */
 const SIGNATURES_WITH_ALPHA = ['\x89PNG', 'GIF8', 'RIFF'];
 
 export const shrinkPicture: ShrinkPicture = async (uri, size) =>

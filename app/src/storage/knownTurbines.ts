@@ -13,7 +13,7 @@ interface Databases {
   workDb: SqlReader;
 }
 
-/** Finds a turbine in the register, or else the last facts that the phone has of it. */
+/** Finds a turbine in the directory, or else the last facts that the phone has of it. */
 export async function findKnownTurbine(
   { directoryDb, workDb }: Databases,
   id: string,
@@ -25,7 +25,10 @@ export async function findKnownTurbine(
   );
 }
 
-/** Finds turbines that are in the register. Until the directory is whole, those of the user's work count as such. */
+/**
+ * Finds turbines in the directory. Until its first download ends, the copies in jobs and favorites
+ * count too.
+ */
 export async function findRegisteredTurbines(
   { directoryDb, workDb }: Databases,
   ids: string[],
@@ -55,13 +58,13 @@ export async function listTurbinesInWork(workDb: SqlReader): Promise<Turbine[]> 
 /** Lists the turbines that have site notes, the most recently noted first. */
 export async function listNotedSites(databases: Databases): Promise<NotedSite[]> {
   const notesById = await listNotesByTurbine(databases.workDb);
-  const registered = await findTurbines(databases.directoryDb, [...notesById.keys()]);
+  const listed = await findTurbines(databases.directoryDb, [...notesById.keys()]);
   const { usable } = await readDirectoryState(databases.directoryDb);
 
   const sites: NotedSite[] = [];
   for (const [id, notes] of notesById) {
-    const turbine = registered.get(id) ?? (await findKnownTurbine(databases, id));
-    sites.push({ turbineId: id, turbine, notes, isRegistered: !usable || registered.has(id) });
+    const turbine = listed.get(id) ?? (await findKnownTurbine(databases, id));
+    sites.push({ turbineId: id, turbine, notes, isRegistered: !usable || listed.has(id) });
   }
   return sites;
 }

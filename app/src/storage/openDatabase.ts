@@ -6,17 +6,19 @@ import type { Database, SqlDriver } from '../types/database';
 /** Migrations are only ever appended: the file remembers how many of them it has had. */
 export async function openDatabase(driver: SqlDriver, migrations: string[]): Promise<Database> {
   await driver.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
-  // Up to 32 MB. With the default of 2, a download reads the index of ids again for each page.
+  // The cache may grow to 32 MB. With the default of 2 MB, a download rereads the id index for each
+  // page.
   await driver.execAsync('PRAGMA cache_size = -32000');
-  // Or inserting a page of turbines writes its undo log to a file.
+  // Without this setting, inserting a page of turbines writes its undo log to a file.
   await driver.execAsync('PRAGMA temp_store = MEMORY');
 
-  // A connection has one transaction, which would take in any other write made meanwhile.
-  const writes = new Mutex();
+  // Transactions take turns, because a connection has only one, which would include any concurrent
+  // write.
+  const mutex = new Mutex();
   const database: Database = {
     getAllAsync: (sql, params) => driver.getAllAsync(sql, params),
     getFirstAsync: (sql, params) => driver.getFirstAsync(sql, params),
-    write: (work) => writes.runExclusive(() => inTransaction(driver, work)),
+    write: (work) => mutex.runExclusive(() => inTransaction(driver, work)),
   };
 
   await migrate(database, migrations);

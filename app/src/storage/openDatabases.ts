@@ -6,7 +6,7 @@ import { openDatabaseFile, type OpenFile } from './openDatabaseFile';
 import { MIN_USABLE_VERSION, workMigrations } from './work/migrations';
 import { WORK_FILE } from './workFiles';
 
-/** Only the user's work can make this fail or wait. The directory opens in the background. */
+/** Waits only for the work database, and fails only with it. The directory opens in the background. */
 export async function openDatabases(
   files: DatabaseFiles,
 ): Promise<Databases & { closeWork: OpenFile['close'] }> {

@@ -34,14 +34,17 @@ export async function salvageZipEntries(file: PickedFile): Promise<ZipEntry[]> {
   return entries;
 }
 
-/** Gives the offset of the last such signature before `end`, and rejects if there is none within reach. */
+/**
+ * Returns the offset of the last `signature` in the `maxBytes` before `end`, and rejects if there
+ * is none.
+ */
 async function findBefore(
   file: PickedFile,
   signature: number,
   end: number,
-  reachBytes: number,
+  maxBytes: number,
 ): Promise<number> {
-  const start = Math.max(0, end - reachBytes);
+  const start = Math.max(0, end - maxBytes);
   const bytes = await file.read(start, Math.max(0, end - start));
 
   for (let at = bytes.length - 4; at >= 0; at--) {

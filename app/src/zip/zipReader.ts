@@ -61,7 +61,7 @@ export async function listZipEntries(file: PickedFile): Promise<ZipEntry[]> {
   return entries;
 }
 
-/** Gives the entry's unpacked bytes. The caller has to check them. */
+/** Returns the entry's unpacked bytes. The caller has to verify them. */
 export async function readZipEntry(file: PickedFile, entry: ZipEntry): Promise<Uint8Array> {
   const header = await file.read(entry.headerOffset, HEADER.length);
   const headerLength =

@@ -6,7 +6,7 @@ import type { Files, FileWriter } from '../types/files';
 export const LARGEST_ZIP_BYTES = 4_000_000_000;
 
 export interface ZipWriter {
-  /** Gives the bytes' CRC-32. Working it out takes most of the time, so pass it if it is known. */
+  /** Adds an entry and returns its CRC-32. Computing the CRC is slow, so pass it if it is known. */
   add: (name: string, bytes: Uint8Array, crc?: number) => Promise<number>;
   end: () => Promise<void>;
 }

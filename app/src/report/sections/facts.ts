@@ -22,7 +22,7 @@ export function jobAndTurbine(content: ReportContent): Html {
   </section>`;
 }
 
-/** Only what the job has. */
+/** Lists the job's facts and leaves out the empty ones. */
 function aboutJob({ job, lmras, photos, sender, t, format }: ReportContent): Fact[] {
   return [
     { label: t('jobForm.customer'), value: job.customer },

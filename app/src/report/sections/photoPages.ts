@@ -26,12 +26,12 @@ function figure(photo: PrintedPhoto, number: number, wording: Wording): Html {
   const { finding, caption } = photo;
   // Base64 has nothing to escape, and looking through megabytes of it is slow on a phone.
   const jpeg: Html = { markup: photo.jpegBase64 };
-  const picture = photo.jpegBase64
+  const image = photo.jpegBase64
     ? html`<img src="data:image/jpeg;base64,${jpeg}" alt="" />`
     : t('backupFiles.missingPicture');
 
   return html`<figure>
-    <div>${picture}</div>
+    <div>${image}</div>
     <figcaption>
       <p class="photo-line">
         <b>${t('photos.numbered', { number })}</b>

@@ -7,7 +7,7 @@ import { useScheme } from '../../theme/colors';
 import type { Bounds, Size } from '../../types/map';
 import type { MapViewProps } from '../../types/mapView';
 
-const MOVE_MS = 300;
+const MOVE_MILLIS = 300;
 
 export function PhoneMap({
   ref,
@@ -22,11 +22,11 @@ export function PhoneMap({
   const isReady = useRef(false);
 
   useImperativeHandle(ref, () => ({
-    show: (bounds) => map.current?.animateToRegion(toRegion(bounds), MOVE_MS),
+    show: (bounds) => map.current?.animateToRegion(toRegion(bounds), MOVE_MILLIS),
   }));
 
   async function reportViewport(): Promise<void> {
-    // Layout and readiness come in either order.
+    // The layout and map-ready events can arrive in either order.
     if (size.current === null || !isReady.current) return;
 
     // A region is a centre and a span, which on a Mercator map does not tell where the edges are.

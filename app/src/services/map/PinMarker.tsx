@@ -3,16 +3,16 @@ import { Marker } from 'react-native-maps';
 
 import type { MapPin } from '../../types/mapView';
 
-/** Android would stand the view on its lower edge. Apple's map has no anchor, and centres it. */
+/** Android anchors a marker at its lower edge by default. Apple's map always centres it. */
 const CENTRE = { x: 0.5, y: 0.5 };
-const DRAWN_AFTER_MS = 500;
+const DRAWN_AFTER_MILLIS = 500;
 
 /** A pin is always a view. On iOS a marker's `image` never loads, since it needs the old bridge. */
 export function PinMarker({ pin }: { pin: MapPin }): ReactElement {
   // Android copies a marker's view into a bitmap on every frame, until it is told to stop.
   const [isDrawn, setIsDrawn] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsDrawn(true), DRAWN_AFTER_MS);
+    const timer = setTimeout(() => setIsDrawn(true), DRAWN_AFTER_MILLIS);
     return () => clearTimeout(timer);
   }, []);
 

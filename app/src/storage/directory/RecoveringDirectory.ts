@@ -66,7 +66,8 @@ export class RecoveringDirectory implements DirectoryDatabase {
   private async openAtStart(): Promise<OpenFile> {
     try {
       const file = await this.open(DIRECTORY_FILE);
-      // The map and search work without these tables, so a full disk only puts them off to the next start.
+      // The map and search work without these tables, so on a full disk they can wait for the next
+      // start.
       await fillMissingDerivedTables(file.db).catch(() => undefined);
 
       return file;

@@ -2,35 +2,35 @@ import { z } from 'zod';
 
 import type { Database, SqlReader } from '../../types/database';
 
-export interface SavedAnswer<Answer> {
-  answer: Answer;
+export interface SavedAnswer<Body> {
+  answer: Body;
   fetchedAt: string;
 }
 
-export async function findAnswer<Answer>(
+export async function findAnswer<Body>(
   db: SqlReader,
-  question: string,
-  schema: z.ZodType<Answer>,
-): Promise<SavedAnswer<Answer> | null> {
+  key: string,
+  schema: z.ZodType<Body>,
+): Promise<SavedAnswer<Body> | null> {
   const row = await db.getFirstAsync<{ body: string; fetchedAt: string }>(
     'SELECT body, fetchedAt FROM answers WHERE question = ? AND json_valid(body)',
-    [question],
+    [key],
   );
   if (!row) return null;
 
-  // What another version of the app saved may not fit, and is simply fetched again.
+  // A response that another version of the app cached may not fit the schema, and is fetched again.
   const { success, data } = schema.safeParse(JSON.parse(row.body));
   return success ? { answer: data, fetchedAt: row.fetchedAt } : null;
 }
 
 export async function saveAnswer(
   db: Database,
-  question: string,
+  key: string,
   { answer, fetchedAt }: SavedAnswer<unknown>,
 ): Promise<void> {
   await db.write((transaction) =>
     transaction.runAsync('REPLACE INTO answers (question, fetchedAt, body) VALUES (?, ?, ?)', [
-      question,
+      key,
       fetchedAt,
       JSON.stringify(answer),
     ]),

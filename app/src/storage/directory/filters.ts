@@ -1,6 +1,6 @@
 import type { Filters } from '../../types/directory';
 
-/** A condition on the turbines table. It takes the parameters of `filterParams`. */
+/** This condition on the turbines table takes the parameters of `filterParams`. */
 export const PASSES_FILTERS = `(
   ($status IS NULL OR status = $status) AND
   ($manufacturers IS NULL OR manufacturer IN (SELECT value FROM json_each($manufacturers)))

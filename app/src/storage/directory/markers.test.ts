@@ -9,7 +9,7 @@ import type { MapMarker, Viewport } from '../../types/map';
 
 const PHONE: Viewport = { bounds: GERMANY, width: 390, height: 750 };
 
-/** A turbine every 15 km or so, all over the country. */
+/** Returns the markers for a directory with a turbine about every 15 km across the country. */
 async function markersOfFullCountry(viewport: Viewport): Promise<MapMarker[]> {
   const turbines = someTurbines(2000).map((turbine, index) => ({
     ...turbine,

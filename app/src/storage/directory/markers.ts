@@ -28,7 +28,7 @@ export async function findMarkers(
   return [...clusters.map(toClusterMarker), ...(await findTurbineMarkers(db, singles, filters))];
 }
 
-/** These turbines share a spot, so the standing ones go before those that are planned there. */
+/** Lists the turbines that share a spot on the map, with the standing ones before the planned ones. */
 export function findTurbinesWithin(
   db: SqlReader,
   bounds: Bounds,
@@ -44,7 +44,7 @@ export function findTurbinesWithin(
   );
 }
 
-/** A bubble of one stands exactly on its turbine. */
+/** Finds the turbines by their coordinates, since a bubble with one turbine lies exactly on it. */
 async function findTurbineMarkers(
   db: SqlReader,
   singles: Bubble[],

@@ -43,7 +43,7 @@ export interface Reach {
 /** SQLite reads a negative LIMIT as none. */
 const NO_LIMIT = -1;
 
-/** The nearest comes first, but a standing turbine goes before one that is planned on its spot. */
+/** Sorts by distance, except that a standing turbine comes before one that is planned on its spot. */
 export async function findNearestTurbines(
   db: SqlReader,
   position: Position,
@@ -70,12 +70,12 @@ async function selectByDistance(
   const turbines = await selectTurbines(
     db,
     `WHERE ${IS_IN_BOX} AND ${PASSES_FILTERS}
-     ORDER BY ${NEARNESS}, ${NATURAL_ORDER} LIMIT $most`,
+     ORDER BY ${NEARNESS}, ${NATURAL_ORDER} LIMIT $limit`,
     {
       ...nearnessParams(position),
       ...filterParams(filters),
       ...boxParams(toBox(boundsAround(position, radiusM))),
-      $most: most,
+      $limit: most,
     },
   );
   return turbines.filter((turbine) => distanceM(position, turbine) <= radiusM);

@@ -2,7 +2,7 @@ import { isOneEditApart } from '../../rules/search/typingErrors';
 import { foldWords, isNumber } from '../../rules/search/words';
 import type { SqlDriver, SqlReader } from '../../types/database';
 
-/** Too many places are one letter away from a shorter word. */
+/** Shorter words are not corrected, because too many places are one letter away from them. */
 const MIN_LETTERS = 4;
 
 export function isPlaceLike(word: string): boolean {

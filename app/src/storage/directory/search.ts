@@ -70,7 +70,7 @@ async function findFullMatches(scope: SearchScope, query: SearchQuery): Promise<
   };
 }
 
-/** Gives one more than the cap, which tells that there are more. */
+/** Returns up to one match more than the cap, so that the caller can tell that the list is cut off. */
 async function findBestMatches(scope: SearchScope, query: SearchQuery): Promise<Turbine[]> {
   const hasPosition = scope.near !== null;
   const findAmong = (toCondition: (bind: Bind) => string) =>

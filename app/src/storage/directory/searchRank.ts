@@ -11,7 +11,7 @@ const ON_SITE_M = 10_000;
 const NEXT_DOOR_M = 500;
 const LONGER_NAME_FACTOR = 2;
 
-/** The keys of ORDER BY. Each one only breaks the ties of those before it. */
+/** Returns the keys for ORDER BY. Each key only breaks the ties of those before it. */
 export function rankSql(query: SearchQuery, bind: Bind, hasPosition: boolean): string {
   const isExactName = isExactNameSql(query, bind);
   const isExactTowerId = `(isTowerIdRow AND ${isExactName})`;
@@ -22,8 +22,9 @@ export function rankSql(query: SearchQuery, bind: Bind, hasPosition: boolean): s
 
   const isExactOrOnSiteName = anyOf([isExactName, isOnSiteName(query, bind)]);
 
-  // Among those the distance decides. A longer name counts as twice as far and no nearer than next door,
-  // so that "WEA 7" comes before its neighbour "WEA 7a". NEARNESS is the square of a distance.
+  // Among exact and on-site names the distance decides. A longer name counts as twice as far and no
+  // nearer than next door, so that "WEA 7" comes before its neighbour "WEA 7a". NEARNESS is the
+  // square of a distance.
   const longerNameNearness = `${LONGER_NAME_FACTOR ** 2} * (${NEARNESS}) + ${nearnessAt(NEXT_DOOR_M)}`;
   const weighed = `iif(${isExactName}, ${NEARNESS}, ${longerNameNearness})`;
 

@@ -18,7 +18,7 @@ const POINTS = {
 /** A number of four digits without a maker's letters is more often a year or a power. */
 const MIN_BARE_SERIAL_DIGITS = 5;
 
-/** For each misspelt word of a query, the place words that it may stand for. */
+/** This maps each misspelt word of a query to the place words that it may stand for. */
 export type Corrections = Map<string, string[]>;
 
 export function isPlaceTerm({ value }: SearchTerm): boolean {
@@ -29,7 +29,10 @@ function isSerialTerm({ kind, value }: SearchTerm): boolean {
   return kind === 'serial' || (isNumber(value) && value.length >= MIN_BARE_SERIAL_DIGITS);
 }
 
-/** The condition that a turbine holds a place or a serial number of the query or, for a lone number, its digits. */
+/**
+ * Builds the condition that a turbine has a place or serial number of the query, or the digits of a
+ * lone number.
+ */
 export function isSimilarSql({ terms }: SearchQuery, corrections: Corrections, bind: Bind): string {
   const conditions = terms.flatMap((term) => {
     if (isPlaceTerm(term))
@@ -42,7 +45,7 @@ export function isSimilarSql({ terms }: SearchQuery, corrections: Corrections, b
   return conditions.length > 0 ? anyOf(conditions) : 'FALSE';
 }
 
-/** The sum of the points for all that a turbine shares with the query. */
+/** Builds the SQL that adds up the points for everything that a turbine shares with the query. */
 export function scoreSql({ terms }: SearchQuery, corrections: Corrections, bind: Bind): string {
   const turbineNumber =
     terms.find(({ kind }) => kind === 'turbineNumber') ??

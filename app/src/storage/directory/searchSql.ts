@@ -9,7 +9,7 @@ const NON_DIGIT = '[^0-9]';
 /** Hands a text to SQLite as a parameter, and returns the name to write in its place. */
 export type Bind = (text: string) => string;
 
-/** The condition that a turbine matches every term, each in any of its fields. */
+/** Builds the condition that a turbine matches every term, each in any of its fields. */
 export function matchesSql({ terms }: SearchQuery, bind: Bind): string {
   // SQLite stops at the first term that fails, and a long one fails most often, unless it is a brand.
   const rarity = ({ value }: SearchTerm) => (isBrand(value) ? 0 : value.length);
@@ -122,7 +122,7 @@ export function contains(text: string, bind: Bind): string {
   return `instr(haystack, ${bind(text)}) > 0`;
 }
 
-/** The condition that the word stands whole in the name or the farm, or is the municipality. */
+/** Builds the condition that the word is a whole word of the name or farm, or is the municipality. */
 export function isWholeWord(word: string, bind: Bind): string {
   // The haystack ends with the municipality.
   const ending = FIELD_END + word;

@@ -3,14 +3,17 @@ import type { DirectoryState } from '../../types/directory';
 
 export interface SyncState {
   usable: number;
-  /** The version to ask for changes since. Null when only a full download will do. */
+  /**
+   * The next sync requests the changes since this version. It is null when a full download is
+   * needed.
+   */
   datasetVersion: string | null;
   checkedAt: string | null;
-  /** Counts the downloads. Each turbine carries the number of the last one that held it. */
+  /** This counts the downloads. Each turbine stores the number of the last download that included it. */
   downloadNumber: number;
-  /** The version that the latest download leads to. */
+  /** The directory has this version once the latest download is finished. */
   downloadVersion: string | null;
-  /** The next page of the latest download. Null when none is under way. */
+  /** The cursor points to the download's next page. It is null when no download is under way. */
   cursor: string | null;
   loaded: number;
   total: number;

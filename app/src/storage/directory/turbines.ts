@@ -18,7 +18,7 @@ export async function findTurbine(db: SqlReader, id: string): Promise<Turbine | 
   return turbine ?? null;
 }
 
-/** By id, without those that the directory does not have. */
+/** Returns the turbines by id, and leaves out the ids that the directory does not have. */
 export async function findTurbines(db: SqlReader, ids: string[]): Promise<Map<string, Turbine>> {
   const turbines = await selectTurbines(db, 'WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(ids),
@@ -27,7 +27,10 @@ export async function findTurbines(db: SqlReader, ids: string[]): Promise<Map<st
   return new Map(turbines.map((turbine) => [turbine.id, turbine]));
 }
 
-/** Largest first. One without turbines of that status counts 0, so that it can still be unticked. */
+/**
+ * Lists the largest manufacturer first. One without turbines of that status counts 0, so that it
+ * can still be unticked.
+ */
 export function countManufacturers(
   db: SqlReader,
   status: StatusFilter,
@@ -39,7 +42,7 @@ export function countManufacturers(
   );
 }
 
-/** Null for an empty directory. */
+/** Returns null for an empty directory. */
 export function summarizeDirectory(db: SqlReader): Promise<DirectorySummary | null> {
   return db.getFirstAsync(
     'SELECT count(*) AS count, max(updatedAt) AS updatedAt FROM turbines HAVING count > 0',

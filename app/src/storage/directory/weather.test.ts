@@ -11,11 +11,11 @@ test('pruning drops the oldest weather beyond 50, but none that is asked to stay
 
   await pruneWeather(db, ['T0']);
 
-  const kept = (await listSavedWeather(db)).map((saved) => saved.snapshot.turbineId);
-  expect(ids.filter((id) => !kept.includes(id))).toEqual(['T1', 'T2']);
+  const remaining = (await listSavedWeather(db)).map((cached) => cached.snapshot.turbineId);
+  expect(ids.filter((id) => !remaining.includes(id))).toEqual(['T1', 'T2']);
 });
 
-test('weather that was saved without a clock offset or a warning’s gust keeps its warning', async () => {
+test('weather that was cached without a clock offset or a warning’s gust keeps its warning', async () => {
   const { directoryDb: db } = await openEmptyDatabases();
   await saveWeather(
     db,

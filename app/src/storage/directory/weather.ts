@@ -3,7 +3,7 @@ import { ASSUMED_HUB_HEIGHT_M } from '@turmlog/contract';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import { savedWeatherSchema, type SavedWeather, type WeatherStamps } from '../../types/weather';
 
-const OTHERS_KEPT = 50;
+const MAX_OTHER_TURBINES = 50;
 
 /** SQLite does not notice damage inside a text, so each query leaves out a body that is no JSON. */
 interface WeatherRow {
@@ -31,7 +31,7 @@ export async function saveWeather(db: Database, weather: SavedWeather): Promise<
   );
 }
 
-/** The hours are left out, because they are nearly all of the bytes. */
+/** The hourly forecasts are left out, because they make up nearly all of the bytes. */
 export async function listSavedWeather(db: SqlReader): Promise<WeatherStamps[]> {
   const rows = await db.getAllAsync<WeatherRow>(
     `SELECT json_set(body, '$.hours', json('[]')) AS body FROM weather WHERE json_valid(body)`,
@@ -52,19 +52,19 @@ export async function markChangedHubHeights(transaction: SqlDriver): Promise<voi
 }
 
 /** Keeps the weather of these turbines, and the latest few of all others. */
-export async function pruneWeather(db: Database, keptIds: string[]): Promise<void> {
+export async function pruneWeather(db: Database, pinnedIds: string[]): Promise<void> {
   await db.write((transaction) =>
     transaction.runAsync(
       `DELETE FROM weather WHERE turbineId IN (
          SELECT turbineId FROM weather WHERE turbineId NOT IN (SELECT value FROM json_each(?))
          ORDER BY fetchedAt DESC LIMIT -1 OFFSET ?
        )`,
-      [JSON.stringify(keptIds), OTHERS_KEPT],
+      [JSON.stringify(pinnedIds), MAX_OTHER_TURBINES],
     ),
   );
 }
 
-/** Weather that another version of the app saved may not fit, and is simply fetched again. */
+/** Weather that another version of the app cached may not fit the schema, and is fetched again. */
 function toWeather({ body }: WeatherRow): SavedWeather | null {
   return savedWeatherSchema.safeParse(JSON.parse(body)).data ?? null;
 }

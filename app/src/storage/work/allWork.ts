@@ -27,7 +27,10 @@ export const RECORD_KINDS: { [K in Kind]: RecordKind<K> } = {
   logos: logoKind,
 };
 
-/** Rejects at a damaged record, unless `onDamaged` is given to hear of each one that is left out. */
+/**
+ * Rejects on a damaged record. If `onDamaged` is given, the record is skipped and reported to it
+ * instead.
+ */
 export async function readAllWork(
   db: SqlReader,
   files: Files,

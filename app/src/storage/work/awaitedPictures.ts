@@ -1,10 +1,10 @@
 import type { Database, SqlReader } from '../../types/database';
 import type { Job } from '../../types/job';
 
-// Android may kill the app while the camera or the gallery is open. This note outlives that, and
-// tells the next start which job the pictures were meant for.
+// Android may kill the app while the camera or the gallery is open. A row in the database tells the
+// next start which job the photos were meant for.
 
-/** Null when no job awaits any. */
+/** Pass null when no job is waiting for photos. */
 export async function setJobAwaitingPictures(db: Database, jobId: string | null): Promise<void> {
   await db.write(async (transaction) => {
     await transaction.execAsync('DELETE FROM awaitedPictures');

@@ -1,7 +1,7 @@
 import { listFavorites } from './favorites';
 import { openEmptyDatabases } from '../../../tests/fixtures/directory';
 
-/** As phones hold it. When a change to `Turbine` fails this test, it needs a migration. */
+/** Phones store a turbine in this form. A change to `Turbine` that fails this test needs a migration. */
 const STORED_TURBINE = {
   id: 'SEE900000000007',
   name: 'WEA 07',

@@ -4,7 +4,7 @@ import { turbineFromJson, turbineToJson } from './turbineJson';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import type { Favorite } from '../../types/favorite';
 
-/** Newest first. */
+/** Lists the favorites with the newest first. */
 export async function listFavorites(db: SqlReader, onDamaged?: OnDamaged): Promise<Favorite[]> {
   const rows = await db.getAllAsync<{ turbine: string; addedAt: string }>(
     'SELECT turbine, addedAt FROM favorites ORDER BY addedAt DESC, turbineId',

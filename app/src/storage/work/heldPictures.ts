@@ -5,20 +5,20 @@ import type { Files } from '../../types/files';
 import type { IncomingPicture } from '../../types/photo';
 import type { Services } from '../../types/services';
 
-// A picture from the camera is the only copy, so it is held in the documents folder until it has
-// become a photo.
+// A photo from the camera is the only copy, so it waits in the documents folder as a pending photo
+// until it has been saved to its job.
 
 const FOLDER = 'held';
 
 export async function holdPicture(
   { files, newId }: Pick<Services, 'files' | 'newId'>,
   jobId: string,
-  picture: IncomingPicture,
+  photo: IncomingPicture,
 ): Promise<IncomingPicture> {
-  const path = `${FOLDER}/${heldPictureName({ jobId, takenAt: picture.takenAt }, newId())}`;
-  await files.keep(picture.uri, path);
+  const path = `${FOLDER}/${heldPictureName({ jobId, takenAt: photo.takenAt }, newId())}`;
+  await files.keep(photo.uri, path);
 
-  return { ...picture, uri: files.uriOf(path) };
+  return { ...photo, uri: files.uriOf(path) };
 }
 
 export type HeldPicture = IncomingPicture & KeptFile & { jobId: string };
@@ -33,7 +33,7 @@ export async function listHeldPictures(files: Files): Promise<HeldPicture[]> {
 }
 
 export async function heldPicturesOf(files: Files, jobId: string): Promise<HeldPicture[]> {
-  return (await listHeldPictures(files)).filter((picture) => picture.jobId === jobId);
+  return (await listHeldPictures(files)).filter((photo) => photo.jobId === jobId);
 }
 
 export const heldPictureKind: RecordKind<'heldPictures'> = {
@@ -42,6 +42,6 @@ export const heldPictureKind: RecordKind<'heldPictures'> = {
   fields: {},
   readAll: async (_db, files) =>
     (await listHeldPictures(files)).map(({ jobId, filePath }) => ({ jobId, filePath })),
-  // A held picture has a file and no row.
+  // A pending photo has a file and no row.
   writeAll: () => Promise.resolve(),
 };

@@ -10,32 +10,32 @@ type Tools = WorkStore & Pick<Services, 'shrinkPicture' | 'newId' | 'now'>;
 export interface ImportOutcome {
   addedIds: string[];
   failed: number;
-  /** This is why the last of the failed pictures failed. */
+  /** This is the error of the last photo that failed. */
   lastError: unknown;
-  /** How many found the job full. */
+  /** This many photos were skipped because the job had reached its limit. */
   leftOut: number;
 }
 
 /**
- * One after the other, since a decoded picture takes a lot of memory. A failure costs only its own,
- * and a picture's file is removed only once it has become a photo.
+ * Imports the photos one at a time, because a decoded image takes a lot of memory. One failure does
+ * not stop the others, and an original is removed only after its photo is saved.
  */
 export async function importPictures(
   tools: Tools,
   jobId: string,
-  pictures: IncomingPicture[],
+  photos: IncomingPicture[],
   onProgress?: (progress: Progress) => void,
 ): Promise<ImportOutcome> {
-  const room = await roomForPhotos(tools.workDb, jobId);
+  const freeSlots = await roomForPhotos(tools.workDb, jobId);
   const addedIds: string[] = [];
   const errors: unknown[] = [];
 
-  for (const picture of pictures) {
-    if (addedIds.length === room) break;
+  for (const photo of photos) {
+    if (addedIds.length === freeSlots) break;
 
-    onProgress?.({ done: addedIds.length, total: Math.min(pictures.length, room) });
+    onProgress?.({ done: addedIds.length, total: Math.min(photos.length, freeSlots) });
     try {
-      addedIds.push(await importPicture(tools, jobId, picture));
+      addedIds.push(await importPhoto(tools, jobId, photo));
     } catch (error) {
       errors.push(error);
     }
@@ -45,11 +45,11 @@ export async function importPictures(
     addedIds,
     failed: errors.length,
     lastError: errors.at(-1),
-    leftOut: pictures.length - addedIds.length - errors.length,
+    leftOut: photos.length - addedIds.length - errors.length,
   };
 }
 
-async function importPicture(
+async function importPhoto(
   tools: Tools,
   jobId: string,
   { uri, takenAt, position }: IncomingPicture,

@@ -4,11 +4,14 @@ import type { LmraOutcome } from '../../types/lmra';
 
 type SummaryRow = Omit<JobSummary, 'latestLmra'> & (LmraOutcome | Record<keyof LmraOutcome, null>);
 
-/** What the list reads before anyone scrolls. */
+/** The list loads this many jobs before the user scrolls. */
 export const JOBS_AT_FIRST = 50;
 const NO_LIMIT = -1;
 
-/** Open jobs before done ones, and the newest first. Without a turbine, those of all turbines. */
+/**
+ * Lists open jobs before done ones, each with the newest first. Without `turbineId`, it covers all
+ * turbines.
+ */
 export async function listJobs(
   db: SqlReader,
   { turbineId = null, most = NO_LIMIT }: { turbineId?: string | null; most?: number } = {},
@@ -23,8 +26,8 @@ export async function listJobs(
      LEFT JOIN lmras ON lmras.jobId = jobs.id
        AND sequence = (SELECT max(sequence) FROM lmras WHERE jobId = jobs.id)
      WHERE $turbineId IS NULL OR turbineId = $turbineId
-     ORDER BY status DESC, date DESC, createdAt DESC, id LIMIT $most`,
-    { $turbineId: turbineId, $most: most },
+     ORDER BY status DESC, date DESC, createdAt DESC, id LIMIT $limit`,
+    { $turbineId: turbineId, $limit: most },
   );
 
   return rows.map(({ result, activity, submittedAt, ...job }) => ({
@@ -33,7 +36,7 @@ export async function listJobs(
   }));
 }
 
-/** Open before done. A status that no job has is left out. */
+/** Counts the open jobs and then the done ones. A status that no job has is left out. */
 export function countJobs(db: SqlReader): Promise<JobCount[]> {
   return db.getAllAsync<JobCount>(
     'SELECT status, count(*) AS count FROM jobs GROUP BY status ORDER BY status DESC',
@@ -41,7 +44,7 @@ export function countJobs(db: SqlReader): Promise<JobCount[]> {
   );
 }
 
-/** The turbines that have an open job, first those whose job is nearest to the day. */
+/** Lists the turbines that have an open job, starting with those whose job is closest to `day`. */
 export async function listOpenJobTurbineIds(
   db: SqlReader,
   day: string,

@@ -64,7 +64,7 @@ function toJob(row: JobRow): Job {
   return { ...row, turbine: turbineFromJson(row.turbine) };
 }
 
-/** Waits for the writes before it, so that it has the last letter that was typed. */
+/** Reads in a transaction, which waits for earlier writes, so the result includes the latest edit. */
 export function readWholeJob(db: Database, id: string): Promise<WholeJob> {
   return db.write(async (transaction) => {
     const job = await findJob(transaction, id);
@@ -84,16 +84,16 @@ export function changeJob(db: Database, id: string, change: JobChange, now: Date
   return updateRow(db, 'jobs', id, { ...change, updatedAt: now.toISOString() });
 }
 
-/** Its photos, LMRAs and PDFs go with it. */
+/** Deletes the job together with its photos, LMRAs and PDFs. */
 export async function deleteJob(store: WorkStore, id: string): Promise<void> {
-  const kept = await store.workDb.getAllAsync<KeptFile>(
+  const saved = await store.workDb.getAllAsync<KeptFile>(
     `SELECT filePath FROM photos WHERE jobId = $id
      UNION ALL SELECT filePath FROM reports WHERE jobId = $id`,
     { $id: id },
   );
-  const held = await heldPicturesOf(store.files, id);
+  const pending = await heldPicturesOf(store.files, id);
 
-  await deleteWithFiles(store, [...kept, ...held], (transaction) =>
+  await deleteWithFiles(store, [...saved, ...pending], (transaction) =>
     transaction.runAsync('DELETE FROM jobs WHERE id = ?', [id]),
   );
 }

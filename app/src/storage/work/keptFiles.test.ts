@@ -10,12 +10,12 @@ import { MORNING } from '../../../tests/fixtures/weather';
 import { openDatabase } from '../openDatabase';
 import { listStrayFiles } from './strayFiles';
 
-/** More than any write has. */
+/** No write has more steps than these. */
 const STEPS = [1, 2, 3, 4, 5, 6];
 
 const REPORT = { id: 'report-1', job: aJob(), createdAt: MORNING.toISOString() };
 
-/** A job with a photo and a PDF, on a phone where one chosen step of writing fails. */
+/** Makes a job with a photo and a PDF, on a phone where one chosen step of a write fails. */
 async function aBreakableStore() {
   let stepsToFailure = Infinity;
   const breakable =

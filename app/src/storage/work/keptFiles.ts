@@ -3,7 +3,7 @@ import type { SqlDriver } from '../../types/database';
 import type { Files } from '../../types/files';
 import type { Services } from '../../types/services';
 
-// A file is kept before its row is committed, and removed after its row is deleted. If the app is
+// A file is saved before its row is committed, and removed after its row is deleted. If the app is
 // killed in between, a file is left without a row, and Settings offers it to the user.
 
 export type WorkStore = Pick<Services, 'workDb' | 'files'>;
@@ -15,34 +15,37 @@ export interface KeptFile {
   filePath: string;
 }
 
-/** A missing file has size 0, like the empty one that a crash leaves of a write. */
+/** Returns 0 for a missing file, the same as for the empty file that a crash during a write leaves. */
 export function keptSize(files: Files, path: string): number {
   const uri = files.uriOf(path);
 
   return files.exists(uri) ? files.sizeOf(uri) : 0;
 }
 
-/** This never rejects. A file that cannot be removed now becomes a stray file. */
-export async function removeKeptFiles(files: Files, kept: KeptFile[]): Promise<void> {
-  await Promise.allSettled(kept.map(({ filePath }) => files.remove(files.uriOf(filePath))));
+/** Removes the files and never rejects. A file that cannot be removed now becomes a stray file. */
+export async function removeKeptFiles(files: Files, saved: KeptFile[]): Promise<void> {
+  await Promise.allSettled(saved.map(({ filePath }) => files.remove(files.uriOf(filePath))));
 }
 
-/** Runs a write that moves new files into place with `keep`, and removes them again if it fails. */
+/**
+ * Runs a transaction that moves new files into place with `saveFile`, and removes them again if it
+ * fails.
+ */
 export async function addWithFiles<Result>(
   { workDb, files }: WorkStore,
-  add: (transaction: SqlDriver, keep: Files['keep']) => Promise<Result>,
+  add: (transaction: SqlDriver, saveFile: Files['keep']) => Promise<Result>,
 ): Promise<Result> {
-  const kept: KeptFile[] = [];
+  const saved: KeptFile[] = [];
 
-  async function keep(uri: string, filePath: string): Promise<void> {
+  async function saveFile(uri: string, filePath: string): Promise<void> {
     await files.keep(uri, filePath);
-    kept.push({ filePath });
+    saved.push({ filePath });
   }
 
   try {
-    return await workDb.write((transaction) => add(transaction, keep));
+    return await workDb.write((transaction) => add(transaction, saveFile));
   } catch (error) {
-    await removeKeptFiles(files, kept);
+    await removeKeptFiles(files, saved);
     throw error;
   }
 }
@@ -50,16 +53,16 @@ export async function addWithFiles<Result>(
 /** Deletes rows and their files. On a full disk the files go first, since SQLite needs room to delete. */
 export async function deleteWithFiles(
   { workDb, files }: WorkStore,
-  kept: KeptFile[],
+  saved: KeptFile[],
   deleteRows: (transaction: SqlDriver) => Promise<unknown>,
 ): Promise<void> {
   try {
     await workDb.write(deleteRows);
-    await removeKeptFiles(files, kept);
+    await removeKeptFiles(files, saved);
   } catch (error) {
     if (!isStorageFull(error)) throw error;
 
-    await removeKeptFiles(files, kept);
+    await removeKeptFiles(files, saved);
     await workDb.write(deleteRows);
   }
 }

@@ -7,7 +7,7 @@ import { interleaveLmras } from '../../rules/restore/interleaveLmras';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import { LMRA_VERSION, lmraSchema, type Lmra, type NewLmra } from '../../types/lmra';
 
-/** The oldest first. */
+/** Lists a job's LMRAs with the oldest first. */
 export async function listLmras(db: SqlReader, jobId: string): Promise<Lmra[]> {
   const rows = await db.getAllAsync<{ record: string }>(
     'SELECT record FROM lmras WHERE jobId = ? ORDER BY sequence',
@@ -58,7 +58,7 @@ export function submitLmra(db: Database, lmra: NewLmra): Promise<Lmra> {
   });
 }
 
-/** Numbers the job's whole list anew, above the numbers that are in use. */
+/** Merges the restored LMRAs into the job's list, and renumbers the list above the numbers in use. */
 async function addRestoredLmras(
   transaction: SqlDriver,
   jobId: string,
@@ -95,7 +95,7 @@ function insertLmra(transaction: SqlDriver, lmra: Lmra, sequence: number): Promi
   return insertRow(transaction, 'lmras', row);
 }
 
-/** The names on the latest LMRA of any job. */
+/** Returns the crew of the latest LMRA of any job. */
 export async function findLastCrew(db: SqlReader): Promise<string[]> {
   const row = await db.getFirstAsync<{ record: string }>(
     `SELECT record FROM lmras WHERE (jobId, sequence) =

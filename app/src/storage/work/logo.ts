@@ -1,7 +1,7 @@
 import type { RecordKind } from './recordKind';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 
-/** The company's logo as a data URL. It is small, so it needs no file. */
+/** Returns the company's logo as a data URL. The logo is small, so it needs no file. */
 export async function findLogo(db: SqlReader): Promise<string | null> {
   const row = await db.getFirstAsync<{ dataUrl: string }>('SELECT dataUrl FROM logo', []);
 

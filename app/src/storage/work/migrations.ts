@@ -109,5 +109,8 @@ export const workMigrations: string[] = [
    );`,
 ];
 
-/** Only a restore needs the migrations after this version. Raise it with one that other code needs. */
+/**
+ * Only a restore needs the migrations after this version. Raise it when other code needs a later
+ * one.
+ */
 export const MIN_USABLE_VERSION = 7;

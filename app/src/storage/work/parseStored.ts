@@ -10,7 +10,10 @@ export function parseStored<Value>(schema: z.ZodType<Value>, json: string): Valu
   }
 }
 
-/** A reader that is given this leaves a damaged record out and calls it. Without it, the reader throws. */
+/**
+ * A reader calls this for each damaged record that it skips. Without the callback, the reader
+ * throws.
+ */
 export type OnDamaged = () => void;
 
 export function toRecords<Row, Item>(

@@ -16,7 +16,7 @@ function listAllPhotos(db: SqlReader): Promise<Photo[]> {
   return db.getAllAsync<RowOf<Photo>>(`SELECT ${COLUMNS} FROM photos ORDER BY jobId, sequence`, []);
 }
 
-/** In the order in which they were added. */
+/** Lists a job's photos in the order in which they were added. */
 export function listPhotos(db: SqlReader, jobId: string): Promise<Photo[]> {
   return db.getAllAsync<RowOf<Photo>>(
     `SELECT ${COLUMNS} FROM photos WHERE jobId = ? ORDER BY sequence`,
@@ -24,18 +24,18 @@ export function listPhotos(db: SqlReader, jobId: string): Promise<Photo[]> {
   );
 }
 
-/** Takes over the temporary JPEG at `uri`. */
+/** Moves the temporary JPEG at `uri` into the documents folder and adds its row. */
 export function addPhoto(
   store: WorkStore,
   photo: Omit<Photo, 'filePath'>,
   uri: string,
 ): Promise<void> {
-  return addWithFiles(store, async (transaction, keep) => {
+  return addWithFiles(store, async (transaction, saveFile) => {
     if ((await roomForPhotos(transaction, photo.jobId)) === 0) throw new Error('The job is full.');
 
     const filePath = photoPath(photo.id);
 
-    await keep(uri, filePath);
+    await saveFile(uri, filePath);
     await writePhotos(transaction, [{ ...photo, filePath }]);
   });
 }

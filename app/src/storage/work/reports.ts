@@ -13,7 +13,7 @@ import type { Files } from '../../types/files';
 import type { Job } from '../../types/job';
 import type { PdfReport } from '../../types/report';
 
-/** The newest first. */
+/** Lists a job's reports with the newest first. */
 export function listReports(db: SqlReader, jobId: string): Promise<PdfReport[]> {
   return db.getAllAsync<PdfReport>(
     'SELECT id, jobId, filePath, sizeBytes, createdAt FROM reports WHERE jobId = ? ORDER BY createdAt DESC',
@@ -26,20 +26,20 @@ export async function takenReportPaths(files: Files, rows: KeptFile[]): Promise<
   return [...rows.map(({ filePath }) => filePath), ...(await files.list(REPORT_FOLDER))];
 }
 
-/** Takes over the temporary PDF at `uri`, under a name that no other PDF has. */
+/** Moves the temporary PDF at `uri` into the documents folder under a free name, and adds its row. */
 export function addReport(
   store: WorkStore,
   { id, job, createdAt }: { id: string; job: Job; createdAt: string },
   uri: string,
 ): Promise<PdfReport> {
-  return addWithFiles(store, async (transaction, keep) => {
+  return addWithFiles(store, async (transaction, saveFile) => {
     const others = await transaction.getAllAsync<KeptFile>('SELECT filePath FROM reports', []);
     const takenPaths = await takenReportPaths(store.files, others);
     const nameFor = createReportNamer(takenPaths.map(fileNameOf));
     const filePath = `${REPORT_FOLDER}/${nameFor(job)}`;
     const report = { id, jobId: job.id, filePath, sizeBytes: store.files.sizeOf(uri), createdAt };
 
-    await keep(uri, filePath);
+    await saveFile(uri, filePath);
     await insertRow(transaction, 'reports', report);
 
     return report;

@@ -54,7 +54,10 @@ export async function updateRow(
   );
 }
 
-/** A job's rows are ordered by this and not by their time, because a phone's clock can be set back. */
+/**
+ * A job's rows are ordered by sequence number and not by time, because a phone's clock can be set
+ * back.
+ */
 export async function nextSequence(db: SqlReader, table: string, jobId: string): Promise<number> {
   const row = await db.getFirstAsync<{ last: number | null }>(
     `SELECT max(sequence) AS last FROM ${table} WHERE jobId = ?`,

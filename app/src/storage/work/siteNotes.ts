@@ -42,7 +42,7 @@ export const siteNoteKind: RecordKind<'siteNotes'> = {
   keyOf: ({ turbineId, field }) => `${turbineId}/${field}`,
   jobIdOf: () => null,
   fields: {
-    // An emergency call needs one tower ID and one number.
+    // Only access notes can be joined, because an emergency call needs one tower ID and one number.
     text: { keepBoth: (a, b) => (a.field === 'access' ? joinParagraphs(a.text, b.text) : null) },
   },
   // An emptied note counts as deleted.

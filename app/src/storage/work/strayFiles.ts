@@ -2,8 +2,8 @@ import { listHeldPictures } from './heldPictures';
 import { PHOTO_FOLDER, REPORT_FOLDER, type KeptFile, type WorkStore } from './keptFiles';
 
 /**
- * Lists the photos, PDFs and held pictures that belong to no job. It runs as a write, because
- * writes take turns, and so it never sees a new file before that file's row.
+ * Lists the photos, PDFs and pending photos that belong to no job. Transactions take turns, so this
+ * one never sees a new file before that file's row.
  */
 export function listStrayFiles({ workDb, files }: WorkStore): Promise<KeptFile[]> {
   return workDb.write(async (transaction) => {
@@ -17,10 +17,10 @@ export function listStrayFiles({ workDb, files }: WorkStore): Promise<KeptFile[]
     const jobIds = new Set(jobRows.map(({ id }) => id));
 
     const withoutRow = paths.filter((path) => !rowPaths.has(path));
-    const heldForNoJob = (await listHeldPictures(files))
+    const pendingWithoutJob = (await listHeldPictures(files))
       .filter(({ jobId }) => !jobIds.has(jobId))
       .map(({ filePath }) => filePath);
 
-    return [...withoutRow, ...heldForNoJob].map((filePath) => ({ filePath }));
+    return [...withoutRow, ...pendingWithoutJob].map((filePath) => ({ filePath }));
   });
 }
