@@ -89,6 +89,8 @@ export default defineConfig(
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },
+  // A Fastify plugin is async even if it awaits nothing.
+  { files: ['server/src/routes/**'], rules: { '@typescript-eslint/require-await': 'off' } },
   // Playwright reads what a fixture needs from its first parameter, even if that is nothing.
   { files: ['e2e/**', 'dev/screenshots/**'], rules: { 'no-empty-pattern': 'off' } },
   {

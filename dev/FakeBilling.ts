@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import { entitlementAt, trialEnd } from '../app/src/rules/access';
 import type { Billing, Entitlement, EntitlementStatus, Offer } from '../app/src/types/billing';
 
-/** A store in memory. It can be put in any state, and made to fail. */
+/** This app store lives in memory. It can be put in any state, and made to fail. */
 export class FakeBilling implements Billing {
   offer: Offer | null = { price: '4,99 €', period: 'month' };
   /** Purchases and restores reject. */

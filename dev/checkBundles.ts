@@ -8,7 +8,7 @@ import { runExpo, SAMPLE_BUILD_SETTINGS } from './expo.ts';
 import libraries from '../app/licences/collected.json' with { type: 'json' };
 
 const PLATFORMS = ['ios', 'android'];
-/** Finding this proves that the source map was read, and how it writes our paths. */
+/** Finding this file proves that the source map was read and writes paths as the check expects. */
 const KNOWN_SOURCE = '/app/src/App.tsx';
 
 const sourcesSchema = z.object({ sources: z.array(z.string()).default([]) });

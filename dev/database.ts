@@ -30,7 +30,7 @@ export async function ensureDatabase(url: string): Promise<void> {
   }
 }
 
-/** An empty database with a name of its own, on the server that DATABASE_URL names. */
+/** Creates an empty database with a unique name, on the server that DATABASE_URL names. */
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
   const url = withDatabase(devDatabaseUrl(), `turmlog_scratch_${randomUUID().slice(0, 8)}`);
   await runOnServer(url, `CREATE DATABASE ${quotedName(url)}`);

@@ -8,7 +8,7 @@ const ASSETS = path.join(import.meta.dirname, '../app/assets');
 const logo = readFileSync(path.join(ASSETS, 'logo.svg'), 'utf8');
 const mark = logo.replace(/<rect[^>]*>/, '');
 
-// Android shows only the middle two thirds.
+// Android shows only the middle two thirds of an adaptive icon.
 const adaptiveIcon = mark.replace('0 0 1024 1024', '-256 -256 1536 1536');
 
 async function draw(svg: string, pixels: number, file: string): Promise<void> {

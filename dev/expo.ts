@@ -11,7 +11,7 @@ export const EXPO_OFFLINE = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-/** What the app's configuration demands before it lets anything be built. */
+/** The app's configuration refuses to build without these settings. */
 export const SAMPLE_BUILD_SETTINGS = {
   TURMLOG_SERVER_URL: 'https://example.com/api',
   TURMLOG_LEGAL_NOTICE_URL: 'https://example.com/legal-notice',

@@ -18,7 +18,7 @@ const generatedSchema = z.object({
 });
 const configSchema = z.object({ _internal: z.object({ modResults: generatedSchema }) });
 
-/** The manifest and plist as Expo generates them for a release. */
+/** Returns the manifest and plist as Expo generates them for a release. */
 async function generate(settings: Record<string, string>) {
   const json = await runExpo('app', ['config', '--type', 'introspect', '--json'], settings);
   const { android, ios } = configSchema.parse(JSON.parse(json))._internal.modResults;
@@ -26,7 +26,7 @@ async function generate(settings: Record<string, string>) {
   return { manifest: android.manifest.manifest, plist: ios.infoPlist };
 }
 
-/** Gradle adds these to the app's own. */
+/** Gradle adds the libraries' permissions to the app's own. */
 function permissionsOfLibraries(): string[] {
   const pattern = '{,app/}node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml';
 
@@ -53,7 +53,7 @@ test('Android asks only for what Turmlog uses', () => {
     'ACCESS_NETWORK_STATE',
     'CAMERA',
     'INTERNET',
-    // The camera needs it before Android 10.
+    // The camera needs this permission before Android 10.
     'WRITE_EXTERNAL_STORAGE',
   ]);
 });

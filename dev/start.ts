@@ -34,7 +34,7 @@ async function start(): Promise<void> {
   });
 
   const server = await buildChosenServer(options);
-  // A phone reaches it over the local network.
+  // The server listens on all interfaces, because a phone reaches it over the local network.
   await server.listen({ port: PORTS.server, host: '0.0.0.0' });
 
   await printAddresses();
@@ -68,7 +68,7 @@ ${renderUnicodeCompact(phoneUrl)}
 `);
 }
 
-/** Ends with Ctrl-C, or when one of the two stops. */
+/** Runs until Ctrl-C, or until Metro or the preview stops. */
 async function runMetroAndPreview(env: Record<string, string>): Promise<void> {
   const expo = (name: string, port: number) => ({
     name,

@@ -25,7 +25,7 @@ export const test = base.extend<{ server: FastifyInstance; preview: Preview }>({
         await page.goto(`${PREVIEW_URL}/?${new URLSearchParams({ port, ...switches })}`);
       },
       async setSwitch(name, value) {
-        // In a window of a phone's size the switches are hidden, hence the force.
+        // The option is forced, because a window of a phone's size hides the switches.
         await page.locator(`select[name=${name}]`).selectOption(value, { force: true });
       },
     });

@@ -1,7 +1,7 @@
 import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 import { z } from 'zod';
 
-/** In points from the page's lower left corner. */
+/** A box is measured in points from the page's lower left corner. */
 interface Box {
   x: number;
   y: number;
@@ -12,7 +12,7 @@ interface Box {
 export interface PdfPage {
   width: number;
   height: number;
-  /** With every run of white space as one space. */
+  /** Every run of white space is reduced to one space. */
   text: string;
   pictures: Box[];
 }
@@ -37,7 +37,7 @@ async function readPage(page: Page): Promise<PdfPage> {
   return { width, height, text: text.replace(/\s+/g, ' '), pictures: await picturesOn(page) };
 }
 
-/** A PDF draws a picture into the unit square, so the current transform is the picture's box. */
+/** A PDF draws an image into the unit square, so the current transform is the image's box. */
 async function picturesOn(page: Page): Promise<Box[]> {
   const { OPS } = await getResolvedPDFJS();
   const { fnArray, argsArray } = await page.getOperatorList();

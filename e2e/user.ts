@@ -63,7 +63,7 @@ export async function openTurbine(page: Page, query: string): Promise<void> {
   await page.getByRole('button', { name: /[kM]W/ }).first().click();
 }
 
-/** With a finger, since a browser ends the drag of a mouse with a click. */
+/** Swipes with a finger, since a browser ends the drag of a mouse with a click. */
 export async function swipeLeft(element: Locator): Promise<void> {
   const devTools = await element.page().context().newCDPSession(element.page());
   const y = (await element.boundingBox())?.y ?? 0;

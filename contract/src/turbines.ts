@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** The sixteen federal states, and AWZ for the exclusive economic zone at sea. */
+/** The codes are the sixteen federal states, and AWZ for the exclusive economic zone at sea. */
 // prettier-ignore
 export const stateSchema = z.enum([
   'BB', 'BE', 'BW', 'BY', 'HB', 'HE', 'HH', 'MV', 'NI', 'NW', 'RP', 'SH', 'SL', 'SN', 'ST', 'TH', 'AWZ',
@@ -52,7 +52,7 @@ export const turbinePageQuerySchema = z.object({
 });
 export type TurbinePageQuery = z.infer<typeof turbinePageQuerySchema>;
 
-// Compiled, because a phone checks 40,000 turbines with it.
+// The schema is compiled, because a phone checks 40,000 turbines with it.
 export const turbinePageSchema = z.compile(
   z.object({
     datasetVersion: z.string(),
@@ -65,5 +65,5 @@ export const turbinePageSchema = z.compile(
 );
 export type TurbinePage = z.infer<typeof turbinePageSchema>;
 
-/** The answer to a cursor from before the latest import. The download has to start again. */
+/** A cursor from before the latest import gets this status. The download has to start again. */
 export const OUTDATED_CURSOR_STATUS = 409;

@@ -5,7 +5,7 @@ import { warningsSchema } from './warnings.ts';
 const icingSchema = z.enum(['unlikely', 'possible', 'likely', 'unknown']);
 export type Icing = z.infer<typeof icingSchema>;
 
-/** What is unknown is null, never 0. */
+/** An unknown value is null, never 0. */
 const conditionsSchema = z.object({
   windMs: z.number().nullable().describe('Mean wind at 10 m'),
   gustMs: z.number().nullable().describe('Gust at 10 m'),

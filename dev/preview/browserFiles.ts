@@ -6,7 +6,7 @@ export interface BrowserFiles extends Files {
   nameOf: (uri: string) => string;
 }
 
-/** Files are object URLs. Those that are kept also go into the browser's cache, and outlive a reload. */
+/** Files are object URLs. Saved files also go into the browser's cache, so they outlive a reload. */
 export async function openBrowserFiles(): Promise<BrowserFiles> {
   const documents = await caches.open('documents');
   const files = new Map<string, File>();

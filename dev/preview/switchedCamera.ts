@@ -8,7 +8,7 @@ import { drawnPhoto } from '../stand-ins/drawnPhotos';
 
 const SENSOR_PX = 4000;
 
-/** The camera draws its pictures, and the gallery is the browser's file dialog. */
+/** The camera returns drawn photos, and the gallery is the browser's file dialog. */
 export function switchedCamera(files: BrowserFiles): Pick<Services, 'camera' | 'shrinkPicture'> {
   let takenCount = 0;
 

@@ -20,7 +20,10 @@ export const DEFAULT_POSITION = '51.9974, 10.527';
 
 type SwitchName = keyof typeof SWITCHES;
 
-/** A switch starts as the page's address has it, such as ?location=denied, or else at its first value. */
+/**
+ * A switch starts with its value in the page's URL, such as ?location=denied, or else its first
+ * one.
+ */
 export const switches = createStore<Record<string, string>>(() =>
   Object.fromEntries(new URLSearchParams(window.location.search)),
 );

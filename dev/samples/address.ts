@@ -1,6 +1,6 @@
 import type { Geocoder } from '../../server/src/routes/address.ts';
 
-/** Its town is Musterstadt, so that nobody takes the address for real. */
+/** The town is always Musterstadt, so that nobody takes the address for real. */
 export const sampleGeocoder: Geocoder = {
   name: 'Sample data',
   fetchAddress: ({ lat }) =>

@@ -22,7 +22,7 @@ const STORIES = [
   },
 ];
 
-/** Made-up stories of the last days. */
+/** Returns made-up stories of the last days. */
 export function sampleNews(now: Date): NewsItem[] {
   return STORIES.map((story, index) => ({
     ...story,

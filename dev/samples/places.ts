@@ -21,7 +21,7 @@ const OPENING_HOURS = [
   'Tu-Su 11:30-14:00,17:00-22:00',
 ];
 
-/** Made-up places, anywhere on German land unless `positionOf` says where. Always the same ones. */
+/** Returns the same made-up places every time. They lie on German land unless `positionOf` is given. */
 export function samplePlaces(
   count = 30_000,
   positionOf: (faker: Faker, index: number) => Position = positionOnLand,
@@ -51,7 +51,7 @@ export function positionOnLand(faker: Faker): Position {
   return isOnGermanLand(position) ? position : positionOnLand(faker);
 }
 
-/** What /poi answers, found by measuring the way to every place. */
+/** Computes the response of /poi by measuring the distance to every place. */
 export function nearestByBruteForce(places: PlaceFacts[], query: PlacesQuery): Place[] {
   return places
     .filter(({ category }) => category === query.category)

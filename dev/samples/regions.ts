@@ -1,14 +1,14 @@
 import type { State } from '@turmlog/contract';
 
-/** A patch of the country that sample farms are scattered over. */
+/** A region is a patch of the country that sample farms are scattered over. */
 export interface Region {
   state: State;
   district: string | null;
-  /** The first two digits of its postcodes. */
+  /** The region's postcodes start with these two digits. */
   postcodeZone: string | null;
   lat: number;
   lon: number;
-  /** Its share of the farms, against the other regions. */
+  /** Farms are shared out among the regions in proportion to this weight. */
   weight: number;
 }
 

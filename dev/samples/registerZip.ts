@@ -6,7 +6,10 @@ import type { TurbineFacts } from '../../server/src/db/turbines.ts';
 import { SITE_IDS, STATES_BY_ID, STATUS_IDS } from '../../server/src/register/catalog.ts';
 import { CATALOG_IDS_BY_BRAND } from '../../server/src/register/manufacturers.ts';
 
-/** Elements by name. Values go into the XML as they are, and a missing one is left out. */
+/**
+ * A record maps element names to values. They go into the XML unescaped, and missing ones are left
+ * out.
+ */
 export type RegisterRecord = Record<string, string | number | null | undefined>;
 
 const CATALOG: RegisterRecord[] = [
@@ -15,7 +18,7 @@ const CATALOG: RegisterRecord[] = [
   { Id: 9001, Wert: 'Kleinwind Muster GmbH', KatalogKategorieId: 74 },
 ];
 
-/** A zip in the layout of the register's export. */
+/** Builds a zip in the layout of the register's export. */
 export function registerZip(units: RegisterRecord[]): Promise<Buffer> {
   return zipOf(registerMembers(units));
 }

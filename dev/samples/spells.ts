@@ -1,4 +1,4 @@
-/** The weather that the dev servers can be switched to. */
+/** The dev servers can be switched to each of these spells of weather. */
 export const SPELLS = [
   'changing',
   'calm',

@@ -4,7 +4,7 @@ export interface TurbineType {
   rotorDiameterM: number;
   hubHeightM: number;
   ratedPowerKw: number;
-  /** Farms of this type are built in the four years from then. */
+  /** Farms of this type are built in the four years from this one. */
   firstYear: number;
 }
 

@@ -10,12 +10,12 @@ import type { TurbineFacts } from '../../server/src/db/turbines.ts';
 const SEED = 2027;
 const FIRST_PLANNED_YEAR = 2027;
 const FARM_WORDS = ['Windpark', 'Windpark', 'WP', 'Bürgerwindpark', 'Windfeld'];
-/** About 450 m each way. */
+/** Turbines stand about 450 m apart in both directions. */
 const SPACING = { lat: 0.004, lon: 0.0066 };
 
 type FarmFacts = Omit<TurbineFacts, 'id' | 'name' | 'temporarilyShutDown' | keyof Position>;
 
-/** Made-up turbines in farms. The same count always gives the same turbines. */
+/** Returns made-up turbines in farms. The same count always gives the same turbines. */
 export function sampleTurbines(count = 40_000): TurbineFacts[] {
   const faker = new Faker({ locale: base, seed: SEED });
   const regions = REGIONS.map((region) => ({ weight: region.weight, value: region }));
@@ -75,7 +75,7 @@ function namingScheme(faker: Faker): (number: number) => string {
   ]);
 }
 
-/** A loose grid somewhere in the region. */
+/** Places the turbines on a loose grid somewhere in the region. */
 function layOut(faker: Faker, region: Region, size: number): Position[] {
   const scatter = (): number => faker.number.float() - faker.number.float();
   const reach = region.state === 'AWZ' ? 0.35 : 0.75;

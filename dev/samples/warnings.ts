@@ -84,7 +84,7 @@ const SPELL_EVENTS: Partial<Record<Spell, Event>> = {
   'advance-notice': THUNDER_NOTICE,
 };
 
-/** Made-up warnings: that of the spell, and those that fit the sample weather. */
+/** Makes up the spell's own warning, and the warnings that fit the sample weather. */
 export function sampleWarnings(
   weather: WeatherProvider,
   now: () => Date,

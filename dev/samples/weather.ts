@@ -24,7 +24,7 @@ const WMO = {
   thunder: 95,
 };
 
-/** A fixed seed: the same place and time always have the same weather. */
+/** The seed is fixed, so the same place and time always have the same weather. */
 const noise = createNoise3D(() => 0.37);
 
 const FINE = { tempC: 9, precipMm: 0, visibilityM: 18_000, weatherCodes: [WMO.clear] };
@@ -34,7 +34,7 @@ const FREEZING_RAIN = { tempC: -1, precipMm: 0.8, weatherCodes: [WMO.freezingRai
 
 const calm = (hours: number) => ({ ...FINE, ...winds(3.6 + 0.5 * Math.sin(hours / 3)) });
 
-/** What a chosen spell changes, by the hours from now. It lasts until half a day from now. */
+/** Each spell overrides part of a reading, given the hours from now. It ends 12 hours from now. */
 const SPELL_READINGS: Record<Spell, (hours: number) => Partial<Reading>> = {
   changing: () => ({}),
   calm,
@@ -54,7 +54,7 @@ const SPELL_READINGS: Record<Spell, (hours: number) => Partial<Reading>> = {
   'near-limit': () => ({ ...FINE, ...winds(4.8) }),
 };
 
-/** Made-up weather in spells of a day or two, which drift across the country. */
+/** Makes up weather in spells of a day or two, which drift across the country. */
 export function sampleWeather(now: () => Date, spell: Spell): WeatherProvider {
   function readingAt(site: Site, time: number): Reading {
     const hours = (time - now().getTime()) / millisecondsInHour;
@@ -77,7 +77,7 @@ export function sampleWeather(now: () => Date, spell: Spell): WeatherProvider {
 }
 
 function changingReading(site: Site, time: number): Reading {
-  /** Wanders between 0 and 1 in about that many hours. Each length has a course of its own. */
+  /** Returns noise from 0 to 1 that changes over about that many hours. Each period is independent. */
   const drift = (hours: number): number =>
     (noise(time / millisecondsInHour / hours, site.lat / 8 + hours, site.lon / 12) + 1) / 2;
 
@@ -88,7 +88,7 @@ function changingReading(site: Site, time: number): Reading {
 
   const exposure = site.offshore ? 1.4 : 0.8 + (site.lat - 47) / 30;
   const windMs = (1 + 13 * storm + 1.2 * drift(7) + 0.4 * afternoon) * exposure;
-  // At night the air settles, and the wind aloft parts from the wind at the ground.
+  // At night the air settles, and the wind increases more steeply with height.
   const shear = site.offshore ? 0.1 : 0.2 - 0.06 * afternoon;
 
   const tempC = tenths(10 + 8 * summer + 3 * afternoon + 12 * (drift(130) - 0.5) + 3 * storm);
@@ -135,7 +135,7 @@ function weatherCode({ tempC, precipMm, isFoggy, damp }: Sky): number {
   return damp > 0.5 ? WMO.overcast : WMO.clear;
 }
 
-/** 1 at the peak and -1 half a period later. */
+/** Returns 1 at the peak and -1 half a period later. */
 function cycle(sincePeakMs: number, periodMs: number): number {
   return Math.cos((2 * Math.PI * sincePeakMs) / periodMs);
 }

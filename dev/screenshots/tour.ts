@@ -13,7 +13,7 @@ export function projectFolder(): string {
   return path.join(FOLDER, base.info().project.name);
 }
 
-/** Walks through the app in one language, and takes its pictures. */
+/** A tour walks through the app in one language and takes screenshots. */
 export class Tour {
   readonly texts: typeof texts.en;
 

@@ -10,13 +10,13 @@ import { addFaultSwitch } from '../stand-in-api/faults.ts';
 import { addPrinter } from '../stand-in-api/printer.ts';
 import { addWeatherSwitch } from '../stand-in-api/weatherSwitch.ts';
 
-/** These allow trying things out, but not an app in production. */
+/** These public services allow development, but not an app in production. */
 const PUBLIC_PROVIDERS = {
   OPEN_METEO_URL: 'https://api.open-meteo.com',
   PHOTON_URL: 'https://photon.komoot.io',
 };
 
-/** The real server with the preview's switches. Its providers are samples unless it is live. */
+/** Builds the real server with the preview's switches. Its providers are samples unless it is live. */
 export function buildDevServer(databaseUrl: string, { live = false } = {}): FastifyInstance {
   const now = (): Date => new Date();
   const providers = live ? publicProviders(databaseUrl) : sampleProviders(now);

@@ -14,11 +14,11 @@ import { samplePlaces } from '../samples/places.ts';
 import { sampleTurbines } from '../samples/turbines.ts';
 
 interface Contents {
-  /** A zip, a URL or "latest". */
+  /** The register comes from a zip, a URL or "latest". */
   register?: string;
-  /** A saved Overpass answer. */
+  /** The places come from this file, which holds an Overpass response. */
   places?: string;
-  /** How many samples there are of each kind. By default about as many as there are real ones. */
+  /** Each kind gets this many samples. The defaults are 40,000 turbines and 30,000 places. */
   sampleCount?: number;
 }
 

@@ -21,7 +21,7 @@ import { nearestByBruteForce } from '../samples/places.ts';
 
 const DATASET_VERSION = 'stand-in';
 
-/** Answers every route of the API from sample data, with no database. */
+/** Serves every route of the API from sample data, with no database. */
 export function buildStandIn(facts: TurbineFacts[], places: PlaceFacts[]): FastifyInstance {
   const turbines = facts.map((turbine) => ({ ...turbine, updatedAt: new Date().toISOString() }));
   const findTurbine = (id: string) => turbines.find((turbine) => turbine.id === id) ?? null;

@@ -4,14 +4,14 @@ import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-/** Longer than the app waits. */
+/** The delay is longer than the app's timeout. */
 const DELAY_MS = 12_000;
 
 const switchSchema = z.object({ fault: z.enum(['normal', 'delay', '503', 'drop']) });
 
 type Fault = z.infer<typeof switchSchema>['fault'];
 
-/** Lets the preview's browser in, and adds `PUT /dev/fault/:fault` to make all other routes fail. */
+/** Allows the preview's origin, and adds `PUT /dev/fault/:fault` to make all other routes fail. */
 export function addFaultSwitch(server: FastifyInstance): void {
   let fault: Fault = 'normal';
 

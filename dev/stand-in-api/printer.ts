@@ -5,7 +5,7 @@ import { printWithChromium } from '../chromium.ts';
 
 const LARGEST_REPORT_BYTES = 20_000_000;
 
-/** Adds `PUT /dev/print`, the preview's printer: HTML in, a PDF out. */
+/** Adds `PUT /dev/print`, which turns HTML into a PDF for the preview. */
 export function addPrinter(server: FastifyInstance): void {
   server.put(
     '/dev/print',

@@ -8,7 +8,7 @@ import { SPELLS, type Spell } from '../samples/spells.ts';
 
 const switchSchema = z.object({ spell: z.enum(SPELLS) });
 
-/** Adds `PUT /dev/weather/:spell`. While a spell is set, /weather passes the caches by. */
+/** Adds `PUT /dev/weather/:spell`. While a spell is set, /weather bypasses the caches. */
 export function addWeatherSwitch(
   server: FastifyInstance,
   findTurbine: (id: string) => Promise<Turbine | null>,

@@ -10,11 +10,11 @@ export function asPickedFile(bytes: Uint8Array): PickedFile {
   };
 }
 
-/** A phone's files in memory. */
+/** This stand-in holds a phone's files in memory. */
 export class MemoryFiles implements Files {
   /** Nothing new can be written. */
   isFull = false;
-  /** What the user chooses in the file picker. */
+  /** The user chooses a file with this content in the file picker. */
   toPick: Uint8Array | null = null;
   /** The user chooses this folder in the folder picker. It holds the copies that were saved to it. */
   folder: Buffer[] | null = [];
@@ -23,7 +23,7 @@ export class MemoryFiles implements Files {
   private contents = new Map<string, Buffer>();
   private temporaryCount = 0;
 
-  /** The paths of all that is in the documents folder. */
+  /** Lists the path of every file in the documents folder. */
   get kept(): string[] {
     return this.within(this.documents);
   }
@@ -43,7 +43,7 @@ export class MemoryFiles implements Files {
     return content;
   }
 
-  /** As an update on iOS does. The cache does not move along. */
+  /** Moves the documents folder and drops the temporary files, as an update on iOS does. */
   moveDocuments(): void {
     const kept = this.kept.map((path) => [path, this.read(this.uriOf(path))] as const);
 

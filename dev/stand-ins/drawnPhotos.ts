@@ -40,7 +40,7 @@ const SCENES = [
   },
 ];
 
-/** Stands in for a photo: a tower door, a flange, a bolt and a blade in turn, as SVG. */
+/** Draws a tower door, a flange, a bolt or a blade as SVG, to stand in for a photo. */
 export function drawnPhoto(index: number, longEdgePx: number): string {
   const scene = SCENES[index % SCENES.length];
   if (!scene) throw new Error('The index must be a whole number from 0.');

@@ -6,7 +6,7 @@ import type { MemoryFiles } from './MemoryFiles';
 import type { PrintTools } from '../../app/src/report/printReport';
 import { printWithChromium } from '../chromium.ts';
 
-/** From the repository's root, where its scripts run. */
+/** The path is relative to the repository's root, where the npm scripts run. */
 const FONTS = 'node_modules/@expo-google-fonts/ibm-plex-sans';
 
 /** Makes real JPEGs with sharp, and real PDFs with Chromium. */

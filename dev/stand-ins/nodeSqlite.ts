@@ -2,7 +2,7 @@ import { DatabaseSync } from 'node:sqlite';
 
 import type { SqlConnection, SqlParams, SqlValue } from '../../app/src/types/database';
 
-/** Node's SQLite behind the methods of expo-sqlite, with the phone's defaults. */
+/** Puts Node's SQLite behind the methods of expo-sqlite, with the phone's defaults. */
 export function openNodeSqlite(path = ':memory:'): SqlConnection {
   const sqlite = new DatabaseSync(path, { enableForeignKeyConstraints: false });
 

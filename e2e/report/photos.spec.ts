@@ -5,7 +5,7 @@ import { PAPER, PAPER_MARGINS } from '../../app/src/rules/paper';
 import { LONGEST_CAPTION } from '../../app/src/rules/photos';
 import type { Photo } from '../../app/src/types/photo';
 
-/** Captions of 200 characters in the widest letter, each ending in its number. */
+/** Returns photos whose captions have 200 characters of the widest letter and end in their number. */
 function withLongCaptions(count: number): Partial<Photo>[] {
   return Array.from({ length: count }, (_, index) => ({
     caption: ` caption-${index + 1}.`.padStart(LONGEST_CAPTION, 'W'),

@@ -20,7 +20,7 @@ import { readPdf, type PdfPage } from '../readPdf.ts';
 export interface Sample {
   job?: Partial<Job>;
   lmras?: Lmra[];
-  /** Upright, wide, wide, upright, and so on. */
+  /** The photos are drawn upright, wide, wide, upright, and so on. */
   photos?: Partial<Photo>[];
   language?: Language;
   sender?: Partial<Sender>;

@@ -60,7 +60,7 @@ export function buildServer({
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(errorHandler(pool));
-  // Fastify's own would log the path, which can hold anything.
+  // Fastify's default handler would log the path, which can hold anything.
   server.setNotFoundHandler((_request, reply) =>
     reply.code(404).send({ message: 'No such route' }),
   );
@@ -72,12 +72,12 @@ export function buildServer({
     transform: jsonSchemaTransform,
   });
 
-  server.register(turbineRoutes({ pool }));
-  server.register(weatherRoutes({ pool, providers, now }));
-  server.register(addressRoutes({ pool, geocoder: providers.geocoder, now, rateLimitPerMinute }));
-  server.register(placeRoutes({ pool }));
-  server.register(newsRoutes({ pool, feeds: providers.newsFeeds, now }));
-  server.register(healthRoutes({ pool }));
+  server.register(turbineRoutes, { pool });
+  server.register(weatherRoutes, { pool, providers, now });
+  server.register(addressRoutes, { pool, geocoder: providers.geocoder, now, rateLimitPerMinute });
+  server.register(placeRoutes, { pool });
+  server.register(newsRoutes, { pool, feeds: providers.newsFeeds, now });
+  server.register(healthRoutes, { pool });
   server.register(openApiRoutes);
 
   return server;

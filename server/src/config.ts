@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 type Environment = Record<string, string | undefined>;
 
-/** Generous, because many phones share one address behind a mobile carrier. */
+/** The limit is generous, because many phones share one address behind a mobile carrier. */
 export const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
 const DEFAULT_REGISTER_PAGE_URL = 'https://www.marktstammdatenregister.de/MaStR/Datendownload';
 

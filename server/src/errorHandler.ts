@@ -28,7 +28,7 @@ async function explain(error: FastifyError, pool: pg.Pool): Promise<Failure> {
   if (error.statusCode !== undefined) return { status: error.statusCode, message: error.message };
   if (error instanceof ProviderError) return { status: 502, message: error.message };
 
-  // pg reports a lost connection as a plain Error, so only asking again tells it from a bug.
+  // pg reports a lost connection as a plain Error, so only another query tells it from a bug.
   if (!(await databaseAnswers(pool))) {
     return { status: 503, message: 'The database is unavailable' };
   }

@@ -3,7 +3,10 @@ import { gzip } from 'node:zlib';
 
 import type { FastifyReply, RouteShorthandOptions } from 'fastify';
 
-/** For a route that keeps its answers gzipped. They are unpacked only for a client without gzip. */
+/**
+ * These options suit a route that caches gzipped responses. A client without gzip gets them
+ * unpacked.
+ */
 export const SENDS_GZIPPED_JSON = {
   compress: { encodings: ['gzip'], inflateIfDeflated: true, threshold: 0, syncThreshold: Infinity },
 } satisfies RouteShorthandOptions;

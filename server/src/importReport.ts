@@ -2,12 +2,12 @@ export type Counts = Record<string, number>;
 
 export interface ImportOptions {
   allowShrink?: boolean;
-  /** Hears how much has been read, from 0 to 1. */
+  /** The listener receives the share that has been read, from 0 to 1. */
   onProgress?: (share: number) => void;
 }
 
 export interface Changes {
-  /** The rows that there are now. */
+  /** The table has this many rows after the import. */
   total: number;
   added: number;
   changed: number;
@@ -16,9 +16,9 @@ export interface Changes {
 
 export interface ImportReport extends Changes {
   of: 'turbines' | 'places';
-  /** What the source has and we do not, by reason. */
+  /** The records that were not imported are counted by reason. */
   skipped: Counts;
-  /** Values that were taken as unknown, by element. */
+  /** The values that were taken as unknown are counted by XML element. */
   unreadable?: Counts;
 }
 

@@ -7,7 +7,7 @@ export interface LogOptions {
   stream: { write: (line: string) => void };
 }
 
-/** A log that holds no client address, position or turbine id. */
+/** Configures a log that holds no client address, position or turbine id. */
 export function anonymousLogger(options: LogOptions): FastifyServerOptions['logger'] {
   return {
     ...options,

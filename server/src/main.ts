@@ -8,7 +8,7 @@ import { describeError } from './describeError.ts';
 import { startScheduledImports } from './jobs/scheduledImports.ts';
 import { liveProviders } from './providers/liveProviders.ts';
 
-/** Longer than any request may take. */
+/** The grace period is longer than any request may take. */
 const SHUTDOWN_GRACE_MS = 20_000;
 
 async function start(): Promise<void> {
@@ -35,7 +35,7 @@ async function start(): Promise<void> {
 
   closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
     if (err) server.log.error({ err }, 'Stopping after an unexpected error');
-    // A kept-alive connection that is busy now would hold the server open after its answer.
+    // A keep-alive connection that is busy now would hold the server open after its response.
     setInterval(() => server.server.closeIdleConnections(), 100);
     await Promise.all([server.close(), imports?.stop()]);
   });

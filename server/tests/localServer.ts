@@ -9,7 +9,7 @@ export interface LocalServer {
   requests: IncomingMessage[];
 }
 
-/** An HTTP server in a provider's place, for as long as the running test. */
+/** Runs an HTTP server in a provider's place, for as long as the running test. */
 export async function localServer(answer: RequestListener): Promise<LocalServer> {
   const requests: IncomingMessage[] = [];
   const server = createServer((request, response) => {
@@ -33,7 +33,7 @@ export function answerJson(body: unknown, status = 200): RequestListener {
   };
 }
 
-/** Holds back every answer until `release` is called. */
+/** Holds back every response until `release` is called. */
 export function holdBack(answer: RequestListener): {
   answer: RequestListener;
   release: () => void;

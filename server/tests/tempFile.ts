@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { onTestFinished } from 'vitest';
 
-/** The path of a file that lasts as long as the running test. */
+/** Returns the path of a file that lasts as long as the running test. */
 export async function tempFile(content: Buffer | string): Promise<string> {
   const folder = await mkdtemp(path.join(tmpdir(), 'turmlog-'));
   onTestFinished(() => rm(folder, { recursive: true }));

@@ -13,7 +13,7 @@ export interface TestOptions extends Partial<Omit<ServerOptions, 'providers'>> {
   providers?: Partial<Providers>;
 }
 
-/** The address of an empty database that lasts as long as the running test. */
+/** Returns the address of an empty database that lasts as long as the running test. */
 export async function createTestDatabase(): Promise<string> {
   const database = await createScratchDatabase();
   onTestFinished(database.drop);
@@ -21,7 +21,7 @@ export async function createTestDatabase(): Promise<string> {
   return database.url;
 }
 
-/** A pool on a migrated database: a new one, unless an address is given. */
+/** Opens a pool on a migrated database, which is a new one unless an address is given. */
 export async function openTestPool(databaseUrl?: string): Promise<Pool> {
   const pool = openPool(databaseUrl ?? (await createTestDatabase()));
   onTestFinished(() => pool.end());
@@ -30,7 +30,7 @@ export async function openTestPool(databaseUrl?: string): Promise<Pool> {
   return pool;
 }
 
-/** The real server, to be asked with `inject`. It closes when the running test ends. */
+/** Builds the real server for requests through `inject`. It closes when the running test ends. */
 export function buildTestServer(options: TestOptions): FastifyInstance {
   const now = options.now ?? (() => new Date());
   const providers = { ...sampleProviders(now), ...options.providers };

@@ -4,7 +4,7 @@ import { createPortal } from 'react-dom';
 
 import type { MapPin } from '../../../app/src/types/mapView';
 
-/** Leaflet stacks markers by their height on the screen, which this must outweigh. */
+/** Leaflet stacks markers by their position on the screen, so one layer must outweigh any position. */
 const LAYER_PX = 10_000;
 
 interface Props {

@@ -12,7 +12,7 @@ const CITIES: Record<string, L.LatLngTuple> = {
   Dresden: [51.05, 13.74],
 };
 
-/** Borders and a few cities, which need no tiles. */
+/** Draws borders and a few cities, so that the preview needs no map tiles. */
 export function createBaseMap(container: HTMLElement): L.Map {
   const map = L.map(container, {
     zoomControl: false,

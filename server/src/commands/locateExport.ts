@@ -3,7 +3,7 @@ import { userPath } from './userPath.ts';
 import { findLatestExport } from '../register/findLatestExport.ts';
 import { isWebAddress } from '../register/openExport.ts';
 
-/** The full path or address of the export that a user named by a file, an address or "latest". */
+/** Turns a file name, an address or "latest" into the export's full path or address. */
 export async function locateExport(typed: string): Promise<string> {
   if (typed === 'latest') return findLatestExport(readRegisterPageUrl(process.env));
 

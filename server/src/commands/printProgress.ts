@@ -1,4 +1,4 @@
-/** A listener that prints a line for each tenth of a job, which also reads well in a log. */
+/** Returns a listener that prints a line for each tenth of a job, which also reads well in a log. */
 export function printProgress(job: string): (share: number) => void {
   let printedTenths = 0;
 

@@ -9,7 +9,7 @@ import { describeError } from '../describeError.ts';
 import { describeImport, type ImportReport } from '../importReport.ts';
 
 interface Arguments {
-  /** What the user named as the source. */
+  /** The user typed this as the source of the import. */
   typed: string | undefined;
   allowShrink: boolean | undefined;
 }

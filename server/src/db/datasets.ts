@@ -1,7 +1,7 @@
 import type { Pool, PoolClient } from 'pg';
 import { z } from 'zod';
 
-/** The turbines as one import left them. */
+/** A dataset is the state of the directory after one import. */
 export interface Dataset {
   revision: number;
   version: string;
@@ -17,7 +17,7 @@ export async function findLatestDataset(db: Pool | PoolClient): Promise<Dataset 
   return rows[0] ?? null;
 }
 
-/** Null for a version that this database never issued. */
+/** Returns null for a version that this database never issued. */
 export async function findRevision(client: PoolClient, version: string): Promise<number | null> {
   if (!z.uuid().safeParse(version).success) return null;
 

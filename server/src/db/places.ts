@@ -7,7 +7,7 @@ const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 /** Near a city this much of the radius holds enough places, which spares measuring thousands. */
 const INNER_SHARE = 1 / 6;
 
-/** What OpenStreetMap says about a place. */
+/** These facts are what OpenStreetMap says about a place. */
 export type PlaceFacts = Omit<Place, 'distanceKm'> & { category: PlaceCategory };
 
 /** The index finds the places in a box around the circle, and the haversine formula orders them. */

@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 3_000;
-/** Long enough for the largest statement of an import. Requests have a deadline of their own. */
+/** The timeout allows for the largest statement of an import. Requests have their own deadline. */
 const STATEMENT_TIMEOUT_MS = 60_000;
 
 export function openPool(databaseUrl: string): pg.Pool {

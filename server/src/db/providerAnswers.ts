@@ -12,7 +12,7 @@ export async function findAnswer<Answer>(
   key: AnswerKey,
 ): Promise<Fetched<Answer> | null> {
   const { rows } = await pool.query<Fetched<Answer>>(
-    `SELECT answer, fetched_at AS "fetchedAt" FROM provider_answers
+    `SELECT answer AS response, fetched_at AS "fetchedAt" FROM provider_answers
      WHERE provider = $1 AND question = $2`,
     key,
   );
@@ -20,7 +20,7 @@ export async function findAnswer<Answer>(
   return rows[0] ?? null;
 }
 
-/** Saves the answer, unless another process has saved a newer one meanwhile. */
+/** Caches the response, unless another process has cached a newer one meanwhile. */
 export async function saveAnswer(
   pool: Pool,
   key: AnswerKey,

@@ -8,7 +8,7 @@ import type { Changes } from '../importReport.ts';
 
 type Places = AsyncIterable<PlaceFacts> | Iterable<PlaceFacts>;
 
-/** Makes these the places, all or nothing. One that comes twice, as on a state's border, counts once. */
+/** Replaces all places in one transaction. A place that comes twice, as on a border, counts once. */
 export async function replacePlaces(
   pool: Pool,
   places: Places,
@@ -83,7 +83,7 @@ async function removeMissing(client: PoolClient): Promise<number> {
 }
 
 async function writeNewAndChanged(client: PoolClient): Promise<number> {
-  // In the order of the index, so that the rows of one search share few pages.
+  // The rows are written in the order of the index, so that one search reads few pages.
   const { rowCount } = await client.query(
     `INSERT INTO places (TABLE incoming EXCEPT TABLE places ORDER BY category, lat)
      ON CONFLICT (category, id) DO UPDATE

@@ -12,11 +12,11 @@ const COLUMNS = Object.values(FACT_COLUMNS);
 type Turbines = AsyncIterable<TurbineFacts> | Iterable<TurbineFacts>;
 
 export interface TurbineChanges extends Changes {
-  /** Left out because an earlier turbine had the same id. */
+  /** This many turbines were left out, because an earlier one had the same id. */
   duplicates: number;
 }
 
-/** Makes these the directory, all or nothing. The dataset version changes only if the data does. */
+/** Replaces the directory in one transaction. The dataset version changes only if the data does. */
 export async function replaceTurbines(
   pool: Pool,
   turbines: Turbines,
@@ -98,6 +98,6 @@ async function publish(client: PoolClient, revision: number, turbineCount: numbe
     turbineCount,
   ]);
 
-  // Phones ask for the new revision at once, and the planner must know how many rows have it.
+  // Phones request the new revision at once, and the planner must know how many rows have it.
   await client.query('ANALYZE turbines (place, revision, removed)');
 }

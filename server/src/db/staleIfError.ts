@@ -1,6 +1,6 @@
 import pTimeout from 'p-timeout';
 
-/** The wait is short, because the same request may still have to ask a provider. */
+/** The wait is short, because the same request may still have to call a provider. */
 const MAX_WAIT_MILLIS = 1_000;
 
 /** Falls back on the stale value, if there is one, when the database fails or hangs. */

@@ -26,7 +26,7 @@ export async function readTurbinePage(
   request: PageRequest,
 ): Promise<TurbinePage | NoPage> {
   return inTransaction(pool, async (client) => {
-    // One snapshot, so that an import cannot come between the version and its rows.
+    // All reads share one snapshot, so that an import cannot come between the version and its rows.
     await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ READ ONLY');
 
     const dataset = await findLatestDataset(client);
@@ -59,7 +59,7 @@ async function countChanged(client: PoolClient, sinceRevision: number): Promise<
   return Number(rows[0]?.count);
 }
 
-/** One row more than a page holds, which tells whether another page follows. */
+/** Reads one row more than a page holds, which tells whether another page follows. */
 async function readRows(
   client: PoolClient,
   { sinceRevision, after }: TurbineCursor,

@@ -1,7 +1,7 @@
 import type { Turbine } from '@turmlog/contract';
 import type { Pool } from 'pg';
 
-/** What the register says about a turbine. */
+/** These facts are what the register says about a turbine. */
 export type TurbineFacts = Omit<Turbine, 'updatedAt'>;
 
 export const FACT_COLUMNS: Record<keyof TurbineFacts, string> = {
@@ -27,7 +27,7 @@ export const FACT_COLUMNS: Record<keyof TurbineFacts, string> = {
 
 const FACT_PAIRS = Object.entries(FACT_COLUMNS).map(([field, column]) => `'${field}', ${column}`);
 
-/** SQL for a row of `turbines` as a Turbine. As JSON, a date reaches us as a day and not a time. */
+/** This SQL turns a row into a Turbine. It builds JSON, because pg would parse a date into a Date. */
 export const TURBINE_JSON = `json_build_object(
   ${FACT_PAIRS.join(', ')},
   'updatedAt', to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')

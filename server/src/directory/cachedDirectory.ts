@@ -7,26 +7,26 @@ import { staleIfError } from '../db/staleIfError.ts';
 import { readTurbinePage, type NoPage, type PageRequest } from '../db/turbinePages.ts';
 import { toGzippedJson } from '../gzippedJson.ts';
 
-/** The whole register is under 2 MB. */
+/** The whole directory is under 2 MB. */
 const MAX_KEPT_BYTES = 40_000_000;
 
 interface CachedDirectory {
-  /** Undefined before the first import. */
+  /** Returns undefined before the first import. */
   version: () => Promise<string | undefined>;
-  /** Gives the page as gzipped JSON. It calls `mayBuild` only for a page that it does not have. */
+  /** Returns the page as gzipped JSON. It calls `mayBuild` only for a page that is not cached. */
   page: (
     request: PageRequest,
     mayBuild: () => Promise<boolean>,
   ) => Promise<Buffer | NoPage | 'refused'>;
 }
 
-/** All phones ask for the same few pages, so each is built once. */
+/** All phones request the same few pages, so each is built once. */
 export function createCachedDirectory(pool: Pool): CachedDirectory {
   const pages = new LRUCache<string, Buffer>({
     maxSize: MAX_KEPT_BYTES,
     sizeCalculation: (page, key) => page.length + key.length,
   });
-  // One at a time, which leaves the database's other connections to the weather.
+  // Pages are built one at a time, which leaves the database's other connections to the weather.
   const inTurn = pLimit(1);
   let lastKnownVersion: string | undefined;
 
@@ -53,7 +53,7 @@ export function createCachedDirectory(pool: Pool): CachedDirectory {
       const key = keyOf(await version(), request);
       const buildIfAllowed = async () => ((await mayBuild()) ? build(request) : 'refused');
 
-      // The request ahead in the queue may have built it meanwhile.
+      // The request ahead in the queue may have built the page meanwhile.
       return pages.get(key) ?? inTurn(() => pages.get(key) ?? buildIfAllowed());
     },
   };

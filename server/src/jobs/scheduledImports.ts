@@ -16,9 +16,9 @@ const HOUR_S = 60 * 60;
 const STOP_TIMEOUT_MS = 5_000;
 
 const RETRIES = {
-  // Without it, nobody would notice a killed import before its time is up.
+  // Without a heartbeat, a killed import would go unnoticed until it expires.
   heartbeatSeconds: 120,
-  // Sources block addresses that keep asking, so each rest is twice the last.
+  // Sources block addresses that retry too often, so each delay is twice the last.
   retryLimit: 5,
   retryBackoff: true,
   retryDelay: HOUR_S / 4,
@@ -32,16 +32,16 @@ interface Log {
 interface Dependencies {
   pool: Pool;
   registerPageUrl: string;
-  /** Without one, places come only from the import command. */
+  /** Without this address, places come only from the import command. */
   overpassUrl?: string;
   log: Log;
 }
 
 interface ScheduledImport {
   name: string;
-  /** In Berlin time. */
+  /** The schedule is in Berlin time. */
   cron: string;
-  /** After this long it counts as failed. */
+  /** A run that takes longer than this counts as failed. */
   expireInSeconds: number;
   hasData: () => Promise<boolean>;
   run: () => Promise<ImportReport>;
@@ -66,7 +66,7 @@ export async function startScheduledImports(
 function registerImport({ pool, registerPageUrl }: Dependencies): ScheduledImport {
   return {
     name: 'import-register',
-    // Sunday noon, so that the working week starts with fresh data.
+    // The import runs at noon on Sunday, so that the working week starts with fresh data.
     cron: '0 12 * * 0',
     expireInSeconds: HOUR_S,
     hasData: async () => (await findLatestDataset(pool)) !== null,
@@ -77,7 +77,7 @@ function registerImport({ pool, registerPageUrl }: Dependencies): ScheduledImpor
 function placesImport(pool: Pool, overpassUrl: string): ScheduledImport {
   return {
     name: 'import-places',
-    // The first night of each month.
+    // The import runs in the first night of each month.
     cron: '0 4 1 * *',
     expireInSeconds: 6 * HOUR_S,
     hasData: () => hasPlaces(pool),
@@ -88,7 +88,7 @@ function placesImport(pool: Pool, overpassUrl: string): ScheduledImport {
 async function schedule(boss: PgBoss, job: ScheduledImport, log: Log): Promise<void> {
   const options = { ...RETRIES, expireInSeconds: job.expireInSeconds };
 
-  // At most one job, waiting or running, among all processes.
+  // The policy allows one job at most, waiting or running, among all processes.
   await boss.createQueue(job.name, { policy: 'exclusive' });
   await boss.schedule(job.name, job.cron, null, {
     ...options,

@@ -1,7 +1,7 @@
 import { htmlEscape } from 'escape-goat';
 import { parseFeed, type AtomFeed, type RdfFeed, type RssFeed } from 'feedsmith';
 
-/** What RSS, RDF and Atom have in common, as the publisher wrote it. */
+/** An entry holds what RSS, RDF and Atom have in common, as the publisher wrote it. */
 interface FeedEntry {
   titleHtml?: string;
   summaryHtml?: string;
@@ -14,7 +14,7 @@ interface Feed {
   entries: FeedEntry[];
 }
 
-/** Throws for anything that is not such a feed. */
+/** Throws for anything that is not an RSS, RDF or Atom feed. */
 export function feedEntries(xml: string): Feed {
   const { format, feed } = parseFeed(xml);
 

@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 
 const MAX_ITEMS = 50;
 
-/** Newest first and without repeats. Items without a date come last. */
+/** Sorts the items with the newest first and drops repeats. Items without a date come last. */
 export function mergeNews(items: NewsItem[], now: Date): NewsItem[] {
   const newestFirst = items
     .map((item) => withoutFutureDate(item, now))

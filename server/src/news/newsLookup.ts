@@ -6,7 +6,7 @@ import { createProviderCache, type CacheDependencies } from '../providers/provid
 import { ProviderError } from '../providers/ProviderError.ts';
 
 const FEED_FRESH_MS = 30 * millisecondsInMinute;
-/** A feed that hangs or fails is asked once in this time, and not for every request. */
+/** A feed that hangs or fails is fetched once in this time, and not for every request. */
 const MERGED_FRESH_MS = 5 * millisecondsInMinute;
 
 export interface NewsFeed {
@@ -14,7 +14,7 @@ export interface NewsFeed {
   fetchItems: () => Promise<NewsItem[]>;
 }
 
-/** The lookup leaves out a feed that fails and has no older answer. It rejects only if all do. */
+/** The lookup leaves out a feed that fails and has nothing cached. It rejects only if all do. */
 export function createNewsLookup(
   dependencies: CacheDependencies,
   feeds: NewsFeed[],

@@ -5,7 +5,7 @@ const MAX_LENGTH = 200;
 /** Some feeds carry whole articles, of which only the start matters. */
 const READ_HTML_LENGTH = 10_000;
 
-/** As in a title such as "P<Pmax". */
+/** This matches a "<" that opens no tag, as in the title "P<Pmax". */
 const LONE_LESS_THAN = /<(?![^<]*>)/g;
 /** Drupal puts the title, the author and a time of day before the text. */
 const BYLINE = /\d\d:\d\d\s*$/;
@@ -19,7 +19,7 @@ const toText = compile({
       format: 'skip',
     })),
     { selector: 'a', format: 'inline' },
-    // By default these get bullets and quote marks.
+    // By default, lists and quotations would get bullets and quote marks.
     ...['ul', 'ol', 'li', 'blockquote'].map((selector) => ({
       selector,
       format: 'block',
@@ -27,7 +27,7 @@ const toText = compile({
   ],
 });
 
-/** The first paragraph as one short line. Later ones hold "The post … appeared first on …". */
+/** Returns the first paragraph as one short line. Later ones hold "The post … appeared first on …". */
 export function plainText(html = ''): string {
   const text = toText(html.replace(LONE_LESS_THAN, '&lt;').slice(0, READ_HTML_LENGTH)).trim();
   const paragraph = text.split('\n\n').find((candidate) => !BYLINE.test(candidate)) ?? text;

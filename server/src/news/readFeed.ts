@@ -7,10 +7,10 @@ import { feedEntries } from './feedEntries.ts';
 import { plainText } from './plainText.ts';
 
 const TRACKING_PARAMETER = /^(utm_|wt_mc$)/;
-/** "2027-01-05…" or "…5 Jan 2027…". Date would also take "05.01.2027", for the first of May. */
+/** A date must look like "2027-01-05" or "5 Jan 2027", because Date reads "05.01.2027" as 1 May. */
 const FEED_DATE = /^\d{4}-\d\d-\d\d|\d [a-z]{3,} \d/i;
 
-/** A feed's items, without those that lack a title or an http(s) link. */
+/** Returns a feed's items, without those that lack a title or an http(s) link. */
 export function readFeed(xml: string, feedUrl: string): NewsItem[] {
   const { titleHtml, entries } = feedEntries(xml);
   const source = plainText(titleHtml) || new URL(feedUrl).hostname;

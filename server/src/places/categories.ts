@@ -1,6 +1,6 @@
 import type { PlaceCategory } from '@turmlog/contract';
 
-/** The OpenStreetMap tags that put a place into a category. */
+/** These OpenStreetMap tags put a place into a category. */
 export const CATEGORY_TAGS: Record<PlaceCategory, { key: string; values: string[] }> = {
   hotel: { key: 'tourism', values: ['hotel', 'motel', 'guest_house', 'hostel'] },
   fuel: { key: 'amenity', values: ['fuel'] },

@@ -8,7 +8,7 @@ import { countOne, type Counts, type ImportOptions, type ImportReport } from '..
 
 export type PlaceSource = (onProgress: ImportOptions['onProgress']) => AsyncIterable<OsmElement>;
 
-/** Makes the source's places ours, all or nothing. */
+/** Replaces all places with those of the source, in one transaction. */
 export async function importPlaces(
   pool: Pool,
   source: PlaceSource,

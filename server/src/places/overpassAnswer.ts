@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** An answer is read whole, and this is about the longest text that Node can hold. */
+/** A response is read whole, and this is about the longest text that Node can hold. */
 export const MAX_ANSWER_BYTES = 500_000_000;
 
 const elementSchema = z.object({
@@ -19,7 +19,7 @@ export function readOverpassAnswer(bytes: Uint8Array): OsmElement[] {
   const { data: answer } = answerSchema.safeParse(parseJson(bytes));
   if (!answer) throw new Error('This is not an Overpass answer with a list of elements.');
 
-  // After a timeout, Overpass still answers 200 with the elements that it had found by then.
+  // After a timeout, Overpass still responds with 200 and the elements that it had found by then.
   if (answer.remark) throw new Error(`The Overpass answer is incomplete: ${answer.remark.trim()}`);
 
   return answer.elements;

@@ -10,7 +10,7 @@ const PHONE_TAGS = ['phone', 'contact:phone', 'mobile', 'contact:mobile', 'phone
 
 type Tags = OsmElement['tags'];
 
-/** The element once for each of its categories. */
+/** Returns one place for each category that the element belongs to. */
 export function toPlaces(element: OsmElement): PlaceFacts[] | { skipped: string } {
   const { tags } = element;
   const categories = PLACE_CATEGORIES.filter((category) => belongsTo(category, tags));

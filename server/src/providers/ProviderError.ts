@@ -1,4 +1,4 @@
-/** A provider gave no usable answer. Clients and the log see the message, so it names no place. */
+/** A provider gave no usable response. Clients and the log see the message, so it names no place. */
 export class ProviderError extends Error {
   override name = 'ProviderError';
 }

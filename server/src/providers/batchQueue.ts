@@ -20,8 +20,9 @@ interface Waiting<Key> {
 }
 
 /**
- * Gathers the keys that wait for a turn into one call of `fetchBatch`, which answers in their order.
- * A key that has waited too long is left out, because the provider bills and finishes a call that we drop.
+ * Gathers waiting keys into one call of `fetchBatch`, which returns their values in the same order.
+ * A key that has waited too long is left out, because the provider bills and finishes a call that
+ * we drop.
  */
 export function batchQueue<Key, Value>(
   fetchBatch: (keys: Key[]) => Promise<(Value | Error)[]>,

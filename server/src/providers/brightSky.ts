@@ -6,13 +6,13 @@ import { ProviderError } from './ProviderError.ts';
 import type { WarningsProvider } from '../weather/warnings.ts';
 
 const NAME = 'Bright Sky';
-/** Short, because the weather waits for the warnings. */
+/** The timeout is short, because the weather waits for the warnings. */
 const TIMEOUT_MS = 3_000;
 
-/** A proxy or a wrong address answers 404 too, so only these words mean a place at sea or abroad. */
+/** A proxy or a wrong address sends 404 too, so only these words mean a place at sea or abroad. */
 const notCoveredSchema = z.object({ detail: z.string().regex(/not covered/i) });
 
-/** The official warnings of the Deutscher Wetterdienst. */
+/** Bright Sky provides the official warnings of the Deutscher Wetterdienst. */
 export function brightSky({
   url,
   timeoutMs = TIMEOUT_MS,

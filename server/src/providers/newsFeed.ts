@@ -5,11 +5,11 @@ import { ProviderError } from './ProviderError.ts';
 import type { NewsFeed } from '../news/newsLookup.ts';
 import { readFeed } from '../news/readFeed.ts';
 
-/** Short, because the other feeds wait for the slowest. */
+/** The timeout is short, because the other feeds wait for the slowest. */
 const TIMEOUT_MS = 4_000;
 const MAX_FEED_BYTES = 3_000_000;
 
-/** A publisher's RSS, RDF or Atom feed. */
+/** Creates the client for a publisher's RSS, RDF or Atom feed. */
 export function newsFeed({
   url,
   timeoutMs = TIMEOUT_MS,

@@ -11,7 +11,7 @@ const NAME = 'Open-Meteo';
 const MAX_WAIT_MILLIS = 4_000;
 const TIMEOUT_MS = 4_000;
 const MAX_SITES_PER_CALL = 50;
-/** A site's answer has about 30 kB. */
+/** The response for one site has about 30 kB. */
 const MAX_BYTES_PER_SITE = 200_000;
 
 const DEFAULT_MODEL = {
@@ -59,7 +59,7 @@ export function openMeteo({
       signal: AbortSignal.timeout(timeoutMs),
     });
 
-    // The answer for a single site is not wrapped in a list.
+    // The response for a single site is not wrapped in a list.
     const answers = [data].flat();
     if (answers.length !== sites.length)
       throw new ProviderError(`${NAME} did not send one answer for each place`);
@@ -80,7 +80,7 @@ export function openMeteo({
 
   const options = {
     provider: NAME,
-    // A key may make two calls at a time, and one batch makes both.
+    // An API key may make two calls at a time, and one batch makes both.
     limit: pLimit(1),
     maxBatchSize: MAX_SITES_PER_CALL,
     maxWaitMillis: MAX_WAIT_MILLIS,

@@ -57,8 +57,8 @@ const answerSchema = z.object({
 type Answer = z.infer<typeof answerSchema>;
 
 /**
- * Joins both models' answers for one place, each of which is a body or the error of its call.
- * It returns its own error, so that the other places are spared.
+ * Joins both models' responses for one place, each of which is a body or the error of its call. An
+ * error is returned and not thrown, so that the other places in the batch still succeed.
  */
 export function readForecast(
   body: unknown,

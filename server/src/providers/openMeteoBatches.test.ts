@@ -21,7 +21,7 @@ async function setUp(answer = answerForecasts()) {
   return { fetchAt, requests };
 }
 
-/** Open-Meteo holds back its answers for latitude 50 until `release` is called. */
+/** Open-Meteo holds back its responses for latitude 50 until `release` is called. */
 async function setUpBusy() {
   const { answer, release } = holdBack(answerForecasts());
   const { fetchAt, requests } = await setUp(answer);

@@ -11,10 +11,10 @@ const DOWNLOAD_TIMEOUT_S = 60;
 const BUSY_STATUSES = [429, 504];
 const PAUSE_WHEN_BUSY_MS = 10_000;
 
-/** Without the sea. */
+/** The sea (AWZ) has no places. */
 const STATES = stateSchema.exclude(['AWZ']).options;
 
-/** All of Germany, asked for a state and a category at a time, so that each answer is small. */
+/** Fetches all of Germany, one state and category at a time, so that each response is small. */
 export function overpass(url: string, { pauseMs = PAUSE_WHEN_BUSY_MS } = {}): PlaceSource {
   const ask = providerClient('Overpass');
   const parts = STATES.flatMap((state) =>

@@ -6,7 +6,7 @@ import type { Geocoder } from '../routes/address.ts';
 
 const NAME = 'Photon';
 const TIMEOUT_MS = 5_000;
-/** Turbines stand far from houses. */
+/** The radius is wide, because turbines stand far from houses. */
 const RADIUS_KM = 3;
 
 const text = z.string().optional();
@@ -45,9 +45,10 @@ export function photon(url: string): Geocoder {
   };
 }
 
-/** "Dorfstraße 4, 31195 Lamspringe (Sehlem)", or as much of it as is known. */
+/** Returns "Dorfstraße 4, 31195 Lamspringe (Sehlem)", or as much of it as is known. */
 function addressLine(find: z.infer<typeof findSchema>): string | null {
-  // A street, village or town has itself in `name`. Any other name is a bank's or a signpost's.
+  // A street, village or town has its own name in `name`. Other names, such as a bank's, are
+  // ignored.
   const part = (type: 'street' | 'district' | 'city') =>
     find.type === type ? find.name : find[type];
   const village = part('district');

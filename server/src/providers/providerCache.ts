@@ -19,16 +19,16 @@ export interface CacheDependencies {
 interface CacheSettings<Answer> {
   provider: string;
   freshMs: number;
-  /** An answer with such a gap is asked for again as soon as a failed call would be. */
+  /** A response for which this returns true is fetched again as soon as a failed call would be. */
   needsRetry?: (answer: Answer) => boolean;
 }
 
 type Ask<Answer> = (older: Fetched<Answer> | undefined) => Promise<Answer>;
 
-/** The cache gives a fresh answer, or else an older one. It rejects when it has neither. */
+/** The cache returns a fresh response, or else a stale one. It rejects when it has neither. */
 type ProviderCache<Answer> = (question: string, ask: Ask<Answer>) => Promise<Fetched<Answer>>;
 
-/** Looks in memory, then in the database that all processes share, and only then asks the provider. */
+/** Looks in memory, then in the database that all processes share, and only then calls the provider. */
 export function createProviderCache<Answer>(
   { pool, now, log }: CacheDependencies,
   { provider, freshMs, needsRetry }: CacheSettings<Answer>,
@@ -46,7 +46,7 @@ export function createProviderCache<Answer>(
   async function refresh(key: AnswerKey, ask: Ask<Answer>, older?: Fetched<Answer>) {
     try {
       const fetched = { fetchedAt: now(), answer: await ask(older) };
-      // The answer goes out without waiting for the database, which may be away.
+      // The response goes out without waiting for the database, which may be down.
       saveAnswer(pool, key, fetched).catch((error: unknown) =>
         log.warn({ err: error }, 'An answer was not saved'),
       );

@@ -5,7 +5,10 @@ import { localServer } from '../../tests/localServer.ts';
 
 afterEach(() => vi.useRealTimers());
 
-/** How many calls reach a provider that answers 429, when a second call is made after this long. */
+/**
+ * Counts the calls that reach a provider that sends 429, when a second call follows after this
+ * long.
+ */
 async function callsAfter(seconds: number, headers = {}): Promise<number> {
   const { url, requests } = await localServer((_request, response) =>
     response.writeHead(429, headers).end(),

@@ -5,7 +5,7 @@ import { USER_AGENT } from '../userAgent.ts';
 import { ProviderError } from './ProviderError.ts';
 
 const http = axios.create({ headers: { 'User-Agent': USER_AGENT }, maxContentLength: 1_000_000 });
-// A call is tried again only if it asks for that.
+// A request is retried only if its own options say so.
 axiosRetry(http, { retries: 0 });
 
 const TOO_MANY_REQUESTS = 429;

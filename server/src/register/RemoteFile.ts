@@ -6,10 +6,10 @@ import { askRegister } from './askRegister.ts';
 
 /** yauzl reads a zip's directory in pieces of a few bytes, two for each of over 400 members. */
 const LEAST_BYTES_A_REQUEST = 64 * 1024;
-/** The most that a dropped connection can cost. */
+/** A dropped connection loses at most this many bytes. */
 const MOST_BYTES_A_REQUEST = 2 * 1024 * 1024;
 
-/** A file on a web server, of which yauzl reads parts by range requests. */
+/** This reader lets yauzl read parts of a file on a web server by range requests. */
 export class RemoteFile extends RandomAccessReader {
   readonly size: number;
   readonly #url: string;

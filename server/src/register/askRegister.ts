@@ -32,7 +32,7 @@ async function fetchWithRetries(url: string, range: string | undefined): Promise
     try {
       return await fetchOnce(url, range);
     } catch (error) {
-      // fetch itself says only "fetch failed".
+      // The reason is in `cause`, because fetch's own message is only "fetch failed".
       failure = error instanceof Error ? (error.cause ?? error) : error;
     }
   }

@@ -2,7 +2,10 @@ import { askRegister } from './askRegister.ts';
 
 const EXPORT_LINK = /href=["']([^"']*Gesamtdatenexport_\d{8}[^"'/]*\.zip)["']/gi;
 
-/** The address of the current export. It cannot be computed: days get skipped, versions change. */
+/**
+ * Finds the current export's address. It cannot be computed, as days get skipped and versions
+ * change.
+ */
 export async function findLatestExport(pageUrl: string): Promise<string> {
   const page = (await askRegister(pageUrl)).body.toString();
 

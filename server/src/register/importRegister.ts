@@ -12,7 +12,7 @@ import type { TurbineFacts } from '../db/turbines.ts';
 
 type Faults = Record<'skipped' | 'unreadable', Counts>;
 
-/** Makes the export at a path or an address the directory, all or nothing. */
+/** Replaces the directory with the export at a path or an address, in one transaction. */
 export async function importRegister(
   pool: Pool,
   source: string,

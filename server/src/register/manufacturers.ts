@@ -2,7 +2,7 @@ import { cleanText } from './cleanText.ts';
 import type { RegisterExport } from './openExport.ts';
 
 const MANUFACTURER_CATEGORY = '74';
-/** "Sonstige", which names no maker. */
+/** This is the id of "Sonstige" (other), which names no maker. */
 const OTHER_MANUFACTURER = '2554';
 
 /** The catalog lists legal names, and one brand may have several. Earlier makers keep their own. */
@@ -39,7 +39,7 @@ export const CATALOG_IDS_BY_BRAND: Record<string, number[]> = {
   'Wind World': [2892],
 };
 
-/** Each maker's brand by its catalog id, or its name in the catalog where we know no brand. */
+/** Maps each catalog id to its brand, or to the catalog's name where we know no brand. */
 export async function readManufacturers(
   registerExport: RegisterExport,
 ): Promise<Map<string, string>> {

@@ -21,7 +21,7 @@ export function isWebAddress(source: string): boolean {
   return /^https?:\/\//i.test(source);
 }
 
-/** Opens the zip at a path or an address. Only the tables that are asked for get read. */
+/** Opens the zip at a path or an address. A table is read only when `readTable` is called for it. */
 export async function openExport(source: string): Promise<RegisterExport> {
   const { zip, entries } = await openZip(source);
 

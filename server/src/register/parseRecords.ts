@@ -1,6 +1,6 @@
 import { SaxesParser } from 'saxes';
 
-/** The text of each element of a record, by the element's name. */
+/** A record maps the name of each of its elements to that element's text. */
 export type XmlRecord = Map<string, string>;
 
 const FORBIDDEN_CHARACTER_ERROR = /(malformed character entity|disallowed character)\.$/;
@@ -19,7 +19,7 @@ export async function* parseRecords(
     yield* records.splice(0);
   }
 
-  // This is what fails when the file is cut off.
+  // Closing the parser throws if the file is cut off.
   parser.close();
 }
 

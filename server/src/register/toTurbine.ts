@@ -11,7 +11,7 @@ type SkipReason =
   | 'permanently shut down'
   | 'without a position';
 
-/** The unit as the directory holds it, or the reason why it does not. */
+/** Converts a unit to a turbine of the directory, or returns the reason for skipping it. */
 export function toTurbine(
   unit: Unit,
   manufacturers: Map<string, string>,
@@ -20,7 +20,7 @@ export function toTurbine(
   if (!id) return { skipped: 'without a register number' };
   if (!status) return { skipped: 'without a known status' };
   if (status === STATUS_IDS.permanentlyShutDown) return { skipped: 'permanently shut down' };
-  // Germany is far from either zero line, so a 0 is a blank too.
+  // Germany is far from the equator and the prime meridian, so a 0 means a missing position.
   if (!unit.Breitengrad || !unit.Laengengrad) return { skipped: 'without a position' };
 
   const isPlanned = status === STATUS_IDS.planned;

@@ -11,7 +11,7 @@ function decimal(range: z.ZodNumber) {
   return z.string().regex(z.regexes.number).transform(Number).pipe(range);
 }
 
-/** The elements that we read. The ranges leave room for turbines twice as large as today's. */
+/** The import reads these elements. The ranges leave room for turbines twice as large as today's. */
 const unitSchema = z
   .object({
     EinheitMastrNummer: z.string().regex(/^[A-Z\d]{1,30}$/),
@@ -35,12 +35,12 @@ const unitSchema = z
   })
   .partial();
 
-/** A wind unit of the register. What it does not know is left out. */
+/** A unit is the register's record of a turbine. Unknown values are left out. */
 export type Unit = z.infer<typeof unitSchema>;
 
 export const UNIT_ELEMENTS = unitSchema.keyof().options;
 
-/** One bad value must not cost the unit, so it is left out and its element is named. */
+/** Leaves out a bad value and names its element, so that the rest of the unit is still imported. */
 export function readUnit(record: XmlRecord): { unit: Unit; unreadable: string[] } {
   const result = unitSchema.safeParse(pick(record, UNIT_ELEMENTS));
   if (result.success) return { unit: result.data, unreadable: [] };

@@ -6,13 +6,13 @@ import {
   type Position,
 } from '@turmlog/contract';
 import { millisecondsInDay } from 'date-fns/constants';
-import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 
 import { createProviderCache } from '../providers/providerCache.ts';
 
 const ADDRESS_FRESH_MS = 30 * millisecondsInDay;
-/** About 10 m. */
+/** Four decimals round a position to about 10 m. */
 const DECIMALS = 4;
 /** This route has a lower limit, because each new position costs a call and a row in the database. */
 const RATE_LIMIT_SHARE = 1 / 20;
@@ -35,13 +35,12 @@ const schema = {
   response: { 200: addressSchema, '4xx': errorSchema, '5xx': errorSchema },
 };
 
-export function addressRoutes({
+export const addressRoutes: FastifyPluginAsyncZod<Dependencies> = async (server, {
   pool,
   geocoder,
   now,
   rateLimitPerMinute,
-}: Dependencies): FastifyPluginCallbackZod {
-  return (server, _options, done) => {
+}) => {
     const config = { rateLimit: { max: Math.ceil(rateLimitPerMinute * RATE_LIMIT_SHARE) } };
     const cachedAddress =
       geocoder &&
@@ -61,7 +60,4 @@ export function addressRoutes({
       }));
       return answer;
     });
-
-    done();
-  };
-}
+};

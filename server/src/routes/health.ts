@@ -1,5 +1,5 @@
 import { errorSchema } from '@turmlog/contract';
-import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 import { z } from 'zod';
 
@@ -10,14 +10,10 @@ const schema = {
   response: { 200: z.object({ status: z.literal('ok') }), 503: errorSchema },
 };
 
-export function healthRoutes({ pool }: { pool: Pool }): FastifyPluginCallbackZod {
-  return (server, _options, done) => {
+export const healthRoutes: FastifyPluginAsyncZod<{ pool: Pool }> = async (server, { pool }) => {
     server.get('/health', { schema, config: { rateLimit: false } }, async (_request, reply) => {
       if (await databaseAnswers(pool)) return reply.send({ status: 'ok' });
 
       return reply.code(503).send({ message: 'The database is unavailable' });
     });
-
-    done();
-  };
-}
+};

@@ -1,5 +1,5 @@
 import { errorSchema, newsSchema } from '@turmlog/contract';
-import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 
 import { createNewsLookup, type NewsFeed } from '../news/newsLookup.ts';
@@ -15,12 +15,8 @@ const schema = {
   response: { 200: newsSchema, '5xx': errorSchema },
 };
 
-export function newsRoutes({ pool, feeds, now }: Dependencies): FastifyPluginCallbackZod {
-  return (server, _options, done) => {
+export const newsRoutes: FastifyPluginAsyncZod<Dependencies> = async (server, { pool, feeds, now }) => {
     const lookUp = createNewsLookup({ pool, now, log: server.log }, feeds);
 
     server.get('/news', { schema }, lookUp);
-
-    done();
-  };
-}
+};

@@ -1,7 +1,5 @@
-import type { FastifyPluginCallback } from 'fastify';
+import type { FastifyPluginAsync } from 'fastify';
 
-export const openApiRoutes: FastifyPluginCallback = (server, _options, done) => {
+export const openApiRoutes: FastifyPluginAsync = async (server) => {
   server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
-
-  done();
 };

@@ -1,5 +1,5 @@
 import { errorSchema, placesQuerySchema, placesSchema } from '@turmlog/contract';
-import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 
 import { findNearestPlaces, hasPlaces } from '../db/places.ts';
@@ -12,8 +12,7 @@ const schema = {
   response: { 200: placesSchema, 400: errorSchema, 503: errorSchema },
 };
 
-export function placeRoutes({ pool }: { pool: Pool }): FastifyPluginCallbackZod {
-  return (server, _options, done) => {
+export const placeRoutes: FastifyPluginAsyncZod<{ pool: Pool }> = async (server, { pool }) => {
     server.get('/poi', { schema }, async ({ query }, reply) => {
       const places = await findNearestPlaces(pool, query);
 
@@ -23,7 +22,4 @@ export function placeRoutes({ pool }: { pool: Pool }): FastifyPluginCallbackZod 
       }
       return places;
     });
-
-    done();
-  };
-}
+};

@@ -5,17 +5,16 @@ import {
   OUTDATED_CURSOR_STATUS,
   turbinePageQuerySchema,
   turbinePageSchema,
-  type TurbinePageQuery,
 } from '@turmlog/contract';
 import { secondsInMinute } from 'date-fns/constants';
-import type { FastifyPluginCallback, RouteShorthandOptions } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 
 import { decodeCursor } from '../db/turbineCursor.ts';
 import { createCachedDirectory } from '../directory/cachedDirectory.ts';
 import { sendGzippedJson, SENDS_GZIPPED_JSON } from '../gzippedJson.ts';
 
-/** A phone needs about ten pages, and has one built only if it is the first to ask for it. */
+/** A phone needs about ten pages, and causes a build only if it is the first to request one. */
 const MAX_BUILDS_PER_MINUTE = 60;
 
 const NOT_IMPORTED = { message: 'The turbine register has not been imported yet.' };
@@ -23,18 +22,14 @@ const GARBLED_CURSOR = { message: 'cursor must be the nextCursor of the page bef
 const OUTDATED_CURSOR = { message: 'The turbines changed during the download. Start it again.' };
 const TOO_MANY_BUILDS = { message: 'Too many different pages were asked for. Wait a minute.' };
 
-interface PageRoute {
-  Querystring: TurbinePageQuery;
-}
-
-const versionOptions: RouteShorthandOptions = {
+const versionOptions = {
   schema: {
     summary: 'The version of the turbine directory',
     response: { 200: datasetVersionSchema, 503: errorSchema },
   },
 };
 
-const pageOptions: RouteShorthandOptions = {
+const pageOptions = {
   ...SENDS_GZIPPED_JSON,
   schema: {
     summary: 'A page of the turbine directory, or of its changes since a version',
@@ -43,8 +38,7 @@ const pageOptions: RouteShorthandOptions = {
   },
 };
 
-export function turbineRoutes({ pool }: { pool: Pool }): FastifyPluginCallback {
-  return (server, _options, done) => {
+export const turbineRoutes: FastifyPluginAsyncZod<{ pool: Pool }> = async (server, { pool }) => {
     const directory = createCachedDirectory(pool);
     const countBuild = server.createRateLimit({
       max: MAX_BUILDS_PER_MINUTE,
@@ -58,7 +52,7 @@ export function turbineRoutes({ pool }: { pool: Pool }): FastifyPluginCallback {
       return { datasetVersion };
     });
 
-    server.get<PageRoute>('/turbines', pageOptions, async (request, reply) => {
+    server.get('/turbines', pageOptions, async (request, reply) => {
       const { query } = request;
       const cursor = query.cursor ? decodeCursor(query.cursor) : undefined;
       if (cursor === null) return reply.code(400).send(GARBLED_CURSOR);
@@ -79,7 +73,4 @@ export function turbineRoutes({ pool }: { pool: Pool }): FastifyPluginCallback {
 
       return sendGzippedJson(reply, page);
     });
-
-    done();
-  };
-}
+};

@@ -1,7 +1,6 @@
 import { errorSchema, weatherQuerySchema, weatherSchema } from '@turmlog/contract';
-import type { FastifyPluginCallback, RouteShorthandOptions } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
-import type { z } from 'zod';
 
 import { sendGzippedJson, SENDS_GZIPPED_JSON } from '../gzippedJson.ts';
 import { createWeatherLookup, type WeatherProviders } from '../weather/weatherLookup.ts';
@@ -12,11 +11,7 @@ interface Dependencies {
   now: () => Date;
 }
 
-interface WeatherRequest {
-  Querystring: z.infer<typeof weatherQuerySchema>;
-}
-
-const options: RouteShorthandOptions = {
+const options = {
   ...SENDS_GZIPPED_JSON,
   schema: {
     summary: "A turbine's current weather, 14 days of hours, and official warnings",
@@ -25,19 +20,15 @@ const options: RouteShorthandOptions = {
   },
 };
 
-export function weatherRoutes({ pool, providers, now }: Dependencies): FastifyPluginCallback {
-  return (server, _options, done) => {
+export const weatherRoutes: FastifyPluginAsyncZod<Dependencies> = async (server, { pool, providers, now }) => {
     const lookUp = createWeatherLookup({ pool, now, log: server.log }, providers);
 
-    server.get<WeatherRequest>('/weather', options, async (request, reply) => {
+    server.get('/weather', options, async (request, reply) => {
       const gzippedJson = await lookUp(request.query.turbineId);
       if (!gzippedJson) return reply.code(404).send({ message: 'No turbine has this id' });
 
-      // The app takes the server's time from the Date header, so no cache may replay an answer.
+      // The app takes the server's time from the Date header, so no cache may replay a response.
       reply.headers({ date: now().toUTCString(), 'cache-control': 'no-store' });
       return sendGzippedJson(reply, gzippedJson);
     });
-
-    done();
-  };
-}
+};

@@ -6,7 +6,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 const BERLIN = tz('Europe/Berlin');
 
-/** When each hour of some Berlin days starts. Two days a year have 23 and 25 of them. */
+/** Returns the start of each hour of some Berlin days. Two days a year have 23 and 25 hours. */
 export function berlinHours(firstDay: Date, days: number): number[] {
   const midnight = startOfDay(firstDay, { in: BERLIN });
   const length = differenceInHours(addDays(midnight, days), midnight);

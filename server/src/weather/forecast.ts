@@ -2,7 +2,7 @@ import type { Turbine, Weather } from '@turmlog/contract';
 
 export type Site = Pick<Turbine, 'lat' | 'lon' | 'offshore'>;
 
-/** What a weather model says about one span of time. It knows nothing of a turbine. */
+/** A reading is what a weather model says about one span of time. It knows nothing of a turbine. */
 export interface Reading {
   wind10Ms: number | null;
   wind80Ms: number | null;
@@ -22,15 +22,15 @@ export interface Reading {
 }
 
 export interface HourReading extends Reading {
-  /** In milliseconds since 1970. */
+  /** The time is in milliseconds since 1970. */
   startsAt: number;
 }
 
 export interface Forecast {
   current: Reading;
-  /** In order, and from two days back, because ice outlasts the frost. */
+  /** The hours are in order and start two days back, because ice outlasts the frost. */
   hours: HourReading[];
-  /** If the present gust is kept from an older answer, this is its time in milliseconds since 1970. */
+  /** If the present gust comes from an older response, this is its time in milliseconds since 1970. */
   gustFetchedAt?: number;
 }
 

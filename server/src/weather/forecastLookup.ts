@@ -9,7 +9,7 @@ import { WindModelError } from '../providers/WindModelError.ts';
 
 const FORECAST_FRESH_MILLIS = 10 * millisecondsInMinute;
 
-/** The lookup gives all that is known of a site's cell, and rejects if that holds no wind. */
+/** The lookup returns all that is known of a site's cell, and rejects if that holds no wind. */
 export function createForecastLookup(
   dependencies: CacheDependencies,
   provider: WeatherProvider,

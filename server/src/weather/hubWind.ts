@@ -34,7 +34,7 @@ function upperLevels({ wind80Ms, wind120Ms, wind180Ms }: Reading): Level[] {
   ].filter((level): level is Level => level.windMs !== null);
 }
 
-/** Interpolated over the logarithm of the height, and held beyond the lowest and highest level. */
+/** Interpolates over the logarithm of the height. The wind is constant beyond the outermost levels. */
 function modelWind(ground: Level, upper: Level[], heightM: number): number {
   const below = upper.findLast((level) => level.heightM <= heightM) ?? ground;
   const above = upper.find((level) => level.heightM > heightM);

@@ -7,9 +7,9 @@ const COOLING_C_PER_M = 0.0065;
 const NEAR_FREEZING_C = 3;
 const MOIST_FROM_PERCENT = 90;
 const FOG_BELOW_M = 1000;
-/** Rime fog, freezing drizzle and freezing rain. */
+/** These WMO codes mean rime fog, freezing drizzle and freezing rain. */
 const FREEZING_CODES = [48, 56, 57, 66, 67];
-/** Ice falls in the thaw. */
+/** Ice stays a hazard after the frost, because it falls from the blades as it thaws. */
 const ICE_LINGERS_MS = 48 * millisecondsInHour;
 
 type IcingAt = (reading: Reading, time: number) => Icing;

@@ -57,7 +57,7 @@ function fillGaps(newer: Reading, older: Reading): Reading {
     precipProb: newer.precipProb ?? older.precipProb,
     visibilityM: newer.visibilityM ?? older.visibilityM,
     weatherCodes: hasBothModels ? newer.weatherCodes : joinCodes(newer, older),
-    // An older answer can report thunder, but it cannot rule it out.
+    // An older response can report thunder, but it cannot rule it out.
     hasIconCode: newer.hasIconCode,
   };
 }

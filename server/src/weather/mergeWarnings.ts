@@ -1,7 +1,10 @@
 import type { Warning, Warnings } from '@turmlog/contract';
 import { millisecondsInHour } from 'date-fns/constants';
 
-/** The app gives a warning without an end, and the thaw after Glatteis, the same lengths. */
+/**
+ * The app uses the same two durations for a warning without an end and for the thaw after black
+ * ice.
+ */
 const OPEN_END_MILLIS = 3 * millisecondsInHour;
 const THAW_MILLIS = 48 * millisecondsInHour;
 
@@ -13,7 +16,7 @@ export interface SeenWarning {
   seenAt: number;
 }
 
-/** Adds a check to the warnings seen before. A check with a gap lifts none of them. */
+/** Adds a check to the warnings seen before. A failed or incomplete check lifts none of them. */
 export function mergeWarnings(
   check: WarningsCheck,
   older: SeenWarning[],

@@ -75,7 +75,7 @@ function roundWind(windMs: number | null): number | null {
   return windMs === null ? null : Math.round(windMs * 100) / 100;
 }
 
-/** Upwards, so that a gust just above a limit never arrives as equal to it. */
+/** Rounds upwards, so that a gust just above a limit never arrives as equal to it. */
 function roundGust(gustMs: number | null): number | null {
   return gustMs === null ? null : Math.ceil(gustMs * 100 - FLOATING_POINT_NOISE) / 100;
 }

@@ -23,7 +23,7 @@ interface KnownWarnings extends Omit<Warnings, 'items'> {
   seen: SeenWarning[];
 }
 
-/** The weather must go out without the warnings too, so a provider's failure is an answer. */
+/** The weather must go out without the warnings too, so a provider's failure becomes "unavailable". */
 export function createWarningsCheck(
   dependencies: CacheDependencies,
   provider: WarningsProvider,

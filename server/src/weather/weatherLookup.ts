@@ -19,7 +19,7 @@ export interface WeatherProviders {
   warnings: WarningsProvider;
 }
 
-/** The lookup gives a turbine's weather as gzipped JSON, or null for an unknown turbine. */
+/** The lookup returns a turbine's weather as gzipped JSON, or null for an unknown turbine. */
 export function createWeatherLookup(
   dependencies: CacheDependencies,
   providers: WeatherProviders,
@@ -28,7 +28,7 @@ export function createWeatherLookup(
   const turbines = createTurbineCache(dependencies);
   const checkWarnings = createWarningsCheck(dependencies, providers.warnings);
   const lookUpForecast = createForecastLookup(dependencies, providers.weather);
-  // Working out and packing 336 hours costs far more than sending them, so the bytes are kept.
+  // Computing and gzipping 336 hours costs far more than sending them, so the bytes are cached.
   const builtAnswers = new LRUCache<string, Buffer>({ max: MAX_BUILT_ANSWERS });
 
   return async (turbineId) => {
@@ -50,7 +50,7 @@ export function createWeatherLookup(
     }
     const forecast = lookup.value;
 
-    // The key holds all that an answer is built from, so a kept answer is never out of date.
+    // The key holds all that a response is built from, so a cached response is never out of date.
     const key = JSON.stringify([
       turbine.id,
       turbine.hubHeightM,

@@ -8,12 +8,15 @@ import { buildTestServer, openTestPool, type TestOptions } from '../testServer.t
 const CLIENT = '203.0.113.9';
 export const OTHER_CLIENT = '198.51.100.7';
 
-/** Each stands in a weather cell of its own. */
+/** Each turbine stands in a weather cell of its own. */
 const TURBINES = Array.from({ length: 20 }, (_, number) =>
   aTurbine({ id: `SEE77${number}`, lat: 53.0421, lon: 8 + number / 10 }),
 );
 
-/** The client's address, and any of these turbines' ids or positions, in a line of the log. */
+/**
+ * This matches the client's address, and any of these turbines' ids or positions, in a line of the
+ * log.
+ */
 export const TRACE_OF_A_REQUEST = /203\.0\.113\.9|SEE77|53\.0421\b/;
 
 export const weatherOf = (number: number): string => `/weather?turbineId=SEE77${number}`;
@@ -26,7 +29,7 @@ interface BusyServer {
   log: () => string;
 }
 
-/** The real server with twenty turbines, a clock that a test moves, and its log. */
+/** Builds the real server with twenty turbines, a clock that a test moves, and its log. */
 export async function busyServer(options: Partial<TestOptions> = {}): Promise<BusyServer> {
   const pool = options.pool ?? (await openTestPool());
   await replaceTurbines(pool, TURBINES);

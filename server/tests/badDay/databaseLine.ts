@@ -8,7 +8,7 @@ import { z } from 'zod';
 const DEFAULT_PORT = 5432;
 
 interface DatabaseLine {
-  /** The database's address through this line. */
+  /** This address reaches the database through the proxy. */
   url: string;
   /** Ends all connections and refuses new ones, as a stopped PostgreSQL does. */
   cut: () => void;

@@ -10,7 +10,7 @@ import { aTurbine } from '../fixtures/turbine.ts';
 import { answerJson, holdBack, localServer } from '../localServer.ts';
 import { createTestDatabase, openTestPool } from '../testServer.ts';
 
-/** Ten turbines, which stand in two cells. */
+/** The ten turbines stand in two weather cells. */
 const FARM = Array.from({ length: 10 }, (_, index) =>
   aTurbine({ id: `T${index}`, lat: 54.5 + index * 0.006 }),
 );

@@ -19,7 +19,7 @@ const FAULTS: [string, RequestListener][] = [
   ['answer 429', tooManyRequests],
 ];
 
-/** Open-Meteo and Bright Sky answer for one turbine. Half an hour later both have the fault. */
+/** Open-Meteo and Bright Sky respond for one turbine. Half an hour later both have the fault. */
 async function serverWhoseProviders(fault: RequestListener) {
   let answer = answerJson({ ...anOpenMeteoAnswer({ now: new Date() }), alerts: [] });
   const { url, requests } = await localServer((request, response) => answer(request, response));
