@@ -41,13 +41,13 @@ const usageKeys = Object.keys(plist)
   .sort();
 
 test('Android asks only for what Turmlog uses', () => {
-  const asked = new Set(permissionsOfLibraries());
+  const requested = new Set(permissionsOfLibraries());
   for (const { 'android:name': name = '', 'tools:node': rule } of manifest['uses-permission']) {
-    if (rule === 'remove') asked.delete(name);
-    else asked.add(name);
+    if (rule === 'remove') requested.delete(name);
+    else requested.add(name);
   }
 
-  expect([...asked].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
+  expect([...requested].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
     'ACCESS_NETWORK_STATE',

@@ -34,14 +34,14 @@ async function readPage(page: Page): Promise<PdfPage> {
     .map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : ''))
     .join('');
 
-  return { width, height, text: text.replace(/\s+/g, ' '), pictures: await picturesOn(page) };
+  return { width, height, text: text.replace(/\s+/g, ' '), pictures: await imagesOn(page) };
 }
 
 /** A PDF draws an image into the unit square, so the current transform is the image's box. */
-async function picturesOn(page: Page): Promise<Box[]> {
+async function imagesOn(page: Page): Promise<Box[]> {
   const { OPS } = await getResolvedPDFJS();
   const { fnArray, argsArray } = await page.getOperatorList();
-  const pictures: Box[] = [];
+  const images: Box[] = [];
   const saved: Box[] = [];
   let box: Box = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -50,10 +50,10 @@ async function picturesOn(page: Page): Promise<Box[]> {
     if (operation === OPS.restore) box = saved.pop() ?? box;
     if (operation === OPS.transform)
       box = transformed(box, z.array(z.number()).parse(argsArray[index]));
-    if (operation === OPS.paintImageXObject) pictures.push(box);
+    if (operation === OPS.paintImageXObject) images.push(box);
   }
 
-  return pictures;
+  return images;
 }
 
 function transformed(box: Box, [scaleX = 1, , , scaleY = 1, x = 0, y = 0]: number[]): Box {

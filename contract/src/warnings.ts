@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const wordingSchema = z.object({
+const warningTextsSchema = z.object({
   headline: z.string().nullable(),
   description: z.string().nullable(),
   instruction: z.string().nullable(),
@@ -11,12 +11,16 @@ const warningSchema = z.object({
   source: z.string().describe('Who issued it'),
   advanceNotice: z.boolean().default(false).describe('It announces a warning, and is not yet one'),
   thunderstorm: z.boolean(),
-  minGustMs: z.number().nullable().default(null).describe('The least gust at 10 m that it warns of'),
+  minGustMs: z
+    .number()
+    .nullable()
+    .default(null)
+    .describe('The least gust at 10 m that it warns of'),
   icing: z.enum(['possible', 'likely']).nullable().default(null),
   onset: z.iso.datetime().nullable().describe('May lie ahead'),
   expires: z.iso.datetime().nullable(),
-  de: wordingSchema,
-  en: wordingSchema,
+  de: warningTextsSchema,
+  en: warningTextsSchema,
 });
 export type Warning = z.infer<typeof warningSchema>;
 

@@ -13,8 +13,8 @@ export function switchedCamera(files: BrowserFiles): Pick<Services, 'camera' | '
   let takenCount = 0;
 
   async function onWhite(uri: string): Promise<string> {
-    const picture = await (await fetch(uri)).blob();
-    const png = picture.type === 'image/png' ? pngOnWhite(await picture.arrayBuffer()) : null;
+    const image = await (await fetch(uri)).blob();
+    const png = image.type === 'image/png' ? pngOnWhite(await image.arrayBuffer()) : null;
 
     return png ? files.writeTemporary(new Blob([png], { type: 'image/png' })) : uri;
   }
@@ -36,9 +36,9 @@ export function switchedCamera(files: BrowserFiles): Pick<Services, 'camera' | '
       if (readSwitch('storage') === 'full') throw new Error('No space left on device');
 
       const source = size.format === 'jpeg' ? await onWhite(uri) : uri;
-      const shrunk = await fetch(await saveShrunkCopy(source, size));
+      const resized = await fetch(await saveShrunkCopy(source, size));
 
-      return files.writeTemporary(await shrunk.blob());
+      return files.writeTemporary(await resized.blob());
     },
   };
 }

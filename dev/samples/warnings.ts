@@ -15,7 +15,7 @@ type Event = Omit<Warning, 'source' | 'onset' | 'expires'>;
 
 const NO_HAZARD = { advanceNotice: false, thunderstorm: false, minGustMs: null, icing: null };
 
-function wording(headline: string, description: string, instruction: string | null = null) {
+function warningTexts(headline: string, description: string, instruction: string | null = null) {
   return { headline, description, instruction };
 }
 
@@ -23,8 +23,8 @@ const GALE: Event = {
   ...NO_HAZARD,
   id: 'gale',
   minGustMs: GALE_MIN_GUST_MS,
-  de: wording('WARNUNG vor STURMBÖEN', 'Böen um 70 km/h aus West.', 'Lose Teile sichern.'),
-  en: wording(
+  de: warningTexts('WARNUNG vor STURMBÖEN', 'Böen um 70 km/h aus West.', 'Lose Teile sichern.'),
+  en: warningTexts(
     'WARNING of GALE-FORCE GUSTS',
     'Westerly gusts of about 70 km/h.',
     'Secure loose parts.',
@@ -35,8 +35,12 @@ const HURRICANE: Event = {
   ...NO_HAZARD,
   id: 'hurricane',
   minGustMs: 33,
-  de: wording('UNWETTERWARNUNG vor ORKANBÖEN', 'Böen um 130 km/h aus West.', 'Im Haus bleiben.'),
-  en: wording(
+  de: warningTexts(
+    'UNWETTERWARNUNG vor ORKANBÖEN',
+    'Böen um 130 km/h aus West.',
+    'Im Haus bleiben.',
+  ),
+  en: warningTexts(
     'SEVERE WARNING of HURRICANE-FORCE GUSTS',
     'Westerly gusts of about 130 km/h.',
     'Stay indoors.',
@@ -47,32 +51,35 @@ const BLACK_ICE: Event = {
   ...NO_HAZARD,
   id: 'black-ice',
   icing: 'likely',
-  de: wording('UNWETTERWARNUNG vor GLATTEIS', 'Regen gefriert am Boden.'),
-  en: wording('SEVERE WARNING of BLACK ICE', 'Rain freezes on the ground.'),
+  de: warningTexts('UNWETTERWARNUNG vor GLATTEIS', 'Regen gefriert am Boden.'),
+  en: warningTexts('SEVERE WARNING of BLACK ICE', 'Rain freezes on the ground.'),
 };
 
 const SLIPPERY: Event = {
   ...NO_HAZARD,
   id: 'slippery',
   icing: 'possible',
-  de: wording('WARNUNG vor GLÄTTE', 'Nasse Wege können überfrieren.'),
-  en: wording('WARNING of ICY SURFACES', 'Wet tracks may freeze over.'),
+  de: warningTexts('WARNUNG vor GLÄTTE', 'Nasse Wege können überfrieren.'),
+  en: warningTexts('WARNING of ICY SURFACES', 'Wet tracks may freeze over.'),
 };
 
 const THUNDER: Event = {
   ...NO_HAZARD,
   id: 'thunder',
   thunderstorm: true,
-  de: wording('WARNUNG vor GEWITTER', 'Von Westen ziehen Gewitter auf.'),
-  en: wording('WARNING of THUNDERSTORMS', 'Thunderstorms are nearing from the west.'),
+  de: warningTexts('WARNUNG vor GEWITTER', 'Von Westen ziehen Gewitter auf.'),
+  en: warningTexts('WARNING of THUNDERSTORMS', 'Thunderstorms are nearing from the west.'),
 };
 
 const THUNDER_NOTICE: Event = {
   ...THUNDER,
   id: 'thunder-notice',
   advanceNotice: true,
-  de: wording('VORABINFORMATION SCHWERES GEWITTER', 'Örtlich sind schwere Gewitter möglich.'),
-  en: wording('ADVANCE NOTICE of SEVERE THUNDERSTORMS', 'Severe thunderstorms may form locally.'),
+  de: warningTexts('VORABINFORMATION SCHWERES GEWITTER', 'Örtlich sind schwere Gewitter möglich.'),
+  en: warningTexts(
+    'ADVANCE NOTICE of SEVERE THUNDERSTORMS',
+    'Severe thunderstorms may form locally.',
+  ),
 };
 
 const SPELL_EVENTS: Partial<Record<Spell, Event>> = {

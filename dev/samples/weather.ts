@@ -12,7 +12,7 @@ import {
 
 const PAST_DAYS = 2;
 const FORECAST_DAYS = 15;
-const YEAR_MS = 365.25 * millisecondsInDay;
+const YEAR_MILLIS = 365.25 * millisecondsInDay;
 const WMO = {
   clear: 0,
   overcast: 3,
@@ -84,7 +84,7 @@ function changingReading(site: Site, time: number): Reading {
   const storm = drift(90) ** 2.5;
   const damp = drift(50);
   const afternoon = cycle(time - 13 * millisecondsInHour, millisecondsInDay);
-  const summer = cycle(time - 200 * millisecondsInDay, YEAR_MS);
+  const summer = cycle(time - 200 * millisecondsInDay, YEAR_MILLIS);
 
   const exposure = site.offshore ? 1.4 : 0.8 + (site.lat - 47) / 30;
   const windMs = (1 + 13 * storm + 1.2 * drift(7) + 0.4 * afternoon) * exposure;
@@ -136,8 +136,8 @@ function weatherCode({ tempC, precipMm, isFoggy, damp }: Sky): number {
 }
 
 /** Returns 1 at the peak and -1 half a period later. */
-function cycle(sincePeakMs: number, periodMs: number): number {
-  return Math.cos((2 * Math.PI * sincePeakMs) / periodMs);
+function cycle(sincePeakMillis: number, periodMillis: number): number {
+  return Math.cos((2 * Math.PI * sincePeakMillis) / periodMillis);
 }
 
 function tenths(value: number): number {

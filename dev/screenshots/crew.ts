@@ -6,7 +6,7 @@ export async function createJob(
   tour: Tour,
   page: Page,
   title: string,
-  shootsAs?: string,
+  screenshotName?: string,
 ): Promise<void> {
   const { texts } = tour;
 
@@ -14,13 +14,16 @@ export async function createJob(
   await tour.tap(texts.jobs.new);
   await page.getByRole('searchbox').fill('WEA 07 Windpark');
   await page.getByRole('button', { name: /[kM]W/ }).first().waitFor();
-  if (shootsAs) await tour.shoot(`${shootsAs}-turbine`);
+  if (screenshotName) await tour.shoot(`${screenshotName}-turbine`);
   await tour.tap(/[kM]W/);
   await tour.fill(texts.jobForm.title, title);
   await tour.fill(texts.jobForm.customer, 'Beispiel Energie GmbH');
   await tour.fill(texts.jobForm.orderNumber, 'A-2027-0142');
-  if (shootsAs)
-    await tour.shootFrom(page.getByRole('button', { name: texts.jobForm.changeTurbine }), shootsAs);
+  if (screenshotName)
+    await tour.shootFrom(
+      page.getByRole('button', { name: texts.jobForm.changeTurbine }),
+      screenshotName,
+    );
   await tour.tap(texts.jobForm.create);
   await tour.text(texts.lmra.noneHint).waitFor();
 }

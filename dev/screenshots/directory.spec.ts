@@ -1,6 +1,6 @@
 import { test } from './tour.ts';
 
-const HOUR_MS = 3_600_000;
+const HOUR_MILLIS = 3_600_000;
 
 test('first launch', async ({ tour, page, preview }) => {
   await preview.open({ network: 'drop' });
@@ -82,7 +82,7 @@ test('turbine', async ({ tour, page, preview }) => {
   await tour.shoot('turbine-no-weather');
   await tour.back();
 
-  await page.clock.setSystemTime(Date.now() + 8 * HOUR_MS);
+  await page.clock.setSystemTime(Date.now() + 8 * HOUR_MILLIS);
   await tour.openTurbine('wea 07 v162');
   await tour.shoot('turbine-old-weather');
 });

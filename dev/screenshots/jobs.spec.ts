@@ -107,7 +107,7 @@ test('a lift with no signal, no camera and no storage', async ({ tour, page, pre
 
   await startLmra(tour, texts.activities.tower);
   await answerYes(tour, page, 2);
-  page.once('dialog', (question) => void question.accept());
+  page.once('dialog', (dialog) => void dialog.accept());
   await tour.tap(texts.activities.crane, 'radio');
   await tour.fill(texts.lmraForm.liftLimit, '9');
   await tour.fill(texts.lmra.measured, '7,5');

@@ -7,7 +7,7 @@ import { type Preview, test as base } from '../../e2e/preview.ts';
 
 const FOLDER = path.join(import.meta.dirname, '../../screenshots');
 const SAFE_AREA = { top: 50, bottom: 34 };
-const SETTLE_MS = 500;
+const SETTLE_MILLIS = 500;
 
 export function projectFolder(): string {
   return path.join(FOLDER, base.info().project.name);
@@ -33,7 +33,7 @@ export class Tour {
   }
 
   async shoot(name: string): Promise<void> {
-    await this.page.waitForTimeout(SETTLE_MS);
+    await this.page.waitForTimeout(SETTLE_MILLIS);
     await this.page.screenshot({
       path: path.join(projectFolder(), `${name}.png`),
     });
@@ -63,7 +63,7 @@ export class Tour {
   async search(query: string): Promise<void> {
     await this.tap(this.texts.tabs.Search, 'tab');
     await this.page.getByRole('searchbox').fill(query);
-    await this.page.waitForTimeout(2 * SETTLE_MS);
+    await this.page.waitForTimeout(2 * SETTLE_MILLIS);
   }
 
   async openTurbine(query: string, index = 0): Promise<void> {

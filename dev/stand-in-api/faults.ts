@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 /** The delay is longer than the app's timeout. */
-const DELAY_MS = 12_000;
+const DELAY_MILLIS = 12_000;
 
 const switchSchema = z.object({ fault: z.enum(['normal', 'delay', '503', 'drop']) });
 
@@ -26,7 +26,7 @@ export function addFaultSwitch(server: FastifyInstance): void {
   server.addHook('preHandler', async (request, reply) => {
     if (request.url.startsWith('/dev/')) return;
 
-    if (fault === 'delay') await pause(DELAY_MS, undefined, { ref: false });
+    if (fault === 'delay') await pause(DELAY_MILLIS, undefined, { ref: false });
     if (fault === '503') await reply.code(503).send({ message: 'The server is switched to 503' });
     if (fault === 'drop') reply.hijack().raw.destroy();
   });

@@ -31,7 +31,7 @@ export function addWeatherSwitch(
 export async function sampleTurbineWeather(turbine: Turbine, spell?: Spell): Promise<Weather> {
   const now = new Date();
   const { weather, warnings } = sampleProviders(() => now, spell);
-  const forecast = { answer: await weather.fetchForecast(turbine), fetchedAt: now };
+  const forecast = { response: await weather.fetchForecast(turbine), fetchedAt: now };
 
   return {
     ...turbineWeather(turbine, forecast, now),

@@ -45,10 +45,10 @@ export class MemoryFiles implements Files {
 
   /** Moves the documents folder and drops the temporary files, as an update on iOS does. */
   moveDocuments(): void {
-    const kept = this.kept.map((path) => [path, this.read(this.uriOf(path))] as const);
+    const saved = this.kept.map((path) => [path, this.read(this.uriOf(path))] as const);
 
     this.documents = 'file:///moved-documents/';
-    this.contents = new Map(kept.map(([path, content]) => [this.uriOf(path), content]));
+    this.contents = new Map(saved.map(([path, content]) => [this.uriOf(path), content]));
   }
 
   uriOf = (path: string): string => this.documents + path;

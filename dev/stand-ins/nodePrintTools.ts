@@ -15,12 +15,12 @@ export function nodePrintTools(files: MemoryFiles, print = printWithChromium): P
     files,
 
     async shrinkPicture(uri, { longEdgePx, format, quality }) {
-      const picture = sharp(files.read(uri))
+      const image = sharp(files.read(uri))
         .autoOrient()
         .resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true })
         .toFormat(format, { quality: Math.round(quality * 100) });
 
-      return files.writeTemporary(await picture.toBuffer());
+      return files.writeTemporary(await image.toBuffer());
     },
 
     printer: {

@@ -14,9 +14,9 @@ function withLongCaptions(count: number): Partial<Photo>[] {
   }));
 }
 
-const PICTURES_BY_PAGE = { 0: [0], 1: [0, 1], 3: [0, 2, 1], 50: [0, ...Array<number>(25).fill(2)] };
+const IMAGES_BY_PAGE = { 0: [0], 1: [0, 1], 3: [0, 2, 1], 50: [0, ...Array<number>(25).fill(2)] };
 
-for (const [count, expected] of Object.entries(PICTURES_BY_PAGE)) {
+for (const [count, expected] of Object.entries(IMAGES_BY_PAGE)) {
   test(`${count} photos go two to a page, with no empty page`, async ({ pagesOf }) => {
     const pages = await pagesOf({ photos: withLongCaptions(Number(count)) });
 

@@ -34,14 +34,14 @@ export async function printSample(
   const files = new MemoryFiles();
   const stored = await Promise.all(photos.map((photo, index) => storePhoto(files, photo, index)));
   const tools = nodePrintTools(files, (html) => printIn(browser, html));
-  const stationery = aStationery({
+  const context = aStationery({
     language,
     sender: { ...readSettings(), ...sender },
     logo: hasLogo ? await aLogo() : null,
     fonts: await tools.printer.readFonts(),
   });
 
-  const uri = await printReport(tools, { job: aJob(job), lmras, photos: stored }, stationery);
+  const uri = await printReport(tools, { job: aJob(job), lmras, photos: stored }, context);
 
   return files.read(uri);
 }

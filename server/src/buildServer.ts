@@ -25,7 +25,7 @@ import type { WeatherProvider } from './weather/forecast.ts';
 import type { WarningsProvider } from './weather/warnings.ts';
 
 /** The app gives up after 10 s. */
-const ANSWER_WITHIN_MS = 9_000;
+const HANDLER_TIMEOUT_MILLIS = 9_000;
 
 export interface Providers {
   weather: WeatherProvider;
@@ -54,7 +54,7 @@ export function buildServer({
   const server = Fastify({
     logger: log ? anonymousLogger(log) : false,
     trustProxy: trustedProxies,
-    handlerTimeout: ANSWER_WITHIN_MS,
+    handlerTimeout: HANDLER_TIMEOUT_MILLIS,
   });
 
   server.setValidatorCompiler(validatorCompiler);

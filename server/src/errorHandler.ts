@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type pg from 'pg';
 
-import { databaseAnswers } from './db/pool.ts';
+import { isDatabaseReachable } from './db/pool.ts';
 import { ProviderError } from './providers/ProviderError.ts';
 
 type ErrorHandler = (
@@ -29,7 +29,7 @@ async function explain(error: FastifyError, pool: pg.Pool): Promise<Failure> {
   if (error instanceof ProviderError) return { status: 502, message: error.message };
 
   // pg reports a lost connection as a plain Error, so only another query tells it from a bug.
-  if (!(await databaseAnswers(pool))) {
+  if (!(await isDatabaseReachable(pool))) {
     return { status: 503, message: 'The database is unavailable' };
   }
 

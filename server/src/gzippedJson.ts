@@ -11,8 +11,8 @@ export const SENDS_GZIPPED_JSON = {
   compress: { encodings: ['gzip'], inflateIfDeflated: true, threshold: 0, syncThreshold: Infinity },
 } satisfies RouteShorthandOptions;
 
-export function toGzippedJson(answer: unknown): Promise<Buffer> {
-  return promisify(gzip)(JSON.stringify(answer));
+export function toGzippedJson(body: unknown): Promise<Buffer> {
+  return promisify(gzip)(JSON.stringify(body));
 }
 
 export function sendGzippedJson(reply: FastifyReply, gzippedJson: Buffer): FastifyReply {

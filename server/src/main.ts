@@ -9,7 +9,7 @@ import { startScheduledImports } from './jobs/scheduledImports.ts';
 import { liveProviders } from './providers/liveProviders.ts';
 
 /** The grace period is longer than any request may take. */
-const SHUTDOWN_GRACE_MS = 20_000;
+const SHUTDOWN_GRACE_MILLIS = 20_000;
 
 async function start(): Promise<void> {
   const config = readConfig(process.env);
@@ -33,7 +33,7 @@ async function start(): Promise<void> {
       })
     : null;
 
-  closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
+  closeWithGrace({ delay: SHUTDOWN_GRACE_MILLIS }, async ({ err }) => {
     if (err) server.log.error({ err }, 'Stopping after an unexpected error');
     // A keep-alive connection that is busy now would hold the server open after its response.
     setInterval(() => server.server.closeIdleConnections(), 100);

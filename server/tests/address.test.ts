@@ -3,7 +3,7 @@ import type { RequestListener } from 'node:http';
 import { addDays } from 'date-fns/addDays';
 import { expect, test } from 'vitest';
 
-import { answerJson, localServer } from './localServer.ts';
+import { jsonHandler, localServer } from './localServer.ts';
 import { buildTestServer, openTestPool } from './testServer.ts';
 import type { ServerOptions } from '../src/buildServer.ts';
 import { photon } from '../src/providers/photon.ts';
@@ -12,11 +12,11 @@ const HERE = '/geocode/reverse?lat=53.91&lon=9.12';
 const TOWN = { postcode: '25524', city: 'Itzehoe' };
 
 function finding(properties: object): RequestListener {
-  return answerJson({ type: 'FeatureCollection', features: [{ type: 'Feature', properties }] });
+  return jsonHandler({ type: 'FeatureCollection', features: [{ type: 'Feature', properties }] });
 }
 
-async function withPhoton(answer: RequestListener, options: Partial<ServerOptions> = {}) {
-  const { url, requests } = await localServer(answer);
+async function withPhoton(handler: RequestListener, options: Partial<ServerOptions> = {}) {
+  const { url, requests } = await localServer(handler);
   const providers = { geocoder: photon(url) };
 
   return {
@@ -25,7 +25,7 @@ async function withPhoton(answer: RequestListener, options: Partial<ServerOption
   };
 }
 
-test('Photon is asked in German for the nearest find within 3 km', async () => {
+test('Photon is called in German for the nearest find within 3 km', async () => {
   const { server, requests } = await withPhoton(finding(TOWN));
 
   await server.inject(HERE);
@@ -47,7 +47,7 @@ test.each([
 });
 
 test('there is no address where Photon finds nothing', async () => {
-  const { server } = await withPhoton(answerJson({ features: [] }));
+  const { server } = await withPhoton(jsonHandler({ features: [] }));
 
   expect((await server.inject(HERE)).json()).toEqual({ address: null });
 });
@@ -58,7 +58,7 @@ test('there is no address without a geocoder', async () => {
   expect((await server.inject(HERE)).json()).toEqual({ address: null });
 });
 
-test('Photon is asked once for a position', async () => {
+test('Photon is called once for a position', async () => {
   const { server, requests } = await withPhoton(finding(TOWN));
 
   await server.inject(HERE);
@@ -68,22 +68,22 @@ test('Photon is asked once for a position', async () => {
 });
 
 test.each([
-  ['refuses', answerJson({}, 429)],
-  ['sends something else', answerJson({ message: 'Hello' })],
-])('when Photon %s, that is an error and not a missing address', async (_fault, answer) => {
-  const { server } = await withPhoton(answer);
+  ['refuses', jsonHandler({}, 429)],
+  ['sends something else', jsonHandler({ message: 'Hello' })],
+])('when Photon %s, that is an error and not a missing address', async (_fault, handler) => {
+  const { server } = await withPhoton(handler);
 
   expect((await server.inject(HERE)).statusCode).toBe(502);
 });
 
 test('an old address is sent while Photon is down', async () => {
   let now = new Date();
-  let answer = finding(TOWN);
-  const { server } = await withPhoton((...call) => answer(...call), { now: () => now });
+  let handler = finding(TOWN);
+  const { server } = await withPhoton((...call) => handler(...call), { now: () => now });
   await server.inject(HERE);
 
   now = addDays(now, 100);
-  answer = answerJson({}, 503);
+  handler = jsonHandler({}, 503);
 
   expect((await server.inject(HERE)).json()).toEqual({ address: '25524 Itzehoe' });
 });

@@ -4,11 +4,11 @@ import { describe, expect, test } from 'vitest';
 
 import { anAlert } from './fixtures/brightSky.ts';
 import { answerForecasts, NOON } from './fixtures/openMeteo.ts';
-import { answerJson } from './localServer.ts';
+import { jsonHandler } from './localServer.ts';
 import { weatherServer } from './weatherServer.ts';
 
-const down = answerJson({}, 503);
-const listing = (...alerts: object[]) => answerJson({ alerts: alerts.map(anAlert) });
+const down = jsonHandler({}, 503);
+const listing = (...alerts: object[]) => jsonHandler({ alerts: alerts.map(anAlert) });
 const BLACK_ICE = { event_code: 85, expires: '2027-01-07T12:00:00.000Z' };
 
 async function warningsAfter(alert: object, minutes: number, next: RequestListener) {
@@ -36,17 +36,17 @@ describe('without any forecast', () => {
     ['no warning', listing()],
     ['only an ended warning', listing({ ...BLACK_ICE, expires: '2027-01-07T10:00:00Z' })],
   ])('%s is 502', async (_name, brightSky) => {
-    const { ask } = await weatherServer({ openMeteo: down, brightSky });
+    const { get } = await weatherServer({ openMeteo: down, brightSky });
 
-    expect((await ask('A')).statusCode).toBe(502);
+    expect((await get('A')).statusCode).toBe(502);
   });
 });
 
-describe('after an answer without gusts', () => {
+describe('after a response without gusts', () => {
   async function setUp() {
     const openMeteo = answerForecasts({ always: { wind_gusts_10m: 29.4 } });
     const server = await weatherServer({ openMeteo });
-    await server.ask('A');
+    await server.get('A');
 
     server.waitMinutes(11);
     server.world.openMeteo = answerForecasts({
@@ -67,7 +67,7 @@ describe('after an answer without gusts', () => {
     expect(weather.snapshot).toMatchObject({ gustMs: 29.4, fetchedAt: NOON.toISOString() });
   });
 
-  test('a whole answer replaces it a minute later', async () => {
+  test('a whole response replaces it a minute later', async () => {
     const { world, waitMinutes, weatherOf } = await setUp();
 
     waitMinutes(1.1);
@@ -86,15 +86,15 @@ test.each([
 ])(
   'after an open-ended warning and %i hours of unreadable checks, %j go out',
   async (hours, ids) => {
-    const { world, ask, weatherOf, waitMinutes } = await weatherServer({
+    const { world, get, weatherOf, waitMinutes } = await weatherServer({
       brightSky: listing({ expires: null }),
     });
-    await ask('A');
+    await get('A');
 
     world.brightSky = listing({ alert_id: 'no-code', event_code: null, expires: null });
     for (let hour = 0; hour < hours; hour += 1) {
       waitMinutes(60);
-      await ask('A');
+      await get('A');
     }
 
     expect((await weatherOf('A')).warnings.items.map(({ id }) => id)).toEqual(ids);

@@ -5,13 +5,13 @@ import type { Pool } from 'pg';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { aFuelStation, HERE, TIMEOUT_REMARK } from './fixtures/overpass.ts';
-import { answerJson, localServer } from './localServer.ts';
+import { jsonHandler, localServer } from './localServer.ts';
 import { tempFile } from './tempFile.ts';
 import { buildTestServer, openTestPool } from './testServer.ts';
 import { describeImport, type ImportOptions } from '../src/importReport.ts';
 import { startScheduledImports } from '../src/jobs/scheduledImports.ts';
 import { importPlaces } from '../src/places/importPlaces.ts';
-import type { OsmElement } from '../src/places/overpassAnswer.ts';
+import type { OsmElement } from '../src/places/overpassResponse.ts';
 import { savedAnswer } from '../src/places/savedAnswer.ts';
 import { overpass } from '../src/providers/overpass.ts';
 
@@ -21,8 +21,8 @@ beforeEach(async () => {
   pool = await openTestPool();
 });
 
-async function importText(answer: string | Buffer, options?: ImportOptions) {
-  return importPlaces(pool, savedAnswer(await tempFile(answer)), options);
+async function importText(body: string | Buffer, options?: ImportOptions) {
+  return importPlaces(pool, savedAnswer(await tempFile(body)), options);
 }
 
 function importElements(elements: OsmElement[], options?: ImportOptions) {
@@ -35,7 +35,7 @@ async function served(category: PlaceCategory = 'fuel'): Promise<Place[]> {
   return placesSchema.parse((await buildTestServer({ pool }).inject(url)).json());
 }
 
-describe('a saved answer', () => {
+describe('a saved response', () => {
   test('a building lies at its centre', async () => {
     await importElements([{ type: 'way', id: 7, center: HERE, tags: { amenity: 'hospital' } }]);
 
@@ -124,23 +124,23 @@ describe('a saved answer', () => {
       JSON.stringify({ elements: [aFuelStation({}, 2)] }),
       '--allow-shrink',
     ],
-  ])('one with %s is refused, and the old places stay', async (_fault, answer, cause) => {
+  ])('one with %s is refused, and the old places stay', async (_fault, body, cause) => {
     await importElements([aFuelStation({ name: 'Old' })]);
 
-    await expect(importText(answer)).rejects.toThrow(cause);
+    await expect(importText(body)).rejects.toThrow(cause);
     expect(await served()).toMatchObject([{ name: 'Old' }]);
   });
 });
 
 describe('an Overpass server', () => {
-  const answerWithStation = answerJson({ elements: [aFuelStation({ name: 'New' })] });
+  const stationHandler = jsonHandler({ elements: [aFuelStation({ name: 'New' })] });
 
-  test('is asked for each of 16 states and 5 categories, with the centres of buildings', async () => {
+  test('is called for each of 16 states and 5 categories, with the centres of buildings', async () => {
     const queries = new Set<string | null>();
     const { url } = await localServer((request, response) => {
       void text(request).then((form) => {
         queries.add(new URLSearchParams(form).get('data'));
-        answerWithStation(request, response);
+        stationHandler(request, response);
       });
     });
 
@@ -153,35 +153,37 @@ describe('an Overpass server', () => {
   });
 
   test('may send a place for several states', async () => {
-    const { url } = await localServer(answerWithStation);
+    const { url } = await localServer(stationHandler);
 
     expect(await importPlaces(pool, overpass(url))).toMatchObject({ total: 1 });
   });
 
   test.each([
-    ['times out', answerJson({ elements: [aFuelStation()], remark: TIMEOUT_REMARK }), 'timed out'],
-    ['refuses', answerJson({}, 429), 'answered with 429'],
-    ['finds nothing', answerJson({ elements: [] }), 'found nothing'],
+    ['times out', jsonHandler({ elements: [aFuelStation()], remark: TIMEOUT_REMARK }), 'timed out'],
+    ['refuses', jsonHandler({}, 429), 'answered with 429'],
+    ['finds nothing', jsonHandler({ elements: [] }), 'found nothing'],
   ])('that %s halfway leaves the old places', async (_fault, fail, cause) => {
     await importElements([aFuelStation({ name: 'Old' })]);
     const { url, requests } = await localServer((request, response) =>
-      (requests.length >= 40 ? fail : answerWithStation)(request, response),
+      (requests.length >= 40 ? fail : stationHandler)(request, response),
     );
 
-    await expect(importPlaces(pool, overpass(url, { pauseMs: 1 }))).rejects.toThrow(cause);
+    await expect(importPlaces(pool, overpass(url, { retryDelayMillis: 1 }))).rejects.toThrow(cause);
     expect(await served()).toMatchObject([{ name: 'Old' }]);
   });
 
-  test('that is busy for a moment is asked again', async () => {
+  test('that is busy for a moment is called again', async () => {
     const { url, requests } = await localServer((request, response) =>
-      (requests.length === 40 ? answerJson({}, 429) : answerWithStation)(request, response),
+      (requests.length === 40 ? jsonHandler({}, 429) : stationHandler)(request, response),
     );
 
-    expect(await importPlaces(pool, overpass(url, { pauseMs: 1 }))).toMatchObject({ total: 1 });
+    expect(await importPlaces(pool, overpass(url, { retryDelayMillis: 1 }))).toMatchObject({
+      total: 1,
+    });
   });
 
-  test('is asked at once by a server that has no places', async () => {
-    const { url } = await localServer(answerWithStation);
+  test('is called at once by a server that has no places', async () => {
+    const { url } = await localServer(stationHandler);
     const log = { info: vi.fn(), error: vi.fn() };
 
     const imports = await startScheduledImports({

@@ -10,11 +10,11 @@ export interface LocalServer {
 }
 
 /** Runs an HTTP server in a provider's place, for as long as the running test. */
-export async function localServer(answer: RequestListener): Promise<LocalServer> {
+export async function localServer(handler: RequestListener): Promise<LocalServer> {
   const requests: IncomingMessage[] = [];
   const server = createServer((request, response) => {
     requests.push(request);
-    answer(request, response);
+    handler(request, response);
   });
 
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -27,21 +27,21 @@ export async function localServer(answer: RequestListener): Promise<LocalServer>
   return { url: `http://127.0.0.1:${port}`, requests };
 }
 
-export function answerJson(body: unknown, status = 200): RequestListener {
+export function jsonHandler(body: unknown, status = 200): RequestListener {
   return (_request, response) => {
     response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
   };
 }
 
 /** Holds back every response until `release` is called. */
-export function holdBack(answer: RequestListener): {
-  answer: RequestListener;
+export function holdBack(handler: RequestListener): {
+  handler: RequestListener;
   release: () => void;
 } {
   const released = Promise.withResolvers<null>();
 
   return {
-    answer: (request, response) => void released.promise.then(() => answer(request, response)),
+    handler: (request, response) => void released.promise.then(() => handler(request, response)),
     release: () => released.resolve(null),
   };
 }

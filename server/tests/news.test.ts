@@ -5,7 +5,7 @@ import { addHours } from 'date-fns/addHours';
 import { expect, test, vi } from 'vitest';
 
 import { rssFeed } from './fixtures/feeds.ts';
-import { answerJson, localServer } from './localServer.ts';
+import { jsonHandler, localServer } from './localServer.ts';
 import { buildTestServer, openTestPool } from './testServer.ts';
 import { newsFeed } from '../src/providers/newsFeed.ts';
 
@@ -15,7 +15,7 @@ function sending(body: string | Buffer, contentType = 'application/rss+xml'): Re
 
 async function serverWith(...publishers: RequestListener[]) {
   const sites = await Promise.all(publishers.map(localServer));
-  const newsFeeds = sites.map(({ url }) => newsFeed({ url, timeoutMs: 1500 }));
+  const newsFeeds = sites.map(({ url }) => newsFeed({ url, timeoutMillis: 1500 }));
   let now = new Date('2027-01-07T12:00:00Z');
   const server = buildTestServer({
     pool: await openTestPool(),
@@ -24,7 +24,7 @@ async function serverWith(...publishers: RequestListener[]) {
   });
 
   return {
-    ask: () => server.inject('/news'),
+    get: () => server.inject('/news'),
     titles: async () =>
       newsSchema.parse((await server.inject('/news')).json()).map(({ title }) => title),
     waitAnHour: () => (now = addHours(now, 1)),
@@ -88,7 +88,7 @@ test.each([
 });
 
 test.each<[string, RequestListener]>([
-  ['fails', answerJson({}, 500)],
+  ['fails', jsonHandler({}, 500)],
   ['sends a web page', sending('<html><body>We have moved</body></html>', 'text/html')],
   ['is too large', sending(rssFeed([{ description: 'x'.repeat(4_000_000) }]))],
   ['never finishes', (_request, response) => response.write('<rss>')],
@@ -98,12 +98,12 @@ test.each<[string, RequestListener]>([
   expect(await titles()).toEqual(['Story']);
 });
 
-test('a failing feed is not asked again for each request', async () => {
-  const broken = vi.fn(answerJson({}, 500));
-  const { ask } = await serverWith(broken, sending(rssFeed([{}])));
+test('a failing feed is not called again for each request', async () => {
+  const broken = vi.fn(jsonHandler({}, 500));
+  const { get } = await serverWith(broken, sending(rssFeed([{}])));
 
-  await ask();
-  await ask();
+  await get();
+  await get();
 
   expect(broken).toHaveBeenCalledOnce();
 });
@@ -120,21 +120,21 @@ test('a feed is read again later', async () => {
 });
 
 test.each([
-  ['breaks', answerJson({}, 500)],
+  ['breaks', jsonHandler({}, 500)],
   ['turns empty', sending(rssFeed([]))],
-])('a feed that %s keeps its older items', async (_fault, answer) => {
+])('a feed that %s keeps its older items', async (_fault, handler) => {
   const publisher = vi.fn(sending(rssFeed([{ title: 'Old' }])));
   const { titles, waitAnHour } = await serverWith(publisher);
   await titles();
 
-  publisher.mockImplementation(answer);
+  publisher.mockImplementation(handler);
   waitAnHour();
 
   expect(await titles()).toEqual(['Old']);
 });
 
-test('with no feed to be had, the answer is an error, so that phones keep their news', async () => {
-  const { ask } = await serverWith(answerJson({}, 500), answerJson({}, 404));
+test('with no feed to be had, the response is an error, so that phones keep their news', async () => {
+  const { get } = await serverWith(jsonHandler({}, 500), jsonHandler({}, 404));
 
-  expect((await ask()).statusCode).toBe(502);
+  expect((await get()).statusCode).toBe(502);
 });

@@ -55,7 +55,7 @@ test('the reach is a circle of 25 km', async () => {
   ]);
 });
 
-test.each(['radiusKm=5', 'limit=1'])('%s narrows the answer', async (parameter) => {
+test.each(['radiusKm=5', 'limit=1'])('%s narrows the response', async (parameter) => {
   const server = await serverWith([aStation('far', 53.1, 9), aStation('near', 53.01, 9)]);
 
   expect((await server.inject(`${FUEL_HERE}&${parameter}`)).json()).toMatchObject([{ id: 'near' }]);
@@ -67,7 +67,7 @@ test('nothing in reach is an empty list', async () => {
   expect((await server.inject(FUEL_HERE)).json()).toEqual([]);
 });
 
-test('a server with no places imported answers with an error', async () => {
+test('a server with no places imported responds with an error', async () => {
   const server = buildTestServer({ pool: await openTestPool() });
 
   expect((await server.inject(FUEL_HERE)).statusCode).toBe(503);

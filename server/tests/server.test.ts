@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { buildTestServer, openTestPool } from './testServer.ts';
 
-test('/health is 200 while the database answers', async () => {
+test('/health is 200 while the database responds', async () => {
   const server = buildTestServer({ pool: await openTestPool() });
 
   expect((await server.inject('/health')).statusCode).toBe(200);

@@ -4,21 +4,21 @@ import { subDays } from 'date-fns/subDays';
 import { expect, test } from 'vitest';
 
 import { ALL_NULL, answerForecasts, NOON, NOON_ROW, queryOf } from './fixtures/openMeteo.ts';
-import { answerJson } from './localServer.ts';
+import { jsonHandler } from './localServer.ts';
 import { weatherServer } from './weatherServer.ts';
 
 const THUNDER = { weather_code: 95 };
 const FREEZING_RAIN = { weather_code: 66 };
 
 const iconIsDown: RequestListener = (request, response) => {
-  const answer = queryOf(request).has('models') ? answerJson({}, 503) : answerForecasts();
-  answer(request, response);
+  const handler = queryOf(request).has('models') ? jsonHandler({}, 503) : answerForecasts();
+  handler(request, response);
 };
 
-function onlyIconAnswers(icon: RequestListener): RequestListener {
+function onlyIconResponds(icon: RequestListener): RequestListener {
   return (request, response) => {
-    const answer = queryOf(request).has('models') ? icon : answerJson({}, 503);
-    answer(request, response);
+    const handler = queryOf(request).has('models') ? icon : jsonHandler({}, 503);
+    handler(request, response);
   };
 }
 
@@ -98,14 +98,14 @@ test('thunder that was only current is not kept beyond the next hour', async () 
   expect(hours[14]?.thunder).toBeNull();
 });
 
-test('an answer from both models lifts thunder', async () => {
+test('a response from both models lifts thunder', async () => {
   const { snapshot } = await weatherAfter(answerForecasts({ always: THUNDER }), answerForecasts());
 
   expect(snapshot.thunder).toBe(false);
 });
 
 test('thunder from ICON alone goes out with the older wind and its age', async () => {
-  const thunder = onlyIconAnswers(answerForecasts({ always: THUNDER }));
+  const thunder = onlyIconResponds(answerForecasts({ always: THUNDER }));
 
   const { snapshot } = await weatherAfter(answerForecasts(), thunder);
 
@@ -113,7 +113,7 @@ test('thunder from ICON alone goes out with the older wind and its age', async (
 });
 
 test('the default model’s thunder outlasts its failure', async () => {
-  const calm = onlyIconAnswers(answerForecasts());
+  const calm = onlyIconResponds(answerForecasts());
 
   const { snapshot } = await weatherAfter(answerForecasts({ always: THUNDER }, {}), calm);
 

@@ -17,11 +17,11 @@ async function serverWith(turbines: TurbineFacts[]) {
   const pool = await openTestPool();
   const server = buildTestServer({ pool });
   const publish = (next: TurbineFacts[]) => replaceTurbines(pool, next, { allowShrink: true });
-  const ask = (query: Record<string, string> = {}) => server.inject({ url: '/turbines', query });
-  const page = async (query = {}) => turbinePageSchema.parse((await ask(query)).json());
+  const get = (query: Record<string, string> = {}) => server.inject({ url: '/turbines', query });
+  const page = async (query = {}) => turbinePageSchema.parse((await get(query)).json());
   await publish(turbines);
 
-  return { publish, ask, page, first: await page() };
+  return { publish, get, page, first: await page() };
 }
 
 test.each(['/turbines', '/turbines/version'])('%s is 503 before the first import', async (url) => {
@@ -60,9 +60,9 @@ test('pages of different sizes hold every turbine once', async () => {
 });
 
 test.each(['249', '4001', 'many'])('a limit of %s is refused', async (limit) => {
-  const { ask } = await serverWith([A]);
+  const { get } = await serverWith([A]);
 
-  expect((await ask({ limit })).statusCode).toBe(400);
+  expect((await get({ limit })).statusCode).toBe(400);
 });
 
 test('importing the same turbines again keeps the version', async () => {
@@ -99,15 +99,15 @@ test('a version that this database never issued gets a full download', async () 
 });
 
 test('an import in the middle of a download makes its cursor outdated', async () => {
-  const { first, ask, publish } = await serverWith(TWO_PAGES);
+  const { first, get, publish } = await serverWith(TWO_PAGES);
 
   await publish([...TWO_PAGES, A]);
 
-  expect((await ask({ cursor: first.nextCursor ?? '' })).statusCode).toBe(409);
+  expect((await get({ cursor: first.nextCursor ?? '' })).statusCode).toBe(409);
 });
 
 test('a garbled cursor is a bad request', async () => {
-  const { ask } = await serverWith([A]);
+  const { get } = await serverWith([A]);
 
-  expect((await ask({ cursor: 'nonsense' })).statusCode).toBe(400);
+  expect((await get({ cursor: 'nonsense' })).statusCode).toBe(400);
 });

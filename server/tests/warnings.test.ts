@@ -2,10 +2,10 @@ import { expect, test } from 'vitest';
 
 import { anAlert } from './fixtures/brightSky.ts';
 import { NOON } from './fixtures/openMeteo.ts';
-import { answerJson } from './localServer.ts';
+import { jsonHandler } from './localServer.ts';
 import { weatherServer } from './weatherServer.ts';
 
-const down = answerJson({}, 503);
+const down = jsonHandler({}, 503);
 const THUNDERSTORM = anAlert({ alert_id: 'thunder-1', event_code: 31 });
 
 test('the weather carries the official warnings', async () => {
@@ -17,16 +17,16 @@ test('the weather carries the official warnings', async () => {
   });
 });
 
-test('warnings are asked for at the turbine’s own position', async () => {
-  const { ask, warningCalls } = await weatherServer();
+test('warnings are fetched at the turbine’s own position', async () => {
+  const { get, warningCalls } = await weatherServer();
 
-  await ask('A');
+  await get('A');
 
   expect(warningCalls[0]?.url).toBe('/alerts?lat=54.512&lon=9.013');
 });
 
 test('a warning is dropped as soon as it expires', async () => {
-  const brightSky = answerJson({ alerts: [anAlert({ expires: '2027-01-07T11:01:00Z' })] });
+  const brightSky = jsonHandler({ alerts: [anAlert({ expires: '2027-01-07T11:01:00Z' })] });
   const { weatherOf, waitMinutes } = await weatherServer({ brightSky });
   await weatherOf('A');
 
@@ -40,7 +40,7 @@ test('a lifted warning is dropped at the next check', async () => {
   await weatherOf('A');
 
   waitMinutes(6);
-  world.brightSky = answerJson({ alerts: [] });
+  world.brightSky = jsonHandler({ alerts: [] });
 
   expect((await weatherOf('A')).warnings.items).toEqual([]);
 });
@@ -57,7 +57,7 @@ test('failing warnings do not take the weather with them', async () => {
 
 test.each([
   ['a failure', down],
-  ['an unreadable alert', answerJson({ alerts: [null] })],
+  ['an unreadable alert', jsonHandler({ alerts: [null] })],
 ])('after %s, the last known warnings go out as unchecked', async (_name, fault) => {
   const { world, weatherOf, waitMinutes } = await weatherServer();
   await weatherOf('A');
@@ -77,7 +77,7 @@ test('an older forecast goes out with the newest warnings', async () => {
 
   waitMinutes(20);
   world.openMeteo = down;
-  world.brightSky = answerJson({ alerts: [THUNDERSTORM] });
+  world.brightSky = jsonHandler({ alerts: [THUNDERSTORM] });
 
   expect(await weatherOf('A')).toMatchObject({
     snapshot: { fetchedAt: NOON.toISOString() },
@@ -86,24 +86,24 @@ test('an older forecast goes out with the newest warnings', async () => {
 });
 
 test('a failed first check is not repeated within a minute', async () => {
-  const { ask, waitMinutes, warningCalls } = await weatherServer({ brightSky: down });
-  await ask('A');
+  const { get, waitMinutes, warningCalls } = await weatherServer({ brightSky: down });
+  await get('A');
 
   waitMinutes(0.9);
-  await ask('A');
+  await get('A');
 
   expect(warningCalls).toHaveLength(1);
 });
 
 test('a failed later check is not repeated within a minute', async () => {
-  const { world, ask, waitMinutes, warningCalls } = await weatherServer();
-  await ask('A');
+  const { world, get, waitMinutes, warningCalls } = await weatherServer();
+  await get('A');
   waitMinutes(6);
   world.brightSky = down;
-  await ask('A');
+  await get('A');
 
   waitMinutes(0.9);
-  await ask('A');
+  await get('A');
 
   expect(warningCalls).toHaveLength(2);
 });
@@ -112,7 +112,7 @@ test('a minute after an outage the warnings are checked again', async () => {
   const { world, weatherOf, waitMinutes } = await weatherServer({ brightSky: down });
   await weatherOf('A');
 
-  world.brightSky = answerJson({ alerts: [] });
+  world.brightSky = jsonHandler({ alerts: [] });
   waitMinutes(1.1);
 
   expect((await weatherOf('A')).warnings.status).toBe('checked');

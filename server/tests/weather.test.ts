@@ -1,7 +1,13 @@
 import { subDays } from 'date-fns/subDays';
 import { describe, expect, test } from 'vitest';
 
-import { ALL_NULL, answerForecasts, latitudesAsked, NOON, NOON_ROW } from './fixtures/openMeteo.ts';
+import {
+  ALL_NULL,
+  answerForecasts,
+  requestedLatitudes,
+  NOON,
+  NOON_ROW,
+} from './fixtures/openMeteo.ts';
 import { FARM, weatherServer } from './weatherServer.ts';
 import { replaceTurbines } from '../src/db/replaceTurbines.ts';
 
@@ -37,16 +43,16 @@ test('the snapshot is no calmer than this hour', async () => {
 });
 
 test('the turbines of a cell share one call for ten minutes', async () => {
-  const { waitMinutes, forecastCalls, ask } = await weatherServer();
-  await ask('A');
+  const { waitMinutes, forecastCalls, get } = await weatherServer();
+  await get('A');
 
   waitMinutes(9);
-  await ask('B');
+  await get('B');
 
-  expect(latitudesAsked(forecastCalls)).toHaveLength(1);
+  expect(requestedLatitudes(forecastCalls)).toHaveLength(1);
 });
 
-test('after ten minutes the provider is asked again', async () => {
+test('after ten minutes the provider is called again', async () => {
   const { world, waitMinutes, weatherOf } = await weatherServer();
   await weatherOf('A');
 
@@ -55,17 +61,17 @@ test('after ten minutes the provider is asked again', async () => {
   expect((await weatherOf('A')).snapshot.fetchedAt).toBe(world.now.toISOString());
 });
 
-test('a cell’s forecast is asked for at a turbine’s position', async () => {
-  const { ask, forecastCalls } = await weatherServer();
+test('a cell’s forecast is fetched at a turbine’s position', async () => {
+  const { get, forecastCalls } = await weatherServer();
 
-  await ask('A');
+  await get('A');
 
   expect(forecastCalls[0]?.url).toContain('latitude=54.512&longitude=9.013&');
 });
 
-test('another server on the same database asks no provider again', async () => {
-  const { ask, pool } = await weatherServer();
-  await ask('A');
+test('another server on the same database calls no provider again', async () => {
+  const { get, pool } = await weatherServer();
+  await get('A');
   await expect.poll(() => pool.query('SELECT FROM provider_answers')).toHaveProperty('rowCount', 2);
   const other = await weatherServer({}, pool);
 
@@ -77,7 +83,7 @@ test('another server on the same database asks no provider again', async () => {
 describe.each([
   ['days old', answerForecasts({ now: subDays(NOON, 3) })],
   ['all null', answerForecasts({ always: ALL_NULL })],
-])('an answer that is %s', (_name, openMeteo) => {
+])('a response that is %s', (_name, openMeteo) => {
   test('does not go out', async () => {
     const { weatherOf } = await weatherServer({ openMeteo });
 
@@ -95,7 +101,7 @@ describe.each([
   });
 });
 
-test('a changed hub height is answered for after a minute', async () => {
+test('a changed hub height reaches the weather after a minute', async () => {
   const { pool, waitMinutes, weatherOf } = await weatherServer();
   await weatherOf('A');
 
@@ -108,19 +114,19 @@ test('a changed hub height is answered for after a minute', async () => {
   expect((await weatherOf('A')).hubHeightM).toBe(166);
 });
 
-test('a kept answer goes out with the present time in its Date header', async () => {
-  const { ask, waitMinutes } = await weatherServer();
-  await ask('A');
+test('a cached response goes out with the present time in its Date header', async () => {
+  const { get, waitMinutes } = await weatherServer();
+  await get('A');
 
   waitMinutes(3);
 
-  expect((await ask('A')).headers.date).toBe('Thu, 07 Jan 2027 11:03:00 GMT');
+  expect((await get('A')).headers.date).toBe('Thu, 07 Jan 2027 11:03:00 GMT');
 });
 
 test('no HTTP cache may keep the weather', async () => {
-  const { ask } = await weatherServer();
+  const { get } = await weatherServer();
 
-  expect((await ask('A')).headers['cache-control']).toBe('no-store');
+  expect((await get('A')).headers['cache-control']).toBe('no-store');
 });
 
 test.each([
@@ -128,7 +134,7 @@ test.each([
   ['', 400],
   ["'; --", 400],
 ])('the turbine id "%s" gets %i', async (turbineId, status) => {
-  const { ask } = await weatherServer();
+  const { get } = await weatherServer();
 
-  expect((await ask(turbineId)).statusCode).toBe(status);
+  expect((await get(turbineId)).statusCode).toBe(status);
 });

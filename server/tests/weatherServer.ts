@@ -8,7 +8,7 @@ import type { Pool } from 'pg';
 import { anAlert } from './fixtures/brightSky.ts';
 import { answerForecasts, NOON } from './fixtures/openMeteo.ts';
 import { aTurbine } from './fixtures/turbine.ts';
-import { answerJson, localServer } from './localServer.ts';
+import { jsonHandler, localServer } from './localServer.ts';
 import { buildTestServer, openTestPool } from './testServer.ts';
 import { replaceTurbines } from '../src/db/replaceTurbines.ts';
 import { brightSky } from '../src/providers/brightSky.ts';
@@ -27,7 +27,7 @@ interface WeatherServer {
   pool: Pool;
   forecastCalls: IncomingMessage[];
   warningCalls: IncomingMessage[];
-  ask: (turbineId: string) => Promise<LightMyRequestResponse>;
+  get: (turbineId: string) => Promise<LightMyRequestResponse>;
   weatherOf: (turbineId: string) => Promise<Weather>;
   waitMinutes: (minutes: number) => void;
 }
@@ -40,7 +40,7 @@ export async function weatherServer(
   const world: World = {
     now: NOON,
     openMeteo: (...exchange) => answerForecasts({ now: world.now })(...exchange),
-    brightSky: answerJson({ alerts: [anAlert()] }),
+    brightSky: jsonHandler({ alerts: [anAlert()] }),
     ...start,
   };
   const forecasts = await localServer((...exchange) => world.openMeteo(...exchange));
@@ -54,15 +54,15 @@ export async function weatherServer(
     warnings: brightSky({ url: warnings.url }),
   };
   const server = buildTestServer({ pool, providers, now });
-  const ask = (turbineId: string) => server.inject({ url: '/weather', query: { turbineId } });
+  const get = (turbineId: string) => server.inject({ url: '/weather', query: { turbineId } });
 
   return {
     world,
     pool,
     forecastCalls: forecasts.requests,
     warningCalls: warnings.requests,
-    ask,
-    weatherOf: async (turbineId) => weatherSchema.parse((await ask(turbineId)).json()),
+    get,
+    weatherOf: async (turbineId) => weatherSchema.parse((await get(turbineId)).json()),
     waitMinutes: (minutes) => void (world.now = addSeconds(world.now, minutes * 60)),
   };
 }

@@ -17,8 +17,8 @@ function chooseSource(file: string | undefined): PlaceSource {
   return overpass(url);
 }
 
-await runImportCommand(USAGE, (pool, { typed, allowShrink }) =>
-  importPlaces(pool, chooseSource(typed), {
+await runImportCommand(USAGE, (pool, { input, allowShrink }) =>
+  importPlaces(pool, chooseSource(input), {
     allowShrink,
     onProgress: printProgress('Reading places'),
   }),

@@ -5,10 +5,10 @@ import { importRegister } from '../register/importRegister.ts';
 
 const USAGE = 'Usage: npm run import:register -w server -- FILE.zip|URL|latest [--allow-shrink]';
 
-await runImportCommand(USAGE, async (pool, { typed, allowShrink }) => {
-  if (!typed) throw new Error(`Name one export. ${USAGE}`);
+await runImportCommand(USAGE, async (pool, { input, allowShrink }) => {
+  if (!input) throw new Error(`Name one export. ${USAGE}`);
 
-  const source = await locateExport(typed);
+  const source = await locateExport(input);
   console.log(`Importing ${source}`);
 
   return importRegister(pool, source, {

@@ -4,8 +4,8 @@ import { findLatestExport } from '../register/findLatestExport.ts';
 import { isWebAddress } from '../register/openExport.ts';
 
 /** Turns a file name, an address or "latest" into the export's full path or address. */
-export async function locateExport(typed: string): Promise<string> {
-  if (typed === 'latest') return findLatestExport(readRegisterPageUrl(process.env));
+export async function locateExport(input: string): Promise<string> {
+  if (input === 'latest') return findLatestExport(readRegisterPageUrl(process.env));
 
-  return isWebAddress(typed) ? typed : userPath(typed);
+  return isWebAddress(input) ? input : userPath(input);
 }

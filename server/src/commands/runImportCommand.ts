@@ -10,7 +10,7 @@ import { describeImport, type ImportReport } from '../importReport.ts';
 
 interface Arguments {
   /** The user typed this as the source of the import. */
-  typed: string | undefined;
+  input: string | undefined;
   allowShrink: boolean | undefined;
 }
 
@@ -33,13 +33,13 @@ async function run(usage: string, runImport: Import): Promise<string> {
   });
   if (values.help) return usage;
 
-  const [typed, ...surplus] = positionals;
+  const [input, ...surplus] = positionals;
   if (surplus.length > 0) throw new Error(`Name one source only. ${usage}`);
 
   const pool = openPool(readDatabaseUrl(process.env));
   try {
     await migrate(pool);
-    return describeImport(await runImport(pool, { typed, allowShrink: values['allow-shrink'] }));
+    return describeImport(await runImport(pool, { input, allowShrink: values['allow-shrink'] }));
   } finally {
     await pool.end();
   }

@@ -5,7 +5,7 @@ const EARTH_RADIUS_KM = 6371.0088;
 const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 
 /** Near a city this much of the radius holds enough places, which spares measuring thousands. */
-const INNER_SHARE = 1 / 6;
+const INNER_RADIUS_SHARE = 1 / 6;
 
 /** These facts are what OpenStreetMap says about a place. */
 export type PlaceFacts = Omit<Place, 'distanceKm'> & { category: PlaceCategory };
@@ -31,19 +31,22 @@ const NEAREST_PLACES = `
   ORDER BY km, id`;
 
 export async function findNearestPlaces(pool: Pool, query: PlacesQuery): Promise<Place[]> {
-  const close = await findInCircle(pool, { ...query, radiusKm: query.radiusKm * INNER_SHARE });
+  const close = await findInCircle(pool, {
+    ...query,
+    radiusKm: query.radiusKm * INNER_RADIUS_SHARE,
+  });
 
   return close.length === query.limit ? close : findInCircle(pool, query);
 }
 
 async function findInCircle(pool: Pool, query: PlacesQuery): Promise<Place[]> {
   const { category, lat, lon, radiusKm, limit } = query;
-  const latReach = radiusKm / KM_PER_DEGREE;
+  const latRadiusDeg = radiusKm / KM_PER_DEGREE;
   // A degree of longitude is shortest at the edge that lies nearer the pole.
-  const edgeLat = Math.min(90, Math.abs(lat) + latReach);
-  const lonReach = latReach / Math.cos((edgeLat * Math.PI) / 180);
+  const edgeLat = Math.min(90, Math.abs(lat) + latRadiusDeg);
+  const lonRadiusDeg = latRadiusDeg / Math.cos((edgeLat * Math.PI) / 180);
 
-  const values = [category, lat, lon, latReach, lonReach, radiusKm, limit];
+  const values = [category, lat, lon, latRadiusDeg, lonRadiusDeg, radiusKm, limit];
   return (await pool.query<Place>(NEAREST_PLACES, values)).rows;
 }
 

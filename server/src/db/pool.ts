@@ -1,16 +1,16 @@
 import pg from 'pg';
 
-const CONNECT_TIMEOUT_MS = 3_000;
+const CONNECT_TIMEOUT_MILLIS = 3_000;
 /** The timeout allows for the largest statement of an import. Requests have their own deadline. */
-const STATEMENT_TIMEOUT_MS = 60_000;
+const STATEMENT_TIMEOUT_MILLIS = 60_000;
 
 export function openPool(databaseUrl: string): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MILLIS,
+    statement_timeout: STATEMENT_TIMEOUT_MILLIS,
     // A database that has vanished cannot enforce the statement timeout.
-    query_timeout: STATEMENT_TIMEOUT_MS + CONNECT_TIMEOUT_MS,
+    query_timeout: STATEMENT_TIMEOUT_MILLIS + CONNECT_TIMEOUT_MILLIS,
     keepAlive: true,
   });
 
@@ -22,7 +22,7 @@ export function openPool(databaseUrl: string): pg.Pool {
   return pool;
 }
 
-export async function databaseAnswers(pool: pg.Pool): Promise<boolean> {
+export async function isDatabaseReachable(pool: pg.Pool): Promise<boolean> {
   try {
     await pool.query('SELECT 1');
     return true;

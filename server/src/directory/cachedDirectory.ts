@@ -8,7 +8,7 @@ import { readTurbinePage, type NoPage, type PageRequest } from '../db/turbinePag
 import { toGzippedJson } from '../gzippedJson.ts';
 
 /** The whole directory is under 2 MB. */
-const MAX_KEPT_BYTES = 40_000_000;
+const MAX_CACHE_BYTES = 40_000_000;
 
 interface CachedDirectory {
   /** Returns undefined before the first import. */
@@ -23,11 +23,11 @@ interface CachedDirectory {
 /** All phones request the same few pages, so each is built once. */
 export function createCachedDirectory(pool: Pool): CachedDirectory {
   const pages = new LRUCache<string, Buffer>({
-    maxSize: MAX_KEPT_BYTES,
+    maxSize: MAX_CACHE_BYTES,
     sizeCalculation: (page, key) => page.length + key.length,
   });
   // Pages are built one at a time, which leaves the database's other connections to the weather.
-  const inTurn = pLimit(1);
+  const enqueue = pLimit(1);
   let lastKnownVersion: string | undefined;
 
   async function version(): Promise<string | undefined> {
@@ -54,7 +54,7 @@ export function createCachedDirectory(pool: Pool): CachedDirectory {
       const buildIfAllowed = async () => ((await mayBuild()) ? build(request) : 'refused');
 
       // The request ahead in the queue may have built the page meanwhile.
-      return pages.get(key) ?? inTurn(() => pages.get(key) ?? buildIfAllowed());
+      return pages.get(key) ?? enqueue(() => pages.get(key) ?? buildIfAllowed());
     },
   };
 }

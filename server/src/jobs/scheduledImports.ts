@@ -10,10 +10,10 @@ import { overpass } from '../providers/overpass.ts';
 import { findLatestExport } from '../register/findLatestExport.ts';
 import { importRegister } from '../register/importRegister.ts';
 
-const HOUR_S = 60 * 60;
+const HOUR_SECONDS = 60 * 60;
 
 /** An import that a shutdown cuts short changes nothing, so it is not worth a long wait. */
-const STOP_TIMEOUT_MS = 5_000;
+const STOP_TIMEOUT_MILLIS = 5_000;
 
 const RETRIES = {
   // Without a heartbeat, a killed import would go unnoticed until it expires.
@@ -21,7 +21,7 @@ const RETRIES = {
   // Sources block addresses that retry too often, so each delay is twice the last.
   retryLimit: 5,
   retryBackoff: true,
-  retryDelay: HOUR_S / 4,
+  retryDelay: HOUR_SECONDS / 4,
 };
 
 interface Log {
@@ -60,7 +60,7 @@ export async function startScheduledImports(
   await schedule(boss, registerImport(dependencies), log);
   if (overpassUrl) await schedule(boss, placesImport(pool, overpassUrl), log);
 
-  return { stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }) };
+  return { stop: () => boss.stop({ timeout: STOP_TIMEOUT_MILLIS }) };
 }
 
 function registerImport({ pool, registerPageUrl }: Dependencies): ScheduledImport {
@@ -68,7 +68,7 @@ function registerImport({ pool, registerPageUrl }: Dependencies): ScheduledImpor
     name: 'import-register',
     // The import runs at noon on Sunday, so that the working week starts with fresh data.
     cron: '0 12 * * 0',
-    expireInSeconds: HOUR_S,
+    expireInSeconds: HOUR_SECONDS,
     hasData: async () => (await findLatestDataset(pool)) !== null,
     run: async () => importRegister(pool, await findLatestExport(registerPageUrl)),
   };
@@ -79,7 +79,7 @@ function placesImport(pool: Pool, overpassUrl: string): ScheduledImport {
     name: 'import-places',
     // The import runs in the first night of each month.
     cron: '0 4 1 * *',
-    expireInSeconds: 6 * HOUR_S,
+    expireInSeconds: 6 * HOUR_SECONDS,
     hasData: () => hasPlaces(pool),
     run: () => importPlaces(pool, overpass(overpassUrl)),
   };

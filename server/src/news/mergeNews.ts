@@ -11,7 +11,7 @@ export function mergeNews(items: NewsItem[], now: Date): NewsItem[] {
 
   const merged: NewsItem[] = [];
   for (const item of newestFirst) {
-    if (!merged.some((kept) => isSameStory(kept, item))) merged.push(item);
+    if (!merged.some((earlier) => isSameStory(earlier, item))) merged.push(item);
     if (merged.length === MAX_ITEMS) break;
   }
   return merged;

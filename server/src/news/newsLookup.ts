@@ -5,9 +5,9 @@ import { mergeNews } from './mergeNews.ts';
 import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 import { ProviderError } from '../providers/ProviderError.ts';
 
-const FEED_FRESH_MS = 30 * millisecondsInMinute;
+const FEED_TTL_MILLIS = 30 * millisecondsInMinute;
 /** A feed that hangs or fails is fetched once in this time, and not for every request. */
-const MERGED_FRESH_MS = 5 * millisecondsInMinute;
+const MERGED_TTL_MILLIS = 5 * millisecondsInMinute;
 
 export interface NewsFeed {
   url: string;
@@ -22,7 +22,7 @@ export function createNewsLookup(
   const { now, log } = dependencies;
   const cachedItems = createProviderCache<NewsItem[]>(dependencies, {
     provider: 'News feed',
-    freshMs: FEED_FRESH_MS,
+    ttlMillis: FEED_TTL_MILLIS,
   });
   let merged: { items: Promise<NewsItem[]>; expiresAt: number } | null = null;
 
@@ -34,13 +34,15 @@ export function createNewsLookup(
     for (const { reason } of failures) log.warn({ err: reason }, 'Leaving out a news feed');
     if (failures.length === feeds.length) throw failures[0]?.reason;
 
-    return results.flatMap((result) => (result.status === 'fulfilled' ? result.value.answer : []));
+    return results.flatMap((result) =>
+      result.status === 'fulfilled' ? result.value.response : [],
+    );
   }
 
   return () => {
     if (!merged || now().getTime() >= merged.expiresAt) {
       const items = readFeeds().then((all) => mergeNews(all, now()));
-      merged = { items, expiresAt: now().getTime() + MERGED_FRESH_MS };
+      merged = { items, expiresAt: now().getTime() + MERGED_TTL_MILLIS };
     }
     return merged.items;
   };

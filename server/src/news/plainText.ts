@@ -3,7 +3,7 @@ import { compile } from 'html-to-text';
 /** Publishers allow a very short extract. */
 const MAX_LENGTH = 200;
 /** Some feeds carry whole articles, of which only the start matters. */
-const READ_HTML_LENGTH = 10_000;
+const MAX_HTML_LENGTH = 10_000;
 
 /** This matches a "<" that opens no tag, as in the title "P<Pmax". */
 const LONE_LESS_THAN = /<(?![^<]*>)/g;
@@ -29,13 +29,13 @@ const toText = compile({
 
 /** Returns the first paragraph as one short line. Later ones hold "The post … appeared first on …". */
 export function plainText(html = ''): string {
-  const text = toText(html.replace(LONE_LESS_THAN, '&lt;').slice(0, READ_HTML_LENGTH)).trim();
+  const text = toText(html.replace(LONE_LESS_THAN, '&lt;').slice(0, MAX_HTML_LENGTH)).trim();
   const paragraph = text.split('\n\n').find((candidate) => !BYLINE.test(candidate)) ?? text;
 
-  return shortened(paragraph.replaceAll(/\s+/g, ' ').trim());
+  return truncate(paragraph.replaceAll(/\s+/g, ' ').trim());
 }
 
-function shortened(text: string): string {
+function truncate(text: string): string {
   if (text.length <= MAX_LENGTH) return text;
 
   const wholeWords = text.slice(0, MAX_LENGTH - 1).replace(/ \S*$/, '');

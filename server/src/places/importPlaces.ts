@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 
-import type { OsmElement } from './overpassAnswer.ts';
+import type { OsmElement } from './overpassResponse.ts';
 import { toPlaces, WITHOUT_POSITION } from './toPlaces.ts';
 import type { PlaceFacts } from '../db/places.ts';
 import { replacePlaces } from '../db/replacePlaces.ts';

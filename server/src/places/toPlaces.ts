@@ -1,7 +1,7 @@
 import { PLACE_CATEGORIES, type PlaceCategory } from '@turmlog/contract';
 
 import { CATEGORY_TAGS } from './categories.ts';
-import type { OsmElement } from './overpassAnswer.ts';
+import type { OsmElement } from './overpassResponse.ts';
 import type { PlaceFacts } from '../db/places.ts';
 
 export const WITHOUT_POSITION = 'without a position';
@@ -25,7 +25,7 @@ export function toPlaces(element: OsmElement): PlaceFacts[] | { skipped: string 
     name: firstOf(tags, ['name', 'brand', 'operator']),
     lat,
     lon,
-    phone: listed(firstOf(tags, PHONE_TAGS))[0] ?? null,
+    phone: splitPhoneNumbers(firstOf(tags, PHONE_TAGS))[0] ?? null,
     openingHours: firstOf(tags, ['opening_hours']),
   };
   return categories.map((category) => ({ ...place, category }));
@@ -42,6 +42,6 @@ function firstOf(tags: Tags, keys: string[]): string | null {
 }
 
 /** A slash is no separator: it follows the area code in "0421/123456". */
-function listed(phones: string | null): string[] {
+function splitPhoneNumbers(phones: string | null): string[] {
   return (phones ?? '').split(/\s*[;,]\s*/).filter(Boolean);
 }

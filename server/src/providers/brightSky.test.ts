@@ -5,15 +5,19 @@ import { describe, expect, test } from 'vitest';
 import { brightSky } from './brightSky.ts';
 import { ProviderError } from './ProviderError.ts';
 import { anAlert } from '../../tests/fixtures/brightSky.ts';
-import { answerJson, localServer } from '../../tests/localServer.ts';
+import { jsonHandler, localServer } from '../../tests/localServer.ts';
 
-async function fetchFrom(answer: RequestListener) {
-  const { url } = await localServer(answer);
+async function fetchFrom(handler: RequestListener) {
+  const { url } = await localServer(handler);
 
-  return brightSky({ url, timeoutMs: 2000 }).fetchWarnings({ lat: 54.5, lon: 9, offshore: false });
+  return brightSky({ url, timeoutMillis: 2000 }).fetchWarnings({
+    lat: 54.5,
+    lon: 9,
+    offshore: false,
+  });
 }
 
-const fetchAlerts = (...alerts: unknown[]) => fetchFrom(answerJson({ alerts }));
+const fetchAlerts = (...alerts: unknown[]) => fetchFrom(jsonHandler({ alerts }));
 const fetchAlert = async (alert: object) => (await fetchAlerts(anAlert(alert))).items[0];
 
 test('a warning keeps its own wording', async () => {
@@ -108,15 +112,15 @@ test.each([{ status: 'test' }, { response_type: 'allclear' }])('%j is dropped', 
 test('Bright Sky’s own 404 means that the place is not covered', async () => {
   const detail = 'Requested position is not covered by the DWD';
 
-  expect((await fetchFrom(answerJson({ detail }, 404))).status).toBe('notCovered');
+  expect((await fetchFrom(jsonHandler({ detail }, 404))).status).toBe('notCovered');
 });
 
 test.each<[string, RequestListener]>([
-  ['503', answerJson({}, 503)],
-  ['the 404 of a wrong path', answerJson({ detail: 'Not Found' }, 404)],
+  ['503', jsonHandler({}, 503)],
+  ['the 404 of a wrong path', jsonHandler({ detail: 'Not Found' }, 404)],
   ['the 404 of a proxy', (_request, response) => response.writeHead(404).end('<h1>404</h1>')],
-  ['an answer without alerts', answerJson({})],
-  ['no answer at all', () => undefined],
-])('%s is a provider error', async (_name, answer) => {
-  await expect(fetchFrom(answer)).rejects.toThrow(ProviderError);
+  ['a response without alerts', jsonHandler({})],
+  ['no response at all', () => undefined],
+])('%s is a provider error', async (_name, handler) => {
+  await expect(fetchFrom(handler)).rejects.toThrow(ProviderError);
 });

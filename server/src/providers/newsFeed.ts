@@ -6,30 +6,30 @@ import type { NewsFeed } from '../news/newsLookup.ts';
 import { readFeed } from '../news/readFeed.ts';
 
 /** The timeout is short, because the other feeds wait for the slowest. */
-const TIMEOUT_MS = 4_000;
+const TIMEOUT_MILLIS = 4_000;
 const MAX_FEED_BYTES = 3_000_000;
 
 /** Creates the client for a publisher's RSS, RDF or Atom feed. */
 export function newsFeed({
   url,
-  timeoutMs = TIMEOUT_MS,
+  timeoutMillis = TIMEOUT_MILLIS,
 }: {
   url: string;
-  timeoutMs?: number;
+  timeoutMillis?: number;
 }): NewsFeed {
   const name = `The news feed of ${new URL(url).hostname}`;
-  const ask = providerClient(name);
+  const client = providerClient(name);
 
   return {
     url,
 
     async fetchItems() {
-      const { data, headers } = await ask<Buffer>({
+      const { data, headers } = await client<Buffer>({
         url,
         headers: { Accept: 'application/rss+xml, application/atom+xml, */*' },
         responseType: 'arraybuffer',
         maxContentLength: MAX_FEED_BYTES,
-        signal: AbortSignal.timeout(timeoutMs),
+        signal: AbortSignal.timeout(timeoutMillis),
       });
 
       try {

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import { batchQueue } from './batchQueue.ts';
-import { readForecast, VARIABLES } from './openMeteoAnswer.ts';
+import { readForecast, VARIABLES } from './openMeteoResponse.ts';
 import { providerClient } from './providerClient.ts';
 import { ProviderError } from './ProviderError.ts';
 import type { ProviderForecast, Site, WeatherProvider } from '../weather/forecast.ts';
@@ -9,7 +9,7 @@ import type { ProviderForecast, Site, WeatherProvider } from '../weather/forecas
 const NAME = 'Open-Meteo';
 /** The wait and the call together leave time to send an older forecast before the app gives up. */
 const MAX_WAIT_MILLIS = 4_000;
-const TIMEOUT_MS = 4_000;
+const TIMEOUT_MILLIS = 4_000;
 const MAX_SITES_PER_CALL = 50;
 /** The response for one site has about 30 kB. */
 const MAX_BYTES_PER_SITE = 200_000;
@@ -35,20 +35,20 @@ const ICON_MODEL = {
 interface OpenMeteoOptions {
   url: string;
   apiKey?: string;
-  timeoutMs?: number;
+  timeoutMillis?: number;
   now?: () => Date;
 }
 
 export function openMeteo({
   url,
   apiKey,
-  timeoutMs = TIMEOUT_MS,
+  timeoutMillis = TIMEOUT_MILLIS,
   now = () => new Date(),
 }: OpenMeteoOptions): WeatherProvider {
-  const ask = providerClient(NAME);
+  const client = providerClient(NAME);
 
-  async function askModel(model: object, sites: Site[]): Promise<unknown[]> {
-    const { data } = await ask({
+  async function fetchModel(model: object, sites: Site[]): Promise<unknown[]> {
+    const { data } = await client({
       baseURL: url,
       url: '/v1/forecast',
       params: { ...parametersFor(sites), ...model },
@@ -56,21 +56,21 @@ export function openMeteo({
       // A redirect would carry the key to another host.
       maxRedirects: 0,
       maxContentLength: sites.length * MAX_BYTES_PER_SITE,
-      signal: AbortSignal.timeout(timeoutMs),
+      signal: AbortSignal.timeout(timeoutMillis),
     });
 
     // The response for a single site is not wrapped in a list.
-    const answers = [data].flat();
-    if (answers.length !== sites.length)
+    const responses = [data].flat();
+    if (responses.length !== sites.length)
       throw new ProviderError(`${NAME} did not send one answer for each place`);
 
-    return answers;
+    return responses;
   }
 
   async function fetchForecasts(sites: Site[]): Promise<(ProviderForecast | Error)[]> {
     const [defaultCall, iconCall] = await Promise.allSettled([
-      askModel(DEFAULT_MODEL, sites),
-      askModel(ICON_MODEL, sites),
+      fetchModel(DEFAULT_MODEL, sites),
+      fetchModel(ICON_MODEL, sites),
     ]);
 
     return sites.map((_site, index) =>
@@ -84,7 +84,7 @@ export function openMeteo({
     limit: pLimit(1),
     maxBatchSize: MAX_SITES_PER_CALL,
     maxWaitMillis: MAX_WAIT_MILLIS,
-    timeoutMillis: MAX_WAIT_MILLIS + timeoutMs,
+    timeoutMillis: MAX_WAIT_MILLIS + timeoutMillis,
   };
   // The choice between land and sea cells holds for a whole call.
   const fetchOnLand = batchQueue<Site, ProviderForecast>(fetchForecasts, options);

@@ -4,17 +4,17 @@ import { openMeteo } from './openMeteo.ts';
 import { ProviderError } from './ProviderError.ts';
 import {
   ALL_NULL,
-  anOpenMeteoAnswer,
+  anOpenMeteoResponse,
   answerForecasts,
-  latitudesAsked,
+  requestedLatitudes,
   NOON,
 } from '../../tests/fixtures/openMeteo.ts';
-import { answerJson, holdBack, localServer } from '../../tests/localServer.ts';
+import { jsonHandler, holdBack, localServer } from '../../tests/localServer.ts';
 
 afterEach(() => vi.useRealTimers());
 
-async function setUp(answer = answerForecasts()) {
-  const { url, requests } = await localServer(answer);
+async function setUp(handler = answerForecasts()) {
+  const { url, requests } = await localServer(handler);
   const { fetchForecast } = openMeteo({ url, now: () => NOON });
   const fetchAt = (lat: number, offshore = false) => fetchForecast({ lat, lon: 9, offshore });
 
@@ -23,8 +23,8 @@ async function setUp(answer = answerForecasts()) {
 
 /** Open-Meteo holds back its responses for latitude 50 until `release` is called. */
 async function setUpBusy() {
-  const { answer, release } = holdBack(answerForecasts());
-  const { fetchAt, requests } = await setUp(answer);
+  const { handler, release } = holdBack(answerForecasts());
+  const { fetchAt, requests } = await setUp(handler);
   void fetchAt(50);
   await expect.poll(() => requests).toHaveLength(2);
 
@@ -40,7 +40,7 @@ test('sites that wait for a busy provider share its next call', async () => {
   release();
   await Promise.all([earlier, later]);
 
-  expect(latitudesAsked(requests)).toEqual([['50'], ['51', '52']]);
+  expect(requestedLatitudes(requests)).toEqual([['50'], ['51', '52']]);
 });
 
 test('no call starts for a site whose time is up', async () => {
@@ -51,7 +51,7 @@ test('no call starts for a site whose time is up', async () => {
   release();
 
   await expect(expired).rejects.toThrow(ProviderError);
-  expect(latitudesAsked(requests)).toEqual([['50']]);
+  expect(requestedLatitudes(requests)).toEqual([['50']]);
 });
 
 test('a site whose time is up is left out of the call for a later one', async () => {
@@ -63,7 +63,7 @@ test('a site whose time is up is left out of the call for a later one', async ()
   release();
   await Promise.allSettled([expired, later]);
 
-  expect(latitudesAsked(requests)).toEqual([['50'], ['52']]);
+  expect(requestedLatitudes(requests)).toEqual([['50'], ['52']]);
 });
 
 test('a call holds at most 50 sites', async () => {
@@ -71,7 +71,7 @@ test('a call holds at most 50 sites', async () => {
 
   await Promise.all(Array.from({ length: 60 }, (_, index) => fetchAt(48 + index / 10)));
 
-  expect(latitudesAsked(requests).map((call) => call.length)).toEqual([50, 10]);
+  expect(requestedLatitudes(requests).map((call) => call.length)).toEqual([50, 10]);
 });
 
 test('land and sea never share a call', async () => {
@@ -79,21 +79,21 @@ test('land and sea never share a call', async () => {
 
   await Promise.all([fetchAt(53), fetchAt(54, true)]);
 
-  expect(latitudesAsked(requests)).toEqual([['53'], ['54']]);
+  expect(requestedLatitudes(requests)).toEqual([['53'], ['54']]);
 });
 
 test('each site of a call gets its own forecast', async () => {
-  const answers = [5, 25].map((gust) => anOpenMeteoAnswer({ current: { wind_gusts_10m: gust } }));
-  const { fetchAt } = await setUp(answerJson(answers));
+  const bodies = [5, 25].map((gust) => anOpenMeteoResponse({ current: { wind_gusts_10m: gust } }));
+  const { fetchAt } = await setUp(jsonHandler(bodies));
 
   const forecasts = await Promise.all([fetchAt(51), fetchAt(52)]);
 
   expect(forecasts.map(({ current }) => current.gust10Ms)).toEqual([5, 25]);
 });
 
-test('a bad answer for one site spares the others', async () => {
+test('a bad response for one site spares the others', async () => {
   const { fetchAt } = await setUp(
-    answerJson([anOpenMeteoAnswer({ always: ALL_NULL }), anOpenMeteoAnswer()]),
+    jsonHandler([anOpenMeteoResponse({ always: ALL_NULL }), anOpenMeteoResponse()]),
   );
 
   const results = await Promise.allSettled([fetchAt(51), fetchAt(52)]);
@@ -101,8 +101,8 @@ test('a bad answer for one site spares the others', async () => {
   expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
 });
 
-test('too few answers are given to no site', async () => {
-  const { fetchAt } = await setUp(answerJson([anOpenMeteoAnswer()]));
+test('too few responses are given to no site', async () => {
+  const { fetchAt } = await setUp(jsonHandler([anOpenMeteoResponse()]));
 
   const results = await Promise.allSettled([fetchAt(51), fetchAt(52)]);
 

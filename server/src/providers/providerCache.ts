@@ -4,11 +4,16 @@ import { LRUCache } from 'lru-cache';
 import type { Pool } from 'pg';
 
 import { cacheOptions } from '../cacheOptions.ts';
-import { findAnswer, saveAnswer, type AnswerKey, type Fetched } from '../db/providerAnswers.ts';
+import {
+  findCachedResponse,
+  cacheResponse,
+  type ResponseKey,
+  type Fetched,
+} from '../db/providerResponses.ts';
 import { staleIfError } from '../db/staleIfError.ts';
 
 const RETRY_AFTER_MILLIS = millisecondsInMinute;
-const MAX_ANSWERS_IN_MEMORY = 1_000;
+const MAX_RESPONSES_IN_MEMORY = 1_000;
 
 export interface CacheDependencies {
   pool: Pool;
@@ -16,38 +21,43 @@ export interface CacheDependencies {
   log: FastifyBaseLogger;
 }
 
-interface CacheSettings<Answer> {
+interface CacheSettings<Body> {
   provider: string;
-  freshMs: number;
+  ttlMillis: number;
   /** A response for which this returns true is fetched again as soon as a failed call would be. */
-  needsRetry?: (answer: Answer) => boolean;
+  needsRetry?: (response: Body) => boolean;
 }
 
-type Ask<Answer> = (older: Fetched<Answer> | undefined) => Promise<Answer>;
+type Fetcher<Body> = (older: Fetched<Body> | undefined) => Promise<Body>;
 
 /** The cache returns a fresh response, or else a stale one. It rejects when it has neither. */
-type ProviderCache<Answer> = (question: string, ask: Ask<Answer>) => Promise<Fetched<Answer>>;
+type ProviderCache<Body> = (
+  requestKey: string,
+  fetchResponse: Fetcher<Body>,
+) => Promise<Fetched<Body>>;
 
 /** Looks in memory, then in the database that all processes share, and only then calls the provider. */
-export function createProviderCache<Answer>(
+export function createProviderCache<Body>(
   { pool, now, log }: CacheDependencies,
-  { provider, freshMs, needsRetry }: CacheSettings<Answer>,
-): ProviderCache<Answer> {
-  const millisLeft = ({ answer, fetchedAt }: Fetched<Answer>) =>
-    fetchedAt.getTime() + (needsRetry?.(answer) ? RETRY_AFTER_MILLIS : freshMs) - now().getTime();
+  { provider, ttlMillis, needsRetry }: CacheSettings<Body>,
+): ProviderCache<Body> {
+  const millisLeft = ({ response, fetchedAt }: Fetched<Body>) =>
+    fetchedAt.getTime() +
+    (needsRetry?.(response) ? RETRY_AFTER_MILLIS : ttlMillis) -
+    now().getTime();
 
-  async function findNewest(key: AnswerKey, inMemory: Fetched<Answer> | undefined) {
-    const saved = await staleIfError(findAnswer<Answer>(pool, key), null);
-    if (!saved || !inMemory) return saved ?? inMemory;
+  async function findNewest(key: ResponseKey, inMemory: Fetched<Body> | undefined) {
+    const inDatabase = await staleIfError(findCachedResponse<Body>(pool, key), null);
+    if (!inDatabase || !inMemory) return inDatabase ?? inMemory;
 
-    return saved.fetchedAt > inMemory.fetchedAt ? saved : inMemory;
+    return inDatabase.fetchedAt > inMemory.fetchedAt ? inDatabase : inMemory;
   }
 
-  async function refresh(key: AnswerKey, ask: Ask<Answer>, older?: Fetched<Answer>) {
+  async function refresh(key: ResponseKey, fetchResponse: Fetcher<Body>, older?: Fetched<Body>) {
     try {
-      const fetched = { fetchedAt: now(), answer: await ask(older) };
+      const fetched = { fetchedAt: now(), response: await fetchResponse(older) };
       // The response goes out without waiting for the database, which may be down.
-      saveAnswer(pool, key, fetched).catch((error: unknown) =>
+      cacheResponse(pool, key, fetched).catch((error: unknown) =>
         log.warn({ err: error }, 'An answer was not saved'),
       );
       return fetched;
@@ -59,14 +69,15 @@ export function createProviderCache<Answer>(
     }
   }
 
-  const answers = new LRUCache<string, Fetched<Answer>, Ask<Answer>>({
+  const cache = new LRUCache<string, Fetched<Body>, Fetcher<Body>>({
     ...cacheOptions(now),
-    max: MAX_ANSWERS_IN_MEMORY,
-    ttl: freshMs,
-    async fetchMethod(question, inMemory, { context: ask, options }) {
-      const key: AnswerKey = [provider, question];
+    max: MAX_RESPONSES_IN_MEMORY,
+    ttl: ttlMillis,
+    async fetchMethod(requestKey, inMemory, { context: fetchResponse, options }) {
+      const key: ResponseKey = [provider, requestKey];
       const known = await findNewest(key, inMemory);
-      const fetched = known && millisLeft(known) > 0 ? known : await refresh(key, ask, known);
+      const fetched =
+        known && millisLeft(known) > 0 ? known : await refresh(key, fetchResponse, known);
 
       const ttl = millisLeft(fetched);
       options.ttl = ttl > 0 ? ttl : RETRY_AFTER_MILLIS;
@@ -74,5 +85,5 @@ export function createProviderCache<Answer>(
     },
   });
 
-  return (question, ask) => answers.forceFetch(question, { context: ask });
+  return (requestKey, fetchResponse) => cache.forceFetch(requestKey, { context: fetchResponse });
 }

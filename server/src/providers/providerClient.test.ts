@@ -13,8 +13,8 @@ async function callsAfter(seconds: number, headers = {}): Promise<number> {
   const { url, requests } = await localServer((_request, response) =>
     response.writeHead(429, headers).end(),
   );
-  const ask = providerClient('A provider');
-  const call = () => ask({ url, signal: AbortSignal.timeout(5_000) }).catch(() => undefined);
+  const client = providerClient('A provider');
+  const call = () => client({ url, signal: AbortSignal.timeout(5_000) }).catch(() => undefined);
 
   await call();
   vi.setSystemTime(Date.now() + seconds * 1000);
@@ -23,7 +23,7 @@ async function callsAfter(seconds: number, headers = {}): Promise<number> {
   return requests.length;
 }
 
-test('a minute after a 429 the provider is asked again', async () => {
+test('a minute after a 429 the provider is called again', async () => {
   expect(await callsAfter(61)).toBe(2);
 });
 
@@ -36,13 +36,13 @@ test('no Retry-After keeps the weather away for more than ten minutes', async ()
 });
 
 /** Makes one call for each status, and tells whether another reaches the provider after this long. */
-async function isAskedAfter(statuses: number[], seconds: number): Promise<boolean> {
+async function isCalledAfter(statuses: number[], seconds: number): Promise<boolean> {
   const { url, requests } = await localServer((request, response) =>
     response.writeHead(Number(request.url?.slice(1))).end(),
   );
-  const ask = providerClient('A provider');
+  const client = providerClient('A provider');
   const call = (status: number) =>
-    ask({ url: `${url}/${status}`, signal: AbortSignal.timeout(5_000) }).catch(() => undefined);
+    client({ url: `${url}/${status}`, signal: AbortSignal.timeout(5_000) }).catch(() => undefined);
 
   for (const status of statuses) await call(status);
   vi.setSystemTime(Date.now() + seconds * 1000);
@@ -54,13 +54,13 @@ async function isAskedAfter(statuses: number[], seconds: number): Promise<boolea
 const failures = (count: number) => Array<number>(count).fill(503);
 
 test('a provider that has failed ten times in a row is left alone', async () => {
-  expect(await isAskedAfter(failures(10), 1)).toBe(false);
+  expect(await isCalledAfter(failures(10), 1)).toBe(false);
 });
 
-test('half a minute later it is asked again', async () => {
-  expect(await isAskedAfter(failures(10), 31)).toBe(true);
+test('half a minute later it is called again', async () => {
+  expect(await isCalledAfter(failures(10), 31)).toBe(true);
 });
 
-test('failures between good answers are no outage', async () => {
-  expect(await isAskedAfter([...failures(9), 200, ...failures(9)], 1)).toBe(true);
+test('failures between good responses are no outage', async () => {
+  expect(await isCalledAfter([...failures(9), 200, ...failures(9)], 1)).toBe(true);
 });

@@ -15,12 +15,12 @@ const MAX_FAILURES_IN_A_ROW = 10;
 const OUTAGE_BACKOFF_SECONDS = 30;
 
 /** The signal is the call's deadline. Unlike axios's timeout, it also ends a body that trickles. */
-export type AskProvider = <Body = unknown>(
+export type ProviderClient = <Body = unknown>(
   request: AxiosRequestConfig & { signal: AbortSignal },
 ) => Promise<AxiosResponse<Body>>;
 
 /** The client rejects with a ProviderError. After a 429 or a run of failures it backs off for a while. */
-export function providerClient(name: string): AskProvider {
+export function providerClient(name: string): ProviderClient {
   let backoffUntil = 0;
   let failuresInARow = 0;
 

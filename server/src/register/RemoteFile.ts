@@ -2,12 +2,12 @@ import { Readable } from 'node:stream';
 
 import { RandomAccessReader } from 'yauzl';
 
-import { askRegister } from './askRegister.ts';
+import { fetchFromRegister } from './fetchFromRegister.ts';
 
 /** yauzl reads a zip's directory in pieces of a few bytes, two for each of over 400 members. */
-const LEAST_BYTES_A_REQUEST = 64 * 1024;
+const MIN_BYTES_PER_REQUEST = 64 * 1024;
 /** A dropped connection loses at most this many bytes. */
-const MOST_BYTES_A_REQUEST = 2 * 1024 * 1024;
+const MAX_BYTES_PER_REQUEST = 2 * 1024 * 1024;
 
 /** This reader lets yauzl read parts of a file on a web server by range requests. */
 export class RemoteFile extends RandomAccessReader {
@@ -16,7 +16,7 @@ export class RemoteFile extends RandomAccessReader {
   #block: { start: number; bytes: Buffer } = { start: 0, bytes: Buffer.alloc(0) };
 
   static async open(url: string): Promise<RemoteFile> {
-    const { headers } = await askRegister(url, '0-0');
+    const { headers } = await fetchFromRegister(url, '0-0');
 
     const size = Number(headers.get('content-range')?.split('/')[1]);
     if (!Number.isInteger(size)) throw new Error(`${url} does not say how large it is.`);
@@ -56,12 +56,12 @@ export class RemoteFile extends RandomAccessReader {
 
   async #fetchBlock(start: number, wanted: number): Promise<void> {
     const length = Math.min(
-      Math.max(wanted, LEAST_BYTES_A_REQUEST),
-      MOST_BYTES_A_REQUEST,
+      Math.max(wanted, MIN_BYTES_PER_REQUEST),
+      MAX_BYTES_PER_REQUEST,
       this.size - start,
     );
 
-    const { body } = await askRegister(this.#url, `${start}-${start + length - 1}`);
+    const { body } = await fetchFromRegister(this.#url, `${start}-${start + length - 1}`);
     if (body.length !== length) {
       throw new Error(`${this.#url} sent ${body.length} bytes instead of ${length}.`);
     }

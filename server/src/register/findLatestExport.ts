@@ -1,4 +1,4 @@
-import { askRegister } from './askRegister.ts';
+import { fetchFromRegister } from './fetchFromRegister.ts';
 
 const EXPORT_LINK = /href=["']([^"']*Gesamtdatenexport_\d{8}[^"'/]*\.zip)["']/gi;
 
@@ -7,7 +7,7 @@ const EXPORT_LINK = /href=["']([^"']*Gesamtdatenexport_\d{8}[^"'/]*\.zip)["']/gi
  * change.
  */
 export async function findLatestExport(pageUrl: string): Promise<string> {
-  const page = (await askRegister(pageUrl)).body.toString();
+  const page = (await fetchFromRegister(pageUrl)).body.toString();
 
   const links = [...page.matchAll(EXPORT_LINK)].map(([, link = '']) => link);
   // "Stichtag" is the archive of past quarters.

@@ -3,7 +3,7 @@ import type { Unit } from './unit.ts';
 import type { TurbineFacts } from '../db/turbines.ts';
 
 const LARGE_TURBINE_KW = 100;
-const LOWEST_HUB_OF_A_LARGE_TURBINE_M = 20;
+const MIN_LARGE_TURBINE_HUB_M = 20;
 
 type SkipReason =
   | 'without a register number'
@@ -42,19 +42,16 @@ export function toTurbine(
     district: unit.Landkreis ?? null,
     postcode: unit.Postleitzahl ?? null,
     state: unit.Bundesland ?? null,
-    hubHeightM: believableHubHeight(unit),
+    hubHeightM: plausibleHubHeight(unit),
     rotorDiameterM: unit.Rotordurchmesser ?? null,
     ratedPowerKw: unit.Nettonennleistung ?? null,
   };
 }
 
 /** A hub that is too low for its turbine is a typing error, and would understate the wind. */
-function believableHubHeight({
-  Nabenhoehe: hubM,
-  Nettonennleistung: powerKw,
-}: Unit): number | null {
+function plausibleHubHeight({ Nabenhoehe: hubM, Nettonennleistung: powerKw }: Unit): number | null {
   if (hubM === undefined) return null;
 
   const isSmallTurbine = powerKw !== undefined && powerKw < LARGE_TURBINE_KW;
-  return isSmallTurbine || hubM >= LOWEST_HUB_OF_A_LARGE_TURBINE_M ? hubM : null;
+  return isSmallTurbine || hubM >= MIN_LARGE_TURBINE_HUB_M ? hubM : null;
 }

@@ -11,7 +11,7 @@ import type { Pool } from 'pg';
 
 import { createProviderCache } from '../providers/providerCache.ts';
 
-const ADDRESS_FRESH_MS = 30 * millisecondsInDay;
+const ADDRESS_TTL_MILLIS = 30 * millisecondsInDay;
 /** Four decimals round a position to about 10 m. */
 const DECIMALS = 4;
 /** This route has a lower limit, because each new position costs a call and a row in the database. */
@@ -35,29 +35,27 @@ const schema = {
   response: { 200: addressSchema, '4xx': errorSchema, '5xx': errorSchema },
 };
 
-export const addressRoutes: FastifyPluginAsyncZod<Dependencies> = async (server, {
-  pool,
-  geocoder,
-  now,
-  rateLimitPerMinute,
-}) => {
-    const config = { rateLimit: { max: Math.ceil(rateLimitPerMinute * RATE_LIMIT_SHARE) } };
-    const cachedAddress =
-      geocoder &&
-      createProviderCache<AddressAnswer>(
-        { pool, now, log: server.log },
-        { provider: geocoder.name, freshMs: ADDRESS_FRESH_MS },
-      );
+export const addressRoutes: FastifyPluginAsyncZod<Dependencies> = async (
+  server,
+  { pool, geocoder, now, rateLimitPerMinute },
+) => {
+  const config = { rateLimit: { max: Math.ceil(rateLimitPerMinute * RATE_LIMIT_SHARE) } };
+  const cachedAddress =
+    geocoder &&
+    createProviderCache<AddressAnswer>(
+      { pool, now, log: server.log },
+      { provider: geocoder.name, ttlMillis: ADDRESS_TTL_MILLIS },
+    );
 
-    server.get('/geocode/reverse', { schema, config }, async (request) => {
-      if (!cachedAddress) return { address: null };
+  server.get('/geocode/reverse', { schema, config }, async (request) => {
+    if (!cachedAddress) return { address: null };
 
-      const lat = Number(request.query.lat.toFixed(DECIMALS));
-      const lon = Number(request.query.lon.toFixed(DECIMALS));
+    const lat = Number(request.query.lat.toFixed(DECIMALS));
+    const lon = Number(request.query.lon.toFixed(DECIMALS));
 
-      const { answer } = await cachedAddress(`${lat},${lon}`, async () => ({
-        address: await geocoder.fetchAddress({ lat, lon }),
-      }));
-      return answer;
-    });
+    const { response } = await cachedAddress(`${lat},${lon}`, async () => ({
+      address: await geocoder.fetchAddress({ lat, lon }),
+    }));
+    return response;
+  });
 };

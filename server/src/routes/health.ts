@@ -3,7 +3,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 import { z } from 'zod';
 
-import { databaseAnswers } from '../db/pool.ts';
+import { isDatabaseReachable } from '../db/pool.ts';
 
 const schema = {
   summary: 'Whether this process can reach its database',
@@ -11,9 +11,9 @@ const schema = {
 };
 
 export const healthRoutes: FastifyPluginAsyncZod<{ pool: Pool }> = async (server, { pool }) => {
-    server.get('/health', { schema, config: { rateLimit: false } }, async (_request, reply) => {
-      if (await databaseAnswers(pool)) return reply.send({ status: 'ok' });
+  server.get('/health', { schema, config: { rateLimit: false } }, async (_request, reply) => {
+    if (await isDatabaseReachable(pool)) return reply.send({ status: 'ok' });
 
-      return reply.code(503).send({ message: 'The database is unavailable' });
-    });
+    return reply.code(503).send({ message: 'The database is unavailable' });
+  });
 };

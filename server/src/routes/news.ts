@@ -15,8 +15,11 @@ const schema = {
   response: { 200: newsSchema, '5xx': errorSchema },
 };
 
-export const newsRoutes: FastifyPluginAsyncZod<Dependencies> = async (server, { pool, feeds, now }) => {
-    const lookUp = createNewsLookup({ pool, now, log: server.log }, feeds);
+export const newsRoutes: FastifyPluginAsyncZod<Dependencies> = async (
+  server,
+  { pool, feeds, now },
+) => {
+  const lookUp = createNewsLookup({ pool, now, log: server.log }, feeds);
 
-    server.get('/news', { schema }, lookUp);
+  server.get('/news', { schema }, lookUp);
 };

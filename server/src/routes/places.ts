@@ -13,13 +13,13 @@ const schema = {
 };
 
 export const placeRoutes: FastifyPluginAsyncZod<{ pool: Pool }> = async (server, { pool }) => {
-    server.get('/poi', { schema }, async ({ query }, reply) => {
-      const places = await findNearestPlaces(pool, query);
+  server.get('/poi', { schema }, async ({ query }, reply) => {
+    const places = await findNearestPlaces(pool, query);
 
-      // An empty list would tell a crew that there is no hospital.
-      if (places.length === 0 && !(await hasPlaces(pool, query.category))) {
-        return reply.code(503).send(NOT_IMPORTED);
-      }
-      return places;
-    });
+    // An empty list would tell a crew that there is no hospital.
+    if (places.length === 0 && !(await hasPlaces(pool, query.category))) {
+      return reply.code(503).send(NOT_IMPORTED);
+    }
+    return places;
+  });
 };

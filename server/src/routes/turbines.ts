@@ -18,7 +18,7 @@ import { sendGzippedJson, SENDS_GZIPPED_JSON } from '../gzippedJson.ts';
 const MAX_BUILDS_PER_MINUTE = 60;
 
 const NOT_IMPORTED = { message: 'The turbine register has not been imported yet.' };
-const GARBLED_CURSOR = { message: 'cursor must be the nextCursor of the page before.' };
+const INVALID_CURSOR = { message: 'cursor must be the nextCursor of the page before.' };
 const OUTDATED_CURSOR = { message: 'The turbines changed during the download. Start it again.' };
 const TOO_MANY_BUILDS = { message: 'Too many different pages were asked for. Wait a minute.' };
 
@@ -39,38 +39,38 @@ const pageOptions = {
 };
 
 export const turbineRoutes: FastifyPluginAsyncZod<{ pool: Pool }> = async (server, { pool }) => {
-    const directory = createCachedDirectory(pool);
-    const countBuild = server.createRateLimit({
-      max: MAX_BUILDS_PER_MINUTE,
-      timeWindow: '1 minute',
-    });
+  const directory = createCachedDirectory(pool);
+  const countBuild = server.createRateLimit({
+    max: MAX_BUILDS_PER_MINUTE,
+    timeWindow: '1 minute',
+  });
 
-    server.get('/turbines/version', versionOptions, async (_request, reply) => {
-      const datasetVersion = await directory.version();
-      if (!datasetVersion) return reply.code(503).send(NOT_IMPORTED);
+  server.get('/turbines/version', versionOptions, async (_request, reply) => {
+    const datasetVersion = await directory.version();
+    if (!datasetVersion) return reply.code(503).send(NOT_IMPORTED);
 
-      return { datasetVersion };
-    });
+    return { datasetVersion };
+  });
 
-    server.get('/turbines', pageOptions, async (request, reply) => {
-      const { query } = request;
-      const cursor = query.cursor ? decodeCursor(query.cursor) : undefined;
-      if (cursor === null) return reply.code(400).send(GARBLED_CURSOR);
+  server.get('/turbines', pageOptions, async (request, reply) => {
+    const { query } = request;
+    const cursor = query.cursor ? decodeCursor(query.cursor) : undefined;
+    if (cursor === null) return reply.code(400).send(INVALID_CURSOR);
 
-      const mayBuild = async () => {
-        const usage = await countBuild(request);
-        // The plugin sets `isAllowed` only for its allow list. For all others, `isExceeded` decides.
-        return usage.isAllowed || !usage.isExceeded;
-      };
-      const limit = query.limit ?? MAX_PAGE_SIZE;
-      const page = await directory.page({ since: query.since, cursor, limit }, mayBuild);
-      if (page === 'refused')
-        return reply.code(429).header('retry-after', secondsInMinute).send(TOO_MANY_BUILDS);
-      if (page === 'notImported') return reply.code(503).send(NOT_IMPORTED);
-      if (page === 'outdatedCursor') {
-        return reply.code(OUTDATED_CURSOR_STATUS).send(OUTDATED_CURSOR);
-      }
+    const mayBuild = async () => {
+      const usage = await countBuild(request);
+      // The plugin sets `isAllowed` only for its allow list. For all others, `isExceeded` decides.
+      return usage.isAllowed || !usage.isExceeded;
+    };
+    const limit = query.limit ?? MAX_PAGE_SIZE;
+    const page = await directory.page({ since: query.since, cursor, limit }, mayBuild);
+    if (page === 'refused')
+      return reply.code(429).header('retry-after', secondsInMinute).send(TOO_MANY_BUILDS);
+    if (page === 'notImported') return reply.code(503).send(NOT_IMPORTED);
+    if (page === 'outdatedCursor') {
+      return reply.code(OUTDATED_CURSOR_STATUS).send(OUTDATED_CURSOR);
+    }
 
-      return sendGzippedJson(reply, page);
-    });
+    return sendGzippedJson(reply, page);
+  });
 };

@@ -20,15 +20,18 @@ const options = {
   },
 };
 
-export const weatherRoutes: FastifyPluginAsyncZod<Dependencies> = async (server, { pool, providers, now }) => {
-    const lookUp = createWeatherLookup({ pool, now, log: server.log }, providers);
+export const weatherRoutes: FastifyPluginAsyncZod<Dependencies> = async (
+  server,
+  { pool, providers, now },
+) => {
+  const lookUp = createWeatherLookup({ pool, now, log: server.log }, providers);
 
-    server.get('/weather', options, async (request, reply) => {
-      const gzippedJson = await lookUp(request.query.turbineId);
-      if (!gzippedJson) return reply.code(404).send({ message: 'No turbine has this id' });
+  server.get('/weather', options, async (request, reply) => {
+    const gzippedJson = await lookUp(request.query.turbineId);
+    if (!gzippedJson) return reply.code(404).send({ message: 'No turbine has this id' });
 
-      // The app takes the server's time from the Date header, so no cache may replay a response.
-      reply.headers({ date: now().toUTCString(), 'cache-control': 'no-store' });
-      return sendGzippedJson(reply, gzippedJson);
-    });
+    // The app takes the server's time from the Date header, so no cache may replay a response.
+    reply.headers({ date: now().toUTCString(), 'cache-control': 'no-store' });
+    return sendGzippedJson(reply, gzippedJson);
+  });
 };

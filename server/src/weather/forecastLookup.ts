@@ -3,11 +3,11 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { cellIdOf } from './cell.ts';
 import type { Forecast, Site, WeatherProvider } from './forecast.ts';
 import { mergeForecasts } from './mergeForecasts.ts';
-import type { Fetched } from '../db/providerAnswers.ts';
+import type { Fetched } from '../db/providerResponses.ts';
 import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 import { WindModelError } from '../providers/WindModelError.ts';
 
-const FORECAST_FRESH_MILLIS = 10 * millisecondsInMinute;
+const FORECAST_TTL_MILLIS = 10 * millisecondsInMinute;
 
 /** The lookup returns all that is known of a site's cell, and rejects if that holds no wind. */
 export function createForecastLookup(
@@ -17,7 +17,7 @@ export function createForecastLookup(
   const { log, now } = dependencies;
   const cached = createProviderCache<Forecast>(dependencies, {
     provider: provider.source.name,
-    freshMs: FORECAST_FRESH_MILLIS,
+    ttlMillis: FORECAST_TTL_MILLIS,
     needsRetry: (forecast) => forecast.gustFetchedAt !== undefined,
   });
 

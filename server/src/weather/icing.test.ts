@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 
 import { UNKNOWN_READING, type Reading } from './forecast.ts';
-import { icingJudge } from './icing.ts';
+import { createIcingEstimator } from './icing.ts';
 
 /** At this height the hub is 0.65 °C colder than the ground. */
 const HUB_M = 100;
@@ -19,14 +19,14 @@ test.each<[Partial<Reading>, string]>([
   [{ tempC: null }, 'unknown'],
   [{ tempC: 2, humidityPercent: null }, 'unknown'],
 ])('with %j icing is %s', (reading, icing) => {
-  expect(icingJudge([], HUB_M)({ ...MILD, ...reading }, 0)).toBe(icing);
+  expect(createIcingEstimator([], HUB_M)({ ...MILD, ...reading }, 0)).toBe(icing);
 });
 
 test.each([
   [48, 'possible'],
   [49, 'unlikely'],
 ])('%i hours after likely icing, a mild hour is %s', (hours, icing) => {
-  const icingAt = icingJudge([{ ...MILD, weatherCodes: [66], startsAt: 0 }], HUB_M);
+  const icingAt = createIcingEstimator([{ ...MILD, weatherCodes: [66], startsAt: 0 }], HUB_M);
 
   expect(icingAt(MILD, hours * millisecondsInHour)).toBe(icing);
 });

@@ -5,17 +5,17 @@ import type { HourReading, Reading } from './forecast.ts';
 
 const COOLING_C_PER_M = 0.0065;
 const NEAR_FREEZING_C = 3;
-const MOIST_FROM_PERCENT = 90;
-const FOG_BELOW_M = 1000;
+const MIN_MOIST_HUMIDITY_PERCENT = 90;
+const FOG_VISIBILITY_LIMIT_M = 1000;
 /** These WMO codes mean rime fog, freezing drizzle and freezing rain. */
 const FREEZING_CODES = [48, 56, 57, 66, 67];
 /** Ice stays a hazard after the frost, because it falls from the blades as it thaws. */
-const ICE_LINGERS_MS = 48 * millisecondsInHour;
+const THAW_MILLIS = 48 * millisecondsInHour;
 
 type IcingAt = (reading: Reading, time: number) => Icing;
 
-/** Judges the icing at one hub, in the light of the hours that went before. */
-export function icingJudge(hours: HourReading[], hubHeightM: number): IcingAt {
+/** Estimates the icing at one hub, taking the earlier hours into account. */
+export function createIcingEstimator(hours: HourReading[], hubHeightM: number): IcingAt {
   const icyHours = hours.filter((hour) => freshIcing(hour, hubHeightM) === 'likely');
 
   return (reading, time) => {
@@ -24,7 +24,7 @@ export function icingJudge(hours: HourReading[], hubHeightM: number): IcingAt {
 
     const lastIcy = icyHours.findLast((hour) => hour.startsAt <= time);
 
-    return lastIcy && time - lastIcy.startsAt <= ICE_LINGERS_MS ? 'possible' : icing;
+    return lastIcy && time - lastIcy.startsAt <= THAW_MILLIS ? 'possible' : icing;
   };
 }
 
@@ -41,8 +41,8 @@ function freshIcing(reading: Reading, hubHeightM: number): Icing {
 
 function isMoist({ humidityPercent, precipMm, visibilityM }: Reading): boolean {
   return (
-    (humidityPercent !== null && humidityPercent >= MOIST_FROM_PERCENT) ||
+    (humidityPercent !== null && humidityPercent >= MIN_MOIST_HUMIDITY_PERCENT) ||
     (precipMm !== null && precipMm > 0) ||
-    (visibilityM !== null && visibilityM < FOG_BELOW_M)
+    (visibilityM !== null && visibilityM < FOG_VISIBILITY_LIMIT_M)
   );
 }

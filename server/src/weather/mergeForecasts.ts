@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { startOfBerlinHour } from './berlinHours.ts';
 import type { Forecast, HourReading, Reading } from './forecast.ts';
-import type { Fetched } from '../db/providerAnswers.ts';
+import type { Fetched } from '../db/providerResponses.ts';
 
 /** Fills the gaps of a newer forecast from the older one, so that a gap never erases a known hazard. */
 export function mergeForecasts(newer: Forecast, older: Fetched<Forecast>, now: Date): Forecast {
@@ -10,9 +10,13 @@ export function mergeForecasts(newer: Forecast, older: Fetched<Forecast>, now: D
   if (hasPresentGust(newer, now)) return { current: newer.current, hours };
 
   // The older codes have moved to the hours, where they run out.
-  const current = fillGaps(newer.current, { ...older.answer.current, weatherCodes: [] });
+  const current = fillGaps(newer.current, { ...older.response.current, weatherCodes: [] });
 
-  return { current, hours, gustFetchedAt: older.answer.gustFetchedAt ?? older.fetchedAt.getTime() };
+  return {
+    current,
+    hours,
+    gustFetchedAt: older.response.gustFetchedAt ?? older.fetchedAt.getTime(),
+  };
 }
 
 function hasPresentGust({ current, hours }: Forecast, now: Date): boolean {
@@ -22,10 +26,10 @@ function hasPresentGust({ current, hours }: Forecast, now: Date): boolean {
 }
 
 /** What was current counts for the hour in which it was fetched, and for the next. */
-function hoursWithCurrentCodes({ answer, fetchedAt }: Fetched<Forecast>): HourReading[] {
-  return answer.hours.map((hour) =>
+function hoursWithCurrentCodes({ response, fetchedAt }: Fetched<Forecast>): HourReading[] {
+  return response.hours.map((hour) =>
     Math.abs(hour.startsAt - fetchedAt.getTime()) <= millisecondsInHour
-      ? { ...hour, weatherCodes: joinCodes(hour, answer.current) }
+      ? { ...hour, weatherCodes: joinCodes(hour, response.current) }
       : hour,
   );
 }

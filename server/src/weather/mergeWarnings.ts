@@ -32,16 +32,16 @@ export function mergeWarnings(
       return end > time ? seen : endedAt(seen, end);
     });
 
-  return [...unlisted, ...listed].filter(({ warning }) => stillMatters(warning, now));
+  return [...unlisted, ...listed].filter(({ warning }) => isStillRelevant(warning, now));
 }
 
-/** A standing warning is in force or still to come. */
-export function isStanding({ expires }: Warning, now: Date): boolean {
+/** An unexpired warning is in force or still to come. */
+export function isUnexpired({ expires }: Warning, now: Date): boolean {
   return expires === null || new Date(expires) > now;
 }
 
-export function stillMatters(warning: Warning, now: Date): boolean {
-  return isStanding(warning, now) || hasLeftIce(warning, now);
+export function isStillRelevant(warning: Warning, now: Date): boolean {
+  return isUnexpired(warning, now) || hasLeftIce(warning, now);
 }
 
 function hasLeftIce({ icing, advanceNotice, onset, expires }: Warning, now: Date): boolean {

@@ -9,13 +9,13 @@ import type { CacheDependencies } from '../providers/providerCache.ts';
 
 const MAX_TURBINES = 5_000;
 /** A changed hub height or position reaches the weather within this time. */
-const TURBINE_FRESH_MILLIS = millisecondsInMinute;
+const TURBINE_TTL_MILLIS = millisecondsInMinute;
 
 export function createTurbineCache({ pool, now }: CacheDependencies): LRUCache<string, Turbine> {
   return new LRUCache<string, Turbine>({
     ...cacheOptions(now),
     max: MAX_TURBINES,
-    ttl: TURBINE_FRESH_MILLIS,
+    ttl: TURBINE_TTL_MILLIS,
     fetchMethod: async (id, stale) =>
       (await staleIfError(findTurbine(pool, id), stale)) ?? undefined,
   });

@@ -10,20 +10,20 @@ import {
 import { berlinHours, startOfBerlinHour } from './berlinHours.ts';
 import { UNKNOWN_READING, type Forecast, type Reading } from './forecast.ts';
 import { hubWind } from './hubWind.ts';
-import { icingJudge } from './icing.ts';
+import { createIcingEstimator } from './icing.ts';
 import { hasThunder } from './thunder.ts';
-import type { Fetched } from '../db/providerAnswers.ts';
+import type { Fetched } from '../db/providerResponses.ts';
 
 const FORECAST_DAYS = 14;
 const FLOATING_POINT_NOISE = 1e-9;
 
 export function turbineWeather(
   turbine: Pick<Turbine, 'id' | 'hubHeightM'>,
-  { answer: forecast, fetchedAt }: Fetched<Forecast>,
+  { response: forecast, fetchedAt }: Fetched<Forecast>,
   now: Date,
 ): Omit<Weather, 'warnings' | 'source'> {
   const hubHeightM = turbine.hubHeightM ?? ASSUMED_HUB_HEIGHT_M;
-  const icingAt = icingJudge(forecast.hours, hubHeightM);
+  const icingAt = createIcingEstimator(forecast.hours, hubHeightM);
   const readings = new Map(forecast.hours.map((hour) => [hour.startsAt, hour]));
 
   function forecastHour(startsAt: number): ForecastHour {

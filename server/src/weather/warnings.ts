@@ -4,13 +4,13 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Site } from './forecast.ts';
 import {
   mergeWarnings,
-  stillMatters,
+  isStillRelevant,
   type SeenWarning,
   type WarningsCheck,
 } from './mergeWarnings.ts';
 import { createProviderCache, type CacheDependencies } from '../providers/providerCache.ts';
 
-const WARNINGS_FRESH_MS = 5 * millisecondsInMinute;
+const WARNINGS_TTL_MILLIS = 5 * millisecondsInMinute;
 const FAILED_CHECK: WarningsCheck = { status: 'unavailable', items: [] };
 
 export interface WarningsProvider {
@@ -31,19 +31,19 @@ export function createWarningsCheck(
   const { log, now } = dependencies;
   const cached = createProviderCache<KnownWarnings>(dependencies, {
     provider: provider.name,
-    freshMs: WARNINGS_FRESH_MS,
+    ttlMillis: WARNINGS_TTL_MILLIS,
     needsRetry: ({ status }) => status === 'unavailable',
   });
 
   async function refresh(site: Site, older: KnownWarnings | undefined): Promise<KnownWarnings> {
-    const askedAt = now();
+    const requestedAt = now();
     const merge = (check: WarningsCheck) => ({
       status: check.status,
-      seen: mergeWarnings(check, older?.seen ?? [], askedAt),
+      seen: mergeWarnings(check, older?.seen ?? [], requestedAt),
     });
 
     try {
-      return { ...merge(await provider.fetchWarnings(site)), checkedAt: askedAt.toISOString() };
+      return { ...merge(await provider.fetchWarnings(site)), checkedAt: requestedAt.toISOString() };
     } catch (error) {
       log.warn({ err: error }, 'The warnings could not be checked');
       return { ...merge(FAILED_CHECK), checkedAt: older?.checkedAt ?? null };
@@ -53,11 +53,11 @@ export function createWarningsCheck(
   return async (site) => {
     // Warnings go by municipality, so neighbours in one cell may have different ones.
     const position = `${site.lat},${site.lon}`;
-    const { answer } = await cached(position, (older) => refresh(site, older?.answer));
-    const items = answer.seen
+    const { response } = await cached(position, (older) => refresh(site, older?.response));
+    const items = response.seen
       .map(({ warning }) => warning)
-      .filter((warning) => stillMatters(warning, now()));
+      .filter((warning) => isStillRelevant(warning, now()));
 
-    return { status: answer.status, checkedAt: answer.checkedAt, items };
+    return { status: response.status, checkedAt: response.checkedAt, items };
   };
 }

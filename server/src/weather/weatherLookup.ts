@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { startOfBerlinHour } from './berlinHours.ts';
 import { UNKNOWN_READING, type Forecast, type WeatherProvider } from './forecast.ts';
 import { createForecastLookup } from './forecastLookup.ts';
-import { isStanding } from './mergeWarnings.ts';
+import { isUnexpired } from './mergeWarnings.ts';
 import { createTurbineCache } from './turbineCache.ts';
 import { turbineWeather } from './turbineWeather.ts';
 import { createWarningsCheck, type WarningsProvider } from './warnings.ts';
@@ -12,7 +12,7 @@ import { toGzippedJson } from '../gzippedJson.ts';
 import type { CacheDependencies } from '../providers/providerCache.ts';
 
 const NO_FORECAST: Forecast = { current: UNKNOWN_READING, hours: [] };
-const MAX_BUILT_ANSWERS = 5_000;
+const MAX_CACHED_RESPONSES = 5_000;
 
 export interface WeatherProviders {
   weather: WeatherProvider;
@@ -29,7 +29,7 @@ export function createWeatherLookup(
   const checkWarnings = createWarningsCheck(dependencies, providers.warnings);
   const lookUpForecast = createForecastLookup(dependencies, providers.weather);
   // Computing and gzipping 336 hours costs far more than sending them, so the bytes are cached.
-  const builtAnswers = new LRUCache<string, Buffer>({ max: MAX_BUILT_ANSWERS });
+  const responseCache = new LRUCache<string, Buffer>({ max: MAX_CACHED_RESPONSES });
 
   return async (turbineId) => {
     const turbine = await turbines.fetch(turbineId);
@@ -42,10 +42,10 @@ export function createWeatherLookup(
     const now = dependencies.now();
 
     if (lookup.status === 'rejected') {
-      if (!warnings.items.some((warning) => isStanding(warning, now))) throw lookup.reason;
+      if (!warnings.items.some((warning) => isUnexpired(warning, now))) throw lookup.reason;
 
       dependencies.log.warn({ err: lookup.reason }, 'Sending warnings without a forecast');
-      const unknown = turbineWeather(turbine, { answer: NO_FORECAST, fetchedAt: now }, now);
+      const unknown = turbineWeather(turbine, { response: NO_FORECAST, fetchedAt: now }, now);
       return toGzippedJson({ ...unknown, hasForecast: false, warnings, source } satisfies Weather);
     }
     const forecast = lookup.value;
@@ -58,12 +58,12 @@ export function createWeatherLookup(
       startOfBerlinHour(now),
       warnings,
     ]);
-    const built = builtAnswers.get(key);
-    if (built) return built;
+    const cached = responseCache.get(key);
+    if (cached) return cached;
 
     const weather: Weather = { ...turbineWeather(turbine, forecast, now), warnings, source };
-    const answer = await toGzippedJson(weather);
-    builtAnswers.set(key, answer);
-    return answer;
+    const gzippedJson = await toGzippedJson(weather);
+    responseCache.set(key, gzippedJson);
+    return gzippedJson;
   };
 }

@@ -23,7 +23,7 @@ export const weatherOf = (number: number): string => `/weather?turbineId=SEE77${
 export const ALL_WEATHER = TURBINES.map((_turbine, number) => weatherOf(number));
 
 interface BusyServer {
-  ask: (url: string, client?: string) => Promise<LightMyRequestResponse>;
+  get: (url: string, client?: string) => Promise<LightMyRequestResponse>;
   statusOf: (url: string, client?: string) => Promise<number>;
   waitMinutes: (minutes: number) => void;
   log: () => string;
@@ -42,11 +42,11 @@ export async function busyServer(options: Partial<TestOptions> = {}): Promise<Bu
     now: () => now,
     log: { level: 'info', stream: { write: (line) => void (log += line) } },
   });
-  const ask = (url: string, remoteAddress = CLIENT) => server.inject({ url, remoteAddress });
+  const get = (url: string, remoteAddress = CLIENT) => server.inject({ url, remoteAddress });
 
   return {
-    ask,
-    statusOf: async (url, client) => (await ask(url, client)).statusCode,
+    get,
+    statusOf: async (url, client) => (await get(url, client)).statusCode,
     waitMinutes: (minutes) => void (now = addMinutes(now, minutes)),
     log: () => log,
   };

@@ -3,11 +3,11 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { busyServer, TRACE_OF_A_REQUEST, weatherOf } from './busyServer.ts';
-import { databaseLine } from './databaseLine.ts';
+import { databaseProxy } from './databaseProxy.ts';
 import { createTestDatabase, openTestPool } from '../testServer.ts';
 
-async function serverOnALine() {
-  const database = await databaseLine(await createTestDatabase());
+async function serverWithDatabaseProxy() {
+  const database = await databaseProxy(await createTestDatabase());
   const server = await busyServer({ pool: await openTestPool(database.url) });
   onTestFinished(database.cut);
 
@@ -15,22 +15,22 @@ async function serverOnALine() {
 }
 
 test.each(['/turbines/version', '/turbines'])(
-  'without the database, %s still gives its last answer',
+  'without the database, %s still gives its last response',
   async (url) => {
-    const { database, ask, waitMinutes } = await serverOnALine();
-    const { body } = await ask(url);
+    const { database, get, waitMinutes } = await serverWithDatabaseProxy();
+    const { body } = await get(url);
 
     database.cut();
     waitMinutes(90);
 
-    expect(await ask(url)).toMatchObject({ statusCode: 200, body });
+    expect(await get(url)).toMatchObject({ statusCode: 200, body });
   },
 );
 
 test.each(['/health', '/turbines', weatherOf(1), '/poi?lat=53&lon=9&category=fuel'])(
-  'without the database and a last answer, %s is 503',
+  'without the database and a last response, %s is 503',
   async (url) => {
-    const { database, statusOf } = await serverOnALine();
+    const { database, statusOf } = await serverWithDatabaseProxy();
 
     database.cut();
 
@@ -44,9 +44,9 @@ test.each([
 ] as const)(
   'while the database %s, a known turbine’s warnings are still checked',
   async (_name, fault) => {
-    const { database, ask, waitMinutes } = await serverOnALine();
+    const { database, get, waitMinutes } = await serverWithDatabaseProxy();
     const lastCheck = async () =>
-      weatherSchema.parse((await ask(weatherOf(1))).json()).warnings.checkedAt ?? '';
+      weatherSchema.parse((await get(weatherOf(1))).json()).warnings.checkedAt ?? '';
     const before = await lastCheck();
 
     database[fault]();
@@ -57,7 +57,7 @@ test.each([
 );
 
 test('the news needs no database', async () => {
-  const { database, statusOf } = await serverOnALine();
+  const { database, statusOf } = await serverWithDatabaseProxy();
 
   database.cut();
 
@@ -67,23 +67,23 @@ test('the news needs no database', async () => {
 test.each(['/health', '/turbines', weatherOf(1), '/news'])(
   'when the database is back, %s works again without a restart',
   async (url) => {
-    const { database, ask, statusOf } = await serverOnALine();
+    const { database, get, statusOf } = await serverWithDatabaseProxy();
     database.cut();
-    await ask(url);
+    await get(url);
 
-    database.mend();
+    database.restore();
 
     expect(await statusOf(url)).toBe(200);
   },
 );
 
 test('the log tells of a lost database, and not of who asked for what', async () => {
-  const { database, ask, log } = await serverOnALine();
+  const { database, get, log } = await serverWithDatabaseProxy();
 
   database.cut();
-  await ask(weatherOf(1));
-  await ask('/poi?lat=53.0421&lon=9&category=fuel');
-  await ask('/geocode/reverse?lat=53.0421&lon=9');
+  await get(weatherOf(1));
+  await get('/poi?lat=53.0421&lon=9&category=fuel');
+  await get('/geocode/reverse?lat=53.0421&lon=9');
 
   expect(log()).toContain('The database is unavailable');
   expect(log()).not.toMatch(TRACE_OF_A_REQUEST);

@@ -9,13 +9,13 @@ const waitOutTheMinute = () => vi.setSystemTime(Date.now() + 61_000);
 describe('a client that floods the server', () => {
   async function floodedServer() {
     const server = await busyServer({ rateLimitPerMinute: 10 });
-    await Promise.all(Array.from({ length: 50 }, () => server.ask(weatherOf(0))));
+    await Promise.all(Array.from({ length: 50 }, () => server.get(weatherOf(0))));
 
     return server;
   }
 
   test('is told when to come back', async () => {
-    const { statusCode, headers } = await (await floodedServer()).ask(weatherOf(0));
+    const { statusCode, headers } = await (await floodedServer()).get(weatherOf(0));
 
     expect(statusCode).toBe(429);
     expect(Number(headers['retry-after'])).toBeGreaterThan(0);
@@ -44,20 +44,20 @@ describe('a client that floods the server', () => {
 });
 
 describe('a client that has one page of turbines after another built', () => {
-  async function wornServer() {
+  async function serverAtBuildLimit() {
     const server = await busyServer();
-    await server.ask('/turbines');
-    for (let made = 1; made < 60; made++) await server.ask(`/turbines?since=made-up-${made}`);
+    await server.get('/turbines');
+    for (let made = 1; made < 60; made++) await server.get(`/turbines?since=made-up-${made}`);
 
     return server;
   }
 
   test('is refused after 60', async () => {
-    expect(await (await wornServer()).statusOf('/turbines?since=one-more')).toBe(429);
+    expect(await (await serverAtBuildLimit()).statusOf('/turbines?since=one-more')).toBe(429);
   });
 
   test('gets another a minute later', async () => {
-    const { statusOf } = await wornServer();
+    const { statusOf } = await serverAtBuildLimit();
 
     waitOutTheMinute();
 
@@ -65,7 +65,7 @@ describe('a client that has one page of turbines after another built', () => {
   });
 
   test('leaves the usual pages to the phones that share its address', async () => {
-    expect(await (await wornServer()).statusOf('/turbines')).toBe(200);
+    expect(await (await serverAtBuildLimit()).statusOf('/turbines')).toBe(200);
   });
 });
 
@@ -74,7 +74,7 @@ describe('a client that floods the addresses', () => {
 
   async function floodedServer() {
     const server = await busyServer({ rateLimitPerMinute: 20 });
-    await Promise.all(Array.from({ length: 50 }, () => server.ask(ADDRESS)));
+    await Promise.all(Array.from({ length: 50 }, () => server.get(ADDRESS)));
 
     return server;
   }

@@ -20,14 +20,14 @@ const HOLD_BEFORE_PUBLISHING = `
   CREATE TRIGGER hold BEFORE INSERT ON datasets FOR EACH ROW EXECUTE FUNCTION hold();
   SELECT pg_advisory_lock(1)`;
 
-const HELD_IMPORTS = `
+const BLOCKED_IMPORTS = `
   SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`;
 
 /** Kills the import command when it has replaced every turbine and not yet committed. */
 async function killAnImport() {
   const DATABASE_URL = await createTestDatabase();
   const pool = await openTestPool(DATABASE_URL);
-  const { ask } = await busyServer({ pool });
+  const { get } = await busyServer({ pool });
   const zip = await tempFile(await zipOf(registerMembers([aUnit()])));
   const holder = await pool.connect();
   onTestFinished(() => holder.release(true));
@@ -37,19 +37,19 @@ async function killAnImport() {
     env: { ...process.env, DATABASE_URL },
   });
   await expect
-    .poll(() => pool.query(HELD_IMPORTS), { timeout: 25_000 })
+    .poll(() => pool.query(BLOCKED_IMPORTS), { timeout: 25_000 })
     .toHaveProperty('rowCount', 1);
   command.kill('SIGKILL');
   await once(command, 'exit');
   await holder.query('SELECT pg_advisory_unlock(1)');
 
-  return { ask, importAgain: () => importRegister(pool, zip, { allowShrink: true }) };
+  return { get, importAgain: () => importRegister(pool, zip, { allowShrink: true }) };
 }
 
 test('an import that is killed leaves all turbines as they were', async () => {
-  const { ask } = await killAnImport();
+  const { get } = await killAnImport();
 
-  expect((await ask('/turbines')).json()).toHaveProperty('turbines.length', 20);
+  expect((await get('/turbines')).json()).toHaveProperty('turbines.length', 20);
 });
 
 test('after a killed import the next one goes through', async () => {

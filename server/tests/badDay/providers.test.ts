@@ -6,31 +6,31 @@ import { describe, expect, test } from 'vitest';
 import { ALL_WEATHER, busyServer, TRACE_OF_A_REQUEST, weatherOf } from './busyServer.ts';
 import { brightSky } from '../../src/providers/brightSky.ts';
 import { openMeteo } from '../../src/providers/openMeteo.ts';
-import { anOpenMeteoAnswer, answerForecasts, queryOf } from '../fixtures/openMeteo.ts';
-import { answerJson, localServer } from '../localServer.ts';
+import { anOpenMeteoResponse, answerForecasts, queryOf } from '../fixtures/openMeteo.ts';
+import { jsonHandler, localServer } from '../localServer.ts';
 
-const TIMEOUT_MS = 1_500;
+const TIMEOUT_MILLIS = 1_500;
 
-const tooManyRequests = answerJson({ error: true, reason: 'Limit exceeded for 53.0421' }, 429);
+const tooManyRequests = jsonHandler({ error: true, reason: 'Limit exceeded for 53.0421' }, 429);
 
 const FAULTS: [string, RequestListener][] = [
   ['hang', () => undefined],
   ['send garbage', (request, response) => response.end(`<h1>Maintenance</h1> ${request.url}`)],
-  ['answer 429', tooManyRequests],
+  ['send 429', tooManyRequests],
 ];
 
 /** Open-Meteo and Bright Sky respond for one turbine. Half an hour later both have the fault. */
 async function serverWhoseProviders(fault: RequestListener) {
-  let answer = answerJson({ ...anOpenMeteoAnswer({ now: new Date() }), alerts: [] });
-  const { url, requests } = await localServer((request, response) => answer(request, response));
-  const settings = { url, timeoutMs: TIMEOUT_MS };
+  let handler = jsonHandler({ ...anOpenMeteoResponse({ now: new Date() }), alerts: [] });
+  const { url, requests } = await localServer((request, response) => handler(request, response));
+  const settings = { url, timeoutMillis: TIMEOUT_MILLIS };
   const server = await busyServer({
     providers: { weather: openMeteo(settings), warnings: brightSky(settings) },
   });
-  const knownWeather = async () => weatherSchema.parse((await server.ask(weatherOf(0))).json());
+  const knownWeather = async () => weatherSchema.parse((await server.get(weatherOf(0))).json());
   const before = await knownWeather();
 
-  answer = fault;
+  handler = fault;
   server.waitMinutes(30);
 
   return { ...server, knownWeather, before, requests };
@@ -56,9 +56,9 @@ describe.each(FAULTS)('when the providers %s', (_name, fault) => {
   });
 
   test('the log names the provider, and not who asked for what', async () => {
-    const { ask, log } = await serverWhoseProviders(fault);
+    const { get, log } = await serverWhoseProviders(fault);
 
-    await ask(weatherOf(1));
+    await get(weatherOf(1));
 
     expect(log()).toContain('Open-Meteo');
     expect(log()).not.toMatch(TRACE_OF_A_REQUEST);
@@ -66,23 +66,23 @@ describe.each(FAULTS)('when the providers %s', (_name, fault) => {
 });
 
 test('the log says why ICON failed', async () => {
-  const { ask, log } = await serverWhoseProviders((request, response) => {
+  const { get, log } = await serverWhoseProviders((request, response) => {
     const isIcon = queryOf(request).has('models');
-    const answer = isIcon ? answerJson({}, 503) : answerForecasts({ now: new Date() });
-    answer(request, response);
+    const handler = isIcon ? jsonHandler({}, 503) : answerForecasts({ now: new Date() });
+    handler(request, response);
   });
 
-  await ask(weatherOf(0));
+  await get(weatherOf(0));
 
   expect(log()).toContain('Open-Meteo answered with 503');
 });
 
-test('providers that have answered 429 are left alone', async () => {
-  const { ask, requests } = await serverWhoseProviders(tooManyRequests);
-  await ask(weatherOf(0));
+test('providers that have sent 429 are left alone', async () => {
+  const { get, requests } = await serverWhoseProviders(tooManyRequests);
+  await get(weatherOf(0));
   const callsSoFar = requests.length;
 
-  for (const url of ALL_WEATHER) await ask(url);
+  for (const url of ALL_WEATHER) await get(url);
 
   expect(requests).toHaveLength(callsSoFar);
 });

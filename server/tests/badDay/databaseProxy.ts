@@ -7,18 +7,18 @@ import { z } from 'zod';
 
 const DEFAULT_PORT = 5432;
 
-interface DatabaseLine {
+interface DatabaseProxy {
   /** This address reaches the database through the proxy. */
   url: string;
   /** Ends all connections and refuses new ones, as a stopped PostgreSQL does. */
   cut: () => void;
   /** Leaves the connections open and silent, as a lost network does. */
   stall: () => void;
-  mend: () => void;
+  restore: () => void;
 }
 
 /** Passes connections on to PostgreSQL, so that a test can take it away from one server alone. */
-export async function databaseLine(databaseUrl: string): Promise<DatabaseLine> {
+export async function databaseProxy(databaseUrl: string): Promise<DatabaseProxy> {
   const { hostname, port } = new URL(databaseUrl);
   const sockets = new Set<Socket>();
   let state: 'open' | 'cut' | 'stalled' = 'open';
@@ -46,7 +46,7 @@ export async function databaseLine(databaseUrl: string): Promise<DatabaseLine> {
       state = 'stalled';
       for (const socket of sockets) socket.cork();
     },
-    mend() {
+    restore() {
       state = 'open';
     },
   };

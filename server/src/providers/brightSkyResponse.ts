@@ -39,16 +39,17 @@ const alertSchema = z.object({
 });
 type Alert = z.infer<typeof alertSchema>;
 
-const answerSchema = z.object({ alerts: z.array(alertSchema.nullable().catch(null)) });
+const responseSchema = z.object({ alerts: z.array(alertSchema.nullable().catch(null)) });
 
 /** An alert whose event cannot be read may be about anything, so the check does not count as done. */
 export function readAlerts(body: unknown): WarningsCheck {
-  const { data: answer } = answerSchema.safeParse(body);
-  if (!answer) throw new ProviderError('Bright Sky sent something that is not a list of warnings');
+  const { data: response } = responseSchema.safeParse(body);
+  if (!response)
+    throw new ProviderError('Bright Sky sent something that is not a list of warnings');
 
-  const alerts = answer.alerts.filter((alert) => alert !== null).filter(isRealWarning);
+  const alerts = response.alerts.filter((alert) => alert !== null).filter(isRealWarning);
   const hasUnreadable =
-    answer.alerts.includes(null) || alerts.some((alert) => alert.event_code === UNKNOWN_EVENT);
+    response.alerts.includes(null) || alerts.some((alert) => alert.event_code === UNKNOWN_EVENT);
 
   return { status: hasUnreadable ? 'unavailable' : 'checked', items: alerts.map(toWarning) };
 }
@@ -63,7 +64,7 @@ function toWarning(alert: Alert, index: number): Warning {
     alert.event_code === UNKNOWN_EVENT
       ? (eventCodeByName(names) ?? UNKNOWN_EVENT)
       : alert.event_code;
-  const wording = (language: 'de' | 'en') => ({
+  const textsIn = (language: 'de' | 'en') => ({
     headline: alert[`headline_${language}`] ?? alert[`event_${language}`],
     description: alert[`description_${language}`],
     instruction: alert[`instruction_${language}`],
@@ -78,7 +79,7 @@ function toWarning(alert: Alert, index: number): Warning {
     icing: ICING_BY_CODE.get(code) ?? null,
     onset: alert.onset,
     expires: alert.expires,
-    de: wording('de'),
-    en: wording('en'),
+    de: textsIn('de'),
+    en: textsIn('en'),
   };
 }

@@ -1,10 +1,10 @@
 import { describeError } from '../describeError.ts';
 import { USER_AGENT } from '../userAgent.ts';
 
-const TIMEOUT_MS = 60_000;
-const ATTEMPTS = 3;
+const TIMEOUT_MILLIS = 60_000;
+const MAX_ATTEMPTS = 3;
 
-interface Answer {
+interface RegisterResponse {
   status: number;
   headers: Headers;
   body: Buffer;
@@ -14,21 +14,21 @@ interface Answer {
  * Fetches an address, or a byte range of it such as "0-99". A dropped connection is tried again.
  * A refusal is not, since the register blocks addresses that insist.
  */
-export async function askRegister(url: string, range?: string): Promise<Answer> {
-  const answer = await fetchWithRetries(url, range);
+export async function fetchFromRegister(url: string, range?: string): Promise<RegisterResponse> {
+  const response = await fetchWithRetries(url, range);
 
-  if (answer.status >= 300) throw new Error(`${url} answered with status ${answer.status}.`);
-  if (range && answer.status !== 206) {
+  if (response.status >= 300) throw new Error(`${url} answered with status ${response.status}.`);
+  if (range && response.status !== 206) {
     throw new Error(`${url} does not serve byte ranges. Download the zip and import the file.`);
   }
 
-  return answer;
+  return response;
 }
 
-async function fetchWithRetries(url: string, range: string | undefined): Promise<Answer> {
+async function fetchWithRetries(url: string, range: string | undefined): Promise<RegisterResponse> {
   let failure: unknown;
 
-  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
     try {
       return await fetchOnce(url, range);
     } catch (error) {
@@ -40,10 +40,10 @@ async function fetchWithRetries(url: string, range: string | undefined): Promise
   throw new Error(`The download of ${url} failed (${describeError(failure)}).`);
 }
 
-async function fetchOnce(url: string, range: string | undefined): Promise<Answer> {
+async function fetchOnce(url: string, range: string | undefined): Promise<RegisterResponse> {
   const response = await fetch(url, {
     headers: { 'user-agent': USER_AGENT, ...(range && { range: `bytes=${range}` }) },
-    signal: AbortSignal.timeout(TIMEOUT_MS),
+    signal: AbortSignal.timeout(TIMEOUT_MILLIS),
   });
   const { status, headers } = response;
 

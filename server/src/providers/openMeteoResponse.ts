@@ -16,7 +16,7 @@ import {
   type Reading,
 } from '../weather/forecast.ts';
 
-const MAX_WIND_M_PER_S = 100;
+const MAX_WIND_MS = 100;
 /** `current` is stamped with the start of its quarter of an hour. */
 const MAX_CURRENT_AGE_MILLIS = 30 * millisecondsInMinute;
 
@@ -45,7 +45,7 @@ type Value = number | null | undefined;
 const valueSchema = z.number().nullable();
 const unitsSchema = z.record(z.string(), z.string());
 
-const answerSchema = z.object({
+const responseSchema = z.object({
   current: z.object({ time: z.int() }).catchall(valueSchema),
   current_units: unitsSchema,
   hourly: z
@@ -54,7 +54,7 @@ const answerSchema = z.object({
     .refine((hourly) => Object.values(hourly).every(({ length }) => length === hourly.time.length)),
   hourly_units: unitsSchema,
 });
-type Answer = z.infer<typeof answerSchema>;
+type ModelResponse = z.infer<typeof responseSchema>;
 
 /**
  * Joins both models' responses for one place, each of which is a body or the error of its call. An
@@ -65,8 +65,8 @@ export function readForecast(
   iconBody: unknown,
   now: Date,
 ): ProviderForecast | Error {
-  const wind = readWindAnswer(body, now);
-  const icon = readIconAnswer(iconBody, now);
+  const wind = readWindResponse(body, now);
+  const icon = readIconResponse(iconBody, now);
   if (wind instanceof Error)
     return icon instanceof Error ? wind : new WindModelError(wind.message, joinModels({ icon }));
 
@@ -75,42 +75,42 @@ export function readForecast(
     : joinModels({ wind, icon });
 }
 
-function readAnswer(body: unknown, now: Date): Answer | Error {
+function readResponse(body: unknown, now: Date): ModelResponse | Error {
   if (body instanceof Error) return body;
 
-  const { data: answer } = answerSchema.safeParse(body);
-  if (!answer) return new ProviderError('Open-Meteo sent something that is not a forecast');
-  if (!isCurrent(answer, now))
+  const { data: response } = responseSchema.safeParse(body);
+  if (!response) return new ProviderError('Open-Meteo sent something that is not a forecast');
+  if (!isCurrent(response, now))
     return new ProviderError('Open-Meteo sent a forecast of another time');
 
-  return answer;
+  return response;
 }
 
-function readWindAnswer(body: unknown, now: Date): Answer | Error {
-  const answer = readAnswer(body, now);
-  if (answer instanceof Error) return answer;
-  if (!hasWindInMs(answer)) return new ProviderError('Open-Meteo sent wind that is not in m/s');
-  if (!hasWindForComingDay(answer, now)) return new ProviderError('Open-Meteo sent no wind');
+function readWindResponse(body: unknown, now: Date): ModelResponse | Error {
+  const response = readResponse(body, now);
+  if (response instanceof Error) return response;
+  if (!hasWindInMs(response)) return new ProviderError('Open-Meteo sent wind that is not in m/s');
+  if (!hasWindForComingDay(response, now)) return new ProviderError('Open-Meteo sent no wind');
 
-  return answer;
+  return response;
 }
 
-function readIconAnswer(body: unknown, now: Date): Answer | Error {
-  const answer = readAnswer(body, now);
-  if (answer instanceof Error) return answer;
+function readIconResponse(body: unknown, now: Date): ModelResponse | Error {
+  const response = readResponse(body, now);
+  if (response instanceof Error) return response;
 
-  const codes = [answer.current.weather_code, ...(answer.hourly.weather_code ?? [])];
+  const codes = [response.current.weather_code, ...(response.hourly.weather_code ?? [])];
   const hasCode = codes.some((code) => typeof code === 'number');
 
-  return hasCode ? answer : new ProviderError('Open-Meteo sent no weather codes');
+  return hasCode ? response : new ProviderError('Open-Meteo sent no weather codes');
 }
 
-function isCurrent({ current }: Answer, now: Date): boolean {
+function isCurrent({ current }: ModelResponse, now: Date): boolean {
   return Math.abs(now.getTime() - current.time * millisecondsInSecond) <= MAX_CURRENT_AGE_MILLIS;
 }
 
 /** A variable that no model has is all null, with the unit "undefined". */
-function hasWindInMs({ current, current_units, hourly, hourly_units }: Answer): boolean {
+function hasWindInMs({ current, current_units, hourly, hourly_units }: ModelResponse): boolean {
   const isInMs = (unit: string | undefined, values: Value[] = []) =>
     unit === 'm/s' || values.every((value) => typeof value !== 'number');
 
@@ -120,24 +120,27 @@ function hasWindInMs({ current, current_units, hourly, hourly_units }: Answer): 
   );
 }
 
-function hasWindForComingDay({ hourly }: Answer, now: Date): boolean {
+function hasWindForComingDay({ hourly }: ModelResponse, now: Date): boolean {
   return hourly.time.some((time, row) => {
     const millisAhead = time * millisecondsInSecond - now.getTime();
     const winds = [hourly.wind_speed_10m?.[row], hourly.wind_gusts_10m?.[row]];
-    const hasWind = winds.some((wind) => plausible(wind, 0, MAX_WIND_M_PER_S) !== null);
+    const hasWind = winds.some((wind) => plausible(wind, 0, MAX_WIND_MS) !== null);
 
     return hasWind && millisAhead >= 0 && millisAhead < millisecondsInDay;
   });
 }
 
-function joinModels({ wind, icon }: { wind?: Answer; icon?: Answer }): Forecast {
+function joinModels({ wind, icon }: { wind?: ModelResponse; icon?: ModelResponse }): Forecast {
   return {
     current: readRow((variable) => wind?.current[variable], icon?.current.weather_code),
     hours: readHours(wind, icon),
   };
 }
 
-function readHours(wind: Answer | undefined, icon: Answer | undefined): HourReading[] {
+function readHours(
+  wind: ModelResponse | undefined,
+  icon: ModelResponse | undefined,
+): HourReading[] {
   const iconCodes = new Map(
     icon?.hourly.time.map((time, row) => [time, icon.hourly.weather_code?.[row]]),
   );
@@ -170,11 +173,11 @@ function readRow(valueOf: (variable: Variable) => Value, iconValue: Value): Read
   const precipProb = plausible(valueOf('precipitation_probability'), 0, 100);
 
   return {
-    wind10Ms: plausible(valueOf('wind_speed_10m'), 0, MAX_WIND_M_PER_S),
-    wind80Ms: plausible(valueOf('wind_speed_80m'), 0, MAX_WIND_M_PER_S),
-    wind120Ms: plausible(valueOf('wind_speed_120m'), 0, MAX_WIND_M_PER_S),
-    wind180Ms: plausible(valueOf('wind_speed_180m'), 0, MAX_WIND_M_PER_S),
-    gust10Ms: plausible(valueOf('wind_gusts_10m'), 0, MAX_WIND_M_PER_S),
+    wind10Ms: plausible(valueOf('wind_speed_10m'), 0, MAX_WIND_MS),
+    wind80Ms: plausible(valueOf('wind_speed_80m'), 0, MAX_WIND_MS),
+    wind120Ms: plausible(valueOf('wind_speed_120m'), 0, MAX_WIND_MS),
+    wind180Ms: plausible(valueOf('wind_speed_180m'), 0, MAX_WIND_MS),
+    gust10Ms: plausible(valueOf('wind_gusts_10m'), 0, MAX_WIND_MS),
     windDirectionDeg: plausible(valueOf('wind_direction_10m'), 0, 360),
     tempC: plausible(valueOf('temperature_2m'), -60, 60),
     humidityPercent: plausible(valueOf('relative_humidity_2m'), 0, 100),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** A response is read whole, and this is about the longest text that Node can hold. */
-export const MAX_ANSWER_BYTES = 500_000_000;
+export const MAX_RESPONSE_BYTES = 500_000_000;
 
 const elementSchema = z.object({
   type: z.enum(['node', 'way', 'relation', 'area', 'count']),
@@ -13,16 +13,20 @@ const elementSchema = z.object({
 });
 export type OsmElement = z.infer<typeof elementSchema>;
 
-const answerSchema = z.object({ elements: z.array(elementSchema), remark: z.string().optional() });
+const responseSchema = z.object({
+  elements: z.array(elementSchema),
+  remark: z.string().optional(),
+});
 
-export function readOverpassAnswer(bytes: Uint8Array): OsmElement[] {
-  const { data: answer } = answerSchema.safeParse(parseJson(bytes));
-  if (!answer) throw new Error('This is not an Overpass answer with a list of elements.');
+export function readOverpassResponse(bytes: Uint8Array): OsmElement[] {
+  const { data: response } = responseSchema.safeParse(parseJson(bytes));
+  if (!response) throw new Error('This is not an Overpass answer with a list of elements.');
 
   // After a timeout, Overpass still responds with 200 and the elements that it had found by then.
-  if (answer.remark) throw new Error(`The Overpass answer is incomplete: ${answer.remark.trim()}`);
+  if (response.remark)
+    throw new Error(`The Overpass answer is incomplete: ${response.remark.trim()}`);
 
-  return answer.elements;
+  return response.elements;
 }
 
 function parseJson(bytes: Uint8Array): unknown {
