@@ -15,7 +15,7 @@ test('a quick tap on the middle of the next target is a new one', () => {
   expect(isDoubleTap(first, { ...second, x: 100, y: 648 })).toBe(false);
 });
 
-test('quick taps on one repeatable target are meant', () => {
+test('quick taps on one repeatable target are not a double tap', () => {
   expect(isDoubleTap({ ...first, repeatKey: 'Zoom in' }, { ...second, repeatKey: 'Zoom in' })).toBe(
     false,
   );

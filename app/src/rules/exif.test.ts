@@ -20,7 +20,7 @@ test.each([
   ['a clock that counts from 1970', { DateTimeOriginal: '1970:01:03 14:00:00' }],
   ['the start of 1970 in a western zone', { DateTimeOriginal: '1969:12:31 19:00:00' }],
   ['a time in the future', { DateTimeOriginal: '2031:01:05 09:30:00' }],
-])('a picture with %s does not tell when it was taken', (_what, exif) => {
+])('a photo with %s does not tell when it was taken', (_what, exif) => {
   expect(exifTime(exif, MORNING)).toBeNull();
 });
 

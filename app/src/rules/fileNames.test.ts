@@ -9,7 +9,7 @@ test.each([
   ['../../Flansch 1/2', '_Flansch-1-2'],
   ['a\\b:c*d?"<e>|%20#', '_a-b-c-d-e-20'],
   ['🔧', ''],
-])('the title %j gives a telling and harmless name', (title, part) => {
+])('the title %j gives a readable and safe file name', (title, part) => {
   expect(createReportNamer()(aJob({ title }))).toBe(`${STEM}${part}.pdf`);
 });
 

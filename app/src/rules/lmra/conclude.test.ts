@@ -83,7 +83,7 @@ test('thunder in this hour stops', () => {
   expect(conclusionOf({}, { weather })?.reasons).toEqual(['thunderForecast']);
 });
 
-test('a saved thunderstorm warning stops hours later, whatever the reading', () => {
+test('a cached thunderstorm warning stops hours later, whatever the reading', () => {
   const weather = aWeather({ warnings: warningsWith({ thunderstorm: true }) });
 
   const conclusion = conclusionOf({ reading: aReading('5') }, { weather, now: minutesLater(300) });

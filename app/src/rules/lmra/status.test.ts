@@ -1,4 +1,4 @@
-import { lmraStatus } from './status';
+import { lmraStatus, type LmraStatus } from './status';
 import { anLmra, aReading, aSituation } from '../../../tests/fixtures/lmra';
 import { aWeather, FAILED_CHECK, minutesLater } from '../../../tests/fixtures/weather';
 import { readSettings } from '../settings';
@@ -16,14 +16,14 @@ test('a go is not green until the weather has been read', () => {
   expect(lmraStatus(GO, null).tone).toBe('unknown');
 });
 
-test('a go has turned once the gust is above its limit', () => {
-  expect(lmraStatus(GO, aSituation(gusting(15)))).toMatchObject({
+test('a go has worsened once the gust is above its limit', () => {
+  expect(lmraStatus(GO, aSituation(gusting(15)))).toMatchObject<Partial<LmraStatus>>({
     tone: 'caution',
     hasTurned: true,
   });
 });
 
-test('a go stays turned after the thunderstorm has passed', () => {
+test('a go still counts as worsened after the thunderstorm has passed', () => {
   const now = minutesLater(180);
   const weather = aWeather({ fetchedAt: now, inHour: { 7: { thunder: true } } });
 
@@ -39,7 +39,7 @@ test.each([
   expect(lmraStatus(go, aSituation({ weather })).hazards).toEqual([{ kind: 'warningsNotChecked' }]);
 });
 
-test('a go has turned once the limit has been lowered below the gust', () => {
+test('a go has worsened once the limit has been lowered below the gust', () => {
   const limits = { ...readSettings(), windLimitMs: 8 };
 
   expect(lmraStatus(GO, aSituation({ limits })).hasTurned).toBe(true);
@@ -48,10 +48,13 @@ test('a go has turned once the limit has been lowered below the gust', () => {
 test.each([
   [15, false],
   [19, true],
-])('a go that overruled 15 m/s is a caution at %s m/s, and has turned: %s', (gust, hasTurned) => {
+])('a go that overruled 15 m/s is a caution at %s m/s, and has worsened: %s', (gust, expected) => {
   const go = anLmra({ reading: aReading('8', 'turbine', 'The front is late.') }, gusting(15));
 
-  expect(lmraStatus(go, aSituation(gusting(gust)))).toMatchObject({ tone: 'caution', hasTurned });
+  expect(lmraStatus(go, aSituation(gusting(gust)))).toMatchObject<Partial<LmraStatus>>({
+    tone: 'caution',
+    hasTurned: expected,
+  });
 });
 
 test('near the limit, a go with a reading stays green', () => {

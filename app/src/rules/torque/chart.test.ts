@@ -12,7 +12,7 @@ function read(...rows: string[]): ChartReading {
   );
 }
 
-test('rows are sorted, and empty ones are passed over', () => {
+test('rows are sorted, and empty ones are skipped', () => {
   expect(read('400=3 090', ' = ', '300=2.310,0').chart).toEqual(aWrench().chart);
 });
 

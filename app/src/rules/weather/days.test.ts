@@ -10,7 +10,7 @@ test.each(['2027-03-26', '2027-10-29'])(
   },
 );
 
-test('a saved forecast loses the days that have passed', () => {
+test('a cached forecast loses the days that have passed', () => {
   expect(forecastDays(aWeather(), '2027-01-09', true).open[0]?.date).toBe('2027-01-09');
 });
 

@@ -22,7 +22,7 @@ describe.each<[string, WeatherOptions]>([
 ])('a download %s', (_name, options) => {
   const merged = mergeDownload(aDownload({ ...options, warnings: warningsWith() }), STORMY);
 
-  test('leaves the saved forecast', () => {
+  test('leaves the cached forecast', () => {
     expect(merged.snapshot.gustHubMs).toBe(25);
   });
 
@@ -31,7 +31,7 @@ describe.each<[string, WeatherOptions]>([
   });
 });
 
-test('an answer that the app handles 70 minutes late does not move the clock', () => {
+test('a response that the app handles 70 minutes late does not move the clock', () => {
   const download = { ...aDownload(), receivedAt: minutesLater(70) };
 
   expect(mergeDownload(download, null).clockOffsetMillis).toBe(0);

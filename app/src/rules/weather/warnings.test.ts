@@ -32,19 +32,19 @@ test('a failed check keeps the warnings that the phone had', () => {
   });
 });
 
-test('"not covered" lifts no saved warning', () => {
+test('"not covered" lifts no cached warning', () => {
   expect(
     mergeWarnings({ ...LATER_CHECK, status: 'notCovered' }, warningsWith()).items,
   ).toHaveLength(1);
 });
 
-test('an earlier check lifts no saved warning', () => {
+test('an earlier check lifts no cached warning', () => {
   const earlier = { ...LATER_CHECK, checkedAt: minutesLater(-4).toISOString() };
 
   expect(mergeWarnings(earlier, warningsWith()).items).toHaveLength(1);
 });
 
-test('a later check that finds nothing lifts a saved warning', () => {
+test('a later check that finds nothing lifts a cached warning', () => {
   expect(mergeWarnings(LATER_CHECK, warningsWith()).items).toEqual([]);
 });
 
