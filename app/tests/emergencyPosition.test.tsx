@@ -32,7 +32,7 @@ test('the German text says that a rough position is rough', async () => {
 
   await tap('Emergency card');
 
-  expect(screen.getByText('Diese Position ist nur ungefähr.')).toBeVisible();
+  expect(screen.getByText('Diese Position ist ungenau.')).toBeVisible();
 });
 
 test('without a turbine or a position, the text says what to give instead', async () => {

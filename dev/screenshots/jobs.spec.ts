@@ -99,7 +99,7 @@ test('a lift with no signal, no camera and no storage', async ({ tour, page, pre
   await createJob(tour, page, 'Generatortausch');
   await preview.setSwitch('storage', 'full');
   await tour.tap(texts.photos.camera);
-  await tour.text(texts.photos.heldHint_one).waitFor();
+  await tour.text(texts.photos.pendingHint_one).waitFor();
   await preview.setSwitch('storage', 'free');
   await preview.setSwitch('camera', 'denied');
   await tour.tap(texts.photos.camera);

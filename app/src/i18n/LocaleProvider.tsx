@@ -5,30 +5,30 @@ import { createLocale, type Format, type Wording } from './createLocale';
 import type { Language } from '../types/language';
 import type { Units } from '../types/settings';
 
-const WordingContext = createContext<Wording | null>(null);
+const LocalizerContext = createContext<Wording | null>(null);
 
 export function LocaleProvider({
   language,
   units,
   children,
 }: PropsWithChildren<{ language: Language; units: Units }>): ReactElement {
-  const locale = useMemo(() => createLocale(language, units), [language, units]);
+  const localizer = useMemo(() => createLocale(language, units), [language, units]);
 
   return (
-    <I18nextProvider i18n={locale.translator}>
-      <WordingContext value={locale}>{children}</WordingContext>
+    <I18nextProvider i18n={localizer.translator}>
+      <LocalizerContext value={localizer}>{children}</LocalizerContext>
     </I18nextProvider>
   );
 }
 
 export function useWording(): Wording {
-  const wording = use(WordingContext);
-  if (wording === null) throw new Error('useWording needs a LocaleProvider.');
+  const localizer = use(LocalizerContext);
+  if (localizer === null) throw new Error('useLocalizer needs a LocaleProvider.');
 
-  return wording;
+  return localizer;
 }
 
-/** Numbers, measures and dates as the user reads them. */
+/** Returns the formatters for numbers, measures and dates in the user's language and units. */
 export function useFormat(): Format {
   return useWording().format;
 }

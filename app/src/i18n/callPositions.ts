@@ -18,14 +18,17 @@ interface Sources {
   now: Date;
 }
 
-/** The caller may not be at the turbine, so the register's position leads unless it is rough. */
-export function callPositions({ turbine, fix, now }: Sources, wording: Wording): CallPosition[] {
-  if (!turbine) return fix ? [phonePosition(fix, now, wording)] : [];
+/**
+ * Returns the positions to read out in an emergency call. The caller may not be at the turbine,
+ * so the register's position comes first unless it is rough.
+ */
+export function callPositions({ turbine, fix, now }: Sources, localizer: Wording): CallPosition[] {
+  if (!turbine) return fix ? [phonePosition(fix, now, localizer)] : [];
 
-  const register = registerPosition(turbine, wording);
+  const register = registerPosition(turbine, localizer);
   if (!fix) return [register];
 
-  const phone = phonePosition(fix, now, wording);
+  const phone = phonePosition(fix, now, localizer);
   if (isRoughRegisterPosition(turbine)) return [phone, register];
 
   return isAtTurbine(turbine, fix) ? [register] : [register, phone];
@@ -39,10 +42,10 @@ function registerPosition(turbine: Turbine, { t, format }: Wording): CallPositio
   };
 }
 
-function phonePosition(fix: Fix, now: Date, wording: Wording): CallPosition {
+function phonePosition(fix: Fix, now: Date, localizer: Wording): CallPosition {
   return {
-    label: wording.t('call.phonePosition', { quality: fixQuality(fix, now, wording) }),
-    coordinates: wording.format.coordinates(fix),
-    caveat: isRoughFix(fix) ? wording.t('call.rough') : null,
+    label: localizer.t('call.phonePosition', { quality: fixQuality(fix, now, localizer) }),
+    coordinates: localizer.format.coordinates(fix),
+    caveat: isRoughFix(fix) ? localizer.t('call.rough') : null,
   };
 }

@@ -8,7 +8,7 @@ import type { Units } from '../types/settings';
 
 export type Format = NumberFormat & DateFormat;
 
-/** What it takes to put something into the user's words. */
+/** A localizer translates texts and formats values for one language and one system of units. */
 export interface Wording {
   t: TFunction;
   format: Format;
@@ -20,7 +20,7 @@ export function createLocale(language: Language, units: Units): Wording & { tran
     lng: language,
     resources: { [language]: { translation: texts[language] } },
     initAsync: false,
-    // Escaping is left to whatever draws the text.
+    // React Native needs no escaping, and the report's HTML template does its own.
     interpolation: { escapeValue: false },
   });
   void translator.init();

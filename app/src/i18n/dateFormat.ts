@@ -5,29 +5,29 @@ import { BERLIN_ZONE } from '../rules/berlin';
 import { ageMs, DAY_MS, HOUR_MS, MINUTE_MS } from '../rules/time';
 import type { Language } from '../types/language';
 
-/** Takes an ISO day or time. */
-type Style = (iso: string) => string;
+/** Formats an ISO date or timestamp. */
+type DateFormatter = (iso: string) => string;
 
-/** Always in Berlin time, wherever the phone thinks it is. */
+/** All dates and times are shown in Berlin time, whatever the phone's time zone is. */
 export interface DateFormat {
-  date: Style;
-  /** With the weekday, and without the year. */
-  day: Style;
-  dayAndMonth: Style;
-  /** Without the year. */
-  dayAndTime: Style;
-  /** With the weekday and the year. */
-  dateAndTime: Style;
-  /** The same without the time. */
-  weekdayAndDate: Style;
-  weekday: Style;
-  weekdayAndTime: Style;
-  time: Style;
+  date: DateFormatter;
+  /** Shows the weekday, day and month. */
+  day: DateFormatter;
+  dayAndMonth: DateFormatter;
+  /** Shows the day, month and time. */
+  dayAndTime: DateFormatter;
+  /** Shows the weekday, the full date and the time. */
+  dateAndTime: DateFormatter;
+  /** Shows the weekday and the full date. */
+  weekdayAndDate: DateFormatter;
+  weekday: DateFormatter;
+  weekdayAndTime: DateFormatter;
+  time: DateFormatter;
   age: (iso: string, now: Date) => string;
 }
 
 export function createDateFormat(language: Language, t: TFunction): DateFormat {
-  function style(options: Intl.DateTimeFormatOptions): Style {
+  function formatter(options: Intl.DateTimeFormatOptions): DateFormatter {
     const format = new Intl.DateTimeFormat(LOCALES[language], {
       ...options,
       timeZone: BERLIN_ZONE,
@@ -37,18 +37,18 @@ export function createDateFormat(language: Language, t: TFunction): DateFormat {
   }
 
   function age(iso: string, now: Date): string {
-    const ms = ageMs(iso, now);
-    if (ms === null) return t('age.unknown');
-    if (ms < MINUTE_MS) return t('age.justNow');
+    const millis = ageMs(iso, now);
+    if (millis === null) return t('age.unknown');
+    if (millis < MINUTE_MS) return t('age.justNow');
 
-    // A unit is rounded only once the age is several of them, so that rounding never takes much off.
-    const hours = Math.floor(ms / HOUR_MS);
-    const minutes = Math.floor((ms % HOUR_MS) / MINUTE_MS);
+    // An age is rounded to hours or days only once it spans several, so the error stays small.
+    const hours = Math.floor(millis / HOUR_MS);
+    const minutes = Math.floor((millis % HOUR_MS) / MINUTE_MS);
     if (hours === 0) return t('age.minutes', { count: minutes });
     if (hours < 5 && minutes > 0) return t('age.hoursAndMinutes', { hours, minutes });
-    if (ms < 4 * DAY_MS) return t('age.hours', { count: Math.round(ms / HOUR_MS) });
+    if (millis < 4 * DAY_MS) return t('age.hours', { count: Math.round(millis / HOUR_MS) });
 
-    return t('age.days', { count: Math.round(ms / DAY_MS) });
+    return t('age.days', { count: Math.round(millis / DAY_MS) });
   }
 
   const dayAndMonth: Intl.DateTimeFormatOptions =
@@ -61,15 +61,15 @@ export function createDateFormat(language: Language, t: TFunction): DateFormat {
   };
 
   return {
-    date: style({ ...dayAndMonth, year: 'numeric' }),
-    day: style({ ...dayAndMonth, weekday: 'short' }),
-    dayAndMonth: style(dayAndMonth),
-    dayAndTime: style({ ...dayAndMonth, ...clock }),
-    dateAndTime: style({ ...dayAndMonth, ...clock, weekday: 'short', year: 'numeric' }),
-    weekdayAndDate: style({ ...dayAndMonth, weekday: 'short', year: 'numeric' }),
-    weekday: style({ weekday: 'short' }),
-    weekdayAndTime: style({ ...clock, weekday: 'short' }),
-    time: style(clock),
+    date: formatter({ ...dayAndMonth, year: 'numeric' }),
+    day: formatter({ ...dayAndMonth, weekday: 'short' }),
+    dayAndMonth: formatter(dayAndMonth),
+    dayAndTime: formatter({ ...dayAndMonth, ...clock }),
+    dateAndTime: formatter({ ...dayAndMonth, ...clock, weekday: 'short', year: 'numeric' }),
+    weekdayAndDate: formatter({ ...dayAndMonth, weekday: 'short', year: 'numeric' }),
+    weekday: formatter({ weekday: 'short' }),
+    weekdayAndTime: formatter({ ...clock, weekday: 'short' }),
+    time: formatter(clock),
     age,
   };
 }

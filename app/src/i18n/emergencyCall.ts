@@ -22,20 +22,20 @@ export interface CallText {
   request: string;
 }
 
-/** What to tell the dispatcher. */
-export function callText(emergency: Emergency, wording: Wording): CallText {
-  const { t } = wording;
+/** Returns the text that the caller reads to the dispatcher. */
+export function callText(emergency: Emergency, localizer: Wording): CallText {
+  const { t } = localizer;
 
   return {
     opening: t(emergency.turbine?.offshore ? 'call.openingOffshore' : 'call.opening'),
-    facts: whereabouts(emergency, t),
-    positions: callPositions(emergency, wording),
+    facts: locationFacts(emergency, t),
+    positions: callPositions(emergency, localizer),
     request: request(emergency, t),
   };
 }
 
 /** Dispatchers look a turbine up by its tower ID, and cannot use a register number. */
-function whereabouts({ turbine, towerId }: Emergency, t: TFunction): Fact[] {
+function locationFacts({ turbine, towerId }: Emergency, t: TFunction): Fact[] {
   if (!turbine) return [];
 
   const isUsable = towerId !== '' && !isRegisterNumber(towerId);
@@ -59,12 +59,12 @@ function siteFacts(
 ): Fact[] {
   return [
     { label: t('call.farm'), value: windFarm },
-    // At sea a turbine goes by its place in the farm, which is its name.
+    // An offshore turbine's name gives its place in the farm, which is how rescuers find it.
     { label: t('call.turbine'), value: offshore && !isRegisterNumber(name) ? name : null },
     { label: t('call.municipality'), value: municipality },
     { label: t('call.district'), value: district },
     { label: t('call.status'), value: status === 'planned' ? t('call.planned') : null },
-    // In metres whatever the user's units, as the dispatcher needs it.
+    // The dispatcher needs the height in metres, whatever the user's units are.
     {
       label: t('turbine.hubHeight'),
       value: hubHeightM === null ? null : `${Math.round(hubHeightM)} m`,

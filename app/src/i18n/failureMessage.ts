@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { isStorageFull } from '../rules/storageFull';
 
-/** Follows the sentence `whatFailed` with advice, which names the storage only when it is full. */
+/** Appends advice to `whatFailed`: to free space if the storage is full, or else to try again. */
 export function failureMessage(t: TFunction, whatFailed: string, error: unknown): string {
   return `${whatFailed} ${t(isStorageFull(error) ? 'common.storageFull' : 'common.tryAgain')}`;
 }

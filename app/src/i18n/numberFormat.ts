@@ -11,45 +11,43 @@ import type { Units } from '../types/settings';
 const UNKNOWN = '–';
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
-/** Gives a dash for null. */
-type Measure = (value: number | null) => string;
+/** Formats a value, or returns a dash for null. */
+type ValueFormatter = (value: number | null) => string;
 
 export interface NumberFormat {
-  /** With at most that many decimals. */
+  /** Formats a number with at most `decimals` decimals. */
   number: (value: number, decimals?: number) => string;
-  /** As it would be typed. It has no thousands separator, which could pass for a decimal point. */
-  plainNumber: Measure;
-  /** The text is for a field, which would refuse "770.125" as ambiguous but takes "770.1250". */
+  /** Formats a number without a thousands separator, which could be read as a decimal point. */
+  plainNumber: ValueFormatter;
+  /** Formats a number for an input, which refuses "770.125" as ambiguous but takes "770.1250". */
   fieldNumber: (value: number) => string;
-  /** Like a plain number, with one decimal. */
-  torque: Measure;
-  /** At most four characters, for a cluster. */
-  shortCount: (count: number) => string;
+  /** Formats a torque with one decimal and no thousands separator. */
+  torque: ValueFormatter;
   windUnit: string;
-  /** Without the unit. */
-  wind: Measure;
-  /** Without the unit. */
+  /** Formats a wind speed without its unit. */
+  wind: ValueFormatter;
+  /** Formats a gust without its unit. A gust above the limit is never rounded down to it. */
   gust: (gustMs: number | null, limitMs: number) => string;
-  speed: Measure;
-  length: Measure;
-  distance: Measure;
-  power: Measure;
-  temperature: Measure;
-  precipitation: Measure;
-  fileSize: Measure;
+  speed: ValueFormatter;
+  length: ValueFormatter;
+  distance: ValueFormatter;
+  power: ValueFormatter;
+  temperature: ValueFormatter;
+  precipitation: ValueFormatter;
+  fileSize: ValueFormatter;
   numberProblem: (problem: NumberProblem) => string;
-  direction: Measure;
+  direction: ValueFormatter;
   coordinates: (position: Position) => string;
 }
 
 export function createNumberFormat(language: Language, units: Units, t: TFunction): NumberFormat {
-  const digits = createDigits(language, { useGrouping: true });
-  const plainDigits = createDigits(language, { useGrouping: false });
+  const digits = createDecimalFormatter(language, { useGrouping: true });
+  const plainDigits = createDecimalFormatter(language, { useGrouping: false });
   const number = (value: number, decimals = 0) => digits(value, 0, decimals);
   const plainNumber = orUnknown((value) => plainDigits(value, 0, 6));
   const system = UNIT_SYSTEMS[units];
   const [, windUnit] = system.wind(0);
-  const inWindUnit = (ms: number) => system.wind(ms)[0];
+  const inWindUnit = (speedMs: number) => system.wind(speedMs)[0];
   const withUnit = ([value, unit, decimals]: Amount) => `${number(value, decimals)}\u00a0${unit}`;
   const measure = (convert: (value: number) => Amount) =>
     orUnknown((value) => withUnit(convert(value)));
@@ -60,12 +58,12 @@ export function createNumberFormat(language: Language, units: Units, t: TFunctio
     plainNumber,
     fieldNumber: (value) => plainNumber(value).replace(/[.,]\d{3}$/, '$&0'),
     torque: orUnknown((value) => (value < 0.05 ? `< ${number(0.1, 1)}` : plainDigits(value, 1, 1))),
-    shortCount: (count) =>
-      count < 1000 ? number(count) : `${number(count / 1000, count < 10_000 ? 1 : 0)}k`,
     windUnit,
-    wind: orUnknown((ms) => digits(inWindUnit(ms), 1, 1)),
-    gust: (ms, limitMs) =>
-      ms === null ? UNKNOWN : digits(roundGust(inWindUnit(ms), inWindUnit(limitMs)), 1, 1),
+    wind: orUnknown((speedMs) => digits(inWindUnit(speedMs), 1, 1)),
+    gust: (speedMs, limitMs) =>
+      speedMs === null
+        ? UNKNOWN
+        : digits(roundGust(inWindUnit(speedMs), inWindUnit(limitMs)), 1, 1),
     speed: measure(system.wind),
     length: measure(system.length),
     distance: measure(system.distance),
@@ -89,12 +87,12 @@ export function createNumberFormat(language: Language, units: Units, t: TFunctio
   };
 }
 
-function orUnknown(format: (value: number) => string): Measure {
+function orUnknown(format: (value: number) => string): ValueFormatter {
   return (value) => (value === null ? UNKNOWN : format(value));
 }
 
 /** Building an Intl format is slow on a phone, so each is built once. */
-function createDigits(language: Language, { useGrouping }: { useGrouping: boolean }) {
+function createDecimalFormatter(language: Language, { useGrouping }: { useGrouping: boolean }) {
   const formats = new Map<string, Intl.NumberFormat>();
 
   return (value: number, minimumFractionDigits: number, maximumFractionDigits: number): string => {
@@ -112,7 +110,7 @@ function createDigits(language: Language, { useGrouping }: { useGrouping: boolea
   };
 }
 
-/** Intl rounds a half away from zero on Android but to even on iOS, so it gets a rounded number. */
+/** Intl rounds a half away from zero on Android but to even on iOS, so the app rounds first. */
 function roundHalfUp(value: number, decimals: number): number {
   const scale = 10 ** decimals;
   // Fifteen digits drop the binary error that makes 1.005 × 100 a little less than 100.5.

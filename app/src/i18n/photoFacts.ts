@@ -1,7 +1,7 @@
 import type { Wording } from './createLocale';
 import type { Photo } from '../types/photo';
 
-/** When it was taken, or else when it was added, and it says which. */
+/** Says when the photo was taken or, if that is unknown, when it was added. */
 export function photoTime({ takenAt, addedAt }: Photo, { t, format }: Wording): string {
   return t(takenAt === null ? 'photos.added' : 'photos.taken', {
     time: format.dateAndTime(takenAt ?? addedAt),

@@ -4,7 +4,7 @@ import type { Format, Wording } from './createLocale';
 import { bearingDeg, distanceM } from '../rules/geo';
 import type { Fix } from '../types/location';
 
-/** "±5 m, 2 min ago" */
+/** Returns the accuracy and age of a GPS fix, such as "±5 m, 2 min ago". */
 export function fixQuality({ accuracyM, at }: Fix, now: Date, { t, format }: Wording): string {
   const accuracy =
     accuracyM === null ? t('position.accuracyUnknown') : `±${format.distance(accuracyM)}`;
@@ -12,7 +12,7 @@ export function fixQuality({ accuracyM, at }: Fix, now: Date, { t, format }: Wor
   return `${accuracy}, ${format.age(at, now)}`;
 }
 
-/** "460 m NE" */
+/** Returns the distance and direction from one position to another, such as "460 m NE". */
 export function wayTo(from: Position, to: Position, format: Format): string {
   return `${format.distance(distanceM(from, to))} ${format.direction(bearingDeg(from, to))}`;
 }

@@ -4,7 +4,7 @@ import { dotted } from '../rules/dotted';
 import type { Fact } from '../types/fact';
 import type { FarmNote, FarmNoteField } from '../types/siteNotes';
 
-/** The label of a note that was taken from a neighbour names that neighbour. */
+/** If the note comes from another turbine of the farm, its label names that turbine. */
 export function farmNoteFact(field: FarmNoteField, note: FarmNote | null, t: TFunction): Fact {
   const source = note?.neighbour ? t('siteNotes.notedAt', { name: note.neighbour.name }) : null;
 

@@ -6,14 +6,14 @@ import { dotted } from '../rules/dotted';
 import { isRoughRegisterPosition } from '../rules/roughPosition';
 import type { Fact } from '../types/fact';
 
-type Machine = 'hubHeight' | 'rotor' | 'power' | 'manufacturer' | 'model' | 'commissioning';
-type Place = 'location' | 'region' | 'coordinates' | 'registerNumber';
+type MachineFactKey = 'hubHeight' | 'rotor' | 'power' | 'manufacturer' | 'model' | 'commissioning';
+type PlaceFactKey = 'location' | 'region' | 'coordinates' | 'registerNumber';
 
 export function turbineFacts(
   turbine: Turbine,
   t: TFunction,
   format: Format,
-): Record<Machine | Place, Fact> {
+): Record<MachineFactKey | PlaceFactKey, Fact> {
   const commissioning = turbine.status === 'planned' ? 'plannedFor' : 'commissioned';
   const withPostcode = (town: string) => [turbine.postcode, town].filter(Boolean).join(' ');
 

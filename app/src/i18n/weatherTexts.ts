@@ -16,12 +16,12 @@ export function hazardLabel({ kind, startsAt }: Hazard, { t, format }: Wording):
     : t('hazards.hazardFrom', { hazard, time });
 }
 
-/** Returns what a screen's own figures do not show: the warning or the reading behind a hazard. */
+/** Describes the official warning or the measured gust behind a hazard, if there is one. */
 export function hazardDetail(
   { kind, gustMs = null, headline }: Hazard,
-  wording: Wording,
+  localizer: Wording,
 ): string | null {
-  const { t, format, language } = wording;
+  const { t, format, language } = localizer;
   const gust = gustMs === null ? null : format.speed(gustMs);
 
   if (kind === 'lockedReadingAboveLimit') return t('hazards.lockedReading', { gust });
@@ -30,24 +30,24 @@ export function hazardDetail(
   return dotted(headline[language], gust && t('hazards.warnedGust', { gust }));
 }
 
-/** Names a hazard with all that is known about it, for a record. */
-export function hazardText(hazard: Hazard, wording: Wording): string {
-  const label = hazardLabel(hazard, wording);
-  const detail = hazardDetail(hazard, wording);
+/** Names a hazard together with its detail, for an LMRA's record. */
+export function hazardText(hazard: Hazard, localizer: Wording): string {
+  const label = hazardLabel(hazard, localizer);
+  const detail = hazardDetail(hazard, localizer);
 
   return detail === null ? label : `${label} (${detail})`;
 }
 
-export function hazardLabels(hazards: Hazard[], wording: Wording): string {
-  return dotted(...hazards.map((hazard) => hazardLabel(hazard, wording)));
+export function hazardLabels(hazards: Hazard[], localizer: Wording): string {
+  return dotted(...hazards.map((hazard) => hazardLabel(hazard, localizer)));
 }
 
-/** Gives a window as "12–18", or as "till 11" if it starts now. */
+/** Formats a work window as "12–18", or as "till 11" if it starts now. */
 export function shortWindow({ from, until, startsNow }: WorkWindow, { t }: Wording): string {
   return startsNow ? t('forecast.fromNowUntil', { until }) : `${from}–${until}`;
 }
 
-/** Gives a day's highest gust without its unit. */
+/** Formats a day's highest gust without its unit. */
 export function dayGustText(
   { gustMs, isLowerBound }: DayGust,
   limitMs: number,

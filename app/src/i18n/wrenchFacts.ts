@@ -2,22 +2,22 @@ import type { Wording } from './createLocale';
 import { torqueRange, type PumpSetting } from '../rules/torque/pressure';
 import type { ChartRow, TorqueUnit, Wrench } from '../types/torque';
 
-/** "770 to 5400 Nm" */
+/** Returns the torque range of a wrench's chart, such as "770 to 5400 Nm". */
 export function chartRange(wrench: Wrench, unit: TorqueUnit, { t, format }: Wording): string {
   const { min, max } = torqueRange(wrench, unit);
 
   return t('wrenches.range', { min: format.plainNumber(min), max: format.plainNumber(max), unit });
 }
 
-/** Names the two rows, so that the user can check them against the printed chart. */
+/** Names the two rows that a pressure lies between, so the user can check the printed chart. */
 export function betweenRows(
   wrench: Wrench,
   { lower, upper }: PumpSetting,
-  wording: Wording,
+  localizer: Wording,
 ): string {
-  return wording.t('wrenches.between', {
-    lower: chartRowText(wrench, lower, wording),
-    upper: chartRowText(wrench, upper, wording),
+  return localizer.t('wrenches.between', {
+    lower: chartRowText(wrench, lower, localizer),
+    upper: chartRowText(wrench, upper, localizer),
   });
 }
 

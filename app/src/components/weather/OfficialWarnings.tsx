@@ -50,7 +50,7 @@ function OfficialWarning({
           onset && t('hazards.from', { time: format.weekdayAndTime(onset) }),
           expires && t('hazards.until', { time: format.weekdayAndTime(expires) }),
           // The issuer may be named only on a warning that is known to be current.
-          isChecked ? warning.source : t('hazards.savedWarning'),
+          isChecked ? warning.source : t('hazards.cachedWarning'),
         )}
       </Text>
     </Notice>

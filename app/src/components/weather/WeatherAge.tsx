@@ -25,5 +25,5 @@ function textKey({ weather, now }: WeatherContext) {
   if (weather.hubHeightChanged) return 'hubHeightChanged';
 
   const time = serverTime(weather, now);
-  return weather.hours.some((hour) => isInHour(hour, time)) ? 'savedForecast' : 'tooOld';
+  return weather.hours.some((hour) => isInHour(hour, time)) ? 'cachedForecast' : 'tooOld';
 }

@@ -12,7 +12,7 @@ export function gustText(
   return `${format.gust(gustMs, limitMs ?? Infinity)}\u00a0${format.windUnit}`;
 }
 
-/** Such as "At hub, 149 m · calculated". */
+/** Names the height that a forecast applies to, such as "At hub, 149 m · calculated". */
 export function heightText({ heightM, heightBasis }: LmraWeather, { t, format }: Wording): string {
   const height = format.length(heightM);
   if (heightBasis === 'ground') return t('weather.atHeight', { height });

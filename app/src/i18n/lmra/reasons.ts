@@ -10,16 +10,16 @@ export interface ReasonText {
   detail?: string;
 }
 
-export function reasonTexts(assessment: Assessment, wording: Wording): ReasonText[] {
-  return assessment.reasons.map((reason) => reasonText(reason, assessment, wording));
+export function reasonTexts(assessment: Assessment, localizer: Wording): ReasonText[] {
+  return assessment.reasons.map((reason) => reasonText(reason, assessment, localizer));
 }
 
-function reasonText(reason: StopReason, assessment: Assessment, wording: Wording): ReasonText {
-  const { t, format, language } = wording;
+function reasonText(reason: StopReason, assessment: Assessment, localizer: Wording): ReasonText {
+  const { t, format, language } = localizer;
   const { activity, answers, limitMs, reading, earlierReading, weather } = assessment;
   const hazards = weather?.hazards ?? [];
-  const against = (gustMs: number | null = null) => ({
-    gust: gustText(gustMs, limitMs, wording),
+  const gustAndLimit = (gustMs: number | null = null) => ({
+    gust: gustText(gustMs, limitMs, localizer),
     limit: format.speed(limitMs),
   });
 
@@ -33,13 +33,13 @@ function reasonText(reason: StopReason, assessment: Assessment, wording: Wording
     }
     case 'readingAboveLimit':
       return {
-        title: t('lmra.reasons.readingAboveLimit', against(reading?.gustMs)),
+        title: t('lmra.reasons.readingAboveLimit', gustAndLimit(reading?.gustMs)),
         detail: reading ? t(`readingSources.${reading.source}`) : undefined,
       };
     case 'earlierReading':
       return {
         title: t('lmra.reasons.earlierReading', {
-          ...against(earlierReading?.gustMs),
+          ...gustAndLimit(earlierReading?.gustMs),
           time: earlierReading && format.time(earlierReading.typedAt),
         }),
         detail: t('lmra.reasons.needsNewReading'),
@@ -49,18 +49,21 @@ function reasonText(reason: StopReason, assessment: Assessment, wording: Wording
         findPresent(hazards, 'severeWindWarning') ?? findPresent(hazards, 'windWarning');
       const warning = warned?.headline?.[language] ?? t('hazards.kinds.windWarning');
 
-      return { title: t('lmra.reasons.windWarning', { ...against(warned?.gustMs), warning }) };
+      return { title: t('lmra.reasons.windWarning', { ...gustAndLimit(warned?.gustMs), warning }) };
     }
     case 'forecastAboveLimit': {
       const hasGustAbove = weather !== null && judgeGust(weather.gustMs, limitMs ?? 0) === 'above';
 
       return {
         title: hasGustAbove
-          ? t('lmra.reasons.forecastAboveLimit', against(weather.gustMs))
-          : t('lmra.reasons.windAboveLimit', against(findPresent(hazards, 'aboveLimit')?.gustMs)),
+          ? t('lmra.reasons.forecastAboveLimit', gustAndLimit(weather.gustMs))
+          : t(
+              'lmra.reasons.windAboveLimit',
+              gustAndLimit(findPresent(hazards, 'aboveLimit')?.gustMs),
+            ),
         detail: weather
           ? dotted(
-              heightText(weather, wording),
+              heightText(weather, localizer),
               t('lmra.fetched', { time: format.dayAndTime(weather.fetchedAt) }),
             )
           : undefined,

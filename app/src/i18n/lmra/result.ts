@@ -7,7 +7,7 @@ import { hazardLabel } from '../weatherTexts';
 interface ResultText {
   title: string;
   detail: string;
-  /** Each line names one thing that now speaks against a go. */
+  /** Each caution names a stop or a hazard that now speaks against starting work. */
   cautions: string[];
 }
 
@@ -15,9 +15,9 @@ export function resultText(
   lmra: LmraOutcome,
   status: LmraStatus,
   now: Date,
-  wording: Wording,
+  localizer: Wording,
 ): ResultText {
-  const { t, format } = wording;
+  const { t, format } = localizer;
   const { result, activity, submittedAt } = lmra;
 
   if (isPast(lmra, now)) {
@@ -32,8 +32,8 @@ export function resultText(
     title: t(status.hasTurned ? 'lmra.turned' : `lmra.result.${result}`),
     detail: dotted(t(`activities.${activity}`), `${t('common.today')} ${format.time(submittedAt)}`),
     cautions: [
-      ...new Set(status.stops.map((stop) => stopText(stop, wording))),
-      ...status.hazards.map((hazard) => hazardLabel(hazard, wording)),
+      ...new Set(status.stops.map((stop) => stopText(stop, localizer))),
+      ...status.hazards.map((hazard) => hazardLabel(hazard, localizer)),
     ],
   };
 }

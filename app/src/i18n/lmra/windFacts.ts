@@ -7,16 +7,19 @@ import type { Hazard } from '../../types/weather';
 import type { Wording } from '../createLocale';
 import { hazardText } from '../weatherTexts';
 
-/** The wind and weather of a submitted LMRA, for its screen and for the report. */
-export function windFacts({ limitMs, reading, windNote, weather }: Lmra, wording: Wording): Fact[] {
-  const { t, format } = wording;
+/** Lists the wind and weather of a submitted LMRA, for its screen and for the report. */
+export function windFacts(
+  { limitMs, reading, windNote, weather }: Lmra,
+  localizer: Wording,
+): Fact[] {
+  const { t, format } = localizer;
 
   const facts: Fact[] = [
     { label: t('lmra.limit'), value: limitMs === null ? null : format.speed(limitMs) },
   ];
   if (reading) {
     const value = dotted(
-      gustText(reading.gustMs, limitMs, wording),
+      gustText(reading.gustMs, limitMs, localizer),
       t(`readingSources.${reading.source}`),
       reading.typedAt && t('lmra.entered', { time: format.time(reading.typedAt) }),
       t(`lmra.standing.${reading.standing}`),
@@ -25,7 +28,7 @@ export function windFacts({ limitMs, reading, windNote, weather }: Lmra, wording
   }
   if (windNote !== '') facts.push({ label: t('lmra.windNote'), value: windNote });
 
-  if (weather) return [...facts, ...forecastFacts(weather, limitMs, wording)];
+  if (weather) return [...facts, ...forecastFacts(weather, limitMs, localizer)];
 
   return [
     ...facts,
@@ -34,14 +37,14 @@ export function windFacts({ limitMs, reading, windNote, weather }: Lmra, wording
   ];
 }
 
-function forecastFacts(weather: LmraWeather, limitMs: number | null, wording: Wording): Fact[] {
-  const { t, format } = wording;
+function forecastFacts(weather: LmraWeather, limitMs: number | null, localizer: Wording): Fact[] {
+  const { t, format } = localizer;
 
   const gust = dotted(
-    gustText(weather.gustMs, limitMs, wording),
-    heightText(weather, wording),
+    gustText(weather.gustMs, limitMs, localizer),
+    heightText(weather, localizer),
     t('lmra.fetched', { time: format.dayAndTime(weather.fetchedAt) }),
-    weather.isFresh ? null : t('lmra.savedForecast'),
+    weather.isFresh ? null : t('lmra.cachedForecast'),
   );
   const conditions = dotted(
     t('weather.mean', { wind: format.speed(weather.windMs) }),
@@ -65,13 +68,13 @@ function forecastFacts(weather: LmraWeather, limitMs: number | null, wording: Wo
     { label: t('lmra.forecastGust'), value: gust },
     { label: t('lmra.conditions'), value: conditions },
     { label: t('lmra.hazards'), value: hazards },
-    ...hazardFact(t('lmra.warnings'), warned, wording),
-    ...hazardFact(t('lmra.outlook'), ahead, wording),
+    ...hazardFact(t('lmra.warnings'), warned, localizer),
+    ...hazardFact(t('lmra.outlook'), ahead, localizer),
   ];
 }
 
-function hazardFact(label: string, hazards: Hazard[], wording: Wording): Fact[] {
-  const value = dotted(...hazards.map((hazard) => hazardText(hazard, wording)));
+function hazardFact(label: string, hazards: Hazard[], localizer: Wording): Fact[] {
+  const value = dotted(...hazards.map((hazard) => hazardText(hazard, localizer)));
 
   return hazards.length === 0 ? [] : [{ label, value }];
 }

@@ -2,7 +2,7 @@ import { QUESTIONS } from '../../rules/lmra/questions';
 import type { Assessment, Lmra } from '../../types/lmra';
 import { texts } from '../texts';
 
-/** A record keeps its questions in both languages, since its report may be printed in either. */
+/** Adds each question's text in both languages, because the report may be printed in either. */
 export function withWording(answers: Assessment['answers']): Lmra['answers'] {
   return QUESTIONS.flatMap(({ id }) => {
     const reply = answers.find(({ questionId }) => questionId === id);

@@ -6,7 +6,7 @@ import type { Wording } from '../createLocale';
 import { photoPosition } from '../photoFacts';
 import { chartRowText } from '../wrenchFacts';
 
-/** A difference names its record by what the phone knows of it. */
+/** A record that differs from the backup is named from the phone's data, not from the file's. */
 export interface DifferenceContext {
   phone: Work;
   turbineLabels: Map<string, string>;
@@ -33,9 +33,9 @@ const NEVER_DIFFERS = { subject: () => '', fields: {} };
 export function differenceText<K extends Kind>(
   { kind, field, onPhone, inFile }: Difference<K>,
   context: DifferenceContext,
-  wording: Wording,
+  localizer: Wording,
 ): DifferenceText {
-  const { subject, fields }: KindTexts<K> = textsByKind(context, wording)[kind];
+  const { subject, fields }: KindTexts<K> = textsByKind(context, localizer)[kind];
 
   return {
     subject: subject(onPhone),
@@ -46,9 +46,9 @@ export function differenceText<K extends Kind>(
 
 function textsByKind(
   { phone, turbineLabels }: DifferenceContext,
-  wording: Wording,
+  localizer: Wording,
 ): { [K in Kind]: KindTexts<K> } {
-  const { t, format } = wording;
+  const { t, format } = localizer;
   const text = (label: string, value: FieldText['value']) => ({ label, value });
 
   function jobName(jobId: string): string {
@@ -84,14 +84,14 @@ function textsByKind(
       fields: {
         caption: (photo) => text(t('photos.caption'), photo.caption),
         finding: (photo) => text(t('photos.finding'), t(`findings.${photo.finding ?? 'none'}`)),
-        lat: (photo) => text(t('restore.fields.position'), photoPosition(photo, wording)),
+        lat: (photo) => text(t('restore.fields.position'), photoPosition(photo, localizer)),
       },
     },
     lmras: NEVER_DIFFERS,
     reports: NEVER_DIFFERS,
     lmraDrafts: {
       subject: ({ jobId }) => jobName(jobId),
-      fields: { form: (draft) => text(t('restore.fields.draft'), draftText(draft, wording)) },
+      fields: { form: (draft) => text(t('restore.fields.draft'), draftText(draft, localizer)) },
     },
     heldPictures: NEVER_DIFFERS,
     favorites: NEVER_DIFFERS,
@@ -106,7 +106,7 @@ function textsByKind(
         chart: (wrench) =>
           text(
             t('wrenches.chart'),
-            wrench.chart.map((row) => chartRowText(wrench, row, wording)).join('\n'),
+            wrench.chart.map((row) => chartRowText(wrench, row, localizer)).join('\n'),
           ),
       },
     },

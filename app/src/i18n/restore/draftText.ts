@@ -4,7 +4,7 @@ import { QUESTIONS } from '../../rules/lmra/questions';
 import type { LmraDraft } from '../../types/lmra';
 import type { Wording } from '../createLocale';
 
-/** Sums up a draft. It names every answer but a plain Yes, so that no No is dropped unseen. */
+/** Sums up a draft. Every answer but a plain "Yes" is listed, so a "No" is never dropped unseen. */
 export function draftText({ form, touchedAt }: LmraDraft, { t, format }: Wording): string {
   const { activity, crew, liftLimit, reading, answers, notes } = form;
   const yesCount = Object.values(answers).filter((answer) => answer === 'yes').length;

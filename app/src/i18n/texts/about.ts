@@ -44,7 +44,7 @@ const de: typeof en = {
     title: 'Über Turmlog',
     privacyHint: 'Kein Konto',
     legalNotice: 'Impressum',
-    version: 'Turmlog {{version}} · Deine Arbeit bleibt auf diesem Handy.',
+    version: 'Turmlog {{version}} · Deine Aufträge bleiben auf diesem Handy.',
   },
   sources: {
     title: 'Quellen und Lizenzen',

@@ -53,14 +53,14 @@ const de: typeof en = {
     part: 'Teil {{number}} von {{total}}',
     incomplete: 'Die Sicherung ist noch nicht vollständig',
     incompleteHint:
-      'Deine Arbeit braucht {{total}} Dateien. Teil {{number}} ist gespeichert, erstelle jetzt den nächsten. Bleib bis zum letzten in dieser Ansicht.',
+      'Die Sicherung besteht aus {{total}} Dateien. Teil {{number}} ist gespeichert, erstelle jetzt den nächsten. Bleib bis zum letzten in dieser Ansicht.',
     partRestored: 'Teil {{number}} von {{total}} ist eingespielt',
     last: 'Zuletzt {{time}}',
     never: 'Auf diesem Handy noch keine',
     hint: 'Leg die Datei außerhalb dieses Handys ab. Sie ist unverschlüsselt und enthält deine Fotos und Notizen.',
     notMade: 'Keine Sicherung erstellt',
     restore: 'Sicherung einspielen',
-    start: 'Hol deine Arbeit auf dieses Handy',
+    start: 'Hol deine Daten auf dieses Handy',
     startHint:
       'Wähle die ZIP-Datei von Turmlog, egal ob vom iPhone oder von Android. Du siehst vorher, was dazukommt.',
     choose: 'Datei wählen',
@@ -68,7 +68,7 @@ const de: typeof en = {
     nothingNew: 'Alles ist schon auf diesem Handy',
     confirm: 'Einspielen',
     progress: '{{done}} von {{total}} Dateien',
-    restored: 'Deine Arbeit ist wieder da',
+    restored: 'Deine Daten sind wieder da',
     notRestored: 'Nichts wurde geändert',
     problem: {
       foreign:
@@ -78,16 +78,16 @@ const de: typeof en = {
       severalBackups:
         'Diese ZIP-Datei enthält mehrere Sicherungen oder Teile. Packe jeden Ordner einzeln.',
       notSavedToFolder:
-        'Die Datei ist in diesem Ordner nicht vollständig angekommen. Wähle einen anderen.',
+        'Die Datei wurde in diesem Ordner nicht vollständig gespeichert. Wähle einen anderen.',
       tooLarge: 'Diese Datei ist größer als 4 GB. So groß ist keine Turmlog-Sicherung.',
       workDamaged:
-        'Die Datenbank auf diesem Handy ist beschädigt. Tippe in den Einstellungen auf „Ein Teil deiner Arbeit ist beschädigt“.',
+        'Die Datenbank auf diesem Handy ist beschädigt. Tippe in den Einstellungen auf „Ein Teil deiner Daten ist beschädigt“.',
       unsafePath:
-        'Diese ZIP-Datei enthält Pfade, die aus ihrem Ordner führen. Die hat keine Turmlog-Sicherung.',
+        'Diese ZIP-Datei enthält Pfade, die aus ihrem Ordner führen. Sie ist keine Turmlog-Sicherung.',
       damaged:
         'Die Datei ist unvollständig oder beschädigt. Kopiere sie noch einmal auf dieses Handy.',
       fileTooLarge:
-        'Eine Sicherung fasst keine Datei über 200 MB. Teile dieses PDF und lösche es dann.',
+        'Dateien über 200 MB passen nicht in eine Sicherung. Teile dieses PDF und lösche es dann.',
       notOpened:
         'Die Datei ließ sich nicht öffnen. Speichere sie auf diesem Handy und wähle sie noch einmal.',
       storage: 'Der Speicher ist voll. Gib Platz frei und versuche es erneut.',

@@ -25,7 +25,7 @@ const en = {
     intactIsHere: 'This phone already has all that is intact',
     missingParts_one: 'Part {{numbers}} of {{total}} is still missing.',
     missingParts_other: 'Parts {{numbers}} of {{total}} are still missing.',
-    missingPicture: 'The picture is missing.',
+    missingPhoto: 'The picture is missing.',
   },
 };
 
@@ -37,7 +37,7 @@ const de: typeof en = {
     wasSaved: 'Wurde die Sicherung gespeichert?',
     wasPartSaved: 'Wurde Teil {{number}} von {{total}} gespeichert?',
     wasSavedHint:
-      'Turmlog sieht nicht, ob die Datei angekommen ist. Sie zählt, sobald du es bestätigst.',
+      'Turmlog kann nicht prüfen, ob die Datei angekommen ist. Die Sicherung gilt erst mit deiner Bestätigung.',
     saved: 'Ja, gespeichert',
     notSaved: 'Nein',
     reminder: 'Zeit für eine Sicherung',
@@ -49,16 +49,16 @@ const de: typeof en = {
     inBackup_other: '{{count}} Dateien dieser Sicherung sind beschädigt oder fehlen',
     inBackupHint:
       'Alles andere ist intakt. Eine andere Kopie oder frühere Sicherung hat vielleicht noch:',
-    kinds: { photo: 'Foto {{number}}', report: 'PDF', heldPicture: 'Ungespeichertes Kamerabild' },
+    kinds: { photo: 'Foto {{number}}', report: 'PDF', heldPicture: 'Nicht gespeichertes Foto' },
     fileOfJob: '• {{file}} ({{job}})',
     showAll: 'Alle anzeigen',
     checking: '{{done}} von {{total}} Dateien geprüft',
-    putBack: 'Dateien, die diesem Handy fehlen',
-    intactRestored: 'Alles Intakte ist eingespielt',
-    intactIsHere: 'Alles Intakte ist schon auf diesem Handy',
+    putBack: 'Dateien, die auf diesem Handy fehlen',
+    intactRestored: 'Alle intakten Daten sind eingespielt',
+    intactIsHere: 'Alle intakten Daten sind schon auf diesem Handy',
     missingParts_one: 'Teil {{numbers}} von {{total}} fehlt noch.',
     missingParts_other: 'Die Teile {{numbers}} von {{total}} fehlen noch.',
-    missingPicture: 'Das Bild fehlt.',
+    missingPhoto: 'Das Foto fehlt.',
   },
 };
 

@@ -64,7 +64,7 @@ const de: typeof en = {
       lmra: 'Eine LMRA vor jedem Auftrag.',
       pdf: 'Berichte, fertig zum Senden.',
       export: 'Alle Aufträge als PDF.',
-      nearby: 'Bett, Sprit und Essen in der Nähe.',
+      nearby: 'Hotels, Tanken und Essen in der Nähe.',
     },
     benefit: {
       forecast: '14-Tage-Prognose',
@@ -74,11 +74,11 @@ const de: typeof en = {
     },
     benefitDetail: {
       forecast: 'Arbeitsfenster auf Nabenhöhe',
-      lmra: 'Ein fester Nachweis vor jedem Auftrag',
-      pdf: 'Fotos und Mängel zum Unterschreiben',
+      lmra: 'Dein Nachweis vor jedem Auftrag',
+      pdf: 'Mit Fotos, Mängeln, Unterschriftsfeld',
       nearby: 'Hotels, Tankstellen und Essen',
     },
-    trialTerms: '1 Monat gratis. Er endet von selbst.',
+    trialTerms: '1 Monat gratis. Endet automatisch.',
     jobsStay: 'Deine Aufträge bleiben lesbar und exportierbar.',
     startTrial: 'Gratismonat starten',
     subscribe: {

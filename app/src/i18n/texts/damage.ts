@@ -29,10 +29,10 @@ const de: typeof en = {
   damage: {
     nothingDeleted: 'Nichts wurde gelöscht.',
     actionFailed: 'Das hat nicht geklappt',
-    workTitle: 'Deine Arbeit ließ sich nicht öffnen',
+    workTitle: 'Deine Daten ließen sich nicht öffnen',
     workHint:
       'Die Datenbank ist vielleicht beschädigt. Nichts wurde gelöscht. Du kannst die Dateien zur Reparatur teilen und mit einer Sicherung weitermachen.',
-    partlyTitle: 'Ein Teil deiner Arbeit ist beschädigt',
+    partlyTitle: 'Ein Teil deiner Daten ist beschädigt',
     partlyHint: 'Teile die Datenbank zur Reparatur oder mach mit einer Sicherung weiter.',
     recordsLeftOut: 'Beschädigte Einträge fehlen in dieser Sicherung',
     jobLeftOut: 'Ein beschädigter Auftrag fehlt samt Fotos, LMRAs und PDFs.',
@@ -44,10 +44,10 @@ const de: typeof en = {
     startEmptyConfirm: 'Beiseitelegen',
     shareSetAside: 'Beschädigte Datenbank teilen',
     shareSetAsideHint:
-      'Sie wurde beiseitegelegt und kann Arbeit enthalten, die nicht gesichert ist.',
+      'Sie wurde beiseitegelegt und kann Daten enthalten, die nicht gesichert sind.',
     limitsTitle: 'Gib deine Windgrenzwerte neu ein',
     limitsHint:
-      'Deine Einstellungen ließen sich nicht lesen, und Turmlog rät keinen Grenzwert. Deine Aufträge sind nicht betroffen. Prüfe danach auch die übrigen Einstellungen.',
+      'Deine Einstellungen ließen sich nicht lesen, und Turmlog setzt keinen Grenzwert auf Verdacht. Deine Aufträge sind nicht betroffen. Prüfe danach auch die übrigen Einstellungen.',
     saveLimits: 'Grenzwerte speichern',
     readAgain: 'Erneut lesen',
   },

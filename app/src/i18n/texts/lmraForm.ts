@@ -66,7 +66,8 @@ const de: typeof en = {
     part: 'Teil {{number}} von {{total}}',
     answered: '{{done}} von {{total}} beantwortet',
     oneNameEach: 'Ein Name je Feld',
-    countsAsOne: 'Eine Person oder mehrere? Ein Feld zählt als eine, gib also jeder ein eigenes.',
+    countsAsOne:
+      'Eine Person oder mehrere? Jedes Feld zählt als eine Person. Trag jede einzeln ein.',
     name: 'Name {{number}}',
     removeName: 'Name {{number}} entfernen',
     addName: 'Person hinzufügen',
@@ -100,15 +101,15 @@ const de: typeof en = {
     },
     changeActivityTitle: 'Zur Tätigkeit „{{activity}}“ wechseln?',
     changeActivityMessage:
-      'Antworten, Windwerte und die Bestätigung werden geleert. Namen und Notizen bleiben.',
-    lapsed: 'Diese LMRA lag 30 Minuten unberührt',
+      'Antworten, Windwerte und die Bestätigung werden zurückgesetzt. Namen und Notizen bleiben.',
+    lapsed: 'Diese LMRA wurde 30 Minuten nicht bearbeitet',
     clearedHint:
-      'Antworten, Windwerte und die Bestätigung wurden geleert. Namen und Notizen bleiben.',
+      'Antworten, Windwerte und die Bestätigung wurden zurückgesetzt. Namen und Notizen bleiben.',
     changedTitle: 'Nichts wurde abgeschlossen',
     changedMessage: 'Das Ergebnis hat sich gerade geändert. Sieh es dir an und schließe erneut ab.',
     discard: 'Diese LMRA verwerfen',
     discardTitle: 'Diese LMRA verwerfen?',
-    discardMessage: 'Ihre Antworten und Notizen werden gelöscht.',
+    discardMessage: 'Alle Antworten und Notizen werden gelöscht.',
   },
 };
 

@@ -16,7 +16,7 @@ const de: typeof en = {
     refresh: 'Nachrichten aktualisieren',
     refreshFailed: 'Die Nachrichten ließen sich nicht aktualisieren.',
     none: 'Noch keine Nachrichten',
-    noneHint: 'Die Meldungen laden bei Empfang und bleiben dann auf dem Handy.',
+    noneHint: 'Die Meldungen werden bei Empfang geladen und bleiben dann auf dem Handy.',
   },
 };
 

@@ -1,4 +1,4 @@
-// These are promises. Whoever adds a request, a log line or a permission must check them again.
+// These texts are promises to the user. Whoever adds a request, a log line or a permission must check them again.
 const en = {
   privacy: {
     title: 'Privacy',
@@ -34,20 +34,20 @@ const de: typeof en = {
   privacy: {
     title: 'Datenschutz',
     phone: {
-      title: 'Deine Arbeit bleibt auf diesem Handy',
+      title: 'Deine Aufträge bleiben auf diesem Handy',
       text: 'Aufträge, LMRAs, Namen, Fotos, Notizen und Suchen werden nie an uns gesendet. Sie verlassen das Handy nur in einem PDF, einem Export oder einer Sicherung, die du teilst, und im Backup eines iPhones. Es gibt kein Konto, und Turmlog zeigt keine Werbung und wertet deine Nutzung nicht aus.',
     },
     sees: {
       title: 'Was unser Server sieht',
-      text: 'Bei jeder Anfrage sieht er deine IP-Adresse. Für Wetter, Adressen und Orte in der Nähe sieht er, um welche Anlage es geht. Das Wetter für deine Favoriten und offenen Aufträge fragt die App auch von selbst ab. Dein eigener Standort wird nie gesendet. Unsere Wetter- und Adressdienste erfahren nur, wo die Anlage steht.',
+      text: 'Bei jeder Anfrage sieht er deine IP-Adresse. Für Wetter, Adressen und Orte in der Nähe sieht er, um welche Anlage es geht. Das Wetter für deine Favoriten und offenen Aufträge fragt die App auch automatisch ab. Dein eigener Standort wird nie gesendet. Unsere Wetter- und Adressdienste erfahren nur, wo die Anlage steht.',
     },
     keeps: {
-      title: 'Was unser Server behält',
+      title: 'Was unser Server speichert',
       text: 'In seinem Protokoll stehen Zeit und Art einer Anfrage, ohne IP-Adresse, Anlage oder Position. Gegen Missbrauch zählt er Anfragen je IP-Adresse, nur im Arbeitsspeicher. Wetter und Adresse eines Ortes speichert er für die nächste Anfrage, aber nicht, wer gefragt hat.',
     },
     map: {
       title: 'Die Karte kommt von Apple oder Google',
-      text: 'Auf dem iPhone sieht Apple, auf Android Google deine IP-Adresse, Angaben zu deinem Handy und deinen Kartenausschnitt, nach ihren eigenen Datenschutzregeln. Navigieren gibt das Ziel an deine Karten-App, und eine Nachricht öffnet die Seite ihres Verlags.',
+      text: 'Auf dem iPhone sieht Apple, auf Android Google deine IP-Adresse, Angaben zu deinem Handy und deinen Kartenausschnitt, nach ihren eigenen Datenschutzregeln. „Route“ übergibt das Ziel an deine Karten-App, und eine Nachricht öffnet die Seite ihres Verlags.',
     },
     location: {
       title: 'Standort und Fotos',

@@ -104,7 +104,7 @@ const de: typeof en = {
     remainingHint:
       'Warte, bis Datei {{number}} gespeichert ist, und exportiere dann die nächste. Bleib bis zur letzten in dieser Ansicht.',
     start: 'Alle Aufträge als PDF exportieren',
-    hint: 'Eine Zip-Datei zum Teilen',
+    hint: 'Eine ZIP-Datei zum Teilen',
     progress: '{{done}} von {{total}} Aufträgen',
     nothing: 'Es gibt keine Aufträge zum Exportieren.',
     failed: 'Der Export ist fehlgeschlagen.',
@@ -123,7 +123,7 @@ const de: typeof en = {
     make: 'Hersteller, Typ',
     sizes: 'Nabe, Rotor-Ø',
     position: 'Position',
-    status: 'Stand des Auftrags',
+    status: 'Auftragsstatus',
     notStated: 'Nicht angegeben',
     findings: 'Mängel',
     noFindings: 'Keine erfasst',
@@ -147,7 +147,7 @@ const de: typeof en = {
     gust: 'Böe',
     measuredBy: 'gemessen · {{source}}',
     forecastOf: 'Prognose {{time}}',
-    didNotCount: 'Dieser Messwert zählte nicht.',
+    didNotCount: 'Dieser Messwert wurde nicht gewertet.',
     limit: 'Grenzwert',
     noLmra: 'Für diesen Auftrag wurde keine LMRA abgeschlossen.',
     lmraNumbered: 'LMRA {{number}} von {{total}}',
@@ -159,7 +159,7 @@ const de: typeof en = {
     forCustomer: 'Für den Kunden',
     signHere: 'Name, Datum, Unterschrift',
     dateAndSignature: 'Datum, Unterschrift',
-    madeWith: 'Erstellt mit Turmlog · Alle Zeiten in deutscher Zeit',
+    madeWith: 'Erstellt mit Turmlog · Alle Zeiten in MEZ/MESZ',
   },
 };
 

@@ -57,8 +57,8 @@ const en = {
 
 const de: typeof en = {
   restore: {
-    youDecide: 'Wo Handy und Datei verschieden sind, entscheidest du, was gilt.',
-    onlyAdds: 'Deine Arbeit auf diesem Handy bleibt erhalten.',
+    youDecide: 'Wo Handy und Datei voneinander abweichen, entscheidest du, was gilt.',
+    onlyAdds: 'Deine Daten auf diesem Handy bleiben erhalten.',
     adds: 'Kommt dazu',
     kinds: {
       jobs: 'Aufträge',
@@ -66,7 +66,7 @@ const de: typeof en = {
       lmras: 'LMRAs',
       reports: 'PDFs',
       lmraDrafts: 'Begonnene LMRAs',
-      heldPictures: 'Fotos, die aufs Speichern warten',
+      heldPictures: 'Zwischengespeicherte Fotos',
       favorites: 'Favoriten',
       siteNotes: 'Standortnotizen',
       wrenches: 'Schrauber',
@@ -77,7 +77,7 @@ const de: typeof en = {
     replaces: 'Wird durch die fertige Fassung ersetzt',
     superseded: {
       lmraDrafts: 'Begonnene LMRAs, die du inzwischen abgeschlossen hast',
-      heldPictures: 'Wartende Fotos, die du inzwischen gespeichert hast',
+      heldPictures: 'Zwischengespeicherte Fotos, die inzwischen im Auftrag sind',
     },
     differences: 'Unterschiede',
     chosen: '{{done}} von {{total}} gewählt',
@@ -91,13 +91,13 @@ const de: typeof en = {
     open_other: 'Noch {{count}} Unterschiede offen',
     fields: { status: 'Status', position: 'Position', draft: 'Begonnene LMRA' },
     measuredGust: 'Gemessene Böe: {{gust}} m/s',
-    liftLimit: 'Grenzwert des Hubs: {{limit}} m/s',
-    onlyTicked: 'Nur mit Haken übernommen',
+    liftLimit: 'Grenzwert aus dem Hebeplan: {{limit}} m/s',
+    onlyTicked: 'Wird nur mit Haken übernommen',
     soFar: 'Bisher {{value}}',
     emptySetting: 'leer',
     settingsNotSaved: 'Einstellungen nicht gespeichert',
     settingsNotSavedHint:
-      'Die Arbeit ist angekommen, aber diese Einstellungen gelten nur, bis die App geschlossen wird: {{names}}.',
+      'Die Daten sind eingespielt, aber diese Einstellungen gelten nur, bis die App geschlossen wird: {{names}}.',
     settings: {
       windLimitMs: 'Windgrenzwert',
       roof: 'Grenzwert fürs Gondeldach',

@@ -54,12 +54,13 @@ const de: typeof en = {
     metric: 'Metrisch',
     imperial: 'Imperial',
     language: 'Sprache',
-    languages: { system: 'Handy', de: 'Deutsch', en: 'English' },
+    languages: { system: 'Automatisch', de: 'Deutsch', en: 'English' },
     directory: 'Anlagenverzeichnis',
     directoryDate: '{{total, number}} Anlagen, Stand {{date}}',
     updateNow: 'Jetzt aktualisieren',
     upToDate: 'Das Verzeichnis ist aktuell.',
-    updateFailed: 'Das Verzeichnis ließ sich nicht aktualisieren. Versuche es mit Netz erneut.',
+    updateFailed:
+      'Das Verzeichnis ließ sich nicht aktualisieren. Versuche es erneut, wenn du Netz hast.',
     clearHistory: 'Suchverlauf löschen',
   },
 };

@@ -51,7 +51,7 @@ const de: typeof en = {
   },
   plan: {
     title: 'Parkplan',
-    subtitle: 'Parkplan · geht offline',
+    subtitle: 'Parkplan · offline verfügbar',
     north: 'Norden ist oben',
     scale: 'Maßstab: {{length}}',
     you: 'Du',

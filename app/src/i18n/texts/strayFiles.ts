@@ -25,7 +25,7 @@ const de: typeof en = {
     discardOne: '„{{name}}“ verwerfen?',
     discardAll: 'Alle verwerfen',
     discardAllTitle: 'Alle {{total, number}} Dateien verwerfen?',
-    none: 'Es ist nichts übrig',
+    none: 'Keine Dateien ohne Auftrag',
     noneHint: 'Jedes Foto und jedes PDF gehört zu einem Auftrag.',
   },
 };

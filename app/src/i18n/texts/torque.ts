@@ -49,7 +49,7 @@ const en = {
     namePlaceholder: 'Type and serial number',
     nameProblem: {
       missing: 'Give the wrench a name.',
-      tooLong: 'Use at most {{most}} characters.',
+      tooLong: 'Use at most {{max}} characters.',
       taken: 'Another wrench has this name. Add the serial number.',
     },
     units: 'Units of the chart',
@@ -61,7 +61,7 @@ const en = {
     suspectTitle: 'Is {{torque}} right for {{pressure}}?',
     suspectMessage: 'This row lies far off the line of its neighbours. Check its digits.',
     addRow: 'Add row',
-    mostRows: 'At most {{most}} rows',
+    maxRows: 'At most {{max}} rows',
     removeRow: 'Remove row {{row}}',
     rowProblem: {
       tooHigh: 'This pressure is too high for a wrench. Check the unit and the columns.',
@@ -111,7 +111,7 @@ const de: typeof en = {
     choose: 'Wähle unten deinen Schrauber.',
     range: '{{min}} bis {{max}} {{unit}}',
     between: 'Zwischen {{lower}} und {{upper}}',
-    beyondChart: 'Kein Druck außerhalb der Tabelle.',
+    beyondChart: 'Wert liegt außerhalb der Tabelle.',
     coversOnly: 'Die Tabelle dieses Schraubers reicht nur von {{range}}.',
     add: 'Schrauber anlegen',
     new: 'Neuer Schrauber',
@@ -124,7 +124,7 @@ const de: typeof en = {
     namePlaceholder: 'Typ und Seriennummer',
     nameProblem: {
       missing: 'Gib dem Schrauber einen Namen.',
-      tooLong: 'Nimm höchstens {{most}} Zeichen.',
+      tooLong: 'Gib höchstens {{max}} Zeichen ein.',
       taken: 'So heißt schon ein Schrauber. Ergänze die Seriennummer.',
     },
     units: 'Einheiten der Tabelle',
@@ -134,9 +134,9 @@ const de: typeof en = {
       'Übernimm mindestens zwei Zeilen aus der Tabelle dieses Schraubers. Turmlog rechnet zwischen den Zeilen, nie darüber hinaus.',
     cell: { pressure: 'Druck, Zeile {{row}}', torque: 'Drehmoment, Zeile {{row}}' },
     suspectTitle: 'Stimmen {{torque}} bei {{pressure}}?',
-    suspectMessage: 'Diese Zeile weicht stark von ihren Nachbarn ab. Prüfe die Ziffern.',
+    suspectMessage: 'Diese Zeile weicht stark von den Nachbarzeilen ab. Prüfe die Ziffern.',
     addRow: 'Zeile hinzufügen',
-    mostRows: 'Höchstens {{most}} Zeilen',
+    maxRows: 'Höchstens {{max}} Zeilen',
     removeRow: 'Zeile {{row}} entfernen',
     rowProblem: {
       tooHigh: 'Dieser Druck ist für einen Schrauber zu hoch. Prüfe Einheit und Spalten.',

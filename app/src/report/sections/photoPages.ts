@@ -28,7 +28,7 @@ function figure(photo: PrintedPhoto, number: number, wording: Wording): Html {
   const jpeg: Html = { markup: photo.jpegBase64 };
   const image = photo.jpegBase64
     ? html`<img src="data:image/jpeg;base64,${jpeg}" alt="" />`
-    : t('backupFiles.missingPicture');
+    : t('backupFiles.missingPhoto');
 
   return html`<figure>
     <div>${image}</div>

@@ -78,7 +78,7 @@ export function Forecast({ turbine, context, expiredFallback }: Props): ReactEle
       </Column>
       <ScrollBody key={view}>
         {!isFresh(weather, now) && (
-          <Notice tone="caution" icon="update" title={t('forecast.saved', { age })} />
+          <Notice tone="caution" icon="update" title={t('forecast.cached', { age })} />
         )}
         <OfficialWarnings context={context} />
         {view === 'week' && (

@@ -28,7 +28,7 @@ export function HeldPictures({ jobId, error, onRetry }: Props): ReactElement | n
     <Notice
       tone="caution"
       title={t('photos.failed', { count })}
-      detail={failureMessage(t, t('photos.heldHint', { count }), error)}
+      detail={failureMessage(t, t('photos.pendingHint', { count }), error)}
     >
       <Row wrap gap="xl" style={{ marginBottom: -space.m }}>
         <TextButton label={t('common.retry')} onPress={onRetry} />
@@ -36,7 +36,7 @@ export function HeldPictures({ jobId, error, onRetry }: Props): ReactElement | n
           label={t('common.discard')}
           color="stop"
           onPress={() =>
-            confirm({ title: t('photos.discardHeld', { count }), action: 'discard' }, discard)
+            confirm({ title: t('photos.discardPending', { count }), action: 'discard' }, discard)
           }
         />
       </Row>

@@ -16,7 +16,7 @@ export function PhotoNotices({ add, isFull }: { add: AddPhotos; isFull: boolean 
   const { progress, result } = add;
   const outcome = result === 'denied' ? undefined : result;
   const leftOut = outcome?.leftOut ?? 0;
-  const full = t('photos.full', { most: MOST_PHOTOS });
+  const full = t('photos.full', { max: MOST_PHOTOS });
 
   if (progress) {
     return (

@@ -59,7 +59,7 @@ function TextField({ control, name, ...props }: TextFieldProps): ReactElement {
 
   const problem =
     fieldState.error?.type === 'too_big'
-      ? t('jobForm.tooLong', { most: LONGEST_JOB_TEXT, length: value.trim().length })
+      ? t('jobForm.tooLong', { max: LONGEST_JOB_TEXT, length: value.trim().length })
       : t('jobForm.missing');
 
   return (

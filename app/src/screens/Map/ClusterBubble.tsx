@@ -9,6 +9,9 @@ import { useColors } from '../../theme/colors';
 
 const RING = 4;
 
+/** A count of five digits fits the bubble only in smaller type. */
+const MAX_FULL_SIZE_COUNT = 9999;
+
 interface Props {
   count: number;
   plannedCount: number;
@@ -47,7 +50,7 @@ export function ClusterBubble({ count, plannedCount, text }: Props): ReactElemen
         </G>
       </Svg>
       <Text
-        variant="caption"
+        variant={count > MAX_FULL_SIZE_COUNT ? 'small' : 'caption'}
         weight="semibold"
         color={isAllPlanned ? 'markerRing' : 'onPrimary'}
         allowFontScaling={false}

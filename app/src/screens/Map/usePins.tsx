@@ -29,7 +29,7 @@ export function usePins({ markers, chosenId, ownPosition, onPress }: Options): M
   const scheme = useScheme();
 
   function clusterAppearance({ key, count, plannedCount }: ClusterMarker): Appearance {
-    const text = format.shortCount(count);
+    const text = format.number(count);
 
     return {
       key: `${key}:${scheme}:${text}`,

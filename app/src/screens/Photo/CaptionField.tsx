@@ -26,7 +26,7 @@ export function CaptionField({
         placeholder={t('photos.captionPlaceholder')}
         value={text}
         error={
-          excess > 0 ? t('photos.captionTooLong', { most: LONGEST_CAPTION, excess }) : undefined
+          excess > 0 ? t('photos.captionTooLong', { max: LONGEST_CAPTION, excess }) : undefined
         }
         onChangeText={type}
       />

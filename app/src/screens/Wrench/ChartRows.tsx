@@ -52,7 +52,7 @@ export function ChartRows({ control, problems }: Props): ReactElement {
       <Button
         icon="plus"
         look="soft"
-        label={isFull ? t('wrenches.mostRows', { most: MOST_CHART_ROWS }) : t('wrenches.addRow')}
+        label={isFull ? t('wrenches.maxRows', { max: MOST_CHART_ROWS }) : t('wrenches.addRow')}
         disabled={isFull}
         onPress={() => append(EMPTY_CHART_ROW)}
       />

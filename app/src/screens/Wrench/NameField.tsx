@@ -19,7 +19,7 @@ export function NameField({ control, wrenchId }: Props): ReactElement {
   function validate(name: string): string | true {
     const problem = wrenchNameProblem(name, others);
 
-    return problem ? t(`wrenches.nameProblem.${problem}`, { most: LONGEST_WRENCH_NAME }) : true;
+    return problem ? t(`wrenches.nameProblem.${problem}`, { max: LONGEST_WRENCH_NAME }) : true;
   }
 
   const {
