@@ -10,6 +10,7 @@ import { files } from './src/services/files';
 import { keepAwakeDuring } from './src/services/keepAwake';
 import { links } from './src/services/links';
 import { location } from './src/services/location';
+import { createLogger } from './src/services/logger';
 import { PhoneMap } from './src/services/map/PhoneMap';
 import { PhoneDayPicker } from './src/services/PhoneDayPicker';
 import { printer } from './src/services/printer';
@@ -29,6 +30,7 @@ export const phoneServices: Omit<BaseServices, 'api' | 'billing' | 'publisher'> 
   sharing,
   dialogs,
   links,
+  logger: createLogger(files, () => new Date()),
   MapView: PhoneMap,
   DayPicker: PhoneDayPicker,
   watchConnection,

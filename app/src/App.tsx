@@ -30,12 +30,13 @@ export function App({ services, opensRestore = false }: Props): ReactElement {
       <SafeAreaProvider>
         <StatusBar style="auto" />
         <ErrorBoundary
+          onError={(error) => services.logger.error('renderApp', error)}
           fallbackRender={({ error, resetErrorBoundary }) => (
             <StartFailedScreen services={services} error={error} onRetry={resetErrorBoundary} />
           )}
         >
           <ServicesContext value={services}>
-            <QueryProvider watchConnection={services.watchConnection}>
+            <QueryProvider services={services}>
               <ToastProvider>
                 <SettingsProvider LostLimits={LostLimitsScreen}>
                   <FiltersProvider>

@@ -30,13 +30,13 @@ export function Launcher({ services, onSettled }: Props): ReactElement | null {
 
     // If the fonts fail to load, the system's font serves.
     void loadAsync(fontFiles)
-      .catch(console.error)
+      .catch((error: unknown) => services.logger.error('loadFonts', error))
       .then(() => openDatabases(services.databaseFiles))
       .then(({ closeWork, ...databases }) =>
         setStart({ state: 'open', services: { ...services, ...databases }, closeWork }),
       )
       .catch((error: unknown) => {
-        console.warn(error);
+        services.logger.error('openDatabases', error);
         setStart({ state: 'failed', error });
       })
       .finally(onSettled);
@@ -47,7 +47,7 @@ export function Launcher({ services, onSettled }: Props): ReactElement | null {
     const closeWork = () =>
       void start
         .closeWork()
-        .catch(console.warn)
+        .catch((error: unknown) => services.logger.error('closeWork', error))
         .then(() => setStart({ state: 'failed' }));
 
     return (
@@ -60,7 +60,7 @@ export function Launcher({ services, onSettled }: Props): ReactElement | null {
   return (
     <SafeAreaProvider>
       <StatusBar style="auto" />
-      <QueryProvider watchConnection={services.watchConnection}>
+      <QueryProvider services={services}>
         <WorkFailedScreen
           services={services}
           error={start.error}

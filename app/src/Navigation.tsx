@@ -2,19 +2,18 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 
 import { useKeepDirectoryCurrent } from './hooks/useDirectorySync';
 import { useWatchEntitlement } from './hooks/useEntitlement';
 import { useRecovery } from './hooks/useRecovery';
-import { useWeatherAhead } from './hooks/useWeatherAhead';
+import { usePrefetchWeather } from './hooks/usePrefetchWeather';
 import { LibrariesScreen } from './screens/About/LibrariesScreen';
 import { LicenceScreen } from './screens/About/LicenceScreen';
 import { PrivacyScreen } from './screens/About/PrivacyScreen';
 import { SourcesScreen } from './screens/About/SourcesScreen';
 import { EmergencyScreen } from './screens/Emergency/EmergencyScreen';
 import { EmergencyTurbineScreen } from './screens/Emergency/EmergencyTurbineScreen';
-import { CrashScreen } from './screens/Failure/CrashScreen';
+import { ScreenErrorBoundary } from './screens/Failure/ScreenErrorBoundary';
 import { FarmPlanScreen } from './screens/FarmPlan/FarmPlanScreen';
 import { FavoritesScreen } from './screens/Favorites/FavoritesScreen';
 import { WithDirectory } from './screens/FirstLaunch/WithDirectory';
@@ -117,15 +116,13 @@ function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
       // A tab that crashes must not take the tab bar with it.
-      screenLayout={({ children }) => (
-        <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
-      )}
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
     >
       <Tab.Group
         screenLayout={({ children }) => (
-          <ErrorBoundary FallbackComponent={CrashScreen}>
+          <ScreenErrorBoundary>
             <WithDirectory>{children}</WithDirectory>
-          </ErrorBoundary>
+          </ScreenErrorBoundary>
         )}
       >
         <Tab.Screen name="Map" component={MapScreen} />
@@ -142,7 +139,7 @@ function Tabs(): ReactElement {
 function BackgroundWork(): null {
   useKeepDirectoryCurrent();
   useWatchEntitlement();
-  useWeatherAhead();
+  usePrefetchWeather();
   useRecovery();
 
   return null;

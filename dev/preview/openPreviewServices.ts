@@ -11,6 +11,7 @@ import { switchedDatabaseFiles } from './switchedDatabaseFiles';
 import { switchedLocation } from './switchedLocation';
 import { readSwitch, switches, watchSwitch } from './switches';
 import { createApi } from '../../app/src/services/api';
+import { createLogger } from '../../app/src/services/logger';
 import type { BaseServices } from '../../app/src/types/services';
 import { PORTS } from '../ports';
 import { samplePublisher } from '../stand-ins/samplePublisher';
@@ -37,6 +38,7 @@ export async function openPreviewServices(): Promise<BaseServices> {
     preferences: AsyncStorage,
     location: switchedLocation,
     links: browserLinks,
+    logger: createLogger(files, () => new Date()),
     dialogs: browserDialogs,
     MapView: PreviewMap,
     DayPicker: BrowserDayPicker,

@@ -5,20 +5,22 @@ import {
   QueryCache,
   QueryClient,
   QueryClientProvider,
+  type QueryKey,
 } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { isDamage } from '../rules/damage';
-import type { Services } from '../types/services';
+import type { Logger } from '../types/logger';
+import type { BaseServices } from '../types/services';
 
 export const HAS_MET_DAMAGE_KEY = ['hasMetDamage'];
 
 export function QueryProvider({
-  watchConnection,
+  services: { watchConnection, logger },
   children,
-}: PropsWithChildren<Pick<Services, 'watchConnection'>>): ReactElement {
-  const [client] = useState(createQueryClient);
+}: PropsWithChildren<{ services: BaseServices }>): ReactElement {
+  const [client] = useState(() => createQueryClient(logger));
 
   useEffect(
     () => watchConnection((isOnline) => onlineManager.setOnline(isOnline)),
@@ -35,14 +37,17 @@ export function QueryProvider({
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }
 
-function createQueryClient(): QueryClient {
-  function noteDamage(error: Error): void {
+function createQueryClient(logger: Logger): QueryClient {
+  function onError(error: Error, key: QueryKey = []): void {
+    logger.error(nameOf(key), error);
     if (isDamage(error)) client.setQueryData(HAS_MET_DAMAGE_KEY, true);
   }
 
   const client = new QueryClient({
-    queryCache: new QueryCache({ onError: noteDamage }),
-    mutationCache: new MutationCache({ onError: noteDamage }),
+    queryCache: new QueryCache({ onError: (error, query) => onError(error, query.queryKey) }),
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _result, { options }) => onError(error, options.mutationKey),
+    }),
     defaultOptions: {
       queries: {
         // By default everything pauses while offline, also what only reads SQLite.
@@ -59,4 +64,11 @@ function createQueryClient(): QueryClient {
   client.setQueryDefaults(HAS_MET_DAMAGE_KEY, { gcTime: Infinity });
 
   return client;
+}
+
+/** Returns a key's group and name without its arguments, which can be search terms or positions. */
+function nameOf(key: QueryKey): string {
+  const hasGroup = key[0] === 'directory' || key[0] === 'jobs';
+
+  return key.slice(0, hasGroup ? 2 : 1).join('.');
 }

@@ -30,7 +30,7 @@ export function SettingsProvider({
   LostLimits,
   children,
 }: PropsWithChildren<{ LostLimits: ComponentType<LostLimitsProps> }>): ReactElement {
-  const { preferences } = useServices();
+  const { preferences, logger } = useServices();
   const [store] = useState(() => createStore(() => readSettings()));
   const [limits, setLimits] = useState<'reading' | 'known' | 'lost'>('reading');
 
@@ -44,8 +44,11 @@ export function SettingsProvider({
         store.setState(settings);
         setLimits(areLimitsLost ? 'lost' : 'known');
       })
-      .catch(() => setLimits('lost'));
-  }, [limits, store, preferences]);
+      .catch((error: unknown) => {
+        logger.error('readSettings', error);
+        setLimits('lost');
+      });
+  }, [limits, store, preferences, logger]);
 
   function save(entered: WindLimits): Promise<void> {
     const saving = writeSettings(store, preferences, entered);

@@ -43,11 +43,11 @@ export const queryKeys = {
     viewport,
     filters,
   ],
-  savedWeather: (turbineId: string): unknown[] => [...directory, 'weather', turbineId],
+  cachedWeather: (turbineId: string): unknown[] => [...directory, 'weather', turbineId],
   manufacturers: (status: StatusFilter): unknown[] => [...directory, 'manufacturers', status],
 
   jobs,
-  jobList: (most: number): unknown[] => [...jobs, 'list', most],
+  jobList: (limit: number): unknown[] => [...jobs, 'list', limit],
   turbineJobs: (turbineId: string): unknown[] => [...jobs, 'ofTurbine', turbineId],
   strayFiles: ['strayFiles'],
   lastJob: [...jobs, 'last'],
@@ -70,16 +70,22 @@ export const queryKeys = {
 
   setAsideWork: ['setAsideWork'],
   turbinesInWork: ['turbinesInWork'],
-  directorySync: ['directorySync'],
   entitlement: ['entitlement'],
   offer: ['offer'],
-  weatherAhead: (turbineIds: string[] | null): unknown[] => ['weatherAhead', turbineIds],
   weatherDownload: (turbineId: string): unknown[] => ['weatherDownload', turbineId],
-  savedAnswer: (question: string): unknown[] => ['savedAnswer', question],
-  answerDownload: (question: string): unknown[] => ['answerDownload', question],
+  cachedResponse: (key: string): unknown[] => ['cachedResponse', key],
+  responseDownload: (key: string): unknown[] => ['responseDownload', key],
   places: (position: Position, category: PlaceCategory): unknown[] => [
     'places',
     position,
     category,
   ],
+};
+
+/** These keys are shared by several hooks. Any other mutation names its key itself. */
+export const mutationKeys = {
+  /** Starting an export file removes the one before it, so only one is written at a time. */
+  exportFile: ['exportFile'],
+  addPhotos: ['addPhotos'],
+  syncDirectory: ['syncDirectory'],
 };

@@ -1,10 +1,10 @@
-import { useIsMutating, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useIsMutating } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { queryKeys } from './queryKeys';
+import { mutationKeys, queryKeys } from './queryKeys';
 import { useAddPosition } from './useAddPosition';
-import { useTask, type Task } from './useTask';
+import { useLogError } from './useErrorLog';
+import { type ProgressMutation, useProgressMutation } from './useProgressMutation';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { failureMessage } from '../i18n/failureMessage';
@@ -12,33 +12,28 @@ import { readExif } from '../rules/exif';
 import { setJobAwaitingPictures } from '../storage/work/awaitedPictures';
 import { heldPicturesOf, holdPicture } from '../storage/work/heldPictures';
 import { importPictures, type ImportOutcome } from '../storage/work/importPictures';
-import type { Progress } from '../types/running';
+import type { Running } from '../types/running';
 
 /** "held" are those from the camera that could not be saved before. */
 type Source = 'camera' | 'gallery' | 'held';
 
 type Outcome = 'denied' | (ImportOutcome & { source: Source });
 
-export interface AddPhotos extends Task<Source, Outcome> {
-  progress: Progress | null;
-}
-
-const ADD_PHOTOS = ['addPhotos'];
+export type AddPhotos = ProgressMutation<Source, Outcome>;
 
 export function useIsAddingPhotos(): boolean {
-  return useIsMutating({ mutationKey: ADD_PHOTOS }) > 0;
+  return useIsMutating({ mutationKey: mutationKeys.addPhotos }) > 0;
 }
 
 export function useAddPhotos(jobId: string): AddPhotos {
   const { t } = useTranslation();
   const services = useServices();
   const { camera, files, workDb, now } = services;
-  const client = useQueryClient();
+  const logError = useLogError('markJobAwaitingPhotos');
   const showToast = useShowToast();
   const addPosition = useAddPosition(jobId);
-  const [progress, setProgress] = useState<Progress | null>(null);
 
-  async function fromCamera(): Promise<Outcome> {
+  async function fromCamera({ onProgress }: Running): Promise<Outcome> {
     const pictures = await camera.takePicture();
     if (pictures === 'denied') return pictures;
 
@@ -46,18 +41,18 @@ export function useAddPhotos(jobId: string): AddPhotos {
     const held = await Promise.all(
       pictures.map(({ uri }) => holdPicture(services, jobId, { uri, takenAt, position: null })),
     );
-    const outcome = await importPictures(services, jobId, held, setProgress);
+    const outcome = await importPictures(services, jobId, held, onProgress);
     outcome.addedIds.forEach((id) => addPosition(id));
 
     return { ...outcome, source: 'camera' };
   }
 
-  async function fromGallery(): Promise<Outcome> {
+  async function fromGallery({ onProgress }: Running): Promise<Outcome> {
     const pictures = (await camera.pickPictures('several')).map((picture) =>
       readExif(picture, now()),
     );
     const outcome = await services.keepAwakeDuring(() =>
-      importPictures(services, jobId, pictures, setProgress),
+      importPictures(services, jobId, pictures, onProgress),
     );
     // Those that were not added are still in the gallery.
     await Promise.allSettled(pictures.map(({ uri }) => files.remove(uri)));
@@ -65,31 +60,27 @@ export function useAddPhotos(jobId: string): AddPhotos {
     return { ...outcome, source: 'gallery' };
   }
 
-  async function add(source: Source): Promise<Outcome> {
+  async function add(source: Source, control: Running): Promise<Outcome> {
     if (source === 'held') {
       const held = await heldPicturesOf(files, jobId);
 
-      return { ...(await importPictures(services, jobId, held, setProgress)), source };
+      return { ...(await importPictures(services, jobId, held, control.onProgress)), source };
     }
 
     // This row only helps if the app is killed meanwhile, so a refused one does not bar the camera.
-    await setJobAwaitingPictures(workDb, jobId).catch(() => undefined);
+    await setJobAwaitingPictures(workDb, jobId).catch(logError);
 
-    return source === 'camera' ? fromCamera() : fromGallery();
+    return source === 'camera' ? fromCamera(control) : fromGallery(control);
   }
 
-  const task = useTask({
-    mutationKey: ADD_PHOTOS,
+  return useProgressMutation({
+    mutationKey: mutationKeys.addPhotos,
     mutationFn: add,
+    // A picker can stay open for long, so only the import from the gallery keeps the phone awake.
+    keepAwake: false,
+    cancelOnBlur: false,
+    invalidates: queryKeys.jobs,
     onError: (error) => showToast({ message: failureMessage(t, t('photos.pickFailed'), error) }),
-    onSettled: async () => {
-      setProgress(null);
-      await Promise.allSettled([
-        setJobAwaitingPictures(workDb, null),
-        client.invalidateQueries({ queryKey: queryKeys.jobs }),
-      ]);
-    },
+    onSettled: () => setJobAwaitingPictures(workDb, null).catch(logError),
   });
-
-  return { ...task, progress };
 }

@@ -15,6 +15,7 @@ export function useAddPosition(jobId: string): (photoId: string) => void {
   const client = useQueryClient();
 
   const { mutate } = useMutation({
+    mutationKey: ['addPhotoPosition'],
     mutationFn: async (photoId: string) => {
       const askedAt = now().toISOString();
       const fix = await location.locate({ offersToSwitchOn: false });

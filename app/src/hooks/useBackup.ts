@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { queryKeys } from './queryKeys';
-import { useLongTask, ZIP_TASK } from './useLongTask';
-import { useSave } from './useSave';
+import { mutationKeys, queryKeys } from './queryKeys';
+import { useAppMutation } from './useAppMutation';
+import { type ProgressMutation, useProgressMutation } from './useProgressMutation';
 import { problemOf } from '../backup/format';
 import { recordBackup } from '../backup/lastBackup';
 import { makeBackup } from '../backup/makeBackup';
@@ -12,17 +12,14 @@ import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
 import { useShowToast } from '../contexts/ToastContext';
 import type { MadeBackup } from '../types/backupFiles';
-import type { Progress, Running } from '../types/running';
+import type { Running } from '../types/running';
 
 type Destination = 'shareSheet' | 'folder';
 
-interface BackupTask {
-  /** Makes the next part of an unfinished backup, or else starts a new one. */
-  start: (destination: Destination) => void;
-  cancel: () => void;
-  /** The zip that is being made goes here. */
-  runningFor: Destination | null;
-  progress: Progress | null;
+/** `mutate` makes the next part of an unfinished backup, or else starts a new backup. */
+interface BackupMutation extends ProgressMutation<Destination, MadeBackup | null> {
+  /** The zip that is being made goes to this destination. */
+  pendingDestination: Destination | null;
   /** This is the latest part that is known to be saved. */
   saved: MadeBackup | null;
   /** This part went to the share sheet, which does not tell what became of it. */
@@ -30,7 +27,7 @@ interface BackupTask {
   answerWasSaved: (wasSaved: boolean) => void;
 }
 
-export function useBackup(): BackupTask {
+export function useBackup(): BackupMutation {
   const { t } = useTranslation();
   const services = useServices();
   const settings = useSettings();
@@ -38,9 +35,11 @@ export function useBackup(): BackupTask {
 
   const [saved, setSaved] = useState<MadeBackup | null>(null);
   const [unconfirmed, setUnconfirmed] = useState<MadeBackup | null>(null);
-  const record = useSave({
-    write: (made: MadeBackup) => recordBackup(services, made),
-    refreshes: queryKeys.lastBackup,
+  const [pendingDestination, setPendingDestination] = useState<Destination | null>(null);
+  const record = useAppMutation({
+    mutationKey: ['recordBackup'],
+    mutationFn: (made: MadeBackup) => recordBackup(services, made),
+    invalidates: queryKeys.lastBackup,
   });
 
   function countAsSaved(made: MadeBackup): void {
@@ -48,22 +47,19 @@ export function useBackup(): BackupTask {
     if (isLastPart(made)) record.mutate(made);
   }
 
-  function run(destination: Destination, running: Running): Promise<MadeBackup | null> {
+  function makeNextPart(destination: Destination, control: Running): Promise<MadeBackup | null> {
     const before = saved && !isLastPart(saved) ? saved : undefined;
-    const make = () => makeBackup(services, settings, running, before);
+    const make = () => makeBackup(services, settings, control, before);
 
     setUnconfirmed(null);
-    return destination === 'folder' ? saveToFolder(services.files, make, running) : make();
+    return destination === 'folder' ? saveToFolder(services.files, make, control) : make();
   }
 
-  const {
-    start,
-    cancel,
-    progress,
-    pendingInput: runningFor,
-  } = useLongTask({
-    mutationKey: ZIP_TASK,
-    run,
+  const mutation = useProgressMutation({
+    mutationKey: mutationKeys.exportFile,
+    mutationFn: makeNextPart,
+    onMutate: (destination) => setPendingDestination(destination),
+    onSettled: () => setPendingDestination(null),
     onSuccess: (made, destination) => {
       if (made === null) return;
 
@@ -73,11 +69,14 @@ export function useBackup(): BackupTask {
       } else {
         services.sharing.share(made.uri, 'zip').then(
           () => setUnconfirmed(made),
-          () => showToast({ message: t('common.shareFailed') }),
+          (error: unknown) => {
+            services.logger.error('shareBackup', error);
+            showToast({ message: t('common.shareFailed') });
+          },
         );
       }
     },
-    onFailure: (error) =>
+    onError: (error) =>
       services.dialogs.tell({
         title: t('backup.notMade'),
         message: t(`backup.problem.${problemOf(error)}`),
@@ -89,7 +88,7 @@ export function useBackup(): BackupTask {
     setUnconfirmed(null);
   }
 
-  return { start, cancel, runningFor, progress, saved, unconfirmed, answerWasSaved };
+  return { ...mutation, pendingDestination, saved, unconfirmed, answerWasSaved };
 }
 
 function isLastPart({ part }: MadeBackup): boolean {

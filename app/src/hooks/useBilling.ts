@@ -1,13 +1,8 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
+import { type Mutation, useAppMutation } from './useAppMutation';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import type { Entitlement, Offer } from '../types/billing';
@@ -21,13 +16,14 @@ export function useOffer(): UseQueryResult<Offer | null> {
 }
 
 /** Starts the trial, buys or restores, and tells the user how it went. */
-export function useStoreAction(): UseMutationResult<Entitlement, Error, StoreAction> {
+export function useStoreAction(): Mutation<StoreAction, Entitlement> {
   const { t } = useTranslation();
   const { billing } = useServices();
   const client = useQueryClient();
   const showToast = useShowToast();
 
-  return useMutation({
+  return useAppMutation({
+    mutationKey: ['storeAction'],
     mutationFn: (action) => billing[action](),
     onSuccess: (entitlement, action) => {
       client.setQueryData(queryKeys.entitlement, entitlement);

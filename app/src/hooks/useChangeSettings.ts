@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLogError } from './useErrorLog';
 import { useWriteSettings } from '../contexts/SettingsContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { failureMessage } from '../i18n/failureMessage';
@@ -9,10 +10,12 @@ export function useChangeSettings(): (change: Partial<Settings>) => void {
   const { t } = useTranslation();
   const writeSettings = useWriteSettings();
   const showToast = useShowToast();
+  const logError = useLogError('saveSettings');
 
   return (change) => {
-    writeSettings(change).catch((error: unknown) =>
-      showToast({ message: failureMessage(t, t('common.saveFailed'), error) }),
-    );
+    writeSettings(change).catch((error: unknown) => {
+      logError(error);
+      showToast({ message: failureMessage(t, t('common.saveFailed'), error) });
+    });
   };
 }

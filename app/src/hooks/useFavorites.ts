@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
-import { type Save, useSave } from './useSave';
+import { type Mutation, useAppMutation } from './useAppMutation';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { findRegisteredTurbines } from '../storage/knownTurbines';
@@ -35,25 +35,27 @@ export function useFavorites(): UseQueryResult<ListedFavorite[]> {
   });
 }
 
-export function useAddFavorite(): Save<Favorite> {
+export function useAddFavorite(): Mutation<Favorite> {
   const { workDb } = useServices();
 
-  return useSave({
-    write: (favorite) => addFavorite(workDb, favorite),
-    refreshes: queryKeys.favorites,
+  return useAppMutation({
+    mutationKey: ['addFavorite'],
+    mutationFn: (favorite) => addFavorite(workDb, favorite),
+    invalidates: queryKeys.favorites,
   });
 }
 
-export function useRemoveFavorite(): Save<Favorite> {
+export function useRemoveFavorite(): Mutation<Favorite> {
   const { t } = useTranslation();
   const { workDb } = useServices();
   const showToast = useShowToast();
   const add = useAddFavorite();
 
-  return useSave({
-    write: ({ turbine }) => removeFavorite(workDb, turbine.id),
-    refreshes: queryKeys.favorites,
-    onSaved: (_result, favorite) =>
+  return useAppMutation({
+    mutationKey: ['removeFavorite'],
+    mutationFn: ({ turbine }) => removeFavorite(workDb, turbine.id),
+    invalidates: queryKeys.favorites,
+    onSuccess: (_result, favorite) =>
       showToast({
         message: t('favorites.removed', { name: favorite.turbine.name }),
         action: { label: t('common.undo'), onPress: () => add.mutate(favorite) },

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { queryKeys } from './queryKeys';
-import { useSave } from './useSave';
+import { useAppMutation } from './useAppMutation';
 import { useServices } from '../contexts/ServicesContext';
 import { heldPicturesOf } from '../storage/work/heldPictures';
 import { removeKeptFiles } from '../storage/work/keptFiles';
@@ -12,7 +12,11 @@ export function useHeldPictures(jobId: string): { count: number; discard: () => 
   const queryKey = queryKeys.heldPictures(jobId);
 
   const { data: held = [] } = useQuery({ queryKey, queryFn: () => heldPicturesOf(files, jobId) });
-  const discard = useSave({ write: () => removeKeptFiles(files, held), refreshes: queryKey });
+  const discard = useAppMutation({
+    mutationKey: ['discardPendingPhotos'],
+    mutationFn: () => removeKeptFiles(files, held),
+    invalidates: queryKey,
+  });
 
   return { count: held.length, discard: discard.mutate };
 }

@@ -3,7 +3,7 @@ import type { Turbine } from '@turmlog/contract';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
-import { type Save, useSave } from './useSave';
+import { type Mutation, useAppMutation } from './useAppMutation';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { findTurbines } from '../storage/directory/turbines';
@@ -35,34 +35,37 @@ export function useHistory(): UseQueryResult<Visit[]> {
   });
 }
 
-export function useRecordVisit(): Save<Omit<HistoryEntry, 'at'>> {
+export function useRecordVisit(): Mutation<Omit<HistoryEntry, 'at'>> {
   const { workDb, now } = useServices();
 
-  return useSave({
-    write: (visit) => addToHistory(workDb, [{ ...visit, at: now().toISOString() }]),
-    refreshes: queryKeys.history,
+  return useAppMutation({
+    mutationKey: ['recordVisit'],
+    mutationFn: (visit) => addToHistory(workDb, [{ ...visit, at: now().toISOString() }]),
+    invalidates: queryKeys.history,
   });
 }
 
 /** Removes one entry or all of them, and offers Undo. */
-export function useForgetHistory(): Save<HistoryEntry | 'all', HistoryEntry[]> {
+export function useForgetHistory(): Mutation<HistoryEntry | 'all', HistoryEntry[]> {
   const { t } = useTranslation();
   const { workDb } = useServices();
   const showToast = useShowToast();
 
-  const restore = useSave({
-    write: (entries: HistoryEntry[]) => addToHistory(workDb, entries),
-    refreshes: queryKeys.history,
+  const restore = useAppMutation({
+    mutationKey: ['restoreHistory'],
+    mutationFn: (entries: HistoryEntry[]) => addToHistory(workDb, entries),
+    invalidates: queryKeys.history,
   });
 
-  return useSave({
-    write: async (which) => {
+  return useAppMutation({
+    mutationKey: ['removeHistory'],
+    mutationFn: async (which) => {
       const entries = which === 'all' ? await listHistory(workDb) : [which];
       await removeFromHistory(workDb, entries);
       return entries;
     },
-    refreshes: queryKeys.history,
-    onSaved: (entries, which) =>
+    invalidates: queryKeys.history,
+    onSuccess: (entries, which) =>
       showToast({
         message: t(which === 'all' ? 'search.historyCleared' : 'search.historyRemoved'),
         action: { label: t('common.undo'), onPress: () => restore.mutate(entries) },

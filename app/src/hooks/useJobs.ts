@@ -1,15 +1,11 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Turbine } from '@turmlog/contract';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
-import { useSave, type Save } from './useSave';
+import { useAppMutation, type Mutation } from './useAppMutation';
 import { useSavedText, type SavedText } from './useSavedText';
-import { useTask, type Task } from './useTask';
 import { useServices } from '../contexts/ServicesContext';
-import { useShowToast } from '../contexts/ToastContext';
-import { failureMessage } from '../i18n/failureMessage';
 import { listJobs } from '../storage/work/jobLists';
 import {
   addJob,
@@ -45,15 +41,13 @@ export function useJob(id: string): UseQueryResult<Job | null> {
 }
 
 /** One form makes one job, however often it is sent. The result is that job's id. */
-export function useCreateJob(): Task<JobDetails & { turbine: Turbine }, string> {
-  const { t } = useTranslation();
+export function useCreateJob(): Mutation<JobDetails & { turbine: Turbine }, string> {
   const { workDb, newId, now } = useServices();
-  const client = useQueryClient();
-  const showToast = useShowToast();
   const [id] = useState(newId);
 
-  return useTask({
+  return useAppMutation({
     mutationKey: ['createJob'],
+    exclusive: true,
     mutationFn: async (details) => {
       if (await findJob(workDb, id)) return id;
       const createdAt = now().toISOString();
@@ -69,36 +63,38 @@ export function useCreateJob(): Task<JobDetails & { turbine: Turbine }, string> 
 
       return id;
     },
-    onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.jobs }),
-    onError: (error) => showToast({ message: failureMessage(t, t('common.saveFailed'), error) }),
+    invalidates: queryKeys.jobs,
   });
 }
 
-export function useChangeJob(id: string): Save<JobChange> {
+export function useChangeJob(id: string): Mutation<JobChange> {
   const { workDb, now } = useServices();
 
-  return useSave({
-    write: (change) => changeJob(workDb, id, change, now()),
-    refreshes: queryKeys.jobs,
+  return useAppMutation({
+    mutationKey: ['changeJob'],
+    mutationFn: (change) => changeJob(workDb, id, change, now()),
+    invalidates: queryKeys.jobs,
   });
 }
 
 export function useJobNotes({ id, notes }: Job): SavedText {
   const { workDb, now } = useServices();
-  const save = useSave({
-    write: (text: string) => changeJob(workDb, id, { notes: text }, now()),
-    refreshes: queryKeys.job(id),
+  const save = useAppMutation({
+    mutationKey: ['saveJobNotes'],
+    mutationFn: (text: string) => changeJob(workDb, id, { notes: text }, now()),
+    invalidates: queryKeys.job(id),
   });
 
   return useSavedText(notes, save);
 }
 
-export function useDeleteJob(id: string, onDeleted: () => void): Save {
+export function useDeleteJob(id: string, onDeleted: () => void): Mutation {
   const services = useServices();
 
-  return useSave({
-    write: () => deleteJob(services, id),
-    refreshes: queryKeys.jobs,
-    onSaved: onDeleted,
+  return useAppMutation({
+    mutationKey: ['deleteJob'],
+    mutationFn: () => deleteJob(services, id),
+    invalidates: queryKeys.jobs,
+    onSuccess: onDeleted,
   });
 }

@@ -16,11 +16,14 @@ interface HandOffs {
 /** Hand-offs to other apps, which say so when the phone has none for the job. */
 export function useLinks(): HandOffs {
   const { t } = useTranslation();
-  const { links, publisher } = useServices();
+  const { links, publisher, logger } = useServices();
   const showToast = useShowToast();
 
   function reportFailure(opening: Promise<void>, message = t('common.noAppForThis')): void {
-    opening.catch(() => showToast({ message }));
+    opening.catch((error: unknown) => {
+      logger.error('openLink', error);
+      showToast({ message });
+    });
   }
 
   return {

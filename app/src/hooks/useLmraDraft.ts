@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryKeys } from './queryKeys';
 import { useAccess } from './useEntitlement';
-import { useSave, type Save } from './useSave';
+import { useAppMutation, type Mutation } from './useAppMutation';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
 import { emptyForm } from '../rules/lmra/draft';
@@ -42,13 +42,14 @@ export function useLmraEntry(jobId: string): LmraEntry {
     queryFn: async () => (await findLmraDraft(workDb, jobId)) !== null,
   });
 
-  const start = useSave({
-    write: async () => {
+  const start = useAppMutation({
+    mutationKey: ['startLmraDraft'],
+    mutationFn: async () => {
       const lastCrew = await findLastCrew(workDb);
       const form = emptyForm(lastCrew.length > 0 ? lastCrew : [technician]);
       await startLmraDraft(workDb, jobId, { form, touchedAt: now().toISOString() });
     },
-    refreshes: queryKeys.hasLmraDraft(jobId),
+    invalidates: queryKeys.hasLmraDraft(jobId),
   });
 
   return {
@@ -61,12 +62,13 @@ export function useLmraEntry(jobId: string): LmraEntry {
   };
 }
 
-export function useDiscardLmraDraft(jobId: string, onDiscarded: () => void): Save {
+export function useDiscardLmraDraft(jobId: string, onDiscarded: () => void): Mutation {
   const { workDb } = useServices();
 
-  return useSave({
-    write: () => discardLmraDraft(workDb, jobId),
-    refreshes: queryKeys.hasLmraDraft(jobId),
-    onSaved: onDiscarded,
+  return useAppMutation({
+    mutationKey: ['discardLmraDraft'],
+    mutationFn: () => discardLmraDraft(workDb, jobId),
+    invalidates: queryKeys.hasLmraDraft(jobId),
+    onSuccess: onDiscarded,
   });
 }

@@ -41,6 +41,7 @@ export function useLmraForm(jobId: string, saved: LmraDraft): LmraEditor {
   const shownForm = showsLapsed ? withoutChecks(form) : form;
 
   const save = useMutation({
+    mutationKey: ['saveLmraDraft'],
     mutationFn: (draft: LmraDraft) => saveLmraDraft(workDb, jobId, draft),
     onSettled: (_result, error) => setSaveError(error),
   });

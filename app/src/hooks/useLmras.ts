@@ -1,24 +1,40 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
-import { savedWeatherQuery } from './useSavedWeather';
-import { useTask, type Task } from './useTask';
+import { type Mutation, useAppMutation } from './useAppMutation';
+import { cacheQuery } from './useCachedQuery';
+import { weatherSource } from './useCachedWeather';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
-import { useShowToast } from '../contexts/ToastContext';
-import { failureMessage } from '../i18n/failureMessage';
 import { withWording } from '../i18n/lmra/withWording';
 import { conclude } from '../rules/lmra/conclude';
 import { listLmras, listRecentLmras, submitLmra } from '../storage/work/lmras';
 import type { Job } from '../types/job';
 import type { Lmra, LmraDraft } from '../types/lmra';
+import type { Services } from '../types/services';
 
 /** The oldest first. */
 export function useLmras(jobId: string): UseQueryResult<Lmra[]> {
   const { workDb } = useServices();
 
   return useQuery({ queryKey: queryKeys.lmras(jobId), queryFn: () => listLmras(workDb, jobId) });
+}
+
+export function recentLmrasQuery(
+  { workDb, now }: Services,
+  turbineId: string,
+): UseQueryOptions<Lmra[]> {
+  return queryOptions<Lmra[]>({
+    queryKey: queryKeys.recentLmras(turbineId),
+    queryFn: () => listRecentLmras(workDb, turbineId, now()),
+  });
 }
 
 export interface Submission {
@@ -28,20 +44,22 @@ export interface Submission {
 }
 
 /** Works the result out again. If that is not the one shown, it locks nothing and gives null. */
-export function useSubmitLmra(job: Job): Task<Submission, Lmra | null> {
+export function useSubmitLmra(job: Job): Mutation<Submission, Lmra | null> {
   const { t } = useTranslation();
-  const { workDb, directoryDb, dialogs, newId, now } = useServices();
+  const services = useServices();
+  const { workDb, dialogs, newId, now } = services;
   const limits = useSettings();
   const client = useQueryClient();
-  const showToast = useShowToast();
 
   async function submit({ draft, shownResult }: Submission): Promise<Lmra | null> {
-    const weather = await client.query(savedWeatherQuery(directoryDb, job.turbine.id));
-    const recentLmras = await listRecentLmras(workDb, job.turbine.id, now());
+    const weather = await client.query(cacheQuery(weatherSource(services, job.turbine.id)));
+    const recentLmras = await client.query({
+      ...recentLmrasQuery(services, job.turbine.id),
+      staleTime: 0,
+    });
     const conclusion = conclude(draft, { limits, weather, recentLmras, now: now() });
 
     if (conclusion?.result !== shownResult) {
-      client.setQueryData(queryKeys.recentLmras(job.turbine.id), recentLmras);
       dialogs.tell({ title: t('lmraForm.changedTitle'), message: t('lmraForm.changedMessage') });
 
       return null;
@@ -55,10 +73,10 @@ export function useSubmitLmra(job: Job): Task<Submission, Lmra | null> {
     });
   }
 
-  return useTask({
+  return useAppMutation({
     mutationKey: ['submitLmra'],
+    exclusive: true,
     mutationFn: submit,
-    onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.jobs }),
-    onError: (error) => showToast({ message: failureMessage(t, t('common.saveFailed'), error) }),
+    invalidates: queryKeys.jobs,
   });
 }

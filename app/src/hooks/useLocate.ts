@@ -1,13 +1,13 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { type Mutation, useAppMutation } from './useAppMutation';
 import { useLinks } from './useLinks';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import type { Fix, NoFix } from '../types/location';
 
 /** Finds the phone's position once, and tells the user when it cannot. */
-export function useLocate(): UseMutationResult<Fix | NoFix, Error, void> {
+export function useLocate(): Mutation<void, Fix | NoFix> {
   const { t } = useTranslation();
   const { location } = useServices();
   const showToast = useShowToast();
@@ -19,7 +19,8 @@ export function useLocate(): UseMutationResult<Fix | NoFix, Error, void> {
     action: { label: t('common.allow'), onPress: openSystemSettings },
   };
 
-  return useMutation({
+  return useAppMutation({
+    mutationKey: ['locate'],
     mutationFn: () => location.locate(),
     onSuccess: (result) => {
       if (result === 'denied') showToast(denied);

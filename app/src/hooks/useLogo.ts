@@ -2,8 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
-import { useSave } from './useSave';
-import { useTask } from './useTask';
+import { useAppMutation } from './useAppMutation';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { findLogo, saveLogo } from '../storage/work/logo';
@@ -27,13 +26,15 @@ export function useLogo(): Logo {
     queryKey: queryKeys.logo,
     queryFn: () => findLogo(workDb),
   });
-  const save = useSave({
-    write: (logo: string | null) => saveLogo(workDb, logo),
-    refreshes: queryKeys.logo,
+  const save = useAppMutation({
+    mutationKey: ['saveLogo'],
+    mutationFn: (logo: string | null) => saveLogo(workDb, logo),
+    invalidates: queryKeys.logo,
   });
 
-  const choose = useTask({
+  const choose = useAppMutation({
     mutationKey: ['chooseLogo'],
+    exclusive: true,
     mutationFn: async () => {
       const [picture] = await camera.pickPictures('one');
       if (picture === undefined) return;
@@ -44,5 +45,5 @@ export function useLogo(): Logo {
     onError: () => showToast({ message: t('settings.logoFailed') }),
   });
 
-  return { dataUrl, choose: () => choose.start(), remove: () => save.mutate(null) };
+  return { dataUrl, choose: () => choose.mutate(), remove: () => save.mutate(null) };
 }

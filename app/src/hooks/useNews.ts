@@ -2,15 +2,19 @@ import { useMutation } from '@tanstack/react-query';
 import { newsSchema, type NewsItem } from '@turmlog/contract';
 import { useTranslation } from 'react-i18next';
 
-import { useSavedAnswer, type AnswerState } from './useSavedAnswer';
+import { useCachedResponse } from './useCachedResponse';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { HOUR_MS } from '../rules/time';
+import type { SavedAnswer } from '../storage/directory/answers';
 
-const NEWS_FRESH_MS = 6 * HOUR_MS;
+const MAX_NEWS_AGE_MILLIS = 6 * HOUR_MS;
 
-interface News extends Omit<AnswerState<NewsItem[]>, 'refresh'> {
-  /** True during a refresh that the user asked for. */
+interface News {
+  /** This is the latest news that the phone has, however old it is. */
+  cached: SavedAnswer<NewsItem[]> | null;
+  isLoading: boolean;
+  /** This is true only during a refresh that the user started. */
   isRefreshing: boolean;
   refresh: () => void;
 }
@@ -20,24 +24,30 @@ export function useNews(): News {
   const { api } = useServices();
   const showToast = useShowToast();
 
-  const news = useSavedAnswer({
-    question: 'news',
+  const news = useCachedResponse({
+    key: 'news',
     schema: newsSchema,
-    async ask() {
+    async fetch() {
       const items = await api.getNews();
-      // An empty answer counts as a failure, so that it does not replace the saved news.
+      // An empty response counts as a failure, so that it does not replace the cached news.
       if (items.length === 0) throw new Error('The server has no news.');
 
       return items;
     },
-    freshMs: NEWS_FRESH_MS,
+    maxAgeMillis: MAX_NEWS_AGE_MILLIS,
   });
   const refresh = useMutation({
-    mutationFn: () => news.refresh(),
+    mutationKey: ['refreshNews'],
+    mutationFn: () => news.refetch(),
     onSuccess: ({ isError }) => {
       if (isError) showToast({ message: t('news.refreshFailed') });
     },
   });
 
-  return { ...news, isRefreshing: refresh.isPending, refresh: () => refresh.mutate() };
+  return {
+    cached: news.data,
+    isLoading: news.isLoading,
+    isRefreshing: refresh.isPending,
+    refresh: () => refresh.mutate(),
+  };
 }

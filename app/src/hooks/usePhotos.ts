@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryKeys } from './queryKeys';
-import { useSave, type Save } from './useSave';
+import { useAppMutation, type Mutation } from './useAppMutation';
 import { useSavedText, type SavedText } from './useSavedText';
 import { useServices } from '../contexts/ServicesContext';
 import { fitCaption, LONGEST_CAPTION } from '../rules/photos';
@@ -27,29 +27,32 @@ export function usePhotos(jobId: string): UseQueryResult<ShownPhoto[]> {
 
 export function useCaption({ id, jobId, caption }: Photo): SavedText {
   const { workDb } = useServices();
-  const save = useSave({
-    write: (text: string) => changePhoto(workDb, id, { caption: fitCaption(text).caption }),
-    refreshes: queryKeys.photos(jobId),
+  const save = useAppMutation({
+    mutationKey: ['saveCaption'],
+    mutationFn: (text: string) => changePhoto(workDb, id, { caption: fitCaption(text).caption }),
+    invalidates: queryKeys.photos(jobId),
   });
 
   return useSavedText(caption, save, (text) => fitCaption(text).length <= LONGEST_CAPTION);
 }
 
-export function useSetFinding({ id, jobId }: Photo): Save<Finding | null> {
+export function useSetFinding({ id, jobId }: Photo): Mutation<Finding | null> {
   const { workDb } = useServices();
 
-  return useSave({
-    write: (finding) => changePhoto(workDb, id, { finding }),
-    refreshes: queryKeys.photos(jobId),
+  return useAppMutation({
+    mutationKey: ['setFinding'],
+    mutationFn: (finding) => changePhoto(workDb, id, { finding }),
+    invalidates: queryKeys.photos(jobId),
   });
 }
 
-export function useDeletePhoto(photo: Photo, onDeleted: () => void): Save {
+export function useDeletePhoto(photo: Photo, onDeleted: () => void): Mutation {
   const services = useServices();
 
-  return useSave({
-    write: () => deletePhoto(services, photo),
-    refreshes: queryKeys.jobs,
-    onSaved: onDeleted,
+  return useAppMutation({
+    mutationKey: ['deletePhoto'],
+    mutationFn: () => deletePhoto(services, photo),
+    invalidates: queryKeys.jobs,
+    onSuccess: onDeleted,
   });
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
-import { useSave, type Save } from './useSave';
+import { useAppMutation, type Mutation } from './useAppMutation';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { readExif } from '../rules/exif';
@@ -19,17 +19,20 @@ export function useRecovery(): void {
   }, [recoverPictures]);
 }
 
-function useRecoverPictures(): Save {
+function useRecoverPictures(): Mutation {
   const { t } = useTranslation();
   const services = useServices();
-  const { workDb, camera, dialogs, now } = services;
+  const { workDb, camera, dialogs, logger, now } = services;
   const showToast = useShowToast();
 
   async function recover(): Promise<void> {
     const job = await findJobAwaitingPictures(workDb);
     if (job === null) return;
 
-    const count = await addRecovered(job.id).catch(() => 0);
+    const count = await addRecovered(job.id).catch((error: unknown) => {
+      logger.error('recoverPhotos', error);
+      return 0;
+    });
     if (count > 0) showToast({ message: t('photos.recovered', { count, title: job.title }) });
     else
       dialogs.tell({
@@ -51,5 +54,9 @@ function useRecoverPictures(): Save {
     return addedIds.length;
   }
 
-  return useSave({ write: recover, refreshes: queryKeys.jobs });
+  return useAppMutation({
+    mutationKey: ['recoverPhotos'],
+    mutationFn: recover,
+    invalidates: queryKeys.jobs,
+  });
 }

@@ -2,8 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { queryKeys } from './queryKeys';
-import { useLongTask, type LongTask } from './useLongTask';
-import { useTask } from './useTask';
+import { useAppMutation } from './useAppMutation';
+import { useLogError } from './useErrorLog';
+import { type ProgressMutation, useProgressMutation } from './useProgressMutation';
 import { BackupError, problemOf } from '../backup/format';
 import { openBackup, type Backup } from '../backup/openBackup';
 import { previewRestore, type RestorePreview } from '../backup/previewRestore';
@@ -64,6 +65,7 @@ export function useRestore(): Restore {
   const settings = useSettings();
   const writeSettings = useWriteSettings();
   const client = useQueryClient();
+  const logError = useLogError('restore');
   const [step, setStep] = useState<Step>({ name: 'choose' });
   const [answers, setAnswers] = useState<Answers>({ choices: {}, tickedSettings: [] });
   const differences = step.name === 'offer' ? step.preview.plan.differences : [];
@@ -74,18 +76,19 @@ export function useRestore(): Restore {
 
   /** A failure to note the part must not report the restore as failed. It only asks for the part again. */
   async function notePart(backup: Backup): Promise<void> {
-    await recordRestoredPart(services.workDb, backup).catch(() => undefined);
+    await recordRestoredPart(services.workDb, backup).catch(logError);
     await client.invalidateQueries({ queryKey: queryKeys.restoredParts });
   }
 
-  async function readChosenFile(running: Running): Promise<Offer | null> {
-    const file = await services.files.pick().catch(() => {
+  async function readChosenFile(control: Running): Promise<Offer | null> {
+    const file = await services.files.pick().catch((error: unknown) => {
+      logError(error);
       throw new BackupError('notOpened');
     });
     if (file === null) return null;
 
     try {
-      const backup = await openBackup(services, file, running);
+      const backup = await openBackup(services, file, control);
       const preview = await previewRestore(services, backup, settings);
       if (!preview.hasChanges) await notePart(backup);
 
@@ -103,15 +106,16 @@ export function useRestore(): Restore {
     setStep({ name: 'offer', ...offer });
   }
 
-  const reading: LongTask<void, Offer | null> = useLongTask({
+  const reading: ProgressMutation<void, Offer | null> = useProgressMutation({
     mutationKey: ['readBackup'],
-    run: (_input, running) => readChosenFile(running),
+    mutationFn: (_variables, control) => readChosenFile(control),
     onSuccess: (offer) => offer && showOffer(offer),
-    onFailure: refuse,
+    onError: refuse,
   });
 
-  const savingSettings = useTask({
+  const savingSettings = useAppMutation({
     mutationKey: ['restoreSettings'],
+    exclusive: true,
     mutationFn: async ({ backup, tickedSettings }: Restored) => {
       if (tickedSettings.length > 0)
         await writeSettings(withRestoredSettings(settings, backup.settings, tickedSettings));
@@ -120,19 +124,19 @@ export function useRestore(): Restore {
     onError: (error, restored) => setStep({ ...restored, name: 'settingsNotSaved', error }),
   });
 
-  const restoring = useLongTask({
+  const restoring = useProgressMutation({
     mutationKey: ['restore'],
-    run: async ({ backup, choices }: Offer & Answers, running) => {
-      await restoreWork(services, backup, choices, running);
+    mutationFn: async ({ backup, choices }: Offer & Answers, control) => {
+      await restoreWork(services, backup, choices, control);
       await notePart(backup);
     },
     onSuccess: (_result, { backup, tickedSettings }) => {
       void client.invalidateQueries();
-      savingSettings.start({ backup, tickedSettings });
+      savingSettings.mutate({ backup, tickedSettings });
     },
-    onFailure: refuse,
+    onError: refuse,
   });
-  const isRestoring = restoring.isRunning || savingSettings.isRunning;
+  const isRestoring = restoring.isPending || savingSettings.isPending;
 
   return {
     step,
@@ -141,16 +145,16 @@ export function useRestore(): Restore {
     answer: (change) => {
       if (!isRestoring) setAnswers({ ...answers, ...change });
     },
-    isReading: reading.isRunning,
+    isReading: reading.isPending,
     isRestoring,
     progress: reading.progress ?? restoring.progress,
-    chooseFile: () => reading.start(),
+    chooseFile: () => reading.mutate(),
     confirm: () => {
-      if (step.name === 'offer') restoring.start({ ...step, ...answers });
+      if (step.name === 'offer') restoring.mutate({ ...step, ...answers });
     },
     retrySettings: () => {
-      if (step.name === 'settingsNotSaved') savingSettings.start(step);
+      if (step.name === 'settingsNotSaved') savingSettings.mutate(step);
     },
-    cancel: reading.isRunning ? reading.cancel : restoring.cancel,
+    cancel: reading.isPending ? reading.cancel : restoring.cancel,
   };
 }

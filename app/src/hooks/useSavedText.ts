@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useAskBeforeLeaving } from './useAskBeforeLeaving';
-import type { Save } from './useSave';
+import type { Mutation } from './useAppMutation';
 
 export interface SavedText {
   text: string;
@@ -17,7 +17,7 @@ export interface SavedText {
 /** A field that is saved with every letter, so that nothing is lost when the app is killed. */
 export function useSavedText(
   savedText: string,
-  save: Save<string>,
+  save: Mutation<string>,
   fits: (text: string) => boolean = () => true,
 ): SavedText {
   const navigation = useNavigation();

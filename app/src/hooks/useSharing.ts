@@ -13,19 +13,24 @@ interface FileHandOffs {
 
 export function useSharing(): FileHandOffs {
   const { t } = useTranslation();
-  const { sharing, files } = useServices();
+  const { sharing, files, logger } = useServices();
   const showToast = useShowToast();
 
+  function reportFailure(opening: Promise<void>, message: string): void {
+    opening.catch((error: unknown) => {
+      logger.error('shareFile', error);
+      showToast({ message });
+    });
+  }
+
   function share(uri: string, kind: 'jpeg' | 'pdf' | 'zip'): void {
-    sharing.share(uri, kind).catch(() => showToast({ message: t('common.shareFailed') }));
+    reportFailure(sharing.share(uri, kind), t('common.shareFailed'));
   }
 
   return {
     share,
     previewReport({ filePath }) {
-      sharing
-        .preview(files.uriOf(filePath))
-        .catch(() => showToast({ message: t('common.noAppForThis') }));
+      reportFailure(sharing.preview(files.uriOf(filePath)), t('common.noAppForThis'));
     },
     shareReport: ({ filePath }) => share(files.uriOf(filePath), 'pdf'),
     shareZip: (uri) => share(uri, 'zip'),

@@ -2,7 +2,7 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import type { Turbine } from '@turmlog/contract';
 
 import { queryKeys } from './queryKeys';
-import { useSave } from './useSave';
+import { useAppMutation } from './useAppMutation';
 import { useSavedText, type SavedText } from './useSavedText';
 import { useServices } from '../contexts/ServicesContext';
 import { findFarmNote } from '../rules/farmNotes';
@@ -42,10 +42,11 @@ export function useFarmNote(turbine: Turbine | undefined, field: FarmNoteField):
 
 export function useSiteNoteText(turbineId: string, field: SiteNoteField, saved: string): SavedText {
   const { workDb, now } = useServices();
-  const save = useSave({
-    write: (text: string) =>
+  const save = useAppMutation({
+    mutationKey: ['saveSiteNote'],
+    mutationFn: (text: string) =>
       saveSiteNote(workDb, { turbineId, field, text: text.trim(), updatedAt: now().toISOString() }),
-    refreshes: queryKeys.siteNotes,
+    invalidates: queryKeys.siteNotes,
   });
 
   return useSavedText(saved, save);

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryKeys } from './queryKeys';
-import { useSave, type Save } from './useSave';
+import { useAppMutation, type Mutation } from './useAppMutation';
 import { useServices } from '../contexts/ServicesContext';
 import { fileNameOf } from '../rules/fileNames';
 import { listStrayFiles } from '../storage/work/strayFiles';
@@ -34,7 +34,7 @@ export function useStrayFiles(): UseQueryResult<StrayFile[]> {
 }
 
 /** A file that has got its row back since it was listed is spared. */
-export function useDiscardStrayFiles(): Save<StrayFile[]> {
+export function useDiscardStrayFiles(): Mutation<StrayFile[]> {
   const services = useServices();
 
   async function discard(chosen: StrayFile[]): Promise<void> {
@@ -46,5 +46,9 @@ export function useDiscardStrayFiles(): Save<StrayFile[]> {
     }
   }
 
-  return useSave({ write: discard, refreshes: queryKeys.strayFiles });
+  return useAppMutation({
+    mutationKey: ['discardStrayFiles'],
+    mutationFn: discard,
+    invalidates: queryKeys.strayFiles,
+  });
 }

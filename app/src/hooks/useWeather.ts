@@ -1,11 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useCachedQuery } from './useCachedQuery';
 import { useWeatherContext } from './useSituation';
-import { useWeatherDownload } from './useWeatherDownload';
+import { weatherSource } from './useCachedWeather';
+import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { MINUTE_MS } from '../rules/time';
 import { isDownloadDue, isUpToDate } from '../rules/weather/freshness';
+import { isNewer } from '../rules/weather/mergeDownload';
 import type { WeatherContext } from '../types/weather';
 
 export interface WeatherState {
@@ -19,27 +21,27 @@ export interface WeatherState {
 export function useWeather(turbineId: string): WeatherState {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const downloadQuery = useWeatherDownload();
+  const services = useServices();
   const { context, isPending } = useWeatherContext(turbineId);
   const shouldFetchOnOpen = context === null || !isUpToDate(context.weather, context.now);
   const shouldPoll = context === null || isDownloadDue(context.weather, context.now);
 
-  const download = useQuery({
-    ...downloadQuery(turbineId),
-    enabled: !isPending && shouldFetchOnOpen,
+  const weather = useCachedQuery(weatherSource(services, turbineId), {
+    shouldDownload: () => !isPending && shouldFetchOnOpen,
     refetchInterval: shouldPoll && MINUTE_MS,
   });
 
   async function refresh(): Promise<void> {
-    const { isError, data } = await download.refetch();
+    const { isSuccess, data } = await weather.refetch();
 
-    if (isError) showToast({ message: t('weather.refreshFailed') });
-    else if (!data?.isNewer) showToast({ message: t('weather.nothingNewer') });
+    if (!isSuccess) showToast({ message: t('weather.refreshFailed') });
+    else if (!isNewer(data.current, data.previous))
+      showToast({ message: t('weather.nothingNewer') });
   }
 
   return {
     context,
-    isLoading: isPending || download.isFetching,
+    isLoading: isPending || weather.isLoading,
     refresh: () => void refresh(),
   };
 }

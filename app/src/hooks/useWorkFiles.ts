@@ -1,7 +1,8 @@
-import { skipToken, useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
+import type { Mutation } from './useAppMutation';
 import { shareWorkFiles } from '../backup/shareWorkFiles';
 import { HAS_MET_DAMAGE_KEY } from '../contexts/QueryProvider';
 import { failureMessage } from '../i18n/failureMessage';
@@ -10,16 +11,15 @@ import type { BaseServices } from '../types/services';
 
 // These hooks take their services as an argument, because they also run when the databases did not open.
 
-type Action = UseMutationResult<void, Error, void>;
-
-export function useShareWorkFiles(services: BaseServices): Action {
+export function useShareWorkFiles(services: BaseServices): Mutation {
   return useMutation({
+    mutationKey: ['shareWorkFiles'],
     mutationFn: () => shareWorkFiles(services),
     onError: useTellFailure(services),
   });
 }
 
-export function useSetWorkAside(services: BaseServices, onDone: () => void): Action {
+export function useSetWorkAside(services: BaseServices, onDone: () => void): Mutation {
   const { t } = useTranslation();
 
   async function askAndSetAside(): Promise<void> {
@@ -35,7 +35,11 @@ export function useSetWorkAside(services: BaseServices, onDone: () => void): Act
     onDone();
   }
 
-  return useMutation({ mutationFn: askAndSetAside, onError: useTellFailure(services) });
+  return useMutation({
+    mutationKey: ['setWorkAside'],
+    mutationFn: askAndSetAside,
+    onError: useTellFailure(services),
+  });
 }
 
 export function useHasSetAsideWork({ databaseFiles }: BaseServices): boolean {

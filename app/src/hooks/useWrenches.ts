@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryKeys } from './queryKeys';
-import { useSave, type Save } from './useSave';
+import { useAppMutation, type Mutation } from './useAppMutation';
 import { useServices } from '../contexts/ServicesContext';
 import { deleteWrench, listWrenches, saveWrench } from '../storage/work/wrenches';
 import type { Wrench } from '../types/torque';
@@ -12,17 +12,22 @@ export function useWrenches(): UseQueryResult<Wrench[]> {
   return useQuery({ queryKey: queryKeys.wrenches, queryFn: () => listWrenches(workDb) });
 }
 
-export function useSaveWrench(): Save<Omit<Wrench, 'updatedAt'>> {
+export function useSaveWrench(): Mutation<Omit<Wrench, 'updatedAt'>> {
   const { workDb, now } = useServices();
 
-  return useSave({
-    write: (wrench) => saveWrench(workDb, { ...wrench, updatedAt: now().toISOString() }),
-    refreshes: queryKeys.wrenches,
+  return useAppMutation({
+    mutationKey: ['saveWrench'],
+    mutationFn: (wrench) => saveWrench(workDb, { ...wrench, updatedAt: now().toISOString() }),
+    invalidates: queryKeys.wrenches,
   });
 }
 
-export function useDeleteWrench(): Save<string> {
+export function useDeleteWrench(): Mutation<string> {
   const { workDb } = useServices();
 
-  return useSave({ write: (id) => deleteWrench(workDb, id), refreshes: queryKeys.wrenches });
+  return useAppMutation({
+    mutationKey: ['deleteWrench'],
+    mutationFn: (id) => deleteWrench(workDb, id),
+    invalidates: queryKeys.wrenches,
+  });
 }

@@ -69,8 +69,8 @@ export const files: Files = {
   readBytes: (uri) => new File(uri).bytes(),
   readBase64: (uri) => new File(uri).base64(),
 
-  readCache: (name) => new File(Paths.cache, name).text(),
-  writeCache: (name, text) => new File(Paths.cache, name).write(text),
+  readCache: async (name) => new File(Paths.cache, name).text(),
+  writeCache: async (name, text) => new File(Paths.cache, name).write(text),
 
   // An export outlives its share sheet, because on Android the other app reads it afterwards.
   async startExport(name) {

@@ -7,6 +7,7 @@ import type { Sharing } from '../types/files';
 const KINDS = {
   jpeg: { mimeType: 'image/jpeg', UTI: 'public.jpeg' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+  text: { mimeType: 'text/plain', UTI: 'public.plain-text' },
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 };
 

@@ -8,6 +8,7 @@ import type { Database, DatabaseFiles, DirectoryDatabase } from './database';
 import type { DayPickerProps, Dialogs } from './dialogs';
 import type { Files, Sharing } from './files';
 import type { LocationService } from './location';
+import type { Logger } from './logger';
 import type { MapViewProps } from './mapView';
 import type { Printer } from './report';
 import type { Preferences } from './settings';
@@ -43,6 +44,7 @@ export interface BaseServices {
   sharing: Sharing;
   dialogs: Dialogs;
   links: Links;
+  logger: Logger;
   MapView: ComponentType<MapViewProps>;
   DayPicker: ComponentType<DayPickerProps>;
   /** Returns the function that stops listening. */

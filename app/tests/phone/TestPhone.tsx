@@ -18,6 +18,7 @@ import { memoryDatabaseFiles } from '../../../dev/stand-ins/nodeDatabaseFiles';
 import { nodeSha256 } from '../../../dev/stand-ins/nodeSha256';
 import { samplePublisher } from '../../../dev/stand-ins/samplePublisher';
 import { App } from '../../src/App';
+import { createLogger } from '../../src/services/logger';
 import type { PictureSize } from '../../src/types/camera';
 import type { Databases, Services } from '../../src/types/services';
 import { openEmptyDatabases, syncWith } from '../fixtures/directory';
@@ -85,6 +86,7 @@ export class TestPhone {
       preferences: this.preferences,
       location: this.location,
       links: this.links,
+      logger: createLogger(this.files, () => new Date()),
       files: this.files,
       camera: this.camera,
       shrinkPicture: this.shrinkPicture,

@@ -5,6 +5,11 @@ const en = {
     legalNotice: 'Legal notice',
     version: 'Turmlog {{version}} · Your work stays on this phone.',
   },
+  errorLog: {
+    share: 'Share error log',
+    hint: 'Without your texts or positions',
+    empty: 'No errors have been recorded.',
+  },
   sources: {
     title: 'Sources and licences',
     register: {
@@ -45,6 +50,11 @@ const de: typeof en = {
     privacyHint: 'Kein Konto',
     legalNotice: 'Impressum',
     version: 'Turmlog {{version}} · Deine Aufträge bleiben auf diesem Handy.',
+  },
+  errorLog: {
+    share: 'Fehlerprotokoll teilen',
+    hint: 'Ohne deine Texte und Standorte',
+    empty: 'Es wurden keine Fehler aufgezeichnet.',
   },
   sources: {
     title: 'Quellen und Lizenzen',

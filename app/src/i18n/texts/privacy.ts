@@ -26,6 +26,10 @@ const en = {
       title: 'The phone’s own backup',
       text: 'An iPhone includes Turmlog in its iCloud backup, unless you turn that off there. On Android, Turmlog is left out of the cloud backup. Deleting the app deletes its data on this phone.',
     },
+    errorLog: {
+      title: 'The error log',
+      text: 'Turmlog notes on this phone when an error happened, of what kind, and in which part of the app. The log holds none of your texts, file names or positions. It leaves the phone only if you share it in Settings.',
+    },
     policy: 'The publisher’s privacy policy',
   },
 };
@@ -56,6 +60,10 @@ const de: typeof en = {
     cloud: {
       title: 'Das Backup des Handys',
       text: 'Ein iPhone nimmt Turmlog in sein iCloud-Backup auf, wenn du das dort nicht abschaltest. Auf Android ist Turmlog vom Cloud-Backup ausgenommen. Wenn du die App löschst, löschst du auch ihre Daten auf diesem Handy.',
+    },
+    errorLog: {
+      title: 'Das Fehlerprotokoll',
+      text: 'Turmlog notiert auf diesem Handy, wann und in welchem Teil der App welcher Fehler aufgetreten ist. Deine Texte, Dateinamen und Standorte stehen nicht im Protokoll. Es verlässt das Handy nur, wenn du es in den Einstellungen teilst.',
     },
     policy: 'Datenschutzerklärung des Anbieters',
   },

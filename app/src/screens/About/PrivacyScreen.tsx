@@ -9,7 +9,7 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { useLinks } from '../../hooks/useLinks';
 import type { ScreenProps } from '../../types/navigation';
 
-const TOPICS = ['phone', 'sees', 'keeps', 'map', 'location', 'cloud'] as const;
+const TOPICS = ['phone', 'sees', 'keeps', 'map', 'location', 'cloud', 'errorLog'] as const;
 
 export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
   const { t } = useTranslation();

@@ -13,8 +13,8 @@ import { WeatherCredit } from '../../components/weather/WeatherCredit';
 import { useDistinctions } from '../../hooks/useDistinctions';
 import { type ListedFavorite, useFavorites, useRemoveFavorite } from '../../hooks/useFavorites';
 import { useLinks } from '../../hooks/useLinks';
-import { useSavedWeather } from '../../hooks/useSavedWeather';
-import { useRefreshWeather } from '../../hooks/useWeatherAhead';
+import { useCachedWeather } from '../../hooks/useCachedWeather';
+import { useRefreshWeather } from '../../hooks/usePrefetchWeather';
 import { TabHeader } from '../Frame/TabHeader';
 
 export function FavoritesScreen(): ReactElement {
@@ -66,7 +66,7 @@ function FavoriteList({ favorites }: { favorites: ListedFavorite[] }): ReactElem
 }
 
 function Credit({ turbineId }: { turbineId: string }): ReactElement | null {
-  const { data: weather } = useSavedWeather(turbineId);
+  const { data: weather } = useCachedWeather(turbineId);
   const { openWebPage } = useLinks();
 
   return weather ? <WeatherCredit source={weather.source} onOpen={openWebPage} /> : null;

@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 
 import { ToastBar } from './ToastBar';
 import { Column } from '../../components/Layout';
-import { CrashScreen } from '../Failure/CrashScreen';
+import { ScreenErrorBoundary } from '../Failure/ScreenErrorBoundary';
 
 /** Each screen draws the toast itself, because a native sheet would cover one drawn at the root. */
 export function ScreenFrame({ children }: PropsWithChildren): ReactElement {
@@ -12,7 +11,7 @@ export function ScreenFrame({ children }: PropsWithChildren): ReactElement {
 
   return (
     <Column grow>
-      <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
       {isFocused && <ToastBar />}
     </Column>
   );

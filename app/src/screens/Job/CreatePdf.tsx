@@ -17,7 +17,7 @@ export function CreatePdf({ jobId, notes }: { jobId: string; notes: string }): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const access = useAccess('pdf');
-  const { start, isRunning, progress } = useCreateReport(jobId);
+  const { mutate, isPending, progress } = useCreateReport(jobId);
   const { previewReport } = useSharing();
   const { hasDraft } = useLmraEntry(jobId);
   const isAddingPhotos = useIsAddingPhotos();
@@ -41,8 +41,10 @@ export function CreatePdf({ jobId, notes }: { jobId: string; notes: string }): R
         icon="file-document-outline"
         label={t('pdf.create')}
         disabled={isAddingPhotos}
-        busy={isRunning}
-        onPress={access.isAllowed ? () => start({ notes }, show) : access.showPaywall}
+        busy={isPending}
+        onPress={
+          access.isAllowed ? () => mutate({ notes }, { onSuccess: show }) : access.showPaywall
+        }
       />
     </Dock>
   );

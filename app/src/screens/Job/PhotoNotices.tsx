@@ -13,7 +13,7 @@ import { MOST_PHOTOS } from '../../rules/photos';
 export function PhotoNotices({ add, isFull }: { add: AddPhotos; isFull: boolean }): ReactElement {
   const { t } = useTranslation();
   const { openSystemSettings } = useLinks();
-  const { progress, result } = add;
+  const { progress, data: result } = add;
   const outcome = result === 'denied' ? undefined : result;
   const leftOut = outcome?.leftOut ?? 0;
   const full = t('photos.full', { max: MOST_PHOTOS });

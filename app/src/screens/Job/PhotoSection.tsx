@@ -19,7 +19,7 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
   const photos = usePhotos(jobId);
   const add = useAddPhotos(jobId);
   const count = photos.data?.length ?? 0;
-  const cannotAdd = add.isRunning || count >= MOST_PHOTOS;
+  const cannotAdd = add.isPending || count >= MOST_PHOTOS;
 
   // The buttons come before the grid, so that they stay in one place as it grows.
   return (
@@ -34,7 +34,7 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
           icon="camera-outline"
           label={t('photos.camera')}
           disabled={cannotAdd}
-          onPress={() => add.start('camera')}
+          onPress={() => add.mutate('camera')}
         />
         <Button
           grow
@@ -42,15 +42,15 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
           icon="image-multiple-outline"
           label={t('photos.gallery')}
           disabled={cannotAdd}
-          onPress={() => add.start('gallery')}
+          onPress={() => add.mutate('gallery')}
         />
       </Row>
       <PhotoNotices add={add} isFull={count >= MOST_PHOTOS} />
-      {!add.isRunning && (
+      {!add.isPending && (
         <HeldPictures
           jobId={jobId}
-          error={add.result === 'denied' ? null : add.result?.lastError}
-          onRetry={() => add.start('held')}
+          error={add.data === 'denied' ? null : add.data?.lastError}
+          onRetry={() => add.mutate('held')}
         />
       )}
       <Loaded query={photos}>

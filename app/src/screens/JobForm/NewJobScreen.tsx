@@ -39,7 +39,7 @@ export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): Reac
     },
   });
 
-  const jobId = create.result;
+  const jobId = create.data;
   useAskBeforeLeaving(formState.isDirty && jobId === undefined);
   useEffect(() => {
     if (jobId !== undefined) navigation.replace('Job', { jobId });
@@ -97,9 +97,9 @@ export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): Reac
               <Dock>
                 <Button
                   label={t('jobForm.create')}
-                  busy={create.isRunning}
+                  busy={create.isPending}
                   onPress={() =>
-                    void handleSubmit((details) => create.start({ ...details, turbine }))()
+                    void handleSubmit((details) => create.mutate({ ...details, turbine }))()
                   }
                 />
               </Dock>

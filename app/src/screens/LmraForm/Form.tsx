@@ -88,9 +88,12 @@ export function Form({ job, saved, onSubmitted }: Props): ReactElement {
       <Submit
         form={form}
         assessment={assessment}
-        busy={submit.isRunning}
+        busy={submit.isPending}
         onSubmit={(shownResult) =>
-          submit.start({ draft, shownResult }, (lmra) => lmra && onSubmitted(lmra.id))
+          submit.mutate(
+            { draft, shownResult },
+            { onSuccess: (lmra) => lmra && onSubmitted(lmra.id) },
+          )
         }
       />
     </>

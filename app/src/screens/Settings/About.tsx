@@ -7,12 +7,14 @@ import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { SmallPrint } from '../../components/SmallPrint';
+import { useShareErrorLog } from '../../hooks/useErrorLog';
 import { useLinks } from '../../hooks/useLinks';
 
 export function About(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openPublisherPage } = useLinks();
+  const shareErrorLog = useShareErrorLog(manifest.version);
 
   return (
     <>
@@ -40,6 +42,13 @@ export function About(): ReactElement {
             kind="leaves"
             title={t('billing.terms')}
             onPress={() => openPublisherPage('termsUrl')}
+          />
+          <ActionRow
+            icon="bug-outline"
+            kind="acts"
+            title={t('errorLog.share')}
+            detail={t('errorLog.hint')}
+            onPress={() => shareErrorLog.mutate()}
           />
         </ListCard>
       </Section>

@@ -19,7 +19,8 @@ export function BackupSettings(): ReactElement {
   const { t, format } = useWording();
   const navigation = useNavigation();
   const lastBackupAt = useLastBackupAt();
-  const { start, cancel, runningFor, progress, saved, unconfirmed, answerWasSaved } = useBackup();
+  const { mutate, cancel, pendingDestination, progress, saved, unconfirmed, answerWasSaved } =
+    useBackup();
 
   const { number, total } = saved?.part ?? { number: 0, total: 0 };
   const isUnfinished = number < total;
@@ -62,16 +63,16 @@ export function BackupSettings(): ReactElement {
               ? t('backup.last', { time: format.dateAndTime(lastBackupAt) })
               : t('backup.never')
           }
-          busy={runningFor === 'shareSheet'}
-          onPress={() => start('shareSheet')}
+          busy={pendingDestination === 'shareSheet'}
+          onPress={() => mutate('shareSheet')}
         />
         <ActionRow
           kind="acts"
           icon="folder-outline"
           title={t('backupFiles.saveToFolder')}
           detail={isUnfinished ? t('backup.part', nextPart) : t('backupFiles.saveToFolderHint')}
-          busy={runningFor === 'folder'}
-          onPress={() => start('folder')}
+          busy={pendingDestination === 'folder'}
+          onPress={() => mutate('folder')}
         />
         {progress && (
           <TaskProgress
@@ -81,7 +82,7 @@ export function BackupSettings(): ReactElement {
           />
         )}
         {/* A restore between two parts would change jobs that are already backed up. */}
-        {!runningFor && !isUnfinished && (
+        {!pendingDestination && !isUnfinished && (
           <ActionRow
             icon="tray-arrow-down"
             title={t('backup.restore')}

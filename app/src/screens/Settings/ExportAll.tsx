@@ -13,7 +13,7 @@ import type { JobSummary } from '../../types/job';
 export function ExportAll(): ReactElement {
   const { t, format } = useWording();
   const access = useAccess('export');
-  const { start, cancel, progress, result } = useExportJobs();
+  const { mutate, cancel, progress, data: result } = useExportJobs();
   const nameOf = (job: JobSummary) => dotted(job.title, job.turbineLabel, format.date(job.date));
   const unfinished = result && result.remaining.length > 0 ? result : null;
 
@@ -33,7 +33,7 @@ export function ExportAll(): ReactElement {
           title={unfinished ? t('export.next') : t('export.start')}
           detail={t('export.hint')}
           busy={progress !== null}
-          onPress={access.isAllowed ? () => start(unfinished) : access.showPaywall}
+          onPress={access.isAllowed ? () => mutate(unfinished) : access.showPaywall}
         />
         {progress && (
           <TaskProgress

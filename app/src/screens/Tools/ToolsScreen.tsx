@@ -16,13 +16,13 @@ import { useNews } from '../../hooks/useNews';
 import { TabHeader } from '../Frame/TabHeader';
 
 export function ToolsScreen(): ReactElement {
-  const { saved, isLoading, isRefreshing, refresh } = useNews();
+  const { cached, isLoading, isRefreshing, refresh } = useNews();
 
   return (
     <Screen>
       <TabHeader tab="Tools" />
       <RowList
-        data={saved?.answer ?? []}
+        data={cached?.answer ?? []}
         keyExtractor={({ id }) => id}
         refreshing={isRefreshing}
         onRefresh={refresh}
@@ -32,7 +32,7 @@ export function ToolsScreen(): ReactElement {
             <TorqueCard />
             <EmergencyRow />
             <SiteNotesRow />
-            <NewsHeading fetchedAt={saved?.fetchedAt} isLoading={isLoading} onRefresh={refresh} />
+            <NewsHeading fetchedAt={cached?.fetchedAt} isLoading={isLoading} onRefresh={refresh} />
           </Column>
         }
         ListEmptyComponent={isLoading ? null : <NoNews />}

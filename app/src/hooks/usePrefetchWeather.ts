@@ -1,25 +1,24 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { onlineManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import pMap, { pMapSkip } from 'p-map';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from './queryKeys';
+import { type Mutation, useAppMutation } from './useAppMutation';
+import { type Download, downloadQuery } from './useCachedQuery';
 import { useFavorites } from './useFavorites';
-import { useWeatherDownload, type Download } from './useWeatherDownload';
+import { usePeriodicMutation } from './usePeriodicMutation';
+import { weatherSource } from './useCachedWeather';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { berlinDay } from '../rules/berlin';
 import { MINUTE_MS } from '../rules/time';
 import { isDownloadDue } from '../rules/weather/freshness';
+import { isNewer } from '../rules/weather/mergeDownload';
 import { findTurbines } from '../storage/directory/turbines';
 import { listSavedWeather, pruneWeather } from '../storage/directory/weather';
 import { listOpenJobTurbineIds } from '../storage/work/jobLists';
+import type { SavedWeather } from '../types/weather';
 
-const LOOK_AGAIN_AFTER_MS = MINUTE_MS;
 /** A few at a time, which leaves a weak signal free for the turbine that is on the screen. */
 const IN_TURN = { concurrency: 3, stopOnError: false };
 
@@ -27,12 +26,12 @@ const IN_TURN = { concurrency: 3, stopOnError: false };
 const MOST_JOB_TURBINES = 100;
 
 /** Keeps the weather of the user's turbines fresh while there is a signal, for when there is none. */
-export function useWeatherAhead(): void {
+export function usePrefetchWeather(): void {
   const { directoryDb, now } = useServices();
   const turbineIds = useOwnTurbineIds();
   const downloadAll = useDownloadAll();
 
-  async function catchUp(ids: string[], signal: AbortSignal): Promise<null> {
+  async function downloadDue(ids: string[], signal: AbortSignal): Promise<void> {
     await pruneWeather(directoryDb, ids);
 
     const saved = await listSavedWeather(directoryDb);
@@ -42,31 +41,31 @@ export function useWeatherAhead(): void {
       ids.filter((id) => !notDueIds.has(id)),
       signal,
     );
-    return null;
   }
 
-  useQuery({
-    queryKey: queryKeys.weatherAhead(turbineIds),
-    queryFn: ({ signal }) => turbineIds && catchUp(turbineIds, signal),
-    networkMode: 'online',
-    staleTime: 0,
-    refetchInterval: LOOK_AGAIN_AFTER_MS,
+  usePeriodicMutation({
+    mutationKey: ['prefetchWeather', turbineIds],
+    mutationFn: async (signal) => {
+      if (turbineIds && onlineManager.isOnline()) await downloadDue(turbineIds, signal);
+    },
+    intervalMillis: MINUTE_MS,
   });
 }
 
 /** For a pull to refresh: fetches the weather of the user's turbines, fresh or not. */
-export function useRefreshWeather(): UseMutationResult<Download[], Error, void> {
+export function useRefreshWeather(): Mutation<void, Download<SavedWeather>[]> {
   const { api } = useServices();
   const turbineIds = useOwnTurbineIds() ?? [];
   const { t } = useTranslation();
   const showToast = useShowToast();
   const downloadAll = useDownloadAll();
 
-  return useMutation({
+  return useAppMutation({
+    mutationKey: ['refreshWeather'],
     // One small request goes first. Without a signal, a hundred others need not be waited for.
     mutationFn: () => api.getDatasetVersion().then(() => downloadAll(turbineIds)),
     onSuccess: (downloads) => {
-      if (!downloads.some(({ isNewer }) => isNewer))
+      if (!downloads.some(({ current, previous }) => isNewer(current, previous)))
         showToast({ message: t('weather.nothingNewer') });
     },
     onError: () => showToast({ message: t('favorites.refreshFailed') }),
@@ -97,14 +96,18 @@ function useOwnTurbineIds(): string[] | null {
   return [...new Set([...ofJobs, ...starred])];
 }
 
-function useDownloadAll(): (turbineIds: string[], signal?: AbortSignal) => Promise<Download[]> {
+function useDownloadAll(): (
+  turbineIds: string[],
+  signal?: AbortSignal,
+) => Promise<Download<SavedWeather>[]> {
   const client = useQueryClient();
-  const downloadQuery = useWeatherDownload();
+  const services = useServices();
 
   return (turbineIds, signal) =>
     pMap(
       turbineIds,
-      (id) => (signal?.aborted ? pMapSkip : client.query(downloadQuery(id))),
+      (id) =>
+        signal?.aborted ? pMapSkip : client.query(downloadQuery(weatherSource(services, id))),
       IN_TURN,
     );
 }
