@@ -12,7 +12,7 @@ const { data: settings, error } = z
     TURMLOG_LEGAL_NOTICE_URL: https,
     TURMLOG_TERMS_URL: https,
     TURMLOG_PRIVACY_URL: https,
-    // Without it the app crashes on Android as soon as the map opens.
+    // Without this key the app crashes on Android as soon as the map opens.
     GOOGLE_MAPS_ANDROID_KEY: z.string({ error: 'must be set' }).trim().min(1),
   })
   .safeParse(process.env);
@@ -37,7 +37,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: IDENTIFIER,
     config: { usesNonExemptEncryption: false },
-    // An iPhone backs up the jobs. Restored without the settings, they would come with default limits.
+    // The settings must be in an iPhone's backup, or its restored jobs would come with the default wind limits.
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {

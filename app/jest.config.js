@@ -14,7 +14,7 @@ const common = {
   ],
 };
 
-/** Whatever touches React Native runs once for each kind of phone. */
+/** Tests that touch React Native run once for each platform. */
 function phone(platform) {
   return {
     ...common,

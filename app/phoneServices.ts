@@ -18,7 +18,7 @@ import { sharing } from './src/services/sharing';
 import { shrinkPicture } from './src/services/shrinkPicture';
 import type { BaseServices } from './src/types/services';
 
-/** What the phone itself provides. An entry point adds the rest. */
+/** The phone itself provides these services. An entry point adds the others. */
 export const phoneServices: Omit<BaseServices, 'api' | 'billing' | 'publisher'> = {
   databaseFiles,
   preferences: AsyncStorage,

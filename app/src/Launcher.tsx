@@ -28,7 +28,7 @@ export function Launcher({ services, onSettled }: Props): ReactElement | null {
   useEffect(() => {
     if (start.state !== 'opening') return;
 
-    // If the fonts fail to load, the system's font serves.
+    // If the fonts fail to load, the app uses the system's font.
     void loadAsync(fontFiles)
       .catch((error: unknown) => services.logger.error('loadFonts', error))
       .then(() => openDatabases(services.databaseFiles))

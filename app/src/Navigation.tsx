@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 
 import { useKeepDirectoryCurrent } from './hooks/useDirectorySync';
 import { useWatchEntitlement } from './hooks/useEntitlement';
-import { useRecovery } from './hooks/useRecovery';
 import { usePrefetchWeather } from './hooks/usePrefetchWeather';
+import { useRecovery } from './hooks/useRecovery';
 import { LibrariesScreen } from './screens/About/LibrariesScreen';
 import { LicenceScreen } from './screens/About/LicenceScreen';
 import { PrivacyScreen } from './screens/About/PrivacyScreen';
@@ -50,14 +50,14 @@ import type { StackParams, TabParams } from './types/navigation';
 const Stack = createNativeStackNavigator<StackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
 
-const AT_RESTORE = { routes: [{ name: 'Tabs' }, { name: 'Settings' }, { name: 'Restore' }] };
+const RESTORE_STATE = { routes: [{ name: 'Tabs' }, { name: 'Settings' }, { name: 'Restore' }] };
 
 export function Navigation({ opensRestore }: { opensRestore: boolean }): ReactElement {
   const { background } = useColors();
 
   return (
     <NavigationContainer
-      initialState={opensRestore ? AT_RESTORE : undefined}
+      initialState={opensRestore ? RESTORE_STATE : undefined}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
     >
       <Stack.Navigator
@@ -135,7 +135,7 @@ function Tabs(): ReactElement {
   );
 }
 
-/** What runs for as long as the app is open, whichever screen shows. */
+/** These hooks run for as long as the app is open, whichever screen is shown. */
 function BackgroundWork(): null {
   useKeepDirectoryCurrent();
   useWatchEntitlement();

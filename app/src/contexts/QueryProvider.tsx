@@ -50,12 +50,12 @@ function createQueryClient(logger: Logger): QueryClient {
     }),
     defaultOptions: {
       queries: {
-        // By default everything pauses while offline, also what only reads SQLite.
+        // By default React Query pauses every query while offline, even one that only reads SQLite.
         networkMode: 'always',
         refetchOnReconnect: true,
-        // The API client retries, and SQLite has no need to.
+        // The API client retries by itself, and SQLite needs no retries.
         retry: false,
-        // What is on the phone changes only by our own writes, and those invalidate it.
+        // Data on the phone changes only through the app's own writes, and those invalidate it.
         staleTime: Infinity,
       },
       mutations: { networkMode: 'always' },

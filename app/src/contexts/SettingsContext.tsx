@@ -20,12 +20,12 @@ const STORAGE_KEY = 'settings';
 const SettingsContext = createContext<StoreApi<Settings> | null>(null);
 
 export interface LostLimitsProps {
-  /** The limits hold at once. The promise tells whether they reached the phone's storage. */
+  /** The limits apply at once. The promise tells whether they reached the phone's storage. */
   onSave: (limits: WindLimits) => Promise<void>;
   onRetry: () => void;
 }
 
-/** Holds its children back until the limits are read or entered again, so that no gust is judged by the wrong one. */
+/** Renders its children only once the wind limits are read or entered again, so that no gust is judged by a wrong limit. */
 export function SettingsProvider({
   LostLimits,
   children,

@@ -10,8 +10,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useProvided } from './useProvided';
 
-/** Long enough to take a glove off and reach Undo. */
-const SHOWN_FOR_MS = 8000;
+/** A toast stays long enough to take a glove off and reach Undo. */
+const TOAST_DURATION_MILLIS = 8000;
 
 interface Toast {
   message: string;
@@ -30,7 +30,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     if (toast === null) return;
 
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), SHOWN_FOR_MS);
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MILLIS);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -45,7 +45,7 @@ export function useToast(): Toast | null {
   return use(ToastContext);
 }
 
-/** Null takes the current toast away. */
+/** Passing null to the returned function hides the current toast. */
 export function useShowToast(): ShowToast {
   return useProvided(ShowToastContext);
 }

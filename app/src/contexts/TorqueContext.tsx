@@ -17,7 +17,7 @@ const NO_ENTRIES: TorqueEntries = {
 
 const TorqueContext = createContext<StoreApi<TorqueEntries> | null>(null);
 
-/** The converter keeps its entries while the user takes a photo, until the app is closed. */
+/** The torque converter's entries last until the app is closed, so that the user can leave to take a photo. */
 export function TorqueProvider({ children }: PropsWithChildren): ReactElement {
   const [store] = useState(() => createStore(() => NO_ENTRIES));
 

@@ -4,12 +4,13 @@ import type { Reach } from '../storage/directory/nearest';
 import type { Filters, NotedTower, StatusFilter } from '../types/directory';
 import type { Bounds, Viewport } from '../types/map';
 
-/** All that reads the turbines begins with this, so that a sync can refresh it at once. */
+/** The key of every query that reads turbines begins with this, so that a sync can invalidate them all. */
 const directory = ['directory'];
 
-/** The same for all that reads jobs. */
+/** The key of every query that reads jobs begins with this. */
 const jobs = ['jobs'];
 
+/** A key is an optional group, a fixed name, and then its arguments. The error log omits the arguments. */
 export const queryKeys = {
   directory,
   directoryState: [...directory, 'state'],
@@ -54,7 +55,7 @@ export const queryKeys = {
   openJobTurbines: [...jobs, 'openTurbines'],
   job: (id: string): unknown[] => [...jobs, 'job', id],
   photos: (jobId: string): unknown[] => [...jobs, 'photos', jobId],
-  heldPictures: (jobId: string): unknown[] => [...jobs, 'heldPictures', jobId],
+  pendingPhotos: (jobId: string): unknown[] => [...jobs, 'pendingPhotos', jobId],
   lmras: (jobId: string): unknown[] => [...jobs, 'lmras', jobId],
   recentLmras: (turbineId: string): unknown[] => [...jobs, 'recentLmras', turbineId],
   hasLmraDraft: (jobId: string): unknown[] => [...jobs, 'hasLmraDraft', jobId],

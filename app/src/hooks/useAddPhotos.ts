@@ -14,8 +14,8 @@ import { heldPicturesOf, holdPicture } from '../storage/work/heldPictures';
 import { importPictures, type ImportOutcome } from '../storage/work/importPictures';
 import type { Running } from '../types/running';
 
-/** "held" are those from the camera that could not be saved before. */
-type Source = 'camera' | 'gallery' | 'held';
+/** Pending photos are camera photos that could not be saved before. */
+type Source = 'camera' | 'gallery' | 'pending';
 
 type Outcome = 'denied' | (ImportOutcome & { source: Source });
 
@@ -29,45 +29,43 @@ export function useAddPhotos(jobId: string): AddPhotos {
   const { t } = useTranslation();
   const services = useServices();
   const { camera, files, workDb, now } = services;
-  const logError = useLogError('markJobAwaitingPhotos');
+  const logError = useLogError('addPhotos');
   const showToast = useShowToast();
   const addPosition = useAddPosition(jobId);
 
   async function fromCamera({ onProgress }: Running): Promise<Outcome> {
-    const pictures = await camera.takePicture();
-    if (pictures === 'denied') return pictures;
+    const photos = await camera.takePicture();
+    if (photos === 'denied') return photos;
 
     const takenAt = now().toISOString();
-    const held = await Promise.all(
-      pictures.map(({ uri }) => holdPicture(services, jobId, { uri, takenAt, position: null })),
+    const pending = await Promise.all(
+      photos.map(({ uri }) => holdPicture(services, jobId, { uri, takenAt, position: null })),
     );
-    const outcome = await importPictures(services, jobId, held, onProgress);
+    const outcome = await importPictures(services, jobId, pending, onProgress);
     outcome.addedIds.forEach((id) => addPosition(id));
 
     return { ...outcome, source: 'camera' };
   }
 
   async function fromGallery({ onProgress }: Running): Promise<Outcome> {
-    const pictures = (await camera.pickPictures('several')).map((picture) =>
-      readExif(picture, now()),
-    );
+    const photos = (await camera.pickPictures('several')).map((photo) => readExif(photo, now()));
     const outcome = await services.keepAwakeDuring(() =>
-      importPictures(services, jobId, pictures, onProgress),
+      importPictures(services, jobId, photos, onProgress),
     );
-    // Those that were not added are still in the gallery.
-    await Promise.allSettled(pictures.map(({ uri }) => files.remove(uri)));
+    // These are only copies, so a photo that was not added is still in the gallery.
+    await Promise.allSettled(photos.map(({ uri }) => files.remove(uri)));
 
     return { ...outcome, source: 'gallery' };
   }
 
   async function add(source: Source, control: Running): Promise<Outcome> {
-    if (source === 'held') {
-      const held = await heldPicturesOf(files, jobId);
+    if (source === 'pending') {
+      const pending = await heldPicturesOf(files, jobId);
 
-      return { ...(await importPictures(services, jobId, held, control.onProgress)), source };
+      return { ...(await importPictures(services, jobId, pending, control.onProgress)), source };
     }
 
-    // This row only helps if the app is killed meanwhile, so a refused one does not bar the camera.
+    // This row only helps if the app is killed meanwhile, so a failed write must not block the camera.
     await setJobAwaitingPictures(workDb, jobId).catch(logError);
 
     return source === 'camera' ? fromCamera(control) : fromGallery(control);
@@ -80,6 +78,9 @@ export function useAddPhotos(jobId: string): AddPhotos {
     keepAwake: false,
     cancelOnBlur: false,
     invalidates: queryKeys.jobs,
+    onSuccess: (outcome) => {
+      if (outcome !== 'denied' && outcome.failed > 0) logError(outcome.lastError);
+    },
     onError: (error) => showToast({ message: failureMessage(t, t('photos.pickFailed'), error) }),
     onSettled: () => setJobAwaitingPictures(workDb, null).catch(logError),
   });

@@ -6,10 +6,10 @@ import { isRoughFix } from '../rules/roughPosition';
 import { isWithinLast, MINUTE_MS } from '../rules/time';
 import { changePhoto } from '../storage/work/photos';
 
-/** The question for the permission can stay open for long, and the phone moves on meanwhile. */
-const SAME_PLACE_FOR_MS = MINUTE_MS;
+/** The permission dialog can stay open for long, and a late position may be from another place. */
+const MAX_FIX_DELAY_MILLIS = MINUTE_MS;
 
-/** Gives a photo that was just taken the phone's position, if a precise one arrives. Nothing waits for it. */
+/** Gives a photo that was just taken the phone's position, if a precise one arrives. Saving the photo does not wait for it. */
 export function useAddPosition(jobId: string): (photoId: string) => void {
   const { workDb, location, now } = useServices();
   const client = useQueryClient();
@@ -17,11 +17,11 @@ export function useAddPosition(jobId: string): (photoId: string) => void {
   const { mutate } = useMutation({
     mutationKey: ['addPhotoPosition'],
     mutationFn: async (photoId: string) => {
-      const askedAt = now().toISOString();
+      const requestedAt = now().toISOString();
       const fix = await location.locate({ offersToSwitchOn: false });
       if (fix === 'denied' || fix === 'unavailable' || isRoughFix(fix)) return;
 
-      if (isWithinLast(SAME_PLACE_FOR_MS, askedAt, now())) {
+      if (isWithinLast(MAX_FIX_DELAY_MILLIS, requestedAt, now())) {
         await changePhoto(workDb, photoId, { lat: fix.lat, lon: fix.lon });
       }
     },

@@ -7,7 +7,7 @@ import { DAY_MS } from '../rules/time';
 
 const MAX_ADDRESS_AGE_MILLIS = 7 * DAY_MS;
 
-/** Null until one is known, and where there is none. */
+/** Returns null until the address is known, and for a position without one. */
 export function useAddress({ lat, lon }: Position): string | null {
   const { api } = useServices();
 

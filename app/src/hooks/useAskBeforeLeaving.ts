@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from './useConfirm';
 
-/** Covers every way out of a screen: its own button, Android's back button and the swipe on iOS. */
+/** Asks before changes are discarded by the screen's own button, Android's back button or the swipe on iOS. */
 export function useAskBeforeLeaving(hasUnsavedChanges: boolean): void {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -48,8 +48,8 @@ export function useBackup(): BackupMutation {
   }
 
   function makeNextPart(destination: Destination, control: Running): Promise<MadeBackup | null> {
-    const before = saved && !isLastPart(saved) ? saved : undefined;
-    const make = () => makeBackup(services, settings, control, before);
+    const previousPart = saved && !isLastPart(saved) ? saved : undefined;
+    const make = () => makeBackup(services, settings, control, previousPart);
 
     setUnconfirmed(null);
     return destination === 'folder' ? saveToFolder(services.files, make, control) : make();

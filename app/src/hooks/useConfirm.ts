@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../contexts/ServicesContext';
 
-interface Question {
+interface ConfirmOptions {
   title: string;
-  /** Without one, it says that this cannot be undone. */
+  /** The default message says that the action cannot be undone. */
   message?: string;
   action: 'delete' | 'discard' | 'clearAndChange' | 'saveAnyway';
 }
 
 /** Asks before something is destroyed, or saved in spite of a doubt. */
-export function useConfirm(): (question: Question, onConfirm: () => void) => void {
+export function useConfirm(): (options: ConfirmOptions, onConfirm: () => void) => void {
   const { t } = useTranslation();
   const { dialogs } = useServices();
 

@@ -72,7 +72,7 @@ export function useDirectorySync(): DirectorySync {
   };
 }
 
-/** This is true on a new phone and after damage, until a download has finished. */
+/** Returns true on a new phone and after damage, until a download has finished. */
 export function useIsDirectoryMissing(): boolean {
   return useDirectoryState().data?.usable === false;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { distinctionOf } from '../rules/turbineLabels';
 
-/** Gives the text that tells a turbine from others of its label in a list, or null if it has no twin. */
+/** The returned function tells a turbine from listed ones with the same label, or returns null if its label is unique. */
 export function useDistinctions(listed: Turbine[]): (turbine: Turbine) => string | null {
   const { t } = useTranslation();
 

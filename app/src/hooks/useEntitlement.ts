@@ -8,7 +8,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { entitlementAt, mayUse } from '../rules/access';
 import type { Entitlement, PaidFeature } from '../types/billing';
 
-const UNTIL_KNOWN: Entitlement = { status: 'none', trialEndsAt: null };
+const DEFAULT_ENTITLEMENT: Entitlement = { status: 'none', trialEndsAt: null };
 
 export function useEntitlement(): Entitlement {
   const { billing } = useServices();
@@ -18,10 +18,10 @@ export function useEntitlement(): Entitlement {
     refetchOnWindowFocus: 'always',
   });
 
-  return entitlementAt(data ?? UNTIL_KNOWN, useNow());
+  return entitlementAt(data ?? DEFAULT_ENTITLEMENT, useNow());
 }
 
-/** Has the entitlement ready before a screen needs it, and follows the store's changes. */
+/** Loads the entitlement before a screen needs it, and follows the store's changes. */
 export function useWatchEntitlement(): void {
   const { billing } = useServices();
   const client = useQueryClient();

@@ -17,15 +17,15 @@ export function useExportJobs(): ProgressMutation<ExportOutcome | null, ExportOu
   const { t } = useTranslation();
   const services = useServices();
   const showToast = useShowToast();
-  const readStationery = useStationery();
+  const readReportContext = useStationery();
   const { shareZip } = useSharing();
-  // The outcome outlives a later zip that fails or is cancelled, so that this zip can be tried again.
+  // The last outcome stays when the next zip fails or is cancelled, so that the export can resume from it.
   const [lastOutcome, setLastOutcome] = useState<ExportOutcome | null>(null);
 
   const mutation = useProgressMutation({
     mutationKey: mutationKeys.exportFile,
-    async mutationFn(before: ExportOutcome | null, control) {
-      const jobs = before?.remaining ?? (await listJobs(services.workDb));
+    async mutationFn(previous: ExportOutcome | null, control) {
+      const jobs = previous?.remaining ?? (await listJobs(services.workDb));
       if (jobs.length === 0) return null;
 
       return exportJobs(
@@ -33,10 +33,10 @@ export function useExportJobs(): ProgressMutation<ExportOutcome | null, ExportOu
         {
           jobs,
           readJob: (id) => readWholeJob(services.workDb, id),
-          stationery: await readStationery(),
+          stationery: await readReportContext(),
           ...control,
         },
-        before,
+        previous,
       );
     },
     onSuccess: (outcome) => {

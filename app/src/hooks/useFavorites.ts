@@ -13,7 +13,7 @@ export interface ListedFavorite extends Favorite {
   isRegistered: boolean;
 }
 
-/** With the register's current facts, as long as it has the turbine. */
+/** Returns the favorites, each with the directory's current facts if its turbine is still listed there. */
 export function useFavorites(): UseQueryResult<ListedFavorite[]> {
   const { directoryDb, workDb } = useServices();
 
@@ -21,15 +21,15 @@ export function useFavorites(): UseQueryResult<ListedFavorite[]> {
     queryKey: queryKeys.favorites,
     queryFn: async () => {
       const favorites = await listFavorites(workDb);
-      const registered = await findRegisteredTurbines(
+      const inDirectory = await findRegisteredTurbines(
         { directoryDb, workDb },
         favorites.map(({ turbine }) => turbine.id),
       );
 
       return favorites.map(({ turbine, addedAt }) => ({
-        turbine: registered.get(turbine.id) ?? turbine,
+        turbine: inDirectory.get(turbine.id) ?? turbine,
         addedAt,
-        isRegistered: registered.has(turbine.id),
+        isRegistered: inDirectory.has(turbine.id),
       }));
     },
   });

@@ -6,17 +6,20 @@ import { useServices } from '../contexts/ServicesContext';
 import { heldPicturesOf } from '../storage/work/heldPictures';
 import { removeKeptFiles } from '../storage/work/keptFiles';
 
-/** A job's pictures from the camera that have not become photos yet. */
+/** Counts and discards a job's camera photos that could not be saved yet. */
 export function useHeldPictures(jobId: string): { count: number; discard: () => void } {
   const { files } = useServices();
-  const queryKey = queryKeys.heldPictures(jobId);
+  const queryKey = queryKeys.pendingPhotos(jobId);
 
-  const { data: held = [] } = useQuery({ queryKey, queryFn: () => heldPicturesOf(files, jobId) });
+  const { data: pending = [] } = useQuery({
+    queryKey,
+    queryFn: () => heldPicturesOf(files, jobId),
+  });
   const discard = useAppMutation({
     mutationKey: ['discardPendingPhotos'],
-    mutationFn: () => removeKeptFiles(files, held),
+    mutationFn: () => removeKeptFiles(files, pending),
     invalidates: queryKey,
   });
 
-  return { count: held.length, discard: discard.mutate };
+  return { count: pending.length, discard: discard.mutate };
 }

@@ -14,7 +14,7 @@ export interface Visit extends HistoryEntry {
   turbine: Turbine;
 }
 
-/** Newest first, without the turbines that have left the register. */
+/** Returns the visits with the newest first, without turbines that have left the directory. */
 export function useHistory(): UseQueryResult<Visit[]> {
   const { directoryDb, workDb } = useServices();
 
@@ -59,15 +59,15 @@ export function useForgetHistory(): Mutation<HistoryEntry | 'all', HistoryEntry[
 
   return useAppMutation({
     mutationKey: ['removeHistory'],
-    mutationFn: async (which) => {
-      const entries = which === 'all' ? await listHistory(workDb) : [which];
+    mutationFn: async (target) => {
+      const entries = target === 'all' ? await listHistory(workDb) : [target];
       await removeFromHistory(workDb, entries);
       return entries;
     },
     invalidates: queryKeys.history,
-    onSuccess: (entries, which) =>
+    onSuccess: (entries, target) =>
       showToast({
-        message: t(which === 'all' ? 'search.historyCleared' : 'search.historyRemoved'),
+        message: t(target === 'all' ? 'search.historyCleared' : 'search.historyRemoved'),
         action: { label: t('common.undo'), onPress: () => restore.mutate(entries) },
       }),
   });

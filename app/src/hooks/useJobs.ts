@@ -26,21 +26,21 @@ export function useTurbineJobs(turbineId: string): UseQueryResult<JobSummary[]> 
   });
 }
 
-/** The job that was created last. Its data is null while there is none. */
+/** Returns the job that was created last. The data is null if there are no jobs. */
 export function useLastJob(): UseQueryResult<Job | null> {
   const { workDb } = useServices();
 
   return useQuery({ queryKey: queryKeys.lastJob, queryFn: () => findLastJob(workDb) });
 }
 
-/** Its data is null for a job that has been deleted. */
+/** The data is null for a job that has been deleted. */
 export function useJob(id: string): UseQueryResult<Job | null> {
   const { workDb } = useServices();
 
   return useQuery({ queryKey: queryKeys.job(id), queryFn: () => findJob(workDb, id) });
 }
 
-/** One form makes one job, however often it is sent. The result is that job's id. */
+/** One form creates one job, however often it is submitted. The mutation's data is that job's id. */
 export function useCreateJob(): Mutation<JobDetails & { turbine: Turbine }, string> {
   const { workDb, newId, now } = useServices();
   const [id] = useState(newId);

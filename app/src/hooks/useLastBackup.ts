@@ -14,7 +14,7 @@ export function useLastBackupAt(): string | null | undefined {
   }).data;
 }
 
-/** The check can read all records, so it runs when the screen comes into view, and only until it says yes. */
+/** The check can read all records, so it runs when the screen comes into view, and only until a backup is due. */
 export function useIsBackupDue(): boolean {
   const services = useServices();
   const isFocused = useIsFocused();

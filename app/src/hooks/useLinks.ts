@@ -5,7 +5,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import type { Publisher } from '../types/services';
 
-interface HandOffs {
+interface LinkActions {
   openDirections: (destination: Position) => void;
   dial: (number: string) => void;
   openWebPage: (url: string) => void;
@@ -13,8 +13,8 @@ interface HandOffs {
   openSystemSettings: () => void;
 }
 
-/** Hand-offs to other apps, which say so when the phone has none for the job. */
-export function useLinks(): HandOffs {
+/** Returns actions that open other apps. Each shows a toast if the phone has no suitable app. */
+export function useLinks(): LinkActions {
   const { t } = useTranslation();
   const { links, publisher, logger } = useServices();
   const showToast = useShowToast();

@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryKeys } from './queryKeys';
-import { useAccess } from './useEntitlement';
 import { useAppMutation, type Mutation } from './useAppMutation';
+import { useAccess } from './useEntitlement';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
 import { emptyForm } from '../rules/lmra/draft';
@@ -10,7 +10,7 @@ import { discardLmraDraft, findLmraDraft, startLmraDraft } from '../storage/work
 import { findLastCrew } from '../storage/work/lmras';
 import type { LmraDraft } from '../types/lmra';
 
-/** The draft as the form finds it when it opens. It is read anew each time. */
+/** Reads the saved draft each time the form opens. */
 export function useSavedLmraDraft(jobId: string): UseQueryResult<LmraDraft> {
   const { workDb } = useServices();
 
@@ -28,7 +28,7 @@ export function useSavedLmraDraft(jobId: string): UseQueryResult<LmraDraft> {
 
 interface LmraEntry {
   hasDraft: boolean;
-  /** Calls back when the form can open. A new LMRA may show the paywall instead, a started one never. */
+  /** Calls back when the form can open. A new LMRA may show the paywall instead, but a draft always opens. */
   enter: (onReady: () => void) => void;
 }
 

@@ -19,7 +19,7 @@ export interface LmraEditor {
   set: SetField;
   /** Checks hold for one activity only, so this asks before it clears any. */
   chooseActivity: (activity: Activity) => void;
-  /** The draft lay untouched for too long, and has lost its checks. */
+  /** This is true if the draft's checks were cleared because it was not edited for too long. */
   wasCleared: boolean;
   dismissCleared: () => void;
   /** This is null unless the last write failed. */
@@ -27,7 +27,7 @@ export interface LmraEditor {
   retry: () => void;
 }
 
-/** The fields of a job's draft. Every change is saved, and a lapsed draft shows without its checks. */
+/** Edits a job's draft. Every change is saved, and a lapsed draft shows without its checks. */
 export function useLmraForm(jobId: string, saved: LmraDraft): LmraEditor {
   const { t } = useTranslation();
   const { workDb, now } = useServices();
@@ -48,7 +48,7 @@ export function useLmraForm(jobId: string, saved: LmraDraft): LmraEditor {
   useAskBeforeLeaving(saveError !== null);
 
   function touch(change?: () => void): void {
-    // Otherwise one touch would make old answers count for another 30 minutes.
+    // Lapsed answers are cleared first, or any edit would make them count for another 30 minutes.
     if (hasLapsed(touchedAt, now()) && hasChecks(getValues())) {
       reset(withoutChecks(getValues()));
       setWasCleared(true);

@@ -20,7 +20,7 @@ import type { Job } from '../types/job';
 import type { Lmra, LmraDraft } from '../types/lmra';
 import type { Services } from '../types/services';
 
-/** The oldest first. */
+/** Returns a job's LMRAs with the oldest first. */
 export function useLmras(jobId: string): UseQueryResult<Lmra[]> {
   const { workDb } = useServices();
 
@@ -39,11 +39,11 @@ export function recentLmrasQuery(
 
 export interface Submission {
   draft: LmraDraft;
-  /** What the form showed as the coming result. */
+  /** This is the result that the form announced when the user submitted it. */
   shownResult: Lmra['result'];
 }
 
-/** Works the result out again. If that is not the one shown, it locks nothing and gives null. */
+/** Computes the result again. If it differs from the one shown, nothing is saved and the data is null. */
 export function useSubmitLmra(job: Job): Mutation<Submission, Lmra | null> {
   const { t } = useTranslation();
   const services = useServices();

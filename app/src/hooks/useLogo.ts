@@ -8,7 +8,7 @@ import { useShowToast } from '../contexts/ToastContext';
 import { findLogo, saveLogo } from '../storage/work/logo';
 import type { PictureSize } from '../types/camera';
 
-/** Sharp at the size that a report prints it in. PNG keeps a clear background clear. */
+/** The logo is large enough to print sharply in a report. PNG preserves a transparent background. */
 const LOGO_SIZE: PictureSize = { longEdgePx: 400, format: 'png', quality: 1 };
 
 interface Logo {
@@ -36,10 +36,10 @@ export function useLogo(): Logo {
     mutationKey: ['chooseLogo'],
     exclusive: true,
     mutationFn: async () => {
-      const [picture] = await camera.pickPictures('one');
-      if (picture === undefined) return;
+      const [image] = await camera.pickPictures('one');
+      if (image === undefined) return;
 
-      const base64 = await files.readBase64(await shrinkPicture(picture.uri, LOGO_SIZE));
+      const base64 = await files.readBase64(await shrinkPicture(image.uri, LOGO_SIZE));
       save.mutate(`data:image/png;base64,${base64}`);
     },
     onError: () => showToast({ message: t('settings.logoFailed') }),

@@ -3,15 +3,15 @@ import { AppState } from 'react-native';
 
 import { useServices } from '../contexts/ServicesContext';
 
-const TICK_MS = 15_000;
+const TICK_MILLIS = 15_000;
 
-/** The time of this render. The component renders again as time passes, and when the app returns. */
+/** Returns the current time, and renders again as time passes and when the app returns to the foreground. */
 export function useNow(): Date {
   const { now } = useServices();
   const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
 
   useEffect(() => {
-    const timer = setInterval(tick, TICK_MS);
+    const timer = setInterval(tick, TICK_MILLIS);
     const subscription = AppState.addEventListener('change', tick);
 
     return () => {

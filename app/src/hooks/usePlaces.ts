@@ -4,7 +4,7 @@ import type { Place, PlaceCategory, Position } from '@turmlog/contract';
 import { queryKeys } from './queryKeys';
 import { useServices } from '../contexts/ServicesContext';
 
-/** Places are kept only while they are on the screen. */
+/** Places are cached only while they are on the screen. */
 export function usePlaces(
   { lat, lon }: Position,
   category: PlaceCategory,

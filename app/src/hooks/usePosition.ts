@@ -9,19 +9,19 @@ import { distanceM } from '../rules/geo';
 import { HOUR_MS, isWithinLast } from '../rules/time';
 import type { Fix, NoFix } from '../types/location';
 
-/** An older position is probably the hotel's. */
-const KNOWN_FOR_MS = HOUR_MS;
+/** An older position was probably taken before the drive to the site. */
+const MAX_POSITION_AGE_MILLIS = HOUR_MS;
 const STEP_M = 100;
 
 export interface LivePosition {
-  /** The latest, however old. */
+  /** This is the latest position, however old it is. */
   fix: Fix | null;
-  /** Why no newer one is coming. */
+  /** This tells why no newer position is coming. */
   problem: NoFix | null;
   allow: () => void;
 }
 
-/** Follows the phone while the screen shows. No question covers the screen until `allow` is called. */
+/** Follows the phone's position while the screen is focused. No permission dialog opens until `allow` is called. */
 export function useLivePosition(): LivePosition {
   const { location } = useServices();
   const { openSystemSettings } = useLinks();
@@ -64,13 +64,13 @@ export function useLivePosition(): LivePosition {
   return { fix, problem, allow: () => void allow() };
 }
 
-/** A recent position for sorting a list. It follows the phone in steps, so that the rows hold still. */
+/** Returns a recent position for sorting a list. It changes only in steps, so that the rows do not jump. */
 export function useRoughPosition(): Position | null {
   const { now } = useServices();
   const { fix } = useLivePosition();
   const [position, setPosition] = useState<Position | null>(null);
 
-  if (!fix || !isWithinLast(KNOWN_FOR_MS, fix.at, now())) return null;
+  if (!fix || !isWithinLast(MAX_POSITION_AGE_MILLIS, fix.at, now())) return null;
   if (!position || distanceM(position, fix) > STEP_M) setPosition({ lat: fix.lat, lon: fix.lon });
 
   return position;

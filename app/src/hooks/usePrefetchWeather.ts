@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { queryKeys } from './queryKeys';
 import { type Mutation, useAppMutation } from './useAppMutation';
 import { type Download, downloadQuery } from './useCachedQuery';
+import { weatherSource } from './useCachedWeather';
 import { useFavorites } from './useFavorites';
 import { usePeriodicMutation } from './usePeriodicMutation';
-import { weatherSource } from './useCachedWeather';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { berlinDay } from '../rules/berlin';
@@ -19,13 +19,13 @@ import { listSavedWeather, pruneWeather } from '../storage/directory/weather';
 import { listOpenJobTurbineIds } from '../storage/work/jobLists';
 import type { SavedWeather } from '../types/weather';
 
-/** A few at a time, which leaves a weak signal free for the turbine that is on the screen. */
-const IN_TURN = { concurrency: 3, stopOnError: false };
+/** Only a few downloads run at once, which leaves a weak signal free for the turbine on the screen. */
+const DOWNLOAD_OPTIONS = { concurrency: 3, stopOnError: false };
 
-/** Jobs that nobody marked as done pile up, and must not use up the signal. */
-const MOST_JOB_TURBINES = 100;
+/** Jobs that nobody marked as done pile up, and their weather must not use up the connection. */
+const MAX_JOB_TURBINES = 100;
 
-/** Keeps the weather of the user's turbines fresh while there is a signal, for when there is none. */
+/** Downloads the weather of the user's turbines while there is a signal, so that it is available offline. */
 export function usePrefetchWeather(): void {
   const { directoryDb, now } = useServices();
   const turbineIds = useOwnTurbineIds();
@@ -34,8 +34,8 @@ export function usePrefetchWeather(): void {
   async function downloadDue(ids: string[], signal: AbortSignal): Promise<void> {
     await pruneWeather(directoryDb, ids);
 
-    const saved = await listSavedWeather(directoryDb);
-    const notDue = saved.filter((weather) => !isDownloadDue(weather, now()));
+    const cached = await listSavedWeather(directoryDb);
+    const notDue = cached.filter((weather) => !isDownloadDue(weather, now()));
     const notDueIds = new Set(notDue.map(({ snapshot }) => snapshot.turbineId));
     await downloadAll(
       ids.filter((id) => !notDueIds.has(id)),
@@ -52,7 +52,7 @@ export function usePrefetchWeather(): void {
   });
 }
 
-/** For a pull to refresh: fetches the weather of the user's turbines, fresh or not. */
+/** Fetches the weather of all the user's turbines for a pull to refresh, even where it is fresh. */
 export function useRefreshWeather(): Mutation<void, Download<SavedWeather>[]> {
   const { api } = useServices();
   const turbineIds = useOwnTurbineIds() ?? [];
@@ -62,7 +62,7 @@ export function useRefreshWeather(): Mutation<void, Download<SavedWeather>[]> {
 
   return useAppMutation({
     mutationKey: ['refreshWeather'],
-    // One small request goes first. Without a signal, a hundred others need not be waited for.
+    // One small request goes first, so that without a signal the user does not wait for a hundred timeouts.
     mutationFn: () => api.getDatasetVersion().then(() => downloadAll(turbineIds)),
     onSuccess: (downloads) => {
       if (!downloads.some(({ current, previous }) => isNewer(current, previous)))
@@ -72,28 +72,28 @@ export function useRefreshWeather(): Mutation<void, Download<SavedWeather>[]> {
   });
 }
 
-/** Those of open jobs and the favorites, as far as the register has them. Null until they are known. */
+/** Returns the turbines of open jobs and the favorites that are in the directory, or null while they load. */
 function useOwnTurbineIds(): string[] | null {
   const { directoryDb, workDb, now } = useServices();
   const { data: favorites } = useFavorites();
-  const { data: ofJobs } = useQuery({
+  const { data: jobTurbineIds } = useQuery({
     queryKey: queryKeys.openJobTurbines,
     queryFn: async () => {
-      const ids = await listOpenJobTurbineIds(workDb, berlinDay(now()), MOST_JOB_TURBINES);
-      const registered = await findTurbines(directoryDb, ids);
+      const ids = await listOpenJobTurbineIds(workDb, berlinDay(now()), MAX_JOB_TURBINES);
+      const inDirectory = await findTurbines(directoryDb, ids);
 
-      return ids.filter((id) => registered.has(id));
+      return ids.filter((id) => inDirectory.has(id));
     },
-    // The day and the register change without any write to a job.
+    // The day and the directory change without any write to a job.
     refetchOnWindowFocus: 'always',
   });
-  if (!favorites || !ofJobs) return null;
+  if (!favorites || !jobTurbineIds) return null;
 
-  const starred = favorites
+  const favoriteIds = favorites
     .filter((favorite) => favorite.isRegistered)
     .map(({ turbine }) => turbine.id);
 
-  return [...new Set([...ofJobs, ...starred])];
+  return [...new Set([...jobTurbineIds, ...favoriteIds])];
 }
 
 function useDownloadAll(): (
@@ -108,6 +108,6 @@ function useDownloadAll(): (
       turbineIds,
       (id) =>
         signal?.aborted ? pMapSkip : client.query(downloadQuery(weatherSource(services, id))),
-      IN_TURN,
+      DOWNLOAD_OPTIONS,
     );
 }

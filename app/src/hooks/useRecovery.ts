@@ -10,16 +10,16 @@ import { findJobAwaitingPictures, setJobAwaitingPictures } from '../storage/work
 import { holdPicture } from '../storage/work/heldPictures';
 import { importPictures } from '../storage/work/importPictures';
 
-/** Once at each start, this adds the pictures that a killed app left behind. */
+/** Runs once at each start, and adds the photos that were left in the picker when the app was killed. */
 export function useRecovery(): void {
-  const { mutate: recoverPictures } = useRecoverPictures();
+  const { mutate: recoverPhotos } = useRecoverPhotos();
 
   useEffect(() => {
-    recoverPictures();
-  }, [recoverPictures]);
+    recoverPhotos();
+  }, [recoverPhotos]);
 }
 
-function useRecoverPictures(): Mutation {
+function useRecoverPhotos(): Mutation {
   const { t } = useTranslation();
   const services = useServices();
   const { workDb, camera, dialogs, logger, now } = services;
@@ -43,13 +43,13 @@ function useRecoverPictures(): Mutation {
     await setJobAwaitingPictures(workDb, null);
   }
 
-  /** How many became photos. The others are held for a retry. */
+  /** Returns how many photos were saved. The others stay pending for a retry. */
   async function addRecovered(jobId: string): Promise<number> {
-    const pictures = await camera.recoverPictures();
-    const held = await Promise.all(
-      pictures.map((picture) => holdPicture(services, jobId, readExif(picture, now()))),
+    const photos = await camera.recoverPictures();
+    const pending = await Promise.all(
+      photos.map((photo) => holdPicture(services, jobId, readExif(photo, now()))),
     );
-    const { addedIds } = await importPictures(services, jobId, held);
+    const { addedIds } = await importPictures(services, jobId, pending);
 
     return addedIds.length;
   }

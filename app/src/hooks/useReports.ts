@@ -13,7 +13,7 @@ import { addReport, deleteReport, listReports } from '../storage/work/reports';
 import type { PdfReport } from '../types/report';
 import type { Running } from '../types/running';
 
-/** The newest first. */
+/** Returns a job's reports with the newest first. */
 export function useReports(jobId: string): UseQueryResult<PdfReport[]> {
   const { workDb } = useServices();
 
@@ -23,21 +23,21 @@ export function useReports(jobId: string): UseQueryResult<PdfReport[]> {
   });
 }
 
-/** The task takes the notes as they stand on the screen, because saving them may have failed. */
+/** The mutation takes the notes as they stand on the screen, because saving them may have failed. */
 export function useCreateReport(jobId: string): ProgressMutation<{ notes: string }, PdfReport> {
   const { t } = useTranslation();
   const services = useServices();
-  const readStationery = useStationery();
+  const readReportContext = useStationery();
 
   async function create({ notes }: { notes: string }, { onProgress }: Running): Promise<PdfReport> {
     const saved = await readWholeJob(services.workDb, jobId);
     const wholeJob = { ...saved, job: { ...saved.job, notes } };
-    const stationery = await readStationery();
-    const uri = await printReport(services, wholeJob, stationery, { onProgress });
+    const context = await readReportContext();
+    const uri = await printReport(services, wholeJob, context, { onProgress });
 
     return addReport(
       services,
-      { id: services.newId(), job: wholeJob.job, createdAt: stationery.createdAt },
+      { id: services.newId(), job: wholeJob.job, createdAt: context.createdAt },
       uri,
     );
   }

@@ -47,7 +47,7 @@ type Step =
 export interface Restore {
   step: Step;
   answers: Answers;
-  /** This many differences have no choice yet. */
+  /** This is the number of differences that the user has not decided yet. */
   openCount: number;
   answer: (change: Partial<Answers>) => void;
   isReading: boolean;
@@ -59,7 +59,7 @@ export interface Restore {
   cancel: () => void;
 }
 
-/** The restore has a screen of its own, so that the user changes no work while its offer is shown. */
+/** The restore has a screen of its own, so that the user changes no work while the preview is shown. */
 export function useRestore(): Restore {
   const services = useServices();
   const settings = useSettings();
@@ -71,11 +71,11 @@ export function useRestore(): Restore {
   const differences = step.name === 'offer' ? step.preview.plan.differences : [];
   const refuse = (error: Error) => setStep({ name: 'refused', problem: problemOf(error) });
 
-  // The file is open for as long as it is on offer.
+  // The file stays open for as long as its preview is shown.
   useEffect(() => (step.name === 'offer' ? step.file.close : undefined), [step]);
 
-  /** A failure to note the part must not report the restore as failed. It only asks for the part again. */
-  async function notePart(backup: Backup): Promise<void> {
+  /** If the part cannot be recorded, the restore has still succeeded. The app only asks for that part again. */
+  async function recordPart(backup: Backup): Promise<void> {
     await recordRestoredPart(services.workDb, backup).catch(logError);
     await client.invalidateQueries({ queryKey: queryKeys.restoredParts });
   }
@@ -90,7 +90,7 @@ export function useRestore(): Restore {
     try {
       const backup = await openBackup(services, file, control);
       const preview = await previewRestore(services, backup, settings);
-      if (!preview.hasChanges) await notePart(backup);
+      if (!preview.hasChanges) await recordPart(backup);
 
       return { file, backup, preview };
     } catch (error) {
@@ -128,7 +128,7 @@ export function useRestore(): Restore {
     mutationKey: ['restore'],
     mutationFn: async ({ backup, choices }: Offer & Answers, control) => {
       await restoreWork(services, backup, choices, control);
-      await notePart(backup);
+      await recordPart(backup);
     },
     onSuccess: (_result, { backup, tickedSettings }) => {
       void client.invalidateQueries();

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useAskBeforeLeaving } from './useAskBeforeLeaving';
 import type { Mutation } from './useAppMutation';
+import { useAskBeforeLeaving } from './useAskBeforeLeaving';
 
 export interface SavedText {
   text: string;
   type: (text: string) => void;
   /** This is null unless the last write failed. */
   saveError: Error | null;
-  /** A write has failed, or the text does not fit. */
+  /** This is true if the last write failed or the text is too long. */
   isUnsaved: boolean;
   retry: () => void;
 }
 
-/** A field that is saved with every letter, so that nothing is lost when the app is killed. */
+/** Saves a text field on every keystroke, so that nothing is lost when the app is killed. */
 export function useSavedText(
   savedText: string,
   save: Mutation<string>,

@@ -4,14 +4,14 @@ import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import type { PdfReport } from '../types/report';
 
-interface FileHandOffs {
+interface ShareActions {
   share: (uri: string, kind: 'jpeg' | 'pdf') => void;
   previewReport: (report: PdfReport) => void;
   shareReport: (report: PdfReport) => void;
   shareZip: (uri: string) => void;
 }
 
-export function useSharing(): FileHandOffs {
+export function useSharing(): ShareActions {
   const { t } = useTranslation();
   const { sharing, files, logger } = useServices();
   const showToast = useShowToast();

@@ -9,7 +9,7 @@ import type { Situation } from '../rules/lmra/assess';
 import { newestReading } from '../rules/lmra/recent';
 import type { WeatherContext } from '../types/weather';
 
-/** Returns all that decides an LMRA at a turbine, or null as long as it has not been read. */
+/** Returns the limits, weather and recent LMRAs that an LMRA is judged by, or null while they load. */
 export function useSituation(turbineId: string): Situation | null {
   const limits = useSettings();
   const now = useNow();

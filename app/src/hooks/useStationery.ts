@@ -4,14 +4,14 @@ import { useWording } from '../i18n/LocaleProvider';
 import type { Stationery } from '../report/content';
 import { findLogo } from '../storage/work/logo';
 
-/** Gathers what every report is printed with, as it is at the moment of the call. */
+/** The returned function reads the current language, sender, logo and fonts for printing a report. */
 export function useStationery(): () => Promise<Stationery> {
   const { workDb, printer, now } = useServices();
   const { company, companyContact, technician } = useSettings();
-  const wording = useWording();
+  const localizer = useWording();
 
   return async () => ({
-    ...wording,
+    ...localizer,
     sender: { company, companyContact, technician },
     logo: await findLogo(workDb),
     fonts: await printer.readFonts(),

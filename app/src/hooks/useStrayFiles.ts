@@ -13,7 +13,7 @@ export interface StrayFile {
   kind: 'jpeg' | 'pdf';
 }
 
-/** The folders are read anew each time the screen comes to the front, as after a restore. */
+/** The folders are read again whenever the screen is focused, because a restore may have changed them. */
 export function useStrayFiles(): UseQueryResult<StrayFile[]> {
   const services = useServices();
 
@@ -33,7 +33,7 @@ export function useStrayFiles(): UseQueryResult<StrayFile[]> {
   });
 }
 
-/** A file that has got its row back since it was listed is spared. */
+/** Deletes the chosen files, except those that belong to a job again since they were listed. */
 export function useDiscardStrayFiles(): Mutation<StrayFile[]> {
   const services = useServices();
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCachedQuery } from './useCachedQuery';
-import { useWeatherContext } from './useSituation';
 import { weatherSource } from './useCachedWeather';
+import { useWeatherContext } from './useSituation';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { MINUTE_MS } from '../rules/time';
@@ -17,7 +17,7 @@ export interface WeatherState {
   refresh: () => void;
 }
 
-/** Gives the saved weather at once. Opening a screen fetches newer weather, unless it is up to date. */
+/** Returns the cached weather at once. Opening a screen fetches newer weather, unless it is up to date. */
 export function useWeather(turbineId: string): WeatherState {
   const { t } = useTranslation();
   const showToast = useShowToast();

@@ -15,14 +15,14 @@ export function useShareWorkFiles(services: BaseServices): Mutation {
   return useMutation({
     mutationKey: ['shareWorkFiles'],
     mutationFn: () => shareWorkFiles(services),
-    onError: useTellFailure(services),
+    onError: useAlertFailure(services),
   });
 }
 
 export function useSetWorkAside(services: BaseServices, onDone: () => void): Mutation {
   const { t } = useTranslation();
 
-  async function askAndSetAside(): Promise<void> {
+  async function confirmAndSetAside(): Promise<void> {
     const isConfirmed = await services.dialogs.confirm({
       title: t('damage.startEmptyQuestion'),
       message: t('damage.startEmptyMessage'),
@@ -37,8 +37,8 @@ export function useSetWorkAside(services: BaseServices, onDone: () => void): Mut
 
   return useMutation({
     mutationKey: ['setWorkAside'],
-    mutationFn: askAndSetAside,
-    onError: useTellFailure(services),
+    mutationFn: confirmAndSetAside,
+    onError: useAlertFailure(services),
   });
 }
 
@@ -51,7 +51,7 @@ export function useHasSetAsideWork({ databaseFiles }: BaseServices): boolean {
   return data;
 }
 
-/** `QueryProvider` sets this when any read or write meets damage. */
+/** `QueryProvider` sets this flag when any read or write finds the database damaged. */
 export function useHasMetDamage(): boolean {
   const { data = false } = useQuery<boolean>({
     queryKey: HAS_MET_DAMAGE_KEY,
@@ -61,7 +61,7 @@ export function useHasMetDamage(): boolean {
   return data;
 }
 
-function useTellFailure({ dialogs }: BaseServices): (error: Error) => void {
+function useAlertFailure({ dialogs }: BaseServices): (error: Error) => void {
   const { t } = useTranslation();
 
   return (error) =>

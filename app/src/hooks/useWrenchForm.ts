@@ -17,7 +17,7 @@ export const EMPTY_CHART_ROW: TypedChartRow = { pressure: '', torque: '' };
 
 interface WrenchForm {
   control: Control<TypedWrench>;
-  /** Once Save has been tapped, what is still wrong. */
+  /** This tells what is still wrong, and is null until Save has been tapped. */
   fault: 'fields' | 'tooFewRows' | null;
   rowProblems: (RowProblem | null)[];
   isSaving: boolean;
@@ -50,7 +50,7 @@ export function useWrenchForm(wrench: Wrench | undefined): WrenchForm {
   }, [isFinished, navigation]);
 
   function saveUnlessSuspect(entered: Omit<Wrench, 'updatedAt'>): void {
-    // Whoever adds a wrench is about to use it, and must not read the pressure of the one before.
+    // Whoever adds a wrench is about to use it, and must not read the pressure of the previous wrench.
     const choose = () => changeEntries({ wrenchId: id });
     const save = () => saving.mutate(entered, { onSuccess: wrench ? undefined : choose });
 

@@ -10,10 +10,10 @@ import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { WeatherCredit } from '../../components/weather/WeatherCredit';
+import { useCachedWeather } from '../../hooks/useCachedWeather';
 import { useDistinctions } from '../../hooks/useDistinctions';
 import { type ListedFavorite, useFavorites, useRemoveFavorite } from '../../hooks/useFavorites';
 import { useLinks } from '../../hooks/useLinks';
-import { useCachedWeather } from '../../hooks/useCachedWeather';
 import { useRefreshWeather } from '../../hooks/usePrefetchWeather';
 import { TabHeader } from '../Frame/TabHeader';
 

@@ -50,7 +50,7 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
         <HeldPictures
           jobId={jobId}
           error={add.data === 'denied' ? null : add.data?.lastError}
-          onRetry={() => add.mutate('held')}
+          onRetry={() => add.mutate('pending')}
         />
       )}
       <Loaded query={photos}>
