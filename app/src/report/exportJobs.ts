@@ -4,6 +4,7 @@ import { berlinDay } from '../rules/berlin';
 import { createReportNamer } from '../rules/fileNames';
 import type { JobSummary, WholeJob } from '../types/job';
 import type { Running } from '../types/running';
+import type { Services } from '../types/services';
 import { LARGEST_ZIP_BYTES, writeZip, type ZipWriter } from '../zip/zipWriter';
 
 /** The rest of a zip is left for its headers and its directory. */
@@ -27,7 +28,7 @@ export interface ExportOutcome {
 
 /** Makes one zip, which follows `before` if that is given. A job whose PDF fails is left out. */
 export async function exportJobs(
-  tools: PrintTools,
+  tools: PrintTools & Pick<Services, 'logger'>,
   request: ExportRequest,
   before: ExportOutcome | null,
 ): Promise<ExportOutcome> {
@@ -43,7 +44,10 @@ export async function exportJobs(
     for (const [done, summary] of jobs.entries()) {
       onProgress({ done, total: jobs.length });
 
-      const printed = await printJob(summary.id, tools, request).catch(() => null);
+      const printed = await printJob(summary.id, tools, request).catch((error: unknown) => {
+        tools.logger.error('exportJob', error);
+        return null;
+      });
       signal.throwIfAborted();
 
       if (printed === null) {

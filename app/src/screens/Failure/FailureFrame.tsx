@@ -27,11 +27,12 @@ export function FailureFrame({ services, children }: PropsWithChildren<Props>): 
   );
 }
 
-function EmergencyCall({ services: { links, dialogs } }: Props): ReactElement {
+function EmergencyCall({ services: { links, dialogs, logger } }: Props): ReactElement {
   const { t } = useTranslation();
 
   function dial(number: string): void {
-    links.dial(number).catch(() => {
+    links.dial(number).catch((error: unknown) => {
+      logger.error('openLink', error);
       dialogs.tell({ title: t('emergency.title'), message: t('common.noCall', { number }) });
     });
   }
