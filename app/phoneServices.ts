@@ -14,8 +14,8 @@ import { createLogger } from './src/services/logger';
 import { PhoneMap } from './src/services/map/PhoneMap';
 import { PhoneDayPicker } from './src/services/PhoneDayPicker';
 import { printer } from './src/services/printer';
+import { resizeImage } from './src/services/resizeImage';
 import { sharing } from './src/services/sharing';
-import { shrinkPicture } from './src/services/shrinkPicture';
 import type { BaseServices } from './src/types/services';
 
 /** The phone itself provides these services. An entry point adds the others. */
@@ -25,7 +25,7 @@ export const phoneServices: Omit<BaseServices, 'api' | 'billing' | 'publisher'> 
   location,
   files,
   camera,
-  shrinkPicture,
+  resizeImage,
   printer,
   sharing,
   dialogs,

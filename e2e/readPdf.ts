@@ -14,7 +14,7 @@ export interface PdfPage {
   height: number;
   /** Every run of white space is reduced to one space. */
   text: string;
-  pictures: Box[];
+  images: Box[];
 }
 
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
@@ -34,7 +34,7 @@ async function readPage(page: Page): Promise<PdfPage> {
     .map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : ''))
     .join('');
 
-  return { width, height, text: text.replace(/\s+/g, ' '), pictures: await imagesOn(page) };
+  return { width, height, text: text.replace(/\s+/g, ' '), images: await imagesOn(page) };
 }
 
 /** A PDF draws an image into the unit square, so the current transform is the image's box. */

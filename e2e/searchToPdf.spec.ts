@@ -41,7 +41,7 @@ test('a crew goes from the search to a shared PDF', async ({ page, preview }) =>
   await page.getByRole('button', { name: 'Share PDF' }).click();
 
   const pages = await readPdf(await readFile(await (await download).path()));
-  expect(pages.map(({ text, pictures }) => [text, pictures.length])).toEqual([
+  expect(pages.map(({ text, images }) => [text, images.length])).toEqual([
     [expect.stringMatching(/Flange bolt check.*Register number/), 0],
     [expect.stringMatching(/No reason to stop found.*Jana Brandt/), 0],
     [expect.stringMatching(/Tower door.*Second flange/), 2],

@@ -12,7 +12,7 @@ import { ServicesContext } from './contexts/ServicesContext';
 import { SettingsProvider, useSettings } from './contexts/SettingsContext';
 import { ToastProvider } from './contexts/ToastContext';
 import { TorqueProvider } from './contexts/TorqueContext';
-import { useLanguage } from './hooks/useLanguage';
+import { useLanguage } from './hooks/settings/useLanguage';
 import { LocaleProvider } from './i18n/LocaleProvider';
 import { Navigation } from './Navigation';
 import { LostLimitsScreen } from './screens/Failure/LostLimitsScreen';

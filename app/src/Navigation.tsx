@@ -3,10 +3,10 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { useKeepDirectoryCurrent } from './hooks/useDirectorySync';
-import { useWatchEntitlement } from './hooks/useEntitlement';
-import { usePrefetchWeather } from './hooks/usePrefetchWeather';
-import { useRecovery } from './hooks/useRecovery';
+import { useWatchEntitlement } from './hooks/billing/useEntitlement';
+import { useKeepDirectoryCurrent } from './hooks/directory/useDirectorySync';
+import { usePhotoRecovery } from './hooks/photos/usePhotoRecovery';
+import { usePrefetchWeather } from './hooks/weather/usePrefetchWeather';
 import { LibrariesScreen } from './screens/About/LibrariesScreen';
 import { LicenceScreen } from './screens/About/LicenceScreen';
 import { PrivacyScreen } from './screens/About/PrivacyScreen';
@@ -140,7 +140,7 @@ function BackgroundWork(): null {
   useKeepDirectoryCurrent();
   useWatchEntitlement();
   usePrefetchWeather();
-  useRecovery();
+  usePhotoRecovery();
 
   return null;
 }

@@ -9,7 +9,7 @@ test('a photo is stored as a JPEG of at most 1600 px', async () => {
 
   await tap('Camera');
 
-  expect(phone.shrinkPicture.mock.lastCall?.[1]).toMatchObject({
+  expect(phone.resizeImage.mock.lastCall?.[1]).toMatchObject({
     longEdgePx: 1600,
     format: 'jpeg',
   });
@@ -68,7 +68,7 @@ test('of five photos picked with 48 in the job, two are added and the user is to
 describe('when the disk fills up', () => {
   async function takePhotoOnFullDisk() {
     const phone = await openJob();
-    phone.shrinkPicture.mockRejectedValueOnce(new Error('No space left on device'));
+    phone.resizeImage.mockRejectedValueOnce(new Error('No space left on device'));
     await tap('Camera');
 
     return phone;
@@ -108,12 +108,12 @@ describe('when the disk fills up', () => {
 
     await tap(button);
 
-    expect(phone.files.kept).toEqual([]);
+    expect(phone.files.savedPaths).toEqual([]);
   });
 
   test('a photo whose row is refused is not half made', async () => {
     const phone = await openJob();
-    await phone.databases.workDb.write((transaction) =>
+    await phone.databases.workDb.transaction((transaction) =>
       transaction.execAsync(
         `CREATE TRIGGER diskFull BEFORE INSERT ON photos BEGIN SELECT RAISE(ABORT, 'Full'); END`,
       ),
@@ -124,7 +124,7 @@ describe('when the disk fills up', () => {
     await goToJob();
 
     expect(screen.getByText('0 of 50')).toBeVisible();
-    expect(phone.files.kept).toEqual([]);
+    expect(phone.files.savedPaths).toEqual([]);
   });
 
   test('Retry saves the photo once there is room, even after another was taken', async () => {
@@ -149,7 +149,7 @@ describe('when the disk fills up', () => {
 test('one damaged photo does not cost the others', async () => {
   const phone = await openJob();
   phone.camera.gallery = [{}, {}, {}];
-  phone.shrinkPicture.mockRejectedValueOnce(new Error('Cannot decode'));
+  phone.resizeImage.mockRejectedValueOnce(new Error('Cannot decode'));
 
   await tap('Gallery');
 
@@ -161,7 +161,7 @@ describe('when Android kills the app while the camera is open', () => {
     const phone = await openJob();
     phone.camera.state = 'staysOpen';
     await tap('Camera');
-    phone.camera.hasPictureToRecover = hasPhotoToRecover;
+    phone.camera.hasPhotoToRecover = hasPhotoToRecover;
     await phone.restartApp();
 
     return phone;

@@ -38,7 +38,7 @@ test('a restore says what it will add before it adds anything', async () => {
   const phone = await chooseBackup(await backUp(await aFullStore()));
 
   expect(screen.getByLabelText('Photos · 2')).toBeVisible();
-  expect(phone.files.kept).toEqual([]);
+  expect(phone.files.savedPaths).toEqual([]);
 });
 
 test('a restored job is in the list at once', async () => {

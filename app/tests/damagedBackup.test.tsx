@@ -64,7 +64,7 @@ describe('after the restore of a backup with a damaged photo', () => {
     await choose(intact);
     await tap('Restore');
 
-    expect(phone.files.kept).toContain(PHOTO);
+    expect(phone.files.savedPaths).toContain(PHOTO);
   });
 
   test('the job’s report says that a picture is missing', async () => {

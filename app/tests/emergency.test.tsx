@@ -8,7 +8,7 @@ import { southOfTurbine, type TestLocation } from './phone/TestLocation';
 import { aPhone, openApp } from './phone/TestPhone';
 import { openTurbine, settle, tap, type } from './phone/user';
 import { aPhoneWithJob, goToJob, openJob } from './phone/work';
-import { HOUR_MS } from '../src/rules/time';
+import { HOUR_MILLIS } from '../src/rules/time';
 import { saveSiteNote } from '../src/storage/work/siteNotes';
 import type { Fix } from '../src/types/location';
 import { SITE_NOTE_FIELDS, type SiteNotes } from '../src/types/siteNotes';
@@ -119,7 +119,7 @@ test('opening the card asks for no permission', async () => {
 
   await tap('Emergency card');
 
-  expect([...locate.mock.calls, ...location.askPermission.mock.calls]).toEqual([]);
+  expect([...locate.mock.calls, ...location.requestPermission.mock.calls]).toEqual([]);
 });
 
 test('"Allow location" asks, and the position follows', async () => {
@@ -128,7 +128,7 @@ test('"Allow location" asks, and the position follows', async () => {
 
   await tap('Allow location');
 
-  expect(phone.location.askPermission).toHaveBeenCalledTimes(1);
+  expect(phone.location.requestPermission).toHaveBeenCalledTimes(1);
   expect(screen.getByText(/^Position of the phone, ±5/)).toBeVisible();
 });
 
@@ -202,7 +202,7 @@ describe('from the map, after another turbine was viewed', () => {
   });
 
   test('inside a tower the last known position shows, with a warning of its age', async () => {
-    await openFromMap('silent', southOfTurbine(0, new Date(Date.now() - 2 * HOUR_MS)));
+    await openFromMap('silent', southOfTurbine(0, new Date(Date.now() - 2 * HOUR_MILLIS)));
 
     expect(screen.getByText(/^The phone’s position is old \(2 h ago\)/)).toBeVisible();
   });

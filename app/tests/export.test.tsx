@@ -75,7 +75,7 @@ test('when every job fails, no empty zip is shared', async () => {
 
 test('an export shows its progress', async () => {
   const phone = await openSettingsWithJobs(3);
-  phone.printer.takesMs = 40_000;
+  phone.printer.delayMillis = 40_000;
   await tap(/^Export all/);
 
   await waitMinutes(1);
@@ -87,7 +87,7 @@ test.each(['Cancel', 'Back'])(
   'after %s, nothing is shared and nothing stays behind',
   async (button) => {
     const phone = await openSettingsWithJobs(3);
-    phone.printer.takesMs = 10_000;
+    phone.printer.delayMillis = 10_000;
     await tap(/^Export all/);
 
     await tap(button);

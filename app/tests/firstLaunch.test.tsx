@@ -16,7 +16,7 @@ async function launchOffline() {
 
 async function loseSignalOnPageFour() {
   const phone = await aNewPhone(someTurbines(10));
-  phone.server.answersLeft = 3;
+  phone.server.responsesLeft = 3;
   await phone.openApp();
 
   return phone;
@@ -63,7 +63,7 @@ test('an interrupted download shows how far it came', async () => {
 test('Retry carries on from the page where the signal dropped', async () => {
   const phone = await loseSignalOnPageFour();
 
-  phone.server.answersLeft = Infinity;
+  phone.server.responsesLeft = Infinity;
   await tap('Retry');
 
   expect(phone.server.requests).toEqual(['page 1', 'page 2', 'page 3', 'page 4', 'page 5']);

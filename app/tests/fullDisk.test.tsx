@@ -15,7 +15,7 @@ const BLAMES_STORAGE = /storage is full/;
 async function openJobOnFullDisk(): Promise<TestPhone> {
   const phone = await aPhone();
   let maxFiles = Infinity;
-  const driver = fillableSqlite(openNodeSqlite(), () => phone.files.kept.length >= maxFiles);
+  const driver = fillableSqlite(openNodeSqlite(), () => phone.files.savedPaths.length >= maxFiles);
   phone.databases.workDb = await openDatabase(driver, workMigrations);
   await storeWork(phone, { job: { id: 'old' }, photos: [{}, {}] });
   maxFiles = 2;
@@ -31,7 +31,7 @@ test('a job can be deleted when even the database has no room', async () => {
   await tap('Delete job');
 
   expect(await findJob(phone.databases.workDb, 'old')).toBeNull();
-  expect(phone.files.kept).toEqual([]);
+  expect(phone.files.savedPaths).toEqual([]);
 });
 
 test('a job keeps its photos when deleting it fails for another reason', async () => {
@@ -40,7 +40,7 @@ test('a job keeps its photos when deleting it fails for another reason', async (
 
   await tap('Delete job');
 
-  expect(phone.files.kept).toHaveLength(1);
+  expect(phone.files.savedPaths).toHaveLength(1);
 });
 
 test('the PDF holds a note that is on the screen but could not be saved', async () => {
@@ -70,7 +70,7 @@ describe.each([
 
   test.each(['Camera', 'Gallery'])('for a photo from the %s', async (source) => {
     const phone = await openJob();
-    phone.shrinkPicture.mockRejectedValue(new Error(message));
+    phone.resizeImage.mockRejectedValue(new Error(message));
 
     await tap(source);
 

@@ -161,7 +161,7 @@ describe('deleting a job', () => {
 
     await tap('Delete job');
 
-    expect(phone.files.kept).toEqual([]);
+    expect(phone.files.savedPaths).toEqual([]);
   });
 
   test('does nothing without a yes', async () => {
@@ -170,7 +170,7 @@ describe('deleting a job', () => {
 
     await tap('Delete job');
 
-    expect(phone.files.kept).toHaveLength(1);
+    expect(phone.files.savedPaths).toHaveLength(1);
   });
 });
 

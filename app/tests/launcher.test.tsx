@@ -90,7 +90,7 @@ test('setting damaged work aside removes no photo', async () => {
 
   await tap('Set aside and restore');
 
-  expect(phone.files.kept).toEqual([expect.stringMatching(/^photos\//)]);
+  expect(phone.files.savedPaths).toEqual([expect.stringMatching(/^photos\//)]);
 });
 
 test('damaged work stays in place unless the user confirms', async () => {

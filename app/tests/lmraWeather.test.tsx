@@ -62,7 +62,7 @@ describe('near the limit the form', () => {
 test('a warning that could not be cached still stops work when the form is submitted', async () => {
   const phone = await startLmraIn({});
   await answerYes();
-  jest.spyOn(phone.databases.directoryDb, 'write').mockRejectedValue(new Error('Disk full'));
+  jest.spyOn(phone.databases.directoryDb, 'transaction').mockRejectedValue(new Error('Disk full'));
   phone.server.weather = { warnings: warningsWith({ thunderstorm: true }) };
 
   await tap('Refresh weather');

@@ -162,9 +162,9 @@ test('the places load by themselves when the signal returns', async () => {
 
 test('after a failed request, Retry sends it again', async () => {
   const phone = await openTurbineAs();
-  phone.server.answersLeft = 0;
+  phone.server.responsesLeft = 0;
   await tap('Nearby');
-  phone.server.answersLeft = Infinity;
+  phone.server.responsesLeft = Infinity;
 
   await tap('Retry');
 

@@ -4,7 +4,7 @@ import { aTurbine } from './fixtures/turbine';
 import { southOfTurbine } from './phone/TestLocation';
 import { openApp } from './phone/TestPhone';
 import { search, settle, tap } from './phone/user';
-import { HOUR_MS } from '../src/rules/time';
+import { HOUR_MILLIS } from '../src/rules/time';
 
 const FAR = aTurbine({ id: 'far', name: 'WEA 07', windFarm: 'Alpenblick', lat: 48 });
 
@@ -20,7 +20,7 @@ test('"My location" offers the nearest turbine', async () => {
 
 test.each([
   ['a known position', 0, /Nordfeld.*300 m$/],
-  ['a position from hours ago', 3 * HOUR_MS, /Alpenblick.*Itzehoe$/],
+  ['a position from hours ago', 3 * HOUR_MILLIS, /Alpenblick.*Itzehoe$/],
 ])(
   'with %s, the first of two equal matches is the right one',
   async (_position, ageMs, firstRow) => {

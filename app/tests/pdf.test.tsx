@@ -64,7 +64,7 @@ test('the PDF has the company and the logo from Settings', async () => {
 
 test('no PDF can be created while photos are still being added', async () => {
   const phone = await openJob();
-  phone.shrinkPicture.mockReturnValue(new Promise(() => undefined));
+  phone.resizeImage.mockReturnValue(new Promise(() => undefined));
 
   await tap('Gallery');
 
@@ -85,7 +85,7 @@ test('a double tap creates one PDF', async () => {
 
   await tapTwice('Create PDF');
 
-  expect(phone.files.kept).toHaveLength(1);
+  expect(phone.files.savedPaths).toHaveLength(1);
 });
 
 test('a later PDF leaves the earlier one as it was', async () => {
@@ -122,7 +122,7 @@ describe('a PDF that fails', () => {
 
     expect(await findJob(databases.workDb, aJob().id)).toEqual(aJob());
     expect(await listReports(databases.workDb, aJob().id)).toEqual([]);
-    expect(files.kept).toEqual([]);
+    expect(files.savedPaths).toEqual([]);
   });
 });
 

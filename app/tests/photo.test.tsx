@@ -111,7 +111,7 @@ test('deleting a photo removes its file and no other', async () => {
 
   await tap('Delete photo');
 
-  expect(phone.files.kept).toEqual(['photos/flange.jpg']);
+  expect(phone.files.savedPaths).toEqual(['photos/flange.jpg']);
 });
 
 test('a photo is shown from where iOS has moved the documents to', async () => {

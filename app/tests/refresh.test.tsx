@@ -44,7 +44,7 @@ test('after a week removed turbines are gone', async () => {
 
 test('the directory works in the middle of a refresh', async () => {
   const phone = await anOutdatedPhone({ days: 8, serverCount: 8 });
-  phone.server.answersLeft = 2;
+  phone.server.responsesLeft = 2;
 
   await phone.openApp();
   await search('nordfeld');
@@ -54,10 +54,10 @@ test('the directory works in the middle of a refresh', async () => {
 
 test('the next start finishes a refresh that was cut short', async () => {
   const phone = await anOutdatedPhone({ days: 8, serverCount: 8 });
-  phone.server.answersLeft = 2;
+  phone.server.responsesLeft = 2;
   await phone.openApp();
 
-  phone.server.answersLeft = Infinity;
+  phone.server.responsesLeft = Infinity;
   await phone.restartApp();
   await search('nordfeld');
 

@@ -88,7 +88,7 @@ describe('a backup to a folder', () => {
 
 describe('with a photo missing on the phone', () => {
   beforeEach(async () => {
-    await phone.files.remove(phone.files.uriOf(phone.files.kept[1] ?? ''));
+    await phone.files.remove(phone.files.uriOf(phone.files.savedPaths[1] ?? ''));
     await tap(/^Make a backup/);
   });
 

@@ -143,7 +143,7 @@ test('Undo brings a cleared history back', async () => {
 
 test('a write that fails is reported', async () => {
   const phone = await openAppWithHistory();
-  jest.spyOn(phone.databases.workDb, 'write').mockRejectedValue(new Error('disk is full'));
+  jest.spyOn(phone.databases.workDb, 'transaction').mockRejectedValue(new Error('disk is full'));
 
   await tap('Clear history');
 

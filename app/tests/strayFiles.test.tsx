@@ -9,7 +9,8 @@ const STRAYS = ['reports/lost.pdf', 'photos/lost.jpg', 'held/lost-job__1.jpg'];
 /** The phone also holds a job with one photo. */
 async function openSettingsWith(strays: string[]): Promise<TestPhone> {
   const phone = await aPhoneWithJob({ photos: [{ id: 'of-job' }] });
-  for (const path of strays) await phone.files.keep(phone.files.writeTemporary('content'), path);
+  for (const path of strays)
+    await phone.files.moveToDocuments(phone.files.writeTemporary('content'), path);
   await phone.openApp();
   await tap('Settings');
 
@@ -26,7 +27,7 @@ async function openStrayFiles(strays = STRAYS): Promise<TestPhone> {
 test('starting the app removes no photo or PDF that lost its row', async () => {
   const phone = await openSettingsWith(STRAYS);
 
-  expect(phone.files.kept).toEqual(['photos/of-job.jpg', ...STRAYS]);
+  expect(phone.files.savedPaths).toEqual(['photos/of-job.jpg', ...STRAYS]);
   expect(screen.getByText('3 photos or PDFs')).toBeVisible();
 });
 
@@ -49,7 +50,7 @@ test('discarding one file leaves the others', async () => {
 
   await tapFirst('Discard');
 
-  expect(phone.files.kept).toEqual(['photos/of-job.jpg', ...STRAYS.slice(1)]);
+  expect(phone.files.savedPaths).toEqual(['photos/of-job.jpg', ...STRAYS.slice(1)]);
 });
 
 test('discarding all spares the photos of jobs', async () => {
@@ -57,7 +58,7 @@ test('discarding all spares the photos of jobs', async () => {
 
   await tap('Discard all');
 
-  expect(phone.files.kept).toEqual(['photos/of-job.jpg']);
+  expect(phone.files.savedPaths).toEqual(['photos/of-job.jpg']);
   expect(screen.getByText('Nothing is left over')).toBeVisible();
 });
 
@@ -67,16 +68,18 @@ test('nothing is discarded without a yes', async () => {
 
   await tap('Discard all');
 
-  expect(phone.files.kept).toEqual(['photos/of-job.jpg', ...STRAYS]);
+  expect(phone.files.savedPaths).toEqual(['photos/of-job.jpg', ...STRAYS]);
 });
 
 test('a new PDF does not overwrite one of the same name that lost its row', async () => {
   const phone = await openJob();
   await tap('Create PDF');
   await tap('Back');
-  await phone.databases.workDb.write((transaction) => transaction.execAsync('DELETE FROM reports'));
+  await phone.databases.workDb.transaction((transaction) =>
+    transaction.execAsync('DELETE FROM reports'),
+  );
 
   await tap('Create PDF');
 
-  expect(phone.files.kept).toHaveLength(2);
+  expect(phone.files.savedPaths).toHaveLength(2);
 });

@@ -89,7 +89,7 @@ test('during an outage of the warnings, an open favorite is requested twice in h
 
 test('a warning that could not be cached is still known when the turbine is opened again', async () => {
   const phone = await openTurbineWith({});
-  jest.spyOn(phone.databases.directoryDb, 'write').mockRejectedValue(new Error('Disk full'));
+  jest.spyOn(phone.databases.directoryDb, 'transaction').mockRejectedValue(new Error('Disk full'));
   phone.server.weather = { warnings: warningsWith({ thunderstorm: true }) };
   await tap('Refresh weather');
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { DayPickerProps, Dialogs } from '../../app/src/types/dialogs';
 
 export const browserDialogs: Dialogs = {
-  tell: ({ title, message }) => window.alert(`${title}\n\n${message}`),
+  alert: ({ title, message }) => window.alert(`${title}\n\n${message}`),
   confirm: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
 };
 

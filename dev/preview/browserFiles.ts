@@ -41,7 +41,7 @@ export async function openBrowserFiles(): Promise<BrowserFiles> {
     writeTemporary,
     nameOf: (uri) => fileNameOf(read(uri).name),
     uriOf: (path) => uris.get(path) ?? path,
-    keep: async (uri, path) => store(path, read(uri)),
+    moveToDocuments: async (uri, path) => store(path, read(uri)),
     write: (path, bytes) => store(path, new Blob([bytes.slice()])),
 
     async pick() {

@@ -2,14 +2,14 @@ import type { BrowserFiles } from './browserFiles';
 import { readSwitch } from './switches';
 import { pngOnWhite } from '../../app/src/rules/pngOnWhite';
 import { camera } from '../../app/src/services/camera';
-import { saveShrunkCopy } from '../../app/src/services/saveShrunkCopy';
+import { saveResizedCopy } from '../../app/src/services/saveResizedCopy';
 import type { Services } from '../../app/src/types/services';
 import { drawnPhoto } from '../stand-ins/drawnPhotos';
 
 const SENSOR_PX = 4000;
 
 /** The camera returns drawn photos, and the gallery is the browser's file dialog. */
-export function switchedCamera(files: BrowserFiles): Pick<Services, 'camera' | 'shrinkPicture'> {
+export function switchedCamera(files: BrowserFiles): Pick<Services, 'camera' | 'resizeImage'> {
   let takenCount = 0;
 
   async function onWhite(uri: string): Promise<string> {
@@ -21,22 +21,22 @@ export function switchedCamera(files: BrowserFiles): Pick<Services, 'camera' | '
 
   return {
     camera: {
-      takePicture() {
+      takePhoto() {
         if (readSwitch('camera') === 'denied') return Promise.resolve('denied');
 
         const drawing = new Blob([drawnPhoto(takenCount++, SENSOR_PX)], { type: 'image/svg+xml' });
 
         return Promise.resolve([{ uri: files.writeTemporary(drawing), exif: {} }]);
       },
-      pickPictures: camera.pickPictures,
-      recoverPictures: () => Promise.resolve([]),
+      pickImages: camera.pickImages,
+      recoverImages: () => Promise.resolve([]),
     },
 
-    async shrinkPicture(uri, size) {
+    async resizeImage(uri, size) {
       if (readSwitch('storage') === 'full') throw new Error('No space left on device');
 
       const source = size.format === 'jpeg' ? await onWhite(uri) : uri;
-      const resized = await fetch(await saveShrunkCopy(source, size));
+      const resized = await fetch(await saveResizedCopy(source, size));
 
       return files.writeTemporary(await resized.blob());
     },

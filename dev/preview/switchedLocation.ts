@@ -30,5 +30,5 @@ export const switchedLocation: LocationService = {
     return () => clearInterval(timer);
   },
 
-  askPermission: () => Promise.resolve('blocked'),
+  requestPermission: () => Promise.resolve('blocked'),
 };

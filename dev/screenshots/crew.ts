@@ -14,13 +14,13 @@ export async function createJob(
   await tour.tap(texts.jobs.new);
   await page.getByRole('searchbox').fill('WEA 07 Windpark');
   await page.getByRole('button', { name: /[kM]W/ }).first().waitFor();
-  if (screenshotName) await tour.shoot(`${screenshotName}-turbine`);
+  if (screenshotName) await tour.screenshot(`${screenshotName}-turbine`);
   await tour.tap(/[kM]W/);
   await tour.fill(texts.jobForm.title, title);
   await tour.fill(texts.jobForm.customer, 'Beispiel Energie GmbH');
   await tour.fill(texts.jobForm.orderNumber, 'A-2027-0142');
   if (screenshotName)
-    await tour.shootFrom(
+    await tour.screenshotFrom(
       page.getByRole('button', { name: texts.jobForm.changeTurbine }),
       screenshotName,
     );

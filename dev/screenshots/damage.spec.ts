@@ -4,21 +4,21 @@ test('damage', async ({ tour, page, preview }) => {
   const { damage, firstLaunch, emergency, tabs, jobs } = tour.texts;
   await preview.open({ damaged: 'directory.db', network: 'drop' });
   await tour.text(firstLaunch.offline).waitFor();
-  await tour.shoot('damage-directory');
+  await tour.screenshot('damage-directory');
 
   await tour.tap(emergency.card);
-  await tour.shootFrom(tour.text(emergency.whichTurbine), 'damage-emergency');
+  await tour.screenshotFrom(tour.text(emergency.whichTurbine), 'damage-emergency');
   await tour.back();
   await tour.tap(tabs.Jobs, 'tab');
   await tour.tap(jobs.new);
-  await tour.shoot('damage-new-job');
+  await tour.screenshot('damage-new-job');
 
   await preview.open({ damaged: 'work.db', network: 'drop' });
   await tour.text(damage.workTitle).waitFor();
-  await tour.shoot('damage-work');
+  await tour.screenshot('damage-work');
 
   await page.evaluate(() => localStorage.setItem('settings', '{"sta'));
   await preview.open({ network: 'drop' });
   await tour.text(damage.limitsTitle).waitFor();
-  await tour.shoot('damage-settings');
+  await tour.screenshot('damage-settings');
 });

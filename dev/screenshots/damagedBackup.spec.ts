@@ -18,13 +18,13 @@ test('a damaged backup', async ({ tour, page }) => {
   await tour.tap(backup.restore);
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tour.tap(backup.choose)]);
   await chooser.setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
-  await tour.shoot('damaged-backup-offer');
+  await tour.screenshot('damaged-backup-offer');
   await page.getByRole('button', { name: backup.confirm, exact: true }).click();
-  await tour.shoot('damaged-backup-restored');
+  await tour.screenshot('damaged-backup-restored');
 
   await tour.back();
   await tour.tap(backup.make);
-  await tour.shootFrom(tour.text(backupFiles.wasSaved), 'damaged-backup-settings');
+  await tour.screenshotFrom(tour.text(backupFiles.wasSaved), 'damaged-backup-settings');
   await tour.back();
-  await tour.shoot('damaged-backup-reminder');
+  await tour.screenshot('damaged-backup-reminder');
 });

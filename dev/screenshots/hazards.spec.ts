@@ -27,16 +27,16 @@ test('each hazard on the turbine, in the forecast and in favorites', async ({ to
     await preview.setSwitch('weather', spell);
     await tour.tap(/m\/s/);
     await tour.tap(weather.refresh);
-    await tour.shoot(`turbine-${spell}`);
+    await tour.screenshot(`turbine-${spell}`);
     await tour.tap(forecast.title);
-    await tour.shoot(`week-${spell}`);
+    await tour.screenshot(`week-${spell}`);
     await tour.tap(forecast.day, 'radio');
-    await tour.shoot(`day-${spell}`);
+    await tour.screenshot(`day-${spell}`);
     await tour.tap(forecast.hour, 'radio');
-    await tour.shoot(`hour-${spell}`);
+    await tour.screenshot(`hour-${spell}`);
     await tour.back();
     await tour.back();
-    await tour.shoot(`favorites-${spell}`);
+    await tour.screenshot(`favorites-${spell}`);
   }
 });
 
@@ -45,7 +45,7 @@ test('LMRAs while the weather turns', async ({ tour, page, preview }) => {
   async function shootWindIn(spell: string): Promise<void> {
     await preview.setSwitch('weather', spell);
     await tour.tap(weather.refresh);
-    await tour.shootFrom(tour.text(lmra.wind), `lmra-${spell}`);
+    await tour.screenshotFrom(tour.text(lmra.wind), `lmra-${spell}`);
   }
 
   await tour.start({ entitlement: 'active', weather: 'calm' });
@@ -59,16 +59,16 @@ test('LMRAs while the weather turns', async ({ tour, page, preview }) => {
 
   await tour.tap(lmra.new);
   await tour.tap(activities.ground, 'radio');
-  await tour.shootFrom(tour.text(lmra.wind), 'lmra-earlier-reading');
+  await tour.screenshotFrom(tour.text(lmra.wind), 'lmra-earlier-reading');
   await tour.fill(lmra.measured, '6');
   await tour.tap(readingSources.handHeld, 'radio');
   await shootWindIn('advance-notice');
   await answerYes(tour, page, 16);
   await tour.tap(lmraForm.confirm, 'checkbox');
   await tour.tap(lmraForm.submit.go);
-  await tour.shoot('lmra-go-with-cautions');
+  await tour.screenshot('lmra-go-with-cautions');
   await tour.back();
-  await tour.shoot('job-go-beside-stop');
+  await tour.screenshot('job-go-beside-stop');
   await tour.back();
-  await tour.shoot('jobs-go-beside-stop');
+  await tour.screenshot('jobs-go-beside-stop');
 });

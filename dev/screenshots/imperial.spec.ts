@@ -7,7 +7,7 @@ test('wind fields in imperial units', async ({ tour }) => {
   await tour.tap(settings.imperial, 'radio');
   await tour.fill(settings.windLimit, '25');
   await tour.fill(activities.roof, '40');
-  await tour.shootFrom(tour.text(settings.windLimit), 'settings-imperial');
+  await tour.screenshotFrom(tour.text(settings.windLimit), 'settings-imperial');
   await tour.back();
 
   await tour.openTurbine('WEA 07');
@@ -18,5 +18,5 @@ test('wind fields in imperial units', async ({ tour }) => {
   await tour.tap(activities.crane, 'radio');
   await tour.fill(lmraForm.liftLimit, '25');
   await tour.fill(lmra.measured, '8,5');
-  await tour.shootFrom(tour.text(new RegExp(`^${lmraForm.liftLimit}$`)), 'lmra-imperial');
+  await tour.screenshotFrom(tour.text(new RegExp(`^${lmraForm.liftLimit}$`)), 'lmra-imperial');
 });

@@ -48,16 +48,16 @@ test('a restore that asks', async ({ tour, page }) => {
   await tour.tap(settings.title);
 
   await offer(original);
-  await tour.shoot('restore-new-phone');
+  await tour.screenshot('restore-new-phone');
   await tour.tap(restore.settings.language, 'checkbox');
-  await tour.shoot('restore-new-phone-settings');
+  await tour.screenshot('restore-new-phone-settings');
   await page.getByRole('button', { name: backup.confirm, exact: true }).click();
-  await tour.shoot('restore-new-phone-done');
+  await tour.screenshot('restore-new-phone-done');
   await tour.tap(common.done);
 
   await offer(colleaguesBackup());
-  await tour.shoot('restore-differences');
+  await tour.screenshot('restore-differences');
   await tour.tap(restore.all.file);
-  await tour.shootFrom(exactly(restore.fields.draft), 'restore-draft');
-  await tour.shootFrom(exactly(wrenches.chart), 'restore-chart-and-settings');
+  await tour.screenshotFrom(exactly(restore.fields.draft), 'restore-draft');
+  await tour.screenshotFrom(exactly(wrenches.chart), 'restore-chart-and-settings');
 });

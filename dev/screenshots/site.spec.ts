@@ -4,47 +4,47 @@ test('site notes, emergency card and farm plan', async ({ tour, preview }) => {
   const { emergency, siteNotes, plan, map, common, tabs } = tour.texts;
   await tour.start();
   await tour.tap(emergency.card);
-  await tour.shoot('emergency-from-map');
+  await tour.screenshot('emergency-from-map');
   await tour.back();
 
   await tour.tap(map.myLocation);
-  await tour.shoot('map-nearest');
+  await tour.screenshot('map-nearest');
   await tour.tap(new RegExp(map.nearest));
   await tour.tap(siteNotes.add);
   await tour.fill(siteNotes.fields.towerId, 'V 248107');
   await tour.fill(siteNotes.fields.controlRoom, '040 66969 210');
   await tour.fill(siteNotes.fields.access, 'Feldweg ab Ortsausgang, hinter der Schranke links');
-  await tour.shoot('site-notes');
+  await tour.screenshot('site-notes');
   await tour.tap(common.done);
-  await tour.shootFrom(tour.text(siteNotes.title), 'turbine-site-notes');
+  await tour.screenshotFrom(tour.text(siteNotes.title), 'turbine-site-notes');
 
   await tour.tap(emergency.card);
   await tour.tap(emergency.places.nacelle, 'radio');
-  await tour.shoot('emergency');
-  await tour.shootFrom(tour.text(siteNotes.fields.access), 'emergency-end');
+  await tour.screenshot('emergency');
+  await tour.screenshotFrom(tour.text(siteNotes.fields.access), 'emergency-end');
   await tour.back();
 
   await tour.tap(plan.title);
-  await tour.shoot('farm-plan');
+  await tour.screenshot('farm-plan');
   await tour.back();
 
   await preview.setSwitch('accuracy', '2000');
   await tour.tap(emergency.card);
   await tour.tap(emergency.change);
-  await tour.shootFrom(tour.text(emergency.whichTurbine), 'emergency-rough-choice');
-  await tour.shootFrom(tour.text(emergency.readAloud), 'emergency-rough-position');
+  await tour.screenshotFrom(tour.text(emergency.whichTurbine), 'emergency-rough-choice');
+  await tour.screenshotFrom(tour.text(emergency.readAloud), 'emergency-rough-position');
   await tour.back();
 
   await preview.setSwitch('location', 'denied');
   await tour.tap(emergency.card);
   await tour.tap(emergency.change);
-  await tour.shoot('emergency-no-location');
+  await tour.screenshot('emergency-no-location');
   await tour.back();
   await tour.back();
 
   await tour.tap(tabs.Tools, 'tab');
   await tour.tap(siteNotes.title);
-  await tour.shoot('site-notes-all');
+  await tour.screenshot('site-notes-all');
 });
 
 test('backup and restore', async ({ tour, page }) => {
@@ -67,16 +67,16 @@ test('backup and restore', async ({ tour, page }) => {
 
   await openSettingsAfter(favorites.add);
   const [download] = await Promise.all([page.waitForEvent('download'), tour.tap(backup.make)]);
-  await tour.shootFrom(tour.text(tour.texts.backupFiles.wasSaved), 'settings-backup');
+  await tour.screenshotFrom(tour.text(tour.texts.backupFiles.wasSaved), 'settings-backup');
   await tour.back();
 
   await openSettingsAfter(favorites.remove);
   await tour.tap(backup.restore);
-  await tour.shoot('restore');
+  await tour.screenshot('restore');
   await choose(import.meta.filename);
-  await tour.shoot('restore-refused');
+  await tour.screenshot('restore-refused');
   await choose(await download.path());
-  await tour.shoot('restore-offer');
+  await tour.screenshot('restore-offer');
   await page.getByRole('button', { name: backup.confirm, exact: true }).click();
-  await tour.shoot('restore-done');
+  await tour.screenshot('restore-done');
 });

@@ -11,7 +11,7 @@ test('a full disk, and files without a job', async ({ tour, page, preview }) => 
   await preview.setSwitch('storage', 'full');
   await tour.fill(texts.jobs.notes, 'Schraube 14 gerissen');
   await tour.text(texts.common.storageFull).waitFor();
-  await tour.shootFrom(tour.text(texts.jobs.notes), 'job-storage-full');
+  await tour.screenshotFrom(tour.text(texts.jobs.notes), 'job-storage-full');
 
   // The preview keeps its files in this cache, and a copy under another name has no row.
   await page.evaluate(async () => {
@@ -23,7 +23,7 @@ test('a full disk, and files without a job', async ({ tour, page, preview }) => 
   });
   await tour.start();
   await tour.tap(texts.settings.title);
-  await tour.shootFrom(tour.text(texts.backup.restore), 'settings-stray-files');
+  await tour.screenshotFrom(tour.text(texts.backup.restore), 'settings-stray-files');
   await tour.tap(texts.strayFiles.title);
-  await tour.shoot('stray-files');
+  await tour.screenshot('stray-files');
 });

@@ -12,35 +12,38 @@ test('tools and news', async ({ tour, preview }) => {
   await preview.setSwitch('network', '503');
   await tour.tap(tabs.Tools, 'tab');
   await tour.text(news.none).waitFor();
-  await tour.shoot('tools-no-news');
+  await tour.screenshot('tools-no-news');
 
   await preview.setSwitch('network', 'normal');
   await tour.tap(news.refresh);
-  await tour.shoot('tools');
+  await tour.screenshot('tools');
 });
 
 test('torque', async ({ tour, page }) => {
   const { torque } = tour.texts;
   await openTorque(tour);
   await tour.fill(torque.toConvert, '1.250');
-  await tour.shoot('torque-ambiguous');
+  await tour.screenshot('torque-ambiguous');
   await tour.fill(torque.toConvert, '10000');
-  await tour.shoot('torque-convert');
+  await tour.screenshot('torque-convert');
 
   await tour.tap(torque.modes.extension, 'radio');
   await tour.fill(torque.required, '100');
   await tour.fill(torque.length, '500');
   await tour.fill(torque.extension, '100');
-  await tour.shootFrom(page.getByRole('radiogroup', { name: torque.mode }), 'torque-extension');
+  await tour.screenshotFrom(
+    page.getByRole('radiogroup', { name: torque.mode }),
+    'torque-extension',
+  );
   await tour.fill(torque.angle, '45');
-  await tour.shoot('torque-angle');
+  await tour.screenshot('torque-angle');
   await tour.fill(torque.angle, '90');
-  await tour.shootFrom(tour.text(torque.setWrench), 'torque-right-angle');
+  await tour.screenshotFrom(tour.text(torque.setWrench), 'torque-right-angle');
 
   await tour.tap(torque.modes.multiplier, 'radio');
   await tour.fill(torque.required, '2800');
   await tour.fill(torque.ratio, '25');
-  await tour.shoot('torque-multiplier');
+  await tour.screenshot('torque-multiplier');
 });
 
 test('hydraulic wrenches', async ({ tour }) => {
@@ -49,7 +52,7 @@ test('hydraulic wrenches', async ({ tour }) => {
     tour.fill(wrenches.cell[column].replace('{{row}}', row), text);
   await openTorque(tour);
   await tour.tap(torque.modes.hydraulic, 'radio');
-  await tour.shoot('torque-no-wrench');
+  await tour.screenshot('torque-no-wrench');
 
   await tour.tap(wrenches.add);
   await tour.fill(wrenches.name, 'HS 3 · 20417');
@@ -58,33 +61,33 @@ test('hydraulic wrenches', async ({ tour }) => {
   await fillCell('pressure', '2', '400');
   await fillCell('torque', '2', '3.090');
   await tour.tap(wrenches.save);
-  await tour.shoot('wrench');
+  await tour.screenshot('wrench');
 
   await fillCell('torque', '2', '3090');
   await tour.tap(wrenches.save);
   await tour.fill(torque.required, '2800');
-  await tour.shoot('torque-hydraulic');
+  await tour.screenshot('torque-hydraulic');
   await tour.fill(torque.required, '3200');
-  await tour.shoot('torque-beyond-chart');
+  await tour.screenshot('torque-beyond-chart');
 });
 
 test('nearby', async ({ tour, preview, page }) => {
   const { nearby, turbine } = tour.texts;
   await tour.start({ entitlement: 'active' });
   await tour.openTurbine('wea 07 v162');
-  await tour.shootFrom(page.getByRole('button', { name: nearby.title }), 'turbine-address');
+  await tour.screenshotFrom(page.getByRole('button', { name: nearby.title }), 'turbine-address');
   await tour.text(turbine.address).waitFor();
   await tour.tap(nearby.title);
-  await tour.shoot('nearby-hotels');
+  await tour.screenshot('nearby-hotels');
 
   await tour.tap(nearby.categories.supermarket, 'radio');
   await page.getByRole('button', { name: / 5: / }).dispatchEvent('click');
-  await tour.shoot('nearby-chosen');
+  await tour.screenshot('nearby-chosen');
   await tour.tap(nearby.categories.hospital, 'radio');
-  await tour.shoot('nearby-hospitals');
+  await tour.screenshot('nearby-hospitals');
 
   await preview.setSwitch('network', '503');
   await tour.tap(nearby.categories.fuel, 'radio');
   await tour.text(nearby.needsConnection).waitFor();
-  await tour.shoot('nearby-offline');
+  await tour.screenshot('nearby-offline');
 });

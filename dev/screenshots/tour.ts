@@ -32,7 +32,7 @@ export class Tour {
       .waitFor({ timeout: 60_000 });
   }
 
-  async shoot(name: string): Promise<void> {
+  async screenshot(name: string): Promise<void> {
     await this.page.waitForTimeout(SETTLE_MILLIS);
     await this.page.screenshot({
       path: path.join(projectFolder(), `${name}.png`),
@@ -40,9 +40,9 @@ export class Tour {
   }
 
   /** Takes a picture with the element scrolled to the top. */
-  async shootFrom(element: Locator, name: string): Promise<void> {
+  async screenshotFrom(element: Locator, name: string): Promise<void> {
     await element.evaluate((found) => found.scrollIntoView());
-    await this.shoot(name);
+    await this.screenshot(name);
   }
 
   text(text: string | RegExp): Locator {

@@ -6,21 +6,21 @@ test('forecast and paywall', async ({ tour }) => {
   const { forecast, billing, common } = tour.texts;
   await tour.start({ weather: 'rising' });
   await tour.openTurbine('wea 07 v162');
-  await tour.shoot('turbine-rising');
+  await tour.screenshot('turbine-rising');
   await tour.tap(forecast.title);
-  await tour.shoot('forecast-week-free');
+  await tour.screenshot('forecast-week-free');
 
   await tour.tap(forecast.unlock);
-  await tour.shoot('paywall');
+  await tour.screenshot('paywall');
   await tour.tap(billing.startTrial);
-  await tour.shoot('forecast-week');
+  await tour.screenshot('forecast-week');
 
   await tour.tap(forecast.hour, 'radio');
-  await tour.shoot('forecast-hour-today');
+  await tour.screenshot('forecast-hour-today');
   await tour.tap(common.nextDay);
-  await tour.shoot('forecast-hour');
+  await tour.screenshot('forecast-hour');
   await tour.tap(forecast.day, 'radio');
-  await tour.shoot('forecast-day');
+  await tour.screenshot('forecast-day');
 });
 
 test('rough weather', async ({ tour, preview }) => {
@@ -31,10 +31,10 @@ test('rough weather', async ({ tour, preview }) => {
   for (const spell of ['storm', 'frost', 'gaps']) {
     await preview.setSwitch('weather', spell);
     await tour.tap(weather.refresh);
-    await tour.shoot(`turbine-${spell}`);
+    await tour.screenshot(`turbine-${spell}`);
     await tour.tap(forecast.title);
     await tour.tap(forecast.hour, 'radio');
-    await tour.shoot(`forecast-${spell}`);
+    await tour.screenshot(`forecast-${spell}`);
     await tour.back();
   }
 });
@@ -43,7 +43,7 @@ test('favorites and settings', async ({ tour, preview }) => {
   const { tabs, favorites, settings, billing } = tour.texts;
   await tour.start();
   await tour.tap(tabs.Favorites, 'tab');
-  await tour.shoot('favorites-empty');
+  await tour.screenshot('favorites-empty');
 
   for (const query of ['v164', 'wea 3 n117', 'wea 07 v162']) {
     await tour.openTurbine(query);
@@ -51,18 +51,18 @@ test('favorites and settings', async ({ tour, preview }) => {
     await tour.back();
   }
   await tour.tap(tabs.Favorites, 'tab');
-  await tour.shoot('favorites-free');
+  await tour.screenshot('favorites-free');
   await preview.setSwitch('entitlement', 'trial');
-  await tour.shoot('favorites');
+  await tour.screenshot('favorites');
 
   await tour.tap(settings.title);
-  await tour.shoot('settings');
-  await tour.shootFrom(tour.text(settings.clearHistory), 'settings-end');
+  await tour.screenshot('settings');
+  await tour.screenshotFrom(tour.text(settings.clearHistory), 'settings-end');
 
   await preview.setSwitch('entitlement', 'expired');
   await preview.setSwitch('store', 'nothing on sale');
   await tour.tap(billing.see);
-  await tour.shoot('paywall-nothing-on-sale');
+  await tour.screenshot('paywall-nothing-on-sale');
 });
 
 test('the next evening without a signal', async ({ tour, page }) => {
@@ -72,17 +72,17 @@ test('the next evening without a signal', async ({ tour, page }) => {
   await tour.tap(favorites.add);
   await tour.back();
   await tour.tap(tabs.Favorites, 'tab');
-  await tour.shoot('favorites-one');
+  await tour.screenshot('favorites-one');
 
   await page.clock.setSystemTime(addDays(new Date(), 1).setUTCHours(19));
   await tour.start({ network: '503', entitlement: 'active' });
   await tour.tap(tabs.Favorites, 'tab');
-  await tour.shoot('favorites-evening');
+  await tour.screenshot('favorites-evening');
 
   await tour.tap(new RegExp(favorites.outlook.over));
-  await tour.shoot('forecast-week-evening');
+  await tour.screenshot('forecast-week-evening');
   await tour.tap(forecast.hour, 'radio');
   await tour.tap(weather.refresh);
   await tour.text(weather.refreshFailed).waitFor();
-  await tour.shoot('forecast-refresh-failed');
+  await tour.screenshot('forecast-refresh-failed');
 });

@@ -1,14 +1,14 @@
 import type { Pool } from 'pg';
 
 import { locateExport } from '../../server/src/commands/locateExport.ts';
-import { userPath } from '../../server/src/commands/userPath.ts';
+import { resolveUserPath } from '../../server/src/commands/resolveUserPath.ts';
 import { migrate } from '../../server/src/db/migrate.ts';
 import { openPool } from '../../server/src/db/pool.ts';
 import { replacePlaces } from '../../server/src/db/replacePlaces.ts';
 import { replaceTurbines } from '../../server/src/db/replaceTurbines.ts';
 import { describeImport } from '../../server/src/importReport.ts';
 import { importPlaces } from '../../server/src/places/importPlaces.ts';
-import { savedAnswer } from '../../server/src/places/savedAnswer.ts';
+import { overpassFile } from '../../server/src/places/overpassFile.ts';
 import { importRegister } from '../../server/src/register/importRegister.ts';
 import { samplePlaces } from '../samples/places.ts';
 import { sampleTurbines } from '../samples/turbines.ts';
@@ -54,6 +54,6 @@ async function loadPlaces(pool: Pool, { places, sampleCount }: Contents): Promis
     return `${total} sample places.`;
   }
 
-  const source = savedAnswer(userPath(places));
+  const source = overpassFile(resolveUserPath(places));
   return describeImport(await importPlaces(pool, source, { allowShrink: true }));
 }

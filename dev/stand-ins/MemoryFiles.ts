@@ -24,7 +24,7 @@ export class MemoryFiles implements Files {
   private temporaryCount = 0;
 
   /** Lists the path of every file in the documents folder. */
-  get kept(): string[] {
+  get savedPaths(): string[] {
     return this.within(this.documents);
   }
 
@@ -45,7 +45,7 @@ export class MemoryFiles implements Files {
 
   /** Moves the documents folder and drops the temporary files, as an update on iOS does. */
   moveDocuments(): void {
-    const saved = this.kept.map((path) => [path, this.read(this.uriOf(path))] as const);
+    const saved = this.savedPaths.map((path) => [path, this.read(this.uriOf(path))] as const);
 
     this.documents = 'file:///moved-documents/';
     this.contents = new Map(saved.map(([path, content]) => [this.uriOf(path), content]));
@@ -53,7 +53,7 @@ export class MemoryFiles implements Files {
 
   uriOf = (path: string): string => this.documents + path;
 
-  keep = (uri: string, path: string): Promise<void> =>
+  moveToDocuments = (uri: string, path: string): Promise<void> =>
     Promise.try(() => {
       this.contents.set(this.uriOf(path), this.read(uri));
       this.contents.delete(uri);
@@ -74,7 +74,7 @@ export class MemoryFiles implements Files {
   };
 
   list = (folder: string): Promise<string[]> =>
-    Promise.resolve(this.kept.filter((path) => path.startsWith(`${folder}/`)));
+    Promise.resolve(this.savedPaths.filter((path) => path.startsWith(`${folder}/`)));
 
   remove = (uri: string): Promise<void> => Promise.try(() => void this.contents.delete(uri));
 

@@ -14,7 +14,7 @@ export function nodePrintTools(files: MemoryFiles, print = printWithChromium): P
   return {
     files,
 
-    async shrinkPicture(uri, { longEdgePx, format, quality }) {
+    async resizeImage(uri, { longEdgePx, format, quality }) {
       const image = sharp(files.read(uri))
         .autoOrient()
         .resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true })

@@ -1,14 +1,14 @@
 import { expect } from '@playwright/test';
 
 import { test } from './print';
-import { PAPER, PAPER_MARGINS } from '../../app/src/rules/paper';
-import { LONGEST_CAPTION } from '../../app/src/rules/photos';
+import { MAX_CAPTION_LENGTH } from '../../app/src/rules/photos';
+import { PAPER, PAPER_MARGINS } from '../../app/src/theme/paper';
 import type { Photo } from '../../app/src/types/photo';
 
 /** Returns photos whose captions have 200 characters of the widest letter and end in their number. */
 function withLongCaptions(count: number): Partial<Photo>[] {
   return Array.from({ length: count }, (_, index) => ({
-    caption: ` caption-${index + 1}.`.padStart(LONGEST_CAPTION, 'W'),
+    caption: ` caption-${index + 1}.`.padStart(MAX_CAPTION_LENGTH, 'W'),
     lat: 53.91,
     lon: 9.12,
   }));
@@ -20,7 +20,7 @@ for (const [count, expected] of Object.entries(IMAGES_BY_PAGE)) {
   test(`${count} photos go two to a page, with no empty page`, async ({ pagesOf }) => {
     const pages = await pagesOf({ photos: withLongCaptions(Number(count)) });
 
-    expect(pages.map(({ pictures }) => pictures.length)).toEqual(expected);
+    expect(pages.map(({ images }) => images.length)).toEqual(expected);
   });
 }
 
@@ -34,7 +34,7 @@ test('each photo has its number and caption on its own page', async ({ pagesOf }
 test('an upright and a wide photo keep their proportions', async ({ pagesOf }) => {
   const [, page] = await pagesOf({ photos: [{}, {}] });
 
-  expect(page?.pictures.map(({ width, height }) => width / height)).toEqual([
+  expect(page?.images.map(({ width, height }) => width / height)).toEqual([
     expect.closeTo(3 / 4, 1),
     expect.closeTo(4 / 3, 1),
   ]);
@@ -43,7 +43,7 @@ test('an upright and a wide photo keep their proportions', async ({ pagesOf }) =
 test('a photo lies whole within the margins', async ({ pagesOf }) => {
   const [, page] = await pagesOf({ photos: withLongCaptions(2) });
 
-  const inside = page?.pictures.filter(
+  const inside = page?.images.filter(
     ({ x, y, width, height }) =>
       x >= PAPER_MARGINS.left &&
       y >= PAPER_MARGINS.bottom &&

@@ -10,7 +10,7 @@ import type { Lmra } from '../../app/src/types/lmra';
 import type { Photo } from '../../app/src/types/photo';
 import type { Sender } from '../../app/src/types/report';
 import { aJob, aPhoto } from '../../app/tests/fixtures/job';
-import { aStationery } from '../../app/tests/fixtures/stationery';
+import { aReportContext } from '../../app/tests/fixtures/reportContext';
 import { printIn } from '../../dev/chromium.ts';
 import { drawnPhoto } from '../../dev/stand-ins/drawnPhotos';
 import { MemoryFiles } from '../../dev/stand-ins/MemoryFiles';
@@ -34,7 +34,7 @@ export async function printSample(
   const files = new MemoryFiles();
   const stored = await Promise.all(photos.map((photo, index) => storePhoto(files, photo, index)));
   const tools = nodePrintTools(files, (html) => printIn(browser, html));
-  const context = aStationery({
+  const context = aReportContext({
     language,
     sender: { ...readSettings(), ...sender },
     logo: hasLogo ? await aLogo() : null,
@@ -60,7 +60,7 @@ async function storePhoto(
   const jpeg = await sharp(Buffer.from(drawnPhoto(index, PHOTO_SIZE.longEdgePx)))
     .jpeg()
     .toBuffer();
-  await files.keep(files.writeTemporary(jpeg), photo.filePath);
+  await files.moveToDocuments(files.writeTemporary(jpeg), photo.filePath);
 
   return photo;
 }

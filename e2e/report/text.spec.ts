@@ -43,7 +43,7 @@ test('the first page has the facts of the turbine', async ({ pagesOf }) => {
 test('the logo is on the first page', async ({ pagesOf }) => {
   const [first] = await pagesOf({ hasLogo: true });
 
-  expect(first?.pictures).toHaveLength(1);
+  expect(first?.images).toHaveLength(1);
 });
 
 test('the register and the weather are credited', async ({ pagesOf }) => {

@@ -3,7 +3,7 @@ import type { RequestListener } from 'node:http';
 import { describe, expect, test } from 'vitest';
 
 import { anAlert } from './fixtures/brightSky.ts';
-import { answerForecasts, NOON } from './fixtures/openMeteo.ts';
+import { openMeteoHandler, NOON } from './fixtures/openMeteo.ts';
 import { jsonHandler } from './localServer.ts';
 import { weatherServer } from './weatherServer.ts';
 
@@ -44,12 +44,12 @@ describe('without any forecast', () => {
 
 describe('after a response without gusts', () => {
   async function setUp() {
-    const openMeteo = answerForecasts({ always: { wind_gusts_10m: 29.4 } });
+    const openMeteo = openMeteoHandler({ always: { wind_gusts_10m: 29.4 } });
     const server = await weatherServer({ openMeteo });
     await server.get('A');
 
     server.waitMinutes(11);
-    server.world.openMeteo = answerForecasts({
+    server.world.openMeteo = openMeteoHandler({
       always: { wind_speed_10m: 23, wind_gusts_10m: null },
     });
     return { ...server, weather: await server.weatherOf('A') };
@@ -71,7 +71,7 @@ describe('after a response without gusts', () => {
     const { world, waitMinutes, weatherOf } = await setUp();
 
     waitMinutes(1.1);
-    world.openMeteo = answerForecasts();
+    world.openMeteo = openMeteoHandler();
 
     expect((await weatherOf('A')).snapshot).toMatchObject({
       gustMs: 11.5,

@@ -11,8 +11,8 @@ import { buildTestServer, openTestPool } from './testServer.ts';
 import { describeImport, type ImportOptions } from '../src/importReport.ts';
 import { startScheduledImports } from '../src/jobs/scheduledImports.ts';
 import { importPlaces } from '../src/places/importPlaces.ts';
+import { overpassFile } from '../src/places/overpassFile.ts';
 import type { OsmElement } from '../src/places/overpassResponse.ts';
-import { savedAnswer } from '../src/places/savedAnswer.ts';
 import { overpass } from '../src/providers/overpass.ts';
 
 let pool: Pool;
@@ -22,7 +22,7 @@ beforeEach(async () => {
 });
 
 async function importText(body: string | Buffer, options?: ImportOptions) {
-  return importPlaces(pool, savedAnswer(await tempFile(body)), options);
+  return importPlaces(pool, overpassFile(await tempFile(body)), options);
 }
 
 function importElements(elements: OsmElement[], options?: ImportOptions) {

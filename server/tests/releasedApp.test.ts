@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { anAlert } from './fixtures/brightSky.ts';
-import { ALL_NULL, answerForecasts } from './fixtures/openMeteo.ts';
+import { ALL_NULL, openMeteoHandler } from './fixtures/openMeteo.ts';
 import { releasedWeatherSchema } from './fixtures/releasedWeatherSchema.ts';
 import { jsonHandler } from './localServer.ts';
 import { weatherServer } from './weatherServer.ts';
@@ -14,7 +14,7 @@ test.each([
   ['an unreadable alert', alerting({})],
   ['no warnings at sea', { brightSky: jsonHandler({ detail: 'not covered' }, 404) }],
   ['failed warnings', { brightSky: jsonHandler({}, 503) }],
-  ['nothing from ICON', { openMeteo: answerForecasts({}, { always: ALL_NULL }) }],
+  ['nothing from ICON', { openMeteo: openMeteoHandler({}, { always: ALL_NULL }) }],
 ])('the released app reads weather with %s', async (_name, world) => {
   const { get } = await weatherServer(world);
 

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import {
   ALL_NULL,
-  answerForecasts,
+  openMeteoHandler,
   requestedLatitudes,
   NOON,
   NOON_ROW,
@@ -36,7 +36,7 @@ test('the hours cover 14 days from Berlin’s midnight', async () => {
 
 test('the snapshot is no calmer than this hour', async () => {
   const { weatherOf } = await weatherServer({
-    openMeteo: answerForecasts({ rows: { [NOON_ROW + 1]: { wind_gusts_10m: 20 } } }),
+    openMeteo: openMeteoHandler({ rows: { [NOON_ROW + 1]: { wind_gusts_10m: 20 } } }),
   });
 
   expect((await weatherOf('A')).snapshot.gustMs).toBe(20);
@@ -81,8 +81,8 @@ test('another server on the same database calls no provider again', async () => 
 });
 
 describe.each([
-  ['days old', answerForecasts({ now: subDays(NOON, 3) })],
-  ['all null', answerForecasts({ always: ALL_NULL })],
+  ['days old', openMeteoHandler({ now: subDays(NOON, 3) })],
+  ['all null', openMeteoHandler({ always: ALL_NULL })],
 ])('a response that is %s', (_name, openMeteo) => {
   test('does not go out', async () => {
     const { weatherOf } = await weatherServer({ openMeteo });

@@ -6,7 +6,7 @@ import type { LightMyRequestResponse } from 'fastify';
 import type { Pool } from 'pg';
 
 import { anAlert } from './fixtures/brightSky.ts';
-import { answerForecasts, NOON } from './fixtures/openMeteo.ts';
+import { openMeteoHandler, NOON } from './fixtures/openMeteo.ts';
 import { aTurbine } from './fixtures/turbine.ts';
 import { jsonHandler, localServer } from './localServer.ts';
 import { buildTestServer, openTestPool } from './testServer.ts';
@@ -39,7 +39,7 @@ export async function weatherServer(
 ): Promise<WeatherServer> {
   const world: World = {
     now: NOON,
-    openMeteo: (...exchange) => answerForecasts({ now: world.now })(...exchange),
+    openMeteo: (...exchange) => openMeteoHandler({ now: world.now })(...exchange),
     brightSky: jsonHandler({ alerts: [anAlert()] }),
     ...start,
   };

@@ -1,9 +1,9 @@
-import type { Running } from '../types/running';
+import type { TaskControl } from '../types/taskControl';
 
 /** Handles one file at a time, so that memory does not grow with the number of files. */
 export async function forEachFile<File>(
   files: File[],
-  { onProgress, signal }: Running,
+  { onProgress, signal }: TaskControl,
   handle: (file: File) => Promise<void>,
 ): Promise<void> {
   signal.throwIfAborted();

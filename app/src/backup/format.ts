@@ -15,7 +15,7 @@ export const MANIFEST_PATH = 'manifest.json';
 export const CONTENT_PATH = 'content.json';
 
 /** An entry is read into memory in one piece, so its size is limited. */
-export const LARGEST_ENTRY_BYTES = 200_000_000;
+export const MAX_ENTRY_BYTES = 200_000_000;
 
 export type BackupTools = Pick<Services, 'workDb' | 'files' | 'sha256' | 'now'>;
 

@@ -3,7 +3,7 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { backupIdOf, type BackupTools } from './format';
 import { readAllWork } from '../storage/work/allWork';
 import { findFirstJobTime } from '../storage/work/jobLists';
-import type { MadeBackup } from '../types/backupFiles';
+import type { BackupResult } from '../types/backupFiles';
 import type { Services } from '../types/services';
 import type { Preferences } from '../types/settings';
 
@@ -19,7 +19,7 @@ export function readLastBackupAt(preferences: Preferences): Promise<string | nul
 /** A backup that left out an unreadable file is noted without its id, so that another is due in a week. */
 export async function recordBackup(
   { preferences, now }: Tools,
-  { backupId, unreadableCount }: MadeBackup,
+  { backupId, unreadableCount }: BackupResult,
 ): Promise<void> {
   await preferences.setItem(ID_KEY, unreadableCount === 0 ? backupId : '');
   await preferences.setItem(TIME_KEY, now().toISOString());

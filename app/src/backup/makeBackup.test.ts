@@ -2,7 +2,7 @@ import { crc32 } from 'node:zlib';
 
 import { unzipSync, ZipPassThrough } from 'fflate';
 
-import { LARGEST_ENTRY_BYTES } from './format';
+import { MAX_ENTRY_BYTES } from './format';
 import { makeBackup } from './makeBackup';
 import { aFullStore, backUp, type Store } from '../../tests/fixtures/backup';
 import { readSettings } from '../rules/settings';
@@ -29,7 +29,7 @@ test('a cancelled backup leaves no file', async () => {
 
 test('no backup is made with a file that would be too large to restore', async () => {
   const store = await aFullStore();
-  store.files.readBytes = () => Promise.resolve(new Uint8Array(LARGEST_ENTRY_BYTES + 1));
+  store.files.readBytes = () => Promise.resolve(new Uint8Array(MAX_ENTRY_BYTES + 1));
 
   await expect(backUp(store)).rejects.toMatchObject({ problem: 'fileTooLarge' });
 });

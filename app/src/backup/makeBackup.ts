@@ -10,42 +10,42 @@ import {
   CONTENT_PATH,
   FORMAT,
   FORMAT_VERSION,
-  LARGEST_ENTRY_BYTES,
+  MAX_ENTRY_BYTES,
   MANIFEST_PATH,
   type BackupTools,
   type Manifest,
 } from './format';
 import { describeLostFiles } from './lostFiles';
-import { splitIntoParts, withJobs } from './parts';
+import { splitIntoParts, filterByJob } from './parts';
 import { berlinDay } from '../rules/berlin';
 import { readAllWork } from '../storage/work/allWork';
-import { keptSize } from '../storage/work/keptFiles';
+import { savedFileSize } from '../storage/work/savedFiles';
 import type { BackupContent, BackupPart } from '../types/backup';
-import type { MadeBackup } from '../types/backupFiles';
-import type { Running } from '../types/running';
+import type { BackupResult } from '../types/backupFiles';
 import type { Settings } from '../types/settings';
+import type { TaskControl } from '../types/taskControl';
 import { writeZip, type ZipWriter } from '../zip/zipWriter';
 
 /** Makes one zip. A backup in several parts takes one call per part, each given the previous result. */
 export async function makeBackup(
   tools: BackupTools,
   settings: Settings,
-  control: Running,
-  previous?: MadeBackup,
-): Promise<MadeBackup> {
+  control: TaskControl,
+  previous?: BackupResult,
+): Promise<BackupResult> {
   const { files } = tools;
   const savedBefore = new Set(previous?.savedJobIds);
   const partsBefore = previous?.part.number ?? 0;
 
-  const damagedRecords: MadeBackup['damagedRecords'] = [];
-  const allWork = await tools.workDb.write((transaction) =>
+  const damagedRecords: BackupResult['damagedRecords'] = [];
+  const allWork = await tools.workDb.transaction((transaction) =>
     readAllWork(transaction, files, (kind) => damagedRecords.push(kind)),
   );
-  const unsaved = withJobs(allWork, (id) => !savedBefore.has(id));
-  const partsLeft = splitIntoParts(unsaved, (path) => keptSize(files, path));
+  const unsaved = filterByJob(allWork, (id) => !savedBefore.has(id));
+  const partsLeft = splitIntoParts(unsaved, (path) => savedFileSize(files, path));
 
   const jobIds = new Set(partsLeft[0]);
-  const work = withJobs(unsaved, (id) => jobIds.has(id));
+  const work = filterByJob(unsaved, (id) => jobIds.has(id));
   const part = { number: partsBefore + 1, total: partsBefore + partsLeft.length };
   const backupId = previous?.backupId ?? (await backupIdOf(allWork, tools));
 
@@ -71,7 +71,7 @@ async function fillPart(
   tools: BackupTools,
   content: BackupContent,
   identity: Pick<Manifest, 'backupId' | 'part'>,
-  control: Running,
+  control: TaskControl,
 ): Promise<{ missingPaths: string[]; unreadablePaths: string[] }> {
   const { files, now } = tools;
   const crcs = await readChecksumCache(tools);
@@ -86,7 +86,7 @@ async function fillPart(
   };
 
   async function add(path: string, bytes: Uint8Array): Promise<void> {
-    if (bytes.length > LARGEST_ENTRY_BYTES) throw new BackupError('fileTooLarge');
+    if (bytes.length > MAX_ENTRY_BYTES) throw new BackupError('fileTooLarge');
 
     const checksum = await checksumOf(bytes, tools);
     manifest.checksums[path] = checksum;
@@ -96,7 +96,7 @@ async function fillPart(
   // The records are checked as a restore will check them, while the phone still has the work.
   await add(CONTENT_PATH, strToU8(JSON.stringify(contentSchema.parse(content))));
   await forEachFile(filePathsOf(content.work), control, async (path) => {
-    if (keptSize(files, path) === 0) {
+    if (savedFileSize(files, path) === 0) {
       missingPaths.push(path);
       return;
     }

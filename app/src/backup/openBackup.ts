@@ -9,7 +9,7 @@ import {
   CONTENT_PATH,
   FORMAT,
   FORMAT_VERSION,
-  LARGEST_ENTRY_BYTES,
+  MAX_ENTRY_BYTES,
   MANIFEST_PATH,
   manifestHeadSchema,
   manifestSchema,
@@ -23,10 +23,10 @@ import { fileNameOf } from '../rules/fileNames';
 import type { BackupContent, BackupPart, BackupProblem } from '../types/backup';
 import type { LostFile } from '../types/backupFiles';
 import type { PickedFile } from '../types/files';
-import type { Running } from '../types/running';
+import type { TaskControl } from '../types/taskControl';
 import { salvageZipEntries } from '../zip/salvageEntries';
 import { listZipEntries, readZipEntry, startsLikeZip, type ZipEntry } from '../zip/zipReader';
-import { LARGEST_ZIP_BYTES } from '../zip/zipWriter';
+import { MAX_ZIP_BYTES } from '../zip/zipWriter';
 
 /** This matches "/a", "C:a" and "a/../b". */
 const UNSAFE_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
@@ -48,14 +48,13 @@ export interface Backup extends BackupContent {
 export async function openBackup(
   tools: BackupTools,
   file: PickedFile,
-  control: Running = { signal: new AbortController().signal, onProgress: () => undefined },
+  control: TaskControl = { signal: new AbortController().signal, onProgress: () => undefined },
 ): Promise<Backup> {
   const entries = inBackupFolder(await listEntries(file));
 
   async function readEntry(path: string): Promise<Uint8Array> {
     const entry = entries.get(path);
-    if (!entry || Math.max(entry.sizeBytes, entry.packedBytes) > LARGEST_ENTRY_BYTES)
-      refuseAsDamaged();
+    if (!entry || Math.max(entry.sizeBytes, entry.packedBytes) > MAX_ENTRY_BYTES) refuseAsDamaged();
 
     return readZipEntry(file, entry).catch(refuseAsDamaged);
   }
@@ -89,7 +88,7 @@ export async function openBackup(
 }
 
 async function listEntries(file: PickedFile): Promise<ZipEntry[]> {
-  if (file.sizeBytes > LARGEST_ZIP_BYTES) throw new BackupError('tooLarge');
+  if (file.sizeBytes > MAX_ZIP_BYTES) throw new BackupError('tooLarge');
 
   const entries = await listZipEntries(file).catch(() => listWithoutDirectory(file));
   if (entries.some(({ name }) => UNSAFE_PATH.test(name))) throw new BackupError('unsafePath');

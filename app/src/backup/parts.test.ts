@@ -1,4 +1,4 @@
-import { withJobs } from './parts';
+import { filterByJob } from './parts';
 import { aFullStore } from '../../tests/fixtures/backup';
 import { aJob } from '../../tests/fixtures/job';
 import { emptyWork } from '../rules/work';
@@ -18,7 +18,7 @@ beforeEach(async () => {
 test('a part holds what belongs to no job, and nothing of another part’s job', () => {
   const { favorites, siteNotes, wrenches, logos } = work;
 
-  expect(withJobs(work, (id) => id === otherJob.id)).toEqual({
+  expect(filterByJob(work, (id) => id === otherJob.id)).toEqual({
     ...emptyWork(),
     jobs: [otherJob],
     favorites,
@@ -29,5 +29,5 @@ test('a part holds what belongs to no job, and nothing of another part’s job',
 });
 
 test('a part holds all that belongs to its own job', () => {
-  expect(withJobs(work, (id) => id === aJob().id)).toEqual({ ...work, jobs: [work.jobs[0]] });
+  expect(filterByJob(work, (id) => id === aJob().id)).toEqual({ ...work, jobs: [work.jobs[0]] });
 });

@@ -2,10 +2,10 @@ import { filesOf } from './contentSchema';
 import { buildWork } from '../rules/work';
 import { RECORD_KINDS } from '../storage/work/allWork';
 import type { Work } from '../types/work';
-import { LARGEST_ZIP_BYTES } from '../zip/zipWriter';
+import { MAX_ZIP_BYTES } from '../zip/zipWriter';
 
 /** The rest of the zip is left for the records, the headers and the manifest. */
-const MAX_PART_BYTES = 0.95 * LARGEST_ZIP_BYTES;
+const MAX_PART_BYTES = 0.95 * MAX_ZIP_BYTES;
 /** These limits keep the records small enough to read at once, and the entries under a zip's 65,535. */
 const MAX_PART_JOBS = 2_000;
 const MAX_PART_FILES = 40_000;
@@ -45,7 +45,7 @@ export function splitIntoParts(work: Work, sizeOf: (filePath: string) => number)
 }
 
 /** Filters the records by job. Records without a job always pass, so each part can be restored alone. */
-export function withJobs(work: Work, isWanted: (jobId: string) => boolean): Work {
+export function filterByJob(work: Work, isWanted: (jobId: string) => boolean): Work {
   return buildWork((kind) =>
     work[kind].filter((record) => {
       const jobId = RECORD_KINDS[kind].jobIdOf(record);

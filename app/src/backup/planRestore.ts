@@ -1,13 +1,13 @@
 import type { BackupTools } from './format';
 import type { Backup } from './openBackup';
 import { hasSameFile } from './restoreFiles';
-import { withFreeNames, withFreePaths, withOwnIds } from '../rules/restore/freeNames';
 import { planKind } from '../rules/restore/planKind';
 import { findSuperseded } from '../rules/restore/superseded';
+import { withUniqueNames, withUniquePaths, withOwnIds } from '../rules/restore/uniqueNames';
 import { emptyWork, withoutRecords } from '../rules/work';
 import { RECORD_KINDS } from '../storage/work/allWork';
-import { keptSize } from '../storage/work/keptFiles';
 import { takenReportPaths } from '../storage/work/reports';
+import { savedFileSize } from '../storage/work/savedFiles';
 import type { PdfReport } from '../types/report';
 import type { Choices, RestorePlan } from '../types/restore';
 import { KINDS, type Kind, type Work } from '../types/work';
@@ -22,7 +22,7 @@ export async function planRestore(
   const file = backup.work;
 
   // A photo that has lost its file supersedes nothing, since the pending photo is then the only copy.
-  const ownPhotos = phone.photos.filter(({ filePath }) => keptSize(tools.files, filePath) > 0);
+  const ownPhotos = phone.photos.filter(({ filePath }) => savedFileSize(tools.files, filePath) > 0);
   const filePhotos = file.photos.filter(({ filePath }) => backup.intactSizes.has(filePath));
   const skipped = findSuperseded(file, { ...phone, photos: ownPhotos });
   const replaced = findSuperseded(phone, { ...file, photos: filePhotos });
@@ -31,7 +31,7 @@ export async function planRestore(
   const incoming = {
     ...withoutRecords(file, skipped),
     reports: await placeReports(tools, backup, phone.reports),
-    wrenches: withFreeNames(withOwnIds(file.wrenches, phone.wrenches), phone.wrenches),
+    wrenches: withUniqueNames(withOwnIds(file.wrenches, phone.wrenches), phone.wrenches),
   };
 
   const plan: RestorePlan = {
@@ -77,5 +77,5 @@ async function placeReports(
     if (await hasSameFile(tools, backup, { from: filePath, to: filePath })) idsOnPhone.add(id);
   }
 
-  return withFreePaths(reports, await takenReportPaths(tools.files, own), idsOnPhone);
+  return withUniquePaths(reports, await takenReportPaths(tools.files, own), idsOnPhone);
 }

@@ -28,7 +28,9 @@ export async function previewRestore(
   backup: Backup,
   settings: Settings,
 ): Promise<RestorePreview> {
-  const phone = await tools.workDb.write((transaction) => readAllWork(transaction, tools.files));
+  const phone = await tools.workDb.transaction((transaction) =>
+    readAllWork(transaction, tools.files),
+  );
   const plan = await planRestore(tools, phone, backup, {});
   const replacedCount = plan.replaced.lmraDrafts.length + plan.replaced.heldPictures.length;
   const offered = offeredSettings(settings, backup.settings);

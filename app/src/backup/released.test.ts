@@ -50,7 +50,7 @@ test('a released backup restores with all of its files', async () => {
   await restore(phone, zip);
 
   const paths = Object.keys(entries).filter((path) => !path.endsWith('.json'));
-  expect([...phone.files.kept].sort()).toEqual(paths.sort());
+  expect([...phone.files.savedPaths].sort()).toEqual(paths.sort());
 });
 
 describe('a released work.db', () => {

@@ -6,7 +6,7 @@ import {
   restore,
   type Store,
 } from '../../tests/fixtures/backup';
-import type { Progress } from '../types/running';
+import type { Progress } from '../types/taskControl';
 
 let oldPhone: Store;
 
@@ -38,7 +38,7 @@ describe('on an empty phone', () => {
     await restore(newPhone, await backUp(oldPhone));
 
     await expect(
-      newPhone.workDb.write((transaction) =>
+      newPhone.workDb.transaction((transaction) =>
         transaction.execAsync("UPDATE lmras SET result = 'stop'"),
       ),
     ).rejects.toThrow('cannot be altered');

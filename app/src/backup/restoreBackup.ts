@@ -4,23 +4,23 @@ import type { Backup } from './openBackup';
 import { planRestore } from './planRestore';
 import { filesToCopy, filesToPutBack, hasSameFile } from './restoreFiles';
 import { readAllWork, writeWork } from '../storage/work/allWork';
-import { keptSize, removeKeptFiles, type KeptFile } from '../storage/work/keptFiles';
 import { deleteLmraDraft } from '../storage/work/lmraDrafts';
+import { savedFileSize, removeSavedFiles, type SavedFile } from '../storage/work/savedFiles';
 import type { Choices } from '../types/restore';
-import type { Running } from '../types/running';
+import type { TaskControl } from '../types/taskControl';
 
 /** One transaction reads, plans and writes. If it fails, the files that it added are removed again. */
 export async function restoreWork(
   tools: BackupTools,
   backup: Backup,
   choices: Choices,
-  control: Running,
+  control: TaskControl,
 ): Promise<void> {
   const { workDb, files } = tools;
-  const newFiles: KeptFile[] = [];
+  const newFiles: SavedFile[] = [];
 
   try {
-    const replacedFiles = await workDb.write(async (transaction) => {
+    const replacedFiles = await workDb.transaction(async (transaction) => {
       const phone = await readAllWork(transaction, files);
       const { added, updated, replaced } = await planRestore(tools, phone, backup, choices);
       const copies = [...filesToCopy(backup, added), ...filesToPutBack(backup, phone, files)];
@@ -28,7 +28,7 @@ export async function restoreWork(
       await forEachFile(copies, control, async (copy) => {
         if (await hasSameFile(tools, backup, copy)) return;
 
-        if (keptSize(files, copy.to) === 0) newFiles.push({ filePath: copy.to });
+        if (savedFileSize(files, copy.to) === 0) newFiles.push({ filePath: copy.to });
         await files.write(copy.to, await backup.readFile(copy.from));
       });
       for (const { jobId } of replaced.lmraDrafts) await deleteLmraDraft(transaction, jobId);
@@ -38,9 +38,9 @@ export async function restoreWork(
 
       return replaced.heldPictures;
     });
-    await removeKeptFiles(files, replacedFiles);
+    await removeSavedFiles(files, replacedFiles);
   } catch (error) {
-    await removeKeptFiles(files, newFiles);
+    await removeSavedFiles(files, newFiles);
     throw error;
   }
 }

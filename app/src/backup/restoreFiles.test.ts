@@ -6,7 +6,7 @@ import {
   restore,
   type Store,
 } from '../../tests/fixtures/backup';
-import type { Progress } from '../types/running';
+import type { Progress } from '../types/taskControl';
 
 const PHOTO = 'photos/first.jpg';
 

@@ -1,7 +1,7 @@
 import { filesOf } from './contentSchema';
 import { checksumOf, type BackupTools } from './format';
 import type { Backup } from './openBackup';
-import { keptSize } from '../storage/work/keptFiles';
+import { savedFileSize } from '../storage/work/savedFiles';
 import type { Files } from '../types/files';
 import type { Work } from '../types/work';
 
@@ -25,7 +25,7 @@ export function filesToCopy(backup: Backup, work: Work): FileCopy[] {
 /** A record's file never changes, so one that is shorter than the backup's is lost or cut off. */
 export function filesToPutBack(backup: Backup, phone: Work, files: Files): FileCopy[] {
   return filesToCopy(backup, phone).filter(
-    ({ from, to }) => keptSize(files, to) < (backup.intactSizes.get(from) ?? 0),
+    ({ from, to }) => savedFileSize(files, to) < (backup.intactSizes.get(from) ?? 0),
   );
 }
 
@@ -35,7 +35,7 @@ export async function hasSameFile(
   { from, to }: FileCopy,
 ): Promise<boolean> {
   const { files } = tools;
-  if (keptSize(files, to) === 0) return false;
+  if (savedFileSize(files, to) === 0) return false;
 
   const bytes = await files.readBytes(files.uriOf(to)).catch(() => null);
 

@@ -11,10 +11,10 @@ import { aJob } from '../../tests/fixtures/job';
 import { aForm, anLmra, storeLmra } from '../../tests/fixtures/lmra';
 import { MORNING } from '../../tests/fixtures/weather';
 import { aWrench } from '../../tests/fixtures/wrench';
-import { heldPicturesOf, holdPicture } from '../storage/work/heldPictures';
 import { addJob, changeJob } from '../storage/work/jobs';
 import { discardLmraDraft, findLmraDraft, saveLmraDraft } from '../storage/work/lmraDrafts';
 import { listLmras, submitLmra } from '../storage/work/lmras';
+import { pendingPhotosOf, addPendingPhoto } from '../storage/work/pendingPhotos';
 import { changePhoto } from '../storage/work/photos';
 import { addReport, listReports } from '../storage/work/reports';
 import { findSiteNotes, saveSiteNote } from '../storage/work/siteNotes';
@@ -110,11 +110,11 @@ describe('on a second phone with the same job', () => {
   test('a pending photo arrives on a job that the phone has', async () => {
     const { files } = oldPhone;
     const photo = { uri: files.writeTemporary('blade'), takenAt: null, position: null };
-    await holdPicture({ files, newId: () => 'blade' }, jobId, photo);
+    await addPendingPhoto({ files, newId: () => 'blade' }, jobId, photo);
 
     await restore(secondPhone, await backUp(oldPhone));
 
-    expect(await heldPicturesOf(secondPhone.files, jobId)).toHaveLength(2);
+    expect(await pendingPhotosOf(secondPhone.files, jobId)).toHaveLength(2);
   });
 
   test('an earlier LMRA does not become the latest', async () => {

@@ -10,12 +10,12 @@ import { aJob, aPhoto } from '../../tests/fixtures/job';
 import { aForm, anLmra } from '../../tests/fixtures/lmra';
 import { MORNING } from '../../tests/fixtures/weather';
 import { readAllWork } from '../storage/work/allWork';
-import { heldPicturesOf, holdPicture } from '../storage/work/heldPictures';
 import { addJob } from '../storage/work/jobs';
-import { removeKeptFiles } from '../storage/work/keptFiles';
 import { findLmraDraft, saveLmraDraft, startLmraDraft } from '../storage/work/lmraDrafts';
 import { submitLmra } from '../storage/work/lmras';
+import { pendingPhotosOf, addPendingPhoto } from '../storage/work/pendingPhotos';
 import { addPhoto } from '../storage/work/photos';
+import { removeSavedFiles } from '../storage/work/savedFiles';
 
 const { id: jobId } = aJob();
 const FINISHED = {
@@ -39,12 +39,12 @@ beforeEach(async () => {
   const photo = { uri: files.writeTemporary('blade'), takenAt: at, position: null };
   await addJob(workDb, aJob());
   await startLmraDraft(workDb, jobId, { form: aForm(), touchedAt: at });
-  await holdPicture({ files, newId: () => 'blade' }, jobId, photo);
+  await addPendingPhoto({ files, newId: () => 'blade' }, jobId, photo);
 
   ahead = await anEmptyStore();
   await restore(ahead, await backUp(behind));
   await submitLmra(ahead.workDb, { ...anLmra(), id: 'locked' });
-  for (const { uri, takenAt } of await heldPicturesOf(ahead.files, jobId))
+  for (const { uri, takenAt } of await pendingPhotosOf(ahead.files, jobId))
     await addPhoto(ahead, aPhoto({ takenAt }), uri);
 });
 
@@ -94,17 +94,17 @@ test('a draft that has since got a No is not replaced', async () => {
 });
 
 describe('when the photo has lost its file', () => {
-  beforeEach(() => removeKeptFiles(ahead.files, [aPhoto()]));
+  beforeEach(() => removeSavedFiles(ahead.files, [aPhoto()]));
 
   test('the pending photo is not replaced', async () => {
     await restore(behind, await backUp(ahead));
 
-    expect(await heldPicturesOf(behind.files, jobId)).toHaveLength(1);
+    expect(await pendingPhotosOf(behind.files, jobId)).toHaveLength(1);
   });
 
   test('the pending photo arrives', async () => {
     await restore(ahead, await backUp(behind));
 
-    expect(await heldPicturesOf(ahead.files, jobId)).toHaveLength(1);
+    expect(await pendingPhotosOf(ahead.files, jobId)).toHaveLength(1);
   });
 });

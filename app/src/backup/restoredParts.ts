@@ -37,7 +37,7 @@ export async function recordRestoredPart(
   if (part.total === 1) return;
 
   const row: PartRow = { backupId, createdAt, ...part, isWhole: lostFiles.length === 0 ? 1 : 0 };
-  await db.write((transaction) => insertRow(transaction, 'restoredParts', row));
+  await db.transaction((transaction) => insertRow(transaction, 'restoredParts', row));
 }
 
 export function missingParts({ total, restored }: PartsStatus): number[] {

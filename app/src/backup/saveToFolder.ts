@@ -1,15 +1,15 @@
 import { BackupError } from './format';
 import { isStorageFull } from '../rules/storageFull';
-import type { MadeBackup } from '../types/backupFiles';
+import type { BackupResult } from '../types/backupFiles';
 import type { Files } from '../types/files';
-import type { Running } from '../types/running';
+import type { TaskControl } from '../types/taskControl';
 
 /** Lets the user pick the folder before the slow zip is made. Returns null if the user cancels. */
 export async function saveToFolder(
   files: Files,
-  makeZip: () => Promise<MadeBackup>,
-  { signal }: Running,
-): Promise<MadeBackup | null> {
+  makeZip: () => Promise<BackupResult>,
+  { signal }: TaskControl,
+): Promise<BackupResult | null> {
   const folder = await files.pickFolder().catch(throwFolderError);
   if (folder === null) return null;
 

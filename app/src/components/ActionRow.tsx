@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
+import { ListItemText } from './ListItemText';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
-import { TwoLines } from './TwoLines';
-import { dotted } from '../rules/dotted';
+import { joinDistinct } from '../i18n/joinDistinct';
 import { size } from '../theme/metrics';
 
 const TRAILING_ICONS = {
@@ -39,7 +39,7 @@ export function ActionRow({
   return (
     <Touchable
       role={kind === 'leaves' ? 'link' : 'button'}
-      aria-label={dotted(title, detail)}
+      aria-label={joinDistinct(title, detail)}
       aria-busy={busy}
       disabled={busy}
       style={{ minHeight: size.control }}
@@ -47,7 +47,7 @@ export function ActionRow({
     >
       <Row gap="m" paddingX="l" paddingY="m">
         {icon && <Icon name={icon} color={deletes ? 'stop' : 'textMuted'} />}
-        <TwoLines title={title} detail={detail} color={deletes ? 'stop' : 'text'} />
+        <ListItemText title={title} detail={detail} color={deletes ? 'stop' : 'text'} />
         {busy ? <Spinner /> : trailingIcon && <Icon name={trailingIcon} color="outline" />}
       </Row>
     </Touchable>

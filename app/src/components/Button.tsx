@@ -26,7 +26,7 @@ const DISABLED: Look = { background: 'surfaceMuted', color: 'textMuted' };
 interface Props {
   label: string;
   icon?: IconName;
-  look?: keyof typeof LOOKS;
+  variant?: keyof typeof LOOKS;
   disabled?: boolean;
   busy?: boolean;
   /** A growing button shares the width of its row with other buttons. */
@@ -38,14 +38,14 @@ interface Props {
 export function Button({
   label,
   icon,
-  look = 'primary',
+  variant = 'primary',
   disabled = false,
   busy = false,
   grow,
   repeatable,
   onPress,
 }: Props): ReactElement {
-  const { color, ...containerColors }: Look = disabled ? DISABLED : LOOKS[look];
+  const { color, ...containerColors }: Look = disabled ? DISABLED : LOOKS[variant];
 
   return (
     <Touchable

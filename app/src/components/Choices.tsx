@@ -23,7 +23,7 @@ const LAYOUTS = {
 interface Props<Value extends string> extends ChoiceProps<Value> {
   perRow?: keyof typeof LAYOUTS;
   /** This option is shown in red when it is chosen. */
-  stopsAt?: Value;
+  stopOption?: Value;
   repeatable?: boolean;
 }
 
@@ -31,10 +31,10 @@ interface Props<Value extends string> extends ChoiceProps<Value> {
 export function Choices<Value extends string>({
   label,
   options,
-  nameOf,
+  getOptionLabel,
   value,
   perRow = 3,
-  stopsAt,
+  stopOption,
   repeatable,
   onChange,
 }: Props<Value>): ReactElement {
@@ -44,7 +44,7 @@ export function Choices<Value extends string>({
   return (
     <Row wrap role="radiogroup" aria-label={label} align="stretch" gap={perRow === 5 ? 'xs' : 's'}>
       {options.map((option) => {
-        const chosenLook = option === stopsAt ? STOP : CHOSEN;
+        const chosenLook = option === stopOption ? STOP : CHOSEN;
         const { icon, color, ...containerColors } = option === value ? chosenLook : UNCHOSEN;
 
         return (
@@ -52,7 +52,7 @@ export function Choices<Value extends string>({
             key={option}
             {...containerColors}
             role="radio"
-            aria-label={nameOf(option)}
+            aria-label={getOptionLabel(option)}
             aria-checked={option === value}
             corners="control"
             style={{ flexGrow: 1, flexBasis, maxWidth: '100%', minHeight }}
@@ -67,7 +67,7 @@ export function Choices<Value extends string>({
                 color={color}
                 align="center"
               >
-                {nameOf(option)}
+                {getOptionLabel(option)}
               </Text>
             </Row>
           </Touchable>

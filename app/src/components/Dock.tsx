@@ -12,11 +12,11 @@ interface Props extends PropsWithChildren {
    * If this is set, the dock shows Done instead of its children while the keyboard is open, because
    * iOS has no such key for multiline or number fields.
    */
-  endsTyping?: boolean;
+  showsDoneWhileTyping?: boolean;
 }
 
 /** The dock keeps a screen's main action at the bottom, within reach of the thumb. */
-export function Dock({ endsTyping = false, children }: Props): ReactElement {
+export function Dock({ showsDoneWhileTyping = false, children }: Props): ReactElement {
   const { t } = useTranslation();
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   const { bottom } = useSafeAreaInsets();
@@ -26,8 +26,8 @@ export function Dock({ endsTyping = false, children }: Props): ReactElement {
       <Column background="surface" style={{ paddingBottom: bottom }}>
         <Divider />
         <Column gap="s" paddingX="l" paddingY="m">
-          {endsTyping && isTyping ? (
-            <Button look="soft" label={t('common.done')} onPress={() => Keyboard.dismiss()} />
+          {showsDoneWhileTyping && isTyping ? (
+            <Button variant="soft" label={t('common.done')} onPress={() => Keyboard.dismiss()} />
           ) : (
             children
           )}

@@ -26,7 +26,7 @@ export function NumberError({ problem, consequence = '', onCorrect }: Props): Re
             <Button
               key={value}
               grow
-              look="soft"
+              variant="soft"
               label={format.plainNumber(value)}
               onPress={() => onCorrect(format.fieldNumber(value))}
             />

@@ -10,7 +10,7 @@ import { useIsCramped } from '../theme/useIsCramped';
 export interface ChoiceProps<Value extends string> {
   label: string;
   options: readonly Value[];
-  nameOf: (option: Value) => string;
+  getOptionLabel: (option: Value) => string;
   value: Value | null;
   onChange: (value: Value) => void;
 }
@@ -24,7 +24,7 @@ export function Segments<Value extends string>({
   label,
   options,
   icons,
-  nameOf,
+  getOptionLabel,
   value,
   onChange,
 }: Props<Value>): ReactElement {
@@ -48,7 +48,7 @@ export function Segments<Value extends string>({
           <Touchable
             key={option}
             role="radio"
-            aria-label={nameOf(option)}
+            aria-label={getOptionLabel(option)}
             aria-checked={isChosen}
             background={isChosen ? 'surface' : 'surfaceMuted'}
             border={isChosen ? 'outline' : 'surfaceMuted'}
@@ -63,7 +63,7 @@ export function Segments<Value extends string>({
                 weight={isChosen ? 'semibold' : 'medium'}
                 color={isChosen ? 'text' : 'textMuted'}
               >
-                {nameOf(option)}
+                {getOptionLabel(option)}
               </Text>
             </Column>
           </Touchable>

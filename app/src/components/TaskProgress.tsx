@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { Column } from './Layout';
 import { ProgressBar } from './ProgressBar';
-import type { Progress } from '../types/running';
+import type { Progress } from '../types/taskControl';
 
 interface Props {
   progress: Progress;
@@ -18,7 +18,7 @@ export function TaskProgress({ progress, label, onCancel }: Props): ReactElement
   return (
     <Column gap="s" padding="l">
       <ProgressBar share={progress.done / progress.total} label={label} />
-      <Button look="outline" label={t('common.cancel')} onPress={onCancel} />
+      <Button variant="outline" label={t('common.cancel')} onPress={onCancel} />
     </Column>
   );
 }

@@ -5,8 +5,8 @@ import { Column, Row } from './Layout';
 import { StatusLabel } from './StatusLabel';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useWording } from '../i18n/LocaleProvider';
-import { dotted } from '../rules/dotted';
+import { joinDistinct } from '../i18n/joinDistinct';
+import { useLocalizer } from '../i18n/LocaleProvider';
 import { distanceM } from '../rules/geo';
 import { highlight } from '../rules/search/highlight';
 import { makeOf, siteOf } from '../rules/turbineLabels';
@@ -18,7 +18,7 @@ interface Props {
   /** The words of this search term are shown in bold. */
   term?: string;
   /** With a position, the row shows how far away the turbine is. */
-  seenFrom?: Position | null;
+  distanceFrom?: Position | null;
   /** This text tells the turbine apart from others with the same label in its list. */
   distinction: string | null;
   /** This is the tower ID from the user's site notes. */
@@ -29,21 +29,21 @@ interface Props {
 export function TurbineRow({
   turbine,
   term = '',
-  seenFrom,
+  distanceFrom,
   distinction,
   towerId,
   onPress,
 }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const site = siteOf(turbine);
-  const facts = dotted(
+  const facts = joinDistinct(
     makeOf(turbine),
     turbine.ratedPowerKw === null ? null : format.power(turbine.ratedPowerKw),
     turbine.municipality === site ? null : turbine.municipality,
   );
   // The distinction may be a fact that the row shows anyway, such as the municipality.
   const isAlreadyShown = distinction !== null && facts.includes(distinction);
-  const addition = dotted(
+  const addition = joinDistinct(
     towerId === undefined ? null : t('search.towerId', { towerId }),
     isAlreadyShown ? null : distinction,
   );
@@ -63,9 +63,9 @@ export function TurbineRow({
           <Text variant="caption" color="textMuted" grow>
             {withMatchesBold(facts, term)}
           </Text>
-          {seenFrom && (
+          {distanceFrom && (
             <Text variant="caption" weight="medium">
-              {format.distance(distanceM(seenFrom, turbine))}
+              {format.distance(distanceM(distanceFrom, turbine))}
             </Text>
           )}
         </Row>

@@ -3,7 +3,7 @@ import { Circle, G, Line, Path, Rect } from 'react-native-svg';
 
 import { Canvas } from './Canvas';
 import { CanvasText } from './CanvasText';
-import { useWording } from '../i18n/LocaleProvider';
+import { useLocalizer } from '../i18n/LocaleProvider';
 import { toRadians } from '../rules/geo';
 import { useColors, type ColorName } from '../theme/colors';
 
@@ -29,7 +29,7 @@ interface Props {
  * are measured.
  */
 export function WrenchDrawing({ lengthMm, extensionMm, angleDeg }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const angle = angleDeg ?? 0;
   const labelOf = (letter: string, mm?: number | null) =>
     mm ? `${letter} ${format.plainNumber(mm)} mm` : letter;

@@ -1,7 +1,7 @@
 import { createContext, type PropsWithChildren, type ReactElement, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import { useProvided } from './useProvided';
+import { useRequiredContext } from './useRequiredContext';
 import { NO_FILTERS } from '../rules/filters';
 import type { Filters } from '../types/directory';
 
@@ -15,9 +15,9 @@ export function FiltersProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 export function useFilters(): Filters {
-  return useStore(useProvided(FiltersContext));
+  return useStore(useRequiredContext(FiltersContext));
 }
 
 export function useChangeFilters(): (change: Partial<Filters>) => void {
-  return useProvided(FiltersContext).setState;
+  return useRequiredContext(FiltersContext).setState;
 }

@@ -14,7 +14,7 @@ import { isDamage } from '../rules/damage';
 import type { Logger } from '../types/logger';
 import type { BaseServices } from '../types/services';
 
-export const HAS_MET_DAMAGE_KEY = ['hasMetDamage'];
+export const DAMAGE_DETECTED_KEY = ['hasMetDamage'];
 
 export function QueryProvider({
   services: { watchConnection, logger },
@@ -40,7 +40,7 @@ export function QueryProvider({
 function createQueryClient(logger: Logger): QueryClient {
   function onError(error: Error, key: QueryKey = []): void {
     logger.error(nameOf(key), error);
-    if (isDamage(error)) client.setQueryData(HAS_MET_DAMAGE_KEY, true);
+    if (isDamage(error)) client.setQueryData(DAMAGE_DETECTED_KEY, true);
   }
 
   const client = new QueryClient({
@@ -61,7 +61,7 @@ function createQueryClient(logger: Logger): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
-  client.setQueryDefaults(HAS_MET_DAMAGE_KEY, { gcTime: Infinity });
+  client.setQueryDefaults(DAMAGE_DETECTED_KEY, { gcTime: Infinity });
 
   return client;
 }

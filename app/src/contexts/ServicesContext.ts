@@ -1,10 +1,10 @@
 import { createContext } from 'react';
 
-import { useProvided } from './useProvided';
+import { useRequiredContext } from './useRequiredContext';
 import type { Services } from '../types/services';
 
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  return useProvided(ServicesContext);
+  return useRequiredContext(ServicesContext);
 }

@@ -9,7 +9,7 @@ import {
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { useServices } from './ServicesContext';
-import { useProvided } from './useProvided';
+import { useRequiredContext } from './useRequiredContext';
 import { parseSavedSettings, toSavedSettings } from '../rules/savedSettings';
 import { readSettings } from '../rules/settings';
 import type { WindLimits } from '../rules/windLimits';
@@ -66,12 +66,12 @@ export function SettingsProvider({
 }
 
 export function useSettings(): Settings {
-  return useStore(useProvided(SettingsContext));
+  return useStore(useRequiredContext(SettingsContext));
 }
 
 /** The change shows at once. The promise tells whether it reached the phone's storage. */
 export function useWriteSettings(): (change: Partial<Settings>) => Promise<void> {
-  const store = useProvided(SettingsContext);
+  const store = useRequiredContext(SettingsContext);
   const { preferences } = useServices();
 
   return (change) => writeSettings(store, preferences, change);

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { useProvided } from './useProvided';
+import { useRequiredContext } from './useRequiredContext';
 
 /** A toast stays long enough to take a glove off and reach Undo. */
 const TOAST_DURATION_MILLIS = 8000;
@@ -47,5 +47,5 @@ export function useToast(): Toast | null {
 
 /** Passing null to the returned function hides the current toast. */
 export function useShowToast(): ShowToast {
-  return useProvided(ShowToastContext);
+  return useRequiredContext(ShowToastContext);
 }

@@ -1,7 +1,7 @@
 import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
-import { useProvided } from './useProvided';
+import { useRequiredContext } from './useRequiredContext';
 import type { TorqueEntries } from '../types/torque';
 
 const NO_ENTRIES: TorqueEntries = {
@@ -25,9 +25,9 @@ export function TorqueProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 export function useTorqueEntries(): TorqueEntries {
-  return useStore(useProvided(TorqueContext));
+  return useStore(useRequiredContext(TorqueContext));
 }
 
 export function useChangeTorqueEntries(): (change: Partial<TorqueEntries>) => void {
-  return useProvided(TorqueContext).setState;
+  return useRequiredContext(TorqueContext).setState;
 }

@@ -1,18 +1,18 @@
 import { createContext, use, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { createLocale, type Format, type Wording } from './createLocale';
+import { createLocalizer, type Format, type Localizer } from './createLocalizer';
 import type { Language } from '../types/language';
 import type { Units } from '../types/settings';
 
-const LocalizerContext = createContext<Wording | null>(null);
+const LocalizerContext = createContext<Localizer | null>(null);
 
 export function LocaleProvider({
   language,
   units,
   children,
 }: PropsWithChildren<{ language: Language; units: Units }>): ReactElement {
-  const localizer = useMemo(() => createLocale(language, units), [language, units]);
+  const localizer = useMemo(() => createLocalizer(language, units), [language, units]);
 
   return (
     <I18nextProvider i18n={localizer.translator}>
@@ -21,7 +21,7 @@ export function LocaleProvider({
   );
 }
 
-export function useWording(): Wording {
+export function useLocalizer(): Localizer {
   const localizer = use(LocalizerContext);
   if (localizer === null) throw new Error('useLocalizer needs a LocaleProvider.');
 
@@ -30,5 +30,5 @@ export function useWording(): Wording {
 
 /** Returns the formatters for numbers, measures and dates in the user's language and units. */
 export function useFormat(): Format {
-  return useWording().format;
+  return useLocalizer().format;
 }

@@ -1,7 +1,7 @@
 import type { Turbine } from '@turmlog/contract';
 
 import { callPositions } from './callPositions';
-import { createLocale } from './createLocale';
+import { createLocalizer } from './createLocalizer';
 import { aFix, aTurbine } from '../../tests/fixtures/turbine';
 import type { Fix } from '../types/location';
 
@@ -13,7 +13,7 @@ const PHONE = 'Position of my phone, ±5\u00a0m, just now';
 const ONLY_ROUGH = 'This position is only rough.';
 
 function positions(turbine: Turbine | undefined, fix: Fix | null) {
-  return callPositions({ turbine, fix, now: new Date() }, createLocale('en', 'metric'));
+  return callPositions({ turbine, fix, now: new Date() }, createLocalizer('en', 'metric'));
 }
 
 test('where the phone agrees with the register, the register’s position is enough', () => {

@@ -1,6 +1,6 @@
 import type { Turbine } from '@turmlog/contract';
 
-import type { Wording } from './createLocale';
+import type { Localizer } from './createLocalizer';
 import { fixQuality } from './positionFacts';
 import { isAtTurbine } from '../rules/emergency';
 import { isRoughFix, isRoughRegisterPosition } from '../rules/roughPosition';
@@ -22,7 +22,10 @@ interface Sources {
  * Returns the positions to read out in an emergency call. The caller may not be at the turbine,
  * so the register's position comes first unless it is rough.
  */
-export function callPositions({ turbine, fix, now }: Sources, localizer: Wording): CallPosition[] {
+export function callPositions(
+  { turbine, fix, now }: Sources,
+  localizer: Localizer,
+): CallPosition[] {
   if (!turbine) return fix ? [phonePosition(fix, now, localizer)] : [];
 
   const register = registerPosition(turbine, localizer);
@@ -34,7 +37,7 @@ export function callPositions({ turbine, fix, now }: Sources, localizer: Wording
   return isAtTurbine(turbine, fix) ? [register] : [register, phone];
 }
 
-function registerPosition(turbine: Turbine, { t, format }: Wording): CallPosition {
+function registerPosition(turbine: Turbine, { t, format }: Localizer): CallPosition {
   return {
     label: t('call.registerPosition'),
     coordinates: format.coordinates(turbine),
@@ -42,7 +45,7 @@ function registerPosition(turbine: Turbine, { t, format }: Wording): CallPositio
   };
 }
 
-function phonePosition(fix: Fix, now: Date, localizer: Wording): CallPosition {
+function phonePosition(fix: Fix, now: Date, localizer: Localizer): CallPosition {
   return {
     label: localizer.t('call.phonePosition', { quality: fixQuality(fix, now, localizer) }),
     coordinates: localizer.format.coordinates(fix),

@@ -1,7 +1,7 @@
-import { createLocale } from './createLocale';
+import { createLocalizer } from './createLocalizer';
 import { minutesLater, MORNING } from '../../tests/fixtures/weather';
 
-const { format } = createLocale('en', 'metric');
+const { format } = createLocalizer('en', 'metric');
 
 test.each([
   [59, '59 min ago'],

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { LOCALES } from './locales';
 import { BERLIN_ZONE } from '../rules/berlin';
-import { ageMs, DAY_MS, HOUR_MS, MINUTE_MS } from '../rules/time';
+import { millisSince, DAY_MILLIS, HOUR_MILLIS, MINUTE_MILLIS } from '../rules/time';
 import type { Language } from '../types/language';
 
 /** Formats an ISO date or timestamp. */
@@ -37,18 +37,18 @@ export function createDateFormat(language: Language, t: TFunction): DateFormat {
   }
 
   function age(iso: string, now: Date): string {
-    const millis = ageMs(iso, now);
+    const millis = millisSince(iso, now);
     if (millis === null) return t('age.unknown');
-    if (millis < MINUTE_MS) return t('age.justNow');
+    if (millis < MINUTE_MILLIS) return t('age.justNow');
 
     // An age is rounded to hours or days only once it spans several, so the error stays small.
-    const hours = Math.floor(millis / HOUR_MS);
-    const minutes = Math.floor((millis % HOUR_MS) / MINUTE_MS);
+    const hours = Math.floor(millis / HOUR_MILLIS);
+    const minutes = Math.floor((millis % HOUR_MILLIS) / MINUTE_MILLIS);
     if (hours === 0) return t('age.minutes', { count: minutes });
     if (hours < 5 && minutes > 0) return t('age.hoursAndMinutes', { hours, minutes });
-    if (millis < 4 * DAY_MS) return t('age.hours', { count: Math.round(millis / HOUR_MS) });
+    if (millis < 4 * DAY_MILLIS) return t('age.hours', { count: Math.round(millis / HOUR_MILLIS) });
 
-    return t('age.days', { count: Math.round(millis / DAY_MS) });
+    return t('age.days', { count: Math.round(millis / DAY_MILLIS) });
   }
 
   const dayAndMonth: Intl.DateTimeFormatOptions =

@@ -2,7 +2,7 @@ import type { Turbine } from '@turmlog/contract';
 import type { TFunction } from 'i18next';
 
 import { callPositions, type CallPosition } from './callPositions';
-import type { Wording } from './createLocale';
+import type { Localizer } from './createLocalizer';
 import { casualtyHeightM, isRegisterNumber, type CasualtyPlace } from '../rules/emergency';
 import type { Fact } from '../types/fact';
 import type { Fix } from '../types/location';
@@ -23,7 +23,7 @@ export interface CallText {
 }
 
 /** Returns the text that the caller reads to the dispatcher. */
-export function callText(emergency: Emergency, localizer: Wording): CallText {
+export function callText(emergency: Emergency, localizer: Localizer): CallText {
   const { t } = localizer;
 
   return {

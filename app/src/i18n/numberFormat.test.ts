@@ -1,4 +1,4 @@
-import { createLocale } from './createLocale';
+import { createLocalizer } from './createLocalizer';
 
 const { NumberFormat } = Intl;
 
@@ -24,6 +24,6 @@ describe.each([
     [-0.4, 0, '0'],
     [12.249, 1, '12,2'],
   ])('%d with %d decimals is %s', (value, decimals, text) => {
-    expect(createLocale('de', 'metric').format.number(value, decimals)).toBe(text);
+    expect(createLocalizer('de', 'metric').format.number(value, decimals)).toBe(text);
   });
 });

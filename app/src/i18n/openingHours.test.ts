@@ -1,7 +1,7 @@
-import { createLocale } from './createLocale';
+import { createLocalizer } from './createLocalizer';
 import { openingHours } from './openingHours';
 
-const { t } = createLocale('de', 'metric').translator;
+const { t } = createLocalizer('de', 'metric').translator;
 
 test.each([
   ['Tu-Sa 08:00-20:00; Su,PH off', 'Di-Sa 08:00-20:00; So, Feiertag geschlossen'],

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { dotted } from '../rules/dotted';
+import { joinDistinct } from './joinDistinct';
 import type { Fact } from '../types/fact';
 import type { FarmNote, FarmNoteField } from '../types/siteNotes';
 
@@ -8,5 +8,5 @@ import type { FarmNote, FarmNoteField } from '../types/siteNotes';
 export function farmNoteFact(field: FarmNoteField, note: FarmNote | null, t: TFunction): Fact {
   const source = note?.neighbour ? t('siteNotes.notedAt', { name: note.neighbour.name }) : null;
 
-  return { label: dotted(t(`siteNotes.fields.${field}`), source), value: note?.text ?? null };
+  return { label: joinDistinct(t(`siteNotes.fields.${field}`), source), value: note?.text ?? null };
 }

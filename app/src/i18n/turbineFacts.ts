@@ -1,8 +1,8 @@
 import type { Turbine } from '@turmlog/contract';
 import type { TFunction } from 'i18next';
 
-import type { Format } from './createLocale';
-import { dotted } from '../rules/dotted';
+import type { Format } from './createLocalizer';
+import { joinDistinct } from './joinDistinct';
 import { isRoughRegisterPosition } from '../rules/roughPosition';
 import type { Fact } from '../types/fact';
 
@@ -26,10 +26,10 @@ export function turbineFacts(
     commissioning: fact(t(`turbine.${commissioning}`), turbine.commissioningDate, format.date),
     location: fact(t('turbine.location'), turbine.municipality, withPostcode),
     region: fact(t('turbine.region'), turbine.state, (state) =>
-      dotted(turbine.district, t(`states.${state}`)),
+      joinDistinct(turbine.district, t(`states.${state}`)),
     ),
     coordinates: fact(t('turbine.coordinates'), turbine, (position) =>
-      dotted(
+      joinDistinct(
         format.coordinates(position),
         isRoughRegisterPosition(position) ? t('position.rough') : null,
       ),

@@ -42,7 +42,7 @@ const ROUND_LENGTHS_M: Record<Units, number[]> = {
 };
 
 /** Returns the longest scale bar, in metres, whose length is a round number in the user's units. */
-export function roundLengthWithin(maxLengthM: number, units: Units): number {
+export function scaleBarLengthM(maxLengthM: number, units: Units): number {
   return Math.max(...ROUND_LENGTHS_M[units].filter((lengthM) => lengthM <= maxLengthM));
 }
 
@@ -50,7 +50,7 @@ const AXIS_STEPS = [5, 10, 20, 50];
 const MAX_AXIS_TICKS = 4;
 
 /** Returns the ticks of a wind speed axis, which lie at round values in the user's units. */
-export function roundSpeedsUpTo(topMs: number, units: Units): { speedMs: number; value: number }[] {
+export function windAxisTicks(topMs: number, units: Units): { speedMs: number; value: number }[] {
   const [top] = UNIT_SYSTEMS[units].wind(topMs);
   const step = Math.min(...AXIS_STEPS.filter((size) => top / size <= MAX_AXIS_TICKS));
   const values = Array.from({ length: Math.floor(top / step) }, (_, index) => (index + 1) * step);

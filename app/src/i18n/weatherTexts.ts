@@ -1,12 +1,12 @@
-import type { Format, Wording } from './createLocale';
-import { dotted } from '../rules/dotted';
+import type { Format, Localizer } from './createLocalizer';
+import { joinDistinct } from './joinDistinct';
 import type { DayGust } from '../rules/weather/daySummary';
 import { serverTime } from '../rules/weather/freshness';
 import type { WorkWindow } from '../rules/weather/windows';
 import type { Hazard, WeatherContext } from '../types/weather';
 
 /** Names a hazard in a few words, such as "Thunder from 09:00". */
-export function hazardLabel({ kind, startsAt }: Hazard, { t, format }: Wording): string {
+export function hazardLabel({ kind, startsAt }: Hazard, { t, format }: Localizer): string {
   const hazard = t(`hazards.kinds.${kind}`);
   if (startsAt === undefined) return hazard;
 
@@ -19,7 +19,7 @@ export function hazardLabel({ kind, startsAt }: Hazard, { t, format }: Wording):
 /** Describes the official warning or the measured gust behind a hazard, if there is one. */
 export function hazardDetail(
   { kind, gustMs = null, headline }: Hazard,
-  localizer: Wording,
+  localizer: Localizer,
 ): string | null {
   const { t, format, language } = localizer;
   const gust = gustMs === null ? null : format.speed(gustMs);
@@ -27,23 +27,23 @@ export function hazardDetail(
   if (kind === 'lockedReadingAboveLimit') return t('hazards.lockedReading', { gust });
   if (headline === undefined) return null;
 
-  return dotted(headline[language], gust && t('hazards.warnedGust', { gust }));
+  return joinDistinct(headline[language], gust && t('hazards.warnedGust', { gust }));
 }
 
 /** Names a hazard together with its detail, for an LMRA's record. */
-export function hazardText(hazard: Hazard, localizer: Wording): string {
+export function hazardText(hazard: Hazard, localizer: Localizer): string {
   const label = hazardLabel(hazard, localizer);
   const detail = hazardDetail(hazard, localizer);
 
   return detail === null ? label : `${label} (${detail})`;
 }
 
-export function hazardLabels(hazards: Hazard[], localizer: Wording): string {
-  return dotted(...hazards.map((hazard) => hazardLabel(hazard, localizer)));
+export function hazardLabels(hazards: Hazard[], localizer: Localizer): string {
+  return joinDistinct(...hazards.map((hazard) => hazardLabel(hazard, localizer)));
 }
 
 /** Formats a work window as "12–18", or as "till 11" if it starts now. */
-export function shortWindow({ from, until, startsNow }: WorkWindow, { t }: Wording): string {
+export function shortWindow({ from, until, startsNow }: WorkWindow, { t }: Localizer): string {
   return startsNow ? t('forecast.fromNowUntil', { until }) : `${from}–${until}`;
 }
 
@@ -51,7 +51,7 @@ export function shortWindow({ from, until, startsNow }: WorkWindow, { t }: Wordi
 export function dayGustText(
   { gustMs, isLowerBound }: DayGust,
   limitMs: number,
-  { format }: Wording,
+  { format }: Localizer,
 ): string {
   const figure = format.gust(gustMs, limitMs);
 

@@ -1,9 +1,9 @@
-import type { Wording } from './createLocale';
+import type { Localizer } from './createLocalizer';
 import { torqueRange, type PumpSetting } from '../rules/torque/pressure';
 import type { ChartRow, TorqueUnit, Wrench } from '../types/torque';
 
 /** Returns the torque range of a wrench's chart, such as "770 to 5400 Nm". */
-export function chartRange(wrench: Wrench, unit: TorqueUnit, { t, format }: Wording): string {
+export function chartRange(wrench: Wrench, unit: TorqueUnit, { t, format }: Localizer): string {
   const { min, max } = torqueRange(wrench, unit);
 
   return t('wrenches.range', { min: format.plainNumber(min), max: format.plainNumber(max), unit });
@@ -13,7 +13,7 @@ export function chartRange(wrench: Wrench, unit: TorqueUnit, { t, format }: Word
 export function betweenRows(
   wrench: Wrench,
   { lower, upper }: PumpSetting,
-  localizer: Wording,
+  localizer: Localizer,
 ): string {
   return localizer.t('wrenches.between', {
     lower: chartRowText(wrench, lower, localizer),
@@ -25,7 +25,7 @@ export function betweenRows(
 export function chartRowText(
   { pressureUnit, torqueUnit }: Wrench,
   { pressure, torque }: ChartRow,
-  { format }: Wording,
+  { format }: Localizer,
 ): string {
   const parts = [
     format.plainNumber(pressure),

@@ -1,10 +1,10 @@
-import type { Wording } from '../i18n/createLocale';
-import type { WholeJob } from '../types/job';
+import type { Localizer } from '../i18n/createLocalizer';
+import type { JobWithRecords } from '../types/job';
 import type { Photo } from '../types/photo';
 import type { ReportFonts, Sender } from '../types/report';
 
 /** All reports of one user share these values. */
-export interface Stationery extends Wording {
+export interface ReportContext extends Localizer {
   sender: Sender;
   /** The logo is a data URL. */
   logo: string | null;
@@ -20,6 +20,6 @@ export interface PrintedPhoto extends Photo {
   jpegBase64: string;
 }
 
-export interface ReportContent extends Stationery, WholeJob {
+export interface ReportContent extends ReportContext, JobWithRecords {
   photos: PrintedPhoto[];
 }

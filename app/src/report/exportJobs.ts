@@ -1,19 +1,19 @@
-import type { Stationery } from './content';
+import type { ReportContext } from './content';
 import { printReport, type PrintTools } from './printReport';
 import { berlinDay } from '../rules/berlin';
 import { createReportNamer } from '../rules/fileNames';
-import type { JobSummary, WholeJob } from '../types/job';
-import type { Running } from '../types/running';
+import type { JobSummary, JobWithRecords } from '../types/job';
 import type { Services } from '../types/services';
-import { LARGEST_ZIP_BYTES, writeZip, type ZipWriter } from '../zip/zipWriter';
+import type { TaskControl } from '../types/taskControl';
+import { MAX_ZIP_BYTES, writeZip, type ZipWriter } from '../zip/zipWriter';
 
 /** The rest of a zip is left for its headers and its directory. */
-const MAX_PDF_BYTES_PER_ZIP = 0.95 * LARGEST_ZIP_BYTES;
+const MAX_PDF_BYTES_PER_ZIP = 0.95 * MAX_ZIP_BYTES;
 
-interface ExportRequest extends Running {
+interface ExportRequest extends TaskControl {
   jobs: JobSummary[];
-  readJob: (id: string) => Promise<WholeJob>;
-  stationery: Stationery;
+  readJob: (id: string) => Promise<JobWithRecords>;
+  reportContext: ReportContext;
 }
 
 export interface ExportOutcome {
@@ -32,7 +32,7 @@ export async function exportJobs(
   request: ExportRequest,
   before: ExportOutcome | null,
 ): Promise<ExportOutcome> {
-  const { jobs, stationery, onProgress, signal } = request;
+  const { jobs, reportContext, onProgress, signal } = request;
   const zipNumber = (before?.zipNumber ?? 0) + 1;
   const pdfNames = [...(before?.pdfNames ?? [])];
   const failed = [...(before?.failed ?? [])];
@@ -66,7 +66,7 @@ export async function exportJobs(
     return [];
   }
 
-  const zipName = `Turmlog_${berlinDay(stationery.createdAt)}${before ? `_${zipNumber}` : ''}.zip`;
+  const zipName = `Turmlog_${berlinDay(reportContext.createdAt)}${before ? `_${zipNumber}` : ''}.zip`;
   const { uri, result: remaining } = await writeZip(tools.files, zipName, addWhatFits);
 
   return { zipUri: uri, zipNumber, pdfNames, failed, remaining };
@@ -75,11 +75,11 @@ export async function exportJobs(
 async function printJob(
   id: string,
   tools: PrintTools,
-  { readJob, stationery, signal }: ExportRequest,
+  { readJob, reportContext, signal }: ExportRequest,
 ) {
   const wholeJob = await readJob(id);
 
-  const uri = await printReport(tools, wholeJob, stationery, { signal });
+  const uri = await printReport(tools, wholeJob, reportContext, { signal });
   const sizeBytes = tools.files.sizeOf(uri);
   const pdf = await tools.files.readBytes(uri);
   await tools.files.remove(uri);

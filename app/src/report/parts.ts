@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { ReportContent } from './content';
 import { html, type Html } from './html';
-import { dotted } from '../rules/dotted';
+import { joinDistinct } from '../i18n/joinDistinct';
 import { nameAndSite } from '../rules/turbineLabels';
 import type { Fact } from '../types/fact';
 import type { Finding } from '../types/photo';
@@ -64,6 +64,6 @@ export function listTable(headings: string[], rows: Html[]): Html {
 export function pageHead(title: string, { job, format }: ReportContent): Html {
   return html`<div class="page-head">
     <h2>${title}</h2>
-    <p class="muted">${dotted(format.date(job.date), nameAndSite(job.turbine), job.title)}</p>
+    <p class="muted">${joinDistinct(format.date(job.date), nameAndSite(job.turbine), job.title)}</p>
   </div>`;
 }

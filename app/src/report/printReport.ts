@@ -1,14 +1,14 @@
-import type { PrintedPhoto, Stationery } from './content';
-import { bytesIn, printCopy, type PictureTools } from './printCopy';
+import type { PrintedPhoto, ReportContext } from './content';
+import { decodedByteLength, encodeForPrint, type ImageTools } from './encodeForPrint';
 import { reportHtml } from './reportHtml';
-import type { WholeJob } from '../types/job';
-import type { Progress } from '../types/running';
+import type { JobWithRecords } from '../types/job';
 import type { Services } from '../types/services';
+import type { Progress } from '../types/taskControl';
 
 /** With its text, fonts and logo a report stays under 7.5 MB, which a mail of 10 MB can carry. */
 export const PHOTO_BUDGET_BYTES = 6_400_000;
 
-export type PrintTools = PictureTools & Pick<Services, 'printer'>;
+export type PrintTools = ImageTools & Pick<Services, 'printer'>;
 
 interface Options {
   photoBudgetBytes?: number;
@@ -20,8 +20,8 @@ interface Options {
 /** Prints the report and returns the URI of the temporary PDF. */
 export async function printReport(
   tools: PrintTools,
-  wholeJob: WholeJob,
-  context: Stationery,
+  wholeJob: JobWithRecords,
+  context: ReportContext,
   { photoBudgetBytes = PHOTO_BUDGET_BYTES, onProgress, signal }: Options = {},
 ): Promise<string> {
   const total = wholeJob.photos.length;
@@ -32,8 +32,8 @@ export async function printReport(
     onProgress?.({ done: photos.length, total: total + 1 });
 
     // The bytes that one photo does not use are shared among the remaining photos.
-    const jpegBase64 = await printCopy(tools, photo, bytesLeft / (total - photos.length));
-    bytesLeft = Math.max(0, bytesLeft - bytesIn(jpegBase64));
+    const jpegBase64 = await encodeForPrint(tools, photo, bytesLeft / (total - photos.length));
+    bytesLeft = Math.max(0, bytesLeft - decodedByteLength(jpegBase64));
     photos.push({ ...photo, jpegBase64 });
     signal?.throwIfAborted();
   }

@@ -8,7 +8,7 @@ import { lmraPages } from './sections/lmraPages';
 import { photoPages } from './sections/photoPages';
 import { findings, notes } from './sections/work';
 import { styles } from './styles';
-import { dotted } from '../rules/dotted';
+import { joinDistinct } from '../i18n/joinDistinct';
 import { nameAndSite } from '../rules/turbineLabels';
 
 /** Returns a self-contained document, with its fonts, logo and photos embedded. */
@@ -29,7 +29,7 @@ export function reportHtml(content: ReportContent): string {
     <html lang="${language}">
       <head>
         <meta charset="utf-8" />
-        <title>${dotted(job.title, nameAndSite(job.turbine))}</title>
+        <title>${joinDistinct(job.title, nameAndSite(job.turbine))}</title>
         ${styles(fonts)}
       </head>
       <body>

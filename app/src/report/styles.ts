@@ -1,6 +1,6 @@
 import type { Html } from './html';
-import { PAPER_MARGINS } from '../rules/paper';
 import { palettes } from '../theme/palettes';
+import { PAPER_MARGINS } from '../theme/paper';
 import type { ReportFonts } from '../types/report';
 
 const colors = palettes.light;

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from './time';
+import { DAY_MILLIS, HOUR_MILLIS } from './time';
 
 export const BERLIN_ZONE = 'Europe/Berlin';
 
@@ -13,7 +13,7 @@ const hourCache = new Map<number, number>();
 
 /** Returns the hour that Berlin's clocks show, from 0 to 23. */
 export function berlinHour(time: string | Date): number {
-  const hoursSince1970 = Math.floor(new Date(time).getTime() / HOUR_MS);
+  const hoursSince1970 = Math.floor(new Date(time).getTime() / HOUR_MILLIS);
   const hour =
     hourCache.get(hoursSince1970) ?? parseInt(hourFormat.format(new Date(time)), 10) % 24;
   hourCache.set(hoursSince1970, hour);
@@ -31,5 +31,5 @@ export function berlinDay(time: string | Date): string {
 }
 
 export function dayAfter(day: string, days: number): string {
-  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+  return new Date(Date.parse(day) + days * DAY_MILLIS).toISOString().slice(0, 10);
 }

@@ -1,7 +1,7 @@
-import { DAY_MS, isWithinLast } from './time';
+import { DAY_MILLIS, isWithinLast } from './time';
 import type { DirectoryState } from '../types/directory';
 
-const CHECK_INTERVAL_MILLIS = 7 * DAY_MS;
+const CHECK_INTERVAL_MILLIS = 7 * DAY_MILLIS;
 
 export function isSyncDue({ usable, checkedAt, download }: DirectoryState, now: Date): boolean {
   if (!usable || download !== null) return true;

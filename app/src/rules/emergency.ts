@@ -1,7 +1,7 @@
 import type { Position, Turbine } from '@turmlog/contract';
 
 import { distanceM } from './geo';
-import { isWithinLast, MINUTE_MS } from './time';
+import { isWithinLast, MINUTE_MILLIS } from './time';
 import type { Fix } from '../types/location';
 import type { NotedSite } from '../types/siteNotes';
 
@@ -9,7 +9,7 @@ export const CASUALTY_PLACES = ['ground', 'tower', 'nacelle', 'hub', 'rope'] as 
 export type CasualtyPlace = (typeof CASUALTY_PLACES)[number];
 
 const SAME_SITE_M = 200;
-const MAX_FIX_AGE_MILLIS = 5 * MINUTE_MS;
+const MAX_FIX_AGE_MILLIS = 5 * MINUTE_MILLIS;
 
 /** The phone counts as at the turbine unless it is clearly elsewhere, given its accuracy. */
 export function isAtTurbine(turbine: Position, phone: Fix): boolean {
@@ -17,14 +17,14 @@ export function isAtTurbine(turbine: Position, phone: Fix): boolean {
 }
 
 /** Returns the phone's distance from the turbine, or null if the phone is at the turbine. */
-export function worryingGapM(turbine: Position, phone: Fix): number | null {
+export function distanceIfAwayM(turbine: Position, phone: Fix): number | null {
   return isAtTurbine(turbine, phone) ? null : distanceM(turbine, phone);
 }
 
 /** Returns the turbines at the phone's position that have site notes but have left the directory. */
 export function formerTurbinesAt(phone: Fix, sites: NotedSite[]): Turbine[] {
   return sites
-    .filter(({ isRegistered }) => !isRegistered)
+    .filter(({ isInDirectory }) => !isInDirectory)
     .flatMap(({ turbine }) => turbine ?? [])
     .filter((turbine) => isAtTurbine(turbine, phone));
 }

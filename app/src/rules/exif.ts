@@ -4,9 +4,9 @@ import { parse } from 'date-fns/parse';
 import { z } from 'zod';
 
 import { MAX_POSITION_ERROR_M } from './roughPosition';
-import { ageMs } from './time';
-import type { Exif, Picture } from '../types/camera';
-import type { IncomingPicture } from '../types/photo';
+import { millisSince } from './time';
+import type { Exif, PickedImage } from '../types/camera';
+import type { IncomingPhoto } from '../types/photo';
 
 /** An unset clock counts from the start of 1970, which west of Greenwich is still 1969. */
 const UNSET_CLOCK_YEAR = 1970;
@@ -27,7 +27,7 @@ const positionSchema = z.object({
   GPSHPositioningError: z.number().catch(0),
 });
 
-export function readExif({ uri, exif }: Picture, now: Date): IncomingPicture {
+export function readExif({ uri, exif }: PickedImage, now: Date): IncomingPhoto {
   return { uri, takenAt: exifTime(exif, now), position: exifPosition(exif) };
 }
 
@@ -40,7 +40,7 @@ export function exifTime(exif: Exif, now: Date): string | null {
   const time = parse(clock + offset, `yyyy:MM:dd HH:mm:ss${offset && 'XXX'}`, now);
   if (!isValid(time) || time.getFullYear() <= UNSET_CLOCK_YEAR) return null;
 
-  const isInFuture = ageMs(time.toISOString(), now) === null;
+  const isInFuture = millisSince(time.toISOString(), now) === null;
 
   return isInFuture ? null : time.toISOString();
 }

@@ -12,7 +12,7 @@ function noted(turbine: Turbine, access: string): NotedSite {
   return {
     turbineId: turbine.id,
     turbine,
-    isRegistered: true,
+    isInDirectory: true,
     notes: { towerId: 'V 1', controlRoom: '', access },
   };
 }

@@ -20,7 +20,7 @@ export function createReportNamer(taken: string[] = []): (job: Job) => string {
       .map(toFileNamePart)
       .filter(Boolean)
       .join('_');
-    const name = freePdfName(stem, takenNames);
+    const name = uniquePdfName(stem, takenNames);
     takenNames.add(name.toLowerCase());
 
     return name;
@@ -28,7 +28,7 @@ export function createReportNamer(taken: string[] = []): (job: Job) => string {
 }
 
 /** `takenNames` must be in lower case, because the recipient's file system may ignore case. */
-export function freePdfName(stem: string, takenNames: Set<string>): string {
+export function uniquePdfName(stem: string, takenNames: Set<string>): string {
   let name = `${stem}.pdf`;
   for (let copy = 2; takenNames.has(name.toLowerCase()); copy++) name = `${stem}_${copy}.pdf`;
 

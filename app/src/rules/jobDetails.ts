@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { TASK_TYPES, type JobDetails } from '../types/job';
 
-export const LONGEST_JOB_TEXT = 80;
+export const MAX_JOB_TEXT_LENGTH = 80;
 
-const line = z.string().normalize().trim().max(LONGEST_JOB_TEXT);
+const line = z.string().normalize().trim().max(MAX_JOB_TEXT_LENGTH);
 
 export const jobDetailsSchema = z.object({
   title: line.min(1),

@@ -1,4 +1,4 @@
-import { dialable } from './phoneNumber';
+import { toDialableNumber } from './phoneNumber';
 
 test.each([
   '+49 421 123450',
@@ -15,13 +15,13 @@ test.each([
   '0049/(0)421/12345-0',
   '\u202a+49 421 123450\u202c',
 ])('%s is dialled as +49421123450', (written) => {
-  expect(dialable(written)).toBe('+49421123450');
+  expect(toDialableNumber(written)).toBe('+49421123450');
 });
 
 test.each(['ask at the desk', '*21#', '3059012', '0421 123450 24h', '0421 12345 / 67890', ''])(
   '%j is not dialled',
   (written) => {
-    expect(dialable(written)).toBeNull();
+    expect(toDialableNumber(written)).toBeNull();
   },
 );
 
@@ -32,7 +32,7 @@ test.each([
   ['+49-4941-927-111', '+494941927111'],
   ['+45 97 30 00 00', '+4597300000'],
 ])('%s is dialled as %s', (written, number) => {
-  expect(dialable(written)).toBe(number);
+  expect(toDialableNumber(written)).toBe(number);
 });
 
 test.each([
@@ -52,7 +52,7 @@ test.each([
   '0421 1234 (Tag) 567 (Nacht)',
   '0421 12345 Fax: 0421 12346',
 ])('the two numbers in %s are not dialled as one', (written) => {
-  expect(dialable(written)).toBeNull();
+  expect(toDialableNumber(written)).toBeNull();
 });
 
 test.each([
@@ -64,5 +64,5 @@ test.each([
   '04941 9270 Leitwarte',
   '04941 9270 - Leitwarte Süd (24/7)',
 ])('the label in %j makes no difference', (written) => {
-  expect(dialable(written)).toBe('+4949419270');
+  expect(toDialableNumber(written)).toBe('+4949419270');
 });

@@ -17,7 +17,7 @@ const MAX_GERMAN_DIGITS = 12;
  * Turns both "0421/123 45-0" and "+49 (0)421 123450" into "+49421123450". Returns null unless the
  * text is clearly one number.
  */
-export function dialable(written: string): string | null {
+export function toDialableNumber(written: string): string | null {
   // A number that is copied from the contacts comes with invisible marks and typographic dashes.
   const number = written
     .replace(/\p{Cf}/gu, '')

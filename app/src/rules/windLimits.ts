@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { HIGHEST_LIMIT_M_PER_S, LOWEST_LIMIT_M_PER_S, parseLimit } from './weather/limit';
+import { MAX_LIMIT_MS, MIN_LIMIT_MS, parseLimit } from './weather/limit';
 import { EXPOSED_ACTIVITIES } from '../types/lmra';
 
 export const LIMIT_NAMES = ['windLimitMs', ...EXPOSED_ACTIVITIES] as const;
 
-const limit = z.number().min(LOWEST_LIMIT_M_PER_S).max(HIGHEST_LIMIT_M_PER_S);
+const limit = z.number().min(MIN_LIMIT_MS).max(MAX_LIMIT_MS);
 const limitsSchema = z.object({
   windLimitMs: limit,
   activityLimitsMs: z.record(z.enum(EXPOSED_ACTIVITIES), limit),

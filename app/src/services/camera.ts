@@ -2,8 +2,8 @@ import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
-import { claimCachedPicture, withCameraNote } from './cameraCache';
-import type { Camera, Picture } from '../types/camera';
+import { claimCachedPhoto, withCacheSnapshot } from './cameraCache';
+import type { Camera, PickedImage } from '../types/camera';
 
 /** At full quality the picker copies a photo unchanged, so only the app compresses it. */
 const OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality: 1, exif: true };
@@ -20,12 +20,12 @@ const isAndroid = () => Platform.OS === 'android';
 const openCamera = () => ImagePicker.launchCameraAsync(OPTIONS);
 
 export const camera: Camera = {
-  async takePicture() {
+  async takePhoto() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) return 'denied';
 
     try {
-      return toImages(await (isAndroid() ? withCameraNote(openCamera) : openCamera()));
+      return toImages(await (isAndroid() ? withCacheSnapshot(openCamera) : openCamera()));
     } catch (error) {
       if (refusalSchema.safeParse(error).success) return 'denied';
       throw error;
@@ -34,7 +34,7 @@ export const camera: Camera = {
 
   // The system's picker needs no permission. It gets no `selectionLimit`, because Android's older
   // picker lets the user choose more photos and then drops them silently.
-  async pickPictures(howMany) {
+  async pickImages(howMany) {
     const result = await ImagePicker.launchImageLibraryAsync({
       ...OPTIONS,
       allowsMultipleSelection: howMany === 'several',
@@ -44,15 +44,15 @@ export const camera: Camera = {
     return toImages(result);
   },
 
-  async recoverPictures() {
+  async recoverImages() {
     const result = await ImagePicker.getPendingResultAsync();
-    const cached = isAndroid() ? await claimCachedPicture() : [];
+    const cached = isAndroid() ? await claimCachedPhoto() : [];
 
     // The picker has a result if Android destroyed only the activity, and not the whole process.
     return result && 'assets' in result ? toImages(result) : cached;
   },
 };
 
-function toImages({ assets }: ImagePicker.ImagePickerResult): Picture[] {
+function toImages({ assets }: ImagePicker.ImagePickerResult): PickedImage[] {
   return (assets ?? []).map(({ uri, exif }) => ({ uri, exif: exif ?? {} }));
 }

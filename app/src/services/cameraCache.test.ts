@@ -11,13 +11,13 @@ const picker = jest.mocked(ImagePicker);
 const folder = new Directory(Paths.cache, 'ImagePicker');
 
 const recoveredNames = async () =>
-  (await camera.recoverPictures()).map(({ uri }) => new File(uri).name);
+  (await camera.recoverImages()).map(({ uri }) => new File(uri).name);
 
 /** Simulates a killed process: the camera writes its files, and the picker's promise never settles. */
 async function killWithCameraOpen(written: Record<string, string>): Promise<void> {
   await new Promise<void>((opened) => {
     picker.launchCameraAsync.mockImplementation(() => new Promise(() => opened()));
-    void camera.takePicture();
+    void camera.takePhoto();
   });
   for (const [name, content] of Object.entries(written))
     await new File(folder, name).write(content);
@@ -47,7 +47,7 @@ test('a recovered photo was taken when its file was written', async () => {
   const writtenAt = new Date('2027-01-05T08:30:00.000Z');
   jest.spyOn(File.prototype, 'lastModified', 'get').mockReturnValueOnce(writtenAt.getTime());
 
-  const [photo] = await camera.recoverPictures();
+  const [photo] = await camera.recoverImages();
 
   expect(exifTime(photo?.exif ?? {}, writtenAt)).toBe(writtenAt.toISOString());
 });
@@ -73,7 +73,7 @@ test('half a copy is passed over for its original', async () => {
 
 test('a photo is recovered only once', async () => {
   await killWithCameraOpen({ 'photo.jpeg': 'whole' });
-  await camera.recoverPictures();
+  await camera.recoverImages();
 
   expect(await recoveredNames()).toEqual([]);
 });

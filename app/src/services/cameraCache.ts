@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { Exif, Picture } from '../types/camera';
+import type { Exif, PickedImage } from '../types/camera';
 
 // Android's camera app writes into a file that expo-image-picker has made in its cache folder. The
 // picker forgets that file when the process is killed. So while the camera is open, a snapshot
@@ -16,7 +16,9 @@ function cachedFiles(): File[] {
   return folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
 }
 
-export async function withCameraNote<Result>(openCamera: () => Promise<Result>): Promise<Result> {
+export async function withCacheSnapshot<Result>(
+  openCamera: () => Promise<Result>,
+): Promise<Result> {
   const snapshot = snapshotFile();
   await snapshot.write(
     cachedFiles()
@@ -32,7 +34,7 @@ export async function withCameraNote<Result>(openCamera: () => Promise<Result>):
 }
 
 /** Returns the photo that the camera took for a killed process. A second call returns nothing. */
-export async function claimCachedPicture(): Promise<Picture[]> {
+export async function claimCachedPhoto(): Promise<PickedImage[]> {
   const snapshot = snapshotFile();
   if (!snapshot.exists) return [];
 

@@ -13,5 +13,5 @@ export const databaseFiles: DatabaseFiles = {
   remove: (name) => deleteDatabaseAsync(name),
   list: async () => (await files.list(FOLDER)).map((path) => path.replace(`${FOLDER}/`, '')),
   read: (name) => files.readBytes(files.uriOf(pathOf(name))),
-  rename: (name, newName) => files.keep(files.uriOf(pathOf(name)), pathOf(newName)),
+  rename: (name, newName) => files.moveToDocuments(files.uriOf(pathOf(name)), pathOf(newName)),
 };

@@ -4,7 +4,7 @@ import { DOUBLE_TAP_MILLIS } from '../rules/doubleTap';
 import type { Dialogs } from '../types/dialogs';
 
 export const dialogs: Dialogs = {
-  tell: ({ title, message }) => Alert.alert(title, message),
+  alert: ({ title, message }) => Alert.alert(title, message),
 
   confirm: ({ title, message, confirmLabel, cancelLabel }) =>
     new Promise((resolve) => {

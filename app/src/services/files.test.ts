@@ -21,15 +21,15 @@ async function aTemporaryFile(text: string): Promise<string> {
 }
 
 test('a saved file is listed by its relative path', async () => {
-  await files.keep(await aTemporaryFile('jpeg'), 'photos/1.jpg');
+  await files.moveToDocuments(await aTemporaryFile('jpeg'), 'photos/1.jpg');
 
   expect(await files.list('photos')).toEqual(['photos/1.jpg']);
 });
 
 test('a saved file replaces a stray one of the same name', async () => {
-  await files.keep(await aTemporaryFile('stray'), 'reports/a.pdf');
+  await files.moveToDocuments(await aTemporaryFile('stray'), 'reports/a.pdf');
 
-  await files.keep(await aTemporaryFile('new'), 'reports/a.pdf');
+  await files.moveToDocuments(await aTemporaryFile('new'), 'reports/a.pdf');
 
   expect(await files.readBase64(files.uriOf('reports/a.pdf'))).toBe(btoa('new'));
 });

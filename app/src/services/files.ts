@@ -11,7 +11,7 @@ import type { Files } from '../types/files';
 export const files: Files = {
   uriOf: (path) => new File(Paths.document, path).uri,
 
-  async keep(uri, path) {
+  async moveToDocuments(uri, path) {
     const destination = new File(Paths.document, path);
 
     destination.parentDirectory.create({ idempotent: true });

@@ -36,7 +36,7 @@ export const location: LocationService = {
     return () => void watching.then((subscription) => subscription?.remove());
   },
 
-  async askPermission() {
+  async requestPermission() {
     const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
     if (!granted && !canAskAgain) return 'blocked';
 

@@ -4,13 +4,13 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import pTimeout from 'p-timeout';
 
-import { PAPER, PAPER_MARGINS } from '../rules/paper';
-import { MINUTE_MS } from '../rules/time';
+import { MINUTE_MILLIS } from '../rules/time';
+import { PAPER, PAPER_MARGINS } from '../theme/paper';
 import { fontFiles, fonts } from '../theme/typography';
 import type { Printer } from '../types/report';
 
 /** When the system kills the web view that prints, expo-print's promise never settles. */
-const TIMEOUT_MILLIS = 2 * MINUTE_MS;
+const TIMEOUT_MILLIS = 2 * MINUTE_MILLIS;
 
 /** expo-print takes one document at a time. */
 const prints = new Mutex();

@@ -29,7 +29,7 @@ export async function findKnownTurbine(
  * Finds turbines in the directory. Until its first download ends, the copies in jobs and favorites
  * count too.
  */
-export async function findRegisteredTurbines(
+export async function findListedTurbines(
   { directoryDb, workDb }: Databases,
   ids: string[],
 ): Promise<Map<string, Turbine>> {
@@ -64,7 +64,7 @@ export async function listNotedSites(databases: Databases): Promise<NotedSite[]>
   const sites: NotedSite[] = [];
   for (const [id, notes] of notesById) {
     const turbine = listed.get(id) ?? (await findKnownTurbine(databases, id));
-    sites.push({ turbineId: id, turbine, notes, isRegistered: !usable || listed.has(id) });
+    sites.push({ turbineId: id, turbine, notes, isInDirectory: !usable || listed.has(id) });
   }
   return sites;
 }

@@ -5,13 +5,13 @@ import type { Database } from '../types/database';
 const CREATE_NOTES = 'CREATE TABLE notes (text TEXT PRIMARY KEY)';
 
 function addNote(db: Database, text: string): Promise<unknown> {
-  return db.write((transaction) =>
+  return db.transaction((transaction) =>
     transaction.runAsync('INSERT INTO notes (text) VALUES (?)', [text]),
   );
 }
 
 function addNoteAndFail(db: Database): Promise<never> {
-  return db.write(async (transaction) => {
+  return db.transaction(async (transaction) => {
     await transaction.execAsync(`INSERT INTO notes VALUES ('half made')`);
     throw new Error('Disk full');
   });
@@ -46,7 +46,7 @@ test('foreign keys are enforced', async () => {
     'CREATE TABLE tags (note TEXT REFERENCES notes)',
   ]);
 
-  const orphan = db.write((transaction) =>
+  const orphan = db.transaction((transaction) =>
     transaction.execAsync(`INSERT INTO tags VALUES ('gone')`),
   );
 

@@ -18,7 +18,7 @@ export async function openDatabase(driver: SqlDriver, migrations: string[]): Pro
   const database: Database = {
     getAllAsync: (sql, params) => driver.getAllAsync(sql, params),
     getFirstAsync: (sql, params) => driver.getFirstAsync(sql, params),
-    write: (work) => mutex.runExclusive(() => inTransaction(driver, work)),
+    transaction: (work) => mutex.runExclusive(() => inTransaction(driver, work)),
   };
 
   await migrate(database, migrations);
@@ -55,7 +55,7 @@ async function migrate(database: Database, migrations: string[]): Promise<void> 
   for (const [index, sql] of migrations.entries()) {
     if (index < applied) continue;
 
-    await database.write(async (transaction) => {
+    await database.transaction(async (transaction) => {
       await transaction.execAsync(sql);
       await transaction.execAsync(`PRAGMA user_version = ${index + 1}`);
     });

@@ -1,5 +1,5 @@
 import type {
-  AddressAnswer,
+  AddressResponse,
   NewsItem,
   Place,
   PlaceCategory,
@@ -15,7 +15,7 @@ export interface Api {
   getTurbinePage(query: TurbinePageQuery): Promise<TurbinePage | 'outdatedCursor'>;
   /** `sentAt` is the time of the response by the server's clock. */
   getWeather(turbineId: string): Promise<{ weather: Weather; sentAt: Date }>;
-  getAddress(position: Position): Promise<AddressAnswer>;
+  getAddress(position: Position): Promise<AddressResponse>;
   getPlaces(position: Position, category: PlaceCategory): Promise<Place[]>;
   getNews(): Promise<NewsItem[]>;
 }

@@ -12,7 +12,7 @@ export interface LostFile {
   label?: string;
 }
 
-export interface MadeBackup {
+export interface BackupResult {
   uri: string;
   backupId: string;
   part: BackupPart;

@@ -14,7 +14,7 @@ export type SqlReader = Pick<SqlDriver, 'getAllAsync' | 'getFirstAsync'>;
 
 export interface Database extends SqlReader {
   /** Runs the work in a transaction of its own, after the writes that were asked for before it. */
-  write<Result>(work: (transaction: SqlDriver) => Promise<Result>): Promise<Result>;
+  transaction<Result>(work: (transaction: SqlDriver) => Promise<Result>): Promise<Result>;
 }
 
 export interface SqlConnection extends SqlDriver {

@@ -7,7 +7,7 @@ interface Message {
 
 /** Dialogs are shown as the system's own alerts. */
 export interface Dialogs {
-  tell: (message: Message) => void;
+  alert: (message: Message) => void;
   /** Asks before something is destroyed. Anything but the confirm button is a no. */
   confirm: (question: Message & { confirmLabel: string; cancelLabel: string }) => Promise<boolean>;
 }

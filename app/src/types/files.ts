@@ -20,7 +20,7 @@ export interface PickedFolder {
 export interface Files {
   uriOf: (path: string) => string;
   /** Moves a temporary file into the documents folder. */
-  keep: (uri: string, path: string) => Promise<void>;
+  moveToDocuments: (uri: string, path: string) => Promise<void>;
   write: (path: string, bytes: Uint8Array) => Promise<void>;
   /** Shows the system's file picker, and returns null if the user cancels. */
   pick: () => Promise<PickedFile | null>;

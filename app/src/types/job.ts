@@ -48,7 +48,7 @@ export interface JobSummary extends Pick<Job, 'id' | 'title' | 'taskType' | 'dat
 }
 
 /** This is a job with all the records that its report prints. */
-export interface WholeJob {
+export interface JobWithRecords {
   job: Job;
   lmras: Lmra[];
   photos: Photo[];

@@ -15,5 +15,5 @@ export interface LocationService {
   /** Reports positions until the returned function is called. It never prompts the user. */
   watch: (listener: (report: Fix | NoFix) => void) => () => void;
   /** Returns 'blocked' if the permission can now be granted only in the system's settings. */
-  askPermission: () => Promise<'answered' | 'blocked'>;
+  requestPermission: () => Promise<'answered' | 'blocked'>;
 }

@@ -22,7 +22,7 @@ export const photoSchema = z.object({
 export type Photo = z.infer<typeof photoSchema>;
 
 /** A pending photo is one from the camera that could not be saved to its job yet. */
-export const heldFileSchema = z.object({
+export const pendingPhotoSchema = z.object({
   jobId: idSchema,
   filePath: z.string().regex(/^held\/[\w-]+\.jpg$/),
 });
@@ -30,7 +30,7 @@ export const heldFileSchema = z.object({
 export type PhotoChange = Partial<Pick<Photo, 'caption' | 'finding' | 'lat' | 'lon'>>;
 
 /** An incoming photo is still at full size and has not been saved to a job yet. */
-export interface IncomingPicture extends Pick<Photo, 'takenAt'> {
+export interface IncomingPhoto extends Pick<Photo, 'takenAt'> {
   uri: string;
   position: Position | null;
 }

@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { Api } from './api';
 import type { Billing } from './billing';
-import type { Camera, ShrinkPicture } from './camera';
+import type { Camera, ResizeImage } from './camera';
 import type { Database, DatabaseFiles, DirectoryDatabase } from './database';
 import type { DayPickerProps, Dialogs } from './dialogs';
 import type { Files, Sharing } from './files';
@@ -39,7 +39,7 @@ export interface BaseServices {
   location: LocationService;
   files: Files;
   camera: Camera;
-  shrinkPicture: ShrinkPicture;
+  resizeImage: ResizeImage;
   printer: Printer;
   sharing: Sharing;
   dialogs: Dialogs;

@@ -21,7 +21,7 @@ export interface NotedSite {
   turbineId: string;
   /** This is null if the turbine has left the directory and this phone has no copy of it. */
   turbine: Turbine | null;
-  isRegistered: boolean;
+  isInDirectory: boolean;
   notes: SiteNotes;
 }
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Tone } from './tone';
 
 /** The phone caches the server's weather together with what it knows about the download. */
-export const savedWeatherSchema = z.compile(
+export const cachedWeatherSchema = z.compile(
   z.object({
     ...weatherSchema.shape,
     /** The time of the download is by the phone's clock. */
@@ -15,10 +15,10 @@ export const savedWeatherSchema = z.compile(
     hubHeightChanged: z.boolean().default(false),
   }),
 );
-export type SavedWeather = z.infer<typeof savedWeatherSchema>;
+export type CachedWeather = z.infer<typeof cachedWeatherSchema>;
 
 /** Cached weather without its hours is enough to tell how current it is. */
-export type WeatherStamps = Omit<SavedWeather, 'hours'>;
+export type WeatherMetadata = Omit<CachedWeather, 'hours'>;
 
 /** A verdict says how a wind speed compares with a limit. */
 export type Verdict = 'below' | 'near' | 'above' | 'unknown';
@@ -58,7 +58,7 @@ export type Hazard = z.infer<typeof hazardSchema>;
 
 /** The weather is judged from this, and from nothing else. */
 export interface WeatherContext {
-  weather: SavedWeather;
+  weather: CachedWeather;
   /** A gust that a crew has just measured at the turbine can stop work, but never clears it. */
   reading: { gustMs: number } | null;
   height: 'ground' | 'hub';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { favoriteSchema } from './favorite';
 import { jobSchema } from './job';
 import { jobDraftSchema, lmraSchema } from './lmra';
-import { heldFileSchema, photoSchema } from './photo';
+import { pendingPhotoSchema, photoSchema } from './photo';
 import { logoSchema, reportSchema } from './report';
 import { siteNoteSchema } from './siteNotes';
 import { wrenchSchema } from './torque';
@@ -16,7 +16,7 @@ export const workSchema = z.object({
   lmras: z.array(lmraSchema),
   reports: z.array(reportSchema),
   lmraDrafts: z.array(jobDraftSchema),
-  heldPictures: z.array(heldFileSchema),
+  heldPictures: z.array(pendingPhotoSchema),
   favorites: z.array(favoriteSchema),
   siteNotes: z.array(siteNoteSchema),
   wrenches: z.array(wrenchSchema),

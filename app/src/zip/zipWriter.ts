@@ -3,7 +3,7 @@ import { Zip, ZipPassThrough, type ZipInputFile } from 'fflate';
 import type { Files, FileWriter } from '../types/files';
 
 /** fflate writes 32-bit offsets, so a larger zip would be broken. */
-export const LARGEST_ZIP_BYTES = 4_000_000_000;
+export const MAX_ZIP_BYTES = 4_000_000_000;
 
 export interface ZipWriter {
   /** Adds an entry and returns its CRC-32. Computing the CRC is slow, so pass it if it is known. */
@@ -44,7 +44,7 @@ function zipInto(file: FileWriter): ZipWriter {
   async function writePending(): Promise<void> {
     for (const chunk of pending.splice(0)) {
       writtenBytes += chunk.length;
-      if (writtenBytes > LARGEST_ZIP_BYTES) throw new Error('The zip is too large.');
+      if (writtenBytes > MAX_ZIP_BYTES) throw new Error('The zip is too large.');
 
       await file.append(chunk);
     }

@@ -8,12 +8,12 @@ export class TestDialogs implements Dialogs {
   /** This lists the title and message of each dialog that has been shown. */
   readonly shown: string[] = [];
 
-  tell: Dialogs['tell'] = ({ title, message }) => {
+  alert: Dialogs['alert'] = ({ title, message }) => {
     this.shown.push(`${title} ${message}`);
   };
 
   confirm: Dialogs['confirm'] = (question) => {
-    this.tell(question);
+    this.alert(question);
 
     return Promise.resolve(this.userConfirms);
   };

@@ -8,7 +8,7 @@ export class TestLocation implements LocationService {
   earlierFix: Fix | null = null;
   readonly watchers = new Set<(report: Fix | NoFix) => void>();
 
-  askPermission = jest.fn<ReturnType<LocationService['askPermission']>, []>(() =>
+  requestPermission = jest.fn<ReturnType<LocationService['requestPermission']>, []>(() =>
     Promise.resolve('answered'),
   );
 

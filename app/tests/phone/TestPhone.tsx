@@ -19,7 +19,7 @@ import { nodeSha256 } from '../../../dev/stand-ins/nodeSha256';
 import { samplePublisher } from '../../../dev/stand-ins/samplePublisher';
 import { App } from '../../src/App';
 import { createLogger } from '../../src/services/logger';
-import type { PictureSize } from '../../src/types/camera';
+import type { ImageSize } from '../../src/types/camera';
 import type { Databases, Services } from '../../src/types/services';
 import { openEmptyDatabases, syncWith } from '../fixtures/directory';
 import { aTurbine } from '../fixtures/turbine';
@@ -40,7 +40,7 @@ export class TestPhone {
   readonly printer = new TestPrinter(this.files);
   readonly sharing = new TestSharing();
   readonly dialogs = new TestDialogs();
-  readonly shrinkPicture = jest.fn<Promise<string>, [string, PictureSize]>((uri) =>
+  readonly resizeImage = jest.fn<Promise<string>, [string, ImageSize]>((uri) =>
     Promise.try(() => this.files.writeTemporary(this.files.read(uri))),
   );
   readonly links = {
@@ -89,7 +89,7 @@ export class TestPhone {
       logger: createLogger(this.files, () => new Date()),
       files: this.files,
       camera: this.camera,
-      shrinkPicture: this.shrinkPicture,
+      resizeImage: this.resizeImage,
       printer: this.printer,
       sharing: this.sharing,
       dialogs: this.dialogs,

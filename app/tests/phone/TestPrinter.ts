@@ -7,14 +7,14 @@ import type { Printer, ReportFonts } from '../../src/types/report';
 export class TestPrinter implements Printer {
   /** Printing fails for a document that contains this text. */
   failsOn: string | null = null;
-  takesMs = 0;
+  delayMillis = 0;
 
   constructor(private readonly files: MemoryFiles) {}
 
   readFonts = (): Promise<ReportFonts> => Promise.resolve({ regular: '', semibold: '' });
 
   print = async (markup: string): Promise<string> => {
-    await new Promise((resolve) => setTimeout(resolve, this.takesMs));
+    await new Promise((resolve) => setTimeout(resolve, this.delayMillis));
     if (this.failsOn !== null && markup.includes(this.failsOn))
       throw new Error('The print failed.');
 

@@ -1,5 +1,5 @@
 import type {
-  AddressAnswer,
+  AddressResponse,
   NewsItem,
   Place,
   PlaceCategory,
@@ -17,7 +17,7 @@ import { aWeather, type WeatherOptions } from '../fixtures/weather';
 export class TestServer implements Api {
   signal: 'good' | 'none' | 'hanging' = 'good';
   /** The signal drops after this many more responses. */
-  answersLeft = Infinity;
+  responsesLeft = Infinity;
   /** The server's clock is this far ahead of the phone's. */
   minutesAhead = 0;
   weather: WeatherOptions = {};
@@ -56,7 +56,7 @@ export class TestServer implements Api {
     return this.respond(`weather ${turbineId}`, { weather, sentAt });
   }
 
-  getAddress({ lat, lon }: Position): Promise<AddressAnswer> {
+  getAddress({ lat, lon }: Position): Promise<AddressResponse> {
     return this.respond(`address ${lat},${lon}`, { address: this.address });
   }
 
@@ -91,7 +91,7 @@ export class TestServer implements Api {
 
   private respond<Body>(request: string, response: Body): Promise<Body> {
     if (this.signal === 'hanging') return new Promise(() => undefined);
-    if (this.signal === 'none' || this.answersLeft-- <= 0)
+    if (this.signal === 'none' || this.responsesLeft-- <= 0)
       return Promise.reject(new Error('No signal'));
 
     this.requests.push(request);

@@ -59,7 +59,7 @@ export function failWrites(
   { databases }: TestPhone,
   message = 'database or disk is full',
 ): () => void {
-  const write = jest.spyOn(databases.workDb, 'write').mockRejectedValue(new Error(message));
+  const write = jest.spyOn(databases.workDb, 'transaction').mockRejectedValue(new Error(message));
 
   return () => write.mockRestore();
 }

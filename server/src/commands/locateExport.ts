@@ -1,5 +1,5 @@
 import { readRegisterPageUrl } from '../config.ts';
-import { userPath } from './userPath.ts';
+import { resolveUserPath } from './resolveUserPath.ts';
 import { findLatestExport } from '../register/findLatestExport.ts';
 import { isWebAddress } from '../register/openExport.ts';
 
@@ -7,5 +7,5 @@ import { isWebAddress } from '../register/openExport.ts';
 export async function locateExport(input: string): Promise<string> {
   if (input === 'latest') return findLatestExport(readRegisterPageUrl(process.env));
 
-  return isWebAddress(input) ? input : userPath(input);
+  return isWebAddress(input) ? input : resolveUserPath(input);
 }

@@ -5,7 +5,7 @@ import { ProviderError } from './ProviderError.ts';
 import {
   ALL_NULL,
   anOpenMeteoResponse,
-  answerForecasts,
+  openMeteoHandler,
   requestedLatitudes,
   NOON,
 } from '../../tests/fixtures/openMeteo.ts';
@@ -13,7 +13,7 @@ import { jsonHandler, holdBack, localServer } from '../../tests/localServer.ts';
 
 afterEach(() => vi.useRealTimers());
 
-async function setUp(handler = answerForecasts()) {
+async function setUp(handler = openMeteoHandler()) {
   const { url, requests } = await localServer(handler);
   const { fetchForecast } = openMeteo({ url, now: () => NOON });
   const fetchAt = (lat: number, offshore = false) => fetchForecast({ lat, lon: 9, offshore });
@@ -23,7 +23,7 @@ async function setUp(handler = answerForecasts()) {
 
 /** Open-Meteo holds back its responses for latitude 50 until `release` is called. */
 async function setUpBusy() {
-  const { handler, release } = holdBack(answerForecasts());
+  const { handler, release } = holdBack(openMeteoHandler());
   const { fetchAt, requests } = await setUp(handler);
   void fetchAt(50);
   await expect.poll(() => requests).toHaveLength(2);

@@ -2,7 +2,7 @@ import {
   addressSchema,
   errorSchema,
   positionQuerySchema,
-  type AddressAnswer,
+  type AddressResponse,
   type Position,
 } from '@turmlog/contract';
 import { millisecondsInDay } from 'date-fns/constants';
@@ -42,7 +42,7 @@ export const addressRoutes: FastifyPluginAsyncZod<Dependencies> = async (
   const config = { rateLimit: { max: Math.ceil(rateLimitPerMinute * RATE_LIMIT_SHARE) } };
   const cachedAddress =
     geocoder &&
-    createProviderCache<AddressAnswer>(
+    createProviderCache<AddressResponse>(
       { pool, now, log: server.log },
       { provider: geocoder.name, ttlMillis: ADDRESS_TTL_MILLIS },
     );

@@ -5,7 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { startServerProcess } from '../../../dev/server/serverProcess.ts';
 import { replaceTurbines } from '../../src/db/replaceTurbines.ts';
-import { answerForecasts, requestedLatitudes } from '../fixtures/openMeteo.ts';
+import { openMeteoHandler, requestedLatitudes } from '../fixtures/openMeteo.ts';
 import { aTurbine } from '../fixtures/turbine.ts';
 import { jsonHandler, holdBack, localServer } from '../localServer.ts';
 import { createTestDatabase, openTestPool } from '../testServer.ts';
@@ -42,7 +42,7 @@ test('two processes start on an empty database at once', async () => {
 });
 
 test('200 requests for a farm make each of two processes fetch a cell at most once', async () => {
-  const { fetchFromEach, calls } = await startProcesses(2, answerForecasts({ now: new Date() }));
+  const { fetchFromEach, calls } = await startProcesses(2, openMeteoHandler({ now: new Date() }));
 
   const requests = Array.from({ length: 100 }, (_, index) =>
     fetchFromEach(`/weather?turbineId=T${index % 10}`),
@@ -54,7 +54,7 @@ test('200 requests for a farm make each of two processes fetch a cell at most on
 });
 
 test('a process that is told to stop finishes the request in hand', async () => {
-  const { handler, release } = holdBack(answerForecasts({ now: new Date() }));
+  const { handler, release } = holdBack(openMeteoHandler({ now: new Date() }));
   const { servers, fetchFromEach, calls } = await startProcesses(1, handler);
   const statuses = fetchFromEach('/weather?turbineId=T1');
   await expect.poll(() => calls, { timeout: 10_000 }).toHaveLength(2);

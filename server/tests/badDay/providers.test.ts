@@ -6,7 +6,7 @@ import { describe, expect, test } from 'vitest';
 import { ALL_WEATHER, busyServer, TRACE_OF_A_REQUEST, weatherOf } from './busyServer.ts';
 import { brightSky } from '../../src/providers/brightSky.ts';
 import { openMeteo } from '../../src/providers/openMeteo.ts';
-import { anOpenMeteoResponse, answerForecasts, queryOf } from '../fixtures/openMeteo.ts';
+import { anOpenMeteoResponse, openMeteoHandler, queryOf } from '../fixtures/openMeteo.ts';
 import { jsonHandler, localServer } from '../localServer.ts';
 
 const TIMEOUT_MILLIS = 1_500;
@@ -68,7 +68,7 @@ describe.each(FAULTS)('when the providers %s', (_name, fault) => {
 test('the log says why ICON failed', async () => {
   const { get, log } = await serverWhoseProviders((request, response) => {
     const isIcon = queryOf(request).has('models');
-    const handler = isIcon ? jsonHandler({}, 503) : answerForecasts({ now: new Date() });
+    const handler = isIcon ? jsonHandler({}, 503) : openMeteoHandler({ now: new Date() });
     handler(request, response);
   });
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LmraResult } from './LmraResult';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { berlinDay } from '../../rules/berlin';
 import type { LmraStatus } from '../../rules/lmra/status';
 import { useIsCramped } from '../../theme/useIsCramped';
@@ -31,7 +31,7 @@ interface Props {
 }
 
 export function JobCard({ job, lmraStatus, now, onPress }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const isCramped = useIsCramped();
   const today = berlinDay(now);
   const isThisYear = job.date.slice(0, 4) === today.slice(0, 4);

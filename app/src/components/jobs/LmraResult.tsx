@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { resultText } from '../../i18n/lmra/result';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { uncheckedStatus, type LmraStatus } from '../../rules/lmra/status';
 import { size } from '../../theme/metrics';
 import type { LmraOutcome } from '../../types/lmra';
@@ -23,7 +23,7 @@ export function LmraResult({
   now,
   children,
 }: Props): ReactElement {
-  const { title, detail, cautions } = resultText(lmra, status, now, useWording());
+  const { title, detail, cautions } = resultText(lmra, status, now, useLocalizer());
   const { icon, background, color } = TONES[status.tone];
 
   return (

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { reasonTexts } from '../../i18n/lmra/reasons';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { Assessment } from '../../types/lmra';
 import { Column, Divider } from '../Layout';
 import { Text } from '../Text';
 
 /** Lists every reason for a stop. The text colour assumes a solid red background. */
 export function StopReasons({ assessment }: { assessment: Assessment }): ReactElement[] {
-  return reasonTexts(assessment, useWording()).map(({ title, detail }) => (
+  return reasonTexts(assessment, useLocalizer()).map(({ title, detail }) => (
     <Column key={title} gap="m">
       <Column style={{ opacity: 0.4 }}>
         <Divider color="onStop" />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { hazardDetail, hazardLabel } from '../../i18n/weatherTexts';
 import { hazardTone } from '../../rules/weather/hazards';
 import type { Hazard, Judgement } from '../../types/weather';
@@ -10,7 +10,7 @@ import { Text } from '../Text';
 import { TONES } from '../tones';
 
 /** This indent aligns a text with the text of the `IconLine` above it. */
-export const UNDER_ICON_LINE = { paddingLeft: 24 };
+export const ICON_LINE_INDENT = { paddingLeft: 24 };
 
 type Judged = Pick<Judgement, 'tone' | 'hazards'>;
 
@@ -25,13 +25,13 @@ export function WorstHazard({
   on = 'onPanel',
   variant = 'caption',
 }: Look & { judgement: Judged }): ReactElement {
-  const wording = useWording();
+  const localizer = useLocalizer();
   const [worst] = judgement.hazards;
   const tone = TONES[worst ? hazardTone(worst) : judgement.tone];
 
   return (
     <IconLine icon={tone.icon} color={tone[on]} variant={variant} weight="semibold">
-      {worst ? hazardLabel(worst, wording) : wording.t('hazards.none')}
+      {worst ? hazardLabel(worst, localizer) : localizer.t('hazards.none')}
     </IconLine>
   );
 }
@@ -41,7 +41,7 @@ export function HazardLine({ hazard, on = 'onPanel' }: Look & { hazard: Hazard }
 
   return (
     <IconLine icon={tone.icon} color={tone[on]}>
-      {hazardLabel(hazard, useWording())}
+      {hazardLabel(hazard, useLocalizer())}
     </IconLine>
   );
 }
@@ -50,10 +50,10 @@ export function HazardLine({ hazard, on = 'onPanel' }: Look & { hazard: Hazard }
  * Shows the detail of the worst hazard and lists all other hazards. It belongs under `WorstHazard`.
  */
 export function FurtherHazards({ hazards }: Pick<Judgement, 'hazards'>): (ReactElement | null)[] {
-  const wording = useWording();
+  const localizer = useLocalizer();
 
   return hazards.map((hazard, index) => {
-    const detail = hazardDetail(hazard, wording);
+    const detail = hazardDetail(hazard, localizer);
     const isWorst = index === 0;
     if (isWorst && detail === null) return null;
 
@@ -61,7 +61,7 @@ export function FurtherHazards({ hazards }: Pick<Judgement, 'hazards'>): (ReactE
       <Column key={hazard.kind} accessible>
         {!isWorst && <HazardLine hazard={hazard} />}
         {detail !== null && (
-          <Text variant="caption" color="onPanel" style={!isWorst && UNDER_ICON_LINE}>
+          <Text variant="caption" color="onPanel" style={!isWorst && ICON_LINE_INDENT}>
             {detail}
           </Text>
         )}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { HazardHints } from './HazardHints';
 import { OfficialWarnings } from './OfficialWarnings';
 import { WarningsStatus } from './WarningsStatus';
-import { dotted } from '../../rules/dotted';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import type { WeatherContext } from '../../types/weather';
 import { Card } from '../Card';
 import { Text } from '../Text';
@@ -28,7 +28,10 @@ export function Hazards({ turbine, context, conditions: { thunder, icing } }: Pr
       <Card gap="xs" paddingX="l" paddingY="m">
         <WarningsStatus context={context} />
         <Text variant="small" weight="regular" color="textMuted">
-          {dotted(hasIceHint ? null : t(`hazards.icing.${icing}`), t('hazards.noLightningWatch'))}
+          {joinDistinct(
+            hasIceHint ? null : t(`hazards.icing.${icing}`),
+            t('hazards.noLightningWatch'),
+          )}
         </Text>
       </Card>
     </>

@@ -38,7 +38,7 @@ export function NoWeather({
           <Text color="onPanelMuted" align="center">
             {t('weather.unavailableHint')}
           </Text>
-          <Button label={t('common.retry')} icon="refresh" look="onPanel" onPress={onRetry} />
+          <Button label={t('common.retry')} icon="refresh" variant="onPanel" onPress={onRetry} />
         </>
       )}
     </Panel>

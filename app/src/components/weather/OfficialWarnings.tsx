@@ -1,12 +1,12 @@
 import type { Warning } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 
-import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { warningHazards } from '../../rules/weather/findHazards';
 import { earlierTime, serverTime, warningsCheck } from '../../rules/weather/freshness';
 import { hazardTone, worstTone } from '../../rules/weather/hazards';
-import { hasBegun, standingWarnings } from '../../rules/weather/warnings';
+import { hasBegun, unexpiredWarnings } from '../../rules/weather/warnings';
 import type { WeatherContext } from '../../types/weather';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -15,7 +15,7 @@ import { TONES } from '../tones';
 export function OfficialWarnings({ context }: { context: WeatherContext }): ReactElement[] {
   const { weather, now } = context;
 
-  return standingWarnings(weather.warnings, earlierTime(weather, now)).map((warning) => (
+  return unexpiredWarnings(weather.warnings, earlierTime(weather, now)).map((warning) => (
     <OfficialWarning key={warning.id} warning={warning} context={context} />
   ));
 }
@@ -27,7 +27,7 @@ function OfficialWarning({
   warning: Warning;
   context: WeatherContext;
 }): ReactElement {
-  const { t, format, language } = useWording();
+  const { t, format, language } = useLocalizer();
   const { weather, now } = context;
 
   const { onset, expires } = warning;
@@ -45,7 +45,7 @@ function OfficialWarning({
       detail={detail || undefined}
     >
       <Text variant="small" weight="semibold" color={TONES[tone].color}>
-        {dotted(
+        {joinDistinct(
           warning.advanceNotice ? t('hazards.kinds.advanceNotice') : null,
           onset && t('hazards.from', { time: format.weekdayAndTime(onset) }),
           expires && t('hazards.until', { time: format.weekdayAndTime(expires) }),

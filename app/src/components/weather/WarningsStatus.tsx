@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { earlierTime, warningsCheck } from '../../rules/weather/freshness';
-import { standingWarnings } from '../../rules/weather/warnings';
+import { unexpiredWarnings } from '../../rules/weather/warnings';
 import type { WeatherContext } from '../../types/weather';
 import { IconLine } from '../IconLine';
 
@@ -27,5 +27,5 @@ export function WarningsStatus({
 }
 
 function hasWarnings({ weather, now }: WeatherContext): boolean {
-  return standingWarnings(weather.warnings, earlierTime(weather, now)).length > 0;
+  return unexpiredWarnings(weather.warnings, earlierTime(weather, now)).length > 0;
 }

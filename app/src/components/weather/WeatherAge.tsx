@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { weatherAge } from '../../i18n/weatherTexts';
 import { isFresh, serverTime } from '../../rules/weather/freshness';
 import { isInHour } from '../../rules/weather/judge';
@@ -9,7 +9,7 @@ import { IconLine } from '../IconLine';
 
 /** Shows the age of the current weather figures, in colours for the navy panel. */
 export function WeatherAge({ context }: { context: WeatherContext }): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const { weather, now } = context;
   const age = weatherAge(context, format);
 

@@ -1,11 +1,11 @@
-import { dotted } from '../../rules/dotted';
 import type { LmraWeather } from '../../types/lmra';
-import type { Wording } from '../createLocale';
+import type { Localizer } from '../createLocalizer';
+import { joinDistinct } from '../joinDistinct';
 
 export function gustText(
   gustMs: number | null,
   limitMs: number | null,
-  { t, format }: Wording,
+  { t, format }: Localizer,
 ): string {
   if (gustMs === null) return t('common.unknown');
 
@@ -13,9 +13,12 @@ export function gustText(
 }
 
 /** Names the height that a forecast applies to, such as "At hub, 149 m · calculated". */
-export function heightText({ heightM, heightBasis }: LmraWeather, { t, format }: Wording): string {
+export function heightText(
+  { heightM, heightBasis }: LmraWeather,
+  { t, format }: Localizer,
+): string {
   const height = format.length(heightM);
   if (heightBasis === 'ground') return t('weather.atHeight', { height });
 
-  return dotted(t('weather.atHub', { height }), t(`weather.${heightBasis}`));
+  return joinDistinct(t('weather.atHub', { height }), t(`weather.${heightBasis}`));
 }

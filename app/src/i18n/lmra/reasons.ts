@@ -1,20 +1,20 @@
 import { gustText, heightText } from './gusts';
-import { dotted } from '../../rules/dotted';
 import { findPresent } from '../../rules/weather/hazards';
 import { judgeGust } from '../../rules/weather/verdict';
 import type { Assessment, StopReason } from '../../types/lmra';
-import type { Wording } from '../createLocale';
+import type { Localizer } from '../createLocalizer';
+import { joinDistinct } from '../joinDistinct';
 
 export interface ReasonText {
   title: string;
   detail?: string;
 }
 
-export function reasonTexts(assessment: Assessment, localizer: Wording): ReasonText[] {
+export function reasonTexts(assessment: Assessment, localizer: Localizer): ReasonText[] {
   return assessment.reasons.map((reason) => reasonText(reason, assessment, localizer));
 }
 
-function reasonText(reason: StopReason, assessment: Assessment, localizer: Wording): ReasonText {
+function reasonText(reason: StopReason, assessment: Assessment, localizer: Localizer): ReasonText {
   const { t, format, language } = localizer;
   const { activity, answers, limitMs, reading, earlierReading, weather } = assessment;
   const hazards = weather?.hazards ?? [];
@@ -62,7 +62,7 @@ function reasonText(reason: StopReason, assessment: Assessment, localizer: Wordi
               gustAndLimit(findPresent(hazards, 'aboveLimit')?.gustMs),
             ),
         detail: weather
-          ? dotted(
+          ? joinDistinct(
               heightText(weather, localizer),
               t('lmra.fetched', { time: format.dayAndTime(weather.fetchedAt) }),
             )

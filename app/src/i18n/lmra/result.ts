@@ -1,7 +1,7 @@
-import { dotted } from '../../rules/dotted';
 import { isPast, type LmraStatus } from '../../rules/lmra/status';
 import type { LmraOutcome } from '../../types/lmra';
-import type { Wording } from '../createLocale';
+import type { Localizer } from '../createLocalizer';
+import { joinDistinct } from '../joinDistinct';
 import { hazardLabel } from '../weatherTexts';
 
 interface ResultText {
@@ -15,7 +15,7 @@ export function resultText(
   lmra: LmraOutcome,
   status: LmraStatus,
   now: Date,
-  localizer: Wording,
+  localizer: Localizer,
 ): ResultText {
   const { t, format } = localizer;
   const { result, activity, submittedAt } = lmra;
@@ -23,14 +23,17 @@ export function resultText(
   if (isPast(lmra, now)) {
     return {
       title: t(`lmra.pastResult.${result}`),
-      detail: dotted(t(`activities.${activity}`), format.dateAndTime(submittedAt)),
+      detail: joinDistinct(t(`activities.${activity}`), format.dateAndTime(submittedAt)),
       cautions: [],
     };
   }
 
   return {
-    title: t(status.hasTurned ? 'lmra.turned' : `lmra.result.${result}`),
-    detail: dotted(t(`activities.${activity}`), `${t('common.today')} ${format.time(submittedAt)}`),
+    title: t(status.hasWorsened ? 'lmra.turned' : `lmra.result.${result}`),
+    detail: joinDistinct(
+      t(`activities.${activity}`),
+      `${t('common.today')} ${format.time(submittedAt)}`,
+    ),
     cautions: [
       ...new Set(status.stops.map((stop) => stopText(stop, localizer))),
       ...status.hazards.map((hazard) => hazardLabel(hazard, localizer)),
@@ -38,8 +41,8 @@ export function resultText(
   };
 }
 
-export function stopText({ submittedAt, activity }: LmraOutcome, { t, format }: Wording): string {
-  return dotted(
+export function stopText({ submittedAt, activity }: LmraOutcome, { t, format }: Localizer): string {
+  return joinDistinct(
     t('lmra.earlierStop', { time: format.time(submittedAt) }),
     t(`activities.${activity}`),
   );

@@ -1,16 +1,16 @@
 import { gustText, heightText } from './gusts';
-import { dotted } from '../../rules/dotted';
 import { isPresent } from '../../rules/weather/hazards';
 import type { Fact } from '../../types/fact';
 import type { Lmra, LmraWeather } from '../../types/lmra';
 import type { Hazard } from '../../types/weather';
-import type { Wording } from '../createLocale';
+import type { Localizer } from '../createLocalizer';
+import { joinDistinct } from '../joinDistinct';
 import { hazardText } from '../weatherTexts';
 
 /** Lists the wind and weather of a submitted LMRA, for its screen and for the report. */
 export function windFacts(
   { limitMs, reading, windNote, weather }: Lmra,
-  localizer: Wording,
+  localizer: Localizer,
 ): Fact[] {
   const { t, format } = localizer;
 
@@ -18,7 +18,7 @@ export function windFacts(
     { label: t('lmra.limit'), value: limitMs === null ? null : format.speed(limitMs) },
   ];
   if (reading) {
-    const value = dotted(
+    const value = joinDistinct(
       gustText(reading.gustMs, limitMs, localizer),
       t(`readingSources.${reading.source}`),
       reading.typedAt && t('lmra.entered', { time: format.time(reading.typedAt) }),
@@ -37,22 +37,22 @@ export function windFacts(
   ];
 }
 
-function forecastFacts(weather: LmraWeather, limitMs: number | null, localizer: Wording): Fact[] {
+function forecastFacts(weather: LmraWeather, limitMs: number | null, localizer: Localizer): Fact[] {
   const { t, format } = localizer;
 
-  const gust = dotted(
+  const gust = joinDistinct(
     gustText(weather.gustMs, limitMs, localizer),
     heightText(weather, localizer),
     t('lmra.fetched', { time: format.dayAndTime(weather.fetchedAt) }),
     weather.isFresh ? null : t('lmra.cachedForecast'),
   );
-  const conditions = dotted(
+  const conditions = joinDistinct(
     t('weather.mean', { wind: format.speed(weather.windMs) }),
     format.temperature(weather.tempC),
     `${t('weather.precipitation')} ${format.precipitation(weather.precipMm)}`,
     `${t('weather.visibility')} ${format.distance(weather.visibilityM)}`,
   );
-  const hazards = dotted(
+  const hazards = joinDistinct(
     t(`lmra.thunderstormWarning.${weather.thunderstormWarning}`),
     weather.thunder === true ? t('hazards.thunder') : null,
     weather.thunder === null ? t('lmra.thunderUnknown') : null,
@@ -73,8 +73,8 @@ function forecastFacts(weather: LmraWeather, limitMs: number | null, localizer: 
   ];
 }
 
-function hazardFact(label: string, hazards: Hazard[], localizer: Wording): Fact[] {
-  const value = dotted(...hazards.map((hazard) => hazardText(hazard, localizer)));
+function hazardFact(label: string, hazards: Hazard[], localizer: Localizer): Fact[] {
+  const value = joinDistinct(...hazards.map((hazard) => hazardText(hazard, localizer)));
 
   return hazards.length === 0 ? [] : [{ label, value }];
 }

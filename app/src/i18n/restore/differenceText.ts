@@ -1,8 +1,8 @@
 import { draftText } from './draftText';
-import { dotted } from '../../rules/dotted';
 import type { Difference } from '../../types/restore';
 import type { ComparedFields, Kind, Records, Work } from '../../types/work';
-import type { Wording } from '../createLocale';
+import type { Localizer } from '../createLocalizer';
+import { joinDistinct } from '../joinDistinct';
 import { photoPosition } from '../photoFacts';
 import { chartRowText } from '../wrenchFacts';
 
@@ -33,7 +33,7 @@ const NEVER_DIFFERS = { subject: () => '', fields: {} };
 export function differenceText<K extends Kind>(
   { kind, field, onPhone, inFile }: Difference<K>,
   context: DifferenceContext,
-  localizer: Wording,
+  localizer: Localizer,
 ): DifferenceText {
   const { subject, fields }: KindTexts<K> = textsByKind(context, localizer)[kind];
 
@@ -46,7 +46,7 @@ export function differenceText<K extends Kind>(
 
 function textsByKind(
   { phone, turbineLabels }: DifferenceContext,
-  localizer: Wording,
+  localizer: Localizer,
 ): { [K in Kind]: KindTexts<K> } {
   const { t, format } = localizer;
   const text = (label: string, value: FieldText['value']) => ({ label, value });
@@ -54,14 +54,14 @@ function textsByKind(
   function jobName(jobId: string): string {
     const job = phone.jobs.find(({ id }) => id === jobId);
 
-    return dotted(job?.title, job?.turbine.name);
+    return joinDistinct(job?.title, job?.turbine.name);
   }
 
   function photoName({ id, jobId }: Records['photos']): string {
     const ofJob = phone.photos.filter((photo) => photo.jobId === jobId);
     const number = ofJob.findIndex((photo) => photo.id === id) + 1;
 
-    return dotted(t('photos.numbered', { number }), jobName(jobId));
+    return joinDistinct(t('photos.numbered', { number }), jobName(jobId));
   }
 
   return {

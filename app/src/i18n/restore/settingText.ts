@@ -1,7 +1,11 @@
 import type { SettingName, Settings } from '../../types/settings';
-import type { Wording } from '../createLocale';
+import type { Localizer } from '../createLocalizer';
 
-export function settingText(name: SettingName, settings: Settings, { t, format }: Wording): string {
+export function settingText(
+  name: SettingName,
+  settings: Settings,
+  { t, format }: Localizer,
+): string {
   // A limit is set in m/s, whatever the units are.
   const limit = (limitMs: number) => `${format.plainNumber(limitMs)}\u00a0m/s`;
 

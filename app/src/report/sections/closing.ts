@@ -1,4 +1,4 @@
-import { dotted } from '../../rules/dotted';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { ReportContent } from '../content';
 import { MARK } from '../drawings';
@@ -7,7 +7,7 @@ import { html, type Html } from '../html';
 export function signaturesAndCredits({ job, sender, lmras, t, format }: ReportContent): Html {
   const name = sender.technician.trim();
   // The signatures may stand on a later page, so they say what they are for.
-  const subject = dotted(
+  const subject = joinDistinct(
     job.title,
     nameAndSite(job.turbine),
     format.date(job.date),
@@ -23,7 +23,7 @@ export function signaturesAndCredits({ job, sender, lmras, t, format }: ReportCo
       <div>
         <b>${t('report.forContractor')}</b>
         <p class="muted">
-          ${name === '' ? t('report.signHere') : dotted(name, t('report.dateAndSignature'))}
+          ${name === '' ? t('report.signHere') : joinDistinct(name, t('report.dateAndSignature'))}
         </p>
       </div>
       <div>
@@ -35,7 +35,7 @@ export function signaturesAndCredits({ job, sender, lmras, t, format }: ReportCo
       ${MARK}
       <div>
         <p>${t('report.madeWith')}</p>
-        <p>${dotted(t('turbine.credit'), ...weatherCredits)}</p>
+        <p>${joinDistinct(t('turbine.credit'), ...weatherCredits)}</p>
       </div>
     </footer>
   </div>`;

@@ -1,5 +1,5 @@
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { turbineFacts } from '../../i18n/turbineFacts';
-import { dotted } from '../../rules/dotted';
 import { namedCrew } from '../../rules/lmra/crew';
 import { makeOf } from '../../rules/turbineLabels';
 import type { Fact } from '../../types/fact';
@@ -30,7 +30,7 @@ function aboutJob({ job, lmras, photos, sender, t, format }: ReportContent): Fac
     { label: t('jobForm.taskType'), value: t(`taskTypes.${job.taskType}`) },
     { label: t('jobForm.date'), value: format.date(job.date) },
     { label: t('settings.technician'), value: sender.technician.trim() },
-    { label: t('lmra.crew'), value: dotted(...namedCrew(lmras.flatMap(({ crew }) => crew))) },
+    { label: t('lmra.crew'), value: joinDistinct(...namedCrew(lmras.flatMap(({ crew }) => crew))) },
     { label: t('photos.title'), value: photos.length > 0 ? format.number(photos.length) : '' },
   ].filter(({ value }) => value !== '');
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { dotted } from '../../rules/dotted';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { StateLeft } from '../../types/job';
 import type { Photo } from '../../types/photo';
@@ -30,7 +30,7 @@ export function heading(content: ReportContent): Html {
     <div class="title">
       <div>
         <h1>${t(`report.titles.${job.taskType}`)}</h1>
-        <p>${dotted(job.title, nameAndSite(job.turbine))}</p>
+        <p>${joinDistinct(job.title, nameAndSite(job.turbine))}</p>
       </div>
       ${SKYLINE}
     </div>
@@ -67,7 +67,7 @@ function findingCounts(photos: Photo[], t: TFunction): Html {
 
   return statement(
     FINDING_TONES[major > 0 ? 'major' : 'minor'],
-    dotted(
+    joinDistinct(
       major > 0 ? t('report.findingCount.major', { count: major }) : null,
       minor > 0 ? t('report.findingCount.minor', { count: minor }) : null,
     ),

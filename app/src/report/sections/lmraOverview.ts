@@ -1,7 +1,7 @@
-import type { Wording } from '../../i18n/createLocale';
+import type { Localizer } from '../../i18n/createLocalizer';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { gustText, heightText } from '../../i18n/lmra/gusts';
 import { hazardText } from '../../i18n/weatherTexts';
-import { dotted } from '../../rules/dotted';
 import { recordedCautions, recordedTone } from '../../rules/lmra/status';
 import type { Lmra } from '../../types/lmra';
 import type { ReportContent } from '../content';
@@ -19,11 +19,11 @@ export function lmraOverview(content: ReportContent): Html {
   </section>`;
 }
 
-function row(lmra: Lmra, wording: Wording): Html {
-  const { t, format } = wording;
-  const reasons = dotted(
+function row(lmra: Lmra, localizer: Localizer): Html {
+  const { t, format } = localizer;
+  const reasons = joinDistinct(
     ...lmra.reasons.map((reason) => t(`report.briefReasons.${reason}`)),
-    ...recordedCautions(lmra).map((hazard) => hazardText(hazard, wording)),
+    ...recordedCautions(lmra).map((hazard) => hazardText(hazard, localizer)),
   );
 
   return html`<tr>
@@ -35,29 +35,29 @@ function row(lmra: Lmra, wording: Wording): Html {
       ${badge(recordedTone(lmra), t(`lmra.result.${lmra.result}`))}
       <p>${reasons}</p>
     </td>
-    <td class="narrow">${gusts(lmra, wording)}</td>
+    <td class="narrow">${gusts(lmra, localizer)}</td>
     <td class="narrow">${format.speed(lmra.limitMs)}</td>
   </tr>`;
 }
 
 /** Where there is a reading as well as a forecast, both are printed. */
-function gusts({ reading, weather, limitMs }: Lmra, wording: Wording): Html {
-  const { t, format } = wording;
+function gusts({ reading, weather, limitMs }: Lmra, localizer: Localizer): Html {
+  const { t, format } = localizer;
   if (reading === null && weather === null) return html`${t('common.unknown')}`;
 
   const measured =
     reading &&
     html`<p>
-      <b>${gustText(reading.gustMs, limitMs, wording)}</b>
+      <b>${gustText(reading.gustMs, limitMs, localizer)}</b>
       ${t('report.measuredBy', { source: t(`readingSources.${reading.source}`) })}
     </p>`;
   const forecast =
     weather &&
     html`<p>
-        <b>${gustText(weather.gustMs, limitMs, wording)}</b>
+        <b>${gustText(weather.gustMs, limitMs, localizer)}</b>
         ${t('report.forecastOf', { time: format.dayAndTime(weather.fetchedAt) })}
       </p>
-      <p class="muted">${heightText(weather, wording)}</p>`;
+      <p class="muted">${heightText(weather, localizer)}</p>`;
 
   const isIgnored = reading !== null && !['clears', 'aboveLimit'].includes(reading.standing);
   const ignored = isIgnored && html`<p class="muted">${t('report.didNotCount')}</p>`;

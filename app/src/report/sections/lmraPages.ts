@@ -1,8 +1,8 @@
-import type { Wording } from '../../i18n/createLocale';
+import type { Localizer } from '../../i18n/createLocalizer';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { ANSWER_TONES } from '../../i18n/lmra/answerTones';
 import { reasonTexts } from '../../i18n/lmra/reasons';
 import { windFacts } from '../../i18n/lmra/windFacts';
-import { dotted } from '../../rules/dotted';
-import { ANSWER_TONES } from '../../rules/lmra/answerTones';
 import { recordedTone } from '../../rules/lmra/status';
 import type { Lmra } from '../../types/lmra';
 import type { ReportContent } from '../content';
@@ -16,7 +16,7 @@ export function lmraPages(content: ReportContent): Html[] {
     const facts = [
       { label: t('lmra.activity'), value: t(`activities.${lmra.activity}`) },
       { label: t('report.submitted'), value: format.dateAndTime(lmra.submittedAt) },
-      { label: t('lmra.crew'), value: dotted(...lmra.crew) },
+      { label: t('lmra.crew'), value: joinDistinct(...lmra.crew) },
       ...windFacts(lmra, content),
     ];
 
@@ -29,11 +29,11 @@ export function lmraPages(content: ReportContent): Html[] {
   });
 }
 
-function result(lmra: Lmra, wording: Wording): Html {
-  const reasons = reasonTexts(lmra, wording).map(({ title }) => html`<li><b>${title}</b></li>`);
+function result(lmra: Lmra, localizer: Localizer): Html {
+  const reasons = reasonTexts(lmra, localizer).map(({ title }) => html`<li><b>${title}</b></li>`);
 
   return html`<div class="result">
-    ${badge(recordedTone(lmra), wording.t(`lmra.result.${lmra.result}`))}
+    ${badge(recordedTone(lmra), localizer.t(`lmra.result.${lmra.result}`))}
     <ul>
       ${reasons}
     </ul>

@@ -1,6 +1,6 @@
-import type { Wording } from '../../i18n/createLocale';
+import type { Localizer } from '../../i18n/createLocalizer';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { photoPosition, photoTime } from '../../i18n/photoFacts';
-import { dotted } from '../../rules/dotted';
 import type { PrintedPhoto, ReportContent } from '../content';
 import { html, type Html } from '../html';
 import { badge, FINDING_TONES, pageHead } from '../parts';
@@ -21,8 +21,8 @@ export function photoPages(content: ReportContent): Html[] {
   return pages;
 }
 
-function figure(photo: PrintedPhoto, number: number, wording: Wording): Html {
-  const { t } = wording;
+function figure(photo: PrintedPhoto, number: number, localizer: Localizer): Html {
+  const { t } = localizer;
   const { finding, caption } = photo;
   // Base64 has nothing to escape, and looking through megabytes of it is slow on a phone.
   const jpeg: Html = { markup: photo.jpegBase64 };
@@ -37,7 +37,7 @@ function figure(photo: PrintedPhoto, number: number, wording: Wording): Html {
         <b>${t('photos.numbered', { number })}</b>
         ${finding && badge(FINDING_TONES[finding], t(`photos.findingOf.${finding}`))}
         <span class="muted"
-          >${dotted(photoTime(photo, wording), photoPosition(photo, wording))}</span
+          >${joinDistinct(photoTime(photo, localizer), photoPosition(photo, localizer))}</span
         >
       </p>
       <p>${caption}</p>

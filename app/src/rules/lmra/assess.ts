@@ -1,25 +1,25 @@
-import { namedCrew, SMALLEST_CREW } from './crew';
+import { namedCrew, MIN_CREW_SIZE } from './crew';
 import { limitFor, type Limits } from './limit';
 import { repliesOf } from './questions';
 import { newestReading, replacesReading } from './recent';
 import { heightOf, recordWeather } from './weather';
-import { hasHazard, parseReading, weighReading, windReasons } from './wind';
+import { hasHazard, parseReading, evaluateReading, windReasons } from './wind';
 import type { Assessment, Lmra, LmraForm } from '../../types/lmra';
-import type { SavedWeather } from '../../types/weather';
+import type { CachedWeather } from '../../types/weather';
 import { judgeGust } from '../weather/verdict';
 
 /** A situation is everything besides the form that decides an LMRA. */
 export interface Situation {
   limits: Limits;
   /** This is the latest weather that the phone has, however old it is. */
-  weather: SavedWeather | null;
+  weather: CachedWeather | null;
   /** These are the LMRAs of the last day at this turbine, from any job. */
   recentLmras: Lmra[];
   now: Date;
 }
 
 /** Returns the result that the form would have now. A go counts only once the form is complete. */
-export function comingResult({ reasons }: Assessment): Lmra['result'] {
+export function provisionalResult({ reasons }: Assessment): Lmra['result'] {
   return reasons.length === 0 ? 'go' : 'stop';
 }
 
@@ -45,13 +45,13 @@ export function assess(form: LmraForm, situation: Situation): Assessment | null 
       now,
     });
   const windContext = { activity, limitMs, weather, earlierReading };
-  const reading = weighReading(form.reading, windContext, now);
+  const reading = evaluateReading(form.reading, windContext, now);
 
   const reasons = windReasons(reading, windContext);
   if (hasHazard(windContext, 'thunderWarning')) reasons.push('thunderstormWarning');
   if (hasHazard(windContext, 'thunder')) reasons.push('thunderForecast');
   if (answers.some(({ answer }) => answer === 'no')) reasons.push('answeredNo');
-  if (activity !== 'ground' && crew.length < SMALLEST_CREW) reasons.push('crewTooSmall');
+  if (activity !== 'ground' && crew.length < MIN_CREW_SIZE) reasons.push('crewTooSmall');
 
   return { ...windContext, crew, answers, reading, windNote: form.reading.note.trim(), reasons };
 }

@@ -1,5 +1,5 @@
-import { assess, comingResult, type Situation } from './assess';
-import { hasLapsed } from './draft';
+import { assess, provisionalResult, type Situation } from './assess';
+import { isDraftExpired } from './draft';
 import { gapsOf } from './gaps';
 import { recentStops } from './recent';
 import type { Assessment, Lmra, LmraDraft } from '../../types/lmra';
@@ -8,14 +8,14 @@ export type Conclusion = Assessment & Pick<Lmra, 'result' | 'submittedAt' | 'see
 
 /** Every LMRA result comes from here. Returns null if the draft cannot be submitted now. */
 export function conclude(draft: LmraDraft, situation: Situation): Conclusion | null {
-  if (hasLapsed(draft.touchedAt, situation.now)) return null;
+  if (isDraftExpired(draft.touchedAt, situation.now)) return null;
 
   const assessment = assess(draft.form, situation);
   if (assessment === null || gapsOf(draft.form, assessment).length > 0) return null;
 
   return {
     ...assessment,
-    result: comingResult(assessment),
+    result: provisionalResult(assessment),
     submittedAt: situation.now.toISOString(),
     seenStopIds: recentStops(situation.recentLmras, situation.now).map(({ id }) => id),
   };

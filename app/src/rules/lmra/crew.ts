@@ -1,5 +1,5 @@
 /** Work above the ground needs two people, so that one can rescue the other. */
-export const SMALLEST_CREW = 2;
+export const MIN_CREW_SIZE = 2;
 
 /**
  * "Brandt, Jana" is one person and "Jana, Murat" are two, so a field is never split. The form asks

@@ -1,7 +1,7 @@
 import type { LmraForm } from '../../types/lmra';
-import { ageMs, MINUTE_MS } from '../time';
+import { millisSince, MINUTE_MILLIS } from '../time';
 
-const DRAFT_LIFETIME_MILLIS = 30 * MINUTE_MS;
+const DRAFT_LIFETIME_MILLIS = 30 * MINUTE_MILLIS;
 
 /** Nothing is preselected. There are fields for two names, since most work needs two people. */
 export function emptyForm([first = '', second = '', ...others]: string[]): LmraForm {
@@ -17,8 +17,8 @@ export function emptyForm([first = '', second = '', ...others]: string[]): LmraF
 }
 
 /** A draft also expires when the clock was set back, because its age is unknown then. */
-export function hasLapsed(touchedAt: string, now: Date): boolean {
-  return (ageMs(touchedAt, now) ?? Infinity) >= DRAFT_LIFETIME_MILLIS;
+export function isDraftExpired(touchedAt: string, now: Date): boolean {
+  return (millisSince(touchedAt, now) ?? Infinity) >= DRAFT_LIFETIME_MILLIS;
 }
 
 /** Clears the entries that are valid only for one moment and one activity. Names and notes stay. */

@@ -1,10 +1,10 @@
-import { parseReading, READING_COUNTS_FOR_MILLIS, suitsActivity } from './wind';
+import { parseReading, MAX_READING_AGE_MILLIS, suitsActivity } from './wind';
 import type { Activity, EarlierReading, Lmra, LmraForm } from '../../types/lmra';
-import { HOUR_MS } from '../time';
+import { HOUR_MILLIS } from '../time';
 
 /** No rule looks further back than one day, which has 25 hours when the clocks go back. */
-export const RECENT_MILLIS = 25 * HOUR_MS;
-const MAX_STOP_AGE_MILLIS = 12 * HOUR_MS;
+export const RECENT_MILLIS = 25 * HOUR_MILLIS;
+const MAX_STOP_AGE_MILLIS = 12 * HOUR_MILLIS;
 
 export function recentStops(lmras: Lmra[], now: Date): Lmra[] {
   return lockedWithin(MAX_STOP_AGE_MILLIS, lmras, now).filter(({ result }) => result === 'stop');
@@ -14,7 +14,7 @@ export function recentStops(lmras: Lmra[], now: Date): Lmra[] {
  * A recent stop stays active until a crew that has seen it assesses the same activity again. Times
  * and order are ignored, because the LMRAs may come from phones whose clocks differ.
  */
-export function standingStops(lmras: Lmra[], now: Date): Lmra[] {
+export function activeStops(lmras: Lmra[], now: Date): Lmra[] {
   const isReassessed = (stop: Lmra) =>
     lmras.some(
       ({ activity, seenStopIds }) => activity === stop.activity && seenStopIds.includes(stop.id),
@@ -25,7 +25,7 @@ export function standingStops(lmras: Lmra[], now: Date): Lmra[] {
 
 /** Returns the newest reading that was locked in the last 30 minutes and suits the activity. */
 export function newestReading(lmras: Lmra[], activity: Activity, now: Date): EarlierReading | null {
-  const readings = lockedWithin(READING_COUNTS_FOR_MILLIS, lmras, now).flatMap(
+  const readings = lockedWithin(MAX_READING_AGE_MILLIS, lmras, now).flatMap(
     ({ reading, submittedAt }) => {
       if (reading === null || !suitsActivity(reading.source, activity)) return [];
 

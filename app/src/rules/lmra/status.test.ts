@@ -19,7 +19,7 @@ test('a go is not green until the weather has been read', () => {
 test('a go has worsened once the gust is above its limit', () => {
   expect(lmraStatus(GO, aSituation(gusting(15)))).toMatchObject<Partial<LmraStatus>>({
     tone: 'caution',
-    hasTurned: true,
+    hasWorsened: true,
   });
 });
 
@@ -27,7 +27,7 @@ test('a go still counts as worsened after the thunderstorm has passed', () => {
   const now = minutesLater(180);
   const weather = aWeather({ fetchedAt: now, inHour: { 7: { thunder: true } } });
 
-  expect(lmraStatus(GO, aSituation({ weather, now })).hasTurned).toBe(true);
+  expect(lmraStatus(GO, aSituation({ weather, now })).hasWorsened).toBe(true);
 });
 
 test.each([
@@ -42,7 +42,7 @@ test.each([
 test('a go has worsened once the limit has been lowered below the gust', () => {
   const limits = { ...readSettings(), windLimitMs: 8 };
 
-  expect(lmraStatus(GO, aSituation({ limits })).hasTurned).toBe(true);
+  expect(lmraStatus(GO, aSituation({ limits })).hasWorsened).toBe(true);
 });
 
 test.each([
@@ -53,7 +53,7 @@ test.each([
 
   expect(lmraStatus(go, aSituation(gusting(gust)))).toMatchObject<Partial<LmraStatus>>({
     tone: 'caution',
-    hasTurned: expected,
+    hasWorsened: expected,
   });
 });
 

@@ -2,7 +2,7 @@ import { subHours } from 'date-fns/subHours';
 
 import type { Situation } from './assess';
 import { limitFor } from './limit';
-import { newestReading, standingStops } from './recent';
+import { newestReading, activeStops } from './recent';
 import { heightOf } from './weather';
 import type { Assessment, Lmra, LmraOutcome } from '../../types/lmra';
 import type { Tone } from '../../types/tone';
@@ -10,7 +10,7 @@ import type { Hazard, HazardKind } from '../../types/weather';
 import { berlinDay } from '../berlin';
 import { readingHazards } from '../weather/findHazards';
 import { serverTime } from '../weather/freshness';
-import { blocksWork, findPresent, isGap, isPresent } from '../weather/hazards';
+import { blocksWork, findPresent, isDataGap, isPresent } from '../weather/hazards';
 import { judgeHour, judgeNow } from '../weather/judge';
 
 /** Where the forecast has no gust, or one near the limit, the anemometer decides. */
@@ -22,7 +22,7 @@ export interface LmraStatus {
   /** These hazards now speak against a go. */
   hazards: Hazard[];
   /** Since the go, a hazard that blocks work has come up or has grown. */
-  hasTurned: boolean;
+  hasWorsened: boolean;
   /** These recent stops at the turbine are still active despite the go. */
   stops: Lmra[];
 }
@@ -38,7 +38,12 @@ export function isGoOfToday(lmra: LmraOutcome, now: Date): boolean {
 
 /** Returns the status without checking the weather, so a stop is red but a go is not green. */
 export function uncheckedStatus({ result }: LmraOutcome): LmraStatus {
-  return { tone: result === 'stop' ? 'stop' : 'unknown', hazards: [], hasTurned: false, stops: [] };
+  return {
+    tone: result === 'stop' ? 'stop' : 'unknown',
+    hazards: [],
+    hasWorsened: false,
+    stops: [],
+  };
 }
 
 /** The situation is null while it is still loading. */
@@ -47,15 +52,15 @@ export function lmraStatus(lmra: Lmra, situation: Situation | null): LmraStatus 
 
   const { present, since } = judgeForGo(lmra, situation);
   const newBlockers = [...present.filter(isPresent), ...since].filter(
-    (hazard) => blocksWork(hazard) && !isGap(hazard) && !wasKnown(hazard, lmra),
+    (hazard) => blocksWork(hazard) && !isDataGap(hazard) && !wasKnown(hazard, lmra),
   );
   const hazards = present.filter((hazard) => isCaution(hazard, lmra));
-  const stops = standingStops(situation.recentLmras, situation.now);
+  const stops = activeStops(situation.recentLmras, situation.now);
 
   return {
     tone: newBlockers.length + hazards.length + stops.length > 0 ? 'caution' : 'go',
     hazards,
-    hasTurned: newBlockers.length > 0,
+    hasWorsened: newBlockers.length > 0,
     stops,
   };
 }

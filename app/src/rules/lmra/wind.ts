@@ -7,12 +7,12 @@ import type {
   StopReason,
 } from '../../types/lmra';
 import type { HazardKind } from '../../types/weather';
-import { isWithinLast, MINUTE_MS } from '../time';
+import { isWithinLast, MINUTE_MILLIS } from '../time';
 import { parseNumber, type TypedNumber } from '../typedNumber';
 import { findPresent } from '../weather/hazards';
 import { judgeGust } from '../weather/verdict';
 
-export const READING_COUNTS_FOR_MILLIS = 30 * MINUTE_MS;
+export const MAX_READING_AGE_MILLIS = 30 * MINUTE_MILLIS;
 const READING_RANGE_MS = { min: 0.1, max: 100 };
 
 /** Each source suits these activities. A lift goes by the crane's anemometer alone. */
@@ -37,7 +37,7 @@ export function suitsActivity(source: MeasuredGust['source'], activity: Activity
 }
 
 /** Returns null until a valid gust is typed. A gust within the limit also needs its source. */
-export function weighReading(
+export function evaluateReading(
   typed: TypedReading,
   context: WindContext,
   now: Date,
@@ -62,7 +62,7 @@ function standingOf(
   const { activity, limitMs } = context;
   if (limitMs === null) return 'noLimit';
   if (!suitsActivity(source, activity)) return 'wrongSource';
-  if (typedAt === null || !isWithinLast(READING_COUNTS_FOR_MILLIS, typedAt, now)) return 'outdated';
+  if (typedAt === null || !isWithinLast(MAX_READING_AGE_MILLIS, typedAt, now)) return 'outdated';
   if (isEarlierReadingAbove(context)) return 'superseded';
   if (forecastReasons(context).length === 0) return 'clears';
   if (activity !== 'ground' && hasHazard(context, 'severeWindWarning')) return 'severeWarning';

@@ -10,7 +10,7 @@ export interface Bubble extends Point, Box {
  * Merges each bubble into a larger one that it would touch. The larger one stays in place, so
  * merging causes no new overlaps.
  */
-export function absorbTouching(bubbles: Bubble[], spacing: number): Bubble[] {
+export function mergeOverlapping(bubbles: Bubble[], spacing: number): Bubble[] {
   const merged: Bubble[] = [];
 
   for (const bubble of [...bubbles].sort(largestFirst)) {

@@ -1,4 +1,4 @@
-import { LARGEST_MARKER_PT } from './markerSize';
+import { MAX_MARKER_PT } from './markerSize';
 import { type Box, type Point, toBox, unitsPerPt, zoomOf } from './mercator';
 import type { Size, Viewport } from '../../types/map';
 
@@ -34,11 +34,11 @@ export function gridFor(viewport: Viewport): Grid | null {
 
   const scale = unitsPerPt(zoom);
   const cellSize = roundCellSize(cellPtFor(viewport) * scale);
-  const visible = padBox(toBox(viewport.bounds), (LARGEST_MARKER_PT / 2) * scale);
+  const visible = padBox(toBox(viewport.bounds), (MAX_MARKER_PT / 2) * scale);
 
   return {
     cellSize,
-    spacing: (LARGEST_MARKER_PT + MARKER_GAP_PT) * scale,
+    spacing: (MAX_MARKER_PT + MARKER_GAP_PT) * scale,
     visible,
     searched: padBox(snapToCells(visible, cellSize), MARGIN_CELLS * cellSize),
   };
@@ -62,7 +62,7 @@ function cellPtFor({ width, height }: Size): number {
 }
 
 function cellsAlong(sidePt: number, cellPt: number): number {
-  return Math.ceil((sidePt + LARGEST_MARKER_PT) / cellPt) + 1;
+  return Math.ceil((sidePt + MAX_MARKER_PT) / cellPt) + 1;
 }
 
 function padBox({ minX, minY, maxX, maxY }: Box, margin: number): Box {

@@ -41,7 +41,7 @@ export function zoomedBy(viewport: Viewport, levels: number): Bounds {
  * Returns bounds that fit all positions and their pins on a small map, at most at `NEIGHBOURHOOD`
  * zoom.
  */
-export function enclosing(positions: Position[]): Bounds {
+export function enclosingBounds(positions: Position[]): Bounds {
   const bounds = boundsOf(positions);
   const fitting = zoomOf({
     bounds,

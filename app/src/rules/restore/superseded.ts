@@ -2,9 +2,9 @@ import type { JobDraft, Lmra } from '../../types/lmra';
 import type { Photo } from '../../types/photo';
 import type { Unfinished } from '../../types/restore';
 import type { Work } from '../../types/work';
-import { parseHeldPicturePath } from '../heldPictureName';
 import { namedCrew } from '../lmra/crew';
 import { parseReading } from '../lmra/wind';
+import { parsePendingPhotoPath } from '../pendingPhotoName';
 
 /** Finds the drafts and pending photos of `work` that have become LMRAs and photos in `other`. */
 export function findSuperseded(work: Work, other: Work): Unfinished {
@@ -22,7 +22,7 @@ export function findSuperseded(work: Work, other: Work): Unfinished {
 }
 
 function wasSavedAs(pendingPath: string, photo: Photo): boolean {
-  const { jobId, takenAt } = parseHeldPicturePath(pendingPath);
+  const { jobId, takenAt } = parsePendingPhotoPath(pendingPath);
 
   return takenAt !== null && photo.jobId === jobId && photo.takenAt === takenAt;
 }

@@ -1,9 +1,9 @@
-import { findSuspectRow, readChart, type ChartReading } from './chart';
+import { findSuspectRow, parseChart, type ParsedChart } from './chart';
 import { aWrench } from '../../../tests/fixtures/wrench';
 
 /** Each row is written "pressure=torque". */
-function read(...rows: string[]): ChartReading {
-  return readChart(
+function read(...rows: string[]): ParsedChart {
+  return parseChart(
     rows.map((row) => {
       const [pressure = '', torque = ''] = row.split('=');
       return { pressure, torque };

@@ -1,7 +1,7 @@
 import type { ChartRow, PressureUnit, TypedChartRow } from '../../types/torque';
 import { parseNumber, type NumberProblem } from '../typedNumber';
 
-export const MOST_CHART_ROWS = 100;
+export const MAX_CHART_ROWS = 100;
 
 /** Wrench pumps reach 700 to 800 bar. Far more means the wrong unit, or swapped columns. */
 const MAX_PRESSURE: Record<PressureUnit, number> = { bar: 1000, psi: 15_000 };
@@ -15,7 +15,7 @@ export type RowProblem =
   | { kind: 'number'; column: keyof ChartRow; problem: NumberProblem }
   | { kind: 'tooHigh' | 'repeated' | 'notRising' | 'outOfLine'; column: keyof ChartRow };
 
-export interface ChartReading {
+export interface ParsedChart {
   /** The chart is null while a row has a problem or fewer than two rows are filled in. */
   chart: ChartRow[] | null;
   /** The list has one entry for each typed row. */
@@ -23,7 +23,7 @@ export interface ChartReading {
 }
 
 /** Rows may be typed in any order, and empty ones are skipped. */
-export function readChart(typedRows: TypedChartRow[], unit: PressureUnit): ChartReading {
+export function parseChart(typedRows: TypedChartRow[], unit: PressureUnit): ParsedChart {
   const parsedRows = typedRows.map((typed) => parseRow(typed, unit));
   const rows = parsedRows.flatMap(({ row }) => row ?? []).sort((a, b) => a.pressure - b.pressure);
   const problems = parsedRows.map(({ row, problem }) => (row ? problemAmong(rows, row) : problem));

@@ -1,6 +1,6 @@
 import type { Wrench } from '../../types/torque';
 
-export const LONGEST_WRENCH_NAME = 60;
+export const MAX_WRENCH_NAME_LENGTH = 60;
 
 export function cleanWrenchName(typed: string): string {
   return typed.normalize().replace(/\s+/g, ' ').trim();
@@ -13,7 +13,7 @@ export function wrenchNameProblem(
 ): 'missing' | 'tooLong' | 'taken' | null {
   const name = cleanWrenchName(typed);
   if (name === '') return 'missing';
-  if (name.length > LONGEST_WRENCH_NAME) return 'tooLong';
+  if (name.length > MAX_WRENCH_NAME_LENGTH) return 'tooLong';
 
   return isWrenchNameTaken(name, others) ? 'taken' : null;
 }

@@ -1,6 +1,6 @@
 import { isDownloadDue, isFresh } from './freshness';
 import { aWeather, FAILED_CHECK, minutesLater } from '../../../tests/fixtures/weather';
-import { HOUR_MS } from '../time';
+import { HOUR_MILLIS } from '../time';
 
 test.each([
   [30, true],
@@ -12,7 +12,7 @@ test.each([
 });
 
 test('on a phone whose clock is an hour fast, weather is fresh after its download', () => {
-  expect(isFresh(aWeather({ clockOffsetMillis: -HOUR_MS }), minutesLater(70))).toBe(true);
+  expect(isFresh(aWeather({ clockOffsetMillis: -HOUR_MILLIS }), minutesLater(70))).toBe(true);
 });
 
 test.each([

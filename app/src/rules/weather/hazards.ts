@@ -28,7 +28,7 @@ export function blocksWork({ kind }: Hazard): boolean {
 }
 
 /** Tells whether a hazard stands for missing or old data rather than for known weather. */
-export function isGap({ kind }: Hazard): boolean {
+export function isDataGap({ kind }: Hazard): boolean {
   return KINDS[kind].tone === 'unknown';
 }
 

@@ -9,14 +9,14 @@ import {
   warningHazards,
 } from './findHazards';
 import { earlierTime, isFresh, serverTime } from './freshness';
-import { findPresent, hazardTone, isGap, worstFirst, worstTone } from './hazards';
+import { findPresent, hazardTone, isDataGap, worstFirst, worstTone } from './hazards';
 import { hazardsAhead, strongerWinds } from './lookAhead';
 import { judgeGust } from './verdict';
 import { recentIceWarnings, warningsBetween } from './warnings';
 import type { Hazard, Judgement, WeatherContext } from '../../types/weather';
-import { HOUR_MS } from '../time';
+import { HOUR_MILLIS } from '../time';
 
-export const NOTHING_KNOWN: Conditions = {
+export const UNKNOWN_CONDITIONS: Conditions = {
   windMs: null,
   gustMs: null,
   windHubMs: null,
@@ -63,11 +63,11 @@ export function judgeHour(context: WeatherContext, hour: ForecastHour): Judgemen
 
   return judge(context, {
     first,
-    last: new Date(first.getTime() + HOUR_MS - 1),
+    last: new Date(first.getTime() + HOUR_MILLIS - 1),
     conditions: worstConditions(reports),
     otherHazards: [
       // A work window needs the whole hour, so no report fills a gap in another.
-      ...reports.flatMap((report) => modelHazards(report, context).filter(isGap)),
+      ...reports.flatMap((report) => modelHazards(report, context).filter(isDataGap)),
       ...(isInHour(hour, serverTime(weather, now)) ? readingHazards(context) : []),
     ],
   });
@@ -76,7 +76,7 @@ export function judgeHour(context: WeatherContext, hour: ForecastHour): Judgemen
 export function isInHour(hour: ForecastHour, time: Date): boolean {
   const sinceStartMillis = time.getTime() - Date.parse(hour.time);
 
-  return sinceStartMillis >= 0 && sinceStartMillis < HOUR_MS;
+  return sinceStartMillis >= 0 && sinceStartMillis < HOUR_MILLIS;
 }
 
 /** This is the one judgement behind every screen, every work window and the LMRA. */
@@ -129,6 +129,6 @@ function reportsOn(hour: ForecastHour, { weather, now }: WeatherContext): Condit
 }
 
 /** Returns the first report, with the worst wind, thunder and icing of them all. */
-function worstConditions([first = NOTHING_KNOWN, ...others]: Conditions[]): Conditions {
+function worstConditions([first = UNKNOWN_CONDITIONS, ...others]: Conditions[]): Conditions {
   return others.reduce((conditions, floor) => noCalmerThan(floor, conditions), first);
 }

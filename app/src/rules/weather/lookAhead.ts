@@ -3,9 +3,9 @@ import { serverTime } from './freshness';
 import { blocksWork, isPresent } from './hazards';
 import { hasBegun, warningsBetween } from './warnings';
 import type { Hazard, WeatherContext } from '../../types/weather';
-import { HOUR_MS } from '../time';
+import { HOUR_MILLIS } from '../time';
 
-const LOOK_AHEAD_MILLIS = 6 * HOUR_MS;
+const LOOK_AHEAD_MILLIS = 6 * HOUR_MILLIS;
 /** A smaller rise of the wind lies within the error of the forecast. */
 const MIN_RISE_MS = 2;
 

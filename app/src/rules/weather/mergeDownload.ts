@@ -1,7 +1,7 @@
 import type { Weather } from '@turmlog/contract';
 
 import { mergeWarnings } from './warnings';
-import type { SavedWeather } from '../../types/weather';
+import type { CachedWeather } from '../../types/weather';
 
 export interface WeatherDownload {
   weather: Weather;
@@ -14,8 +14,8 @@ export interface WeatherDownload {
 /** A download without a forecast, or with an older one, brings only its warnings. */
 export function mergeDownload(
   download: WeatherDownload,
-  cached: SavedWeather | null,
-): SavedWeather {
+  cached: CachedWeather | null,
+): CachedWeather {
   const { weather, receivedAt } = download;
   const keepsCachedForecast = cached !== null && hasNewerForecast(cached, weather);
 

@@ -1,20 +1,20 @@
 import type { Warnings } from '@turmlog/contract';
 
-import { mergeWarnings, recentIceWarnings, standingWarnings } from './warnings';
+import { mergeWarnings, recentIceWarnings, unexpiredWarnings } from './warnings';
 import { FAILED_CHECK, minutesLater, warningsWith } from '../../../tests/fixtures/weather';
 
 test.each([
   [359, 1],
   [360, 0],
 ])('%i minutes into a six-hour warning, %i stands', (minutes, count) => {
-  expect(standingWarnings(warningsWith(), minutesLater(minutes))).toHaveLength(count);
+  expect(unexpiredWarnings(warningsWith(), minutesLater(minutes))).toHaveLength(count);
 });
 
 test.each([
   [179, 1],
   [180, 0],
 ])('%i minutes after a warning without an end was checked, %i stands', (minutes, count) => {
-  expect(standingWarnings(warningsWith({ expires: null }), minutesLater(minutes))).toHaveLength(
+  expect(unexpiredWarnings(warningsWith({ expires: null }), minutesLater(minutes))).toHaveLength(
     count,
   );
 });
@@ -52,7 +52,7 @@ describe('a lifted warning of freezing rain', () => {
   const merged = mergeWarnings(LATER_CHECK, warningsWith({ icing: 'likely' }));
 
   test('no longer stands', () => {
-    expect(standingWarnings(merged, minutesLater(60))).toEqual([]);
+    expect(unexpiredWarnings(merged, minutesLater(60))).toEqual([]);
   });
 
   test('is remembered for the thaw', () => {

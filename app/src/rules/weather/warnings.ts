@@ -1,19 +1,19 @@
 import type { Warning, Warnings } from '@turmlog/contract';
 
-import { HOUR_MS } from '../time';
+import { HOUR_MILLIS } from '../time';
 
-const OPEN_END_MILLIS = 3 * HOUR_MS;
+const OPEN_END_MILLIS = 3 * HOUR_MILLIS;
 /** Ice goes on falling for this long after it has formed. */
-const THAW_MILLIS = 48 * HOUR_MS;
+const THAW_MILLIS = 48 * HOUR_MILLIS;
 
 /** Returns the warnings in force and those still to come, however long ago they were fetched. */
-export function standingWarnings({ items, checkedAt }: Warnings, time: Date): Warning[] {
+export function unexpiredWarnings({ items, checkedAt }: Warnings, time: Date): Warning[] {
   return items.filter((warning) => endOf(warning, checkedAt) > time.getTime());
 }
 
 /** Returns the warnings that hold at any moment between two times, both included. */
 export function warningsBetween(warnings: Warnings, first: Date, last: Date): Warning[] {
-  return standingWarnings(warnings, first).filter((warning) => hasBegun(warning, last));
+  return unexpiredWarnings(warnings, first).filter((warning) => hasBegun(warning, last));
 }
 
 /** Returns the warnings of freezing rain whose ice may still hang at this time. */

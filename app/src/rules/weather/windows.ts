@@ -2,15 +2,15 @@ import type { ForecastHour } from '@turmlog/contract';
 
 import type { ForecastDay } from './days';
 import { serverTime } from './freshness';
-import { blocksWork, isGap, worstFirst, worstTone } from './hazards';
+import { blocksWork, isDataGap, worstFirst, worstTone } from './hazards';
 import { isInHour, judgeHour } from './judge';
 import type { Tone } from '../../types/tone';
 import type { Hazard, Judgement, WeatherContext } from '../../types/weather';
 import { berlinHour } from '../berlin';
-import { HOUR_MS } from '../time';
+import { HOUR_MILLIS } from '../time';
 
 export const WORKDAY = { from: 6, until: 18 };
-const MIN_WINDOW_MILLIS = 2 * HOUR_MS;
+const MIN_WINDOW_MILLIS = 2 * HOUR_MILLIS;
 
 export interface JudgedHour extends Judgement, Pick<ForecastHour, 'time' | 'precipProb'> {
   isNow: boolean;
@@ -77,9 +77,9 @@ export function isWorkingHourAhead({ time, remainingMillis }: JudgedHour): boole
 }
 
 function remainingMillisOf(hour: ForecastHour, time: Date): number {
-  const untilEndMillis = Date.parse(hour.time) + HOUR_MS - time.getTime();
+  const untilEndMillis = Date.parse(hour.time) + HOUR_MILLIS - time.getTime();
 
-  return Math.max(0, Math.min(HOUR_MS, untilEndMillis));
+  return Math.max(0, Math.min(HOUR_MILLIS, untilEndMillis));
 }
 
 function findWindows(workingHours: JudgedHour[]): WorkWindow[] {
@@ -106,7 +106,7 @@ function outlookOf(hasWindow: boolean, obstacles: Hazard[]): DayPlan['outlook'] 
   if (obstacles.length === 0) return hasWindow ? 'allDay' : 'over';
   if (hasWindow) return 'partly';
 
-  return obstacles.every(isGap) ? 'unknown' : 'none';
+  return obstacles.every(isDataGap) ? 'unknown' : 'none';
 }
 
 /** A day is red only if it has no window, and green only if all its remaining working hours are. */

@@ -6,7 +6,7 @@ import { ActionRow } from '../../components/ActionRow';
 import { BackHeader } from '../../components/BackHeader';
 import { Card } from '../../components/Card';
 import { Screen, ScrollBody } from '../../components/Screen';
-import { useLinks } from '../../hooks/useLinks';
+import { useLinks } from '../../hooks/common/useLinks';
 import type { ScreenProps } from '../../types/navigation';
 
 const TOPICS = ['phone', 'sees', 'keeps', 'map', 'location', 'cloud', 'errorLog'] as const;

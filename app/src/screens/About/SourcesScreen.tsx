@@ -8,7 +8,7 @@ import { BackHeader } from '../../components/BackHeader';
 import { Card } from '../../components/Card';
 import { OSM_LICENCE_URL } from '../../components/OsmCredit';
 import { Screen, ScrollBody } from '../../components/Screen';
-import { useLinks } from '../../hooks/useLinks';
+import { useLinks } from '../../hooks/common/useLinks';
 import type { ScreenProps } from '../../types/navigation';
 
 /** Each source lists the links that its licence requires. */

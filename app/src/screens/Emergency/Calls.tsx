@@ -11,9 +11,9 @@ import { Notice } from '../../components/Notice';
 import { SmallPrint } from '../../components/SmallPrint';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useLinks } from '../../hooks/useLinks';
-import { useFarmNote } from '../../hooks/useSiteNotes';
-import { dialable } from '../../rules/phoneNumber';
+import { useLinks } from '../../hooks/common/useLinks';
+import { useFarmNote } from '../../hooks/site/useSiteNotes';
+import { toDialableNumber } from '../../rules/phoneNumber';
 import { size } from '../../theme/metrics';
 
 /** Offshore, the farm's control room runs the rescue, so its number comes before 112. */
@@ -55,7 +55,7 @@ export function Calls({ turbine }: { turbine: Turbine | undefined }): ReactEleme
 function ControlRoomCall({ number }: { number: string }): ReactElement {
   const { t } = useTranslation();
   const { dial } = useLinks();
-  const toDial = dialable(number);
+  const toDial = toDialableNumber(number);
 
   if (toDial === null) {
     return (

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Calls } from './Calls';
+import { NearestTurbinePicker } from './NearestTurbinePicker';
 import { Positions } from './Positions';
 import { PositionWarnings } from './PositionWarnings';
 import { ReadAloud } from './ReadAloud';
-import { WhichTurbine } from './WhichTurbine';
 import { BackHeader } from '../../components/BackHeader';
 import { Choices } from '../../components/Choices';
 import { Column } from '../../components/Layout';
@@ -13,10 +13,10 @@ import { Notice } from '../../components/Notice';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
-import { useNow } from '../../hooks/useNow';
-import { useLivePosition } from '../../hooks/usePosition';
-import { useSiteNotes } from '../../hooks/useSiteNotes';
-import { useTurbine } from '../../hooks/useTurbines';
+import { useNow } from '../../hooks/common/useNow';
+import { useTurbine } from '../../hooks/directory/useTurbines';
+import { useLivePosition } from '../../hooks/location/usePosition';
+import { useSiteNotes } from '../../hooks/site/useSiteNotes';
 import { CASUALTY_PLACES, type CasualtyPlace } from '../../rules/emergency';
 import { nameAndSite } from '../../rules/turbineLabels';
 import { space } from '../../theme/metrics';
@@ -66,7 +66,7 @@ export function EmergencyScreen({ navigation, route }: ScreenProps<'Emergency'>)
         {!turbine && (
           <>
             <Positions position={position} />
-            <WhichTurbine
+            <NearestTurbinePicker
               fix={position.fix}
               onPick={(picked) => navigation.setParams({ turbine: picked })}
             />
@@ -77,7 +77,7 @@ export function EmergencyScreen({ navigation, route }: ScreenProps<'Emergency'>)
             perRow={5}
             label={t('emergency.where')}
             options={CASUALTY_PLACES}
-            nameOf={(option) => t(`emergency.places.${option}`)}
+            getOptionLabel={(option) => t(`emergency.places.${option}`)}
             value={place}
             onChange={setPlace}
           />

@@ -2,9 +2,9 @@ import type { Turbine } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 
 import { Notice } from '../../components/Notice';
-import { useNow } from '../../hooks/useNow';
-import { useWording } from '../../i18n/LocaleProvider';
-import { isOldFix, worryingGapM } from '../../rules/emergency';
+import { useNow } from '../../hooks/common/useNow';
+import { useLocalizer } from '../../i18n/LocaleProvider';
+import { isOldFix, distanceIfAwayM } from '../../rules/emergency';
 import { isRoughRegisterPosition } from '../../rules/roughPosition';
 import type { Fix } from '../../types/location';
 
@@ -14,11 +14,11 @@ interface Props {
 }
 
 export function PositionWarnings({ turbine, fix }: Props): ReactElement | null {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const now = useNow();
   if (fix === null) return null;
 
-  const gapM = turbine ? worryingGapM(turbine, fix) : null;
+  const gapM = turbine ? distanceIfAwayM(turbine, fix) : null;
   const oldFix = isOldFix(fix, now)
     ? t('emergency.oldFix', { age: format.age(fix.at, now) })
     : null;

@@ -5,14 +5,14 @@ import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
 import { Notice } from '../../components/Notice';
-import { useNow } from '../../hooks/useNow';
-import type { LivePosition } from '../../hooks/usePosition';
-import { useFarmNote } from '../../hooks/useSiteNotes';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useNow } from '../../hooks/common/useNow';
+import type { LivePosition } from '../../hooks/location/usePosition';
+import { useFarmNote } from '../../hooks/site/useSiteNotes';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { fixQuality } from '../../i18n/positionFacts';
 import { farmNoteFact } from '../../i18n/siteNoteFacts';
 import { turbineFacts } from '../../i18n/turbineFacts';
-import { dotted } from '../../rules/dotted';
 import { isRoughFix } from '../../rules/roughPosition';
 
 interface Props {
@@ -22,16 +22,16 @@ interface Props {
 
 /** Shows the register's position and the phone's position separately, since either can be wrong. */
 export function Positions({ turbine, position }: Props): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
   const now = useNow();
   const access = useFarmNote(turbine, 'access');
   const { fix, problem, allow } = position;
 
   const phone = fix
     ? {
-        label: t('emergency.phoneFix', { quality: fixQuality(fix, now, wording) }),
-        value: dotted(format.coordinates(fix), isRoughFix(fix) ? t('position.rough') : null),
+        label: t('emergency.phoneFix', { quality: fixQuality(fix, now, localizer) }),
+        value: joinDistinct(format.coordinates(fix), isRoughFix(fix) ? t('position.rough') : null),
       }
     : { label: t('emergency.phone'), value: t(`position.${problem ?? 'searching'}`) };
 

@@ -6,18 +6,18 @@ import { IconLine } from '../../components/IconLine';
 import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { CallPosition } from '../../i18n/callPositions';
-import { createLocale } from '../../i18n/createLocale';
+import { createLocalizer } from '../../i18n/createLocalizer';
 import { callText, type CallText, type Emergency } from '../../i18n/emergencyCall';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useIsCramped } from '../../theme/useIsCramped';
 
-const inGerman = createLocale('de', 'metric');
+const inGerman = createLocalizer('de', 'metric');
 const LABEL_WIDTH = 96;
 
 /** The dispatcher speaks German, so the text is shown in German whatever the app's language. */
 export function ReadAloud(emergency: Emergency): ReactElement {
   const { t, i18n } = useTranslation();
-  const wording = useWording();
+  const localizer = useLocalizer();
   const isGerman = i18n.language === 'de';
 
   return (
@@ -26,7 +26,7 @@ export function ReadAloud(emergency: Emergency): ReactElement {
       {!isGerman && (
         <>
           <Divider color="panelLine" />
-          <Script title={t('emergency.translation')} text={callText(emergency, wording)} />
+          <Script title={t('emergency.translation')} text={callText(emergency, localizer)} />
         </>
       )}
       <Column background="panelRaised" paddingX="xl" paddingY="m">

@@ -5,12 +5,12 @@ import { View, type ViewProps } from 'react-native';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { CloseWorkContext } from '../../contexts/CloseWorkContext';
-import { useHasMetDamage } from '../../hooks/useWorkFiles';
+import { useIsDamageDetected } from '../../hooks/backup/useWorkFiles';
 
 export function DamagedWorkNotice({ style }: Pick<ViewProps, 'style'>): ReactElement | null {
   const { t } = useTranslation();
   const closeWork = use(CloseWorkContext);
-  const hasMetDamage = useHasMetDamage();
+  const hasMetDamage = useIsDamageDetected();
   if (!hasMetDamage) return null;
 
   return (

@@ -33,7 +33,7 @@ function EmergencyCall({ services: { links, dialogs, logger } }: Props): ReactEl
   function dial(number: string): void {
     links.dial(number).catch((error: unknown) => {
       logger.error('openLink', error);
-      dialogs.tell({ title: t('emergency.title'), message: t('common.noCall', { number }) });
+      dialogs.alert({ title: t('emergency.title'), message: t('common.noCall', { number }) });
     });
   }
 

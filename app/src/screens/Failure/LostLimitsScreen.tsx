@@ -10,7 +10,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import type { LostLimitsProps } from '../../contexts/SettingsContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { failureMessage } from '../../i18n/failureMessage';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { parseLimit } from '../../rules/weather/limit';
 import { LIMIT_NAMES, parseLimits } from '../../rules/windLimits';
 
@@ -24,7 +24,7 @@ export function LostLimitsScreen(props: LostLimitsProps): ReactElement {
 
 /** The fields start empty, so that a default cannot be confirmed unread. */
 function LimitsForm({ onSave, onRetry }: LostLimitsProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useLocalizer();
   const showToast = useShowToast();
   const [typed, setTyped] = useState({ windLimitMs: '', roof: '', hub: '', rope: '' });
   const limits = parseLimits(typed);
@@ -56,7 +56,7 @@ function LimitsForm({ onSave, onRetry }: LostLimitsProps): ReactElement {
         />
       ))}
       <Button label={t('damage.saveLimits')} disabled={limits === null} onPress={save} />
-      <Button label={t('damage.readAgain')} look="outline" onPress={onRetry} />
+      <Button label={t('damage.readAgain')} variant="outline" onPress={onRetry} />
     </ScrollBody>
   );
 }

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { CrashScreen } from './CrashScreen';
-import { useLogError } from '../../hooks/useErrorLog';
+import { useLogError } from '../../hooks/common/useErrorLog';
 
 export function ScreenErrorBoundary({ children }: PropsWithChildren): ReactElement {
   const logError = useLogError('renderScreen');

@@ -6,7 +6,7 @@ import { StartFailedScreen, type StartFailure } from './StartFailedScreen';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
-import { useSetWorkAside, useShareWorkFiles } from '../../hooks/useWorkFiles';
+import { useSetWorkAside, useShareWorkFiles } from '../../hooks/backup/useWorkFiles';
 import { isStorageFull } from '../../rules/storageFull';
 
 interface Props extends StartFailure {
@@ -39,14 +39,14 @@ function Options({ services, onRetry, onSetAside }: Props): ReactElement {
         <Button label={t('damage.shareFiles')} busy={share.isPending} onPress={share.mutate} />
         <Button
           label={t('damage.startEmpty')}
-          look="soft"
+          variant="soft"
           busy={setAside.isPending}
           disabled={share.isPending}
           onPress={setAside.mutate}
         />
         <Button
           label={t('common.retry')}
-          look="outline"
+          variant="outline"
           disabled={share.isPending || setAside.isPending}
           onPress={onRetry}
         />

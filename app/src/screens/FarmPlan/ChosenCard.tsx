@@ -10,10 +10,10 @@ import { Column, Row } from '../../components/Layout';
 import { StatusLabel } from '../../components/StatusLabel';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import { useLinks } from '../../hooks/useLinks';
-import { useNow } from '../../hooks/useNow';
-import type { LivePosition } from '../../hooks/usePosition';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLinks } from '../../hooks/common/useLinks';
+import { useNow } from '../../hooks/common/useNow';
+import type { LivePosition } from '../../hooks/location/usePosition';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { fixQuality } from '../../i18n/positionFacts';
 import { isOldFix } from '../../rules/emergency';
 import { bearingDeg, distanceM } from '../../rules/geo';
@@ -57,11 +57,11 @@ export function ChosenCard({ turbine, position, onDetails }: Props): ReactElemen
           </Text>
         )}
         <Row gap="s">
-          <Button grow look="onPanel" label={t('plan.details')} onPress={onDetails} />
+          <Button grow variant="onPanel" label={t('plan.details')} onPress={onDetails} />
           {!turbine.offshore && (
             <Button
               grow
-              look="outline"
+              variant="outline"
               label={t('turbine.navigate')}
               onPress={() => openDirections(turbine)}
             />
@@ -74,8 +74,8 @@ export function ChosenCard({ turbine, position, onDetails }: Props): ReactElemen
 
 /** The arrow is drawn with north up, like the plan. It does not turn with the phone. */
 function DistanceAndBearing({ fix, turbine }: { fix: Fix; turbine: Turbine }): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
   const now = useNow();
   const isCramped = useIsCramped();
   const bearing = bearingDeg(fix, turbine);
@@ -108,7 +108,7 @@ function DistanceAndBearing({ fix, turbine }: { fix: Fix; turbine: Turbine }): R
           variant="small"
           color={isOldFix(fix, now) || isRoughFix(fix) ? 'panelCaution' : 'onPanelMuted'}
         >
-          {t('plan.gps', { quality: fixQuality(fix, now, wording) })}
+          {t('plan.gps', { quality: fixQuality(fix, now, localizer) })}
         </Text>
       </Column>
     </Row>

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ChosenCard } from './ChosenCard';
 import { GroupList } from './GroupList';
+import type { Spot } from './layout/spots';
+import { PLAN_RANGE } from './layout/view';
 import { Plan } from './Plan';
 import { BackHeader } from '../../components/BackHeader';
 import { Column, Divider } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
-import { useNearestTurbines } from '../../hooks/useNearestTurbines';
-import { useLivePosition } from '../../hooks/usePosition';
-import type { Spot } from '../../rules/plan/spots';
-import { PLAN_REACH } from '../../rules/plan/view';
+import { useNearestTurbines } from '../../hooks/directory/useNearestTurbines';
+import { useLivePosition } from '../../hooks/location/usePosition';
 import { siteOf } from '../../rules/turbineLabels';
 import type { Size } from '../../types/map';
 import type { ScreenProps } from '../../types/navigation';
@@ -21,7 +21,7 @@ import { EmergencyPill } from '../Frame/EmergencyPill';
 export function FarmPlanScreen({ navigation, route }: ScreenProps<'FarmPlan'>): ReactElement {
   const { t } = useTranslation();
   const { turbine: origin } = route.params;
-  const neighbours = useNearestTurbines(origin, PLAN_REACH);
+  const neighbours = useNearestTurbines(origin, PLAN_RANGE);
   const position = useLivePosition();
   const [chosen, setChosen] = useState(origin);
   const [group, setGroup] = useState<Turbine[] | null>(null);
@@ -53,7 +53,7 @@ export function FarmPlanScreen({ navigation, route }: ScreenProps<'FarmPlan'>): 
         testID="plan"
         onLayout={({ nativeEvent }) => setPlanSize(nativeEvent.layout)}
       >
-        <Loaded query={neighbours}>
+        <QueryBoundary query={neighbours}>
           {(turbines) =>
             planSize && (
               <Plan
@@ -66,7 +66,7 @@ export function FarmPlanScreen({ navigation, route }: ScreenProps<'FarmPlan'>): 
               />
             )
           }
-        </Loaded>
+        </QueryBoundary>
         {group && <GroupList turbines={group} onPick={choose} onClose={() => setGroup(null)} />}
       </Column>
       <ChosenCard

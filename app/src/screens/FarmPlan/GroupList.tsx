@@ -7,7 +7,7 @@ import { BackHeader } from '../../components/BackHeader';
 import { Column, Divider } from '../../components/Layout';
 import { RowList } from '../../components/RowList';
 import { TurbineRow } from '../../components/TurbineRow';
-import { useDistinctions } from '../../hooks/useDistinctions';
+import { useDistinctions } from '../../hooks/directory/useDistinctions';
 
 const byName = new Intl.Collator('de', { numeric: true });
 

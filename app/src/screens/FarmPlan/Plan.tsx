@@ -7,22 +7,22 @@ import {
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 
-import { PlanControls } from './PlanControls';
-import { PlanDrawing } from './PlanDrawing';
-import { SpotButtons } from './SpotButtons';
-import { Column } from '../../components/Layout';
-import { distanceM } from '../../rules/geo';
-import { firstView } from '../../rules/plan/firstView';
-import { layOutSpots, type Spot } from '../../rules/plan/spots';
+import { firstView } from './layout/firstView';
+import { layOutSpots, type Spot } from './layout/spots';
 import {
   draggedBy,
   isWithin,
   metresFrom,
   onScreen,
-  PLAN_REACH,
+  PLAN_RANGE,
   viewOfAll,
   zoomedAt,
-} from '../../rules/plan/view';
+} from './layout/view';
+import { PlanControls } from './PlanControls';
+import { PlanDrawing } from './PlanDrawing';
+import { SpotButtons } from './SpotButtons';
+import { Column } from '../../components/Layout';
+import { distanceM } from '../../rules/geo';
 import type { Fix } from '../../types/location';
 import type { Size } from '../../types/map';
 
@@ -70,7 +70,7 @@ export function Plan({ origin, turbines, chosen, fix, size, onPressSpot }: Props
   const chosenOffset = metresFrom(origin, chosen);
   const chosenAt = onScreen(chosenOffset, view, size);
   const phoneOffset =
-    fix && distanceM(fix, chosen) <= PLAN_REACH.radiusM ? metresFrom(origin, fix) : null;
+    fix && distanceM(fix, chosen) <= PLAN_RANGE.radiusM ? metresFrom(origin, fix) : null;
 
   function zoom(steps: number): void {
     setView(

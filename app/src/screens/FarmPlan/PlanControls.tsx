@@ -7,8 +7,8 @@ import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useSettings } from '../../contexts/SettingsContext';
-import { useWording } from '../../i18n/LocaleProvider';
-import { roundLengthWithin } from '../../i18n/units';
+import { useLocalizer } from '../../i18n/LocaleProvider';
+import { scaleBarLengthM } from '../../i18n/units';
 import { useColors } from '../../theme/colors';
 import { radius, space } from '../../theme/metrics';
 
@@ -22,9 +22,9 @@ interface Props {
 
 /** Shows the north arrow, the scale bar and the buttons on top of the plan. */
 export function PlanControls({ metresPerPt, onZoom, onCentre }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const { text } = useColors();
-  const barM = roundLengthWithin(MAX_SCALE_BAR_PT * metresPerPt, useSettings().units);
+  const barM = scaleBarLengthM(MAX_SCALE_BAR_PT * metresPerPt, useSettings().units);
 
   return (
     <>

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
+import type { Spot } from './layout/spots';
+import type { Offset } from './layout/view';
 import { SpotDrawing } from './SpotDrawing';
 import { CanvasText } from '../../components/CanvasText';
-import type { Spot } from '../../rules/plan/spots';
-import type { Offset } from '../../rules/plan/view';
 import { useColors } from '../../theme/colors';
 import type { Size } from '../../types/map';
 

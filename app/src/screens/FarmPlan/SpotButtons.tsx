@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewStyle } from 'react-native';
 
+import type { LabelBox, Spot } from './layout/spots';
 import { Touchable } from '../../components/Touchable';
-import { dotted } from '../../rules/dotted';
-import type { LabelBox, Spot } from '../../rules/plan/spots';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { size } from '../../theme/metrics';
 
 interface Props {
@@ -17,7 +17,7 @@ export function SpotButtons({ spots, onPress }: Props): ReactElement {
   const { t } = useTranslation();
 
   const nameOf = ({ turbine, others }: Spot) =>
-    dotted(
+    joinDistinct(
       turbine.name,
       others.length === 0
         ? t(`status.${turbine.status}`)

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { LABEL_LINE_PT, type LabelBox, type Spot } from './layout/spots';
 import { CanvasText } from '../../components/CanvasText';
-import { LABEL_LINE_PT, type LabelBox, type Spot } from '../../rules/plan/spots';
 import { useColors } from '../../theme/colors';
 
 export function SpotDrawing({ spot, isChosen }: { spot: Spot; isChosen: boolean }): ReactElement {

@@ -9,14 +9,14 @@ import { ListCard } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import type { ListedFavorite } from '../../hooks/useFavorites';
-import { useWeatherContext } from '../../hooks/useSituation';
-import { dotted } from '../../rules/dotted';
+import type { ListedFavorite } from '../../hooks/directory/useFavorites';
+import { useWeatherContext } from '../../hooks/weather/useSituation';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { siteOf } from '../../rules/turbineLabels';
 import { useIsCramped } from '../../theme/useIsCramped';
 
 export function FavoriteCard({
-  favorite: { turbine, isRegistered },
+  favorite: { turbine, isInDirectory },
   distinction,
 }: {
   favorite: ListedFavorite;
@@ -27,7 +27,7 @@ export function FavoriteCard({
   const navigation = useNavigation();
   const isCramped = useIsCramped();
   const cached = useWeatherContext(turbine.id);
-  const context = isRegistered ? cached.context : null;
+  const context = isInDirectory ? cached.context : null;
   const params = { turbineId: turbine.id };
 
   return (
@@ -38,7 +38,7 @@ export function FavoriteCard({
             <Column grow>
               <Text variant="heading">{turbine.name}</Text>
               <Text variant="caption" color="textMuted">
-                {dotted(siteOf(turbine), distinction)}
+                {joinDistinct(siteOf(turbine), distinction)}
               </Text>
             </Column>
             {context && !isCramped && <GustNow context={context} />}
@@ -48,7 +48,7 @@ export function FavoriteCard({
           {context === null && !cached.isPending && (
             <Badge
               tone="unknown"
-              label={t(isRegistered ? 'weather.unavailable' : 'turbine.gone')}
+              label={t(isInDirectory ? 'weather.unavailable' : 'turbine.gone')}
             />
           )}
         </Column>

@@ -5,16 +5,20 @@ import { FavoriteCard } from './FavoriteCard';
 import { Legend } from './Legend';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { WeatherCredit } from '../../components/weather/WeatherCredit';
-import { useCachedWeather } from '../../hooks/useCachedWeather';
-import { useDistinctions } from '../../hooks/useDistinctions';
-import { type ListedFavorite, useFavorites, useRemoveFavorite } from '../../hooks/useFavorites';
-import { useLinks } from '../../hooks/useLinks';
-import { useRefreshWeather } from '../../hooks/usePrefetchWeather';
+import { useLinks } from '../../hooks/common/useLinks';
+import { useDistinctions } from '../../hooks/directory/useDistinctions';
+import {
+  type ListedFavorite,
+  useFavorites,
+  useRemoveFavorite,
+} from '../../hooks/directory/useFavorites';
+import { useCachedWeather } from '../../hooks/weather/useCachedWeather';
+import { useRefreshWeather } from '../../hooks/weather/usePrefetchWeather';
 import { TabHeader } from '../Frame/TabHeader';
 
 export function FavoritesScreen(): ReactElement {
@@ -23,7 +27,7 @@ export function FavoritesScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader tab="Favorites" />
-      <Loaded query={favorites}>{(data) => <FavoriteList favorites={data} />}</Loaded>
+      <QueryBoundary query={favorites}>{(data) => <FavoriteList favorites={data} />}</QueryBoundary>
     </Screen>
   );
 }
@@ -43,7 +47,7 @@ function FavoriteList({ favorites }: { favorites: ListedFavorite[] }): ReactElem
     );
   }
 
-  const firstId = favorites.find(({ isRegistered }) => isRegistered)?.turbine.id;
+  const firstId = favorites.find(({ isInDirectory }) => isInDirectory)?.turbine.id;
 
   return (
     <RowList

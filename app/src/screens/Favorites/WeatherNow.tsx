@@ -4,9 +4,9 @@ import { Badge } from '../../components/Badge';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { gustTone, TONES } from '../../components/tones';
-import { useFormat, useWording } from '../../i18n/LocaleProvider';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useFormat, useLocalizer } from '../../i18n/LocaleProvider';
 import { hazardLabel, weatherAge } from '../../i18n/weatherTexts';
-import { dotted } from '../../rules/dotted';
 import { hazardTone } from '../../rules/weather/hazards';
 import { judgeNow } from '../../rules/weather/judge';
 import type { WeatherContext } from '../../types/weather';
@@ -25,8 +25,8 @@ export function GustNow({ context }: { context: WeatherContext }): ReactElement 
 }
 
 export function HazardsNow({ context }: { context: WeatherContext }): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
   const { weather } = context;
   const { hazards, tone } = judgeNow(context);
 
@@ -35,11 +35,15 @@ export function HazardsNow({ context }: { context: WeatherContext }): ReactEleme
       <Row wrap gap="xs">
         {hazards.length === 0 && <Badge tone={tone} label={t('hazards.none')} />}
         {hazards.map((hazard) => (
-          <Badge key={hazard.kind} tone={hazardTone(hazard)} label={hazardLabel(hazard, wording)} />
+          <Badge
+            key={hazard.kind}
+            tone={hazardTone(hazard)}
+            label={hazardLabel(hazard, localizer)}
+          />
         ))}
       </Row>
       <Text variant="small" color="textMuted">
-        {dotted(
+        {joinDistinct(
           t('favorites.hubGust', { height: format.length(weather.hubHeightM) }),
           t(weather.hubHeightEstimated ? 'weather.estimated' : 'weather.calculated'),
           weatherAge(context, format),

@@ -5,7 +5,7 @@ import { WorkdayBar } from './WorkdayBar';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useForecastDays } from '../../hooks/useForecastDays';
+import { useForecastDays } from '../../hooks/weather/useForecastDays';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { dayAfter } from '../../rules/berlin';
 import { PLANNING_DAYS } from '../../rules/weather/days';

@@ -5,7 +5,7 @@ import { Canvas } from '../../components/Canvas';
 import { Hatch } from '../../components/Hatch';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { shortWindow } from '../../i18n/weatherTexts';
 import { berlinHour } from '../../rules/berlin';
 import { findPresent } from '../../rules/weather/hazards';
@@ -17,8 +17,8 @@ const HEIGHT = 14;
 
 /** Draws one working day from left to right, with its windows solid and its past hours empty. */
 export function WorkdayBar({ plan }: { plan: DayPlan }): ReactElement {
-  const wording = useWording();
-  const { t } = wording;
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const colors = useColors();
   const { outlook, windows, cautions } = plan;
   const isJudged = windows.length > 0 || outlook === 'none';
@@ -59,7 +59,7 @@ export function WorkdayBar({ plan }: { plan: DayPlan }): ReactElement {
       <Column style={{ marginHorizontal: -2 }}>
         <Text variant="small" color={outlook === 'none' ? 'stop' : 'text'} align="center">
           {t(`favorites.outlook.${outlook}`, {
-            windows: windows.map((window) => shortWindow(window, wording)).join('\n'),
+            windows: windows.map((window) => shortWindow(window, localizer)).join('\n'),
           })}
         </Text>
         {findPresent(cautions, 'icePossible') && (

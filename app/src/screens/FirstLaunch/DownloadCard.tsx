@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { useDirectorySync } from '../../hooks/useDirectorySync';
+import { useDirectorySync } from '../../hooks/directory/useDirectorySync';
 import type { DownloadProgress } from '../../types/directory';
 
 export function DownloadCard(): ReactElement {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { ListCard } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
-import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { allKnown } from '../../rules/weather/daySummary';
 import type { JudgedHour } from '../../rules/weather/windows';
 
@@ -15,7 +15,7 @@ export function DayFacts({
   hours: JudgedHour[];
   limitMs: number;
 }): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const conditions = hours.map((hour) => hour.conditions);
   const temperatures = allKnown(conditions.map(({ tempC }) => tempC));
   const hubWinds = allKnown(conditions.map(({ windHubMs }) => windHubMs));
@@ -40,7 +40,7 @@ export function DayFacts({
       label: t('weather.precipitation'),
       value:
         rain &&
-        dotted(
+        joinDistinct(
           format.precipitation(rain.reduce((sum, mm) => sum + mm, 0)),
           rainChances && t('forecast.chance', { percent: Math.max(...rainChances) }),
         ),

@@ -2,7 +2,7 @@ import { worstIcing, type Turbine } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 
 import { DayFacts } from './DayFacts';
-import { Provenance } from './Provenance';
+import { ForecastCaption } from './ForecastCaption';
 import { WorkWindows } from './WorkWindows';
 import { Panel } from '../../components/Card';
 import { Column, Divider } from '../../components/Layout';
@@ -10,7 +10,7 @@ import { Reading } from '../../components/Reading';
 import { Text } from '../../components/Text';
 import { HazardHints } from '../../components/weather/HazardHints';
 import { FurtherHazards, WorstHazard } from '../../components/weather/HazardLine';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { dayGustText } from '../../i18n/weatherTexts';
 import { dayGust } from '../../rules/weather/daySummary';
 import { worstTone } from '../../rules/weather/hazards';
@@ -25,8 +25,8 @@ interface Props {
 }
 
 export function DayView({ turbine, context, plan, pager }: Props): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
   const { limitMs } = context;
   const hazards = hazardsOf(plan.hours);
   const tone = worstTone(plan.hours.map((hour) => hour.tone));
@@ -40,7 +40,7 @@ export function DayView({ turbine, context, plan, pager }: Props): ReactElement 
           <Column gap="hair">
             <Reading
               label={t('forecast.highestGust')}
-              value={dayGustText(dayGust(plan.hours), limitMs, wording)}
+              value={dayGustText(dayGust(plan.hours), limitMs, localizer)}
               unit={format.windUnit}
             />
             <WorstHazard judgement={{ tone, hazards }} />
@@ -48,7 +48,7 @@ export function DayView({ turbine, context, plan, pager }: Props): ReactElement 
             <Text variant="caption" color="onPanelMuted">
               {t('weather.limit', { limit: format.speed(limitMs) })}
             </Text>
-            <Provenance context={context} />
+            <ForecastCaption context={context} />
           </Column>
           <Divider color="panelLine" />
           <WorkWindows plan={plan} />

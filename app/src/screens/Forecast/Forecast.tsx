@@ -17,9 +17,9 @@ import { SmallPrint } from '../../components/SmallPrint';
 import { OfficialWarnings } from '../../components/weather/OfficialWarnings';
 import { WarningsStatus } from '../../components/weather/WarningsStatus';
 import { WeatherCredit } from '../../components/weather/WeatherCredit';
-import { useAccess } from '../../hooks/useEntitlement';
-import { useForecastDays } from '../../hooks/useForecastDays';
-import { useLinks } from '../../hooks/useLinks';
+import { useAccess } from '../../hooks/billing/useEntitlement';
+import { useLinks } from '../../hooks/common/useLinks';
+import { useForecastDays } from '../../hooks/weather/useForecastDays';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { weatherAge } from '../../i18n/weatherTexts';
 import { isFresh } from '../../rules/weather/freshness';
@@ -71,7 +71,7 @@ export function Forecast({ turbine, context, expiredFallback }: Props): ReactEle
         <Segments
           label={t('forecast.title')}
           options={VIEWS}
-          nameOf={(name) => t(`forecast.${name}`)}
+          getOptionLabel={(name) => t(`forecast.${name}`)}
           value={view}
           onChange={setView}
         />

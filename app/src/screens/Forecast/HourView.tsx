@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { ForecastCaption } from './ForecastCaption';
 import { HourChart } from './HourChart';
 import { HourRow } from './HourRow';
-import { Provenance } from './Provenance';
 import { WorkWindows } from './WorkWindows';
 import { ListCard, Panel } from '../../components/Card';
 import { Column } from '../../components/Layout';
@@ -30,7 +30,7 @@ export function HourView({ context, plan, pager }: Props): ReactElement {
         <Column gap="s" paddingX="xl" paddingY="l">
           <WorkWindows plan={plan} />
           <HourChart hours={plan.hours} nowIndex={nowIndex} limitMs={limitMs} />
-          <Provenance context={context} />
+          <ForecastCaption context={context} />
         </Column>
       </Panel>
       <ListCard>

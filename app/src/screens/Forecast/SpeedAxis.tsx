@@ -3,7 +3,7 @@ import { G, Rect } from 'react-native-svg';
 
 import { CanvasText } from '../../components/CanvasText';
 import { useSettings } from '../../contexts/SettingsContext';
-import { roundSpeedsUpTo } from '../../i18n/units';
+import { windAxisTicks } from '../../i18n/units';
 import { useColors } from '../../theme/colors';
 
 interface Props {
@@ -17,7 +17,7 @@ export function SpeedAxis({ topMs, yOf, lineWidth, labelX }: Props): ReactElemen
   const { units } = useSettings();
   const { panelLine } = useColors();
 
-  return roundSpeedsUpTo(topMs, units).map(({ speedMs, value }) => (
+  return windAxisTicks(topMs, units).map(({ speedMs, value }) => (
     <G key={value}>
       <Rect y={yOf(speedMs)} width={lineWidth} height={1} fill={panelLine} opacity={0.5} />
       <CanvasText x={labelX} y={yOf(speedMs) + 4} anchor="end" color="onPanelMuted">

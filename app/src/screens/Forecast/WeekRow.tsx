@@ -10,9 +10,9 @@ import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
-import { useWording } from '../../i18n/LocaleProvider';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { dayGustText, hazardLabels, shortWindow } from '../../i18n/weatherTexts';
-import { dotted } from '../../rules/dotted';
 import { dayGust } from '../../rules/weather/daySummary';
 import type { DayPlan } from '../../rules/weather/windows';
 import { useColors } from '../../theme/colors';
@@ -35,26 +35,26 @@ interface Props {
 }
 
 export function WeekRow({ plan, limitMs, today, topMs, isChosen, onPress }: Props): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
   const { fontScale } = useWindowDimensions();
 
   const { date, outlook, windows, obstacles, cautions } = plan;
   const highest = dayGust(plan.hours);
   const { gustMs, verdict } = highest;
-  const gust = dayGustText(highest, limitMs, wording);
+  const gust = dayGustText(highest, limitMs, localizer);
   const tone = TONES[plan.tone];
   // The bar already shows a wind above the limit.
   const hazards = [...obstacles, ...cautions].filter(({ kind }) => kind !== 'aboveLimit');
-  const causes = hazardLabels(hazards, wording);
+  const causes = hazardLabels(hazards, localizer);
   const summary = t(`forecast.outlook.${outlook}`, {
-    windows: windows.map((window) => shortWindow(window, wording)).join(', '),
+    windows: windows.map((window) => shortWindow(window, localizer)).join(', '),
   });
   const ariaLabelParts = [
     format.day(date),
     `${gust} ${format.windUnit}`,
     ...(verdict === 'above' ? [t('hazards.kinds.aboveLimit')] : []),
-    dotted(summary, causes),
+    joinDistinct(summary, causes),
   ];
 
   return (

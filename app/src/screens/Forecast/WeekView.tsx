@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { chartTop } from './chartTop';
-import { Provenance } from './Provenance';
+import { ForecastCaption } from './ForecastCaption';
 import { WeekRow } from './WeekRow';
 import { Panel } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
@@ -34,7 +34,7 @@ export function WeekView({ context, plans, today, chosenDate, onChoose }: Props)
         <Text variant="label" color="onPanel">
           {t('forecast.highestGusts', { unit: format.windUnit })}
         </Text>
-        <Provenance context={context} />
+        <ForecastCaption context={context} />
         <Row gap="icon">
           <Column background="onPanel" style={{ width: 2, height: 14 }} />
           <Text variant="caption" weight="medium" color="onPanel">

@@ -5,14 +5,14 @@ import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
 import { HazardLine } from '../../components/weather/HazardLine';
-import { useWording } from '../../i18n/LocaleProvider';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { hazardLabels } from '../../i18n/weatherTexts';
-import { dotted } from '../../rules/dotted';
 import type { DayPlan } from '../../rules/weather/windows';
 
 export function WorkWindows({ plan }: { plan: DayPlan }): ReactElement {
-  const wording = useWording();
-  const { t } = wording;
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const { outlook, windows, cautions, obstacles } = plan;
   const tone = TONES[plan.tone];
 
@@ -20,7 +20,7 @@ export function WorkWindows({ plan }: { plan: DayPlan }): ReactElement {
     ({ from, until, startsNow }) =>
       `${startsNow ? t('forecast.now') : onTheHour(from)}–${onTheHour(until)}`,
   );
-  const causes = hazardLabels(obstacles, wording);
+  const causes = hazardLabels(obstacles, localizer);
 
   return (
     <Column accessible testID="work-windows">
@@ -28,7 +28,7 @@ export function WorkWindows({ plan }: { plan: DayPlan }): ReactElement {
         {t(`forecast.lead.${outlook}`, { causes })}
       </IconLine>
       <Text variant={spans.length > 1 ? 'heading' : 'title'} color="onPanel">
-        {spans.length > 0 ? dotted(...spans) : t(`forecast.outlook.${outlook}`)}
+        {spans.length > 0 ? joinDistinct(...spans) : t(`forecast.outlook.${outlook}`)}
       </Text>
       {cautions.map((hazard) => (
         <HazardLine key={hazard.kind} hazard={hazard} />

@@ -6,11 +6,11 @@ import { Button } from '../../components/Button';
 import { Dock } from '../../components/Dock';
 import { IconLine } from '../../components/IconLine';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useIsAddingPhotos } from '../../hooks/useAddPhotos';
-import { useAccess } from '../../hooks/useEntitlement';
-import { useLmraEntry } from '../../hooks/useLmraDraft';
-import { useCreateReport } from '../../hooks/useReports';
-import { useSharing } from '../../hooks/useSharing';
+import { useAccess } from '../../hooks/billing/useEntitlement';
+import { useSharing } from '../../hooks/common/useSharing';
+import { useLmraEntry } from '../../hooks/lmra/useLmraDraft';
+import { useIsAddingPhotos } from '../../hooks/photos/useAddPhotos';
+import { useCreateReport } from '../../hooks/reports/useReports';
 import type { PdfReport } from '../../types/report';
 
 export function CreatePdf({ jobId, notes }: { jobId: string; notes: string }): ReactElement {
@@ -30,7 +30,7 @@ export function CreatePdf({ jobId, notes }: { jobId: string; notes: string }): R
   }
 
   return (
-    <Dock endsTyping>
+    <Dock showsDoneWhileTyping>
       {progress && <ProgressBar share={progress.done / progress.total} label={t('pdf.creating')} />}
       {hasDraft && (
         <IconLine icon="alert" color="caution">

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
-import { useReports } from '../../hooks/useReports';
-import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
+import { useReports } from '../../hooks/reports/useReports';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 
 export function EarlierReports({ jobId }: { jobId: string }): ReactElement | null {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const navigation = useNavigation();
   const { data: reports = [] } = useReports(jobId);
   if (reports.length === 0) return null;
@@ -22,7 +22,7 @@ export function EarlierReports({ jobId }: { jobId: string }): ReactElement | nul
             key={id}
             icon="file-document-outline"
             title={format.dateAndTime(createdAt)}
-            detail={dotted(t('pdf.title'), format.fileSize(sizeBytes))}
+            detail={joinDistinct(t('pdf.title'), format.fileSize(sizeBytes))}
             onPress={() => navigation.navigate('Report', { jobId, reportId: id })}
           />
         ))}

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Column } from '../../components/Layout';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useChangeJob, useDeleteJob } from '../../hooks/useJobs';
-import { useLmras } from '../../hooks/useLmras';
-import { usePhotos } from '../../hooks/usePhotos';
-import { useReports } from '../../hooks/useReports';
+import { useConfirm } from '../../hooks/common/useConfirm';
+import { useChangeJob, useDeleteJob } from '../../hooks/jobs/useJobs';
+import { useLmras } from '../../hooks/lmra/useLmras';
+import { usePhotos } from '../../hooks/photos/usePhotos';
+import { useReports } from '../../hooks/reports/useReports';
 import type { Job } from '../../types/job';
 
 export function JobActions({ job }: { job: Job }): ReactElement {

@@ -9,7 +9,7 @@ import { Notes } from './Notes';
 import { PhotoSection } from './PhotoSection';
 import { StateLeftChoice } from './StateLeftChoice';
 import { ScrollBody } from '../../components/Screen';
-import { useJobNotes } from '../../hooks/useJobs';
+import { useJobNotes } from '../../hooks/jobs/useJobs';
 import type { Job } from '../../types/job';
 
 export function JobBody({ job }: { job: Job }): ReactElement {

@@ -6,17 +6,17 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { nameAndSite } from '../../rules/turbineLabels';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { Job } from '../../types/job';
 
 export function JobHeading({ job }: { job: Job }): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const navigation = useNavigation();
   const isCramped = useIsCramped();
-  const order = dotted(job.customer, job.orderNumber);
+  const order = joinDistinct(job.customer, job.orderNumber);
 
   return (
     <Column>
@@ -37,7 +37,7 @@ export function JobHeading({ job }: { job: Job }): ReactElement {
       </Touchable>
       <Row wrap justify="space-between" gap="s">
         <Text variant="caption" color="textMuted">
-          {dotted(t(`taskTypes.${job.taskType}`), format.weekdayAndDate(job.date))}
+          {joinDistinct(t(`taskTypes.${job.taskType}`), format.weekdayAndDate(job.date))}
         </Text>
         <Badge
           tone={job.status === 'done' ? 'go' : 'unknown'}

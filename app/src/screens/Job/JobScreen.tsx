@@ -5,7 +5,7 @@ import { JobBody } from './JobBody';
 import { BackHeader } from '../../components/BackHeader';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { useJob } from '../../hooks/useJobs';
+import { useJob } from '../../hooks/jobs/useJobs';
 import type { ScreenProps } from '../../types/navigation';
 import { WithJob } from '../common/WithJob';
 import { EmergencyPill } from '../Frame/EmergencyPill';

@@ -8,15 +8,15 @@ import { Icon } from '../../components/Icon';
 import { LmraResult } from '../../components/jobs/LmraResult';
 import { RecentStops } from '../../components/jobs/RecentStops';
 import { Row } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
+import { ListItemText } from '../../components/ListItemText';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
 import { TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
-import { TwoLines } from '../../components/TwoLines';
-import { useLmraEntry } from '../../hooks/useLmraDraft';
-import { useLmras } from '../../hooks/useLmras';
-import { useNow } from '../../hooks/useNow';
-import { useSituation } from '../../hooks/useSituation';
+import { useNow } from '../../hooks/common/useNow';
+import { useLmraEntry } from '../../hooks/lmra/useLmraDraft';
+import { useLmras } from '../../hooks/lmra/useLmras';
+import { useSituation } from '../../hooks/weather/useSituation';
 import { recentStops } from '../../rules/lmra/recent';
 import { lmraStatus } from '../../rules/lmra/status';
 import type { Job } from '../../types/job';
@@ -49,22 +49,22 @@ export function LmraSection({ job }: { job: Job }): ReactElement {
 
   return (
     <Section title={t('lmra.title')}>
-      <Loaded query={query}>
+      <QueryBoundary query={query}>
         {(lmras) => (
           <ListCard>
             {lmras.length === 0 && (
               <Row gap="m" paddingX="l" paddingY="m">
                 <Icon name={TONES.unknown.icon} color="textMuted" />
-                <TwoLines title={t(`lmra.none.${job.status}`)} detail={t('lmra.noneHint')} />
+                <ListItemText title={t(`lmra.none.${job.status}`)} detail={t('lmra.noneHint')} />
               </Row>
             )}
             {lmras.map(renderLmra).reverse()}
           </ListCard>
         )}
-      </Loaded>
+      </QueryBoundary>
       <RecentStops stops={stops.filter(({ jobId }) => jobId !== job.id)} jobId={job.id} />
       <Button
-        look="soft"
+        variant="soft"
         icon={hasDraft ? 'progress-pencil' : 'plus'}
         label={hasDraft ? t('lmra.continue') : newLabel}
         onPress={() => enter(() => navigation.navigate('LmraForm', { jobId: job.id }))}

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '../../components/Field';
-import { NotSaved } from '../../components/NotSaved';
-import type { SavedText } from '../../hooks/useSavedText';
+import { SaveErrorNotice } from '../../components/SaveErrorNotice';
+import type { AutosavedText } from '../../hooks/common/useAutosavedText';
 
-export function Notes({ notes }: { notes: SavedText }): ReactElement {
+export function Notes({ notes }: { notes: AutosavedText }): ReactElement {
   const { t } = useTranslation();
   const { text, type, saveError, retry } = notes;
 
@@ -19,7 +19,7 @@ export function Notes({ notes }: { notes: SavedText }): ReactElement {
         value={text}
         onChangeText={type}
       />
-      {saveError && <NotSaved error={saveError} onRetry={retry} />}
+      {saveError && <SaveErrorNotice error={saveError} onRetry={retry} />}
     </>
   );
 }

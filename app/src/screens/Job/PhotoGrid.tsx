@@ -8,8 +8,8 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
-import type { ShownPhoto } from '../../hooks/usePhotos';
-import { dotted } from '../../rules/dotted';
+import type { ShownPhoto } from '../../hooks/photos/usePhotos';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { radius } from '../../theme/metrics';
 import type { Finding } from '../../types/photo';
 
@@ -29,7 +29,7 @@ export function PhotoGrid({ photos, onOpen }: Props): ReactElement | null {
       {photos.map(({ id, uri, caption, finding }, index) => (
         <Column key={id} style={styles.cell}>
           <Touchable
-            aria-label={dotted(
+            aria-label={joinDistinct(
               t('photos.numbered', { number: index + 1 }),
               finding && t(`photos.findingOf.${finding}`),
               caption,

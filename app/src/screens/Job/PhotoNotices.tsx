@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import type { AddPhotos } from '../../hooks/useAddPhotos';
-import { useLinks } from '../../hooks/useLinks';
+import { useLinks } from '../../hooks/common/useLinks';
+import type { AddPhotos } from '../../hooks/photos/useAddPhotos';
 import { failureMessage } from '../../i18n/failureMessage';
-import { MOST_PHOTOS } from '../../rules/photos';
+import { MAX_PHOTOS } from '../../rules/photos';
 
 /** Shows the progress while photos are added, and any problems afterwards. */
 export function PhotoNotices({ add, isFull }: { add: AddPhotos; isFull: boolean }): ReactElement {
@@ -16,7 +16,7 @@ export function PhotoNotices({ add, isFull }: { add: AddPhotos; isFull: boolean 
   const { progress, data: result } = add;
   const outcome = result === 'denied' ? undefined : result;
   const leftOut = outcome?.leftOut ?? 0;
-  const full = t('photos.full', { max: MOST_PHOTOS });
+  const full = t('photos.full', { max: MAX_PHOTOS });
 
   if (progress) {
     return (

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeldPictures } from './HeldPictures';
+import { PendingPhotosNotice } from './PendingPhotosNotice';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoNotices } from './PhotoNotices';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
-import { useAddPhotos } from '../../hooks/useAddPhotos';
-import { usePhotos } from '../../hooks/usePhotos';
-import { MOST_PHOTOS } from '../../rules/photos';
+import { useAddPhotos } from '../../hooks/photos/useAddPhotos';
+import { usePhotos } from '../../hooks/photos/usePhotos';
+import { MAX_PHOTOS } from '../../rules/photos';
 
 export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation();
@@ -19,18 +19,18 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
   const photos = usePhotos(jobId);
   const add = useAddPhotos(jobId);
   const count = photos.data?.length ?? 0;
-  const cannotAdd = add.isPending || count >= MOST_PHOTOS;
+  const cannotAdd = add.isPending || count >= MAX_PHOTOS;
 
   // The buttons come before the grid, so that they stay in one place as it grows.
   return (
     <Section
       title={t('photos.title')}
-      aside={t('common.countOf', { done: count, total: MOST_PHOTOS })}
+      aside={t('common.countOf', { done: count, total: MAX_PHOTOS })}
     >
       <Row wrap gap="s">
         <Button
           grow
-          look="soft"
+          variant="soft"
           icon="camera-outline"
           label={t('photos.camera')}
           disabled={cannotAdd}
@@ -38,29 +38,29 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
         />
         <Button
           grow
-          look="soft"
+          variant="soft"
           icon="image-multiple-outline"
           label={t('photos.gallery')}
           disabled={cannotAdd}
           onPress={() => add.mutate('gallery')}
         />
       </Row>
-      <PhotoNotices add={add} isFull={count >= MOST_PHOTOS} />
+      <PhotoNotices add={add} isFull={count >= MAX_PHOTOS} />
       {!add.isPending && (
-        <HeldPictures
+        <PendingPhotosNotice
           jobId={jobId}
           error={add.data === 'denied' ? null : add.data?.lastError}
           onRetry={() => add.mutate('pending')}
         />
       )}
-      <Loaded query={photos}>
+      <QueryBoundary query={photos}>
         {(data) => (
           <PhotoGrid
             photos={data}
             onOpen={(photoId) => navigation.navigate('Photo', { jobId, photoId })}
           />
         )}
-      </Loaded>
+      </QueryBoundary>
     </Section>
   );
 }

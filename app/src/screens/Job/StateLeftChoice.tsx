@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
-import { useChangeJob } from '../../hooks/useJobs';
+import { useChangeJob } from '../../hooks/jobs/useJobs';
 import { STATES_LEFT, type Job } from '../../types/job';
 
 /** A second tap clears the choice, so that an accidental tap does not end up in the report. */
@@ -19,7 +19,7 @@ export function StateLeftChoice({ job }: { job: Job }): ReactElement {
       <Segments
         label={t('jobs.stateLeft')}
         options={STATES_LEFT}
-        nameOf={(state) => t(`statesLeft.${state}`)}
+        getOptionLabel={(state) => t(`statesLeft.${state}`)}
         value={job.stateLeft}
         onChange={(state) => change.mutate({ stateLeft: state === job.stateLeft ? null : state })}
       />

@@ -6,8 +6,8 @@ import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Section } from '../../components/Section';
 import { useServices } from '../../contexts/ServicesContext';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLanguage } from '../../hooks/settings/useLanguage';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { dayAfter } from '../../rules/berlin';
 
 interface Props {
@@ -19,7 +19,7 @@ interface Props {
  * The arrows are easy to use with gloves. The phone's calendar is for a day that is further off.
  */
 export function DayField({ day, onChange }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const { DayPicker } = useServices();
   const language = useLanguage();
   const [isPicking, setIsPicking] = useState(false);
@@ -37,7 +37,7 @@ export function DayField({ day, onChange }: Props): ReactElement {
         />
         <Column grow>
           <Button
-            look="outline"
+            variant="outline"
             icon="calendar-outline"
             label={format.weekdayAndDate(day)}
             onPress={() => {

@@ -10,8 +10,8 @@ import { Button } from '../../components/Button';
 import { Dock } from '../../components/Dock';
 import { IconLine } from '../../components/IconLine';
 import { Screen, ScrollBody } from '../../components/Screen';
-import { useAskBeforeLeaving } from '../../hooks/useAskBeforeLeaving';
-import { useChangeJob } from '../../hooks/useJobs';
+import { useConfirmLeave } from '../../hooks/common/useConfirmLeave';
+import { useChangeJob } from '../../hooks/jobs/useJobs';
 import { jobDetailsSchema } from '../../rules/jobDetails';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { Job, JobDetails } from '../../types/job';
@@ -38,7 +38,7 @@ function EditForm({ job }: { job: Job }): ReactElement {
     defaultValues: job,
   });
 
-  useAskBeforeLeaving(formState.isDirty && !change.isSuccess);
+  useConfirmLeave(formState.isDirty && !change.isSuccess);
   useEffect(() => {
     if (change.isSuccess) navigation.goBack();
   }, [change.isSuccess, navigation]);

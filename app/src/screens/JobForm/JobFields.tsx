@@ -6,7 +6,7 @@ import { DayField } from './DayField';
 import { Choices } from '../../components/Choices';
 import { Field } from '../../components/Field';
 import { Section } from '../../components/Section';
-import { LONGEST_JOB_TEXT } from '../../rules/jobDetails';
+import { MAX_JOB_TEXT_LENGTH } from '../../rules/jobDetails';
 import { TASK_TYPES, type JobDetails } from '../../types/job';
 
 export function JobFields({ control }: { control: Control<JobDetails> }): ReactElement {
@@ -22,7 +22,7 @@ export function JobFields({ control }: { control: Control<JobDetails> }): ReactE
           perRow={2}
           label={t('jobForm.taskType')}
           options={TASK_TYPES}
-          nameOf={(type) => t(`taskTypes.${type}`)}
+          getOptionLabel={(type) => t(`taskTypes.${type}`)}
           value={taskType.value}
           onChange={taskType.onChange}
         />
@@ -59,7 +59,7 @@ function TextField({ control, name, ...props }: TextFieldProps): ReactElement {
 
   const problem =
     fieldState.error?.type === 'too_big'
-      ? t('jobForm.tooLong', { max: LONGEST_JOB_TEXT, length: value.trim().length })
+      ? t('jobForm.tooLong', { max: MAX_JOB_TEXT_LENGTH, length: value.trim().length })
       : t('jobForm.missing');
 
   return (

@@ -11,10 +11,10 @@ import { ListCard } from '../../components/Card';
 import { Dock } from '../../components/Dock';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { useServices } from '../../contexts/ServicesContext';
-import { useAskBeforeLeaving } from '../../hooks/useAskBeforeLeaving';
-import { useCreateJob, useLastJob } from '../../hooks/useJobs';
+import { useConfirmLeave } from '../../hooks/common/useConfirmLeave';
+import { useCreateJob, useLastJob } from '../../hooks/jobs/useJobs';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { berlinDay } from '../../rules/berlin';
-import { dotted } from '../../rules/dotted';
 import { jobDetailsSchema } from '../../rules/jobDetails';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { Job, JobDetails } from '../../types/job';
@@ -40,7 +40,7 @@ export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): Reac
   });
 
   const jobId = create.data;
-  useAskBeforeLeaving(formState.isDirty && jobId === undefined);
+  useConfirmLeave(formState.isDirty && jobId === undefined);
   useEffect(() => {
     if (jobId !== undefined) navigation.replace('Job', { jobId });
   }, [jobId, navigation]);
@@ -83,7 +83,7 @@ export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): Reac
                       kind="acts"
                       icon="content-copy"
                       title={t('jobForm.likeLast')}
-                      detail={dotted(
+                      detail={joinDistinct(
                         lastJob.title,
                         t(`taskTypes.${lastJob.taskType}`),
                         lastJob.customer,

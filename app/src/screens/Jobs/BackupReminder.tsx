@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Column } from '../../components/Layout';
-import { useIsBackupDue, useLastBackupAt } from '../../hooks/useLastBackup';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useIsBackupDue, useLastBackupAt } from '../../hooks/backup/useLastBackup';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { berlinDay } from '../../rules/berlin';
 
 export function BackupReminder(): ReactElement | null {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const navigation = useNavigation();
   const lastBackupAt = useLastBackupAt();
   if (!useIsBackupDue()) return null;

@@ -4,9 +4,9 @@ import { BackupReminder } from './BackupReminder';
 import { Column } from '../../components/Layout';
 import { RowList } from '../../components/RowList';
 import { Section } from '../../components/Section';
-import { useNow } from '../../hooks/useNow';
-import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
+import { useNow } from '../../hooks/common/useNow';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { size, space } from '../../theme/metrics';
 import type { JobCount, JobSummary } from '../../types/job';
 import { JobRow } from '../common/JobRow';
@@ -23,12 +23,12 @@ interface Props {
 }
 
 export function JobList({ jobs, counts, onEndReached, onOpen }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const now = useNow();
 
   const headingsAndJobs = counts.flatMap(({ status, count }) => {
     const group = jobs.filter((job) => job.status === status);
-    const heading = dotted(t(`jobs.status.${status}`), format.number(count));
+    const heading = joinDistinct(t(`jobs.status.${status}`), format.number(count));
 
     return group.length === 0 ? [] : [heading, ...group];
   });

@@ -6,9 +6,9 @@ import { JobList } from './JobList';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
-import { useJobList } from '../../hooks/useJobList';
+import { useJobList } from '../../hooks/jobs/useJobList';
 import { space } from '../../theme/metrics';
 import type { TabScreenProps } from '../../types/navigation';
 import { DamagedWorkNotice } from '../Failure/DamagedWorkNotice';
@@ -16,13 +16,13 @@ import { TabHeader } from '../Frame/TabHeader';
 
 export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement {
   const { t } = useTranslation();
-  const { list, readMore } = useJobList();
+  const { list, loadMore } = useJobList();
 
   return (
     <Screen>
       <TabHeader tab="Jobs" />
       <DamagedWorkNotice style={styles.notice} />
-      <Loaded query={list}>
+      <QueryBoundary query={list}>
         {({ jobs, counts }) =>
           jobs.length === 0 ? (
             <EmptyState
@@ -34,12 +34,12 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
             <JobList
               jobs={jobs}
               counts={counts}
-              onEndReached={readMore}
+              onEndReached={loadMore}
               onOpen={(jobId) => navigation.navigate('Job', { jobId })}
             />
           )
         }
-      </Loaded>
+      </QueryBoundary>
       <Column style={styles.floating}>
         <Button
           label={t('jobs.new')}

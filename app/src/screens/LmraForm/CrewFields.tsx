@@ -7,7 +7,7 @@ import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
-import { mayNameSeveral, namedCrew, SMALLEST_CREW } from '../../rules/lmra/crew';
+import { mayNameSeveral, namedCrew, MIN_CREW_SIZE } from '../../rules/lmra/crew';
 
 interface Props {
   names: string[];
@@ -33,7 +33,7 @@ export function CrewFields({ names, onChange }: Props): ReactElement {
               }
             />
           </Column>
-          {names.length > SMALLEST_CREW && (
+          {names.length > MIN_CREW_SIZE && (
             <IconButton
               icon="close"
               color="textMuted"
@@ -43,7 +43,7 @@ export function CrewFields({ names, onChange }: Props): ReactElement {
           )}
         </Row>
       ))}
-      {names.some(mayNameSeveral) && namedCrew(names).length < SMALLEST_CREW && (
+      {names.some(mayNameSeveral) && namedCrew(names).length < MIN_CREW_SIZE && (
         <Notice tone="caution" title={t('lmraForm.countsAsOne')} />
       )}
       <Row>

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '../../components/TextButton';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useDiscardLmraDraft } from '../../hooks/useLmraDraft';
+import { useConfirm } from '../../hooks/common/useConfirm';
+import { useDiscardLmraDraft } from '../../hooks/lmra/useLmraDraft';
 
 export function DiscardDraft({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation();

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 
 import { Panel } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
+import { ListItemText } from '../../components/ListItemText';
 import { Text } from '../../components/Text';
-import { TwoLines } from '../../components/TwoLines';
 import { FurtherHazards, WorstHazard } from '../../components/weather/HazardLine';
 import { RefreshWeather } from '../../components/weather/RefreshWeather';
 import { WeatherAge } from '../../components/weather/WeatherAge';
-import type { WeatherState } from '../../hooks/useWeather';
+import type { WeatherState } from '../../hooks/weather/useWeather';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { heightText } from '../../i18n/lmra/gusts';
-import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { hazardTone, worstTone } from '../../rules/weather/hazards';
 import { space } from '../../theme/metrics';
 import type { Assessment, LmraWeather } from '../../types/lmra';
@@ -25,7 +25,7 @@ export function ForecastPanel({
   assessment: { activity, weather, limitMs },
   weatherState: { context, isLoading, refresh },
 }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
 
   return (
     <Panel testID="wind-panel">
@@ -33,7 +33,7 @@ export function ForecastPanel({
         {weather ? (
           <Gust weather={weather} limitMs={limitMs} />
         ) : (
-          <TwoLines
+          <ListItemText
             color="onPanel"
             title={t(isLoading ? 'weather.loading' : 'weather.unavailable')}
             detail={t(
@@ -65,8 +65,8 @@ function Gust({
   weather: LmraWeather;
   limitMs: number | null;
 }): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
   const { hazards } = weather;
   // A lift without a limit gets no verdict, because the gust cannot be called "below limit".
   const isJudged = limitMs !== null || hazards.length > 0;
@@ -86,7 +86,7 @@ function Gust({
         )}
       </Row>
       <Text variant="caption" color="onPanelMuted">
-        {dotted(t('report.gust'), heightText(weather, wording))}
+        {joinDistinct(t('report.gust'), heightText(weather, localizer))}
       </Text>
     </Column>
   );

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ComingResult } from './ComingResult';
 import { CrewFields } from './CrewFields';
 import { DiscardDraft } from './DiscardDraft';
 import { ForecastPanel } from './ForecastPanel';
 import { FormStatus } from './FormStatus';
 import { Questions } from './Questions';
 import { ReadingFields } from './ReadingFields';
+import { ResultPreview } from './ResultPreview';
 import { Submit } from './Submit';
 import { WeatherHazards } from './WeatherHazards';
 import { Card } from '../../components/Card';
@@ -17,10 +17,10 @@ import { RecentStops } from '../../components/jobs/RecentStops';
 import { ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { SmallPrint } from '../../components/SmallPrint';
-import { useLmraForm } from '../../hooks/useLmraForm';
-import { useSubmitLmra } from '../../hooks/useLmras';
-import { useSituation } from '../../hooks/useSituation';
-import { useWeather } from '../../hooks/useWeather';
+import { useLmraForm } from '../../hooks/lmra/useLmraForm';
+import { useSubmitLmra } from '../../hooks/lmra/useLmras';
+import { useSituation } from '../../hooks/weather/useSituation';
+import { useWeather } from '../../hooks/weather/useWeather';
 import { assess } from '../../rules/lmra/assess';
 import { recentStops } from '../../rules/lmra/recent';
 import type { Job } from '../../types/job';
@@ -54,7 +54,7 @@ export function Form({ job, saved, onSubmitted }: Props): ReactElement {
             perRow={2}
             label={t('lmra.activity')}
             options={ACTIVITIES}
-            nameOf={(activity) => t(`activities.${activity}`)}
+            getOptionLabel={(activity) => t(`activities.${activity}`)}
             value={form.activity}
             onChange={editor.chooseActivity}
           />
@@ -72,7 +72,7 @@ export function Form({ job, saved, onSubmitted }: Props): ReactElement {
               />
             </Section>
             <Questions form={form} set={set} />
-            <ComingResult form={form} assessment={assessment} />
+            <ResultPreview form={form} assessment={assessment} />
             <Card>
               <CheckRow
                 label={t('lmraForm.confirm')}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { NotSaved } from '../../components/NotSaved';
+import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import { Text } from '../../components/Text';
-import type { LmraEditor } from '../../hooks/useLmraForm';
+import type { LmraEditor } from '../../hooks/lmra/useLmraForm';
 import { repliesOf } from '../../rules/lmra/questions';
 import type { ColorName } from '../../theme/colors';
 import { radius, space } from '../../theme/metrics';
@@ -48,7 +48,7 @@ export function FormStatus({ editor }: { editor: LmraEditor }): ReactElement {
           action={{ label: t('common.close'), onPress: editor.dismissCleared }}
         />
       )}
-      {editor.saveError && <NotSaved error={editor.saveError} onRetry={editor.retry} />}
+      {editor.saveError && <SaveErrorNotice error={editor.saveError} onRetry={editor.retry} />}
     </Column>
   );
 }

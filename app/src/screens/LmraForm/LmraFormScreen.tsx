@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Form } from './Form';
 import { BackHeader } from '../../components/BackHeader';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
-import { useJob } from '../../hooks/useJobs';
-import { useSavedLmraDraft } from '../../hooks/useLmraDraft';
+import { useJob } from '../../hooks/jobs/useJobs';
+import { useSavedLmraDraft } from '../../hooks/lmra/useLmraDraft';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { ScreenProps } from '../../types/navigation';
 import { EmergencyPill } from '../Frame/EmergencyPill';
@@ -26,7 +26,7 @@ export function LmraFormScreen({ navigation, route }: ScreenProps<'LmraForm'>): 
       >
         <EmergencyPill turbine={job?.turbine} />
       </BackHeader>
-      <Loaded query={savedDraft}>
+      <QueryBoundary query={savedDraft}>
         {(saved) =>
           job && (
             <Form
@@ -36,7 +36,7 @@ export function LmraFormScreen({ navigation, route }: ScreenProps<'LmraForm'>): 
             />
           )
         }
-      </Loaded>
+      </QueryBoundary>
     </Screen>
   );
 }

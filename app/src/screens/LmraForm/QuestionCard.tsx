@@ -7,7 +7,7 @@ import { Input } from '../../components/Input';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import type { SetField } from '../../hooks/useLmraForm';
+import type { SetField } from '../../hooks/lmra/useLmraForm';
 import { offeredAnswers, QUESTIONS, type Question } from '../../rules/lmra/questions';
 import { space } from '../../theme/metrics';
 import type { Answer, LmraForm } from '../../types/lmra';
@@ -47,9 +47,9 @@ export const QuestionCard = memo(function QuestionCard({
       <Choices
         label={t('lmraForm.questionLabel', { number })}
         options={offeredAnswers(question, activity)}
-        nameOf={(option) => t(`answers.${option}`)}
+        getOptionLabel={(option) => t(`answers.${option}`)}
         value={answer}
-        stopsAt="no"
+        stopOption="no"
         repeatable
         onChange={(chosen) => set(`answers.${id}`, chosen)}
       />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QuestionCard } from './QuestionCard';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import type { SetField } from '../../hooks/useLmraForm';
+import type { SetField } from '../../hooks/lmra/useLmraForm';
 import { QUESTION_GROUPS, QUESTIONS } from '../../rules/lmra/questions';
 import { space } from '../../theme/metrics';
 import type { LmraForm } from '../../types/lmra';

@@ -7,8 +7,8 @@ import { Choices } from '../../components/Choices';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
-import type { SetField } from '../../hooks/useLmraForm';
-import { useWording } from '../../i18n/LocaleProvider';
+import type { SetField } from '../../hooks/lmra/useLmraForm';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { hasHazard, parseReading } from '../../rules/lmra/wind';
 import { parseLimit } from '../../rules/weather/limit';
 import {
@@ -33,7 +33,7 @@ interface Props {
  * The fields for a measured gust stay collapsed until a reading is needed or the user opens them.
  */
 export function ReadingFields({ form, assessment, set }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const [wasOpened, setWasOpened] = useState(false);
   const { gust, typedAt, source, note } = form.reading;
   const isLift = form.activity === 'crane';
@@ -49,7 +49,7 @@ export function ReadingFields({ form, assessment, set }: Props): ReactElement {
   if (!isOpen) {
     return (
       <Button
-        look="soft"
+        variant="soft"
         icon="speedometer"
         label={t('lmraForm.enterReading')}
         onPress={() => setWasOpened(true)}
@@ -95,7 +95,7 @@ export function ReadingFields({ form, assessment, set }: Props): ReactElement {
           perRow={2}
           label={t('lmraForm.source')}
           options={READING_SOURCES}
-          nameOf={(option) => t(`readingSources.${option}`)}
+          getOptionLabel={(option) => t(`readingSources.${option}`)}
           value={source}
           onChange={(option) => set('reading.source', option)}
         />

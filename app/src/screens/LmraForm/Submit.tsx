@@ -6,8 +6,8 @@ import { IconLine } from '../../components/IconLine';
 import { TONES } from '../../components/tones';
 import { gapText } from '../../i18n/lmra/gapText';
 import { reasonTexts } from '../../i18n/lmra/reasons';
-import { useWording } from '../../i18n/LocaleProvider';
-import { comingResult } from '../../rules/lmra/assess';
+import { useLocalizer } from '../../i18n/LocaleProvider';
+import { provisionalResult } from '../../rules/lmra/assess';
 import { gapsOf } from '../../rules/lmra/gaps';
 import type { Assessment, Lmra, LmraForm } from '../../types/lmra';
 
@@ -20,14 +20,14 @@ interface Props {
 
 /** Says what is still missing and warns of a stop, because a submitted LMRA cannot be changed. */
 export function Submit({ form, assessment, busy, onSubmit }: Props): ReactElement {
-  const wording = useWording();
-  const { t } = wording;
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const [gap] = gapsOf(form, assessment);
-  const [reason] = assessment ? reasonTexts(assessment, wording) : [];
-  const shownResult = assessment ? comingResult(assessment) : 'stop';
+  const [reason] = assessment ? reasonTexts(assessment, localizer) : [];
+  const shownResult = assessment ? provisionalResult(assessment) : 'stop';
 
   return (
-    <Dock endsTyping>
+    <Dock showsDoneWhileTyping>
       {reason && (
         <IconLine icon={TONES.stop.icon} color="stop" numberOfLines={2} aria-live="polite">
           {t('lmraForm.stopBecause', { reason: reason.title })}

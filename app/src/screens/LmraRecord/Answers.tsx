@@ -5,8 +5,8 @@ import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useLanguage } from '../../hooks/useLanguage';
-import { ANSWER_TONES } from '../../rules/lmra/answerTones';
+import { useLanguage } from '../../hooks/settings/useLanguage';
+import { ANSWER_TONES } from '../../i18n/lmra/answerTones';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { Lmra } from '../../types/lmra';
 

@@ -6,7 +6,7 @@ import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
 import { resultText } from '../../i18n/lmra/result';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { LmraStatus } from '../../rules/lmra/status';
 import type { Lmra } from '../../types/lmra';
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function Banner({ lmra, status, now }: Props): ReactElement {
-  const { title, detail, cautions } = resultText(lmra, status, now, useWording());
+  const { title, detail, cautions } = resultText(lmra, status, now, useLocalizer());
   const { icon, background, color } = TONES[status.tone];
 
   return (

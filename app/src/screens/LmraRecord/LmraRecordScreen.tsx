@@ -12,11 +12,11 @@ import { Dock } from '../../components/Dock';
 import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { TONES } from '../../components/tones';
-import { useJob } from '../../hooks/useJobs';
-import { useLmraEntry } from '../../hooks/useLmraDraft';
-import { useLmras } from '../../hooks/useLmras';
-import { useNow } from '../../hooks/useNow';
-import { useSituation } from '../../hooks/useSituation';
+import { useNow } from '../../hooks/common/useNow';
+import { useJob } from '../../hooks/jobs/useJobs';
+import { useLmraEntry } from '../../hooks/lmra/useLmraDraft';
+import { useLmras } from '../../hooks/lmra/useLmras';
+import { useSituation } from '../../hooks/weather/useSituation';
 import { lmraStatus } from '../../rules/lmra/status';
 import { nameAndSite } from '../../rules/turbineLabels';
 import { useScheme } from '../../theme/colors';
@@ -70,7 +70,7 @@ function LmraRecord({ job, navigation, route }: Props & { job: Job }): ReactElem
         <Row wrap gap="s">
           <Button
             grow
-            look="outline"
+            variant="outline"
             label={t(hasDraft ? 'lmra.continue' : 'lmra.new')}
             onPress={() => enter(() => navigation.replace('LmraForm', { jobId }))}
           />

@@ -7,14 +7,14 @@ import { IconLine } from '../../components/IconLine';
 import { Column } from '../../components/Layout';
 import { Section } from '../../components/Section';
 import { SmallPrint } from '../../components/SmallPrint';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { windFacts } from '../../i18n/lmra/windFacts';
-import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { Lmra } from '../../types/lmra';
 
 export function RecordBody({ lmra }: { lmra: Lmra }): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
 
   return (
     <Column gap="m" padding="l">
@@ -23,13 +23,13 @@ export function RecordBody({ lmra }: { lmra: Lmra }): ReactElement {
           {t('lmra.locked', { time: format.dayAndTime(lmra.submittedAt) })}
         </IconLine>
         <IconLine icon="account-multiple" color="textMuted">
-          {dotted(...lmra.crew)}
+          {joinDistinct(...lmra.crew)}
         </IconLine>
       </Column>
       <Answers answers={lmra.answers} />
       <Section title={t('lmra.wind')}>
         <ListCard>
-          {windFacts(lmra, wording).map((fact) => (
+          {windFacts(lmra, localizer).map((fact) => (
             <FactRow key={fact.label} facts={[fact]} />
           ))}
         </ListCard>

@@ -6,12 +6,12 @@ import { Button } from '../../components/Button';
 import { CheckRow } from '../../components/CheckRow';
 import { Dock } from '../../components/Dock';
 import { Column, Divider } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
 import { useChangeFilters, useFilters } from '../../contexts/FiltersContext';
-import { useManufacturers } from '../../hooks/useTurbines';
+import { useManufacturers } from '../../hooks/directory/useTurbines';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { countChosen } from '../../rules/filters';
 import type { ScreenProps } from '../../types/navigation';
@@ -41,7 +41,7 @@ export function ManufacturersScreen({ navigation }: ScreenProps<'Manufacturers'>
         )}
       </BackHeader>
       <Divider />
-      <Loaded query={manufacturers}>
+      <QueryBoundary query={manufacturers}>
         {(counts) => (
           <>
             <RowList
@@ -64,7 +64,7 @@ export function ManufacturersScreen({ navigation }: ScreenProps<'Manufacturers'>
             </Dock>
           </>
         )}
-      </Loaded>
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -10,15 +10,18 @@ import { usePins } from './usePins';
 import { Column } from '../../components/Layout';
 import { useFilters } from '../../contexts/FiltersContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useLocate } from '../../hooks/useLocate';
-import { useFindNearestTurbines, useNearestTurbines } from '../../hooks/useNearestTurbines';
-import { useMarkers } from '../../hooks/useTurbines';
+import {
+  useFindNearestTurbines,
+  useNearestTurbines,
+} from '../../hooks/directory/useNearestTurbines';
+import { useMarkers } from '../../hooks/directory/useTurbines';
+import { useLocate } from '../../hooks/location/useLocate';
 import { GERMANY, zoomCanSplit, zoomedBy, zoomedInto, zoomedOnto } from '../../rules/map/viewport';
 import type { MapMarker, Viewport } from '../../types/map';
 import type { MapHandle } from '../../types/mapView';
 import type { TabScreenProps } from '../../types/navigation';
 
-const NEAREST_OPTIONS = { radiusM: 100_000, most: 1 };
+const NEAREST_OPTIONS = { radiusM: 100_000, limit: 1 };
 
 export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
   const { MapView } = useServices();

@@ -7,10 +7,10 @@ import { StatusLabel } from '../../components/StatusLabel';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { TurbineDrawing } from '../../components/TurbineDrawing';
-import { useTurbine } from '../../hooks/useTurbines';
-import { useWording } from '../../i18n/LocaleProvider';
-import { wayTo } from '../../i18n/positionFacts';
-import { dotted } from '../../rules/dotted';
+import { useTurbine } from '../../hooks/directory/useTurbines';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
+import { distanceAndDirection } from '../../i18n/positionFacts';
 import { makeOf, siteOf } from '../../rules/turbineLabels';
 import { useIsCramped } from '../../theme/useIsCramped';
 
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function TurbineCard({ turbineId, nearestTo, onPress }: Props): ReactElement | null {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const isCramped = useIsCramped();
   const { data: turbine } = useTurbine(turbineId);
   if (!turbine) return null;
@@ -39,7 +39,7 @@ export function TurbineCard({ turbineId, nearestTo, onPress }: Props): ReactElem
         <Column grow paddingY="m">
           {nearestTo && (
             <Text variant="small" weight="semibold" color="panelAccent">
-              {dotted(t('map.nearest'), wayTo(nearestTo, turbine, format))}
+              {joinDistinct(t('map.nearest'), distanceAndDirection(nearestTo, turbine, format))}
             </Text>
           )}
           <Row wrap gap="s" style={{ rowGap: 0 }}>
@@ -49,7 +49,7 @@ export function TurbineCard({ turbineId, nearestTo, onPress }: Props): ReactElem
             <StatusLabel status={turbine.status} on="panel" />
           </Row>
           <Text variant="caption" color="onPanel">
-            {dotted(makeOf(turbine), power)}
+            {joinDistinct(makeOf(turbine), power)}
           </Text>
           <Text variant="caption" color="onPanelMuted" numberOfLines={1}>
             {siteOf(turbine)}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '../../components/Layout';
-import { SMALLEST_MARKER_PT } from '../../rules/map/markerSize';
+import { MIN_MARKER_PT } from '../../rules/map/markerSize';
 import { useColors } from '../../theme/colors';
 import { radius } from '../../theme/metrics';
 import type { TurbineStatus } from '../../types/directory';
@@ -32,7 +32,7 @@ export function TurbinePin({ status, isChosen }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: { width: SMALLEST_MARKER_PT, height: SMALLEST_MARKER_PT },
+  box: { width: MIN_MARKER_PT, height: MIN_MARKER_PT },
   ring: { position: 'absolute', inset: 5, borderRadius: radius.full, borderWidth: 4 },
   circle: { width: 18, height: 18, borderRadius: radius.full, borderWidth: 2 },
   diamond: { width: 15, height: 15, borderWidth: 2, transform: [{ rotate: '45deg' }] },

@@ -8,7 +8,7 @@ import type { IconName } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
-import { useTurbine } from '../../hooks/useTurbines';
+import { useTurbine } from '../../hooks/directory/useTurbines';
 import { nameAndSite } from '../../rules/turbineLabels';
 import { space } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/navigation';
@@ -40,7 +40,7 @@ export function NearbyScreen({ navigation, route }: ScreenProps<'Nearby'>): Reac
           label={t('nearby.category')}
           options={PLACE_CATEGORIES}
           icons={CATEGORY_ICONS}
-          nameOf={(option) => t(`nearby.categories.${option}`)}
+          getOptionLabel={(option) => t(`nearby.categories.${option}`)}
           value={category}
           onChange={setCategory}
         />

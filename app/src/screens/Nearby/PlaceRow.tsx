@@ -7,11 +7,11 @@ import { IconLine } from '../../components/IconLine';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useLinks } from '../../hooks/useLinks';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLinks } from '../../hooks/common/useLinks';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { openingHours } from '../../i18n/openingHours';
-import { dotted } from '../../rules/dotted';
-import { dialable } from '../../rules/phoneNumber';
+import { toDialableNumber } from '../../rules/phoneNumber';
 
 interface Props {
   place: Place;
@@ -21,20 +21,20 @@ interface Props {
 }
 
 export function PlaceRow({ place, category, number, isChosen }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const { openDirections, dial } = useLinks();
 
   const name = place.name ?? t(`nearby.unnamed.${category}`);
   const distance = format.distance(place.distanceKm * 1000);
   const hours = place.openingHours === null ? null : openingHours(place.openingHours, t);
-  const phone = place.phone === null ? null : dialable(place.phone);
+  const phone = place.phone === null ? null : toDialableNumber(place.phone);
   // Text that is not clearly one phone number is shown, so that it can be dialled by hand.
   const writtenPhone = phone === null ? place.phone : null;
 
   return (
     <Row background={isChosen ? 'primarySoft' : 'surface'} gap="s" paddingX="l">
       <Touchable
-        aria-label={dotted(
+        aria-label={joinDistinct(
           `${number}. ${name}`,
           distance,
           hours,
@@ -59,7 +59,7 @@ export function PlaceRow({ place, category, number, isChosen }: Props): ReactEle
               </IconLine>
             )}
             <IconLine icon="navigation-variant-outline" color="primary">
-              {dotted(distance, t('turbine.navigate'))}
+              {joinDistinct(distance, t('turbine.navigate'))}
             </IconLine>
           </Column>
         </Row>

@@ -7,8 +7,8 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { Spinner } from '../../components/Spinner';
-import { usePlaces } from '../../hooks/usePlaces';
-import { useWording } from '../../i18n/LocaleProvider';
+import { usePlaces } from '../../hooks/site/usePlaces';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 
 interface Props {
   turbine: Turbine;
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function PlaceSearch({ turbine, category }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const { data: places, status, refetch } = usePlaces(turbine, category);
   if (places?.length) return <Places turbine={turbine} category={category} places={places} />;
 
@@ -35,7 +35,7 @@ export function PlaceSearch({ turbine, category }: Props): ReactElement {
           hint={t('nearby.needsConnectionHint')}
         >
           <Button
-            look="soft"
+            variant="soft"
             icon="refresh"
             label={t('common.retry')}
             onPress={() => void refetch()}

@@ -10,7 +10,7 @@ import { Column, Divider } from '../../components/Layout';
 import { OsmCredit } from '../../components/OsmCredit';
 import { RowList } from '../../components/RowList';
 import { SmallPrint } from '../../components/SmallPrint';
-import { useLinks } from '../../hooks/useLinks';
+import { useLinks } from '../../hooks/common/useLinks';
 
 interface Props {
   turbine: Turbine;

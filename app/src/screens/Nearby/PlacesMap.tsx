@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PlaceNumber } from './PlaceNumber';
 import { IconPin } from '../../components/IconPin';
 import { useServices } from '../../contexts/ServicesContext';
-import { enclosing } from '../../rules/map/viewport';
+import { enclosingBounds } from '../../rules/map/viewport';
 import { useScheme } from '../../theme/colors';
 import type { MapPin } from '../../types/mapView';
 
@@ -59,5 +59,5 @@ export function PlacesMap({
     ...placePins(true).filter((_pin, index) => index === chosenIndex),
   ];
 
-  return <MapView initialBounds={enclosing(pins)} pins={pins} />;
+  return <MapView initialBounds={enclosingBounds(pins)} pins={pins} />;
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '../../components/ActionRow';
 import { RowList } from '../../components/RowList';
-import { useDistinctions } from '../../hooks/useDistinctions';
-import { dotted } from '../../rules/dotted';
+import { useDistinctions } from '../../hooks/directory/useDistinctions';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { NotedSite } from '../../types/siteNotes';
 
@@ -22,12 +22,12 @@ export function NotedSiteList({ sites }: { sites: NotedSite[] }): ReactElement {
     <RowList
       data={sites}
       keyExtractor={({ turbineId }) => turbineId}
-      renderItem={({ item: { turbineId, turbine, notes, isRegistered } }) => (
+      renderItem={({ item: { turbineId, turbine, notes, isInDirectory } }) => (
         <ActionRow
-          icon={isRegistered ? 'wind-turbine' : 'wind-turbine-alert'}
-          title={turbine ? dotted(nameAndSite(turbine), distinctionText(turbine)) : turbineId}
-          detail={dotted(
-            isRegistered ? null : t('turbine.gone'),
+          icon={isInDirectory ? 'wind-turbine' : 'wind-turbine-alert'}
+          title={turbine ? joinDistinct(nameAndSite(turbine), distinctionText(turbine)) : turbineId}
+          detail={joinDistinct(
+            isInDirectory ? null : t('turbine.gone'),
             notes.towerId || notes.controlRoom || notes.access,
           )}
           onPress={() =>

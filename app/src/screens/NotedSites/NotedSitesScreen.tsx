@@ -5,9 +5,9 @@ import { NotedSiteList } from './NotedSiteList';
 import { BackHeader } from '../../components/BackHeader';
 import { EmptyState } from '../../components/EmptyState';
 import { Divider } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
-import { useNotedSites } from '../../hooks/useSiteNotes';
+import { useNotedSites } from '../../hooks/site/useSiteNotes';
 import type { ScreenProps } from '../../types/navigation';
 
 /** This list also leads to the notes of turbines that are no longer on the map or in the search. */
@@ -19,7 +19,7 @@ export function NotedSitesScreen({ navigation }: ScreenProps<'NotedSites'>): Rea
     <Screen>
       <BackHeader title={t('siteNotes.title')} onBack={() => navigation.goBack()} />
       <Divider />
-      <Loaded query={query}>
+      <QueryBoundary query={query}>
         {(sites) =>
           sites.length === 0 ? (
             <EmptyState
@@ -31,7 +31,7 @@ export function NotedSitesScreen({ navigation }: ScreenProps<'NotedSites'>): Rea
             <NotedSiteList sites={sites} />
           )
         }
-      </Loaded>
+      </QueryBoundary>
     </Screen>
   );
 }

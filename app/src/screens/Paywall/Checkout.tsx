@@ -7,9 +7,9 @@ import { Column, Divider, Row } from '../../components/Layout';
 import { SmallPrint } from '../../components/SmallPrint';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import { useOffer, useStoreAction } from '../../hooks/useBilling';
-import { useEntitlement } from '../../hooks/useEntitlement';
-import { useLinks } from '../../hooks/useLinks';
+import { useOffer, useStoreAction } from '../../hooks/billing/useBilling';
+import { useEntitlement } from '../../hooks/billing/useEntitlement';
+import { useLinks } from '../../hooks/common/useLinks';
 import { useFormat } from '../../i18n/LocaleProvider';
 
 export function Checkout({ onUnlocked }: { onUnlocked: () => void }): ReactElement {
@@ -58,7 +58,7 @@ export function Checkout({ onUnlocked }: { onUnlocked: () => void }): ReactEleme
         <>
           <Button
             label={t(`billing.subscribe.${offer.data.period}`, { price: offer.data.price })}
-            look={hasTrialLeft ? 'soft' : 'primary'}
+            variant={hasTrialLeft ? 'soft' : 'primary'}
             busy={running === 'purchase'}
             onPress={() => run('purchase')}
           />
@@ -70,7 +70,7 @@ export function Checkout({ onUnlocked }: { onUnlocked: () => void }): ReactEleme
         <Button
           label={t('billing.loadPrice')}
           icon="refresh"
-          look="soft"
+          variant="soft"
           onPress={() => void offer.refetch()}
         />
       )}

@@ -7,10 +7,10 @@ import { Checkout } from './Checkout';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
+import { ListItemText } from '../../components/ListItemText';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TurbineDrawing } from '../../components/TurbineDrawing';
-import { TwoLines } from '../../components/TwoLines';
 import { space } from '../../theme/metrics';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { ScreenProps } from '../../types/navigation';
@@ -62,7 +62,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
             {BENEFITS.map(({ name, icon }) => (
               <Row key={name} gap="l">
                 <IconTile icon={icon} />
-                <TwoLines
+                <ListItemText
                   title={t(`billing.benefit.${name}`)}
                   detail={t(`billing.benefitDetail.${name}`)}
                 />

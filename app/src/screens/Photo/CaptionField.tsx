@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '../../components/Field';
-import { NotSaved } from '../../components/NotSaved';
-import type { SavedText } from '../../hooks/useSavedText';
-import { fitCaption, LONGEST_CAPTION } from '../../rules/photos';
+import { SaveErrorNotice } from '../../components/SaveErrorNotice';
+import type { AutosavedText } from '../../hooks/common/useAutosavedText';
+import { fitCaption, MAX_CAPTION_LENGTH } from '../../rules/photos';
 
 export function CaptionField({
   caption: { text, type, saveError, retry },
 }: {
-  caption: SavedText;
+  caption: AutosavedText;
 }): ReactElement {
   const { t } = useTranslation();
   const { length } = fitCaption(text);
-  const excess = length - LONGEST_CAPTION;
+  const excess = length - MAX_CAPTION_LENGTH;
 
   return (
     <>
@@ -22,15 +22,15 @@ export function CaptionField({
         submitBehavior="blurAndSubmit"
         enterKeyHint="done"
         label={t('photos.caption')}
-        aside={t('common.countOf', { done: length, total: LONGEST_CAPTION })}
+        aside={t('common.countOf', { done: length, total: MAX_CAPTION_LENGTH })}
         placeholder={t('photos.captionPlaceholder')}
         value={text}
         error={
-          excess > 0 ? t('photos.captionTooLong', { max: LONGEST_CAPTION, excess }) : undefined
+          excess > 0 ? t('photos.captionTooLong', { max: MAX_CAPTION_LENGTH, excess }) : undefined
         }
         onChangeText={type}
       />
-      {saveError && <NotSaved error={saveError} onRetry={retry} />}
+      {saveError && <SaveErrorNotice error={saveError} onRetry={retry} />}
     </>
   );
 }

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { Panel } from '../../components/Card';
 import { IconLine } from '../../components/IconLine';
 import { Column } from '../../components/Layout';
-import type { ShownPhoto } from '../../hooks/usePhotos';
-import { useWording } from '../../i18n/LocaleProvider';
+import type { ShownPhoto } from '../../hooks/photos/usePhotos';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { photoPosition, photoTime } from '../../i18n/photoFacts';
 
 export function LargePhoto({ photo }: { photo: ShownPhoto }): ReactElement {
-  const wording = useWording();
-  const position = photoPosition(photo, wording);
+  const localizer = useLocalizer();
+  const position = photoPosition(photo, localizer);
 
   return (
     <Panel>
@@ -23,7 +23,7 @@ export function LargePhoto({ photo }: { photo: ShownPhoto }): ReactElement {
       />
       <Column background="panelRaised" gap="xs" paddingX="l" paddingY="s">
         <IconLine icon="clock-outline" color="onPanel">
-          {photoTime(photo, wording)}
+          {photoTime(photo, localizer)}
         </IconLine>
         {position !== null && (
           <IconLine icon="map-marker-outline" color="onPanelMuted">

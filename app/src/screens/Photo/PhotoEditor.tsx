@@ -11,8 +11,13 @@ import { ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
 import { TextButton } from '../../components/TextButton';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useCaption, useDeletePhoto, useSetFinding, type ShownPhoto } from '../../hooks/usePhotos';
+import { useConfirm } from '../../hooks/common/useConfirm';
+import {
+  useCaption,
+  useDeletePhoto,
+  useSetFinding,
+  type ShownPhoto,
+} from '../../hooks/photos/usePhotos';
 import { FINDINGS, type Photo } from '../../types/photo';
 
 interface Props {
@@ -39,7 +44,7 @@ export function PhotoEditor({ photo, previous, next, onShow, onLeave }: Props): 
           <Segments
             label={t('photos.finding')}
             options={['none', ...FINDINGS]}
-            nameOf={(finding) => t(`findings.${finding}`)}
+            getOptionLabel={(finding) => t(`findings.${finding}`)}
             value={photo.finding ?? 'none'}
             onChange={(finding) => setFinding.mutate(finding === 'none' ? null : finding)}
           />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PhotoEditor } from './PhotoEditor';
 import { BackHeader } from '../../components/BackHeader';
 import { Screen } from '../../components/Screen';
-import { usePhotos } from '../../hooks/usePhotos';
+import { usePhotos } from '../../hooks/photos/usePhotos';
 import type { ScreenProps } from '../../types/navigation';
 
 export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactElement {

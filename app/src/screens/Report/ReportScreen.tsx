@@ -7,15 +7,15 @@ import { Button } from '../../components/Button';
 import { ListCard, Panel } from '../../components/Card';
 import { Dock } from '../../components/Dock';
 import { Icon } from '../../components/Icon';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useJob } from '../../hooks/useJobs';
-import { useDeleteReport, useReports } from '../../hooks/useReports';
-import { useSharing } from '../../hooks/useSharing';
-import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
+import { useConfirm } from '../../hooks/common/useConfirm';
+import { useSharing } from '../../hooks/common/useSharing';
+import { useJob } from '../../hooks/jobs/useJobs';
+import { useDeleteReport, useReports } from '../../hooks/reports/useReports';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { fileNameOf } from '../../rules/fileNames';
 import type { ScreenProps } from '../../types/navigation';
 import type { PdfReport } from '../../types/report';
@@ -29,13 +29,13 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   return (
     <Screen>
       <BackHeader title={t('pdf.title')} subtitle={job?.title} onBack={() => navigation.goBack()} />
-      <Loaded query={reports}>
+      <QueryBoundary query={reports}>
         {(data) => {
           const report = data.find(({ id }) => id === reportId);
 
           return report && <ReportFile report={report} onDeleted={() => navigation.goBack()} />;
         }}
-      </Loaded>
+      </QueryBoundary>
     </Screen>
   );
 }
@@ -47,7 +47,7 @@ function ReportFile({
   report: PdfReport;
   onDeleted: () => void;
 }): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const confirm = useConfirm();
   const remove = useDeleteReport(report, onDeleted);
   const { previewReport, shareReport } = useSharing();
@@ -61,7 +61,7 @@ function ReportFile({
             {fileNameOf(report.filePath)}
           </Text>
           <Text variant="caption" color="onPanelMuted" align="center">
-            {dotted(
+            {joinDistinct(
               t('pdf.created', { time: format.dateAndTime(report.createdAt) }),
               format.fileSize(report.sizeBytes),
             )}
@@ -83,7 +83,7 @@ function ReportFile({
       </ScrollBody>
       <Dock>
         <Button
-          look="outline"
+          variant="outline"
           icon="eye-outline"
           label={t('pdf.preview')}
           onPress={() => previewReport(report)}

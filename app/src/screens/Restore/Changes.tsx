@@ -9,22 +9,22 @@ import { Hint } from '../../components/Hint';
 import { Column } from '../../components/Layout';
 import { ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import type { Answers, Offer } from '../../hooks/useRestore';
-import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
+import type { RestoreSelection, Offer } from '../../hooks/backup/useRestore';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { KINDS } from '../../types/work';
 import { LostFiles } from '../common/LostFiles';
 
 interface Props {
   offer: Offer;
-  answers: Answers;
-  onAnswer: (change: Partial<Answers>) => void;
+  answers: RestoreSelection;
+  onAnswer: (change: Partial<RestoreSelection>) => void;
 }
 
 export function Changes({ offer: { backup, preview }, answers, onAnswer }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const { added, filledCount, skipped, replaced, differences } = preview.plan;
-  const origin = dotted(
+  const origin = joinDistinct(
     t('backup.madeOn', { time: format.dateAndTime(backup.createdAt) }),
     backup.part.total > 1 ? t('backup.part', { ...backup.part }) : null,
   );

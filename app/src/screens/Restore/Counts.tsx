@@ -4,8 +4,8 @@ import { ListCard } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
 
 interface Props {
   title: string;
@@ -25,7 +25,7 @@ export function Counts({ title, rows }: Props): ReactElement | null {
           <Row
             key={label}
             accessible
-            aria-label={dotted(label, String(count))}
+            aria-label={joinDistinct(label, String(count))}
             gap="m"
             paddingX="l"
             paddingY="m"

@@ -7,8 +7,8 @@ import { OptionRow } from './OptionRow';
 import { ListCard } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import type { DifferenceText, FieldText } from '../../i18n/restore/differenceText';
-import { dotted } from '../../rules/dotted';
 import { size, space } from '../../theme/metrics';
 import { palettes } from '../../theme/palettes';
 import type { Choice } from '../../types/restore';
@@ -27,7 +27,7 @@ export function DifferenceCard({ text, canKeepBoth, choice, onChoose }: Props): 
   const renderSide = (side: Choice, { label, value }: FieldText) => (
     <OptionRow
       role="radio"
-      label={dotted(t(`restore.choice.${side}`), typeof value === 'string' ? value : label)}
+      label={joinDistinct(t(`restore.choice.${side}`), typeof value === 'string' ? value : label)}
       checked={choice === side}
       onPress={() => onChoose(side)}
     >
@@ -48,7 +48,7 @@ export function DifferenceCard({ text, canKeepBoth, choice, onChoose }: Props): 
   );
 
   return (
-    <Column role="radiogroup" aria-label={dotted(onPhone.label, subject)}>
+    <Column role="radiogroup" aria-label={joinDistinct(onPhone.label, subject)}>
       <ListCard>
         <Row wrap justify="space-between" paddingX="l" paddingY="m" style={styles.heading}>
           <Text variant="label">{onPhone.label}</Text>

@@ -4,7 +4,7 @@ import { DifferenceCard } from './DifferenceCard';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Section } from '../../components/Section';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { differenceText, type DifferenceContext } from '../../i18n/restore/differenceText';
 import type { Choice, Choices, Difference } from '../../types/restore';
 
@@ -16,8 +16,8 @@ interface Props {
 }
 
 export function Differences({ differences, context, choices, onChange }: Props): ReactElement {
-  const wording = useWording();
-  const { t } = wording;
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const texts = differences.filter(({ canKeepBoth }) => canKeepBoth);
   const done = differences.filter(({ id }) => id in choices).length;
 
@@ -28,7 +28,7 @@ export function Differences({ differences, context, choices, onChange }: Props):
   const renderChooseAll = (choice: Choice, chosen: Difference[]) => (
     <Button
       grow
-      look="soft"
+      variant="soft"
       label={t(`restore.all.${choice}`)}
       onPress={() => choose(choice, chosen)}
     />
@@ -49,7 +49,7 @@ export function Differences({ differences, context, choices, onChange }: Props):
       {differences.map((difference) => (
         <DifferenceCard
           key={difference.id}
-          text={differenceText(difference, context, wording)}
+          text={differenceText(difference, context, localizer)}
           canKeepBoth={difference.canKeepBoth}
           choice={choices[difference.id]}
           onChoose={(choice) => choose(choice, [difference])}

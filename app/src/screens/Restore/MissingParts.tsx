@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { useUnfinishedBackups } from '../../hooks/useRestoredParts';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useUnfinishedBackups } from '../../hooks/backup/useRestoredParts';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 
 export function MissingParts(): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const unfinished = useUnfinishedBackups();
 
   return (

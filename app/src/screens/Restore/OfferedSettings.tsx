@@ -5,9 +5,9 @@ import { ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useSettings } from '../../contexts/SettingsContext';
-import { useWording } from '../../i18n/LocaleProvider';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { settingText } from '../../i18n/restore/settingText';
-import { dotted } from '../../rules/dotted';
 import type { SettingName, Settings } from '../../types/settings';
 
 interface Props {
@@ -18,8 +18,8 @@ interface Props {
 }
 
 export function OfferedSettings({ names, inFile, ticked, onChange }: Props): ReactElement {
-  const wording = useWording();
-  const { t } = wording;
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const onPhone = useSettings();
 
   function toggle(name: SettingName): void {
@@ -28,14 +28,14 @@ export function OfferedSettings({ names, inFile, ticked, onChange }: Props): Rea
 
   function renderSetting(name: SettingName): ReactElement {
     const title = t(`restore.settings.${name}`);
-    const before = t('restore.soFar', { value: settingText(name, onPhone, wording) });
-    const after = settingText(name, inFile, wording);
+    const before = t('restore.soFar', { value: settingText(name, onPhone, localizer) });
+    const after = settingText(name, inFile, localizer);
 
     return (
       <OptionRow
         key={name}
         role="checkbox"
-        label={dotted(title, `${before} → ${after}`)}
+        label={joinDistinct(title, `${before} → ${after}`)}
         checked={ticked.includes(name)}
         onPress={() => toggle(name)}
       >

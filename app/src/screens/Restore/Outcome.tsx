@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { MissingParts } from './MissingParts';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
-import type { Offer } from '../../hooks/useRestore';
-import { useIsComplete } from '../../hooks/useRestoredParts';
+import type { Offer } from '../../hooks/backup/useRestore';
+import { useIsComplete } from '../../hooks/backup/useRestoredParts';
 import { LostFiles } from '../common/LostFiles';
 
 interface Props extends PropsWithChildren {

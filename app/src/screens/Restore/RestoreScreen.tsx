@@ -10,8 +10,8 @@ import { Dock } from '../../components/Dock';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TaskProgress } from '../../components/TaskProgress';
-import { useRestore } from '../../hooks/useRestore';
-import { useIsComplete } from '../../hooks/useRestoredParts';
+import { useRestore } from '../../hooks/backup/useRestore';
+import { useIsComplete } from '../../hooks/backup/useRestoredParts';
 import { failureMessage } from '../../i18n/failureMessage';
 import { DOUBLE_TAP_MILLIS } from '../../rules/doubleTap';
 import type { ScreenProps } from '../../types/navigation';
@@ -20,9 +20,9 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
   const { t } = useTranslation();
   const {
     step,
-    answers,
+    selection,
     openCount,
-    answer,
+    changeSelection,
     isReading,
     isRestoring,
     progress,
@@ -91,7 +91,9 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
           hint={t(`backup.problem.${step.problem}`)}
         />
       )}
-      {step.name === 'offer' && <Changes offer={step} answers={answers} onAnswer={answer} />}
+      {step.name === 'offer' && (
+        <Changes offer={step} answers={selection} onAnswer={changeSelection} />
+      )}
       {step.name === 'settingsNotSaved' && (
         <EmptyState
           icon="alert-outline"

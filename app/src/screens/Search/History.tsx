@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Column, Divider, Row } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { RowList } from '../../components/RowList';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { TurbineRow } from '../../components/TurbineRow';
-import { useDistinctions } from '../../hooks/useDistinctions';
-import { useForgetHistory, useHistory, type Visit } from '../../hooks/useHistory';
+import { useDistinctions } from '../../hooks/directory/useDistinctions';
+import { useRemoveHistory, useHistory, type Visit } from '../../hooks/directory/useHistory';
 
 export function History({
   onOpen,
@@ -20,7 +20,7 @@ export function History({
 }): ReactElement {
   const { t } = useTranslation();
   const history = useHistory();
-  const forget = useForgetHistory();
+  const forget = useRemoveHistory();
   const distinctionText = useDistinctions(history.data?.map(({ turbine }) => turbine) ?? []);
 
   if (history.data?.length === 0) {
@@ -50,7 +50,7 @@ export function History({
   );
 
   return (
-    <Loaded query={history}>
+    <QueryBoundary query={history}>
       {(visits) => (
         <>
           <Row wrap justify="space-between" paddingX="l">
@@ -67,6 +67,6 @@ export function History({
           />
         </>
       )}
-    </Loaded>
+    </QueryBoundary>
   );
 }

@@ -7,8 +7,8 @@ import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { SmallPrint } from '../../components/SmallPrint';
-import { useShareErrorLog } from '../../hooks/useErrorLog';
-import { useLinks } from '../../hooks/useLinks';
+import { useShareErrorLog } from '../../hooks/common/useErrorLog';
+import { useLinks } from '../../hooks/common/useLinks';
 
 export function About(): ReactElement {
   const { t } = useTranslation();

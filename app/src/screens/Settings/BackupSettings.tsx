@@ -10,16 +10,16 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { TaskProgress } from '../../components/TaskProgress';
 import { TextButton } from '../../components/TextButton';
-import { useBackup } from '../../hooks/useBackup';
-import { useLastBackupAt } from '../../hooks/useLastBackup';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useBackup } from '../../hooks/backup/useBackup';
+import { useLastBackupAt } from '../../hooks/backup/useLastBackup';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { LostFiles } from '../common/LostFiles';
 
 export function BackupSettings(): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const navigation = useNavigation();
   const lastBackupAt = useLastBackupAt();
-  const { mutate, cancel, pendingDestination, progress, saved, unconfirmed, answerWasSaved } =
+  const { mutate, cancel, pendingDestination, progress, saved, unconfirmed, confirmSaved } =
     useBackup();
 
   const { number, total } = saved?.part ?? { number: 0, total: 0 };
@@ -40,8 +40,8 @@ export function BackupSettings(): ReactElement {
           detail={t('backupFiles.wasSavedHint')}
         >
           <Row gap="xl" wrap>
-            <TextButton label={t('backupFiles.saved')} onPress={() => answerWasSaved(true)} />
-            <TextButton label={t('backupFiles.notSaved')} onPress={() => answerWasSaved(false)} />
+            <TextButton label={t('backupFiles.saved')} onPress={() => confirmSaved(true)} />
+            <TextButton label={t('backupFiles.notSaved')} onPress={() => confirmSaved(false)} />
           </Row>
         </Notice>
       )}

@@ -5,9 +5,9 @@ import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { useServices } from '../../contexts/ServicesContext';
-import { useDirectorySummary, useUpdateDirectory } from '../../hooks/useDirectorySync';
-import { useForgetHistory } from '../../hooks/useHistory';
-import { useHasSetAsideWork, useShareWorkFiles } from '../../hooks/useWorkFiles';
+import { useHasSetAsideWork, useShareWorkFiles } from '../../hooks/backup/useWorkFiles';
+import { useDirectorySummary, useUpdateDirectory } from '../../hooks/directory/useDirectorySync';
+import { useRemoveHistory } from '../../hooks/directory/useHistory';
 import { useFormat } from '../../i18n/LocaleProvider';
 
 export function DataSettings(): ReactElement {
@@ -15,7 +15,7 @@ export function DataSettings(): ReactElement {
   const format = useFormat();
   const { data: summary } = useDirectorySummary();
   const update = useUpdateDirectory();
-  const forgetHistory = useForgetHistory();
+  const forgetHistory = useRemoveHistory();
   const services = useServices();
   const hasSetAsideWork = useHasSetAsideWork(services);
   const shareWorkFiles = useShareWorkFiles(services);

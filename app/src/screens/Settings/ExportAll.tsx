@@ -4,17 +4,18 @@ import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { TaskProgress } from '../../components/TaskProgress';
-import { useAccess } from '../../hooks/useEntitlement';
-import { useExportJobs } from '../../hooks/useExportJobs';
-import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
+import { useAccess } from '../../hooks/billing/useEntitlement';
+import { useExportJobs } from '../../hooks/reports/useExportJobs';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { JobSummary } from '../../types/job';
 
 export function ExportAll(): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const access = useAccess('export');
   const { mutate, cancel, progress, data: result } = useExportJobs();
-  const nameOf = (job: JobSummary) => dotted(job.title, job.turbineLabel, format.date(job.date));
+  const nameOf = (job: JobSummary) =>
+    joinDistinct(job.title, job.turbineLabel, format.date(job.date));
   const unfinished = result && result.remaining.length > 0 ? result : null;
 
   return (

@@ -4,12 +4,12 @@ import { LimitStepper } from './LimitStepper';
 import { ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { useSettings } from '../../contexts/SettingsContext';
-import { useChangeSettings } from '../../hooks/useChangeSettings';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useChangeSettings } from '../../hooks/settings/useChangeSettings';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { EXPOSED_ACTIVITIES } from '../../types/lmra';
 
 export function LimitSettings(): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const { windLimitMs, activityLimitsMs } = useSettings();
   const change = useChangeSettings();
 

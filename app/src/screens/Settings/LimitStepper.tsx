@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Input } from '../../components/Input';
 import { Column, Row } from '../../components/Layout';
+import { ListItemText } from '../../components/ListItemText';
 import { NumberError } from '../../components/NumberError';
 import { Text } from '../../components/Text';
-import { TwoLines } from '../../components/TwoLines';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { parseLimit, steppedLimit } from '../../rules/weather/limit';
 import { SpeedInMph } from '../common/SpeedInMph';
@@ -56,7 +56,7 @@ export function LimitStepper({ label, detail, limitMs, onChange }: Props): React
   return (
     <Column gap="s" paddingX="l" paddingY="m">
       <Row>
-        <TwoLines title={label} detail={detail} />
+        <ListItemText title={label} detail={detail} />
       </Row>
       <Row align="stretch" gap="s">
         {stepButton(-1)}

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Section } from '../../components/Section';
-import { useLogo } from '../../hooks/useLogo';
+import { useLogo } from '../../hooks/reports/useLogo';
 import { radius, size } from '../../theme/metrics';
 import { palettes } from '../../theme/palettes';
 
@@ -19,7 +19,7 @@ export function LogoSetting(): ReactElement {
     <Section title={t('settings.logo')}>
       {dataUrl === null ? (
         <Button
-          look="soft"
+          variant="soft"
           icon="image-plus-outline"
           label={t('settings.chooseLogo')}
           onPress={choose}

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
 import { Section } from '../../components/Section';
 import { useSettings } from '../../contexts/SettingsContext';
-import { useChangeSettings } from '../../hooks/useChangeSettings';
+import { useChangeSettings } from '../../hooks/settings/useChangeSettings';
 import type { Sender } from '../../types/report';
 
 export function ReportSettings(): ReactElement {

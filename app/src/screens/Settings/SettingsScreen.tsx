@@ -13,7 +13,7 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
 import { useSettings } from '../../contexts/SettingsContext';
-import { useChangeSettings } from '../../hooks/useChangeSettings';
+import { useChangeSettings } from '../../hooks/settings/useChangeSettings';
 import type { ScreenProps } from '../../types/navigation';
 import { DamagedWorkNotice } from '../Failure/DamagedWorkNotice';
 
@@ -33,7 +33,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           <Segments
             label={t('settings.units')}
             options={['metric', 'imperial']}
-            nameOf={(units) => t(`settings.${units}`)}
+            getOptionLabel={(units) => t(`settings.${units}`)}
             value={settings.units}
             onChange={(units) => change({ units })}
           />
@@ -42,7 +42,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           <Segments
             label={t('settings.language')}
             options={['system', 'de', 'en']}
-            nameOf={(language) => t(`settings.languages.${language}`)}
+            getOptionLabel={(language) => t(`settings.languages.${language}`)}
             value={settings.language}
             onChange={(language) => change({ language })}
           />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
-import { useStrayFiles } from '../../hooks/useStrayFiles';
+import { useStrayFiles } from '../../hooks/backup/useStrayFiles';
 
 export function StrayFilesRow(): ReactElement | null {
   const { t } = useTranslation();

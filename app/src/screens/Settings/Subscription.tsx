@@ -6,10 +6,10 @@ import { Image } from 'react-native';
 import mark from '../../../assets/mark.png';
 import { Panel } from '../../components/Card';
 import { Row } from '../../components/Layout';
+import { ListItemText } from '../../components/ListItemText';
 import { TextButton } from '../../components/TextButton';
-import { TwoLines } from '../../components/TwoLines';
-import { useOffer, useStoreAction } from '../../hooks/useBilling';
-import { useEntitlement } from '../../hooks/useEntitlement';
+import { useOffer, useStoreAction } from '../../hooks/billing/useBilling';
+import { useEntitlement } from '../../hooks/billing/useEntitlement';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { radius } from '../../theme/metrics';
 
@@ -25,7 +25,7 @@ export function Subscription(): ReactElement {
     <Panel style={{ borderRadius: radius.card }}>
       <Row gap="m" padding="l">
         <Image source={mark} style={{ width: 52, height: 52 }} />
-        <TwoLines
+        <ListItemText
           color="onPanel"
           title={t('billing.product')}
           detail={t(`billing.status.${status}`, { date: trialEndsAt && format.date(trialEndsAt) })}

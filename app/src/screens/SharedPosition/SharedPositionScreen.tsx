@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '../../components/BackHeader';
 import { Divider } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
 import { TurbineRow } from '../../components/TurbineRow';
-import { useDistinctions } from '../../hooks/useDistinctions';
-import { useTurbinesWithin } from '../../hooks/useTurbines';
+import { useDistinctions } from '../../hooks/directory/useDistinctions';
+import { useTurbinesWithin } from '../../hooks/directory/useTurbines';
 import type { ScreenProps } from '../../types/navigation';
 
 /** Lists the turbines of a cluster that zooming cannot split. */
@@ -28,7 +28,7 @@ export function SharedPositionScreen({
         onBack={() => navigation.goBack()}
       />
       <Divider />
-      <Loaded query={turbines}>
+      <QueryBoundary query={turbines}>
         {(data) => (
           <RowList
             data={data}
@@ -42,7 +42,7 @@ export function SharedPositionScreen({
             )}
           />
         )}
-      </Loaded>
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -6,12 +6,12 @@ import { Button } from '../../components/Button';
 import { Dock } from '../../components/Dock';
 import { Field } from '../../components/Field';
 import { Hint } from '../../components/Hint';
-import { Loaded } from '../../components/Loaded';
-import { NotSaved } from '../../components/NotSaved';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import { Screen, ScrollBody } from '../../components/Screen';
-import { useSiteNotes, useSiteNoteText } from '../../hooks/useSiteNotes';
+import { useSiteNotes, useSiteNoteText } from '../../hooks/site/useSiteNotes';
 import { isRegisterNumber } from '../../rules/emergency';
-import { dialable } from '../../rules/phoneNumber';
+import { toDialableNumber } from '../../rules/phoneNumber';
 import type { ScreenProps } from '../../types/navigation';
 import type { SiteNoteField, SiteNotes } from '../../types/siteNotes';
 
@@ -27,7 +27,9 @@ export function SiteNotesScreen({ navigation, route }: ScreenProps<'SiteNotes'>)
         subtitle={label}
         onBack={() => navigation.goBack()}
       />
-      <Loaded query={query}>{(notes) => <NoteFields turbineId={turbineId} notes={notes} />}</Loaded>
+      <QueryBoundary query={query}>
+        {(notes) => <NoteFields turbineId={turbineId} notes={notes} />}
+      </QueryBoundary>
       <Dock>
         <Button label={t('common.done')} onPress={() => navigation.goBack()} />
       </Dock>
@@ -43,7 +45,7 @@ interface Site {
 function NoteFields(site: Site): ReactElement {
   const { t } = useTranslation();
   const { controlRoom, towerId } = site.notes;
-  const toDial = dialable(controlRoom);
+  const toDial = toDialableNumber(controlRoom);
 
   return (
     <ScrollBody>
@@ -81,7 +83,7 @@ function NoteField({ turbineId, notes, field, ...input }: NoteFieldProps): React
   return (
     <>
       <Field label={t(`siteNotes.fields.${field}`)} value={text} onChangeText={type} {...input} />
-      {saveError && <NotSaved error={saveError} onRetry={retry} />}
+      {saveError && <SaveErrorNotice error={saveError} onRetry={retry} />}
     </>
   );
 }

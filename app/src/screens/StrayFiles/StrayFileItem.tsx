@@ -6,8 +6,8 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import { useSharing } from '../../hooks/useSharing';
-import type { StrayFile } from '../../hooks/useStrayFiles';
+import type { StrayFile } from '../../hooks/backup/useStrayFiles';
+import { useSharing } from '../../hooks/common/useSharing';
 import { radius } from '../../theme/metrics';
 
 const THUMBNAIL = { width: 88, height: 88, borderRadius: radius.tile };

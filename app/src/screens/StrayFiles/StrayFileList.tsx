@@ -7,8 +7,8 @@ import { ListCard } from '../../components/Card';
 import { Hint } from '../../components/Hint';
 import { Column } from '../../components/Layout';
 import { RowList } from '../../components/RowList';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useDiscardStrayFiles, type StrayFile } from '../../hooks/useStrayFiles';
+import { useDiscardStrayFiles, type StrayFile } from '../../hooks/backup/useStrayFiles';
+import { useConfirm } from '../../hooks/common/useConfirm';
 
 export function StrayFileList({ files }: { files: StrayFile[] }): ReactElement {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StrayFileList } from './StrayFileList';
 import { BackHeader } from '../../components/BackHeader';
 import { EmptyState } from '../../components/EmptyState';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
-import { useStrayFiles } from '../../hooks/useStrayFiles';
+import { useStrayFiles } from '../../hooks/backup/useStrayFiles';
 import type { ScreenProps } from '../../types/navigation';
 
 export function StrayFilesScreen({ navigation }: ScreenProps<'StrayFiles'>): ReactElement {
@@ -16,7 +16,7 @@ export function StrayFilesScreen({ navigation }: ScreenProps<'StrayFiles'>): Rea
   return (
     <Screen>
       <BackHeader title={t('strayFiles.title')} onBack={() => navigation.goBack()} />
-      <Loaded query={query}>
+      <QueryBoundary query={query}>
         {(files) =>
           files.length === 0 ? (
             <EmptyState icon="check" title={t('strayFiles.none')} hint={t('strayFiles.noneHint')} />
@@ -24,7 +24,7 @@ export function StrayFilesScreen({ navigation }: ScreenProps<'StrayFiles'>): Rea
             <StrayFileList files={files} />
           )
         }
-      </Loaded>
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
+import { ListItemText } from '../../components/ListItemText';
 import { Touchable } from '../../components/Touchable';
-import { TwoLines } from '../../components/TwoLines';
 
 export function EmergencyRow(): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function EmergencyRow(): ReactElement {
     >
       <Row gap="m" padding="l">
         <Icon name="phone-alert" color="stop" size="header" />
-        <TwoLines title={t('emergency.card')} detail={t('emergency.summary')} color="stop" />
+        <ListItemText title={t('emergency.card')} detail={t('emergency.summary')} color="stop" />
         <Icon name="chevron-right" color="outline" size="header" />
       </Row>
     </Touchable>

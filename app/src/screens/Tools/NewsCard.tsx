@@ -5,9 +5,9 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useLinks } from '../../hooks/useLinks';
+import { useLinks } from '../../hooks/common/useLinks';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
 
 export function NewsCard({ item }: { item: NewsItem }): ReactElement {
   const format = useFormat();
@@ -19,7 +19,7 @@ export function NewsCard({ item }: { item: NewsItem }): ReactElement {
       <Touchable role="link" onPress={() => openWebPage(url)}>
         <Card gap="xs" padding="l">
           <Text variant="small" color="textMuted">
-            {dotted(source, publishedAt && format.date(publishedAt))}
+            {joinDistinct(source, publishedAt && format.date(publishedAt))}
           </Text>
           <Text variant="label">{title}</Text>
           {summary !== null && (

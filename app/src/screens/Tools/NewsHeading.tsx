@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useNow } from '../../hooks/useNow';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useNow } from '../../hooks/common/useNow';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 
 interface Props {
   fetchedAt: string | undefined;
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function NewsHeading({ fetchedAt, isLoading, onRefresh }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const now = useNow();
 
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
-import { useNotedSites } from '../../hooks/useSiteNotes';
+import { useNotedSites } from '../../hooks/site/useSiteNotes';
 
 export function SiteNotesRow(): ReactElement | null {
   const { t } = useTranslation();

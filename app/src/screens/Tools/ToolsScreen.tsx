@@ -9,10 +9,10 @@ import { TorqueCard } from './TorqueCard';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
+import { ListItemText } from '../../components/ListItemText';
 import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
-import { TwoLines } from '../../components/TwoLines';
-import { useNews } from '../../hooks/useNews';
+import { useNews } from '../../hooks/tools/useNews';
 import { TabHeader } from '../Frame/TabHeader';
 
 export function ToolsScreen(): ReactElement {
@@ -22,7 +22,7 @@ export function ToolsScreen(): ReactElement {
     <Screen>
       <TabHeader tab="Tools" />
       <RowList
-        data={cached?.answer ?? []}
+        data={cached?.response ?? []}
         keyExtractor={({ id }) => id}
         refreshing={isRefreshing}
         onRefresh={refresh}
@@ -50,7 +50,7 @@ function NoNews(): ReactElement {
       <Card padding="l">
         <Row gap="l">
           <IconTile icon="newspaper-variant-outline" />
-          <TwoLines title={t('news.none')} detail={t('news.noneHint')} />
+          <ListItemText title={t('news.none')} detail={t('news.noneHint')} />
         </Row>
       </Card>
     </Column>

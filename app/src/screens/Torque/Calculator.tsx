@@ -42,7 +42,7 @@ export function Calculator({ result, aside, drawing, explanation, children }: Pr
           label={t('torque.mode')}
           options={TORQUE_MODES}
           icons={MODE_ICONS}
-          nameOf={(option) => t(`torque.modes.${option}`)}
+          getOptionLabel={(option) => t(`torque.modes.${option}`)}
           value={mode}
           onChange={(chosen) => change({ mode: chosen })}
         />

@@ -5,15 +5,15 @@ import { TorqueAndUnit } from './TorqueFields';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useTorqueEntries } from '../../contexts/TorqueContext';
-import { useWording } from '../../i18n/LocaleProvider';
-import { readTorqueFields } from '../../rules/torque/fields';
+import { useLocalizer } from '../../i18n/LocaleProvider';
+import { parseTorqueFields } from '../../rules/torque/fields';
 import { convertTorque, counterpartOf } from '../../rules/torque/formulas';
 import { TORQUE_UNITS, type TorqueUnit } from '../../types/torque';
 
 export function ConvertMode(): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const entries = useTorqueEntries();
-  const torque = readTorqueFields(entries).torque.value;
+  const torque = parseTorqueFields(entries).torque.value;
 
   const { unit } = entries;
   const mainUnit = counterpartOf(unit);

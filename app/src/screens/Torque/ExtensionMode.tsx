@@ -7,17 +7,17 @@ import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { WrenchDrawing } from '../../components/WrenchDrawing';
 import { useTorqueEntries } from '../../contexts/TorqueContext';
-import type { Format } from '../../i18n/createLocale';
-import { useWording } from '../../i18n/LocaleProvider';
-import { readTorqueFields, SHORTEST_USUAL_WRENCH_MM } from '../../rules/torque/fields';
+import type { Format } from '../../i18n/createLocalizer';
+import { useLocalizer } from '../../i18n/LocaleProvider';
+import { parseTorqueFields, MIN_USUAL_WRENCH_MM } from '../../rules/torque/fields';
 import { settingWithExtension } from '../../rules/torque/formulas';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { TorqueEntries } from '../../types/torque';
 
 export function ExtensionMode(): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const entries = useTorqueEntries();
-  const { length, extension, angle } = readTorqueFields(entries);
+  const { length, extension, angle } = parseTorqueFields(entries);
   const half = { flexGrow: 1, flexBasis: useIsCramped() ? '100%' : '40%' } as const;
 
   return (
@@ -40,9 +40,9 @@ export function ExtensionMode(): ReactElement {
           <EntryField name="extension" label={t('torque.extension')} unit="mm" />
         </Column>
       </Row>
-      {length.value !== null &&
-        length.value < SHORTEST_USUAL_WRENCH_MM &&
-        extension.value !== null && <Notice tone="caution" title={t('torque.shortWrench')} />}
+      {length.value !== null && length.value < MIN_USUAL_WRENCH_MM && extension.value !== null && (
+        <Notice tone="caution" title={t('torque.shortWrench')} />
+      )}
       <EntryField
         name="angle"
         label={t('torque.angle')}
@@ -56,7 +56,7 @@ export function ExtensionMode(): ReactElement {
 }
 
 function settingOf(entries: TorqueEntries, { plainNumber }: Format): WrenchSetting | null {
-  const { torque, length, extension, angle } = readTorqueFields(entries);
+  const { torque, length, extension, angle } = parseTorqueFields(entries);
   if (torque.problem || length.problem || extension.problem || angle.problem) return null;
 
   const lever = { lengthMm: length.value, extensionMm: extension.value, angleDeg: angle.value };

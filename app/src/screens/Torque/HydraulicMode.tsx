@@ -4,22 +4,22 @@ import { Calculator } from './Calculator';
 import { TorqueAndUnit } from './TorqueFields';
 import { WrenchList } from './WrenchList';
 import { FieldError } from '../../components/FieldError';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { useTorqueEntries } from '../../contexts/TorqueContext';
-import { useWrenches } from '../../hooks/useWrenches';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useWrenches } from '../../hooks/tools/useWrenches';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { betweenRows, chartRange } from '../../i18n/wrenchFacts';
-import { readTorqueFields } from '../../rules/torque/fields';
+import { parseTorqueFields } from '../../rules/torque/fields';
 import { pumpSetting } from '../../rules/torque/pressure';
 
 export function HydraulicMode(): ReactElement {
   const query = useWrenches();
 
   const wrenches = query.data ?? [];
-  const wording = useWording();
-  const { t, format } = wording;
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
   const entries = useTorqueEntries();
-  const torque = readTorqueFields(entries).torque.value;
+  const torque = parseTorqueFields(entries).torque.value;
 
   // With several wrenches the user must choose, because the wrong chart gives a plausible but wrong
   // pressure.
@@ -31,7 +31,7 @@ export function HydraulicMode(): ReactElement {
     if (!wrench) return t(wrenches.length === 0 ? 'wrenches.addFirst' : 'wrenches.choose');
     if (torque === null) return t('torque.fillIn');
 
-    return setting ? betweenRows(wrench, setting, wording) : t('wrenches.beyondChart');
+    return setting ? betweenRows(wrench, setting, localizer) : t('wrenches.beyondChart');
   }
 
   return (
@@ -47,10 +47,12 @@ export function HydraulicMode(): ReactElement {
       <TorqueAndUnit label={t('torque.required')} />
       {wrench && torque !== null && !setting && (
         <FieldError
-          message={t('wrenches.coversOnly', { range: chartRange(wrench, entries.unit, wording) })}
+          message={t('wrenches.coversOnly', { range: chartRange(wrench, entries.unit, localizer) })}
         />
       )}
-      <Loaded query={query}>{(saved) => <WrenchList wrenches={saved} chosen={wrench} />}</Loaded>
+      <QueryBoundary query={query}>
+        {(saved) => <WrenchList wrenches={saved} chosen={wrench} />}
+      </QueryBoundary>
     </Calculator>
   );
 }

@@ -4,14 +4,14 @@ import { SettingCalculator, type WrenchSetting } from './SettingCalculator';
 import { EntryField, TorqueAndUnit } from './TorqueFields';
 import { Hint } from '../../components/Hint';
 import { useTorqueEntries } from '../../contexts/TorqueContext';
-import type { Format } from '../../i18n/createLocale';
-import { useWording } from '../../i18n/LocaleProvider';
-import { readTorqueFields } from '../../rules/torque/fields';
+import type { Format } from '../../i18n/createLocalizer';
+import { useLocalizer } from '../../i18n/LocaleProvider';
+import { parseTorqueFields } from '../../rules/torque/fields';
 import { settingWithMultiplier } from '../../rules/torque/formulas';
 import type { TorqueEntries } from '../../types/torque';
 
 export function MultiplierMode(): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const entries = useTorqueEntries();
 
   return (
@@ -24,7 +24,7 @@ export function MultiplierMode(): ReactElement {
 }
 
 function settingOf(entries: TorqueEntries, { plainNumber }: Format): WrenchSetting | null {
-  const { torque, ratio } = readTorqueFields(entries);
+  const { torque, ratio } = parseTorqueFields(entries);
   if (torque.problem || ratio.problem) return null;
 
   return {

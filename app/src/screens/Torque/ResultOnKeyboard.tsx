@@ -24,7 +24,7 @@ export function ResultOnKeyboard({ label, value, unit }: ReadingProps): ReactEle
           </Text>
           <Text variant="figure" weight="semibold">{`${value} ${unit}`}</Text>
         </Column>
-        <Button look="soft" label={t('common.done')} onPress={() => Keyboard.dismiss()} />
+        <Button variant="soft" label={t('common.done')} onPress={() => Keyboard.dismiss()} />
       </Row>
     </Dock>
   );

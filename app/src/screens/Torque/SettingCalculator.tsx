@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 import { Calculator } from './Calculator';
 import { useTorqueEntries } from '../../contexts/TorqueContext';
-import { useWording } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { convertTorque, counterpartOf } from '../../rules/torque/formulas';
 
 export interface WrenchSetting {
@@ -17,7 +17,7 @@ interface Props extends PropsWithChildren {
 
 /** Shows the setting for a torque wrench as the result, in the units of both of its scales. */
 export function SettingCalculator({ setting, ...props }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const { unit } = useTorqueEntries();
   const otherUnit = counterpartOf(unit);
 

@@ -5,7 +5,7 @@ import { Choices } from '../../components/Choices';
 import { Column } from '../../components/Layout';
 import { NumberField } from '../../components/NumberField';
 import { useChangeTorqueEntries, useTorqueEntries } from '../../contexts/TorqueContext';
-import { readTorqueFields } from '../../rules/torque/fields';
+import { parseTorqueFields } from '../../rules/torque/fields';
 import { TORQUE_UNITS, type TorqueFieldName } from '../../types/torque';
 
 interface Props {
@@ -24,7 +24,7 @@ export function EntryField({ name, ...field }: Props): ReactElement {
     <NumberField
       {...field}
       value={entries[name]}
-      problem={readTorqueFields(entries)[name].problem}
+      problem={parseTorqueFields(entries)[name].problem}
 
       onChangeText={(text) => change({ [name]: text })}
     />
@@ -43,7 +43,7 @@ export function TorqueAndUnit({ label }: { label: string }): ReactElement {
         perRow={4}
         label={t('torque.unit')}
         options={TORQUE_UNITS}
-        nameOf={(option) => option}
+        getOptionLabel={(option) => option}
         value={unit}
         onChange={(chosen) => change({ unit: chosen })}
       />

@@ -8,13 +8,13 @@ import { Hint } from '../../components/Hint';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
+import { ListItemText } from '../../components/ListItemText';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
-import { TwoLines } from '../../components/TwoLines';
 import { useChangeTorqueEntries, useTorqueEntries } from '../../contexts/TorqueContext';
-import { useWording } from '../../i18n/LocaleProvider';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { chartRange } from '../../i18n/wrenchFacts';
-import { dotted } from '../../rules/dotted';
 import { space } from '../../theme/metrics';
 import type { Wrench } from '../../types/torque';
 
@@ -41,7 +41,7 @@ export function WrenchList({ wrenches, chosen }: Props): ReactElement {
       )}
       <Button
         icon="plus"
-        look={hasNone ? 'primary' : 'soft'}
+        variant={hasNone ? 'primary' : 'soft'}
         label={t('wrenches.add')}
         onPress={() => navigation.navigate('Wrench', {})}
       />
@@ -50,17 +50,17 @@ export function WrenchList({ wrenches, chosen }: Props): ReactElement {
 }
 
 function WrenchRow({ wrench, isChosen }: { wrench: Wrench; isChosen: boolean }): ReactElement {
-  const wording = useWording();
+  const localizer = useLocalizer();
   const navigation = useNavigation();
   const { unit } = useTorqueEntries();
   const change = useChangeTorqueEntries();
-  const range = chartRange(wrench, unit, wording);
+  const range = chartRange(wrench, unit, localizer);
 
   return (
     <Row style={{ paddingRight: space.s }}>
       <Touchable
         role="radio"
-        aria-label={dotted(wrench.name, range)}
+        aria-label={joinDistinct(wrench.name, range)}
         aria-checked={isChosen}
         style={{ flex: 1 }}
         onPress={() => change({ wrenchId: wrench.id })}
@@ -71,13 +71,13 @@ function WrenchRow({ wrench, isChosen }: { wrench: Wrench; isChosen: boolean }):
             color={isChosen ? 'primary' : 'outline'}
             size="header"
           />
-          <TwoLines title={wrench.name} detail={range} />
+          <ListItemText title={wrench.name} detail={range} />
         </Row>
       </Touchable>
       <IconButton
         icon="pencil-outline"
         color="primary"
-        label={wording.t('wrenches.editNamed', { name: wrench.name })}
+        label={localizer.t('wrenches.editNamed', { name: wrench.name })}
         onPress={() => navigation.navigate('Wrench', { wrench })}
       />
     </Row>

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionTile } from '../../components/ActionTile';
 import { Row } from '../../components/Layout';
-import { useAccess } from '../../hooks/useEntitlement';
-import { useLinks } from '../../hooks/useLinks';
+import { useAccess } from '../../hooks/billing/useEntitlement';
+import { useLinks } from '../../hooks/common/useLinks';
 
 export function Actions({ turbine }: { turbine: Turbine }): ReactElement {
   const { t } = useTranslation();

@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
-import { useAddFavorite, useFavorites, useRemoveFavorite } from '../../hooks/useFavorites';
-import { useNow } from '../../hooks/useNow';
-import { useTurbine } from '../../hooks/useTurbines';
+import { useNow } from '../../hooks/common/useNow';
+import {
+  useAddFavorite,
+  useFavorites,
+  useRemoveFavorite,
+} from '../../hooks/directory/useFavorites';
+import { useTurbine } from '../../hooks/directory/useTurbines';
 
 export function FavoriteStar({ turbineId }: { turbineId: string }): ReactElement | null {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Row } from '../../components/Layout';
 import { StatusLabel } from '../../components/StatusLabel';
 import { Text } from '../../components/Text';
-import { dotted } from '../../rules/dotted';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { siteOf } from '../../rules/turbineLabels';
 import { radius } from '../../theme/metrics';
 
@@ -35,7 +35,10 @@ export function Heading({ turbine }: { turbine: Turbine }): ReactElement {
         </Column>
       </Row>
       <Text variant="caption" color="textMuted">
-        {dotted(siteOf(turbine), turbine.offshore ? t('turbine.offshore') : turbine.municipality)}
+        {joinDistinct(
+          siteOf(turbine),
+          turbine.offshore ? t('turbine.offshore') : turbine.municipality,
+        )}
       </Text>
     </Column>
   );

@@ -8,9 +8,9 @@ import { Reading } from '../../components/Reading';
 import { Text } from '../../components/Text';
 import { gustTone, TONES } from '../../components/tones';
 import { TurbineDrawing } from '../../components/TurbineDrawing';
-import { UNDER_ICON_LINE, WorstHazard } from '../../components/weather/HazardLine';
+import { ICON_LINE_INDENT, WorstHazard } from '../../components/weather/HazardLine';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
 import { space } from '../../theme/metrics';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { Judgement, WeatherContext } from '../../types/weather';
@@ -63,7 +63,7 @@ export function HubWind({ context, judgement, rotorDiameterM }: Props): ReactEle
 
       <Column justify="space-between" gap="s" style={styles.underHub}>
         <Text variant="caption" color="onPanelMuted">
-          {dotted(
+          {joinDistinct(
             mean(conditions.windHubMs),
             t(hubHeightEstimated ? 'weather.estimated' : 'weather.calculated'),
           )}
@@ -71,7 +71,7 @@ export function HubWind({ context, judgement, rotorDiameterM }: Props): ReactEle
 
         <Column accessible>
           <WorstHazard judgement={judgement} variant="label" />
-          <Text variant="caption" color="onPanelMuted" style={UNDER_ICON_LINE}>
+          <Text variant="caption" color="onPanelMuted" style={ICON_LINE_INDENT}>
             {t('weather.limit', { limit: format.speed(limitMs) })}
           </Text>
         </Column>
@@ -85,7 +85,7 @@ export function HubWind({ context, judgement, rotorDiameterM }: Props): ReactEle
               {format.gust(conditions.gustMs, limitMs)}
             </Text>
             <Text variant="caption" color="onPanelMuted" grow>
-              {dotted(format.windUnit, mean(conditions.windMs))}
+              {joinDistinct(format.windUnit, mean(conditions.windMs))}
             </Text>
           </Row>
           <Divider color="panelLine" />

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
-import { useLinks } from '../../hooks/useLinks';
-import { useFarmNote, useSiteNotes } from '../../hooks/useSiteNotes';
+import { useLinks } from '../../hooks/common/useLinks';
+import { useFarmNote, useSiteNotes } from '../../hooks/site/useSiteNotes';
 import { farmNoteFact } from '../../i18n/siteNoteFacts';
-import { dialable } from '../../rules/phoneNumber';
+import { toDialableNumber } from '../../rules/phoneNumber';
 import { nameAndSite } from '../../rules/turbineLabels';
 import { SITE_NOTE_FIELDS, type SiteNotes } from '../../types/siteNotes';
 
@@ -21,7 +21,9 @@ export function SiteNotesCard({ turbine }: { turbine: Turbine }): ReactElement {
 
   return (
     <Section title={t('siteNotes.title')}>
-      <Loaded query={query}>{(notes) => <NoteRows turbine={turbine} notes={notes} />}</Loaded>
+      <QueryBoundary query={query}>
+        {(notes) => <NoteRows turbine={turbine} notes={notes} />}
+      </QueryBoundary>
     </Section>
   );
 }
@@ -33,7 +35,7 @@ function NoteRows({ turbine, notes }: { turbine: Turbine; notes: SiteNotes }): R
   const noted = SITE_NOTE_FIELDS.filter((field) => notes[field] !== '');
   const controlRoom = useFarmNote(turbine, 'controlRoom');
   const access = useFarmNote(turbine, 'access');
-  const toDial = controlRoom && dialable(controlRoom.text);
+  const toDial = controlRoom && toDialableNumber(controlRoom.text);
 
   return (
     <ListCard>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
-import { useTurbineJobs } from '../../hooks/useJobs';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
+import { useTurbineJobs } from '../../hooks/jobs/useJobs';
 import { JobRow } from '../common/JobRow';
 
 const MAX_COLLAPSED_JOBS = 5;

@@ -8,9 +8,9 @@ import { Facts } from './Facts';
 import { FavoriteStar } from './FavoriteStar';
 import { FormerTurbine } from './FormerTurbine';
 import { Heading } from './Heading';
+import { LocationFacts } from './LocationFacts';
 import { SiteNotesCard } from './SiteNotesCard';
 import { TurbineJobs } from './TurbineJobs';
-import { Whereabouts } from './Whereabouts';
 import { BackHeader } from '../../components/BackHeader';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
@@ -19,10 +19,10 @@ import { OsmCredit } from '../../components/OsmCredit';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { SmallPrint } from '../../components/SmallPrint';
 import { TextButton } from '../../components/TextButton';
-import { useAddress } from '../../hooks/useAddress';
-import { useIsDirectoryMissing } from '../../hooks/useDirectorySync';
-import { useLinks } from '../../hooks/useLinks';
-import { useKnownTurbine, useTurbine } from '../../hooks/useTurbines';
+import { useLinks } from '../../hooks/common/useLinks';
+import { useIsDirectoryMissing } from '../../hooks/directory/useDirectorySync';
+import { useKnownTurbine, useTurbine } from '../../hooks/directory/useTurbines';
+import { useAddress } from '../../hooks/site/useAddress';
 import { isRoughRegisterPosition } from '../../rules/roughPosition';
 import { useIsCramped } from '../../theme/useIsCramped';
 import type { ScreenProps } from '../../types/navigation';
@@ -51,7 +51,7 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
         <EmergencyPill turbine={known} />
         <FavoriteStar turbineId={turbineId} />
       </BackHeader>
-      <WithTurbine turbineId={turbineId} whenGone={known && <FormerTurbine turbine={known} />}>
+      <WithTurbine turbineId={turbineId} goneFallback={known && <FormerTurbine turbine={known} />}>
         {(turbine) => (
           <ScrollBody key={turbineId}>
             <Heading turbine={turbine} />
@@ -62,7 +62,7 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
               <Notice tone="caution" title={t('turbine.rough')} detail={t('turbine.roughHint')} />
             )}
             <Facts turbine={turbine} />
-            <Whereabouts turbine={turbine} />
+            <LocationFacts turbine={turbine} />
             <SiteNotesCard turbine={turbine} />
             <TurbineJobs turbineId={turbineId} />
             <Credits turbine={turbine} />

@@ -8,10 +8,10 @@ import { Hint } from '../../components/Hint';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Section } from '../../components/Section';
-import { EMPTY_CHART_ROW } from '../../hooks/useWrenchForm';
-import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
-import { MOST_CHART_ROWS, type RowProblem } from '../../rules/torque/chart';
+import { EMPTY_CHART_ROW } from '../../hooks/tools/useWrenchForm';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
+import { MAX_CHART_ROWS, type RowProblem } from '../../rules/torque/chart';
 import type { TypedWrench } from '../../types/torque';
 
 interface Props {
@@ -20,13 +20,13 @@ interface Props {
 }
 
 export function ChartRows({ control, problems }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useLocalizer();
   const { fields, append, remove } = useFieldArray({ control, name: 'rows' });
   const [pressureUnit, torqueUnit] = useWatch({ control, name: ['pressureUnit', 'torqueUnit'] });
-  const isFull = fields.length >= MOST_CHART_ROWS;
+  const isFull = fields.length >= MAX_CHART_ROWS;
 
   return (
-    <Section title={t('wrenches.chart')} aside={dotted(pressureUnit, torqueUnit)}>
+    <Section title={t('wrenches.chart')} aside={joinDistinct(pressureUnit, torqueUnit)}>
       {fields.map(({ id }, index) => {
         const problem = problems[index];
         const cell = { control, index, problem };
@@ -51,8 +51,8 @@ export function ChartRows({ control, problems }: Props): ReactElement {
       })}
       <Button
         icon="plus"
-        look="soft"
-        label={isFull ? t('wrenches.maxRows', { max: MOST_CHART_ROWS }) : t('wrenches.addRow')}
+        variant="soft"
+        label={isFull ? t('wrenches.maxRows', { max: MAX_CHART_ROWS }) : t('wrenches.addRow')}
         disabled={isFull}
         onPress={() => append(EMPTY_CHART_ROW)}
       />

@@ -16,14 +16,14 @@ export function ChartUnits({ control }: { control: Control<TypedWrench> }): Reac
       <Segments
         label={t('wrenches.pressureUnit')}
         options={PRESSURE_UNITS}
-        nameOf={(unit) => unit}
+        getOptionLabel={(unit) => unit}
         value={pressureUnit.value}
         onChange={pressureUnit.onChange}
       />
       <Segments
         label={t('torque.unit')}
         options={TORQUE_UNITS}
-        nameOf={(unit) => unit}
+        getOptionLabel={(unit) => unit}
         value={torqueUnit.value}
         onChange={torqueUnit.onChange}
       />

@@ -3,8 +3,8 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '../../components/Field';
-import { useWrenches } from '../../hooks/useWrenches';
-import { LONGEST_WRENCH_NAME, wrenchNameProblem } from '../../rules/torque/wrenchName';
+import { useWrenches } from '../../hooks/tools/useWrenches';
+import { MAX_WRENCH_NAME_LENGTH, wrenchNameProblem } from '../../rules/torque/wrenchName';
 import type { TypedWrench } from '../../types/torque';
 
 interface Props {
@@ -19,7 +19,7 @@ export function NameField({ control, wrenchId }: Props): ReactElement {
   function validate(name: string): string | true {
     const problem = wrenchNameProblem(name, others);
 
-    return problem ? t(`wrenches.nameProblem.${problem}`, { max: LONGEST_WRENCH_NAME }) : true;
+    return problem ? t(`wrenches.nameProblem.${problem}`, { max: MAX_WRENCH_NAME_LENGTH }) : true;
   }
 
   const {

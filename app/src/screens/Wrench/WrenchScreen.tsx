@@ -10,8 +10,8 @@ import { Dock } from '../../components/Dock';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScrollBody } from '../../components/Screen';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useWrenchForm } from '../../hooks/useWrenchForm';
+import { useConfirm } from '../../hooks/common/useConfirm';
+import { useWrenchForm } from '../../hooks/tools/useWrenchForm';
 import type { ScreenProps } from '../../types/navigation';
 
 export function WrenchScreen({ navigation, route }: ScreenProps<'Wrench'>): ReactElement {

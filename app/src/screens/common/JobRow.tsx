@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { JobCard } from '../../components/jobs/JobCard';
-import { useSituation } from '../../hooks/useSituation';
-import { standingStops } from '../../rules/lmra/recent';
+import { useSituation } from '../../hooks/weather/useSituation';
+import { activeStops } from '../../rules/lmra/recent';
 import { isGoOfToday, lmraStatus } from '../../rules/lmra/status';
 import type { JobSummary } from '../../types/job';
 
@@ -38,7 +38,7 @@ function JobRowWithGo(props: Props): ReactElement {
  */
 function JobRowWithStop({ job, ...props }: Props): ReactElement {
   const situation = useSituation(job.turbineId);
-  const stops = standingStops(situation?.recentLmras ?? [], props.now);
+  const stops = activeStops(situation?.recentLmras ?? [], props.now);
   const latestLmra = stops.findLast(({ jobId }) => jobId === job.id) ?? job.latestLmra;
 
   return <JobCard {...props} job={{ ...job, latestLmra }} />;

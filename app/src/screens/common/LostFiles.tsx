@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { useWording } from '../../i18n/LocaleProvider';
-import { dotted } from '../../rules/dotted';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { LostFile } from '../../types/backupFiles';
 
 const MAX_COLLAPSED_FILES = 5;
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function LostFiles({ files, where }: Props): ReactElement | null {
-  const { t, format } = useWording();
+  const { t, format } = useLocalizer();
   const [showsAll, setShowsAll] = useState(false);
   if (files.length === 0) return null;
 
@@ -31,8 +31,8 @@ export function LostFiles({ files, where }: Props): ReactElement | null {
       {shown.map(({ filePath, kind, number, label, job }) => (
         <Text key={filePath} variant="caption">
           {t('backupFiles.fileOfJob', {
-            file: dotted(t(`backupFiles.kinds.${kind}`, { number }), label),
-            job: dotted(job.title, job.turbineName, format.date(job.date)),
+            file: joinDistinct(t(`backupFiles.kinds.${kind}`, { number }), label),
+            job: joinDistinct(job.title, job.turbineName, format.date(job.date)),
           })}
         </Text>
       ))}

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { HiddenByFilters } from './HiddenByFilters';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Divider, Row } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { RowList } from '../../components/RowList';
 import { Text } from '../../components/Text';
 import { TurbineRow } from '../../components/TurbineRow';
-import { useDistinctions } from '../../hooks/useDistinctions';
-import type { TurbineSearch } from '../../hooks/useTurbineSearch';
+import { useDistinctions } from '../../hooks/directory/useDistinctions';
+import type { TurbineSearch } from '../../hooks/directory/useTurbineSearch';
 
 interface Props {
   search: UseQueryResult<TurbineSearch>;
@@ -20,14 +20,14 @@ interface Props {
 
 export function SearchResults({ search, onOpen }: Props): ReactElement {
   return (
-    <Loaded query={search}>
+    <QueryBoundary query={search}>
       {(result) => (
         <>
           {result.hiddenByFilters > 0 && <HiddenByFilters count={result.hiddenByFilters} />}
           <Results result={result} onOpen={onOpen} />
         </>
       )}
-    </Loaded>
+    </QueryBoundary>
   );
 }
 
@@ -67,7 +67,7 @@ function Results({
           <TurbineRow
             turbine={item}
             term={typedPosition ? '' : term}
-            seenFrom={typedPosition ?? near}
+            distanceFrom={typedPosition ?? near}
             distinction={distinctionText(item)}
             towerId={notedTowers.find(({ turbine }) => turbine.id === item.id)?.towerId}
             onPress={() => onOpen(item, term)}

@@ -2,7 +2,7 @@ import type { Turbine } from '@turmlog/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OwnTurbines } from './OwnTurbines';
+import { SavedTurbinePicker } from './SavedTurbinePicker';
 import { SearchResults } from './SearchResults';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Divider } from '../../components/Layout';
@@ -10,10 +10,10 @@ import { RowList } from '../../components/RowList';
 import { SearchField } from '../../components/SearchField';
 import { Section } from '../../components/Section';
 import { TurbineRow } from '../../components/TurbineRow';
-import { useIsDirectoryMissing } from '../../hooks/useDirectorySync';
-import { useDistinctions } from '../../hooks/useDistinctions';
-import { useFavorites } from '../../hooks/useFavorites';
-import { useTurbineSearch } from '../../hooks/useTurbineSearch';
+import { useIsDirectoryMissing } from '../../hooks/directory/useDirectorySync';
+import { useDistinctions } from '../../hooks/directory/useDistinctions';
+import { useFavorites } from '../../hooks/directory/useFavorites';
+import { useTurbineSearch } from '../../hooks/directory/useTurbineSearch';
 import { NO_FILTERS } from '../../rules/filters';
 
 export function TurbinePicker({ onPick }: { onPick: (turbine: Turbine) => void }): ReactElement {
@@ -22,7 +22,7 @@ export function TurbinePicker({ onPick }: { onPick: (turbine: Turbine) => void }
   const { search, isBusy } = useTurbineSearch(text, NO_FILTERS);
   const isSearching = text.trim() !== '' && search.data?.term !== '';
   const isDirectoryMissing = useIsDirectoryMissing();
-  if (isDirectoryMissing) return <OwnTurbines onPick={onPick} />;
+  if (isDirectoryMissing) return <SavedTurbinePicker onPick={onPick} />;
 
   return (
     <>
@@ -38,7 +38,7 @@ export function TurbinePicker({ onPick }: { onPick: (turbine: Turbine) => void }
 
 function Favorites({ onPick }: { onPick: (turbine: Turbine) => void }): ReactElement {
   const { t } = useTranslation();
-  const favorites = useFavorites().data?.filter(({ isRegistered }) => isRegistered) ?? [];
+  const favorites = useFavorites().data?.filter(({ isInDirectory }) => isInDirectory) ?? [];
   const distinctionText = useDistinctions(favorites.map(({ turbine }) => turbine));
 
   if (favorites.length === 0) {

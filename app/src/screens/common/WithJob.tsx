@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
-import { Loaded } from '../../components/Loaded';
-import { useJob } from '../../hooks/useJobs';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { useJob } from '../../hooks/jobs/useJobs';
 import type { Job } from '../../types/job';
 
 interface Props {
@@ -17,10 +17,10 @@ export function WithJob({ jobId, children }: Props): ReactElement {
   const query = useJob(jobId);
 
   return (
-    <Loaded query={query}>
+    <QueryBoundary query={query}>
       {(job) =>
         job ? children(job) : <EmptyState icon="trash-can-outline" title={t('jobs.gone')} />
       }
-    </Loaded>
+    </QueryBoundary>
   );
 }

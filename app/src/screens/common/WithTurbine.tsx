@@ -3,22 +3,22 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
-import { Loaded } from '../../components/Loaded';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { ScrollBody } from '../../components/Screen';
-import { useIsDirectoryMissing } from '../../hooks/useDirectorySync';
-import { useFavorites } from '../../hooks/useFavorites';
-import { useTurbine } from '../../hooks/useTurbines';
+import { useIsDirectoryMissing } from '../../hooks/directory/useDirectorySync';
+import { useFavorites } from '../../hooks/directory/useFavorites';
+import { useTurbine } from '../../hooks/directory/useTurbines';
 import { DownloadCard } from '../FirstLaunch/DownloadCard';
 
 interface Props {
   turbineId: string;
   /** This replaces the default message that the turbine has left the register. */
-  whenGone?: ReactElement;
+  goneFallback?: ReactElement;
   children: (turbine: Turbine) => ReactNode;
 }
 
 /** Loads a turbine and renders the children with it, or says that it has left the register. */
-export function WithTurbine({ turbineId, whenGone, children }: Props): ReactElement {
+export function WithTurbine({ turbineId, goneFallback, children }: Props): ReactElement {
   const query = useTurbine(turbineId);
   const isDirectoryMissing = useIsDirectoryMissing();
 
@@ -31,9 +31,11 @@ export function WithTurbine({ turbineId, whenGone, children }: Props): ReactElem
   }
 
   return (
-    <Loaded query={query}>
-      {(turbine) => (turbine ? children(turbine) : (whenGone ?? <Gone turbineId={turbineId} />))}
-    </Loaded>
+    <QueryBoundary query={query}>
+      {(turbine) =>
+        turbine ? children(turbine) : (goneFallback ?? <Gone turbineId={turbineId} />)
+      }
+    </QueryBoundary>
   );
 }
 

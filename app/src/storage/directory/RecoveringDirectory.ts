@@ -37,8 +37,8 @@ export class RecoveringDirectory implements DirectoryDatabase {
     return this.run((db) => db.getFirstAsync<Row>(sql, params));
   }
 
-  write<Result>(work: (transaction: SqlDriver) => Promise<Result>): Promise<Result> {
-    return this.run((db) => db.write(work));
+  transaction<Result>(work: (transaction: SqlDriver) => Promise<Result>): Promise<Result> {
+    return this.run((db) => db.transaction(work));
   }
 
   watchReplacement(listener: () => void): () => void {

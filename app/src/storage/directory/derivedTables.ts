@@ -14,5 +14,5 @@ export async function fillMissingDerivedTables(db: Database): Promise<void> {
     [],
   );
 
-  if (missing) await db.write(rebuildDerivedTables);
+  if (missing) await db.transaction(rebuildDerivedTables);
 }

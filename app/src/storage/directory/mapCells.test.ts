@@ -68,7 +68,7 @@ test('the tiles follow a weekly update', async () => {
 
 test('during an interrupted update the cells hold the turbines as they are stored', async () => {
   const { db, server } = await aDirectoryWithUpdateDue();
-  server.answersLeft = 2;
+  server.responsesLeft = 2;
 
   await expect(syncWith(server, db)).rejects.toThrow('No signal');
 
@@ -89,7 +89,7 @@ test('a directory of version 2 gets its tiles without a download', async () => {
   );
 
   const db = await openDatabase(driver, directoryMigrations);
-  await db.write((transaction) => transaction.execAsync('UPDATE syncState SET usable = 1'));
+  await db.transaction((transaction) => transaction.execAsync('UPDATE syncState SET usable = 1'));
   await fillMissingDerivedTables(db);
 
   expect(await groupTiles(db, COUNTRY, NO_FILTERS)).toMatchObject([{ count: 1, x, y }]);

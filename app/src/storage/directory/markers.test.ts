@@ -2,7 +2,7 @@ import { findMarkers } from './markers';
 import { aDirectoryOf } from '../../../tests/fixtures/directory';
 import { aTurbine, PLANNED_VESTAS, someTurbines } from '../../../tests/fixtures/turbine';
 import { NO_FILTERS } from '../../rules/filters';
-import { LARGEST_MARKER_PT } from '../../rules/map/markerSize';
+import { MAX_MARKER_PT } from '../../rules/map/markerSize';
 import { toPoint, unitsPerPt, zoomOf } from '../../rules/map/mercator';
 import { GERMANY } from '../../rules/map/viewport';
 import type { MapMarker, Viewport } from '../../types/map';
@@ -33,7 +33,7 @@ test('no two markers overlap', async () => {
   const gaps = points.flatMap((a, index) =>
     points.slice(index + 1).map((b) => Math.hypot(a.x - b.x, a.y - b.y)),
   );
-  expect(Math.min(...gaps) / unitsPerPt(zoomOf(PHONE))).toBeGreaterThan(LARGEST_MARKER_PT);
+  expect(Math.min(...gaps) / unitsPerPt(zoomOf(PHONE))).toBeGreaterThan(MAX_MARKER_PT);
 });
 
 test('a tablet gets at most 100 markers', async () => {

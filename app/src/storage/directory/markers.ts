@@ -4,7 +4,7 @@ import { boxParams, IS_IN_BOX } from './box';
 import { filterParams, PASSES_FILTERS } from './filters';
 import { groupByCell } from './mapCells';
 import { NATURAL_ORDER, selectTurbines } from './turbines';
-import { absorbTouching, type Bubble } from '../../rules/map/bubbles';
+import { mergeOverlapping, type Bubble } from '../../rules/map/bubbles';
 import { gridFor, isVisible } from '../../rules/map/grid';
 import { toBounds, toBox, toPosition } from '../../rules/map/mercator';
 import type { SqlReader } from '../../types/database';
@@ -20,7 +20,7 @@ export async function findMarkers(
   if (grid === null) return [];
 
   const cells = await groupByCell(db, grid, filters);
-  const bubbles = absorbTouching(cells, grid.spacing).filter((bubble) => isVisible(bubble, grid));
+  const bubbles = mergeOverlapping(cells, grid.spacing).filter((bubble) => isVisible(bubble, grid));
 
   const clusters = bubbles.filter((bubble) => bubble.count > 1);
   const singles = bubbles.filter((bubble) => bubble.count === 1);

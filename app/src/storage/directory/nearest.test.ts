@@ -35,7 +35,7 @@ test('the nearest turbines are those in a circle, by distance on the ground', as
     aTurbine({ id: '1210 m north-east', lat: 52.008, lon: 10.012 }),
   ]);
 
-  expect(await findNearestTurbines(db, HERE, { radiusM: 1000, most: 5 })).toMatchObject([
+  expect(await findNearestTurbines(db, HERE, { radiusM: 1000, limit: 5 })).toMatchObject([
     { id: '820 m east' },
     { id: '890 m north' },
   ]);
@@ -50,7 +50,7 @@ test.each([
     aTurbine({ id: 'standing', lat: 52 + gapM / METRES_PER_DEGREE, lon: 10 }),
   ]);
 
-  expect(await findNearestTurbines(db, HERE, { radiusM: 1000, most: 1 })).toMatchObject([{ id }]);
+  expect(await findNearestTurbines(db, HERE, { radiusM: 1000, limit: 1 })).toMatchObject([{ id }]);
 });
 
 test('a planned turbine follows right after the one that stands on its spot', async () => {
@@ -60,7 +60,7 @@ test('a planned turbine follows right after the one that stands on its spot', as
     aTurbine({ id: 'next', lat: 52.003, lon: 10 }),
   ]);
 
-  const nearest = await findNearestTurbines(db, HERE, { radiusM: 1000, most: 4 });
+  const nearest = await findNearestTurbines(db, HERE, { radiusM: 1000, limit: 4 });
 
   expect(nearest.map(({ id }) => id)).toEqual(['standing', 'planned', 'next']);
 });

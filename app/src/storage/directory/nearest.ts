@@ -3,10 +3,10 @@ import type { Position, Turbine } from '@turmlog/contract';
 import { boxParams, IS_IN_BOX } from './box';
 import { filterParams, PASSES_FILTERS } from './filters';
 import { NATURAL_ORDER, selectTurbines } from './turbines';
+import { SAME_SPOT_M, existingFirst } from '../../rules/existingFirst';
 import { NO_FILTERS } from '../../rules/filters';
 import { boundsAround, distanceM, METRES_PER_DEGREE, toRadians } from '../../rules/geo';
 import { toBox } from '../../rules/map/mercator';
-import { SAME_SPOT_M, standingFirst } from '../../rules/standingFirst';
 import type { SqlReader } from '../../types/database';
 import type { Filters } from '../../types/directory';
 
@@ -34,9 +34,9 @@ export function nearnessParams({ lat, lon }: Position): Record<string, number> {
   };
 }
 
-export interface Reach {
+export interface NearestOptions {
   radiusM: number;
-  most: number;
+  limit: number;
   filters?: Filters;
 }
 
@@ -47,7 +47,7 @@ const NO_LIMIT = -1;
 export async function findNearestTurbines(
   db: SqlReader,
   position: Position,
-  reach: Reach,
+  reach: NearestOptions,
 ): Promise<Turbine[]> {
   const nearest = await selectByDistance(db, position, reach);
   const lastPlanned = nearest.filter(({ status }) => status === 'planned').pop();
@@ -57,15 +57,15 @@ export async function findNearestTurbines(
   const around = await selectByDistance(db, position, {
     ...reach,
     radiusM: distanceM(position, lastPlanned) + SAME_SPOT_M,
-    most: NO_LIMIT,
+    limit: NO_LIMIT,
   });
-  return standingFirst(around.length > nearest.length ? around : nearest).slice(0, reach.most);
+  return existingFirst(around.length > nearest.length ? around : nearest).slice(0, reach.limit);
 }
 
 async function selectByDistance(
   db: SqlReader,
   position: Position,
-  { radiusM, most, filters = NO_FILTERS }: Reach,
+  { radiusM, limit, filters = NO_FILTERS }: NearestOptions,
 ): Promise<Turbine[]> {
   const turbines = await selectTurbines(
     db,
@@ -75,7 +75,7 @@ async function selectByDistance(
       ...nearnessParams(position),
       ...filterParams(filters),
       ...boxParams(toBox(boundsAround(position, radiusM))),
-      $limit: most,
+      $limit,
     },
   );
   return turbines.filter((turbine) => distanceM(position, turbine) <= radiusM);

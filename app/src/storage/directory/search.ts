@@ -7,14 +7,14 @@ import { countHidden, findRanked, type SearchScope } from './searchRows';
 import { isPlaceTerm, isSimilarSql, scoreSql, type Corrections } from './searchSimilar';
 import { matchesSql, type Bind } from './searchSql';
 import { isFiltering } from '../../rules/filters';
-import { SEARCH_CAP, SIMILAR_CAP } from '../../rules/search/cap';
+import { MAX_SEARCH_RESULTS, MAX_SIMILAR_RESULTS } from '../../rules/search/limits';
 import { joinDigitGroups, parseQuery, queryOf, type SearchQuery } from '../../rules/search/query';
 import { parsePosition } from '../../rules/search/typedPosition';
 import { compact, foldWords, wordsAsTyped } from '../../rules/search/words';
 import type { SqlReader } from '../../types/database';
 import type { Filters, NotedTower, SearchResult } from '../../types/directory';
 
-const AROUND_TYPED_POSITION = { radiusM: 25_000, most: 20 };
+const AROUND_TYPED_POSITION = { radiusM: 25_000, limit: 20 };
 /** A word up to this length can be found in most of the directory. */
 const MAX_COMMON_WORD_LENGTH = 4;
 
@@ -64,8 +64,8 @@ async function findFullMatches(scope: SearchScope, query: SearchQuery): Promise<
 
   return {
     ...NOTHING,
-    turbines: matches.slice(0, SEARCH_CAP),
-    capped: matches.length > SEARCH_CAP,
+    turbines: matches.slice(0, MAX_SEARCH_RESULTS),
+    capped: matches.length > MAX_SEARCH_RESULTS,
     hiddenByFilters,
   };
 }
@@ -74,7 +74,7 @@ async function findFullMatches(scope: SearchScope, query: SearchQuery): Promise<
 async function findBestMatches(scope: SearchScope, query: SearchQuery): Promise<Turbine[]> {
   const hasPosition = scope.near !== null;
   const findAmong = (toCondition: (bind: Bind) => string) =>
-    findRanked(scope, SEARCH_CAP + 1, (bind) => ({
+    findRanked(scope, MAX_SEARCH_RESULTS + 1, (bind) => ({
       where: `${toCondition(bind)} AND ${matchesSql(query, bind)}`,
       orderBy: rankSql(query, bind, hasPosition),
     }));
@@ -82,7 +82,7 @@ async function findBestMatches(scope: SearchScope, query: SearchQuery): Promise<
   // Ranking every turbine with an "e" is slow, and those whose name starts so fill the list anyway.
   if (query.words.length === 1 && compact(query.words).length <= MAX_COMMON_WORD_LENGTH) {
     const first = await findAmong((bind) => ranksFirstSql(query, bind, hasPosition));
-    if (first.length > SEARCH_CAP) return first;
+    if (first.length > MAX_SEARCH_RESULTS) return first;
   }
   return findAmong(() => 'TRUE');
 }
@@ -111,7 +111,7 @@ async function findSimilar(
   // The score weighs every correction. The ranking only breaks its ties, so one correction is enough.
   const corrected = queryOf(query.words.map((word) => corrections.get(word)?.[0] ?? word));
 
-  return findRanked(scope, SIMILAR_CAP, (bind) => ({
+  return findRanked(scope, MAX_SIMILAR_RESULTS, (bind) => ({
     where: isSimilarSql(query, corrections, bind),
     orderBy: `${scoreSql(query, corrections, bind)} DESC, ${rankSql(corrected, bind, scope.near !== null)}`,
   }));

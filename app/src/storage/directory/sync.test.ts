@@ -49,10 +49,10 @@ test('a refresh replaces a changed turbine', async () => {
 
 test('an import in the middle of a download leaves no mix of old and new', async () => {
   const server = new TestServer(someTurbines(6));
-  server.answersLeft = 2;
+  server.responsesLeft = 2;
   await syncWith(server, db).catch(() => undefined);
   server.publish([PLANNED_VESTAS]);
-  server.answersLeft = Infinity;
+  server.responsesLeft = Infinity;
 
   await syncWith(server, db);
 

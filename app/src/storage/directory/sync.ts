@@ -20,7 +20,7 @@ export async function syncDirectory(sync: Sync): Promise<void> {
   const { db, now } = sync;
 
   if (await isCurrent(sync)) {
-    await db.write((transaction) =>
+    await db.transaction((transaction) =>
       transaction.runAsync('UPDATE syncState SET checkedAt = ?', [now().toISOString()]),
     );
     return;
@@ -30,7 +30,7 @@ export async function syncDirectory(sync: Sync): Promise<void> {
     if ((await download(sync)) === 'finished') return;
 
     // The rows are now part old and part new, which no version describes.
-    await db.write((transaction) =>
+    await db.transaction((transaction) =>
       transaction.execAsync(
         'UPDATE syncState SET cursor = NULL, datasetVersion = NULL, checkedAt = NULL',
       ),
@@ -71,7 +71,7 @@ function saveOnce(
   page: TurbinePage,
   now: Date,
 ): Promise<SyncState> {
-  return db.write(async (transaction) => {
+  return db.transaction(async (transaction) => {
     const { downloadNumber, cursor } = await readSyncState(transaction);
     if (downloadNumber === before.downloadNumber && cursor === before.cursor) {
       await savePage(transaction, page, now);

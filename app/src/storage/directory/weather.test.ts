@@ -1,4 +1,4 @@
-import { findWeather, listSavedWeather, pruneWeather, saveWeather } from './weather';
+import { findWeather, listCachedWeather, pruneWeather, cacheWeather } from './weather';
 import { openEmptyDatabases } from '../../../tests/fixtures/directory';
 import { aWeather, minutesLater, warningsWith } from '../../../tests/fixtures/weather';
 
@@ -6,22 +6,22 @@ test('pruning drops the oldest weather beyond 50, but none that is asked to stay
   const { directoryDb: db } = await openEmptyDatabases();
   const ids = Array.from({ length: 53 }, (_, index) => `T${index}`);
   for (const [index, turbineId] of ids.entries()) {
-    await saveWeather(db, aWeather({ turbineId, fetchedAt: minutesLater(index) }));
+    await cacheWeather(db, aWeather({ turbineId, fetchedAt: minutesLater(index) }));
   }
 
   await pruneWeather(db, ['T0']);
 
-  const remaining = (await listSavedWeather(db)).map((cached) => cached.snapshot.turbineId);
+  const remaining = (await listCachedWeather(db)).map((cached) => cached.snapshot.turbineId);
   expect(ids.filter((id) => !remaining.includes(id))).toEqual(['T1', 'T2']);
 });
 
 test('weather that was cached without a clock offset or a warning’s gust keeps its warning', async () => {
   const { directoryDb: db } = await openEmptyDatabases();
-  await saveWeather(
+  await cacheWeather(
     db,
     aWeather({ turbineId: 'T', warnings: warningsWith({ thunderstorm: true }) }),
   );
-  await db.write((transaction) =>
+  await db.transaction((transaction) =>
     transaction.execAsync(`
       UPDATE weather SET body = json_remove(body,
         '$.downloadedAt', '$.clockOffsetMillis', '$.hubHeightChanged', '$.warnings.items[0].icing',

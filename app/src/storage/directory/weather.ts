@@ -1,7 +1,7 @@
 import { ASSUMED_HUB_HEIGHT_M } from '@turmlog/contract';
 
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
-import { savedWeatherSchema, type SavedWeather, type WeatherStamps } from '../../types/weather';
+import { cachedWeatherSchema, type CachedWeather, type WeatherMetadata } from '../../types/weather';
 
 const MAX_OTHER_TURBINES = 50;
 
@@ -10,7 +10,7 @@ interface WeatherRow {
   body: string;
 }
 
-export async function findWeather(db: SqlReader, turbineId: string): Promise<SavedWeather | null> {
+export async function findWeather(db: SqlReader, turbineId: string): Promise<CachedWeather | null> {
   const row = await db.getFirstAsync<WeatherRow>(
     'SELECT body FROM weather WHERE turbineId = ? AND json_valid(body)',
     [turbineId],
@@ -19,10 +19,10 @@ export async function findWeather(db: SqlReader, turbineId: string): Promise<Sav
   return row && toWeather(row);
 }
 
-export async function saveWeather(db: Database, weather: SavedWeather): Promise<void> {
+export async function cacheWeather(db: Database, weather: CachedWeather): Promise<void> {
   const { turbineId, fetchedAt } = weather.snapshot;
 
-  await db.write((transaction) =>
+  await db.transaction((transaction) =>
     transaction.runAsync('REPLACE INTO weather (turbineId, fetchedAt, body) VALUES (?, ?, ?)', [
       turbineId,
       fetchedAt,
@@ -32,7 +32,7 @@ export async function saveWeather(db: Database, weather: SavedWeather): Promise<
 }
 
 /** The hourly forecasts are left out, because they make up nearly all of the bytes. */
-export async function listSavedWeather(db: SqlReader): Promise<WeatherStamps[]> {
+export async function listCachedWeather(db: SqlReader): Promise<WeatherMetadata[]> {
   const rows = await db.getAllAsync<WeatherRow>(
     `SELECT json_set(body, '$.hours', json('[]')) AS body FROM weather WHERE json_valid(body)`,
     [],
@@ -53,7 +53,7 @@ export async function markChangedHubHeights(transaction: SqlDriver): Promise<voi
 
 /** Keeps the weather of these turbines, and the latest few of all others. */
 export async function pruneWeather(db: Database, pinnedIds: string[]): Promise<void> {
-  await db.write((transaction) =>
+  await db.transaction((transaction) =>
     transaction.runAsync(
       `DELETE FROM weather WHERE turbineId IN (
          SELECT turbineId FROM weather WHERE turbineId NOT IN (SELECT value FROM json_each(?))
@@ -65,6 +65,6 @@ export async function pruneWeather(db: Database, pinnedIds: string[]): Promise<v
 }
 
 /** Weather that another version of the app cached may not fit the schema, and is fetched again. */
-function toWeather({ body }: WeatherRow): SavedWeather | null {
-  return savedWeatherSchema.safeParse(JSON.parse(body)).data ?? null;
+function toWeather({ body }: WeatherRow): CachedWeather | null {
+  return cachedWeatherSchema.safeParse(JSON.parse(body)).data ?? null;
 }

@@ -1,9 +1,9 @@
 import { favoriteKind } from './favorites';
-import { heldPictureKind } from './heldPictures';
 import { jobKind } from './jobs';
 import { lmraDraftKind } from './lmraDrafts';
 import { lmraKind } from './lmras';
 import { logoKind } from './logo';
+import { pendingPhotoKind } from './pendingPhotos';
 import { photoKind } from './photos';
 import type { RecordKind } from './recordKind';
 import { reportKind } from './reports';
@@ -20,7 +20,7 @@ export const RECORD_KINDS: { [K in Kind]: RecordKind<K> } = {
   lmras: lmraKind,
   reports: reportKind,
   lmraDrafts: lmraDraftKind,
-  heldPictures: heldPictureKind,
+  heldPictures: pendingPhotoKind,
   favorites: favoriteKind,
   siteNotes: siteNoteKind,
   wrenches: wrenchKind,

@@ -26,7 +26,7 @@ const STORED_TURBINE = {
 
 test('a favorite in the stored format opens', async () => {
   const { workDb } = await openEmptyDatabases();
-  await workDb.write((transaction) =>
+  await workDb.transaction((transaction) =>
     transaction.runAsync('INSERT INTO favorites (turbineId, turbine, addedAt) VALUES (?, ?, ?)', [
       STORED_TURBINE.id,
       JSON.stringify(STORED_TURBINE),

@@ -22,7 +22,7 @@ export async function listFavorites(db: SqlReader, onDamaged?: OnDamaged): Promi
 }
 
 export function addFavorite(db: Database, favorite: Favorite): Promise<void> {
-  return db.write((transaction) => writeFavorites(transaction, [favorite]));
+  return db.transaction((transaction) => writeFavorites(transaction, [favorite]));
 }
 
 async function writeFavorites(transaction: SqlDriver, favorites: Favorite[]): Promise<void> {
@@ -35,7 +35,7 @@ async function writeFavorites(transaction: SqlDriver, favorites: Favorite[]): Pr
 }
 
 export async function removeFavorite(db: Database, turbineId: string): Promise<void> {
-  await db.write((transaction) =>
+  await db.transaction((transaction) =>
     transaction.runAsync('DELETE FROM favorites WHERE turbineId = ?', [turbineId]),
   );
 }

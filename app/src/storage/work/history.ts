@@ -13,7 +13,7 @@ export function listHistory(db: SqlReader): Promise<HistoryEntry[]> {
 
 /** Takes the entries newest first. A turbine is listed once, at its latest visit. */
 export function addToHistory(db: Database, entries: HistoryEntry[]): Promise<void> {
-  return db.write(async (transaction) => {
+  return db.transaction(async (transaction) => {
     for (const { turbineId, query, at } of [...entries].reverse()) {
       await transaction.runAsync('REPLACE INTO history (turbineId, query, at) VALUES (?, ?, ?)', [
         turbineId,
@@ -30,7 +30,7 @@ export function addToHistory(db: Database, entries: HistoryEntry[]): Promise<voi
 }
 
 export async function removeFromHistory(db: Database, entries: HistoryEntry[]): Promise<void> {
-  await db.write((transaction) =>
+  await db.transaction((transaction) =>
     transaction.runAsync(
       'DELETE FROM history WHERE turbineId IN (SELECT value FROM json_each(?))',
       [JSON.stringify(entries.map((entry) => entry.turbineId))],

@@ -5,7 +5,7 @@ import type { LmraOutcome } from '../../types/lmra';
 type SummaryRow = Omit<JobSummary, 'latestLmra'> & (LmraOutcome | Record<keyof LmraOutcome, null>);
 
 /** The list loads this many jobs before the user scrolls. */
-export const JOBS_AT_FIRST = 50;
+export const INITIAL_JOB_COUNT = 50;
 const NO_LIMIT = -1;
 
 /**
@@ -14,7 +14,7 @@ const NO_LIMIT = -1;
  */
 export async function listJobs(
   db: SqlReader,
-  { turbineId = null, most = NO_LIMIT }: { turbineId?: string | null; most?: number } = {},
+  { turbineId = null, limit = NO_LIMIT }: { turbineId?: string | null; limit?: number } = {},
 ): Promise<JobSummary[]> {
   const rows = await db.getAllAsync<SummaryRow>(
     `SELECT id, title, taskType, date, status, turbineId, turbineLabel,
@@ -27,7 +27,7 @@ export async function listJobs(
        AND sequence = (SELECT max(sequence) FROM lmras WHERE jobId = jobs.id)
      WHERE $turbineId IS NULL OR turbineId = $turbineId
      ORDER BY status DESC, date DESC, createdAt DESC, id LIMIT $limit`,
-    { $turbineId: turbineId, $limit: most },
+    { $turbineId: turbineId, $limit },
   );
 
   return rows.map(({ result, activity, submittedAt, ...job }) => ({
@@ -48,12 +48,12 @@ export function countJobs(db: SqlReader): Promise<JobCount[]> {
 export async function listOpenJobTurbineIds(
   db: SqlReader,
   day: string,
-  most: number,
+  limit: number,
 ): Promise<string[]> {
   const rows = await db.getAllAsync<{ turbineId: string }>(
     `SELECT turbineId FROM jobs WHERE status = 'open'
      GROUP BY turbineId ORDER BY min(abs(julianday(date) - julianday(?))) LIMIT ?`,
-    [day, most],
+    [day, limit],
   );
 
   return rows.map(({ turbineId }) => turbineId);

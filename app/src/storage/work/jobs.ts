@@ -1,12 +1,12 @@
-import { heldPicturesOf } from './heldPictures';
-import { deleteWithFiles, type KeptFile, type WorkStore } from './keptFiles';
 import { listLmras } from './lmras';
 import { toRecords, type OnDamaged } from './parseStored';
+import { pendingPhotosOf } from './pendingPhotos';
 import { listPhotos } from './photos';
 import type { RecordKind } from './recordKind';
 import { updateRow, upsertRow, type RowOf } from './rows';
+import { deleteWithFiles, type SavedFile, type WorkStore } from './savedFiles';
 import { turbineFromJson, turbineToJson } from './turbineJson';
-import { LONGEST_JOB_TEXT } from '../../rules/jobDetails';
+import { MAX_JOB_TEXT_LENGTH } from '../../rules/jobDetails';
 import { joinInLine, joinParagraphs } from '../../rules/restore/joinTexts';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
@@ -15,7 +15,7 @@ import {
   type Job,
   type JobDetails,
   type JobProgress,
-  type WholeJob,
+  type JobWithRecords,
 } from '../../types/job';
 
 type JobRow = RowOf<Job>;
@@ -23,7 +23,7 @@ type JobRow = RowOf<Job>;
 const COLUMNS = jobSchema.keyof().options.join();
 
 export function addJob(db: Database, job: Job): Promise<void> {
-  return db.write((transaction) => writeJobs(transaction, [job]));
+  return db.transaction((transaction) => writeJobs(transaction, [job]));
 }
 
 async function writeJobs(transaction: SqlDriver, jobs: Job[]): Promise<void> {
@@ -65,8 +65,8 @@ function toJob(row: JobRow): Job {
 }
 
 /** Reads in a transaction, which waits for earlier writes, so the result includes the latest edit. */
-export function readWholeJob(db: Database, id: string): Promise<WholeJob> {
-  return db.write(async (transaction) => {
+export function readWholeJob(db: Database, id: string): Promise<JobWithRecords> {
+  return db.transaction(async (transaction) => {
     const job = await findJob(transaction, id);
     if (job === null) throw new Error('The job has been deleted.');
 
@@ -86,12 +86,12 @@ export function changeJob(db: Database, id: string, change: JobChange, now: Date
 
 /** Deletes the job together with its photos, LMRAs and PDFs. */
 export async function deleteJob(store: WorkStore, id: string): Promise<void> {
-  const saved = await store.workDb.getAllAsync<KeptFile>(
+  const saved = await store.workDb.getAllAsync<SavedFile>(
     `SELECT filePath FROM photos WHERE jobId = $id
      UNION ALL SELECT filePath FROM reports WHERE jobId = $id`,
     { $id: id },
   );
-  const pending = await heldPicturesOf(store.files, id);
+  const pending = await pendingPhotosOf(store.files, id);
 
   await deleteWithFiles(store, [...saved, ...pending], (transaction) =>
     transaction.runAsync('DELETE FROM jobs WHERE id = ?', [id]),
@@ -102,11 +102,13 @@ export const jobKind: RecordKind<'jobs'> = {
   keyOf: ({ id }) => id,
   jobIdOf: ({ id }) => id,
   fields: {
-    title: { keepBoth: (a, b) => joinInLine(a.title, b.title, LONGEST_JOB_TEXT) },
+    title: { keepBoth: (a, b) => joinInLine(a.title, b.title, MAX_JOB_TEXT_LENGTH) },
     taskType: {},
     date: {},
-    customer: { keepBoth: (a, b) => joinInLine(a.customer, b.customer, LONGEST_JOB_TEXT) },
-    orderNumber: { keepBoth: (a, b) => joinInLine(a.orderNumber, b.orderNumber, LONGEST_JOB_TEXT) },
+    customer: { keepBoth: (a, b) => joinInLine(a.customer, b.customer, MAX_JOB_TEXT_LENGTH) },
+    orderNumber: {
+      keepBoth: (a, b) => joinInLine(a.orderNumber, b.orderNumber, MAX_JOB_TEXT_LENGTH),
+    },
     status: {},
     notes: { keepBoth: (a, b) => joinParagraphs(a.notes, b.notes) },
     stateLeft: {},

@@ -39,7 +39,7 @@ export async function startLmraDraft(
   jobId: string,
   { form, touchedAt }: LmraDraft,
 ): Promise<void> {
-  await db.write((transaction) =>
+  await db.transaction((transaction) =>
     transaction.runAsync(
       'INSERT OR IGNORE INTO lmraDrafts (jobId, form, touchedAt) VALUES (?, ?, ?)',
       [jobId, formToJson(form, touchedAt), touchedAt],
@@ -53,7 +53,7 @@ export async function saveLmraDraft(
   jobId: string,
   { form, touchedAt }: LmraDraft,
 ): Promise<void> {
-  await db.write(async (transaction) => {
+  await db.transaction(async (transaction) => {
     const saved = await findLmraDraft(transaction, jobId);
 
     if (saved) await writeLmraDrafts(transaction, [{ ...saved, form, touchedAt }]);
@@ -69,7 +69,7 @@ async function writeLmraDrafts(transaction: SqlDriver, drafts: JobDraft[]): Prom
 }
 
 export function discardLmraDraft(db: Database, jobId: string): Promise<void> {
-  return db.write((transaction) => deleteLmraDraft(transaction, jobId));
+  return db.transaction((transaction) => deleteLmraDraft(transaction, jobId));
 }
 
 export async function deleteLmraDraft(transaction: SqlDriver, jobId: string): Promise<void> {

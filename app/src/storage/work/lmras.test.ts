@@ -23,7 +23,7 @@ test.each([
 ])('the database refuses: %s', async (sql) => {
   const db = await withSubmittedLmra();
 
-  await expect(db.write((transaction) => transaction.execAsync(sql))).rejects.toMatchObject({
+  await expect(db.transaction((transaction) => transaction.execAsync(sql))).rejects.toMatchObject({
     message: 'A submitted LMRA cannot be altered.',
   });
 });
@@ -31,7 +31,7 @@ test.each([
 test('the database refuses to give a job another turbine', async () => {
   const db = await withSubmittedLmra();
 
-  const change = db.write((transaction) =>
+  const change = db.transaction((transaction) =>
     transaction.execAsync(`UPDATE jobs SET turbineId = 'x'`),
   );
 

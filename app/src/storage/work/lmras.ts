@@ -46,7 +46,7 @@ async function listAllLmras(db: SqlReader, onDamaged?: OnDamaged): Promise<Lmra[
 export function submitLmra(db: Database, lmra: NewLmra): Promise<Lmra> {
   const { jobId } = lmra;
 
-  return db.write(async (transaction) => {
+  return db.transaction(async (transaction) => {
     const draft = await findLmraDraft(transaction, jobId);
     if (draft === null) throw new Error('The job has no LMRA to submit.');
 

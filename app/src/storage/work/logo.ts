@@ -9,7 +9,7 @@ export async function findLogo(db: SqlReader): Promise<string | null> {
 }
 
 export function saveLogo(db: Database, dataUrl: string | null): Promise<void> {
-  return db.write((transaction) => writeLogo(transaction, dataUrl));
+  return db.transaction((transaction) => writeLogo(transaction, dataUrl));
 }
 
 async function writeLogo(transaction: SqlDriver, dataUrl: string | null): Promise<void> {

@@ -1,7 +1,7 @@
-import { PHOTO_FOLDER, addWithFiles, deleteWithFiles, type WorkStore } from './keptFiles';
 import type { RecordKind } from './recordKind';
 import { nextSequence, updateRow, upsertRow, type RowOf } from './rows';
-import { LONGEST_CAPTION, MOST_PHOTOS } from '../../rules/photos';
+import { PHOTO_FOLDER, addWithFiles, deleteWithFiles, type WorkStore } from './savedFiles';
+import { MAX_CAPTION_LENGTH, MAX_PHOTOS } from '../../rules/photos';
 import { joinInLine } from '../../rules/restore/joinTexts';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import { photoSchema, type Photo, type PhotoChange } from '../../types/photo';
@@ -31,7 +31,8 @@ export function addPhoto(
   uri: string,
 ): Promise<void> {
   return addWithFiles(store, async (transaction, saveFile) => {
-    if ((await roomForPhotos(transaction, photo.jobId)) === 0) throw new Error('The job is full.');
+    if ((await remainingPhotoSlots(transaction, photo.jobId)) === 0)
+      throw new Error('The job is full.');
 
     const filePath = photoPath(photo.id);
 
@@ -48,14 +49,14 @@ async function writePhotos(transaction: SqlDriver, photos: Photo[]): Promise<voi
   }
 }
 
-export async function roomForPhotos(db: SqlReader, jobId: string): Promise<number> {
+export async function remainingPhotoSlots(db: SqlReader, jobId: string): Promise<number> {
   const row = await db.getFirstAsync<{ count: number }>(
     'SELECT count(*) AS count FROM photos WHERE jobId = ?',
     [jobId],
   );
 
   // A restore can bring a job above the limit.
-  return Math.max(0, MOST_PHOTOS - (row?.count ?? 0));
+  return Math.max(0, MAX_PHOTOS - (row?.count ?? 0));
 }
 
 export function changePhoto(db: Database, id: string, change: PhotoChange): Promise<void> {
@@ -72,7 +73,7 @@ export const photoKind: RecordKind<'photos'> = {
   keyOf: ({ id }) => id,
   jobIdOf: ({ jobId }) => jobId,
   fields: {
-    caption: { keepBoth: (a, b) => joinInLine(a.caption, b.caption, LONGEST_CAPTION) },
+    caption: { keepBoth: (a, b) => joinInLine(a.caption, b.caption, MAX_CAPTION_LENGTH) },
     finding: {},
     lat: { togetherWith: ['lon'] },
   },

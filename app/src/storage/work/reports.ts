@@ -1,12 +1,12 @@
+import type { RecordKind } from './recordKind';
+import { insertRow, type RowOf } from './rows';
 import {
   addWithFiles,
   deleteWithFiles,
   REPORT_FOLDER,
-  type KeptFile,
+  type SavedFile,
   type WorkStore,
-} from './keptFiles';
-import type { RecordKind } from './recordKind';
-import { insertRow, type RowOf } from './rows';
+} from './savedFiles';
 import { createReportNamer, fileNameOf } from '../../rules/fileNames';
 import type { SqlReader } from '../../types/database';
 import type { Files } from '../../types/files';
@@ -22,7 +22,7 @@ export function listReports(db: SqlReader, jobId: string): Promise<PdfReport[]> 
 }
 
 /** A path is taken by a row, and also by a file that has lost its row. */
-export async function takenReportPaths(files: Files, rows: KeptFile[]): Promise<string[]> {
+export async function takenReportPaths(files: Files, rows: SavedFile[]): Promise<string[]> {
   return [...rows.map(({ filePath }) => filePath), ...(await files.list(REPORT_FOLDER))];
 }
 
@@ -33,7 +33,7 @@ export function addReport(
   uri: string,
 ): Promise<PdfReport> {
   return addWithFiles(store, async (transaction, saveFile) => {
-    const others = await transaction.getAllAsync<KeptFile>('SELECT filePath FROM reports', []);
+    const others = await transaction.getAllAsync<SavedFile>('SELECT filePath FROM reports', []);
     const takenPaths = await takenReportPaths(store.files, others);
     const nameFor = createReportNamer(takenPaths.map(fileNameOf));
     const filePath = `${REPORT_FOLDER}/${nameFor(job)}`;

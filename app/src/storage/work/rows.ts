@@ -46,7 +46,7 @@ export async function updateRow(
 ): Promise<void> {
   const assignments = Object.keys(change).map((name) => `${name} = ?`);
 
-  await db.write((transaction) =>
+  await db.transaction((transaction) =>
     transaction.runAsync(`UPDATE ${table} SET ${assignments.join()} WHERE id = ?`, [
       ...Object.values(change),
       id,

@@ -15,7 +15,7 @@ export async function findSiteNotes(db: SqlReader, turbineId: string): Promise<S
 }
 
 export function saveSiteNote(db: Database, note: SiteNote): Promise<void> {
-  return db.write((transaction) => writeSiteNotes(transaction, [note]));
+  return db.transaction((transaction) => writeSiteNotes(transaction, [note]));
 }
 
 async function writeSiteNotes(transaction: SqlDriver, notes: SiteNote[]): Promise<void> {

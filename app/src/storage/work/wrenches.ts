@@ -20,7 +20,7 @@ export async function listWrenches(db: SqlReader, onDamaged?: OnDamaged): Promis
 }
 
 export function saveWrench(db: Database, wrench: Wrench): Promise<void> {
-  return db.write((transaction) => writeWrenches(transaction, [wrench]));
+  return db.transaction((transaction) => writeWrenches(transaction, [wrench]));
 }
 
 async function writeWrenches(transaction: SqlDriver, wrenches: Wrench[]): Promise<void> {
@@ -30,7 +30,9 @@ async function writeWrenches(transaction: SqlDriver, wrenches: Wrench[]): Promis
 }
 
 export async function deleteWrench(db: Database, id: string): Promise<void> {
-  await db.write((transaction) => transaction.runAsync('DELETE FROM wrenches WHERE id = ?', [id]));
+  await db.transaction((transaction) =>
+    transaction.runAsync('DELETE FROM wrenches WHERE id = ?', [id]),
+  );
 }
 
 export const wrenchKind: RecordKind<'wrenches'> = {

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { useShowToast } from '../../contexts/ToastContext';
+import type { PdfReport } from '../../types/report';
+
+interface ShareActions {
+  share: (uri: string, kind: 'jpeg' | 'pdf') => void;
+  previewReport: (report: PdfReport) => void;
+  shareReport: (report: PdfReport) => void;
+  shareZip: (uri: string) => void;
+}
+
+export function useSharing(): ShareActions {
+  const { t } = useTranslation();
+  const { sharing, files, logger } = useServices();
+  const showToast = useShowToast();
+
+  function reportFailure(opening: Promise<void>, message: string): void {
+    opening.catch((error: unknown) => {
+      logger.error('shareFile', error);
+      showToast({ message });
+    });
+  }
+
+  function share(uri: string, kind: 'jpeg' | 'pdf' | 'zip'): void {
+    reportFailure(sharing.share(uri, kind), t('common.shareFailed'));
+  }
+
+  return {
+    share,
+    previewReport({ filePath }) {
+      reportFailure(sharing.preview(files.uriOf(filePath)), t('common.noAppForThis'));
+    },
+    shareReport: ({ filePath }) => share(files.uriOf(filePath), 'pdf'),
+    shareZip: (uri) => share(uri, 'zip'),
+  };
+}

@@ -1,4 +1,0 @@
-/** Joins the parts with a middle dot, and leaves out empty and repeated ones. */
-export function dotted(...parts: (string | null | undefined)[]): string {
-  return [...new Set(parts)].filter(Boolean).join(' · ');
-}
