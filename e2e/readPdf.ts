@@ -49,14 +49,14 @@ async function imagesOn(page: Page): Promise<Box[]> {
     if (operation === OPS.save) saved.push(box);
     if (operation === OPS.restore) box = saved.pop() ?? box;
     if (operation === OPS.transform)
-      box = transformed(box, z.array(z.number()).parse(argsArray[index]));
+      box = transformBox(box, z.array(z.number()).parse(argsArray[index]));
     if (operation === OPS.paintImageXObject) images.push(box);
   }
 
   return images;
 }
 
-function transformed(box: Box, [scaleX = 1, , , scaleY = 1, x = 0, y = 0]: number[]): Box {
+function transformBox(box: Box, [scaleX = 1, , , scaleY = 1, x = 0, y = 0]: number[]): Box {
   return {
     x: box.x + x * box.width,
     y: box.y + y * box.height,

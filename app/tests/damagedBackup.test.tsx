@@ -67,7 +67,7 @@ describe('after the restore of a backup with a damaged photo', () => {
     expect(phone.files.savedPaths).toContain(PHOTO);
   });
 
-  test('the job’s report says that a picture is missing', async () => {
+  test('the job’s report says that a photo is missing', async () => {
     await tap('Back');
     await tap(/^Export all/);
 

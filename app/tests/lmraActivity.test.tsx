@@ -64,7 +64,7 @@ test('with nothing to clear, the activity changes without a question', async () 
   expect(phone.dialogs.shown).toEqual([]);
 });
 
-test('answers that have lapsed are not asked about', async () => {
+test('expired answers are dropped without a confirmation', async () => {
   const phone = await answerThreeQuestions();
   await waitMinutes(31);
 

@@ -52,7 +52,7 @@ test.each<EntitlementStatus>(['none', 'expired'])(
   },
 );
 
-test('places are sought around the turbine', async () => {
+test('places are looked up around the turbine', async () => {
   const phone = await openNearby();
 
   expect(phone.server.requests).toContain('hotel near 53.91,9.1201');

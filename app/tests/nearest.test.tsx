@@ -23,9 +23,9 @@ test.each([
   ['a position from hours ago', 3 * HOUR_MILLIS, /Alpenblick.*Itzehoe$/],
 ])(
   'with %s, the first of two equal matches is the right one',
-  async (_position, ageMs, firstRow) => {
+  async (_position, ageMillis, firstRow) => {
     const phone = await openApp([FAR, aTurbine()]);
-    phone.location.earlierFix = southOfTurbine(300, new Date(Date.now() - ageMs));
+    phone.location.earlierFix = southOfTurbine(300, new Date(Date.now() - ageMillis));
 
     await search('wea 7');
 

@@ -44,7 +44,7 @@ test('a tap opens the in-app browser', async () => {
   expect(phone.links.openWebPage).toHaveBeenCalledWith(STORY.url);
 });
 
-test('the news is kept for 6 hours', async () => {
+test('the news is cached for 6 hours', async () => {
   await comeBackAfter(355, await openNews());
 
   expect(screen.getByText(STORY.title)).toBeVisible();

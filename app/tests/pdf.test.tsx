@@ -11,7 +11,7 @@ import { fileNameOf } from '../src/rules/fileNames';
 import { findJob } from '../src/storage/work/jobs';
 import { listReports } from '../src/storage/work/reports';
 
-function previewed({ sharing, files }: TestPhone): string {
+function readPreview({ sharing, files }: TestPhone): string {
   return sharing.previewed.map((uri) => files.read(uri).toString()).join();
 }
 
@@ -30,7 +30,7 @@ describe('the PDF of a job with 3 photos', () => {
   test('opens with the turbine facts, the LMRA and 3 captioned photos', async () => {
     const phone = await createPdf();
 
-    expect(previewed(phone)).toMatch(
+    expect(readPreview(phone)).toMatch(
       /Enercon E-115.*right turbine.*<img.*Door.*<img.*Flange 2.*<img.*Bolt 41/s,
     );
   });
@@ -57,7 +57,7 @@ test('the PDF has the company and the logo from Settings', async () => {
 
   await tap('Create PDF');
 
-  expect(previewed(phone)).toMatch(
+  expect(readPreview(phone)).toMatch(
     new RegExp(`png;base64,${btoa('picture 1')}.*Wind &amp; Co`, 's'),
   );
 });
@@ -137,7 +137,7 @@ test('an earlier PDF opens after iOS has moved the documents and emptied the cac
   await tap(/PDF report/);
   await tap('Open PDF');
 
-  expect(previewed(phone)).toContain('Flange bolt check');
+  expect(readPreview(phone)).toContain('Flange bolt check');
 });
 
 describe('when a turbine with two jobs leaves the register', () => {
@@ -165,7 +165,7 @@ describe('when a turbine with two jobs leaves the register', () => {
     await goToJob();
     await tap('Create PDF');
 
-    expect(previewed(phone)).toMatch(/Enercon E-115.*SEE900000000007/s);
+    expect(readPreview(phone)).toMatch(/Enercon E-115.*SEE900000000007/s);
   });
 
   test('the link on a job says what became of it', async () => {

@@ -86,7 +86,7 @@ test('two turbines of the same label show what tells them apart', async () => {
   expect(screen.getByText('In service since 2003')).toBeVisible();
 });
 
-test('a search that has not answered yet shows that it is running', async () => {
+test('a search that has not finished yet shows that it is running', async () => {
   const phone = await openApp(TURBINES);
   await search('Nordfeld');
   jest

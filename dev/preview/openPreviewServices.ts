@@ -21,7 +21,7 @@ const serverUrl = `http://${window.location.hostname}:${switches.getState().port
 export async function openPreviewServices(): Promise<BaseServices> {
   watchSwitch('language', () => window.location.reload());
   watchSwitch('damaged', (name) => name !== 'nothing' && window.location.reload());
-  watchSwitch('weather', (spell) => void switchServer('weather', spell));
+  watchSwitch('weather', (scenario) => void switchServer('weather', scenario));
   await switchServer('weather', readSwitch('weather'));
   await switchServer('fault', readSwitch('network'));
 

@@ -1,10 +1,10 @@
 import { createStore } from 'zustand';
 
-import { SPELLS } from '../samples/spells';
+import { SCENARIOS } from '../samples/scenarios';
 
 export const SWITCHES = {
   network: ['normal', 'delay', '503', 'drop'],
-  weather: SPELLS,
+  weather: SCENARIOS,
   entitlement: ['none', 'trial', 'active', 'expired'],
   store: ['works', 'fails', 'has a purchase', 'nothing on sale'],
   location: ['granted', 'denied', 'unavailable'],

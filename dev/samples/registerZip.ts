@@ -54,7 +54,7 @@ function registerXml(table: string, recordName: string, records: RegisterRecord[
 
 export function toUnit(turbine: TurbineFacts): RegisterRecord {
   const isPlanned = turbine.status === 'planned';
-  const running = turbine.temporarilyShutDown
+  const existingStatusId = turbine.temporarilyShutDown
     ? STATUS_IDS.temporarilyShutDown
     : STATUS_IDS.operating;
 
@@ -64,7 +64,7 @@ export function toUnit(turbine: TurbineFacts): RegisterRecord {
     NameWindpark: turbine.windFarm,
     Hersteller: CATALOG_IDS_BY_BRAND[turbine.manufacturer ?? '']?.[0],
     Typenbezeichnung: turbine.model,
-    EinheitBetriebsstatus: isPlanned ? STATUS_IDS.planned : running,
+    EinheitBetriebsstatus: isPlanned ? STATUS_IDS.planned : existingStatusId,
     [isPlanned ? 'GeplantesInbetriebnahmedatum' : 'Inbetriebnahmedatum']: turbine.commissioningDate,
     Breitengrad: turbine.lat,
     Laengengrad: turbine.lon,

@@ -1,7 +1,7 @@
 import type { Warning } from '@turmlog/contract';
 import { addHours } from 'date-fns/addHours';
 
-import type { Spell } from './spells.ts';
+import type { Scenario } from './scenarios.ts';
 import { startOfBerlinHour } from '../../server/src/weather/berlinHours.ts';
 import type { WeatherProvider } from '../../server/src/weather/forecast.ts';
 import { hasThunder } from '../../server/src/weather/thunder.ts';
@@ -82,7 +82,7 @@ const THUNDER_NOTICE: Event = {
   ),
 };
 
-const SPELL_EVENTS: Partial<Record<Spell, Event>> = {
+const SCENARIO_EVENTS: Partial<Record<Scenario, Event>> = {
   'gale-warning': GALE,
   'hurricane-warning': HURRICANE,
   'black-ice': BLACK_ICE,
@@ -91,11 +91,11 @@ const SPELL_EVENTS: Partial<Record<Spell, Event>> = {
   'advance-notice': THUNDER_NOTICE,
 };
 
-/** Makes up the spell's own warning, and the warnings that fit the sample weather. */
+/** Makes up the scenario's own warning, and the warnings that fit the sample weather. */
 export function sampleWarnings(
   weather: WeatherProvider,
   now: () => Date,
-  spell: Spell,
+  scenario: Scenario,
 ): WarningsProvider {
   function fromThisHour(event: Event): Warning {
     const onset = new Date(startOfBerlinHour(now()));
@@ -115,7 +115,7 @@ export function sampleWarnings(
       if (place.offshore) return { status: 'notCovered', items: [] };
 
       const { current } = await weather.fetchForecast(place);
-      const events = SPELL_EVENTS[spell] ? [SPELL_EVENTS[spell]] : [];
+      const events = SCENARIO_EVENTS[scenario] ? [SCENARIO_EVENTS[scenario]] : [];
       if (hasThunder(current)) events.push(THUNDER);
       if ((current.gust10Ms ?? 0) >= GALE_MIN_GUST_MS) events.push(GALE);
 

@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { createNoise3D } from 'simplex-noise';
 
-import type { Spell } from './spells.ts';
+import type { Scenario } from './scenarios.ts';
 import { berlinHours } from '../../server/src/weather/berlinHours.ts';
 import {
   UNKNOWN_READING,
@@ -32,15 +32,15 @@ const FINE = { tempC: 9, precipMm: 0, visibilityM: 18_000, weatherCodes: [WMO.cl
 const THUNDERSTORM = { precipMm: 3.2, weatherCodes: [WMO.thunder] };
 const FREEZING_RAIN = { tempC: -1, precipMm: 0.8, weatherCodes: [WMO.freezingRain] };
 
-const calm = (hours: number) => ({ ...FINE, ...winds(3.6 + 0.5 * Math.sin(hours / 3)) });
+const calm = (hours: number) => ({ ...FINE, ...windProfile(3.6 + 0.5 * Math.sin(hours / 3)) });
 
-/** Each spell overrides part of a reading, given the hours from now. It ends 12 hours from now. */
-const SPELL_READINGS: Record<Spell, (hours: number) => Partial<Reading>> = {
+/** Each scenario overrides part of a reading, given the hours from now. It ends 12 hours from now. */
+const SCENARIO_READINGS: Record<Scenario, (hours: number) => Partial<Reading>> = {
   changing: () => ({}),
   calm,
-  rising: (hours) => ({ ...FINE, ...winds(5.4 + 1.8 * Math.tanh((hours - 3) / 3)) }),
-  storm: (hours) => ({ ...FINE, ...winds(12 + Math.sin(hours / 2)), ...THUNDERSTORM }),
-  frost: () => ({ ...winds(2), tempC: -3, humidityPercent: 97, visibilityM: 400 }),
+  rising: (hours) => ({ ...FINE, ...windProfile(5.4 + 1.8 * Math.tanh((hours - 3) / 3)) }),
+  storm: (hours) => ({ ...FINE, ...windProfile(12 + Math.sin(hours / 2)), ...THUNDERSTORM }),
+  frost: () => ({ ...windProfile(2), tempC: -3, humidityPercent: 97, visibilityM: 400 }),
   gaps: () => UNKNOWN_READING,
   'gale-warning': calm,
   'hurricane-warning': calm,
@@ -50,54 +50,59 @@ const SPELL_READINGS: Record<Spell, (hours: number) => Partial<Reading>> = {
   'advance-notice': calm,
   'thunder-ahead': (hours) => ({ ...calm(hours), ...(hours > 0 && hours <= 3 && THUNDERSTORM) }),
   thaw: (hours) => ({ ...calm(hours), ...(hours > -28 && hours <= -24 && FREEZING_RAIN) }),
-  'no-gust': () => ({ ...FINE, ...winds(23), gust10Ms: null }),
-  'near-limit': () => ({ ...FINE, ...winds(4.8) }),
+  'no-gust': () => ({ ...FINE, ...windProfile(23), gust10Ms: null }),
+  'near-limit': () => ({ ...FINE, ...windProfile(4.8) }),
 };
 
-/** Makes up weather in spells of a day or two, which drift across the country. */
-export function sampleWeather(now: () => Date, spell: Spell): WeatherProvider {
-  function readingAt(site: Site, time: number): Reading {
-    const hours = (time - now().getTime()) / millisecondsInHour;
+/** Makes up weather systems that last a day or two and drift across the country. */
+export function sampleWeather(now: () => Date, scenario: Scenario): WeatherProvider {
+  function readingAt(site: Site, timeMillis: number): Reading {
+    const hours = (timeMillis - now().getTime()) / millisecondsInHour;
 
-    return { ...changingReading(site, time), ...(hours < 12 && SPELL_READINGS[spell](hours)) };
+    return {
+      ...changingReading(site, timeMillis),
+      ...(hours < 12 && SCENARIO_READINGS[scenario](hours)),
+    };
   }
   return {
     source: { name: 'Sample data', url: null },
     fetchForecast: (site) => {
-      const time = now().getTime();
-      const firstDay = new Date(time - PAST_DAYS * millisecondsInDay);
+      const timeMillis = now().getTime();
+      const firstDay = new Date(timeMillis - PAST_DAYS * millisecondsInDay);
       const hours = berlinHours(firstDay, PAST_DAYS + FORECAST_DAYS).map((startsAt) => ({
         ...readingAt(site, startsAt),
         startsAt,
       }));
 
-      return Promise.resolve({ current: readingAt(site, time), hours });
+      return Promise.resolve({ current: readingAt(site, timeMillis), hours });
     },
   };
 }
 
-function changingReading(site: Site, time: number): Reading {
+function changingReading(site: Site, timeMillis: number): Reading {
   /** Returns noise from 0 to 1 that changes over about that many hours. Each period is independent. */
-  const drift = (hours: number): number =>
-    (noise(time / millisecondsInHour / hours, site.lat / 8 + hours, site.lon / 12) + 1) / 2;
+  const noiseOver = (hours: number): number =>
+    (noise(timeMillis / millisecondsInHour / hours, site.lat / 8 + hours, site.lon / 12) + 1) / 2;
 
-  const storm = drift(90) ** 2.5;
-  const damp = drift(50);
-  const afternoon = cycle(time - 13 * millisecondsInHour, millisecondsInDay);
-  const summer = cycle(time - 200 * millisecondsInDay, YEAR_MILLIS);
+  const storm = noiseOver(90) ** 2.5;
+  const damp = noiseOver(50);
+  const afternoon = cosineWave(timeMillis - 13 * millisecondsInHour, millisecondsInDay);
+  const summer = cosineWave(timeMillis - 200 * millisecondsInDay, YEAR_MILLIS);
 
   const exposure = site.offshore ? 1.4 : 0.8 + (site.lat - 47) / 30;
-  const windMs = (1 + 13 * storm + 1.2 * drift(7) + 0.4 * afternoon) * exposure;
+  const windMs = (1 + 13 * storm + 1.2 * noiseOver(7) + 0.4 * afternoon) * exposure;
   // At night the air settles, and the wind increases more steeply with height.
   const shear = site.offshore ? 0.1 : 0.2 - 0.06 * afternoon;
 
-  const tempC = tenths(10 + 8 * summer + 3 * afternoon + 12 * (drift(130) - 0.5) + 3 * storm);
-  const precipMm = tenths(Math.max(0, damp + 0.4 * storm - 0.8) * 10 * drift(5));
+  const tempC = roundToTenth(
+    10 + 8 * summer + 3 * afternoon + 12 * (noiseOver(130) - 0.5) + 3 * storm,
+  );
+  const precipMm = roundToTenth(Math.max(0, damp + 0.4 * storm - 0.8) * 10 * noiseOver(5));
   const isFoggy = damp > 0.7 && windMs < 2;
 
   return {
-    ...winds(windMs, shear, 1.35 + 0.3 * drift(3)),
-    windDirectionDeg: Math.round(60 + 380 * drift(110)) % 360,
+    ...windProfile(windMs, shear, 1.35 + 0.3 * noiseOver(3)),
+    windDirectionDeg: Math.round(60 + 380 * noiseOver(110)) % 360,
     tempC,
     humidityPercent: Math.round(62 + 32 * damp - 6 * afternoon),
     precipMm,
@@ -108,15 +113,15 @@ function changingReading(site: Site, time: number): Reading {
   };
 }
 
-function winds(windMs: number, shear = 0.16, gustFactor = 1.5) {
-  const windAt = (heightM: number): number => tenths(windMs * (heightM / 10) ** shear);
+function windProfile(windMs: number, shear = 0.16, gustFactor = 1.5) {
+  const windAt = (heightM: number): number => roundToTenth(windMs * (heightM / 10) ** shear);
 
   return {
     wind10Ms: windAt(10),
     wind80Ms: windAt(80),
     wind120Ms: windAt(120),
     wind180Ms: windAt(180),
-    gust10Ms: tenths(windMs * gustFactor),
+    gust10Ms: roundToTenth(windMs * gustFactor),
   };
 }
 
@@ -136,10 +141,10 @@ function weatherCode({ tempC, precipMm, isFoggy, damp }: Sky): number {
 }
 
 /** Returns 1 at the peak and -1 half a period later. */
-function cycle(sincePeakMillis: number, periodMillis: number): number {
+function cosineWave(sincePeakMillis: number, periodMillis: number): number {
   return Math.cos((2 * Math.PI * sincePeakMillis) / periodMillis);
 }
 
-function tenths(value: number): number {
+function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }

@@ -8,7 +8,7 @@ const BACKUP = path.join(import.meta.dirname, '../../app/tests/fixtures/backupFo
 test('a damaged backup', async ({ tour, page }) => {
   const { backup, backupFiles, settings, tabs } = tour.texts;
   const buffer = await readFile(BACKUP);
-  // This changes the photo's name in the zip's directory, so that it is not found.
+  // The photo's name is changed in the zip's directory, so that the photo is not found.
   buffer.write('x', buffer.lastIndexOf('first.jpg'));
   await page.clock.setSystemTime('2027-03-01');
   await tour.start();

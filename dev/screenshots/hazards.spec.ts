@@ -1,8 +1,8 @@
 import { answerYes, createJob, startLmra } from './crew.ts';
 import { test } from './tour.ts';
 
-/** The phone remembers a warning of freezing rain for its thaw, so that spell comes last. */
-const SPELLS = [
+/** The phone remembers a warning of freezing rain for its thaw, so that scenario comes last. */
+const SCENARIOS = [
   'gale-warning',
   'hurricane-warning',
   'thunder-warning',
@@ -23,35 +23,36 @@ test('each hazard on the turbine, in the forecast and in favorites', async ({ to
   await tour.back();
   await tour.tap(tabs.Favorites, 'tab');
 
-  for (const spell of SPELLS) {
-    await preview.setSwitch('weather', spell);
+  for (const scenario of SCENARIOS) {
+    await preview.setSwitch('weather', scenario);
     await tour.tap(/m\/s/);
     await tour.tap(weather.refresh);
-    await tour.screenshot(`turbine-${spell}`);
+    await tour.screenshot(`turbine-${scenario}`);
     await tour.tap(forecast.title);
-    await tour.screenshot(`week-${spell}`);
+    await tour.screenshot(`week-${scenario}`);
     await tour.tap(forecast.day, 'radio');
-    await tour.screenshot(`day-${spell}`);
+    await tour.screenshot(`day-${scenario}`);
     await tour.tap(forecast.hour, 'radio');
-    await tour.screenshot(`hour-${spell}`);
+    await tour.screenshot(`hour-${scenario}`);
     await tour.back();
     await tour.back();
-    await tour.screenshot(`favorites-${spell}`);
+    await tour.screenshot(`favorites-${scenario}`);
   }
 });
 
 test('LMRAs while the weather turns', async ({ tour, page, preview }) => {
   const { activities, lmra, lmraForm, readingSources, weather } = tour.texts;
-  async function shootWindIn(spell: string): Promise<void> {
-    await preview.setSwitch('weather', spell);
+  async function shootWindIn(scenario: string): Promise<void> {
+    await preview.setSwitch('weather', scenario);
     await tour.tap(weather.refresh);
-    await tour.screenshotFrom(tour.text(lmra.wind), `lmra-${spell}`);
+    await tour.screenshotFrom(tour.text(lmra.wind), `lmra-${scenario}`);
   }
 
   await tour.start({ entitlement: 'active', weather: 'calm' });
   await createJob(tour, page, 'Blattinspektion');
   await startLmra(tour, activities.rope);
-  for (const spell of ['gale-warning', 'thunder-ahead', 'near-limit']) await shootWindIn(spell);
+  for (const scenario of ['gale-warning', 'thunder-ahead', 'near-limit'])
+    await shootWindIn(scenario);
   await tour.fill(lmra.measured, '18,5');
   await tour.tap(readingSources.controlRoom, 'radio');
   await tour.tap(lmraForm.confirm, 'checkbox');

@@ -39,7 +39,7 @@ export class Tour {
     });
   }
 
-  /** Takes a picture with the element scrolled to the top. */
+  /** Takes a screenshot with the element scrolled to the top. */
   async screenshotFrom(element: Locator, name: string): Promise<void> {
     await element.evaluate((found) => found.scrollIntoView());
     await this.screenshot(name);

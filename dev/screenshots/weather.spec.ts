@@ -28,13 +28,13 @@ test('rough weather', async ({ tour, preview }) => {
   await tour.start({ entitlement: 'active' });
   await tour.openTurbine('wea 07 v162');
 
-  for (const spell of ['storm', 'frost', 'gaps']) {
-    await preview.setSwitch('weather', spell);
+  for (const scenario of ['storm', 'frost', 'gaps']) {
+    await preview.setSwitch('weather', scenario);
     await tour.tap(weather.refresh);
-    await tour.screenshot(`turbine-${spell}`);
+    await tour.screenshot(`turbine-${scenario}`);
     await tour.tap(forecast.title);
     await tour.tap(forecast.hour, 'radio');
-    await tour.screenshot(`forecast-${spell}`);
+    await tour.screenshot(`forecast-${scenario}`);
     await tour.back();
   }
 });

@@ -4,33 +4,40 @@ import { z } from 'zod';
 
 import { turbineWeather } from '../../server/src/weather/turbineWeather.ts';
 import { sampleProviders } from '../samples/providers.ts';
-import { SPELLS, type Spell } from '../samples/spells.ts';
+import { SCENARIOS, type Scenario } from '../samples/scenarios.ts';
 
-const switchSchema = z.object({ spell: z.enum(SPELLS) });
+const switchSchema = z.object({ scenario: z.enum(SCENARIOS) });
 
-/** Adds `PUT /dev/weather/:spell`. While a spell is set, /weather bypasses the caches. */
+/** Adds `PUT /dev/weather/:scenario`. While a scenario is set, /weather bypasses the caches. */
 export function addWeatherSwitch(
   server: FastifyInstance,
   findTurbine: (id: string) => Promise<Turbine | null>,
 ): void {
-  let spell: Spell = 'changing';
+  let scenario: Scenario = 'changing';
 
-  server.put('/dev/weather/:spell', { schema: { hide: true, params: switchSchema } }, (request) => {
-    ({ spell } = switchSchema.parse(request.params));
-    return { spell };
-  });
+  server.put(
+    '/dev/weather/:scenario',
+    { schema: { hide: true, params: switchSchema } },
+    (request) => {
+      ({ scenario } = switchSchema.parse(request.params));
+      return { scenario };
+    },
+  );
 
   server.addHook('preHandler', async (request, reply) => {
-    if (spell === 'changing' || request.routeOptions.url !== '/weather') return;
+    if (scenario === 'changing' || request.routeOptions.url !== '/weather') return;
 
     const turbine = await findTurbine(weatherQuerySchema.parse(request.query).turbineId);
-    if (turbine) await reply.send(await sampleTurbineWeather(turbine, spell));
+    if (turbine) await reply.send(await sampleTurbineWeather(turbine, scenario));
   });
 }
 
-export async function sampleTurbineWeather(turbine: Turbine, spell?: Spell): Promise<Weather> {
+export async function sampleTurbineWeather(
+  turbine: Turbine,
+  scenario?: Scenario,
+): Promise<Weather> {
   const now = new Date();
-  const { weather, warnings } = sampleProviders(() => now, spell);
+  const { weather, warnings } = sampleProviders(() => now, scenario);
   const forecast = { response: await weather.fetchForecast(turbine), fetchedAt: now };
 
   return {

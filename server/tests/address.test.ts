@@ -11,7 +11,7 @@ import { photon } from '../src/providers/photon.ts';
 const HERE = '/geocode/reverse?lat=53.91&lon=9.12';
 const TOWN = { postcode: '25524', city: 'Itzehoe' };
 
-function finding(properties: object): RequestListener {
+function addressHandler(properties: object): RequestListener {
   return jsonHandler({ type: 'FeatureCollection', features: [{ type: 'Feature', properties }] });
 }
 
@@ -26,7 +26,7 @@ async function withPhoton(handler: RequestListener, options: Partial<ServerOptio
 }
 
 test('Photon is called in German for the nearest find within 3 km', async () => {
-  const { server, requests } = await withPhoton(finding(TOWN));
+  const { server, requests } = await withPhoton(addressHandler(TOWN));
 
   await server.inject(HERE);
 
@@ -41,7 +41,7 @@ test.each([
   [{ type: 'city', name: 'Itzehoe' }, 'Itzehoe'],
   [{ type: 'street', name: 'Feldweg' }, null],
 ])('%j reads %j', async (properties, address) => {
-  const { server } = await withPhoton(finding(properties));
+  const { server } = await withPhoton(addressHandler(properties));
 
   expect((await server.inject(HERE)).json()).toEqual({ address });
 });
@@ -59,7 +59,7 @@ test('there is no address without a geocoder', async () => {
 });
 
 test('Photon is called once for a position', async () => {
-  const { server, requests } = await withPhoton(finding(TOWN));
+  const { server, requests } = await withPhoton(addressHandler(TOWN));
 
   await server.inject(HERE);
   await server.inject(HERE);
@@ -78,7 +78,7 @@ test.each([
 
 test('an old address is sent while Photon is down', async () => {
   let now = new Date();
-  let handler = finding(TOWN);
+  let handler = addressHandler(TOWN);
   const { server } = await withPhoton((...call) => handler(...call), { now: () => now });
   await server.inject(HERE);
 
@@ -89,7 +89,7 @@ test('an old address is sent while Photon is down', async () => {
 });
 
 test('a client gets a twentieth of the rate limit in addresses', async () => {
-  const { server } = await withPhoton(finding(TOWN), { rateLimitPerMinute: 20 });
+  const { server } = await withPhoton(addressHandler(TOWN), { rateLimitPerMinute: 20 });
   await server.inject(HERE);
 
   expect((await server.inject('/geocode/reverse?lat=50&lon=9')).statusCode).toBe(429);

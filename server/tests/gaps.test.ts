@@ -8,11 +8,13 @@ import { jsonHandler } from './localServer.ts';
 import { weatherServer } from './weatherServer.ts';
 
 const down = jsonHandler({}, 503);
-const listing = (...alerts: object[]) => jsonHandler({ alerts: alerts.map(anAlert) });
+const alertsHandler = (...alerts: object[]) => jsonHandler({ alerts: alerts.map(anAlert) });
 const BLACK_ICE = { event_code: 85, expires: '2027-01-07T12:00:00.000Z' };
 
 async function warningsAfter(alert: object, minutes: number, next: RequestListener) {
-  const { world, weatherOf, waitMinutes } = await weatherServer({ brightSky: listing(alert) });
+  const { world, weatherOf, waitMinutes } = await weatherServer({
+    brightSky: alertsHandler(alert),
+  });
   await weatherOf('A');
 
   waitMinutes(minutes);
@@ -22,7 +24,7 @@ async function warningsAfter(alert: object, minutes: number, next: RequestListen
 
 describe('without any forecast', () => {
   test('a warning goes out with unknown figures', async () => {
-    const brightSky = listing({ event_code: 31 });
+    const brightSky = alertsHandler({ event_code: 31 });
     const { weatherOf } = await weatherServer({ openMeteo: down, brightSky });
 
     expect(await weatherOf('A')).toMatchObject({
@@ -33,8 +35,8 @@ describe('without any forecast', () => {
   });
 
   test.each([
-    ['no warning', listing()],
-    ['only an ended warning', listing({ ...BLACK_ICE, expires: '2027-01-07T10:00:00Z' })],
+    ['no warning', alertsHandler()],
+    ['only an ended warning', alertsHandler({ ...BLACK_ICE, expires: '2027-01-07T10:00:00Z' })],
   ])('%s is 502', async (_name, brightSky) => {
     const { get } = await weatherServer({ openMeteo: down, brightSky });
 
@@ -87,11 +89,11 @@ test.each([
   'after an open-ended warning and %i hours of unreadable checks, %j go out',
   async (hours, ids) => {
     const { world, get, weatherOf, waitMinutes } = await weatherServer({
-      brightSky: listing({ expires: null }),
+      brightSky: alertsHandler({ expires: null }),
     });
     await get('A');
 
-    world.brightSky = listing({ alert_id: 'no-code', event_code: null, expires: null });
+    world.brightSky = alertsHandler({ alert_id: 'no-code', event_code: null, expires: null });
     for (let hour = 0; hour < hours; hour += 1) {
       waitMinutes(60);
       await get('A');
@@ -107,13 +109,13 @@ test('a failed check keeps the time of the last one', async () => {
 
 describe('a warning of Glatteis', () => {
   test('still goes out after its end', async () => {
-    const { items } = await warningsAfter(BLACK_ICE, 61, listing());
+    const { items } = await warningsAfter(BLACK_ICE, 61, alertsHandler());
 
     expect(items).toMatchObject([{ icing: 'likely', expires: BLACK_ICE.expires }]);
   });
 
   test('that is lifted early ends at that check', async () => {
-    const { items } = await warningsAfter(BLACK_ICE, 6, listing());
+    const { items } = await warningsAfter(BLACK_ICE, 6, alertsHandler());
 
     expect(items).toMatchObject([{ expires: '2027-01-07T11:06:00.000Z' }]);
   });
@@ -123,7 +125,7 @@ describe('a warning of Glatteis', () => {
     ['was only an advance notice', { urgency: 'future' }, 61],
     ['was lifted before its onset', { onset: '2027-01-07T11:30:00Z' }, 6],
   ])('that %s is dropped', async (_name, alert, minutes) => {
-    const { items } = await warningsAfter({ ...BLACK_ICE, ...alert }, minutes, listing());
+    const { items } = await warningsAfter({ ...BLACK_ICE, ...alert }, minutes, alertsHandler());
 
     expect(items).toEqual([]);
   });

@@ -29,7 +29,7 @@ function importElements(elements: OsmElement[], options?: ImportOptions) {
   return importText(JSON.stringify({ elements }), options);
 }
 
-async function served(category: PlaceCategory = 'fuel'): Promise<Place[]> {
+async function fetchPlaces(category: PlaceCategory = 'fuel'): Promise<Place[]> {
   const url = `/poi?lat=${HERE.lat}&lon=${HERE.lon}&category=${category}`;
 
   return placesSchema.parse((await buildTestServer({ pool }).inject(url)).json());
@@ -39,19 +39,19 @@ describe('a saved response', () => {
   test('a building lies at its centre', async () => {
     await importElements([{ type: 'way', id: 7, center: HERE, tags: { amenity: 'hospital' } }]);
 
-    expect(await served('hospital')).toMatchObject([{ id: 'way/7', ...HERE }]);
+    expect(await fetchPlaces('hospital')).toMatchObject([{ id: 'way/7', ...HERE }]);
   });
 
   test('a node and a way with the same number are two places', async () => {
     await importElements([aFuelStation(), { ...aFuelStation(), type: 'way' }]);
 
-    expect(await served()).toHaveLength(2);
+    expect(await fetchPlaces()).toHaveLength(2);
   });
 
   test('a place can be in two categories', async () => {
     await importElements([aFuelStation({ name: 'Autohof', tourism: 'motel' })]);
 
-    expect([...(await served('fuel')), ...(await served('hotel'))]).toMatchObject([
+    expect([...(await fetchPlaces('fuel')), ...(await fetchPlaces('hotel'))]).toMatchObject([
       { name: 'Autohof' },
       { name: 'Autohof' },
     ]);
@@ -69,7 +69,7 @@ describe('a saved response', () => {
   ])('the tags %j give %j', async (tags, place) => {
     await importElements([aFuelStation(tags)]);
 
-    expect(await served()).toMatchObject([place]);
+    expect(await fetchPlaces()).toMatchObject([place]);
   });
 
   test('the counts say what changed, and what was skipped and why', async () => {
@@ -128,7 +128,7 @@ describe('a saved response', () => {
     await importElements([aFuelStation({ name: 'Old' })]);
 
     await expect(importText(body)).rejects.toThrow(cause);
-    expect(await served()).toMatchObject([{ name: 'Old' }]);
+    expect(await fetchPlaces()).toMatchObject([{ name: 'Old' }]);
   });
 });
 
@@ -169,7 +169,7 @@ describe('an Overpass server', () => {
     );
 
     await expect(importPlaces(pool, overpass(url, { retryDelayMillis: 1 }))).rejects.toThrow(cause);
-    expect(await served()).toMatchObject([{ name: 'Old' }]);
+    expect(await fetchPlaces()).toMatchObject([{ name: 'Old' }]);
   });
 
   test('that is busy for a moment is called again', async () => {
@@ -195,6 +195,6 @@ describe('an Overpass server', () => {
     onTestFinished(imports.stop);
     await vi.waitUntil(() => log.info.mock.lastCall, 15_000);
 
-    expect(await served()).toMatchObject([{ name: 'New' }]);
+    expect(await fetchPlaces()).toMatchObject([{ name: 'New' }]);
   });
 });

@@ -42,11 +42,11 @@ test.each<[string, RegisterRecord, Partial<TurbineFacts>]>([
   ],
   ['a legal name becomes its brand', { Hersteller: 1001682 }, { manufacturer: 'Nordex' }],
   [
-    'an unknown maker keeps its name',
+    'an unknown manufacturer keeps its name',
     { Hersteller: 9001 },
     { manufacturer: 'Kleinwind Muster GmbH' },
   ],
-  ['"Sonstige" is no maker', { Hersteller: 2554 }, { manufacturer: null }],
+  ['"Sonstige" is no manufacturer', { Hersteller: 2554 }, { manufacturer: null }],
   ['a hub under 20 m is unknown', { Nabenhoehe: 1.49 }, { hubHeightM: null }],
   ['a small turbine keeps its low hub', { Nabenhoehe: 9, Nettonennleistung: 5 }, { hubHeightM: 9 }],
   [

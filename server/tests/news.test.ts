@@ -9,7 +9,7 @@ import { jsonHandler, localServer } from './localServer.ts';
 import { buildTestServer, openTestPool } from './testServer.ts';
 import { newsFeed } from '../src/providers/newsFeed.ts';
 
-function sending(body: string | Buffer, contentType = 'application/rss+xml'): RequestListener {
+function feedHandler(body: string | Buffer, contentType = 'application/rss+xml'): RequestListener {
   return (_request, response) => response.writeHead(200, { 'content-type': contentType }).end(body);
 }
 
@@ -33,13 +33,13 @@ async function serverWith(...publishers: RequestListener[]) {
 
 test('feeds are merged newest first', async () => {
   const { titles } = await serverWith(
-    sending(
+    feedHandler(
       rssFeed([
         { title: 'Monday', date: '4 Jan 2027 10:00 GMT' },
         { title: 'Wednesday', date: '6 Jan 2027 10:00 GMT' },
       ]),
     ),
-    sending(rssFeed([{ title: 'Tuesday', date: '5 Jan 2027 10:00 GMT' }])),
+    feedHandler(rssFeed([{ title: 'Tuesday', date: '5 Jan 2027 10:00 GMT' }])),
   );
 
   expect(await titles()).toEqual(['Wednesday', 'Tuesday', 'Monday']);
@@ -47,7 +47,7 @@ test('feeds are merged newest first', async () => {
 
 test('an item from the future does not stay on top', async () => {
   const { titles } = await serverWith(
-    sending(rssFeed([{ title: 'Mistyped', date: '5 Jan 2072 10:00 GMT' }, { title: 'Real' }])),
+    feedHandler(rssFeed([{ title: 'Mistyped', date: '5 Jan 2072 10:00 GMT' }, { title: 'Real' }])),
   );
 
   expect(await titles()).toEqual(['Real', 'Mistyped']);
@@ -58,8 +58,8 @@ test.each([
   ['title on the same day', { title: 'Story', link: 'https://other.example/b' }],
 ])('an item with the same %s is a repeat', async (_kind, repeat) => {
   const { titles } = await serverWith(
-    sending(rssFeed([{ title: 'Story', link: 'https://news.example/a' }])),
-    sending(rssFeed([repeat])),
+    feedHandler(rssFeed([{ title: 'Story', link: 'https://news.example/a' }])),
+    feedHandler(rssFeed([repeat])),
   );
 
   expect(await titles()).toEqual(['Story']);
@@ -71,7 +71,7 @@ test('a column with the same title on another day is no repeat', async () => {
     link: 'https://news.example/52',
     date: '29 Dec 2026 10:00 GMT',
   };
-  const { titles } = await serverWith(sending(rssFeed([{ title: 'Weekly' }, lastWeek])));
+  const { titles } = await serverWith(feedHandler(rssFeed([{ title: 'Weekly' }, lastWeek])));
 
   expect(await titles()).toEqual(['Weekly', 'Weekly']);
 });
@@ -82,25 +82,25 @@ test.each([
   ['the XML', latin1Feed, 'text/xml; charset=utf-8'],
   ['the header', latin1Feed.replace(' encoding="ISO-8859-1"', ''), 'text/xml; charset=ISO-8859-1'],
 ])('ISO-8859-1 that %s declares keeps its umlauts', async (_place, xml, contentType) => {
-  const { titles } = await serverWith(sending(Buffer.from(xml, 'latin1'), contentType));
+  const { titles } = await serverWith(feedHandler(Buffer.from(xml, 'latin1'), contentType));
 
   expect(await titles()).toEqual(['Förderung']);
 });
 
 test.each<[string, RequestListener]>([
   ['fails', jsonHandler({}, 500)],
-  ['sends a web page', sending('<html><body>We have moved</body></html>', 'text/html')],
-  ['is too large', sending(rssFeed([{ description: 'x'.repeat(4_000_000) }]))],
+  ['sends a web page', feedHandler('<html><body>We have moved</body></html>', 'text/html')],
+  ['is too large', feedHandler(rssFeed([{ description: 'x'.repeat(4_000_000) }]))],
   ['never finishes', (_request, response) => response.write('<rss>')],
 ])('a feed that %s does not take the others with it', async (_fault, broken) => {
-  const { titles } = await serverWith(broken, sending(rssFeed([{ title: 'Story' }])));
+  const { titles } = await serverWith(broken, feedHandler(rssFeed([{ title: 'Story' }])));
 
   expect(await titles()).toEqual(['Story']);
 });
 
 test('a failing feed is not called again for each request', async () => {
   const broken = vi.fn(jsonHandler({}, 500));
-  const { get } = await serverWith(broken, sending(rssFeed([{}])));
+  const { get } = await serverWith(broken, feedHandler(rssFeed([{}])));
 
   await get();
   await get();
@@ -109,11 +109,11 @@ test('a failing feed is not called again for each request', async () => {
 });
 
 test('a feed is read again later', async () => {
-  const publisher = vi.fn(sending(rssFeed([{ title: 'Old' }])));
+  const publisher = vi.fn(feedHandler(rssFeed([{ title: 'Old' }])));
   const { titles, waitAnHour } = await serverWith(publisher);
   await titles();
 
-  publisher.mockImplementation(sending(rssFeed([{ title: 'New' }])));
+  publisher.mockImplementation(feedHandler(rssFeed([{ title: 'New' }])));
   waitAnHour();
 
   expect(await titles()).toEqual(['New']);
@@ -121,9 +121,9 @@ test('a feed is read again later', async () => {
 
 test.each([
   ['breaks', jsonHandler({}, 500)],
-  ['turns empty', sending(rssFeed([]))],
+  ['turns empty', feedHandler(rssFeed([]))],
 ])('a feed that %s keeps its older items', async (_fault, handler) => {
-  const publisher = vi.fn(sending(rssFeed([{ title: 'Old' }])));
+  const publisher = vi.fn(feedHandler(rssFeed([{ title: 'Old' }])));
   const { titles, waitAnHour } = await serverWith(publisher);
   await titles();
 
@@ -133,7 +133,7 @@ test.each([
   expect(await titles()).toEqual(['Old']);
 });
 
-test('with no feed to be had, the response is an error, so that phones keep their news', async () => {
+test('when no feed can be fetched, the response is an error, so that phones keep their news', async () => {
   const { get } = await serverWith(jsonHandler({}, 500), jsonHandler({}, 404));
 
   expect((await get()).statusCode).toBe(502);

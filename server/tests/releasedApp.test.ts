@@ -6,12 +6,15 @@ import { releasedWeatherSchema } from './fixtures/releasedWeatherSchema.ts';
 import { jsonHandler } from './localServer.ts';
 import { weatherServer } from './weatherServer.ts';
 
-const alerting = (alert: object) => ({ brightSky: jsonHandler({ alerts: [alert] }) });
+const providersWithAlert = (alert: object) => ({ brightSky: jsonHandler({ alerts: [alert] }) });
 
 test.each([
-  ['a gale warning', alerting(anAlert({ event_code: 52 }))],
-  ['an advance notice of black ice', alerting(anAlert({ event_code: 85, urgency: 'future' }))],
-  ['an unreadable alert', alerting({})],
+  ['a gale warning', providersWithAlert(anAlert({ event_code: 52 }))],
+  [
+    'an advance notice of black ice',
+    providersWithAlert(anAlert({ event_code: 85, urgency: 'future' })),
+  ],
+  ['an unreadable alert', providersWithAlert({})],
   ['no warnings at sea', { brightSky: jsonHandler({ detail: 'not covered' }, 404) }],
   ['failed warnings', { brightSky: jsonHandler({}, 503) }],
   ['nothing from ICON', { openMeteo: openMeteoHandler({}, { always: ALL_NULL }) }],

@@ -5,7 +5,7 @@ import type { DayPickerProps, Dialogs } from '../../src/types/dialogs';
 
 export class TestDialogs implements Dialogs {
   userConfirms = true;
-  /** This lists the title and message of each dialog that has been shown. */
+  /** Each dialog that is shown adds its title and message here. */
   readonly shown: string[] = [];
 
   alert: Dialogs['alert'] = ({ title, message }) => {

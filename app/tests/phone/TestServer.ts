@@ -13,7 +13,7 @@ import type {
 import type { Api } from '../../src/types/api';
 import { aWeather, type WeatherOptions } from '../fixtures/weather';
 
-/** This stands in for the API client. A test controls its signal and its responses. */
+/** This class stands in for the API client. A test controls its signal and its responses. */
 export class TestServer implements Api {
   signal: 'good' | 'none' | 'hanging' = 'good';
   /** The signal drops after this many more responses. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const cursorSchema = z.object({
-  /** This is the version of the dataset that is being downloaded. */
+  /** A cursor names the version of the dataset that is being downloaded. */
   version: z.uuid(),
   /** The phone already has this revision. It is null in a full download. */
   sinceRevision: z.int32().nullable(),

@@ -5,7 +5,7 @@ const MAX_LENGTH = 200;
 /** Some feeds carry whole articles, of which only the start matters. */
 const MAX_HTML_LENGTH = 10_000;
 
-/** This matches a "<" that opens no tag, as in the title "P<Pmax". */
+/** The pattern matches a "<" that opens no tag, as in the title "P<Pmax". */
 const LONE_LESS_THAN = /<(?![^<]*>)/g;
 /** Drupal puts the title, the author and a time of day before the text. */
 const BYLINE = /\d\d:\d\d\s*$/;

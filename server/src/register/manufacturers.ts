@@ -2,7 +2,7 @@ import { cleanText } from './cleanText.ts';
 import type { RegisterExport } from './openExport.ts';
 
 const MANUFACTURER_CATEGORY = '74';
-/** This is the id of "Sonstige" (other), which names no maker. */
+/** The catalog entry "Sonstige" (other) names no manufacturer. */
 const OTHER_MANUFACTURER = '2554';
 
 /** The catalog lists legal names, and one brand may have several. Earlier makers keep their own. */

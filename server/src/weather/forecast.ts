@@ -15,7 +15,7 @@ export interface Reading {
   precipMm: number | null;
   precipProb: number | null;
   visibilityM: number | null;
-  /** These are all WMO weather codes that touch the span, from either model. */
+  /** The list has every WMO weather code that either model gives for any part of the span. */
   weatherCodes: number[];
   /** Only ICON can rule thunder out, and only if it covers the whole span. */
   hasIconCode: boolean;
@@ -35,7 +35,7 @@ export interface Forecast {
 }
 
 export interface ProviderForecast extends Forecast {
-  /** This says why ICON's codes are missing, if they are. */
+  /** The value says why ICON's codes are missing, if they are. */
   iconError?: Error;
 }
 

@@ -24,7 +24,7 @@ test('the power law is the floor where the model gives less', () => {
   expect(hubFigures(100, { wind80Ms: 5, wind120Ms: 5 })).toEqual(['6.9', '9.7']);
 });
 
-test('above the top level the model’s wind is held', () => {
+test('a hub above the model’s top level gets the wind of that level', () => {
   expect(windAt(240, { wind120Ms: 12, wind180Ms: 14 }).windHubMs).toBe(14);
 });
 

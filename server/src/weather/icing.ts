@@ -12,19 +12,19 @@ const FREEZING_CODES = [48, 56, 57, 66, 67];
 /** Ice stays a hazard after the frost, because it falls from the blades as it thaws. */
 const THAW_MILLIS = 48 * millisecondsInHour;
 
-type IcingAt = (reading: Reading, time: number) => Icing;
+type IcingAt = (reading: Reading, timeMillis: number) => Icing;
 
 /** Estimates the icing at one hub, taking the earlier hours into account. */
 export function createIcingEstimator(hours: HourReading[], hubHeightM: number): IcingAt {
   const icyHours = hours.filter((hour) => freshIcing(hour, hubHeightM) === 'likely');
 
-  return (reading, time) => {
+  return (reading, timeMillis) => {
     const icing = freshIcing(reading, hubHeightM);
     if (icing === 'likely') return icing;
 
-    const lastIcy = icyHours.findLast((hour) => hour.startsAt <= time);
+    const lastIcy = icyHours.findLast((hour) => hour.startsAt <= timeMillis);
 
-    return lastIcy && time - lastIcy.startsAt <= THAW_MILLIS ? 'possible' : icing;
+    return lastIcy && timeMillis - lastIcy.startsAt <= THAW_MILLIS ? 'possible' : icing;
   };
 }
 

@@ -12,7 +12,7 @@ export type WarningsCheck = Omit<Warnings, 'checkedAt'>;
 
 export interface SeenWarning {
   warning: Warning;
-  /** This is when the provider last listed it, in milliseconds since 1970. */
+  /** The provider last listed the warning at this time, in milliseconds since 1970. */
   seenAt: number;
 }
 
@@ -22,14 +22,14 @@ export function mergeWarnings(
   older: SeenWarning[],
   now: Date,
 ): SeenWarning[] {
-  const time = now.getTime();
-  const listed = check.items.map((warning) => ({ warning, seenAt: time }));
+  const timeMillis = now.getTime();
+  const listed = check.items.map((warning) => ({ warning, seenAt: timeMillis }));
   const unlisted = older
     .filter(({ warning }) => !check.items.some(({ id }) => id === warning.id))
     .map((seen) => {
-      const end = check.status === 'unavailable' ? endOf(seen) : Math.min(endOf(seen), time);
+      const end = check.status === 'unavailable' ? endOf(seen) : Math.min(endOf(seen), timeMillis);
 
-      return end > time ? seen : endedAt(seen, end);
+      return end > timeMillis ? seen : endedAt(seen, end);
     });
 
   return [...unlisted, ...listed].filter(({ warning }) => isStillRelevant(warning, now));
@@ -58,6 +58,6 @@ function endOf({ warning: { onset, expires }, seenAt }: SeenWarning): number {
   return Math.max(seenAt, onset === null ? 0 : Date.parse(onset)) + OPEN_END_MILLIS;
 }
 
-function endedAt(seen: SeenWarning, time: number): SeenWarning {
-  return { ...seen, warning: { ...seen.warning, expires: new Date(time).toISOString() } };
+function endedAt(seen: SeenWarning, timeMillis: number): SeenWarning {
+  return { ...seen, warning: { ...seen.warning, expires: new Date(timeMillis).toISOString() } };
 }

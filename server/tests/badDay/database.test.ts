@@ -77,7 +77,7 @@ test.each(['/health', '/turbines', weatherOf(1), '/news'])(
   },
 );
 
-test('the log tells of a lost database, and not of who asked for what', async () => {
+test('the log reports a lost database, but not who requested what', async () => {
   const { database, get, log } = await serverWithDatabaseProxy();
 
   database.cut();

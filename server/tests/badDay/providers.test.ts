@@ -55,7 +55,7 @@ describe.each(FAULTS)('when the providers %s', (_name, fault) => {
     expect(await statusOf(weatherOf(1))).toBe(502);
   });
 
-  test('the log names the provider, and not who asked for what', async () => {
+  test('the log names the provider, but not who requested what', async () => {
     const { get, log } = await serverWhoseProviders(fault);
 
     await get(weatherOf(1));

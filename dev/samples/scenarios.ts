@@ -1,5 +1,5 @@
-/** The dev servers can be switched to each of these spells of weather. */
-export const SPELLS = [
+/** The dev servers can be switched to each of these weather scenarios. */
+export const SCENARIOS = [
   'changing',
   'calm',
   'rising',
@@ -17,4 +17,4 @@ export const SPELLS = [
   'no-gust',
   'near-limit',
 ] as const;
-export type Spell = (typeof SPELLS)[number];
+export type Scenario = (typeof SCENARIOS)[number];
