@@ -75,7 +75,7 @@ async function selectByDistance(
       ...nearnessParams(position),
       ...filterParams(filters),
       ...boxParams(toBox(boundsAround(position, radiusM))),
-      $limit,
+      $limit: limit,
     },
   );
   return turbines.filter((turbine) => distanceM(position, turbine) <= radiusM);

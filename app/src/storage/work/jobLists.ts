@@ -27,7 +27,7 @@ export async function listJobs(
        AND sequence = (SELECT max(sequence) FROM lmras WHERE jobId = jobs.id)
      WHERE $turbineId IS NULL OR turbineId = $turbineId
      ORDER BY status DESC, date DESC, createdAt DESC, id LIMIT $limit`,
-    { $turbineId: turbineId, $limit },
+    { $turbineId: turbineId, $limit: limit },
   );
 
   return rows.map(({ result, activity, submittedAt, ...job }) => ({
