@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { DOUBLE_TAP_MILLIS, DOUBLE_TAP_RADIUS_DP } from '../app/src/rules/doubleTap.ts';
+import { DOUBLE_TAP_MILLIS, DOUBLE_TAP_RADIUS_PT } from '../app/src/rules/doubleTap.ts';
 
 /**
  * Playwright clicks so fast that the app would take two clicks on one spot for a double tap.
@@ -19,7 +19,7 @@ export async function avoidDoubleTaps(page: Page): Promise<void> {
 
       document.addEventListener('click', coverSpot, { capture: true });
     },
-    { millis: DOUBLE_TAP_MILLIS, radius: DOUBLE_TAP_RADIUS_DP },
+    { millis: DOUBLE_TAP_MILLIS, radius: DOUBLE_TAP_RADIUS_PT },
   );
 }
 

@@ -1,8 +1,8 @@
 import { DEFAULT_POSITION, readSwitch, switches } from './switches';
-import type { Fix, LocationService, NoFix } from '../../app/src/types/location';
+import type { Fix, LocationService, LocationProblem } from '../../app/src/types/location';
 
 /** A position that is only half typed counts as none. */
-function report(): Fix | NoFix {
+function report(): Fix | LocationProblem {
   const state = readSwitch('location');
   if (state === 'denied' || state === 'unavailable') return state;
 

@@ -14,7 +14,7 @@ export const contentSchema: z.ZodType<BackupContent> = z.object({
 });
 
 interface OwnedFile {
-  /** This names the file's record by its kind and key, which are the same on every phone. */
+  /** `owner` names the file's record by its kind and key, which are the same on every phone. */
   owner: string;
   jobId: string | null;
   filePath: string;

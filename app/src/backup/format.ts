@@ -32,7 +32,7 @@ export const manifestSchema = manifestHeadSchema.extend({
   part: z
     .object({ number: partNumberSchema, total: partNumberSchema })
     .default({ number: 1, total: 1 }),
-  /** This maps each file's path to its SHA-256 in hex. */
+  /** `checksums` maps each file's path to its SHA-256 in hex. */
   checksums: z.record(z.string(), z.string()),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

@@ -36,7 +36,7 @@ export interface Backup extends BackupContent {
   createdAt: string;
   part: BackupPart;
   checksums: Manifest['checksums'];
-  /** This maps the path of each file that passes its checksum to its size in bytes. */
+  /** `intactSizes` maps the path of each file that passes its checksum to its size in bytes. */
   intactSizes: Map<string, number>;
   /** These files have a record in the backup, but are missing from it or fail their checksum. */
   lostFiles: LostFile[];

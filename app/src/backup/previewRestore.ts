@@ -15,7 +15,7 @@ import type { Work } from '../types/work';
 /** The user reviews this preview and resolves its differences before a restore changes anything. */
 export interface RestorePreview {
   phone: Work;
-  /** These are the names of the turbines that have site notes, by id. */
+  /** `turbineLabels` holds the names of the turbines that have site notes, by id. */
   turbineLabels: Map<string, string>;
   plan: RestorePlan;
   offeredSettings: SettingName[];

@@ -10,7 +10,7 @@ const original = readFixture('backupFormat1.zip');
 const entries = unzipSync(original);
 const clutter = strToU8('added by the system');
 
-function renamed(rename: (path: string) => string): Unzipped {
+function renameEntries(rename: (path: string) => string): Unzipped {
   return Object.fromEntries(Object.entries(entries).map(([path, bytes]) => [rename(path), bytes]));
 }
 
@@ -26,7 +26,7 @@ test.each<[string, Uint8Array]>([
   ['in a folder', zipSync({ Übergabe: { Backup: entries } })],
   ['by macOS', zipSync({ Backup: entries, __MACOSX: { Backup: { '._manifest.json': clutter } } })],
   ['with a Thumbs.db', zipSync({ ...entries, 'photos/Thumbs.db': clutter })],
-  ['with backslashes', zipSync(renamed((path) => `Backup\\${path.replace('/', '\\')}`))],
+  ['with backslashes', zipSync(renameEntries((path) => `Backup\\${path.replace('/', '\\')}`))],
   ['by Info-ZIP as Zip64', readFixture('backupFormat1Zip64.zip')],
 ])('a backup that was zipped again %s restores like the original', async (_how, zip) => {
   expect(await afterRestoring(zip)).toEqual(await afterRestoring(original));

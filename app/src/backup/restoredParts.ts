@@ -5,7 +5,7 @@ import type { Database, SqlReader } from '../types/database';
 // The restored parts are stored in work.db, so that they are lost or rolled back together with the
 // work.
 
-/** This says which parts of one backup this phone has restored. */
+/** `PartsStatus` says which parts of one backup this phone has restored. */
 export interface PartsStatus {
   backupId: string;
   createdAt: string;

@@ -4,7 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { size, space } from '../theme/metrics';
-import { useIsCramped } from '../theme/useIsCramped';
+import { useIsCompactLayout } from '../theme/useIsCompactLayout';
 
 interface Props {
   icon: IconName;
@@ -14,7 +14,7 @@ interface Props {
 
 /** The tile is sized so that up to four fit in a row, which wraps with large text. */
 export function ActionTile({ icon, label, onPress }: Props): ReactElement {
-  const flexBasis = useIsCramped() ? '40%' : 'auto';
+  const flexBasis = useIsCompactLayout() ? '40%' : 'auto';
 
   return (
     <Touchable
@@ -25,7 +25,7 @@ export function ActionTile({ icon, label, onPress }: Props): ReactElement {
       style={{
         flexGrow: 1,
         flexBasis,
-        minWidth: size.answer,
+        minWidth: size.largeControl,
         minHeight: size.tile,
         alignItems: 'center',
         gap: space.xs,

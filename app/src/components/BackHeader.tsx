@@ -12,7 +12,7 @@ interface Props extends PropsWithChildren {
   subtitle?: string;
   /** A sheet gets a close button instead of a back arrow. */
   isSheet?: boolean;
-  /** This sets the colour of the text and the icon for a header on a coloured background. */
+  /** `color` sets the colour of the text and the icon for a header on a coloured background. */
   color?: ColorName;
   onBack: () => void;
 }

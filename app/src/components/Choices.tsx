@@ -7,15 +7,15 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { ColorName } from '../theme/colors';
 import { size } from '../theme/metrics';
-import { useIsCramped } from '../theme/useIsCramped';
+import { useIsCompactLayout } from '../theme/useIsCompactLayout';
 
 /**
  * Only the layout with three options a row has room for an icon. Two options have long names, and
  * four or five are narrow.
  */
 const LAYOUTS = {
-  2: { share: '40%', minHeight: size.answer, hasIcon: false },
-  3: { share: '25%', minHeight: size.answer, hasIcon: true },
+  2: { share: '40%', minHeight: size.largeControl, hasIcon: false },
+  3: { share: '25%', minHeight: size.largeControl, hasIcon: true },
   4: { share: '20%', minHeight: size.target, hasIcon: false },
   5: { share: 'auto', minHeight: size.control, hasIcon: false },
 } as const;
@@ -39,7 +39,7 @@ export function Choices<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const { share, minHeight, hasIcon } = LAYOUTS[perRow];
-  const flexBasis = useIsCramped() ? 'auto' : share;
+  const flexBasis = useIsCompactLayout() ? 'auto' : share;
 
   return (
     <Row wrap role="radiogroup" aria-label={label} align="stretch" gap={perRow === 5 ? 'xs' : 's'}>

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, Row } from './Layout';
 import { Text } from './Text';
-import { useIsCramped } from '../theme/useIsCramped';
+import { useIsCompactLayout } from '../theme/useIsCompactLayout';
 import type { Fact } from '../types/fact';
 
 /** Shows up to three labelled values in one row of a card. The last takes the remaining width. */
 export function FactRow({ facts }: { facts: Fact[] }): ReactElement {
   const { t } = useTranslation();
-  const isCramped = useIsCramped();
-  const Line = isCramped ? Column : Row;
+  const isCompactLayout = useIsCompactLayout();
+  const Line = isCompactLayout ? Column : Row;
 
   return (
     <Line align="stretch" gap="s" paddingX="l" paddingY="m">
@@ -20,7 +20,7 @@ export function FactRow({ facts }: { facts: Fact[] }): ReactElement {
           accessible
           gap="hair"
           style={
-            !isCramped &&
+            !isCompactLayout &&
             (index < facts.length - 1 ? { minWidth: '32%', maxWidth: '45%' } : { flex: 1 })
           }
         >

@@ -7,7 +7,7 @@ import { Section } from './Section';
 interface Props extends InputProps {
   label: string;
   aside?: string;
-  /** This is shown between the input and its error. */
+  /** `below` is shown between the input and its error. */
   below?: ReactNode;
   error?: string;
 }

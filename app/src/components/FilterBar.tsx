@@ -90,7 +90,7 @@ function ManufacturerChip({
 
   return (
     <Touchable
-      aria-label={isSet ? t('filters.makersChosen', { count }) : t('filters.manufacturers')}
+      aria-label={isSet ? t('filters.manufacturersChosen', { count }) : t('filters.manufacturers')}
       background={isSet ? 'chosen' : 'surface'}
       border="divider"
       corners="control"
@@ -98,7 +98,7 @@ function ManufacturerChip({
     >
       <Row gap="hair" paddingX="s">
         <Text variant="caption" weight="medium" color={isSet ? 'onPanel' : 'text'}>
-          {isSet ? `${t('filters.maker')} · ${count}` : t('filters.maker')}
+          {isSet ? `${t('filters.manufacturer')} · ${count}` : t('filters.manufacturer')}
         </Text>
         {!isSet && <Icon name="chevron-down" size="inline" />}
       </Row>

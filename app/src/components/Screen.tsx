@@ -6,7 +6,10 @@ import { Column } from './Layout';
 import { useColors, type ColorName } from '../theme/colors';
 import { space } from '../theme/metrics';
 
-/** This keeps a field, its value in mph and its error clear of the dock above the keyboard. */
+/**
+ * `KEYBOARD_BOTTOM_OFFSET` keeps a field, its value in mph and its error clear of the dock above
+ * the keyboard.
+ */
 const KEYBOARD_BOTTOM_OFFSET = 180;
 
 /** SafeAreaView measures its own insets, so an iOS sheet gets no padding for the status bar. */

@@ -5,7 +5,7 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { radius } from '../theme/metrics';
-import { useIsCramped } from '../theme/useIsCramped';
+import { useIsCompactLayout } from '../theme/useIsCompactLayout';
 
 export interface ChoiceProps<Value extends string> {
   label: string;
@@ -29,7 +29,7 @@ export function Segments<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   // With large text, options that have icons take two even rows and drop the icons.
-  const takesTwoRows = useIsCramped() && icons !== undefined;
+  const takesTwoRows = useIsCompactLayout() && icons !== undefined;
   const flexBasis = takesTwoRows ? (`${90 / Math.ceil(options.length / 2)}%` as const) : 'auto';
   return (
     <Row

@@ -23,7 +23,7 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 }
 
 /**
- * This is the base of everything tappable. It is large enough for a glove, dims while pressed, and
+ * `Touchable` is the base of everything tappable. It is large enough for a glove, dims while pressed, and
  * counts a double tap as one tap.
  */
 export function Touchable({

@@ -7,7 +7,7 @@ const BLADE_ANGLES = [-40, 80, 200];
 const STROKE = 1.2;
 
 interface Props {
-  /** This is the distance from the ground to the hub, in points. */
+  /** `hubHeight` is the distance from the ground to the hub, in points. */
   hubHeight: number;
   rotorRadius: number;
   showsSweep?: boolean;

@@ -21,7 +21,7 @@ interface Props {
   distanceFrom?: Position | null;
   /** This text tells the turbine apart from others with the same label in its list. */
   distinction: string | null;
-  /** This is the tower ID from the user's site notes. */
+  /** `towerId` is the tower ID from the user's site notes. */
   towerId?: string;
   onPress: () => void;
 }

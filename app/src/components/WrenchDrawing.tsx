@@ -10,7 +10,7 @@ import { useColors, type ColorName } from '../theme/colors';
 const HEIGHT = 128;
 const AXIS_Y = 68;
 const HAND_X = 31;
-/** This is the distance from the wrench's axis to the dimension lines for L and E. */
+/** `DIMENSION_LINE_Y` is the distance from the wrench's axis to the dimension lines for L and E. */
 const DIMENSION_LINE_Y = 32;
 /**
  * The extension is drawn to scale within these lengths, which fit between the ratchet and the edge.

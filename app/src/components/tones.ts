@@ -7,7 +7,7 @@ import type { Judgement } from '../types/weather';
 interface ToneLook {
   icon: IconName;
   background: ColorName;
-  /** This is the colour of text and icons on `background`. */
+  /** `color` is the colour of text and icons on `background`. */
   color: ColorName;
   onSurface: ColorName;
   onPanel: ColorName;

@@ -12,20 +12,20 @@ const REGISTER = 'Position of the turbine in the register';
 const PHONE = 'Position of my phone, ±5\u00a0m, just now';
 const ONLY_ROUGH = 'This position is only rough.';
 
-function positions(turbine: Turbine | undefined, fix: Fix | null) {
+function listPositions(turbine: Turbine | undefined, fix: Fix | null) {
   return callPositions({ turbine, fix, now: new Date() }, createLocalizer('en', 'metric'));
 }
 
 test('where the phone agrees with the register, the register’s position is enough', () => {
-  expect(positions(EXACT, aFix(SPOT))).toMatchObject([{ label: REGISTER, caveat: null }]);
+  expect(listPositions(EXACT, aFix(SPOT))).toMatchObject([{ label: REGISTER, caveat: null }]);
 });
 
 test('where the two disagree, the phone’s position follows the register’s', () => {
-  expect(positions(EXACT, aFix())).toMatchObject([{ label: REGISTER }, { label: PHONE }]);
+  expect(listPositions(EXACT, aFix())).toMatchObject([{ label: REGISTER }, { label: PHONE }]);
 });
 
 test('the phone’s position goes before a rough one of the register', () => {
-  expect(positions(ROUGH, aFix(SPOT))).toMatchObject([
+  expect(listPositions(ROUGH, aFix(SPOT))).toMatchObject([
     { label: PHONE, caveat: null },
     { label: REGISTER, caveat: ONLY_ROUGH },
   ]);
@@ -34,15 +34,17 @@ test('the phone’s position goes before a rough one of the register', () => {
 test('a rough phone does not disagree with a turbine that lies within its accuracy', () => {
   const fix = aFix({ ...SPOT, lat: 51.88, accuracyM: 2000 });
 
-  expect(positions(EXACT, fix)).toMatchObject([{ label: REGISTER }]);
+  expect(listPositions(EXACT, fix)).toMatchObject([{ label: REGISTER }]);
 });
 
 test('a rough position of the phone is marked as rough', () => {
-  expect(positions(undefined, aFix({ accuracyM: 2000 }))).toMatchObject([{ caveat: ONLY_ROUGH }]);
+  expect(listPositions(undefined, aFix({ accuracyM: 2000 }))).toMatchObject([
+    { caveat: ONLY_ROUGH },
+  ]);
 });
 
 test('each label comes with its own coordinates', () => {
-  const [phone, register] = positions(ROUGH, aFix(SPOT));
+  const [phone, register] = listPositions(ROUGH, aFix(SPOT));
 
   expect(phone).toMatchObject({ label: PHONE, coordinates: '51.87120°\u00a0N  13.76340°\u00a0E' });
   expect(register).toMatchObject({

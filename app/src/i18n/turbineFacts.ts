@@ -18,26 +18,26 @@ export function turbineFacts(
   const withPostcode = (town: string) => [turbine.postcode, town].filter(Boolean).join(' ');
 
   return {
-    hubHeight: fact(t('turbine.hubHeight'), turbine.hubHeightM, format.length),
-    rotor: fact(t('turbine.rotor'), turbine.rotorDiameterM, format.length),
-    power: fact(t('turbine.power'), turbine.ratedPowerKw, format.power),
-    manufacturer: fact(t('turbine.manufacturer'), turbine.manufacturer, String),
-    model: fact(t('turbine.model'), turbine.model, String),
-    commissioning: fact(t(`turbine.${commissioning}`), turbine.commissioningDate, format.date),
-    location: fact(t('turbine.location'), turbine.municipality, withPostcode),
-    region: fact(t('turbine.region'), turbine.state, (state) =>
+    hubHeight: toFact(t('turbine.hubHeight'), turbine.hubHeightM, format.length),
+    rotor: toFact(t('turbine.rotor'), turbine.rotorDiameterM, format.length),
+    power: toFact(t('turbine.power'), turbine.ratedPowerKw, format.power),
+    manufacturer: toFact(t('turbine.manufacturer'), turbine.manufacturer, String),
+    model: toFact(t('turbine.model'), turbine.model, String),
+    commissioning: toFact(t(`turbine.${commissioning}`), turbine.commissioningDate, format.date),
+    location: toFact(t('turbine.location'), turbine.municipality, withPostcode),
+    region: toFact(t('turbine.region'), turbine.state, (state) =>
       joinDistinct(turbine.district, t(`states.${state}`)),
     ),
-    coordinates: fact(t('turbine.coordinates'), turbine, (position) =>
+    coordinates: toFact(t('turbine.coordinates'), turbine, (position) =>
       joinDistinct(
         format.coordinates(position),
         isRoughRegisterPosition(position) ? t('position.rough') : null,
       ),
     ),
-    registerNumber: fact(t('turbine.registerNumber'), turbine.id, String),
+    registerNumber: toFact(t('turbine.registerNumber'), turbine.id, String),
   };
 }
 
-function fact<Value>(label: string, value: Value | null, show: (value: Value) => string): Fact {
+function toFact<Value>(label: string, value: Value | null, show: (value: Value) => string): Fact {
   return { label, value: value === null ? null : show(value) };
 }

@@ -4,7 +4,7 @@ import { palettes } from '../theme/palettes';
 const { panel, panelAccent, primary, surface, text, outline } = palettes.light;
 
 /** Draws a turbine that stands on the origin, with its hub at a height of 60. */
-function turbine(rotation: number): Html {
+function drawTurbine(rotation: number): Html {
   const blades = [0, 120, 240].map(
     (angle) => html`<path transform="rotate(${rotation + angle})" d="M-1 0 0-31 2.6-8 1 0Z" />`,
   );
@@ -20,16 +20,16 @@ export const SKYLINE = html`<svg
   stroke-linejoin="round"
 >
   <g stroke="${outline}" stroke-width="1.5" transform="translate(20 92) scale(.58)">
-    ${turbine(20)}
+    ${drawTurbine(20)}
   </g>
-  <g stroke="${text}" transform="translate(66 92)">${turbine(-40)}</g>
+  <g stroke="${text}" transform="translate(66 92)">${drawTurbine(-40)}</g>
 </svg>`;
 
 export const MARK = html`<svg class="mark" viewBox="-42 -100 84 84">
   <rect x="-42" y="-100" width="84" height="84" rx="19" fill="${panel}" />
   <circle cy="-60" r="32" fill="${primary}" />
   <g fill="${surface}" stroke="${surface}" stroke-width="2.5" stroke-linejoin="round">
-    ${turbine(-20)}
+    ${drawTurbine(-20)}
   </g>
   <path d="M-2.8-54-3.6-16h7.2L2.8-54Z" fill="${panelAccent}" />
 </svg>`;

@@ -1,6 +1,6 @@
 import { htmlEscape } from 'escape-goat';
 
-/** This is trusted markup. The `html` tag inserts it unchanged, and escapes all other text. */
+/** `Html` is trusted markup. The `html` tag inserts it unchanged, and escapes all other text. */
 export interface Html {
   markup: string;
 }

@@ -12,7 +12,7 @@ const ALLOWED: Record<PaidFeature, EntitlementStatus[]> = {
   export: ['trial', 'active', 'expired'],
 };
 
-/** This is the only rule for who may use what. Everything but a paid feature is free. */
+/** `mayUse` is the only rule for who may use what. Everything but a paid feature is free. */
 export function mayUse(feature: PaidFeature, status: EntitlementStatus): boolean {
   return ALLOWED[feature].includes(status);
 }

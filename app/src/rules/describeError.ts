@@ -10,7 +10,7 @@ const MAX_CAUSES = 3;
 const KNOWN_PHRASE =
   /database is locked|disk I\/O error|constraint failed|no such (table|column|file)|unable to open database|permission denied|out of memory|network error|timeout|is not a function|cannot read propert(y|ies)/i;
 
-/** This captures a frame's function and its line and column, but not the path between them. */
+/** `STACK_FRAME` captures a frame's function and its line and column, but not the path between them. */
 const STACK_FRAME = /^ +at (?:async )?([\w$.<>]+) \(.*:(\d+:\d+)\)$/gm;
 
 const errorSchema = z.object({

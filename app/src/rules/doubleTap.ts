@@ -1,6 +1,9 @@
-/** Both limits are generous, because a finger in a glove is slow and does not hit one spot twice. */
+/**
+ * A double tap's time and radius are generous, because a finger in a glove is slow and does not hit
+ * one spot twice.
+ */
 export const DOUBLE_TAP_MILLIS = 500;
-export const DOUBLE_TAP_RADIUS_DP = 40;
+export const DOUBLE_TAP_RADIUS_PT = 40;
 
 export interface Tap {
   x: number;
@@ -13,7 +16,7 @@ export interface Tap {
 /** Compares place and time, not targets, because the first tap may have put another target there. */
 export function isDoubleTap(first: Tap, second: Tap): boolean {
   const isSoon = second.atMillis - first.atMillis < DOUBLE_TAP_MILLIS;
-  const isNear = Math.hypot(second.x - first.x, second.y - first.y) < DOUBLE_TAP_RADIUS_DP;
+  const isNear = Math.hypot(second.x - first.x, second.y - first.y) < DOUBLE_TAP_RADIUS_PT;
   const isIntended = first.repeatKey !== undefined && first.repeatKey === second.repeatKey;
 
   return isSoon && isNear && !isIntended;

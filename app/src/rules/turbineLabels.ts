@@ -1,6 +1,6 @@
 import type { Turbine } from '@turmlog/contract';
 
-import { compact, foldWords } from './search/words';
+import { joinCompact, foldWords } from './search/words';
 
 /** Returns the place that is shown with a name, because hundreds of turbines are called "WEA 1". */
 export function siteOf(turbine: Turbine): string {
@@ -25,8 +25,8 @@ export function nameAndSite(turbine: Turbine): string {
 export function makeOf({ manufacturer, model }: Turbine): string | null {
   if (manufacturer === null || model === null) return manufacturer ?? model;
 
-  const namesBrand = model.toLowerCase().startsWith(manufacturer.toLowerCase());
-  return namesBrand ? model : `${manufacturer} ${model}`;
+  const startsWithManufacturer = model.toLowerCase().startsWith(manufacturer.toLowerCase());
+  return startsWithManufacturer ? model : `${manufacturer} ${model}`;
 }
 
 export interface Distinction {
@@ -62,5 +62,5 @@ export function distinctionOf(turbine: Turbine, listed: Turbine[]): Distinction 
 
 /** Ignores spelling, so that "E-82" equals "E82". */
 function equalsFolded(a: string, b: string): boolean {
-  return compact(foldWords(a)) === compact(foldWords(b));
+  return joinCompact(foldWords(a)) === joinCompact(foldWords(b));
 }

@@ -1,5 +1,5 @@
 export type NumberProblem =
-  | { kind: 'empty' | 'notANumber' | 'notPositive' | 'tooFine' }
+  | { kind: 'empty' | 'notANumber' | 'notPositive' | 'tooManyDecimals' }
   | { kind: 'ambiguous'; asDecimal: number; asThousands: number }
   | { kind: 'outOfRange'; min: number; max: number };
 
@@ -14,7 +14,7 @@ interface Range {
 
 const DEFAULT_MAX = 10_000_000;
 
-/** These are the accepted ways to write a number. Each captures the whole part and the decimals. */
+/** `NOTATIONS` lists the accepted ways to write a number. Each captures the whole part and the decimals. */
 const NOTATIONS = [
   /^(?=.*\d)(\d*)(?:[.,](\d*))?$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,

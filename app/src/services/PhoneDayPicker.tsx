@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { useColors } from '../theme/colors';
 import type { DayPickerProps } from '../types/dialogs';
 
-/** Both pickers use the phone's time zone. */
+/** The date pickers of iOS and Android use the phone's time zone. */
 export const PhoneDayPicker = Platform.OS === 'ios' ? CalendarInPlace : CalendarDialog;
 
 /** The calendar stays open after a pick, because turning its month wheel counts as a pick too. */

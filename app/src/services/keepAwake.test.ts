@@ -4,7 +4,7 @@ import { keepAwakeDuring } from './keepAwake';
 
 jest.mock('expo-keep-awake');
 
-/** Both systems stay awake while any tag is active. */
+/** iOS and Android stay awake while any tag is active. */
 const activeTags = new Set<string | undefined>();
 
 beforeEach(() => {

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import pTimeout from 'p-timeout';
 
-import type { Fix, LocationService, NoFix } from '../types/location';
+import type { Fix, LocationService, LocationProblem } from '../types/location';
 
 /** Inside a steel tower a position never arrives, and expo-location would wait for ever. */
 const TIMEOUT_MILLIS = 20_000;
@@ -46,7 +46,7 @@ export const location: LocationService = {
 };
 
 async function startWatching(
-  listener: (report: Fix | NoFix) => void,
+  listener: (update: Fix | LocationProblem) => void,
 ): Promise<Location.LocationSubscription | null> {
   if (!(await Location.getForegroundPermissionsAsync()).granted) {
     listener('denied');

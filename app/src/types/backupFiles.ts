@@ -21,6 +21,6 @@ export interface BackupResult {
   /** The fields below cover this part and those before it. */
   savedJobIds: string[];
   lostFiles: LostFile[];
-  /** This many of the lost files are on the phone but could not be read, so a later backup may get them. */
+  /** Unreadable files count as lost, but they are on the phone, so a later backup may get them. */
   unreadableCount: number;
 }

@@ -1,7 +1,7 @@
 export type SqlValue = string | number | null;
 export type SqlParams = SqlValue[] | Record<string, SqlValue>;
 
-/** These are the methods of expo-sqlite that the app uses. */
+/** `SqlDriver` lists the methods of expo-sqlite that the app uses. */
 export interface SqlDriver {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, params: SqlParams): Promise<{ changes: number }>;
@@ -13,7 +13,7 @@ export interface SqlDriver {
 export type SqlReader = Pick<SqlDriver, 'getAllAsync' | 'getFirstAsync'>;
 
 export interface Database extends SqlReader {
-  /** Runs the work in a transaction of its own, after the writes that were asked for before it. */
+  /** Runs the work in a transaction of its own, after the transactions that were queued before it. */
   transaction<Result>(work: (transaction: SqlDriver) => Promise<Result>): Promise<Result>;
 }
 

@@ -15,14 +15,14 @@ export interface ManufacturerCount {
   count: number;
 }
 
-/** This pairs a turbine with the tower ID that the user noted for it. */
+/** `NotedTower` pairs a turbine with the tower ID that the user noted for it. */
 export interface NotedTower {
   turbine: Turbine;
   towerId: string;
 }
 
 export interface SearchResult {
-  /** These are the best matches, up to `MAX_SEARCH_RESULTS`. */
+  /** `turbines` holds the best matches, up to `MAX_SEARCH_RESULTS`. */
   turbines: Turbine[];
   /** Similar turbines are listed only when no turbine matches in full. */
   similar: Turbine[];
@@ -43,13 +43,13 @@ export interface DirectoryState {
   usable: boolean;
   /** The server last confirmed at this time that the directory was current. */
   checkedAt: string | null;
-  /** This is the progress of an unfinished download, or null if there is none. */
+  /** `download` is the progress of an unfinished download, or null if there is none. */
   download: DownloadProgress | null;
 }
 
 export interface DirectorySummary {
   count: number;
-  /** This is the time of the latest change to any turbine. */
+  /** `updatedAt` is the time of the latest change to any turbine. */
   updatedAt: string;
 }
 

@@ -42,12 +42,12 @@ export interface JobSummary extends Pick<Job, 'id' | 'title' | 'taskType' | 'dat
   turbineLabel: string;
   photoCount: number;
   reportCount: number;
-  /** This many of the job's LMRAs are stops. */
+  /** `stopCount` counts the job's LMRAs whose result is a stop. */
   stopCount: number;
   latestLmra: LmraOutcome | null;
 }
 
-/** This is a job with all the records that its report prints. */
+/** `JobWithRecords` is a job with all the records that its report prints. */
 export interface JobWithRecords {
   job: Job;
   lmras: Lmra[];

@@ -1,4 +1,4 @@
-/** This describes an open-source library or font that is part of the app. */
+/** `Library` describes an open-source library or font that is part of the app. */
 export interface Library {
   name: string;
   licence: string;

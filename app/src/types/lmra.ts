@@ -33,7 +33,7 @@ export const lmraFormSchema = z.object({
     source: z.enum(READING_SOURCES).nullable(),
     note: z.string(),
     /**
-     * This is the note as it was when the last reading was cleared. It cannot justify a new
+     * `earlierNote` is the note as it was when the last reading was cleared. It cannot justify a new
      * reading.
      */
     earlierNote: z.string(),
@@ -68,7 +68,7 @@ const stopReasonSchema = z.enum([
 ]);
 export type StopReason = z.infer<typeof stopReasonSchema>;
 
-/** This is what the phone knew about the weather when the LMRA was assessed. */
+/** An LMRA records what the phone knew about the weather when it was assessed. */
 const lmraWeatherSchema = z.object({
   source: z.string(),
   fetchedAt: z.string(),
@@ -109,7 +109,7 @@ const measuredGustSchema = z.object({
 });
 export type MeasuredGust = z.infer<typeof measuredGustSchema>;
 
-/** This is the reading of an LMRA that was locked at the same turbine a short time before. */
+/** An earlier reading comes from an LMRA that was locked at the same turbine a short time before. */
 const earlierReadingSchema = measuredGustSchema
   .pick({ gustMs: true, source: true })
   .extend({ typedAt: z.string() });
@@ -139,7 +139,7 @@ export const lmraSchema = assessmentSchema.extend({
   answers: z.array(replySchema.extend({ wording: z.object({ en: z.string(), de: z.string() }) })),
   result: z.enum(['go', 'stop']),
   submittedAt: z.string(),
-  /** This names the draft that became the LMRA. A record of version 1 names none. */
+  /** `draftStartedAt` names the draft that became the LMRA. A record of version 1 names none. */
   draftStartedAt: z.string().nullable().default(null),
   /** The form showed the crew these stops. A record of version 1 names none. */
   seenStopIds: z.array(z.string()).default([]),

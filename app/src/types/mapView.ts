@@ -27,6 +27,6 @@ export interface MapViewProps {
   initialBounds: Bounds;
   pins: MapPin[];
   onViewportChange?: (viewport: Viewport) => void;
-  /** This is called for a tap on the map that hits no pin. */
+  /** `onPress` is called for a tap on the map that hits no pin. */
   onPress?: () => void;
 }

@@ -42,8 +42,8 @@ export interface RestorePlan {
   /** The file fills this many fields that are empty on the phone. */
   filledCount: number;
   differences: Difference[];
-  /** These records of the file are left out, because the phone has what became of them. */
+  /** The backup's drafts and pending photos are skipped if the phone has them as LMRAs and photos. */
   skipped: Unfinished;
-  /** These records of the phone are removed, because the file has what became of them. */
+  /** The phone's drafts and pending photos are replaced if the backup has them as LMRAs and photos. */
   replaced: Unfinished;
 }

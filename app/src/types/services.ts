@@ -22,7 +22,7 @@ export interface Links {
   openSystemSettings: () => Promise<void>;
 }
 
-/** These are the legal pages of whoever publishes the app. */
+/** `Publisher` lists the legal pages of whoever publishes the app. */
 export interface Publisher {
   legalNoticeUrl: string;
   termsUrl: string;

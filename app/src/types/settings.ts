@@ -24,7 +24,7 @@ export const SETTING_NAMES = [
 ] as const;
 export type SettingName = (typeof SETTING_NAMES)[number];
 
-/** These are the methods of AsyncStorage that the app uses. */
+/** `Preferences` lists the methods of AsyncStorage that the app uses. */
 export interface Preferences {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;

@@ -19,7 +19,7 @@ export type SiteNote = z.infer<typeof siteNoteSchema>;
 
 export interface NotedSite {
   turbineId: string;
-  /** This is null if the turbine has left the directory and this phone has no copy of it. */
+  /** `turbine` is null if the turbine has left the directory and this phone has no copy of it. */
   turbine: Turbine | null;
   isInDirectory: boolean;
   notes: SiteNotes;
@@ -30,6 +30,6 @@ export type FarmNoteField = Exclude<SiteNoteField, 'towerId'>;
 
 export interface FarmNote {
   text: string;
-  /** This is the turbine at which it was noted, or null if the note is the turbine's own. */
+  /** `neighbour` is the turbine that the note is borrowed from, or null if the note is the turbine's own. */
   neighbour: Turbine | null;
 }

@@ -74,9 +74,12 @@ export interface Judgement {
   hazards: Hazard[];
   /** The figures are the model's. An official warning raises only the icing. */
   conditions: Conditions;
-  /** This is the model's gust at the height of the work. */
+  /** `gustMs` is the model's gust at the height of the work. */
   gustMs: number | null;
-  /** This is the strongest of the model's winds for that height, which a gust is never below. */
+  /**
+   * `gustLowerBoundMs` is the strongest of the model's winds for that height, which a gust is never
+   * below.
+   */
   gustLowerBoundMs: number | null;
   /** The verdict is on the model's wind alone. It colours figures and bars, and clears nothing. */
   verdict: Verdict;

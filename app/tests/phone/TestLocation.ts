@@ -1,18 +1,18 @@
 import { METRES_PER_DEGREE } from '../../src/rules/geo';
-import type { Fix, LocationService, NoFix } from '../../src/types/location';
+import type { Fix, LocationService, LocationProblem } from '../../src/types/location';
 import { aTurbine } from '../fixtures/turbine';
 
 export class TestLocation implements LocationService {
   /** With 'silent', no position and no error ever arrives, as inside a steel tower. */
-  position: Fix | NoFix | 'silent' = 'unavailable';
+  position: Fix | LocationProblem | 'silent' = 'unavailable';
   earlierFix: Fix | null = null;
-  readonly watchers = new Set<(report: Fix | NoFix) => void>();
+  readonly watchers = new Set<(report: Fix | LocationProblem) => void>();
 
   requestPermission = jest.fn<ReturnType<LocationService['requestPermission']>, []>(() =>
     Promise.resolve('answered'),
   );
 
-  locate(): Promise<Fix | NoFix> {
+  locate(): Promise<Fix | LocationProblem> {
     return this.position === 'silent'
       ? new Promise(() => undefined)
       : Promise.resolve(this.position);
@@ -22,7 +22,7 @@ export class TestLocation implements LocationService {
     return Promise.resolve(typeof this.position === 'object' ? this.position : this.earlierFix);
   }
 
-  watch(listener: (report: Fix | NoFix) => void): () => void {
+  watch(listener: (report: Fix | LocationProblem) => void): () => void {
     this.watchers.add(listener);
     if (this.position !== 'silent') listener(this.position);
 

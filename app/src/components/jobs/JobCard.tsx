@@ -5,7 +5,7 @@ import { LmraResult } from './LmraResult';
 import { useLocalizer } from '../../i18n/LocaleProvider';
 import { berlinDay } from '../../rules/berlin';
 import type { LmraStatus } from '../../rules/lmra/status';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { JobSummary, TaskType } from '../../types/job';
 import { Card } from '../Card';
 import type { IconName } from '../Icon';
@@ -32,7 +32,7 @@ interface Props {
 
 export function JobCard({ job, lmraStatus, now, onPress }: Props): ReactElement {
   const { t, format } = useLocalizer();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const today = berlinDay(now);
   const isThisYear = job.date.slice(0, 4) === today.slice(0, 4);
   const date = isThisYear ? format.dayAndMonth(job.date) : format.date(job.date);
@@ -41,7 +41,7 @@ export function JobCard({ job, lmraStatus, now, onPress }: Props): ReactElement 
     <Touchable onPress={onPress}>
       <Card>
         <Row gap="m" paddingX="l" paddingY="m">
-          {!isCramped && (
+          {!isCompactLayout && (
             <IconTile icon={job.status === 'done' ? 'check' : TASK_ICONS[job.taskType]} />
           )}
           <Column grow gap="hair">

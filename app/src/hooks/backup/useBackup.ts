@@ -20,9 +20,9 @@ type Destination = 'shareSheet' | 'folder';
 interface BackupMutation extends ProgressMutation<Destination, BackupResult | null> {
   /** The zip that is being made goes to this destination. */
   pendingDestination: Destination | null;
-  /** This is the latest part that is known to be saved. */
+  /** `saved` is the latest part that is known to be saved. */
   saved: BackupResult | null;
-  /** This part went to the share sheet, which does not tell what became of it. */
+  /** An unconfirmed part went to the share sheet, which does not report whether it was saved. */
   unconfirmed: BackupResult | null;
   confirmSaved: (wasSaved: boolean) => void;
 }

@@ -47,7 +47,7 @@ type Step =
 export interface Restore {
   step: Step;
   selection: RestoreSelection;
-  /** This is the number of differences that the user has not decided yet. */
+  /** `openCount` is the number of differences that the user has not decided yet. */
   openCount: number;
   changeSelection: (change: Partial<RestoreSelection>) => void;
   isReading: boolean;
@@ -74,7 +74,10 @@ export function useRestore(): Restore {
   // The file stays open for as long as its preview is shown.
   useEffect(() => (step.name === 'offer' ? step.file.close : undefined), [step]);
 
-  /** If the part cannot be recorded, the restore has still succeeded. The app only asks for that part again. */
+  /**
+   * If the part cannot be recorded, the restore has still succeeded. The app only asks for that
+   * part again.
+   */
   async function recordPart(backup: Backup): Promise<void> {
     await recordRestoredPart(services.workDb, backup).catch(logError);
     await client.invalidateQueries({ queryKey: queryKeys.restoredParts });

@@ -6,10 +6,10 @@ import type { Mutation } from '../query/useAppMutation';
 
 export interface AutosavedText {
   text: string;
-  type: (text: string) => void;
-  /** This is null unless the last write failed. */
+  changeText: (text: string) => void;
+  /** `saveError` is null unless the last write failed. */
   saveError: Error | null;
-  /** This is true if the last write failed or the text is too long. */
+  /** `isUnsaved` is true if the last write failed or the text is too long. */
   isUnsaved: boolean;
   retry: () => void;
 }
@@ -35,10 +35,10 @@ export function useAutosavedText(
     [navigation, hasFailed],
   );
 
-  function type(newText: string): void {
+  function changeText(newText: string): void {
     setTyped(newText);
     save.mutate(newText, { onSettled: (_result, error) => setSaveError(error) });
   }
 
-  return { text, type, saveError, isUnsaved, retry: () => type(text) };
+  return { text, changeText, saveError, isUnsaved, retry: () => changeText(text) };
 }

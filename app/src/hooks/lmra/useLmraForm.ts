@@ -19,10 +19,10 @@ export interface LmraEditor {
   set: SetField;
   /** Checks hold for one activity only, so this asks before it clears any. */
   chooseActivity: (activity: Activity) => void;
-  /** This is true if the draft's checks were cleared because it was not edited for too long. */
+  /** `wasCleared` is true if the draft's checks were cleared because it was not edited for too long. */
   wasCleared: boolean;
   dismissCleared: () => void;
-  /** This is null unless the last write failed. */
+  /** `saveError` is null unless the last write failed. */
   saveError: Error | null;
   retry: () => void;
 }

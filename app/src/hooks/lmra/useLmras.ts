@@ -39,7 +39,7 @@ export function recentLmrasQuery(
 
 export interface Submission {
   draft: LmraDraft;
-  /** This is the result that the form announced when the user submitted it. */
+  /** `shownResult` is the result that the form announced when the user submitted it. */
   shownResult: Lmra['result'];
 }
 

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
-import type { Fix, NoFix } from '../../types/location';
+import type { Fix, LocationProblem } from '../../types/location';
 import { useLinks } from '../common/useLinks';
 import { type Mutation, useAppMutation } from '../query/useAppMutation';
 
 /** Finds the phone's position once, and tells the user when it cannot. */
-export function useLocate(): Mutation<void, Fix | NoFix> {
+export function useLocate(): Mutation<void, Fix | LocationProblem> {
   const { t } = useTranslation();
   const { location } = useServices();
   const showToast = useShowToast();

@@ -52,7 +52,7 @@ export function useAddPhotos(jobId: string): AddPhotos {
     const outcome = await services.keepAwakeDuring(() =>
       importPhotos(services, jobId, photos, onProgress),
     );
-    // These are only copies, so a photo that was not added is still in the gallery.
+    // The picked files are only copies, so a photo that was not added is still in the gallery.
     await Promise.allSettled(photos.map(({ uri }) => files.remove(uri)));
 
     return { ...outcome, source: 'gallery' };

@@ -69,7 +69,7 @@ interface Options<Data> {
 }
 
 export interface CachedQuery<Data> {
-  /** This is the newest data that the phone has, however old it is. */
+  /** `data` is the newest data that the phone has, however old it is. */
   data: Data | null;
   isLoading: boolean;
   refetch: UseQueryResult<Download<Data>>['refetch'];

@@ -11,10 +11,10 @@ import { useCachedResponse } from '../query/useCachedResponse';
 const MAX_NEWS_AGE_MILLIS = 6 * HOUR_MILLIS;
 
 interface News {
-  /** This is the latest news that the phone has, however old it is. */
+  /** `cached` is the latest news that the phone has, however old it is. */
   cached: CachedResponse<NewsItem[]> | null;
   isLoading: boolean;
-  /** This is true only during a refresh that the user started. */
+  /** `isRefreshing` is true only during a refresh that the user started. */
   isRefreshing: boolean;
   refresh: () => void;
 }

@@ -17,7 +17,7 @@ export const EMPTY_CHART_ROW: TypedChartRow = { pressure: '', torque: '' };
 
 interface WrenchForm {
   control: Control<TypedWrench>;
-  /** This tells what is still wrong, and is null until Save has been tapped. */
+  /** `fault` tells what is still wrong, and is null until Save has been tapped. */
   fault: 'fields' | 'tooFewRows' | null;
   rowProblems: (RowProblem | null)[];
   isSaving: boolean;

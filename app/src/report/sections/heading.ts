@@ -34,15 +34,15 @@ export function heading(content: ReportContent): Html {
       </div>
       ${SKYLINE}
     </div>
-    ${summary(content)}`;
+    ${summaryHtml(content)}`;
 }
 
-function summary({ job: { stateLeft, status }, photos, t }: ReportContent): Html {
+function summaryHtml({ job: { stateLeft, status }, photos, t }: ReportContent): Html {
   const state =
     stateLeft === null
-      ? statement('unknown', t('report.notStated'))
-      : statement(STATE_TONES[stateLeft], t(`statesLeft.${stateLeft}`));
-  const progress = statement(status === 'done' ? 'go' : 'unknown', t(`jobs.status.${status}`));
+      ? statementHtml('unknown', t('report.notStated'))
+      : statementHtml(STATE_TONES[stateLeft], t(`statesLeft.${stateLeft}`));
+  const progress = statementHtml(status === 'done' ? 'go' : 'unknown', t(`jobs.status.${status}`));
 
   return html`<div class="summary">
     <div>
@@ -63,9 +63,9 @@ function summary({ job: { stateLeft, status }, photos, t }: ReportContent): Html
 function findingCounts(photos: Photo[], t: TFunction): Html {
   const major = photos.filter(({ finding }) => finding === 'major').length;
   const minor = photos.filter(({ finding }) => finding === 'minor').length;
-  if (major + minor === 0) return statement('unknown', t('report.noFindings'));
+  if (major + minor === 0) return statementHtml('unknown', t('report.noFindings'));
 
-  return statement(
+  return statementHtml(
     FINDING_TONES[major > 0 ? 'major' : 'minor'],
     joinDistinct(
       major > 0 ? t('report.findingCount.major', { count: major }) : null,
@@ -74,6 +74,6 @@ function findingCounts(photos: Photo[], t: TFunction): Html {
   );
 }
 
-function statement(status: Tone, text: string): Html {
+function statementHtml(status: Tone, text: string): Html {
   return html`<b>${shape(status)}${text}</b>`;
 }

@@ -11,7 +11,7 @@ import { badge, listTable } from '../parts';
 export function lmraOverview(content: ReportContent): Html {
   const { lmras, t } = content;
   const headings = [t('report.time'), t('report.result'), t('report.gust'), t('report.limit')];
-  const rows = lmras.map((lmra) => row(lmra, content));
+  const rows = lmras.map((lmra) => rowHtml(lmra, content));
 
   return html`<section>
     <h2>${t('lmra.longTitle')}</h2>
@@ -19,7 +19,7 @@ export function lmraOverview(content: ReportContent): Html {
   </section>`;
 }
 
-function row(lmra: Lmra, localizer: Localizer): Html {
+function rowHtml(lmra: Lmra, localizer: Localizer): Html {
   const { t, format } = localizer;
   const reasons = joinDistinct(
     ...lmra.reasons.map((reason) => t(`report.briefReasons.${reason}`)),
@@ -35,13 +35,13 @@ function row(lmra: Lmra, localizer: Localizer): Html {
       ${badge(recordedTone(lmra), t(`lmra.result.${lmra.result}`))}
       <p>${reasons}</p>
     </td>
-    <td class="narrow">${gusts(lmra, localizer)}</td>
+    <td class="narrow">${gustsHtml(lmra, localizer)}</td>
     <td class="narrow">${format.speed(lmra.limitMs)}</td>
   </tr>`;
 }
 
 /** Where there is a reading as well as a forecast, both are printed. */
-function gusts({ reading, weather, limitMs }: Lmra, localizer: Localizer): Html {
+function gustsHtml({ reading, weather, limitMs }: Lmra, localizer: Localizer): Html {
   const { t, format } = localizer;
   if (reading === null && weather === null) return html`${t('common.unknown')}`;
 

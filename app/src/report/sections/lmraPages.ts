@@ -22,14 +22,14 @@ export function lmraPages(content: ReportContent): Html[] {
 
     return html`<div class="page">
       ${pageHead(t('report.lmraNumbered', { number: index + 1, total: lmras.length }), content)}
-      ${result(lmra, content)} ${factTable(facts, t)}
+      ${resultHtml(lmra, content)} ${factTable(facts, t)}
       <section class="questions">${questionTable(lmra, content)}</section>
       <p class="small-print muted">${t('report.confirmed')} ${t('lmra.disclaimer')}</p>
     </div>`;
   });
 }
 
-function result(lmra: Lmra, localizer: Localizer): Html {
+function resultHtml(lmra: Lmra, localizer: Localizer): Html {
   const reasons = reasonTexts(lmra, localizer).map(({ title }) => html`<li><b>${title}</b></li>`);
 
   return html`<div class="result">

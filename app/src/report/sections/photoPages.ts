@@ -8,7 +8,7 @@ import { badge, FINDING_TONES, pageHead } from '../parts';
 const PHOTOS_PER_PAGE = 2;
 
 export function photoPages(content: ReportContent): Html[] {
-  const figures = content.photos.map((photo, index) => figure(photo, index + 1, content));
+  const figures = content.photos.map((photo, index) => figureHtml(photo, index + 1, content));
   const head = pageHead(content.t('photos.title'), content);
 
   const pages: Html[] = [];
@@ -21,7 +21,7 @@ export function photoPages(content: ReportContent): Html[] {
   return pages;
 }
 
-function figure(photo: PrintedPhoto, number: number, localizer: Localizer): Html {
+function figureHtml(photo: PrintedPhoto, number: number, localizer: Localizer): Html {
   const { t } = localizer;
   const { finding, caption } = photo;
   // Base64 has nothing to escape, and looking through megabytes of it is slow on a phone.

@@ -11,9 +11,9 @@ import { judgeGust } from '../weather/verdict';
 /** A situation is everything besides the form that decides an LMRA. */
 export interface Situation {
   limits: Limits;
-  /** This is the latest weather that the phone has, however old it is. */
+  /** `weather` is the latest weather that the phone has, however old it is. */
   weather: CachedWeather | null;
-  /** These are the LMRAs of the last day at this turbine, from any job. */
+  /** `recentLmras` holds the LMRAs of the last day at this turbine, from any job. */
   recentLmras: Lmra[];
   now: Date;
 }

@@ -1,7 +1,7 @@
 import type { Choice, FieldRule } from '../../types/restore';
 
 interface Merged<Item, Field> {
-  /** This is the phone's own object if nothing changes. */
+  /** `record` is the phone's own object if nothing changes. */
   record: Item;
   filledCount: number;
   differing: { field: Field; canKeepBoth: boolean }[];

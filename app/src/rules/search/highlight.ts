@@ -1,5 +1,5 @@
 import { parseQuery, type SearchQuery } from './query';
-import { compact, foldWords } from './words';
+import { joinCompact, foldWords } from './words';
 
 export interface LabelPart {
   text: string;
@@ -19,7 +19,7 @@ export function highlight(text: string, query: string): LabelPart[] {
   if (parsed === null) return [{ text, matched: false }];
 
   const pieces = text.split(WORD).filter((piece) => piece !== '');
-  const hits = findHits(compact(pieces.flatMap(foldWords)), parsed);
+  const hits = findHits(joinCompact(pieces.flatMap(foldWords)), parsed);
 
   const parts: LabelPart[] = [];
   const wordsSoFar: string[] = [];
@@ -27,10 +27,10 @@ export function highlight(text: string, query: string): LabelPart[] {
     const words = foldWords(piece);
     wordsSoFar.push(...words);
 
-    const folded = compact(words);
-    const end = compact(wordsSoFar).length;
+    const folded = joinCompact(words);
+    const end = joinCompact(wordsSoFar).length;
     const span = { start: end - folded.length, end };
-    const matched = parsed.words.includes(folded) || hits.some((hit) => overlap(hit, span));
+    const matched = parsed.words.includes(folded) || hits.some((hit) => spansOverlap(hit, span));
 
     const last = parts.at(-1);
     if (last?.matched === matched) last.text += piece;
@@ -59,6 +59,6 @@ function isMoreThanALetter(needle: string): boolean {
   return !/^[a-z]$/.test(needle);
 }
 
-function overlap(a: Span, b: Span): boolean {
+function spansOverlap(a: Span, b: Span): boolean {
   return Math.max(a.start, b.start) < Math.min(a.end, b.end);
 }

@@ -1,8 +1,8 @@
 import { SHORT_SAINT, shortenSaints } from './saint';
-import { brandsOfSerial, isFiller, isNumberLabel } from './vocabulary';
+import { manufacturersOfSerial, isFiller, isNumberLabel } from './vocabulary';
 import { foldWords, isNumber } from './words';
 
-/** Both limits are far more than the fields of any turbine hold together. */
+/** The limits on a query's size are far more than the fields of any turbine hold together. */
 const MAX_WORDS = 64;
 const MAX_CHARACTERS = 1000;
 
@@ -11,7 +11,7 @@ const REGISTER_PREFIX = 'see';
 const MIN_DIGITS_AFTER_PREFIX = 3;
 /** Serial numbers have up to eight digits, and occur in register numbers by chance. */
 const MIN_DIGITS_ALONE = 9;
-/** A maker's letter before fewer digits names a type, such as V112. */
+/** A manufacturer's letter before fewer digits names a type, such as V112. */
 const MIN_SERIAL_DIGITS = 4;
 /**
  * A grouped number has five digits or more. Fewer are separate numbers, as in "WEA 1 2" or "3.2
@@ -37,7 +37,7 @@ export interface SearchTerm {
 }
 
 export interface SearchQuery {
-  /** These are all typed words, including filler words such as "Windpark". */
+  /** `words` holds all typed words, including filler words such as "Windpark". */
   words: string[];
   terms: SearchTerm[];
 }
@@ -84,7 +84,7 @@ function kindOfPair(word: string, next: string): SearchTerm['kind'] | null {
   if (!isNumber(next)) return word === SHORT_SAINT ? 'saint' : null;
 
   if (word === REGISTER_PREFIX && next.length >= MIN_DIGITS_AFTER_PREFIX) return 'registerNumber';
-  if (brandsOfSerial(word).length > 0 && next.length >= MIN_SERIAL_DIGITS) return 'serial';
+  if (manufacturersOfSerial(word).length > 0 && next.length >= MIN_SERIAL_DIGITS) return 'serial';
   return word.length === 1 ? 'designation' : null;
 }
 

@@ -36,8 +36,8 @@ const SYNONYMS = [
   ['repower', 'senvion'],
 ];
 
-/** The register often lists a turbine under the company that later bought its maker. */
-const BRANDS_BY_SERIAL_LETTERS = new Map([
+/** The register often lists a turbine under the company that later bought its manufacturer. */
+const MANUFACTURERS_BY_SERIAL_LETTERS = new Map([
   ['e', ['enercon']],
   ['v', ['vestas', 'negmicon']],
   ['n', ['nordex', 'sudwind']],
@@ -48,8 +48,8 @@ const BRANDS_BY_SERIAL_LETTERS = new Map([
   ['s', ['siemensgamesa', 'anbonus', 'sudwind']],
 ]);
 
-const BRAND_WORDS = new Set([
-  ...[...BRANDS_BY_SERIAL_LETTERS.values()].flat(),
+const MANUFACTURER_WORDS = new Set([
+  ...[...MANUFACTURERS_BY_SERIAL_LETTERS.values()].flat(),
   ...['siemens', 'gamesa', 'bonus', 'micon', 'enron', 'vensys', 'fuhrlander', 'dewind'],
 ]);
 
@@ -62,15 +62,15 @@ export function isFiller(word: string): boolean {
   return NUMBER_LABELS.has(word) || OTHER_FILLERS.has(word);
 }
 
-export function isBrand(word: string): boolean {
-  return BRAND_WORDS.has(word);
+export function isManufacturer(word: string): boolean {
+  return MANUFACTURER_WORDS.has(word);
 }
 
 export function spellingsOf(word: string): string[] {
   return SYNONYMS.find((synonyms) => synonyms.includes(word)) ?? [word];
 }
 
-/** Returns the brands that write these letters before a serial number, if any do. */
-export function brandsOfSerial(letters: string): string[] {
-  return BRANDS_BY_SERIAL_LETTERS.get(letters) ?? [];
+/** Returns the manufacturers that write these letters before a serial number, if any do. */
+export function manufacturersOfSerial(letters: string): string[] {
+  return MANUFACTURERS_BY_SERIAL_LETTERS.get(letters) ?? [];
 }

@@ -34,11 +34,11 @@ export function isNumber(word: string): boolean {
 }
 
 /** Joins words so that "Nord-Feld" equals "Nordfeld", while "1-2" stays apart from "12". */
-export function compact(words: string[]): string {
+export function joinCompact(words: string[]): string {
   return words.join(' ').replace(/ (?!\d)|(?<!\d) /g, '');
 }
 
 /** Puts a space on both sides of each word, so that a search for " 7 " misses 17. */
-export function spaced(words: string[]): string {
+export function joinPadded(words: string[]): string {
   return ` ${words.join(' ')} `;
 }

@@ -3,7 +3,7 @@ import type { Judgement, Verdict } from '../../types/weather';
 const WORST_VERDICT_FIRST: Verdict[] = ['above', 'unknown', 'near'];
 
 export interface DayGust {
-  /** This is the day's highest gust. The mean wind stands in for an hour that has no gust. */
+  /** `gustMs` is the day's highest gust. The mean wind stands in for an hour that has no gust. */
   gustMs: number | null;
   /** The gust of some hour is missing, so the day's highest may be stronger. */
   isLowerBound: boolean;

@@ -33,7 +33,7 @@ interface Period {
   first: Date;
   last: Date;
   conditions: Conditions;
-  /** These hazards of the period follow neither from its conditions nor from the warnings. */
+  /** `otherHazards` come from outside the conditions and the warnings, such as from a measured gust. */
   otherHazards: Hazard[];
 }
 
@@ -59,15 +59,17 @@ export function judgeNow(context: WeatherContext): Judgement {
 export function judgeHour(context: WeatherContext, hour: ForecastHour): Judgement {
   const { weather, now } = context;
   const first = new Date(hour.time);
-  const reports = reportsOn(hour, context);
+  const hourConditions = conditionsForHour(hour, context);
 
   return judge(context, {
     first,
     last: new Date(first.getTime() + HOUR_MILLIS - 1),
-    conditions: worstConditions(reports),
+    conditions: worstConditions(hourConditions),
     otherHazards: [
-      // A work window needs the whole hour, so no report fills a gap in another.
-      ...reports.flatMap((report) => modelHazards(report, context).filter(isDataGap)),
+      // A work window needs the whole hour, so the snapshot and the forecast do not fill each other's gaps.
+      ...hourConditions.flatMap((conditions) =>
+        modelHazards(conditions, context).filter(isDataGap),
+      ),
       ...(isInHour(hour, serverTime(weather, now)) ? readingHazards(context) : []),
     ],
   });
@@ -79,7 +81,7 @@ export function isInHour(hour: ForecastHour, time: Date): boolean {
   return sinceStartMillis >= 0 && sinceStartMillis < HOUR_MILLIS;
 }
 
-/** This is the one judgement behind every screen, every work window and the LMRA. */
+/** `judge` is the one judgement behind every screen, every work window and the LMRA. */
 function judge(context: WeatherContext, period: Period): Judgement {
   const { first, last, conditions, otherHazards } = period;
   const { warnings } = context.weather;
@@ -114,13 +116,15 @@ function currentConditions(context: WeatherContext): Conditions {
   const { weather, now } = context;
   const time = serverTime(weather, now);
   const hour = weather.hours.find((candidate) => isInHour(candidate, time));
-  const reports = hour ? reportsOn(hour, context) : [];
+  const hourConditions = hour ? conditionsForHour(hour, context) : [];
 
-  return worstConditions(isFresh(weather, now) ? [weather.snapshot, ...reports] : reports);
+  return worstConditions(
+    isFresh(weather, now) ? [weather.snapshot, ...hourConditions] : hourConditions,
+  );
 }
 
 /** The snapshot counts for the hour in which it was made, and for the present one while it is fresh. */
-function reportsOn(hour: ForecastHour, { weather, now }: WeatherContext): Conditions[] {
+function conditionsForHour(hour: ForecastHour, { weather, now }: WeatherContext): Conditions[] {
   const { snapshot } = weather;
   const isOwnHour = isInHour(hour, new Date(snapshot.fetchedAt));
   const isPresentHour = isInHour(hour, serverTime(weather, now));
@@ -128,7 +132,7 @@ function reportsOn(hour: ForecastHour, { weather, now }: WeatherContext): Condit
   return isOwnHour || (isPresentHour && isFresh(weather, now)) ? [hour, snapshot] : [hour];
 }
 
-/** Returns the first report, with the worst wind, thunder and icing of them all. */
+/** Returns the first conditions, with the worst wind, thunder and icing of them all. */
 function worstConditions([first = UNKNOWN_CONDITIONS, ...others]: Conditions[]): Conditions {
   return others.reduce((conditions, floor) => noCalmerThan(floor, conditions), first);
 }

@@ -9,7 +9,7 @@ export function parseLimit(text: string): TypedNumber {
 
   // Winds are shown in tenths, so a finer limit could not be told from its neighbour.
   if (typed.value !== null && Number(typed.value.toFixed(1)) !== typed.value) {
-    return { value: null, problem: { kind: 'tooFine' } };
+    return { value: null, problem: { kind: 'tooManyDecimals' } };
   }
   return typed;
 }

@@ -3,7 +3,7 @@ import type { Verdict } from '../../types/weather';
 /** The gust at the hub can be off by 2 m/s or more, so the last fifth of a limit is near it. */
 const NEAR_FROM_PERCENT = 80;
 
-/** This is the one comparison of a gust with a limit. Exactly at the limit is not above it. */
+/** `judgeGust` is the one comparison of a gust with a limit. Exactly at the limit is not above it. */
 export function judgeGust(gustMs: number | null, limitMs: number): Verdict {
   if (gustMs === null) return 'unknown';
   if (gustMs > limitMs) return 'above';

@@ -11,16 +11,16 @@ import {
 
 const BEFORE_WORK = minutesLater(-10);
 
-function plans(weather: WeatherOptions, now = BEFORE_WORK) {
+function planDays(weather: WeatherOptions, now = BEFORE_WORK) {
   const context = aContext({ fetchedAt: now, ...weather }, { now });
 
   return forecastDays(context.weather, '2027-01-07', true).open.map((day) => planDay(context, day));
 }
 
-const today = (weather: WeatherOptions, now?: Date) => plans(weather, now)[0];
+const planToday = (weather: WeatherOptions, now?: Date) => planDays(weather, now)[0];
 
 const windowsToday = (weather: WeatherOptions, now?: Date) =>
-  today(weather, now)?.windows.map(
+  planToday(weather, now)?.windows.map(
     ({ from, until, startsNow }) => `${startsNow ? 'now' : from}-${until}`,
   );
 
@@ -29,7 +29,7 @@ test('a calm day is one window from 6 to 18', () => {
 });
 
 test('a calm day is green', () => {
-  expect(today({})?.tone).toBe('go');
+  expect(planToday({})?.tone).toBe('go');
 });
 
 test.each([
@@ -49,7 +49,7 @@ describe.each([{ gustHubMs: 12 }, { icing: 'possible' as const }])('an hour with
   });
 
   test('makes the day a caution', () => {
-    expect(today({ inHour: { 10: hour } })?.tone).toBe('caution');
+    expect(planToday({ inHour: { 10: hour } })?.tone).toBe('caution');
   });
 });
 
@@ -79,19 +79,19 @@ test('a day whose rest is lost to a storm is red', () => {
   const calm = { gustHubMs: 9.4 };
   const weather = { always: { gustHubMs: 20 }, inHour: { 6: calm, 7: calm } };
 
-  expect(today(weather, minutesLater(240))).toMatchObject({ outlook: 'none', tone: 'stop' });
+  expect(planToday(weather, minutesLater(240))).toMatchObject({ outlook: 'none', tone: 'stop' });
 });
 
 test('in the evening today is over', () => {
-  expect(today({}, minutesLater(12 * 60))?.outlook).toBe('over');
+  expect(planToday({}, minutesLater(12 * 60))?.outlook).toBe('over');
 });
 
 test('days 8 to 14 get no windows', () => {
-  const counts = plans({}).map(({ windows }) => windows.length);
+  const counts = planDays({}).map(({ windows }) => windows.length);
 
   expect(counts.join('')).toBe('11111110000000');
 });
 
 test('a day without gusts is unknown, not bad', () => {
-  expect(today({ always: { gustHubMs: null } })?.outlook).toBe('unknown');
+  expect(planToday({ always: { gustHubMs: null } })?.outlook).toBe('unknown');
 });

@@ -14,7 +14,7 @@ const MIN_WINDOW_MILLIS = 2 * HOUR_MILLIS;
 
 export interface JudgedHour extends Judgement, Pick<ForecastHour, 'time' | 'precipProb'> {
   isNow: boolean;
-  /** This much of the hour is still to come. */
+  /** `remainingMillis` is the part of the hour that is still to come. */
   remainingMillis: number;
 }
 

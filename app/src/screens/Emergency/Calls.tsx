@@ -71,7 +71,7 @@ function ControlRoomCall({ number }: { number: string }): ReactElement {
       background="surface"
       border="outline"
       corners="control"
-      style={{ minHeight: size.answer }}
+      style={{ minHeight: size.largeControl }}
       onPress={() => dial(toDial)}
     >
       <Row wrap justify="space-between" gap="s" paddingX="l" paddingY="s">

@@ -26,7 +26,7 @@ export function Positions({ turbine, position }: Props): ReactElement {
   const { t, format } = localizer;
   const now = useNow();
   const access = useFarmNote(turbine, 'access');
-  const { fix, problem, allow } = position;
+  const { fix, problem, requestPermission } = position;
 
   const phone = fix
     ? {
@@ -43,7 +43,12 @@ export function Positions({ turbine, position }: Props): ReactElement {
         <Notice tone="caution" title={t('position.unavailable')} />
       )}
       {problem === 'denied' && (
-        <ActionRow kind="acts" icon="crosshairs-gps" title={t('position.allow')} onPress={allow} />
+        <ActionRow
+          kind="acts"
+          icon="crosshairs-gps"
+          title={t('position.allow')}
+          onPress={requestPermission}
+        />
       )}
       {turbine && <FactRow facts={[farmNoteFact('access', access, t)]} />}
     </ListCard>

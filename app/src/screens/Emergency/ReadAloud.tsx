@@ -9,7 +9,7 @@ import type { CallPosition } from '../../i18n/callPositions';
 import { createLocalizer } from '../../i18n/createLocalizer';
 import { callText, type CallText, type Emergency } from '../../i18n/emergencyCall';
 import { useLocalizer } from '../../i18n/LocaleProvider';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 
 const inGerman = createLocalizer('de', 'metric');
 const LABEL_WIDTH = 96;
@@ -40,7 +40,7 @@ export function ReadAloud(emergency: Emergency): ReactElement {
 
 function Script({ title, text }: { title: string; text: CallText }): ReactElement {
   const { t } = useTranslation();
-  const Line = useIsCramped() ? Column : Row;
+  const Line = useIsCompactLayout() ? Column : Row;
 
   return (
     <Column gap="s" paddingX="xl" paddingY="l">

@@ -19,7 +19,7 @@ import { isOldFix } from '../../rules/emergency';
 import { bearingDeg, distanceM } from '../../rules/geo';
 import { isRoughFix, isRoughRegisterPosition } from '../../rules/roughPosition';
 import { radius, size, space } from '../../theme/metrics';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { Fix } from '../../types/location';
 
 const ARROW_DIAMETER = 52;
@@ -77,12 +77,12 @@ function DistanceAndBearing({ fix, turbine }: { fix: Fix; turbine: Turbine }): R
   const localizer = useLocalizer();
   const { t, format } = localizer;
   const now = useNow();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const bearing = bearingDeg(fix, turbine);
 
   return (
     <Row accessible gap="m">
-      {!isCramped && (
+      {!isCompactLayout && (
         <Column
           background="panelRaised"
           align="center"
@@ -115,7 +115,7 @@ function DistanceAndBearing({ fix, turbine }: { fix: Fix; turbine: Turbine }): R
   );
 }
 
-function NoPosition({ problem, allow }: LivePosition): ReactElement {
+function NoPosition({ problem, requestPermission }: LivePosition): ReactElement {
   const { t } = useTranslation();
 
   return problem === 'denied' ? (
@@ -123,7 +123,7 @@ function NoPosition({ problem, allow }: LivePosition): ReactElement {
       icon="crosshairs-gps"
       color="panelAccent"
       label={t('position.allow')}
-      onPress={allow}
+      onPress={requestPermission}
     />
   ) : (
     <Text color="onPanelMuted">{t(`position.${problem ?? 'searching'}`)}</Text>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChosenCard } from './ChosenCard';
 import { GroupList } from './GroupList';
-import type { Spot } from './layout/spots';
+import type { PlanMarker } from './layout/markers';
 import { PLAN_RANGE } from './layout/view';
 import { Plan } from './Plan';
 import { BackHeader } from '../../components/BackHeader';
@@ -32,7 +32,7 @@ export function FarmPlanScreen({ navigation, route }: ScreenProps<'FarmPlan'>): 
     setGroup(null);
   }
 
-  function pressSpot({ turbine, others }: Spot): void {
+  function pressMarker({ turbine, others }: PlanMarker): void {
     if (others.length === 0) choose(turbine);
     else setGroup([turbine, ...others]);
   }
@@ -62,7 +62,7 @@ export function FarmPlanScreen({ navigation, route }: ScreenProps<'FarmPlan'>): 
                 chosen={chosen}
                 fix={position.fix}
                 size={planSize}
-                onPressSpot={pressSpot}
+                onPressMarker={pressMarker}
               />
             )
           }

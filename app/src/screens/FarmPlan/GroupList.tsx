@@ -17,7 +17,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Lists the turbines that share one spot. The list covers the plan until the user picks one. */
+/** Lists the turbines that share one marker. The list covers the plan until the user picks one. */
 export function GroupList({ turbines, onPick, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const distinctionText = useDistinctions(turbines);

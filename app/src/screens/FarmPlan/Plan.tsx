@@ -8,7 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 
 import { firstView } from './layout/firstView';
-import { layOutSpots, type Spot } from './layout/spots';
+import { layOutMarkers, type PlanMarker } from './layout/markers';
 import {
   draggedBy,
   isWithin,
@@ -20,14 +20,14 @@ import {
 } from './layout/view';
 import { PlanControls } from './PlanControls';
 import { PlanDrawing } from './PlanDrawing';
-import { SpotButtons } from './SpotButtons';
+import { MarkerButtons } from './MarkerButtons';
 import { Column } from '../../components/Layout';
 import { distanceM } from '../../rules/geo';
 import type { Fix } from '../../types/location';
 import type { Size } from '../../types/map';
 
 const ZOOM_STEP = 1.6;
-/** A spot this far outside the screen is still drawn, because its label can be visible. */
+/** A marker this far outside the screen is still drawn, because its label can be visible. */
 const OVERSCAN_PT = 140;
 
 interface Props {
@@ -37,11 +37,11 @@ interface Props {
   chosen: Turbine;
   fix: Fix | null;
   size: Size;
-  onPressSpot: (spot: Spot) => void;
+  onPressMarker: (marker: PlanMarker) => void;
 }
 
 /** Owns the plan's centre and zoom, and the gestures and buttons that change them. */
-export function Plan({ origin, turbines, chosen, fix, size, onPressSpot }: Props): ReactElement {
+export function Plan({ origin, turbines, chosen, fix, size, onPressMarker }: Props): ReactElement {
   const [view, setView] = useState(() => firstView(origin, turbines, size));
   const { metresPerPt } = view;
 
@@ -59,13 +59,13 @@ export function Plan({ origin, turbines, chosen, fix, size, onPressSpot }: Props
 
   // The layout does not depend on the centre, so names keep their places during a drag.
   const laidOut = useMemo(
-    () => layOutSpots(turbines, { origin, chosenId: chosen.id, metresPerPt, phone: fix }),
+    () => layOutMarkers(turbines, { origin, chosenId: chosen.id, metresPerPt, phone: fix }),
     [turbines, origin, chosen.id, metresPerPt, fix],
   );
   const originAt = onScreen({ x: 0, y: 0 }, view, size);
-  const spots = laidOut
-    .map((spot) => ({ ...spot, x: spot.x + originAt.x, y: spot.y + originAt.y }))
-    .filter((spot) => isWithin(spot, size, OVERSCAN_PT));
+  const markers = laidOut
+    .map((marker) => ({ ...marker, x: marker.x + originAt.x, y: marker.y + originAt.y }))
+    .filter((marker) => isWithin(marker, size, OVERSCAN_PT));
 
   const chosenOffset = metresFrom(origin, chosen);
   const chosenAt = onScreen(chosenOffset, view, size);
@@ -94,11 +94,14 @@ export function Plan({ origin, turbines, chosen, fix, size, onPressSpot }: Props
             size={size}
             metresPerPt={metresPerPt}
             originAt={originAt}
-            spots={spots}
+            markers={markers}
             chosenId={chosen.id}
             bearingLine={phoneOffset && { from: onScreen(phoneOffset, view, size), to: chosenAt }}
           />
-          <SpotButtons spots={spots.filter((spot) => isWithin(spot, size))} onPress={onPressSpot} />
+          <MarkerButtons
+            markers={markers.filter((marker) => isWithin(marker, size))}
+            onPress={onPressMarker}
+          />
         </Column>
       </GestureDetector>
       <PlanControls metresPerPt={metresPerPt} onZoom={zoom} onCentre={centre} />

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
-import type { Spot } from './layout/spots';
+import type { PlanMarker } from './layout/markers';
 import type { Offset } from './layout/view';
-import { SpotDrawing } from './SpotDrawing';
+import { MarkerDrawing } from './MarkerDrawing';
 import { CanvasText } from '../../components/CanvasText';
 import { useColors } from '../../theme/colors';
 import type { Size } from '../../types/map';
@@ -16,7 +16,7 @@ interface Props {
   size: Size;
   metresPerPt: number;
   originAt: Offset;
-  spots: Spot[];
+  markers: PlanMarker[];
   chosenId: string;
   /** This line runs from the phone's position to the chosen turbine. */
   bearingLine: { from: Offset; to: Offset } | null;
@@ -26,7 +26,7 @@ export function PlanDrawing({
   size,
   metresPerPt,
   originAt,
-  spots,
+  markers,
   chosenId,
   bearingLine,
 }: Props): ReactElement {
@@ -36,7 +36,7 @@ export function PlanDrawing({
   return (
     <Svg aria-hidden width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
       <Path d={gridPath(originAt, size)} stroke={colors.divider} strokeOpacity={0.5} />
-      {spots.map(({ x, y, turbine: { id, rotorDiameterM, status } }) => (
+      {markers.map(({ x, y, turbine: { id, rotorDiameterM, status } }) => (
         <Circle
           key={id}
           cx={x}
@@ -57,8 +57,12 @@ export function PlanDrawing({
           strokeLinecap="round"
         />
       )}
-      {spots.map((spot) => (
-        <SpotDrawing key={spot.turbine.id} spot={spot} isChosen={spot.turbine.id === chosenId} />
+      {markers.map((marker) => (
+        <MarkerDrawing
+          key={marker.turbine.id}
+          marker={marker}
+          isChosen={marker.turbine.id === chosenId}
+        />
       ))}
       {bearingLine && (
         <G transform={`translate(${bearingLine.from.x} ${bearingLine.from.y})`}>

@@ -13,7 +13,7 @@ import type { ListedFavorite } from '../../hooks/directory/useFavorites';
 import { useWeatherContext } from '../../hooks/weather/useSituation';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { siteOf } from '../../rules/turbineLabels';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 
 export function FavoriteCard({
   favorite: { turbine, isInDirectory },
@@ -25,7 +25,7 @@ export function FavoriteCard({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const cached = useWeatherContext(turbine.id);
   const context = isInDirectory ? cached.context : null;
   const params = { turbineId: turbine.id };
@@ -41,9 +41,9 @@ export function FavoriteCard({
                 {joinDistinct(siteOf(turbine), distinction)}
               </Text>
             </Column>
-            {context && !isCramped && <GustNow context={context} />}
+            {context && !isCompactLayout && <GustNow context={context} />}
           </Row>
-          {context && isCramped && <GustNow context={context} />}
+          {context && isCompactLayout && <GustNow context={context} />}
           {context && <HazardsNow context={context} />}
           {context === null && !cached.isPending && (
             <Badge

@@ -10,24 +10,24 @@ import { useFormat } from '../../i18n/LocaleProvider';
 import { dayAfter } from '../../rules/berlin';
 import { PLANNING_DAYS } from '../../rules/weather/days';
 import { planDay } from '../../rules/weather/windows';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { WeatherContext } from '../../types/weather';
 
 export function WeekStrip({ context }: { context: WeatherContext }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const { today, open, lockedDates } = useForecastDays(context);
   const dates = Array.from({ length: PLANNING_DAYS }, (_, index) => dayAfter(today, index));
 
   return (
-    <Row wrap={isCramped} align="flex-start" gap="xs" padding="m">
+    <Row wrap={isCompactLayout} align="flex-start" gap="xs" padding="m">
       {dates.map((date) => {
         const day = open.find((candidate) => candidate.date === date);
         const isLocked = lockedDates.includes(date);
 
         return (
-          <Column key={date} gap="xs" style={isCramped ? { width: '23%' } : { flex: 1 }}>
+          <Column key={date} gap="xs" style={isCompactLayout ? { width: '23%' } : { flex: 1 }}>
             <Text
               variant="small"
               weight={date === today ? 'semibold' : 'regular'}

@@ -12,7 +12,7 @@ import { IconLine } from '../../components/IconLine';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { space } from '../../theme/metrics';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import { EmergencyPill } from '../Frame/EmergencyPill';
 
 export function FirstLaunchScreen(): ReactElement {
@@ -20,7 +20,7 @@ export function FirstLaunchScreen(): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
 
   return (
     <Column grow background="panel" style={{ paddingTop: top }}>
@@ -36,7 +36,7 @@ export function FirstLaunchScreen(): ReactElement {
       </Row>
       <ScrollView contentContainerStyle={styles.page}>
         <Column align="center" justify="center" gap="s" style={styles.brand}>
-          {!isCramped && <Image source={mark} style={styles.mark} />}
+          {!isCompactLayout && <Image source={mark} style={styles.mark} />}
           <Text role="heading" variant="display" color="onPanel">
             Turmlog
           </Text>

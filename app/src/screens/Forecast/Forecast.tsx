@@ -31,7 +31,7 @@ const VIEWS = ['week', 'day', 'hour'] as const;
 interface Props {
   turbine: Turbine;
   context: WeatherContext;
-  /** This is shown when today is after the last day of the cached forecast. */
+  /** `expiredFallback` is shown when today is after the last day of the cached forecast. */
   expiredFallback: ReactElement;
 }
 

@@ -23,7 +23,7 @@ const NOW_LABEL_MARGIN_BARS = 3;
 
 interface Props {
   hours: JudgedHour[];
-  /** This is the index of the current hour, or -1 on any day but today. */
+  /** `nowIndex` is the index of the current hour, or -1 on any day but today. */
   nowIndex: number;
   limitMs: number;
 }

@@ -8,7 +8,7 @@ import { useFormat } from '../../i18n/LocaleProvider';
 import type { Judgement } from '../../types/weather';
 
 interface Props {
-  /** This is the time at which the hour starts, or "now" for the current hour. */
+  /** `time` is the time at which the hour starts, or "now" for the current hour. */
   time: string;
   judgement: Judgement;
   limitMs: number;

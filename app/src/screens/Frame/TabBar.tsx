@@ -20,12 +20,12 @@ const TABS: { name: keyof TabParams; icon: IconName; activeIcon: IconName }[] = 
 ];
 
 /** The five German labels need this screen width at full size, and are scaled down below it. */
-const MIN_FULL_SIZE_WIDTH_DP = 350;
+const MIN_FULL_SIZE_WIDTH_PT = 350;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const fontSize = textStyles.small.fontSize * Math.min(1, width / MIN_FULL_SIZE_WIDTH_DP);
+  const fontSize = textStyles.small.fontSize * Math.min(1, width / MIN_FULL_SIZE_WIDTH_PT);
 
   return (
     <Column background="surface" style={{ paddingBottom: insets.bottom }}>

@@ -9,18 +9,18 @@ import { Touchable } from '../../components/Touchable';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { useLocalizer } from '../../i18n/LocaleProvider';
 import { nameAndSite } from '../../rules/turbineLabels';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { Job } from '../../types/job';
 
 export function JobHeading({ job }: { job: Job }): ReactElement {
   const { t, format } = useLocalizer();
   const navigation = useNavigation();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const order = joinDistinct(job.customer, job.orderNumber);
 
   return (
     <Column>
-      <Text role="heading" variant={isCramped ? 'heading' : 'title'}>
+      <Text role="heading" variant={isCompactLayout ? 'heading' : 'title'}>
         {job.title}
       </Text>
       <Touchable

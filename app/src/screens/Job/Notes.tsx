@@ -7,7 +7,7 @@ import type { AutosavedText } from '../../hooks/common/useAutosavedText';
 
 export function Notes({ notes }: { notes: AutosavedText }): ReactElement {
   const { t } = useTranslation();
-  const { text, type, saveError, retry } = notes;
+  const { text, changeText, saveError, retry } = notes;
 
   return (
     <>
@@ -17,7 +17,7 @@ export function Notes({ notes }: { notes: AutosavedText }): ReactElement {
         aside={saveError ? undefined : t('common.savedAsTyped')}
         placeholder={t('jobs.notesPlaceholder')}
         value={text}
-        onChangeText={type}
+        onChangeText={changeText}
       />
       {saveError && <SaveErrorNotice error={saveError} onRetry={retry} />}
     </>

@@ -12,7 +12,7 @@ import { space } from '../../theme/metrics';
 interface Props {
   jobId: string;
   /**
-   * This is the reason why saving failed. It is no longer known after the user leaves the screen.
+   * `error` is the reason why saving failed. It is no longer known after the user leaves the screen.
    */
   error: unknown;
   onRetry: () => void;

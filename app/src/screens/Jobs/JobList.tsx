@@ -15,7 +15,7 @@ import { JobRow } from '../common/JobRow';
 const BOTTOM_PADDING = size.control + space.xxl;
 
 interface Props {
-  /** These are the jobs that have been loaded so far, which may be fewer than `counts` says. */
+  /** `jobs` holds the jobs that have been loaded so far, which may be fewer than `counts` says. */
   jobs: JobSummary[];
   counts: JobCount[];
   onEndReached: () => void;

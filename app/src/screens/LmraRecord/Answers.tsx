@@ -7,14 +7,14 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useLanguage } from '../../hooks/settings/useLanguage';
 import { ANSWER_TONES } from '../../i18n/lmra/answerTones';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { Lmra } from '../../types/lmra';
 
 /** Lists the questions in the wording that the crew saw. Those answered with "No" come first. */
 export function Answers({ answers }: Pick<Lmra, 'answers'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const numbered = answers.map((reply, index) => ({ ...reply, number: index + 1 }));
   const answeredNo = numbered.filter(({ answer }) => answer === 'no');
   const others = numbered.filter(({ answer }) => answer !== 'no');
@@ -45,9 +45,9 @@ export function Answers({ answers }: Pick<Lmra, 'answers'>): ReactElement {
                   {t('lmra.note', { note })}
                 </Text>
               )}
-              {isCramped && badge}
+              {isCompactLayout && badge}
             </Column>
-            {!isCramped && badge}
+            {!isCompactLayout && badge}
           </Row>
         );
       })}

@@ -20,7 +20,7 @@ import { useSituation } from '../../hooks/weather/useSituation';
 import { lmraStatus } from '../../rules/lmra/status';
 import { nameAndSite } from '../../rules/turbineLabels';
 import { useScheme } from '../../theme/colors';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { Job } from '../../types/job';
 import type { ScreenProps } from '../../types/navigation';
 import { EmergencyPill } from '../Frame/EmergencyPill';
@@ -39,7 +39,7 @@ function LmraRecord({ job, navigation, route }: Props & { job: Job }): ReactElem
   const now = useNow();
   const isFocused = useIsFocused();
   const scheme = useScheme();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const situation = useSituation(job.turbine.id);
   const lmra = useLmras(jobId).data?.find(({ id }) => id === lmraId);
   const { hasDraft, enter } = useLmraEntry(jobId);
@@ -75,7 +75,7 @@ function LmraRecord({ job, navigation, route }: Props & { job: Job }): ReactElem
             onPress={() => enter(() => navigation.replace('LmraForm', { jobId }))}
           />
           {/* With large text this button would wrap and cover the reasons for a stop. */}
-          {!isCramped && (
+          {!isCompactLayout && (
             <Button grow label={t('lmra.toJob')} onPress={() => navigation.goBack()} />
           )}
         </Row>

@@ -12,18 +12,18 @@ import { joinDistinct } from '../../i18n/joinDistinct';
 import { useLocalizer } from '../../i18n/LocaleProvider';
 import { distanceAndDirection } from '../../i18n/positionFacts';
 import { makeOf, siteOf } from '../../rules/turbineLabels';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 
 interface Props {
   turbineId: string;
-  /** This is the user's position if the card shows the nearest turbine, and null otherwise. */
+  /** `nearestTo` is the user's position if the card shows the nearest turbine, and null otherwise. */
   nearestTo: Position | null;
   onPress: () => void;
 }
 
 export function TurbineCard({ turbineId, nearestTo, onPress }: Props): ReactElement | null {
   const { t, format } = useLocalizer();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const { data: turbine } = useTurbine(turbineId);
   if (!turbine) return null;
 
@@ -31,7 +31,7 @@ export function TurbineCard({ turbineId, nearestTo, onPress }: Props): ReactElem
   return (
     <Touchable background="panel" corners="card" onPress={onPress}>
       <Row gap="m" paddingX="m">
-        {!isCramped && (
+        {!isCompactLayout && (
           <Column style={{ alignSelf: 'flex-end' }}>
             <TurbineDrawing hubHeight={54} rotorRadius={25} />
           </Column>

@@ -31,7 +31,7 @@ export function Checkout({ onUnlocked }: { onUnlocked: () => void }): ReactEleme
     });
   }
 
-  const running = store.isPending ? store.variables : null;
+  const pendingAction = store.isPending ? store.variables : null;
   const hasTrialLeft = status === 'none';
   return (
     <Column gap="s" style={{ paddingBottom: bottom }}>
@@ -50,7 +50,7 @@ export function Checkout({ onUnlocked }: { onUnlocked: () => void }): ReactEleme
       {hasTrialLeft && (
         <Button
           label={t('billing.startTrial')}
-          busy={running === 'startTrial'}
+          busy={pendingAction === 'startTrial'}
           onPress={() => run('startTrial')}
         />
       )}
@@ -59,7 +59,7 @@ export function Checkout({ onUnlocked }: { onUnlocked: () => void }): ReactEleme
           <Button
             label={t(`billing.subscribe.${offer.data.period}`, { price: offer.data.price })}
             variant={hasTrialLeft ? 'soft' : 'primary'}
-            busy={running === 'purchase'}
+            busy={pendingAction === 'purchase'}
             onPress={() => run('purchase')}
           />
           <SmallPrint>{t('billing.renews')}</SmallPrint>

@@ -12,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TurbineDrawing } from '../../components/TurbineDrawing';
 import { space } from '../../theme/metrics';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { ScreenProps } from '../../types/navigation';
 
 const BENEFITS = [
@@ -24,7 +24,7 @@ const BENEFITS = [
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
 
   return (
     <Screen background="panel">
@@ -48,7 +48,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
               {t(`billing.headline.${route.params.feature ?? 'all'}`)}
             </Text>
           </Column>
-          {!isCramped && <TurbineDrawing hubHeight={112} rotorRadius={58} showsSweep />}
+          {!isCompactLayout && <TurbineDrawing hubHeight={112} rotorRadius={58} showsSweep />}
         </Row>
 
         <Column

@@ -7,7 +7,7 @@ import type { AutosavedText } from '../../hooks/common/useAutosavedText';
 import { fitCaption, MAX_CAPTION_LENGTH } from '../../rules/photos';
 
 export function CaptionField({
-  caption: { text, type, saveError, retry },
+  caption: { text, changeText, saveError, retry },
 }: {
   caption: AutosavedText;
 }): ReactElement {
@@ -28,7 +28,7 @@ export function CaptionField({
         error={
           excess > 0 ? t('photos.captionTooLong', { max: MAX_CAPTION_LENGTH, excess }) : undefined
         }
-        onChangeText={type}
+        onChangeText={changeText}
       />
       {saveError && <SaveErrorNotice error={saveError} onRetry={retry} />}
     </>

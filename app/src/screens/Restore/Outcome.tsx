@@ -10,7 +10,7 @@ import { LostFiles } from '../common/LostFiles';
 
 interface Props extends PropsWithChildren {
   backup: Offer['backup'];
-  /** This is false if the file had nothing new for the phone. */
+  /** `hasChanged` is false if the file had nothing new for the phone. */
   hasChanged: boolean;
   hint?: string;
 }

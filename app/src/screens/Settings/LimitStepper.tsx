@@ -26,7 +26,7 @@ export function LimitStepper({ label, detail, limitMs, onChange }: Props): React
 
   // Invalid text restores the limit from before the edit. Otherwise typing "35", which is refused,
   // would leave the limit at the valid "3".
-  function type(text: string): void {
+  function changeText(text: string): void {
     const limitBeforeMs = typing?.limitBeforeMs ?? limitMs;
     setTyping({ text, limitBeforeMs });
     onChange(parseLimit(text).value ?? limitBeforeMs);
@@ -69,7 +69,7 @@ export function LimitStepper({ label, detail, limitMs, onChange }: Props): React
             value={shownText}
             invalid={problem !== null}
             after={<Text color="textMuted">m/s</Text>}
-            onChangeText={type}
+            onChangeText={changeText}
             onBlur={() => problem === null && setTyping(null)}
           />
         </Column>
@@ -80,7 +80,7 @@ export function LimitStepper({ label, detail, limitMs, onChange }: Props): React
         <NumberError
           problem={problem}
           consequence={t('settings.limitStays', { limit: format.number(limitMs, 1) })}
-          onCorrect={type}
+          onCorrect={changeText}
         />
       )}
     </Column>

@@ -78,11 +78,16 @@ interface NoteFieldProps extends Site, Omit<ComponentProps<typeof Field>, 'label
 
 function NoteField({ turbineId, notes, field, ...input }: NoteFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { text, type, saveError, retry } = useSiteNoteText(turbineId, field, notes[field]);
+  const { text, changeText, saveError, retry } = useSiteNoteText(turbineId, field, notes[field]);
 
   return (
     <>
-      <Field label={t(`siteNotes.fields.${field}`)} value={text} onChangeText={type} {...input} />
+      <Field
+        label={t(`siteNotes.fields.${field}`)}
+        value={text}
+        onChangeText={changeText}
+        {...input}
+      />
       {saveError && <SaveErrorNotice error={saveError} onRetry={retry} />}
     </>
   );

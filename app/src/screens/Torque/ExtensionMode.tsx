@@ -11,14 +11,14 @@ import type { Format } from '../../i18n/createLocalizer';
 import { useLocalizer } from '../../i18n/LocaleProvider';
 import { parseTorqueFields, MIN_USUAL_WRENCH_MM } from '../../rules/torque/fields';
 import { settingWithExtension } from '../../rules/torque/formulas';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { TorqueEntries } from '../../types/torque';
 
 export function ExtensionMode(): ReactElement {
   const { t, format } = useLocalizer();
   const entries = useTorqueEntries();
   const { length, extension, angle } = parseTorqueFields(entries);
-  const half = { flexGrow: 1, flexBasis: useIsCramped() ? '100%' : '40%' } as const;
+  const half = { flexGrow: 1, flexBasis: useIsCompactLayout() ? '100%' : '40%' } as const;
 
   return (
     <SettingCalculator

@@ -27,7 +27,7 @@ export function HydraulicMode(): ReactElement {
   const wrench = isOnlyChoice ? wrenches[0] : wrenches.find(({ id }) => id === entries.wrenchId);
   const setting = wrench && torque !== null ? pumpSetting(wrench, torque, entries.unit) : null;
 
-  function explanation(): string {
+  function explainResult(): string {
     if (!wrench) return t(wrenches.length === 0 ? 'wrenches.addFirst' : 'wrenches.choose');
     if (torque === null) return t('torque.fillIn');
 
@@ -42,7 +42,7 @@ export function HydraulicMode(): ReactElement {
         unit: wrench?.pressureUnit ?? 'bar',
       }}
       aside={wrench?.name}
-      explanation={explanation()}
+      explanation={explainResult()}
     >
       <TorqueAndUnit label={t('torque.required')} />
       {wrench && torque !== null && !setting && (

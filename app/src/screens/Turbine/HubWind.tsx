@@ -12,11 +12,11 @@ import { ICON_LINE_INDENT, WorstHazard } from '../../components/weather/HazardLi
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { space } from '../../theme/metrics';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { Judgement, WeatherContext } from '../../types/weather';
 
 /**
- * This is the height of the drawn hub. The text under the hub's line is as high, so the two align.
+ * `HUB_HEIGHT_PT` is the height of the drawn hub. The text under the hub's line is as high, so the two align.
  */
 const HUB_HEIGHT_PT = 168;
 const TOWER_FROM_RIGHT_PT = 82;
@@ -32,7 +32,7 @@ interface Props {
 export function HubWind({ context, judgement, rotorDiameterM }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
 
   const { weather, limitMs } = context;
   const { hubHeightM, hubHeightEstimated } = weather;
@@ -42,8 +42,10 @@ export function HubWind({ context, judgement, rotorDiameterM }: Props): ReactEle
   const rotorToScale = ((rotorDiameterM ?? hubHeightM) / 2 / hubHeightM) * HUB_HEIGHT_PT;
 
   return (
-    <Column style={[styles.readings, { paddingRight: isCramped ? space.xl : TOWER_FROM_RIGHT_PT }]}>
-      {!isCramped && (
+    <Column
+      style={[styles.readings, { paddingRight: isCompactLayout ? space.xl : TOWER_FROM_RIGHT_PT }]}
+    >
+      {!isCompactLayout && (
         <Column align="center" style={styles.drawing}>
           <TurbineDrawing
             hubHeight={HUB_HEIGHT_PT}

@@ -24,7 +24,7 @@ import { useIsDirectoryMissing } from '../../hooks/directory/useDirectorySync';
 import { useKnownTurbine, useTurbine } from '../../hooks/directory/useTurbines';
 import { useAddress } from '../../hooks/site/useAddress';
 import { isRoughRegisterPosition } from '../../rules/roughPosition';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { ScreenProps } from '../../types/navigation';
 import { WithTurbine } from '../common/WithTurbine';
 import { EmergencyPill } from '../Frame/EmergencyPill';
@@ -32,7 +32,7 @@ import { EmergencyPill } from '../Frame/EmergencyPill';
 export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): ReactElement {
   const { t } = useTranslation();
   const { turbineId } = route.params;
-  const PlanButton = useIsCramped() ? IconButton : TextButton;
+  const PlanButton = useIsCompactLayout() ? IconButton : TextButton;
   const directoryTurbine = useTurbine(turbineId).data ?? undefined;
   const isDirectoryMissing = useIsDirectoryMissing();
   const known = useKnownTurbine(turbineId).data ?? undefined;

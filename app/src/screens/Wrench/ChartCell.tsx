@@ -6,7 +6,7 @@ import { Input } from '../../components/Input';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { RowProblem } from '../../rules/torque/chart';
-import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { ChartRow, TypedWrench } from '../../types/torque';
 
 interface Props {
@@ -19,7 +19,7 @@ interface Props {
 
 export function ChartCell({ control, index, column, unit, problem }: Props): ReactElement {
   const { t } = useTranslation();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const {
     field: { ref, value, onChange },
   } = useController({ control, name: `rows.${index}.${column}` });
@@ -32,9 +32,9 @@ export function ChartCell({ control, index, column, unit, problem }: Props): Rea
         inputMode="decimal"
         invalid={problem?.column === column}
         // With large text the number needs the full width, so the unit becomes the placeholder.
-        placeholder={isCramped ? unit : undefined}
+        placeholder={isCompactLayout ? unit : undefined}
         after={
-          !isCramped && (
+          !isCompactLayout && (
             <Text variant="caption" color="textMuted">
               {unit}
             </Text>

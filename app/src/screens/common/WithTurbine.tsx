@@ -12,7 +12,7 @@ import { DownloadCard } from '../FirstLaunch/DownloadCard';
 
 interface Props {
   turbineId: string;
-  /** This replaces the default message that the turbine has left the register. */
+  /** `goneFallback` replaces the default message that the turbine has left the register. */
   goneFallback?: ReactElement;
   children: (turbine: Turbine) => ReactNode;
 }

@@ -1,11 +1,14 @@
 import type { Turbine } from '@turmlog/contract';
 
 import { toPoint } from '../../rules/map/mercator';
-import { compact, foldWords, spaced } from '../../rules/search/words';
+import { joinCompact, foldWords, joinPadded } from '../../rules/search/words';
 import type { SqlValue } from '../../types/database';
 
-/** This separates the fields in the haystack. No query contains it, so no match spans two fields. */
-export const FIELD_END = '|';
+/**
+ * The column `haystack` holds a turbine's searchable fields, joined by this separator. No query
+ * contains the separator, so no match spans two fields.
+ */
+export const FIELD_SEPARATOR = '|';
 
 type SearchColumn = 'haystack' | 'nameWords' | 'farmWords';
 type TurbineRow = Record<keyof Turbine | SearchColumn | 'x' | 'y' | 'downloadNumber', SqlValue>;
@@ -65,13 +68,13 @@ export function searchColumnsOf(
     fold(turbine.manufacturer).compact,
     fold(turbine.model).compact,
     fold(turbine.municipality).compact,
-  ].join(FIELD_END);
+  ].join(FIELD_SEPARATOR);
 
   return { haystack, nameWords: name.spaced, farmWords: farm.spaced };
 }
 
 /**
- * Caches the folded texts, because neighbouring turbines share their farm, maker, type and
+ * Caches the folded texts, because neighbouring turbines share their farm, manufacturer, type and
  * municipality.
  */
 function memoizedFold(): (text: string | null) => Folded {
@@ -82,7 +85,7 @@ function memoizedFold(): (text: string | null) => Folded {
     if (cached) return cached;
 
     const words = foldWords(text ?? '');
-    const folded = { compact: compact(words), spaced: spaced(words) };
+    const folded = { compact: joinCompact(words), spaced: joinPadded(words) };
     cache.set(text, folded);
     return folded;
   };

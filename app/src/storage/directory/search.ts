@@ -10,7 +10,7 @@ import { isFiltering } from '../../rules/filters';
 import { MAX_SEARCH_RESULTS, MAX_SIMILAR_RESULTS } from '../../rules/search/limits';
 import { joinDigitGroups, parseQuery, queryOf, type SearchQuery } from '../../rules/search/query';
 import { parsePosition } from '../../rules/search/typedPosition';
-import { compact, foldWords, wordsAsTyped } from '../../rules/search/words';
+import { joinCompact, foldWords, wordsAsTyped } from '../../rules/search/words';
 import type { SqlReader } from '../../types/database';
 import type { Filters, NotedTower, SearchResult } from '../../types/directory';
 
@@ -80,7 +80,7 @@ async function findBestMatches(scope: SearchScope, query: SearchQuery): Promise<
     }));
 
   // Ranking every turbine with an "e" is slow, and those whose name starts so fill the list anyway.
-  if (query.words.length === 1 && compact(query.words).length <= MAX_COMMON_WORD_LENGTH) {
+  if (query.words.length === 1 && joinCompact(query.words).length <= MAX_COMMON_WORD_LENGTH) {
     const first = await findAmong((bind) => ranksFirstSql(query, bind, hasPosition));
     if (first.length > MAX_SEARCH_RESULTS) return first;
   }

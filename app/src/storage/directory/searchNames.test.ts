@@ -21,13 +21,13 @@ async function search(query: string, among: Facts[]) {
 test.each<[string, string, Facts]>([
   ['Enercon’s letter', 'E 820001', { name: '820001', manufacturer: 'Enercon' }],
   ['Nordex’s letters', 'NX-70001', { name: 'WEA Heide 70001', manufacturer: 'Nordex' }],
-  ['a former maker’s letter', 'R 300001', { name: '300001', manufacturer: 'Senvion' }],
+  ['a former manufacturer’s letter', 'R 300001', { name: '300001', manufacturer: 'Senvion' }],
   ['a serial’s label', 'SN 1150001', { name: 'WKA 1150001' }],
   ['an added "WEA"', 'Nordfeld WEA 3', { name: 'WPN-03', windFarm: 'Nordfeld' }],
   ['an added "Windpark"', 'Windpark Eichfeld', { windFarm: 'Eichfeld' }],
   ['another label', 'Nordfeld Nr. 7', WEA_07],
   ['a register number’s label', 'MaStR-Nr. SEE912345678901', { id: 'SEE912345678901' }],
-  ['a maker’s former name', 'WEA 7 REpower', { ...WEA_07, manufacturer: 'Senvion' }],
+  ['a manufacturer’s former name', 'WEA 7 REpower', { ...WEA_07, manufacturer: 'Senvion' }],
   ['"Sankt" for "St."', 'Sankt Wendel', { municipality: 'St. Wendel' }],
   ['"St." for "Sankt"', 'St. Wendel', { municipality: 'Sankt Wendel' }],
   ['digits in groups', 'E 820 001', { name: '820001', manufacturer: 'Enercon' }],
@@ -87,13 +87,13 @@ test('two short numbers are not joined', async () => {
   expect((await search('WEA 2 3', [{ name: 'WEA 23' }])).full).toEqual([]);
 });
 
-test('a maker’s letters with a whole serial come before a name that only begins so', async () => {
+test('a manufacturer’s letters with a whole serial come before a name that only starts with them', async () => {
   const among = [{ name: 'V 220010-03' }, { name: 'WEA 22001', manufacturer: 'Vestas' }];
 
   expect((await search('V 22001', among)).full).toEqual(['WEA 22001', 'V 220010-03']);
 });
 
-test('the same serial of another maker is only similar', async () => {
+test('the same serial of another manufacturer is only similar', async () => {
   expect(await search('V 22001', [{ name: '22001', manufacturer: 'Enercon' }])).toEqual({
     full: [],
     similar: ['22001'],

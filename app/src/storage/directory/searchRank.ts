@@ -1,11 +1,11 @@
 import { NEARNESS, nearnessAt } from './nearest';
-import { FIELD_END } from './rows';
+import { FIELD_SEPARATOR } from './rows';
 import { anyOf, isInNameOrFarm, isWholeWord, isWordOf, type Bind } from './searchSql';
 import { NATURAL_ORDER } from './turbines';
 import type { SearchQuery, SearchTerm } from '../../rules/search/query';
 import { saintSpellingsOf } from '../../rules/search/saint';
 import { spellingsOf } from '../../rules/search/vocabulary';
-import { compact, spaced } from '../../rules/search/words';
+import { joinCompact, joinPadded } from '../../rules/search/words';
 
 const ON_SITE_M = 10_000;
 const NEXT_DOOR_M = 500;
@@ -45,14 +45,16 @@ function isOnSiteName({ words }: SearchQuery, bind: Bind): string {
 
 function isExactNameSql({ words, terms }: SearchQuery, bind: Bind): string {
   return anyOf([
-    ...saintSpellingsOf(words).map((phrase) => beginsName(compact(phrase) + FIELD_END, bind)),
+    ...saintSpellingsOf(words).map((phrase) =>
+      beginsName(joinCompact(phrase) + FIELD_SEPARATOR, bind),
+    ),
     ...valuesOf('serial', terms).map((serial) => isWordOf('nameWords', serial, bind)),
   ]);
 }
 
 function tieBreakers({ words, terms }: SearchQuery, bind: Bind): string[] {
   const phrases = saintSpellingsOf(words);
-  const typed = bind(phrases.map(spaced).join(FIELD_END));
+  const typed = bind(phrases.map(joinPadded).join(FIELD_SEPARATOR));
 
   const startsName = startsNameSql(words, bind);
   const wholeTermCount = countTrue(terms.map(({ value }) => isWholeWord(value, bind)));
@@ -85,7 +87,7 @@ function valuesOf(kind: SearchTerm['kind'], terms: SearchTerm[]): string[] {
 }
 
 function startsNameSql(words: string[], bind: Bind): string {
-  return anyOf(saintSpellingsOf(words).map((phrase) => beginsName(compact(phrase), bind)));
+  return anyOf(saintSpellingsOf(words).map((phrase) => beginsName(joinCompact(phrase), bind)));
 }
 
 /** The haystack begins with the name. */
@@ -94,7 +96,7 @@ function beginsName(text: string, bind: Bind): string {
 }
 
 function isPhraseOfName([first = '', ...rest]: string[], bind: Bind): string {
-  const phrases = spellingsOf(first).map((spelling) => spaced([spelling, ...rest]));
+  const phrases = spellingsOf(first).map((spelling) => joinPadded([spelling, ...rest]));
 
   return anyOf(phrases.map((phrase) => `instr(nameWords, ${bind(phrase)})`));
 }

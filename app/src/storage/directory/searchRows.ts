@@ -2,10 +2,10 @@ import type { Position, Turbine } from '@turmlog/contract';
 
 import { filterParams, PASSES_FILTERS } from './filters';
 import { nearnessParams } from './nearest';
-import { FIELD_END, searchColumnsOf } from './rows';
+import { FIELD_SEPARATOR, searchColumnsOf } from './rows';
 import type { Bind } from './searchSql';
 import { findTurbines } from './turbines';
-import { compact, foldWords, spaced } from '../../rules/search/words';
+import { joinCompact, foldWords, joinPadded } from '../../rules/search/words';
 import type { SqlReader, SqlValue } from '../../types/database';
 import type { Filters, NotedTower } from '../../types/directory';
 
@@ -88,8 +88,8 @@ function toTowerIdRow({ turbine, towerId }: NotedTower) {
 
   return {
     id,
-    haystack: compact(words) + FIELD_END + haystack,
-    nameWords: spaced(words),
+    haystack: joinCompact(words) + FIELD_SEPARATOR + haystack,
+    nameWords: joinPadded(words),
     farmWords,
     status,
     manufacturer,

@@ -1,7 +1,7 @@
 import { isPlaceLike } from './placeWords';
 import { anyOf, contains, isWholeWord, isWordOf, matchesTerm, type Bind } from './searchSql';
 import type { SearchQuery, SearchTerm } from '../../rules/search/query';
-import { isBrand, isFiller } from '../../rules/search/vocabulary';
+import { isManufacturer, isFiller } from '../../rules/search/vocabulary';
 import { isNumber } from '../../rules/search/words';
 
 const POINTS = {
@@ -15,14 +15,14 @@ const POINTS = {
   anyTerm: 1,
 };
 
-/** A number of four digits without a maker's letters is more often a year or a power. */
+/** A number of four digits without a manufacturer's letters is more often a year or a power. */
 const MIN_BARE_SERIAL_DIGITS = 5;
 
-/** This maps each misspelt word of a query to the place words that it may stand for. */
+/** `type` maps each misspelt word of a query to the place words that it may stand for. */
 export type Corrections = Map<string, string[]>;
 
 export function isPlaceTerm({ value }: SearchTerm): boolean {
-  return isPlaceLike(value) && !isBrand(value) && !isFiller(value);
+  return isPlaceLike(value) && !isManufacturer(value) && !isFiller(value);
 }
 
 function isSerialTerm({ kind, value }: SearchTerm): boolean {

@@ -1,8 +1,8 @@
-import { FIELD_END } from './rows';
+import { FIELD_SEPARATOR } from './rows';
 import type { SearchQuery, SearchTerm } from '../../rules/search/query';
 import { LONG_SAINT, SHORT_SAINT } from '../../rules/search/saint';
-import { brandsOfSerial, isBrand, spellingsOf } from '../../rules/search/vocabulary';
-import { spaced } from '../../rules/search/words';
+import { manufacturersOfSerial, isManufacturer, spellingsOf } from '../../rules/search/vocabulary';
+import { joinPadded } from '../../rules/search/words';
 
 const NON_DIGIT = '[^0-9]';
 
@@ -11,8 +11,8 @@ export type Bind = (text: string) => string;
 
 /** Builds the condition that a turbine matches every term, each in any of its fields. */
 export function matchesSql({ terms }: SearchQuery, bind: Bind): string {
-  // SQLite stops at the first term that fails, and a long one fails most often, unless it is a brand.
-  const rarity = ({ value }: SearchTerm) => (isBrand(value) ? 0 : value.length);
+  // SQLite stops at the first term that fails, and a long one fails most often, unless it is a manufacturer.
+  const rarity = ({ value }: SearchTerm) => (isManufacturer(value) ? 0 : value.length);
   const rarestFirst = [...terms].sort((a, b) => rarity(b) - rarity(a));
 
   return rarestFirst.map((term) => matchesTerm(term, bind)).join(' AND ');
@@ -59,7 +59,7 @@ function matchesNumber(term: SearchTerm, bind: Bind): string {
   ]);
 }
 
-/** "WEA 11" matches "WPN-11". At a query's end it also matches "WEA 112", but no serial that begins so. */
+/** "WEA 11" matches "WPN-11". At a query's end it also matches "WEA 112", but not a serial such as 110234. */
 function matchesTurbineNumber({ value, isLast }: SearchTerm, bind: Bind): string {
   const startsNumber = isLast
     ? spellingsOf('wea').map((label) => contains(label + value, bind))
@@ -80,7 +80,9 @@ function matchesDesignation(term: SearchTerm, bind: Bind): string {
 /** "E 824598" matches "E-824598", and an Enercon that is named "824598". */
 function matchesSerial(term: SearchTerm, bind: Bind): string {
   const isOfMaker = anyOf(
-    brandsOfSerial(term.prefix).map((brand) => contains(FIELD_END + brand + FIELD_END, bind)),
+    manufacturersOfSerial(term.prefix).map((manufacturer) =>
+      contains(FIELD_SEPARATOR + manufacturer + FIELD_SEPARATOR, bind),
+    ),
   );
 
   return allOf([
@@ -125,7 +127,7 @@ export function contains(text: string, bind: Bind): string {
 /** Builds the condition that the word is a whole word of the name or farm, or is the municipality. */
 export function isWholeWord(word: string, bind: Bind): string {
   // The haystack ends with the municipality.
-  const ending = FIELD_END + word;
+  const ending = FIELD_SEPARATOR + word;
 
   return anyOf([
     isInNameOrFarm(word, bind),
@@ -139,6 +141,6 @@ export function isInNameOrFarm(word: string, bind: Bind): string {
 
 export function isWordOf(column: 'nameWords' | 'farmWords', word: string, bind: Bind): string {
   return anyOf(
-    spellingsOf(word).map((spelling) => `instr(${column}, ${bind(spaced([spelling]))}) > 0`),
+    spellingsOf(word).map((spelling) => `instr(${column}, ${bind(joinPadded([spelling]))}) > 0`),
   );
 }

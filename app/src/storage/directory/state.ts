@@ -9,7 +9,10 @@ export interface SyncState {
    */
   datasetVersion: string | null;
   checkedAt: string | null;
-  /** This counts the downloads. Each turbine stores the number of the last download that included it. */
+  /**
+   * `downloadNumber` counts the downloads. Each turbine stores the number of the last download that
+   * included it.
+   */
   downloadNumber: number;
   /** The directory has this version once the latest download is finished. */
   downloadVersion: string | null;

@@ -57,7 +57,7 @@ async function download({ db, api, now, onProgress }: Sync): Promise<'finished' 
     if (page === 'outdatedCursor') return 'outdated';
     if (state.cursor !== null && page.datasetVersion !== state.downloadVersion) return 'outdated';
 
-    state = await saveOnce(db, state, page, now());
+    state = await savePageOnce(db, state, page, now());
     onProgress({ loaded: state.loaded, total: state.total });
   } while (state.cursor !== null);
 
@@ -65,7 +65,7 @@ async function download({ db, api, now, onProgress }: Sync): Promise<'finished' 
 }
 
 /** When two syncs overlap, both fetch the same page. The slower one drops its copy. */
-function saveOnce(
+function savePageOnce(
   db: Database,
   before: SyncState,
   page: TurbinePage,

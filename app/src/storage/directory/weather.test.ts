@@ -2,7 +2,7 @@ import { findWeather, listCachedWeather, pruneWeather, cacheWeather } from './we
 import { openEmptyDatabases } from '../../../tests/fixtures/directory';
 import { aWeather, minutesLater, warningsWith } from '../../../tests/fixtures/weather';
 
-test('pruning drops the oldest weather beyond 50, but none that is asked to stay', async () => {
+test('pruning drops the oldest weather beyond 50, but none of the listed turbines', async () => {
   const { directoryDb: db } = await openEmptyDatabases();
   const ids = Array.from({ length: 53 }, (_, index) => `T${index}`);
   for (const [index, turbineId] of ids.entries()) {

@@ -10,9 +10,9 @@ type Tools = WorkStore & Pick<Services, 'resizeImage' | 'newId' | 'now'>;
 export interface ImportOutcome {
   addedIds: string[];
   failed: number;
-  /** This is the error of the last photo that failed. */
+  /** `lastError` is the error of the last photo that failed. */
   lastError: unknown;
-  /** This many photos were skipped because the job had reached its limit. */
+  /** `leftOut` counts the photos that were skipped because the job had reached its limit. */
   leftOut: number;
 }
 

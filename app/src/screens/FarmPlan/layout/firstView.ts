@@ -1,6 +1,6 @@
 import type { Turbine } from '@turmlog/contract';
 
-import { layOutSpots } from './spots';
+import { layOutMarkers } from './markers';
 import { metresFrom, viewOfAll, type PlanView } from './view';
 import { distanceM } from '../../../rules/geo';
 import type { Size } from '../../../types/map';
@@ -21,12 +21,12 @@ export function firstView(origin: Turbine, nearestFirst: Turbine[], size: Size):
       size,
     );
 
-    const spots = layOutSpots(shown, {
+    const markers = layOutMarkers(shown, {
       origin,
       chosenId: origin.id,
       metresPerPt: view.metresPerPt,
     });
-    if (spots.every(({ label }) => label !== null)) return view;
+    if (markers.every(({ label }) => label !== null)) return view;
   }
   return viewOfAll([{ x: 0, y: 0 }], size);
 }

@@ -1,4 +1,4 @@
-import { layOutSpots, type LabelBox } from './spots';
+import { layOutMarkers, type LabelBox } from './markers';
 import { metresFrom } from './view';
 import { aTurbine } from '../../../../tests/fixtures/turbine';
 import { distanceM } from '../../../rules/geo';
@@ -16,7 +16,7 @@ const FARM_OF_80 = Array.from({ length: 80 }, (_, index) =>
 test.each([4, 10, 16, 25, 60])(
   'at %d m a point, no two names in a farm of 80 overlap',
   (metresPerPt) => {
-    const boxes = layOutSpots(FARM_OF_80, { origin, chosenId: '35', metresPerPt }).flatMap(
+    const boxes = layOutMarkers(FARM_OF_80, { origin, chosenId: '35', metresPerPt }).flatMap(
       ({ x, y, label }) => (label ? { ...label.box, x: x + label.box.x, y: y + label.box.y } : []),
     );
     const areApart = (a: LabelBox, b: LabelBox) => a.x + a.width <= b.x || a.y + a.height <= b.y;
@@ -29,16 +29,16 @@ test.each([4, 10, 16, 25, 60])(
 );
 
 test('turbines that are too close to draw apart are counted, and none is lost', () => {
-  const spots = layOutSpots(FARM_OF_80, { origin, chosenId: '35', metresPerPt: 60 });
+  const markers = layOutMarkers(FARM_OF_80, { origin, chosenId: '35', metresPerPt: 60 });
 
-  expect(spots.length).toBeLessThan(80);
-  expect(spots.flatMap(({ turbine, others }) => [turbine, ...others])).toHaveLength(80);
+  expect(markers.length).toBeLessThan(80);
+  expect(markers.flatMap(({ turbine, others }) => [turbine, ...others])).toHaveLength(80);
 });
 
 test('a shared position goes by the name of the chosen turbine', () => {
   const twins = [origin, aTurbine({ id: 'twin', name: 'WEA 08' })];
 
-  expect(layOutSpots(twins, { origin, chosenId: 'twin', metresPerPt: 2 })).toMatchObject([
+  expect(layOutMarkers(twins, { origin, chosenId: 'twin', metresPerPt: 2 })).toMatchObject([
     { label: { lines: ['WEA 08 +1'] } },
   ]);
 });
@@ -58,7 +58,7 @@ test('neighbours keep their farms’ names where nothing else tells them apart',
   ];
 
   expect(
-    layOutSpots(turbines, { origin, chosenId: origin.id, metresPerPt: 2 }).map(({ label }) =>
+    layOutMarkers(turbines, { origin, chosenId: origin.id, metresPerPt: 2 }).map(({ label }) =>
       label?.lines.join(' '),
     ),
   ).toEqual(['Nordfeld WEA 1', 'Südacker WEA 1']);

@@ -1,19 +1,25 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { LABEL_LINE_PT, type LabelBox, type Spot } from './layout/spots';
+import { LABEL_LINE_PT, type LabelBox, type PlanMarker } from './layout/markers';
 import { CanvasText } from '../../components/CanvasText';
 import { useColors } from '../../theme/colors';
 
-export function SpotDrawing({ spot, isChosen }: { spot: Spot; isChosen: boolean }): ReactElement {
+export function MarkerDrawing({
+  marker,
+  isChosen,
+}: {
+  marker: PlanMarker;
+  isChosen: boolean;
+}): ReactElement {
   const colors = useColors();
-  const { x, y, label } = spot;
+  const { x, y, label } = marker;
 
   return (
     <G transform={`translate(${x} ${y})`}>
       {label && <Path d={tickTowards(label.box)} stroke={colors.textMuted} strokeWidth={1.5} />}
       {isChosen && <Circle r={13} fill={colors.surface} stroke={colors.text} strokeWidth={2} />}
-      <SpotSymbol spot={spot} />
+      <MarkerSymbol marker={marker} />
       {label && (
         <Rect
           {...label.box}
@@ -44,7 +50,7 @@ function tickTowards({ x, y, width, height }: LabelBox): string {
 /**
  * The symbols match the map: a circle, a diamond for a planned turbine, and a count for several.
  */
-function SpotSymbol({ spot: { turbine, others } }: { spot: Spot }): ReactElement {
+function MarkerSymbol({ marker: { turbine, others } }: { marker: PlanMarker }): ReactElement {
   const colors = useColors();
 
   if (others.length > 0) {

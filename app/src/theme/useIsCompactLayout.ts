@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_ROW_WIDTH_DP = 310;
+const MIN_ROW_WIDTH_PT = 310;
 
 /** Tells whether the user's text size is so large that elements in a row must be stacked. */
-export function useIsCramped(): boolean {
+export function useIsCompactLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
 
-  return width / fontScale < MIN_ROW_WIDTH_DP;
+  return width / fontScale < MIN_ROW_WIDTH_PT;
 }

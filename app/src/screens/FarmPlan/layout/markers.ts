@@ -15,14 +15,14 @@ const MIN_SPACING_PT = 30;
 export type LabelBox = Offset & Size;
 
 /**
- * A spot is one turbine, or several that are too close to be drawn apart. Its offset is in points
+ * A marker is one turbine, or several that are too close to be drawn apart. Its offset is in points
  * from the plan's origin.
  */
-export interface Spot extends Offset {
-  /** The spot takes its position and name from this turbine. */
+export interface PlanMarker extends Offset {
+  /** The marker takes its position and name from this turbine. */
   turbine: Turbine;
   others: Turbine[];
-  /** The label is null if there is no room at this scale. Its box is relative to the spot. */
+  /** The label is null if there is no room at this scale. Its box is relative to the marker. */
   label: { lines: string[]; box: LabelBox } | null;
 }
 
@@ -30,7 +30,7 @@ interface Layout {
   origin: Position;
   chosenId: string;
   metresPerPt: number;
-  /** Labels keep clear of the marker at the phone's position. */
+  /** Labels keep clear of the dot at the phone's position. */
   phone?: Position | null;
 }
 
@@ -38,41 +38,46 @@ interface Layout {
  * Places the labels so that none covers a symbol or another label. The chosen turbine's label is
  * placed first, and then the others in order.
  */
-export function layOutSpots(turbines: Turbine[], layout: Layout): Spot[] {
-  const spots = groupIntoSpots(turbines, layout);
+export function layOutMarkers(turbines: Turbine[], layout: Layout): PlanMarker[] {
+  const markers = groupIntoMarkers(turbines, layout);
   const side = 2 * SYMBOL_RADIUS_PT;
   const { origin, metresPerPt, phone } = layout;
-  const symbols = phone ? [...spots, pointsFrom(origin, phone, metresPerPt)] : spots;
-  const namesOf = distinctNames(spots.map(({ turbine }) => turbine));
-  const taken = symbols.map((spot) =>
-    movedTo(spot, { x: -side / 2, y: -side / 2, width: side, height: side }),
+  const symbols = phone ? [...markers, pointsFrom(origin, phone, metresPerPt)] : markers;
+  const namesOf = distinctNames(markers.map(({ turbine }) => turbine));
+  const taken = symbols.map((marker) =>
+    movedTo(marker, { x: -side / 2, y: -side / 2, width: side, height: side }),
   );
 
-  for (const spot of spots) {
-    const lines = withCount(namesOf(spot.turbine), spot.others);
-    const box = boxesAround(lines).find((candidate) => isFree(movedTo(spot, candidate), taken));
+  for (const marker of markers) {
+    const lines = withCount(namesOf(marker.turbine), marker.others);
+    const box = boxesAround(lines).find((candidate) => isFree(movedTo(marker, candidate), taken));
     if (!box) continue;
 
-    spot.label = { lines, box };
-    taken.push(movedTo(spot, box));
+    marker.label = { lines, box };
+    taken.push(movedTo(marker, box));
   }
-  return spots;
+  return markers;
 }
 
-function groupIntoSpots(turbines: Turbine[], { origin, chosenId, metresPerPt }: Layout): Spot[] {
+function groupIntoMarkers(
+  turbines: Turbine[],
+  { origin, chosenId, metresPerPt }: Layout,
+): PlanMarker[] {
   const chosenFirst = [...turbines].sort(
     (a, b) => Number(b.id === chosenId) - Number(a.id === chosenId),
   );
-  const spots: Spot[] = [];
+  const markers: PlanMarker[] = [];
 
   for (const turbine of chosenFirst) {
     const { x, y } = pointsFrom(origin, turbine, metresPerPt);
 
-    const shared = spots.find((spot) => Math.hypot(spot.x - x, spot.y - y) < MIN_SPACING_PT);
+    const shared = markers.find(
+      (marker) => Math.hypot(marker.x - x, marker.y - y) < MIN_SPACING_PT,
+    );
     if (shared) shared.others.push(turbine);
-    else spots.push({ x, y, turbine, others: [], label: null });
+    else markers.push({ x, y, turbine, others: [], label: null });
   }
-  return spots;
+  return markers;
 }
 
 function pointsFrom(origin: Position, position: Position, metresPerPt: number): Offset {
