@@ -29,7 +29,7 @@ export function useFavorites(): UseQueryResult<ListedFavorite[]> {
       return favorites.map(({ turbine, addedAt }) => ({
         turbine: inDirectory.get(turbine.id) ?? turbine,
         addedAt,
-        isRegistered: inDirectory.has(turbine.id),
+        isInDirectory: inDirectory.has(turbine.id),
       }));
     },
   });
