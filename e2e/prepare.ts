@@ -13,10 +13,12 @@ import requirePostgres from '../dev/requirePostgres.ts';
 import { fillDatabase } from '../dev/server/fillDatabase.ts';
 
 const metadataSchema = z.object({ sampleCount: z.number().optional() });
+const envSchema = z.object({ REGISTER: z.string().optional(), PLACES: z.string().optional() });
 
 /** Builds and serves the preview, and fills a database of this run's own. */
 export default async function prepare({ metadata }: FullConfig): Promise<() => Promise<void>> {
   const { sampleCount } = metadataSchema.parse(metadata);
+  const { REGISTER, PLACES } = envSchema.parse(process.env);
   await requirePostgres();
 
   const folder = await mkdtemp(path.join(tmpdir(), 'turmlog-preview-'));
@@ -24,8 +26,8 @@ export default async function prepare({ metadata }: FullConfig): Promise<() => P
   await Promise.all([
     runExpo('dev/preview', ['export', '--platform', 'web', '--no-minify', '--output-dir', folder]),
     fillDatabase(database.url, {
-      register: process.env.REGISTER,
-      places: process.env.PLACES,
+      register: REGISTER,
+      places: PLACES,
       sampleCount,
     }),
   ]);

@@ -51,9 +51,12 @@ export function downloadQuery<Data, Response>(
       const previous = await client.query(cacheQuery(source));
       const current = source.toData(response, previous);
 
-      // The data is shown before it is written, so that a full disk cannot hide it.
-      client.setQueryData(source.cacheKey, current);
-      await source.write(current);
+      try {
+        await source.write(current);
+      } finally {
+        // A full disk must not hide the data.
+        client.setQueryData(source.cacheKey, current);
+      }
 
       return { current, previous };
     },
