@@ -38,6 +38,8 @@ export const manifestSchema = manifestHeadSchema.extend({
 export type Manifest = z.infer<typeof manifestSchema>;
 
 export class BackupError extends Error {
+  override name = 'BackupError';
+
   constructor(readonly problem: BackupProblem) {
     super(`The backup was refused: ${problem}`);
   }

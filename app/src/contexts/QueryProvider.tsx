@@ -39,7 +39,8 @@ export function QueryProvider({
 
 function createQueryClient(logger: Logger): QueryClient {
   function onError(error: Error, key: QueryKey = []): void {
-    logger.error(nameOf(key), error);
+    // An AbortError only means that the user cancelled.
+    if (error.name !== 'AbortError') logger.error(nameOf(key), error);
     if (isDamage(error)) client.setQueryData(DAMAGE_DETECTED_KEY, true);
   }
 

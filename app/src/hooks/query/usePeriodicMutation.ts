@@ -34,7 +34,8 @@ export function usePeriodicMutation({ mutationKey, mutationFn, intervalMillis }:
     const run = () => mutateUnlessPending(controller.signal);
     const runIfFocused = () => focusManager.isFocused() && run();
 
-    run();
+    // An aborted run with the same key may still be pending, so the first run does not wait for it.
+    mutate(controller.signal);
     const timer = setInterval(runIfFocused, intervalMillis);
     const unsubscribeFocus = focusManager.subscribe(runIfFocused);
     const unsubscribeOnline = onlineManager.subscribe((isOnline) => isOnline && run());
@@ -45,5 +46,5 @@ export function usePeriodicMutation({ mutationKey, mutationFn, intervalMillis }:
       unsubscribeFocus();
       unsubscribeOnline();
     };
-  }, [keyHash, intervalMillis, mutateUnlessPending]);
+  }, [keyHash, intervalMillis, mutate, mutateUnlessPending]);
 }
