@@ -13,6 +13,8 @@ import type { Choice } from '../types/restore';
 const JOB_COLUMNS = [
   'title',
   'taskType',
+  'activity',
+  'liftLimitMs',
   'date',
   'customer',
   'orderNumber',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Lmra, LmraOutcome } from './lmra';
+import { ACTIVITIES, type Lmra, type LmraOutcome } from './lmra';
 import type { Photo } from './photo';
 import { idSchema, storedTurbineSchema, timeSchema } from './stored';
 
@@ -19,6 +19,10 @@ export const jobSchema = z.object({
   turbine: storedTurbineSchema,
   title: z.string(),
   taskType: z.enum(TASK_TYPES),
+  /** The activity is for planning. An LMRA asks for its own. */
+  activity: z.enum(ACTIVITIES).nullable(),
+  /** The lift plan's wind limit counts only while the activity is a crane lift. */
+  liftLimitMs: z.number().positive().nullable(),
   date: z.iso.date(),
   customer: z.string(),
   orderNumber: z.string(),

@@ -54,6 +54,8 @@ export function useCreateJob(): Mutation<JobDetails & { turbine: Turbine }, stri
       await addJob(workDb, {
         ...details,
         id,
+        activity: null,
+        liftLimitMs: null,
         status: 'open',
         notes: '',
         stateLeft: null,

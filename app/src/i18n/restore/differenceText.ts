@@ -70,6 +70,9 @@ function textsByKind(
       fields: {
         title: (job) => text(t('jobForm.title'), job.title),
         taskType: (job) => text(t('jobForm.taskType'), t(`taskTypes.${job.taskType}`)),
+        activity: ({ activity }) =>
+          text(t('lmra.activity'), activity && t(`activities.${activity}`)),
+        liftLimitMs: (job) => text(t('lmraForm.liftLimit'), format.speed(job.liftLimitMs)),
         date: (job) => text(t('jobForm.date'), format.weekdayAndDate(job.date)),
         customer: (job) => text(t('jobForm.customer'), job.customer),
         orderNumber: (job) => text(t('jobForm.orderNumber'), job.orderNumber),

@@ -18,7 +18,7 @@ export async function listJobs(
 ): Promise<JobSummary[]> {
   const rows = await db.getAllAsync<SummaryRow>(
     `SELECT id, title, taskType, date, status, turbineId, turbineLabel,
-            result, activity, submittedAt,
+            result, lmras.activity, submittedAt,
             (SELECT count(*) FROM photos WHERE jobId = jobs.id) AS photoCount,
             (SELECT count(*) FROM reports WHERE jobId = jobs.id) AS reportCount,
             (SELECT count(*) FROM lmras WHERE jobId = jobs.id AND result = 'stop') AS stopCount

@@ -104,6 +104,8 @@ export const jobKind: RecordKind<'jobs'> = {
   fields: {
     title: { keepBoth: (a, b) => joinInLine(a.title, b.title, MAX_JOB_TEXT_LENGTH) },
     taskType: {},
+    activity: {},
+    liftLimitMs: {},
     date: {},
     customer: { keepBoth: (a, b) => joinInLine(a.customer, b.customer, MAX_JOB_TEXT_LENGTH) },
     orderNumber: {

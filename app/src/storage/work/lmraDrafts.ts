@@ -5,8 +5,7 @@ import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import { lmraFormSchema, type JobDraft, type LmraDraft, type LmraForm } from '../../types/lmra';
 import { timeSchema } from '../../types/stored';
 
-// The start is stored in the form's JSON and not in a column, so that an LMRA can be made while a
-// full disk holds back the migrations. A draft that has no start takes the time of its last change.
+// The start is stored in the form's JSON. A draft without one takes the time of its last change.
 const storedFormSchema = lmraFormSchema.extend({ startedAt: timeSchema.optional() });
 
 type DraftRow = RowOf<Omit<JobDraft, 'startedAt'>>;

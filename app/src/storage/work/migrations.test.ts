@@ -3,7 +3,7 @@ import { readWholeJob } from './jobs';
 import { workMigrations } from './migrations';
 import { insertRow } from './rows';
 import { openNodeSqlite } from '../../../../dev/stand-ins/nodeSqlite';
-import { aJob, aPhoto } from '../../../tests/fixtures/job';
+import { aJob, aPhoto, aReleasedJobRow } from '../../../tests/fixtures/job';
 import { aTurbine } from '../../../tests/fixtures/turbine';
 import { MORNING } from '../../../tests/fixtures/weather';
 import { openDatabase } from '../openDatabase';
@@ -22,12 +22,7 @@ test('a database from before there were wrenches and backups keeps its jobs and 
   const driver = openNodeSqlite();
   const job = aJob();
   await openDatabase(driver, workMigrations.slice(0, 3));
-  await insertRow(driver, 'jobs', {
-    ...job,
-    turbineId: job.turbine.id,
-    turbineLabel: job.turbine.name,
-    turbine: JSON.stringify(job.turbine),
-  });
+  await insertRow(driver, 'jobs', aReleasedJobRow());
   await insertRow(driver, 'photos', { ...aPhoto(), sequence: 1 });
 
   const db = await openDatabase(driver, workMigrations);

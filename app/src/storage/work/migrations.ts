@@ -107,10 +107,7 @@ export const workMigrations: string[] = [
      createdAt TEXT NOT NULL,
      isWhole INTEGER NOT NULL
    );`,
-];
 
-/**
- * Only a restore needs the migrations after this version. Raise it when other code needs a later
- * one.
- */
-export const MIN_USABLE_VERSION = 7;
+  `ALTER TABLE jobs ADD COLUMN activity TEXT;
+   ALTER TABLE jobs ADD COLUMN liftLimitMs REAL;`,
+];
