@@ -2,7 +2,7 @@ import type { Format, Localizer } from './createLocalizer';
 import { joinDistinct } from './joinDistinct';
 import type { DayGust } from '../rules/weather/daySummary';
 import { serverTime } from '../rules/weather/freshness';
-import type { WorkWindow } from '../rules/weather/windows';
+import type { DayPlan, WorkWindow } from '../rules/weather/windows';
 import type { Hazard, WeatherContext } from '../types/weather';
 
 /** Names a hazard in a few words, such as "Thunder from 09:00". */
@@ -45,6 +45,13 @@ export function hazardLabels(hazards: Hazard[], localizer: Localizer): string {
 /** Formats a work window as "12–18", or as "till 11" if it starts now. */
 export function shortWindow({ from, until, startsNow }: WorkWindow, { t }: Localizer): string {
   return startsNow ? t('forecast.fromNowUntil', { until }) : `${from}–${until}`;
+}
+
+/** Sums up a day's plan, such as "6–18 h" or "No window". */
+export function outlookText({ outlook, windows }: DayPlan, localizer: Localizer): string {
+  return localizer.t(`forecast.outlook.${outlook}`, {
+    windows: windows.map((window) => shortWindow(window, localizer)).join(', '),
+  });
 }
 
 /** Formats a day's highest gust without its unit. */

@@ -1,5 +1,6 @@
 import type { ForecastHour } from '@turmlog/contract';
 
+import { type Daylight, isLightHour } from './daylight';
 import type { ForecastDay } from './days';
 import { serverTime } from './freshness';
 import { blocksWork, isDataGap, worstFirst, worstTone } from './hazards';
@@ -14,6 +15,8 @@ const MIN_WINDOW_MILLIS = 2 * HOUR_MILLIS;
 
 export interface JudgedHour extends Judgement, Pick<ForecastHour, 'time' | 'precipProb'> {
   isNow: boolean;
+  /** The work needs daylight, and the sun is down for some of this hour. */
+  isTooDark: boolean;
   /** `remainingMillis` is the part of the hour that is still to come. */
   remainingMillis: number;
 }
@@ -39,18 +42,50 @@ export interface DayPlan {
   obstacles: Hazard[];
 }
 
-/** Judges each hour of a day, and finds the work windows in what is left of it. */
-export function planDay(context: WeatherContext, day: ForecastDay): DayPlan {
+/**
+ * Judges each hour of a day, and finds the work windows in what is left of it. If `daylight` is given,
+ * the windows lie within it.
+ */
+export function planDay(
+  context: WeatherContext,
+  day: ForecastDay,
+  daylight: Daylight | null = null,
+): DayPlan {
   const time = serverTime(context.weather, context.now);
   const hours = day.hours.map((hour) => ({
     ...judgeHour(context, hour),
     time: hour.time,
     precipProb: hour.precipProb,
     isNow: isInHour(hour, time),
+    isTooDark: daylight !== null && !isLightHour(hour.time, daylight),
     remainingMillis: remainingMillisOf(hour, time),
   }));
 
-  const workingHours = day.isTrend ? [] : hours.filter(isWorkingHourAhead);
+  return planHours(day, hours);
+}
+
+/** Joins two plans of one day into the plan that suits both. Its wind figures are the first plan's. */
+export function planTogether(first: DayPlan, second: DayPlan): DayPlan {
+  const hours = first.hours.map((hour) => {
+    const both = [hour, ...second.hours.filter(({ time }) => time === hour.time)];
+
+    return {
+      ...hour,
+      tone: worstTone(both.map(({ tone }) => tone)),
+      hazards: hazardsOf(both),
+      isTooDark: both.some(({ isTooDark }) => isTooDark),
+    };
+  });
+  const isTrend = first.outlook === 'trend' || second.outlook === 'trend';
+
+  return planHours({ date: first.date, isTrend }, hours);
+}
+
+function planHours(day: Pick<ForecastDay, 'date' | 'isTrend'>, hours: JudgedHour[]): DayPlan {
+  // Darkness shortens the working day. It is no hazard, so a calm winter day is still green.
+  const workingHours = day.isTrend
+    ? []
+    : hours.filter((hour) => isWorkingHourAhead(hour) && !hour.isTooDark);
   const windows = findWindows(workingHours);
   const obstacles = hazardsOf(workingHours).filter(blocksWork);
   const outlook = day.isTrend ? 'trend' : outlookOf(windows.length > 0, obstacles);

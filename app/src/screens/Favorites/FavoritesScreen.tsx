@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FavoriteCard } from './FavoriteCard';
-import { Legend } from './Legend';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -10,6 +9,7 @@ import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { WeatherCredit } from '../../components/weather/WeatherCredit';
+import { WorkdayLegend } from '../../components/weather/WorkdayLegend';
 import { useLinks } from '../../hooks/common/useLinks';
 import { useDistinctions } from '../../hooks/directory/useDistinctions';
 import {
@@ -56,7 +56,11 @@ function FavoriteList({ favorites }: { favorites: ListedFavorite[] }): ReactElem
       refreshing={refresh.isPending}
       onRefresh={() => refresh.mutate()}
       ItemSeparatorComponent={null}
-      ListHeaderComponent={Legend}
+      ListHeaderComponent={
+        <Column paddingX="l" paddingY="xs">
+          <WorkdayLegend showsDark={false} />
+        </Column>
+      }
       ListFooterComponent={firstId === undefined ? null : <Credit turbineId={firstId} />}
       renderItem={({ item }) => (
         <SwipeToRemove onRemove={() => remove.mutate(item)}>

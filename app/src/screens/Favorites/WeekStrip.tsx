@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WorkdayBar } from './WorkdayBar';
+import { DayOutlook } from './DayOutlook';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -37,7 +37,7 @@ export function WeekStrip({ context }: { context: WeatherContext }): ReactElemen
               {date === today ? t('common.today') : format.weekday(date)}
             </Text>
             {day ? (
-              <WorkdayBar plan={planDay(context, day)} />
+              <DayOutlook plan={planDay(context, day)} />
             ) : (
               <Column
                 aria-label={t(isLocked ? 'favorites.locked' : 'common.unknown')}

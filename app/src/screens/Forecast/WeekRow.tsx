@@ -12,7 +12,7 @@ import { TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { useLocalizer } from '../../i18n/LocaleProvider';
-import { dayGustText, hazardLabels, shortWindow } from '../../i18n/weatherTexts';
+import { dayGustText, hazardLabels, outlookText } from '../../i18n/weatherTexts';
 import { dayGust } from '../../rules/weather/daySummary';
 import type { DayPlan } from '../../rules/weather/windows';
 import { useColors } from '../../theme/colors';
@@ -39,7 +39,7 @@ export function WeekRow({ plan, limitMs, today, topMs, isChosen, onPress }: Prop
   const { t, format } = localizer;
   const { fontScale } = useWindowDimensions();
 
-  const { date, outlook, windows, obstacles, cautions } = plan;
+  const { date, obstacles, cautions } = plan;
   const highest = dayGust(plan.hours);
   const { gustMs, verdict } = highest;
   const gust = dayGustText(highest, limitMs, localizer);
@@ -47,9 +47,7 @@ export function WeekRow({ plan, limitMs, today, topMs, isChosen, onPress }: Prop
   // The bar already shows a wind above the limit.
   const hazards = [...obstacles, ...cautions].filter(({ kind }) => kind !== 'aboveLimit');
   const causes = hazardLabels(hazards, localizer);
-  const summary = t(`forecast.outlook.${outlook}`, {
-    windows: windows.map((window) => shortWindow(window, localizer)).join(', '),
-  });
+  const summary = outlookText(plan, localizer);
   const ariaLabelParts = [
     format.day(date),
     `${gust} ${format.windUnit}`,
