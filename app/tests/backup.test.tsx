@@ -12,7 +12,7 @@ async function chooseBackup(zip: Uint8Array | null) {
   phone.files.toPick = zip;
   await tap('Jobs', 'tab');
   await tap('Settings');
-  await tap('Restore a backup');
+  await tap(/^Restore a backup/);
   await tap('Choose a file');
 
   return phone;

@@ -28,7 +28,7 @@ beforeEach(async () => {
   await phone.openApp();
   await tap('Jobs', 'tab');
   await tap('Settings');
-  await tap('Restore a backup');
+  await tap(/^Restore a backup/);
   await choose(damaged);
 });
 

@@ -27,7 +27,7 @@ async function restoreOnNewPhone(zips: Buffer[]): Promise<TestPhone> {
   await screen.unmount();
   const phone = await openApp();
   await tap('Settings');
-  await tap('Restore a backup');
+  await tap(/^Restore a backup/);
 
   for (const zip of zips) {
     phone.files.toPick = zip;
@@ -115,7 +115,7 @@ test('the missing part is still known after a restart', async () => {
 
   await phone.restartApp();
   await tap('Settings');
-  await tap('Restore a backup');
+  await tap(/^Restore a backup/);
 
   expect(screen.getByText('Part 2 of 2 is still missing.')).toBeVisible();
 });

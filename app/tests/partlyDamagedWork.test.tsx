@@ -72,7 +72,7 @@ test('a restore that meets a damaged record on the phone points to the way out',
   const phone = await openSettingsWithDamagedWrench();
   phone.files.toPick = await backUp(await aFullStore());
 
-  await tap('Restore a backup');
+  await tap(/^Restore a backup/);
   await tap('Choose a file');
   expect(screen.getByText(/^The database on this phone is damaged/)).toBeVisible();
 
@@ -86,7 +86,7 @@ test('parts that were restored into work that is now set aside count as missing'
   await phone.openApp();
   await tap('Jobs', 'tab');
   await tap('Settings');
-  await tap('Restore a backup');
+  await tap(/^Restore a backup/);
   await restoreFrom(phone, await aPartOfTwo(2));
   await screen.unmount();
   await openWithDamagedPhotos(phone);

@@ -17,7 +17,7 @@ async function restoreOnNewPhone(signal?: 'none' | 'hanging') {
   const phone = await openNewPhone(signal);
   phone.files.toPick = await backUp(await aFullStore());
   await tap('Settings');
-  await tap('Restore a backup');
+  await tap(/^Restore a backup/);
   await tap('Choose a file');
   await tap('Restore');
   await tap('Done');

@@ -10,7 +10,7 @@ export const contentSchema: z.ZodType<BackupContent> = z.object({
   work: workSchema
     // A photo's path must match its id, or its file could replace that of another photo.
     .refine(({ photos }) => photos.every(({ id, filePath }) => filePath === photoPath(id))),
-  settings: settingsSchema,
+  settings: settingsSchema.nullable(),
 });
 
 interface OwnedFile {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { isDamage } from '../rules/damage';
 import { isStorageFull } from '../rules/storageFull';
-import type { BackupProblem } from '../types/backup';
+import { BACKUP_PURPOSES, type BackupProblem } from '../types/backup';
 import type { Services } from '../types/services';
 import type { Work } from '../types/work';
 
@@ -26,6 +26,7 @@ const MAX_PARTS = 1000;
 const partNumberSchema = z.int().min(1).max(MAX_PARTS);
 
 export const manifestSchema = manifestHeadSchema.extend({
+  purpose: z.enum(BACKUP_PURPOSES).default('backup'),
   /** All parts of one backup have the same id. Format 1 has none. */
   backupId: z.string().optional(),
   createdAt: z.iso.datetime(),

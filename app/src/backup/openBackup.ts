@@ -20,7 +20,7 @@ import { describeLostFiles } from './lostFiles';
 import { upgradeContent } from './upgradeContent';
 import { berlinDay } from '../rules/berlin';
 import { fileNameOf } from '../rules/fileNames';
-import type { BackupContent, BackupPart, BackupProblem } from '../types/backup';
+import type { BackupContent, BackupPart, BackupProblem, BackupPurpose } from '../types/backup';
 import type { LostFile } from '../types/backupFiles';
 import type { PickedFile } from '../types/files';
 import type { TaskControl } from '../types/taskControl';
@@ -32,6 +32,7 @@ import { MAX_ZIP_BYTES } from '../zip/zipWriter';
 const UNSAFE_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
 export interface Backup extends BackupContent {
+  purpose: BackupPurpose;
   backupId: string;
   createdAt: string;
   part: BackupPart;
@@ -60,7 +61,7 @@ export async function openBackup(
   }
 
   const manifest = readManifest(await readEntry(MANIFEST_PATH));
-  const { createdAt, part, checksums, backupId = guessFormat1Id(manifest) } = manifest;
+  const { purpose, createdAt, part, checksums, backupId = guessFormat1Id(manifest) } = manifest;
 
   async function readFile(path: string): Promise<Uint8Array> {
     const bytes = await readEntry(path);
@@ -84,7 +85,17 @@ export async function openBackup(
   const lostPaths = paths.filter((path) => !intactSizes.has(path));
   const lostFiles = describeLostFiles(content.work, lostPaths);
 
-  return { ...content, backupId, createdAt, part, checksums, intactSizes, lostFiles, readFile };
+  return {
+    ...content,
+    purpose,
+    backupId,
+    createdAt,
+    part,
+    checksums,
+    intactSizes,
+    lostFiles,
+    readFile,
+  };
 }
 
 async function listEntries(file: PickedFile): Promise<ZipEntry[]> {

@@ -33,7 +33,7 @@ export async function previewRestore(
   );
   const plan = await planRestore(tools, phone, backup, {});
   const replacedCount = plan.replaced.lmraDrafts.length + plan.replaced.heldPictures.length;
-  const offered = offeredSettings(settings, backup.settings);
+  const offered = backup.settings ? offeredSettings(settings, backup.settings) : [];
   const putBackCount = filesToPutBack(backup, phone, tools.files).length;
   // The names come from the directory. If it is damaged, a note shows its register number instead.
   const sites = await listNotedSites(tools).catch(() => []);

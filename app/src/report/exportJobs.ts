@@ -2,9 +2,11 @@ import type { ReportContext } from './content';
 import { printReport, type PrintTools } from './printReport';
 import { berlinDay } from '../rules/berlin';
 import { createReportNamer } from '../rules/fileNames';
+import type { ExportOutcome } from '../types/export';
 import type { JobSummary, JobWithRecords } from '../types/job';
 import type { Services } from '../types/services';
 import type { TaskControl } from '../types/taskControl';
+import { writeExport } from '../zip/writeExport';
 import { MAX_ZIP_BYTES, writeZip, type ZipWriter } from '../zip/zipWriter';
 
 /** The rest of a zip is left for its headers and its directory. */
@@ -14,16 +16,6 @@ interface ExportRequest extends TaskControl {
   jobs: JobSummary[];
   readJob: (id: string) => Promise<JobWithRecords>;
   reportContext: ReportContext;
-}
-
-export interface ExportOutcome {
-  zipUri: string;
-  zipNumber: number;
-  /** `pdfNames` and `failed` cover this zip and all earlier ones. */
-  pdfNames: string[];
-  failed: JobSummary[];
-  /** These jobs did not fit, and wait for the next zip. */
-  remaining: JobSummary[];
 }
 
 /** Makes one zip, which follows `before` if that is given. A job whose PDF fails is left out. */
@@ -69,7 +61,23 @@ export async function exportJobs(
   const zipName = `Turmlog_${berlinDay(reportContext.createdAt)}${before ? `_${zipNumber}` : ''}.zip`;
   const { uri, result: remaining } = await writeZip(tools.files, zipName, addWhatFits);
 
-  return { zipUri: uri, zipNumber, pdfNames, failed, remaining };
+  return { uri, kind: 'zip', zipNumber, pdfNames, failed, remaining };
+}
+
+/** Makes the PDF of one job as a temporary file, under the name that it would have in a zip. */
+export async function exportOneJob(
+  tools: PrintTools,
+  request: ExportRequest,
+  jobId: string,
+): Promise<ExportOutcome> {
+  request.onProgress({ done: 0, total: 1 });
+  const { job, pdf } = await printJob(jobId, tools, request);
+  request.signal.throwIfAborted();
+
+  const name = createReportNamer()(job);
+  const { uri } = await writeExport(tools.files, name, (file) => file.append(pdf));
+
+  return { uri, kind: 'pdf', zipNumber: 0, pdfNames: [name], failed: [], remaining: [] };
 }
 
 async function printJob(

@@ -1,9 +1,19 @@
 import type { Settings } from './settings';
 import type { Work } from './work';
 
+/** A hand-over has the format of a backup, but holds only some jobs for a colleague. */
+export const BACKUP_PURPOSES = ['backup', 'handOver'] as const;
+export type BackupPurpose = (typeof BACKUP_PURPOSES)[number];
+
+export interface HandOverRequest {
+  jobIds: string[];
+  withSiteNotes: boolean;
+}
+
 export interface BackupContent {
   work: Work;
-  settings: Settings;
+  /** A hand-over has no settings. */
+  settings: Settings | null;
 }
 
 /** A part is one of a backup's zip files. Most backups have only one. */
@@ -22,6 +32,7 @@ export type BackupProblem =
   | 'workDamaged'
   | 'damaged'
   | 'fileTooLarge'
+  | 'tooManyJobs'
   | 'severalBackups'
   | 'notSavedToFolder'
   | 'storage';

@@ -24,3 +24,5 @@ export interface BackupResult {
   /** Unreadable files count as lost, but they are on the phone, so a later backup may get them. */
   unreadableCount: number;
 }
+
+export type HandOverResult = Pick<BackupResult, 'uri' | 'lostFiles'>;

@@ -1,5 +1,6 @@
 import { Zip, ZipPassThrough, type ZipInputFile } from 'fflate';
 
+import { writeExport } from './writeExport';
 import type { Files, FileWriter } from '../types/files';
 
 /** fflate writes 32-bit offsets, so a larger zip would be broken. */
@@ -12,23 +13,18 @@ export interface ZipWriter {
 }
 
 /** Makes a temporary zip to share. If filling it fails or is cancelled, none of it stays. */
-export async function writeZip<Result>(
+export function writeZip<Result>(
   files: Files,
   name: string,
   fill: (zip: ZipWriter) => Promise<Result>,
 ): Promise<{ uri: string; result: Result }> {
-  const file = await files.startExport(name);
-
-  try {
+  return writeExport(files, name, async (file) => {
     const zip = zipInto(file);
     const result = await fill(zip);
     await zip.end();
 
-    return { uri: await file.close(), result };
-  } catch (error) {
-    await files.remove(await file.close());
-    throw error;
-  }
+    return result;
+  });
 }
 
 /** Holds one entry in memory at a time. Entries are stored as they are, since PDFs and photos hardly shrink. */

@@ -17,7 +17,7 @@ export async function goToOffer(phone: TestPhone, zip: Uint8Array): Promise<void
   phone.files.toPick = zip;
   await tap('Jobs', 'tab');
   await tap('Settings');
-  await tap('Restore a backup');
+  await tap(/^Restore a backup/);
   await tap('Choose a file');
 }
 

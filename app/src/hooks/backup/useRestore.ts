@@ -120,7 +120,7 @@ export function useRestore(): Restore {
     mutationKey: ['restoreSettings'],
     exclusive: true,
     mutationFn: async ({ backup, tickedSettings }: Restored) => {
-      if (tickedSettings.length > 0)
+      if (backup.settings && tickedSettings.length > 0)
         await writeSettings(withRestoredSettings(settings, backup.settings, tickedSettings));
     },
     onSuccess: (_result, { backup }) => setStep({ name: 'done', backup }),

@@ -5,10 +5,10 @@ import { useShowToast } from '../../contexts/ToastContext';
 import type { PdfReport } from '../../types/report';
 
 interface ShareActions {
-  share: (uri: string, kind: 'jpeg' | 'pdf') => void;
+  /** `onClosed` is called when the share sheet has closed, which does not mean that the file was sent. */
+  share: (uri: string, kind: 'jpeg' | 'pdf' | 'zip', onClosed?: () => void) => void;
   previewReport: (report: PdfReport) => void;
   shareReport: (report: PdfReport) => void;
-  shareZip: (uri: string) => void;
 }
 
 export function useSharing(): ShareActions {
@@ -23,8 +23,8 @@ export function useSharing(): ShareActions {
     });
   }
 
-  function share(uri: string, kind: 'jpeg' | 'pdf' | 'zip'): void {
-    reportFailure(sharing.share(uri, kind), t('common.shareFailed'));
+  function share(uri: string, kind: 'jpeg' | 'pdf' | 'zip', onClosed?: () => void): void {
+    reportFailure(sharing.share(uri, kind).then(onClosed), t('common.shareFailed'));
   }
 
   return {
@@ -33,6 +33,5 @@ export function useSharing(): ShareActions {
       reportFailure(sharing.preview(files.uriOf(filePath)), t('common.noAppForThis'));
     },
     shareReport: ({ filePath }) => share(files.uriOf(filePath), 'pdf'),
-    shareZip: (uri) => share(uri, 'zip'),
   };
 }

@@ -5,47 +5,75 @@ import { useReportContext } from './useReportContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { failureMessage } from '../../i18n/failureMessage';
-import { exportJobs, type ExportOutcome } from '../../report/exportJobs';
+import { exportJobs, exportOneJob } from '../../report/exportJobs';
 import { listJobs } from '../../storage/work/jobLists';
 import { readWholeJob } from '../../storage/work/jobs';
+import type { ExportOutcome } from '../../types/export';
+import type { JobSummary } from '../../types/job';
 import { useSharing } from '../common/useSharing';
 import { mutationKeys } from '../query/queryKeys';
 import { type ProgressMutation, useProgressMutation } from '../query/useProgressMutation';
 
-/** `mutate` takes the outcome that left jobs for another zip, or null for a new export. */
-export function useExportJobs(): ProgressMutation<ExportOutcome | null, ExportOutcome | null> {
+interface Selection {
+  jobIds: string[];
+  /** This follows the share sheet once every selected job has been in it. */
+  onComplete: () => void;
+}
+
+interface ExportMutation extends ProgressMutation<void, ExportOutcome | null> {
+  /** While the last zip has left jobs over, `mutate` makes the next zip instead of a new export. */
+  hasNextZip: boolean;
+}
+
+/** Shares the PDFs of the selected jobs, or of all jobs. A single selected job needs no zip. */
+export function useExportJobs(selection?: Selection): ExportMutation {
   const { t } = useTranslation();
   const services = useServices();
   const showToast = useShowToast();
   const readReportContext = useReportContext();
-  const { shareZip } = useSharing();
+  const { share } = useSharing();
   // The last outcome stays when the next zip fails or is cancelled, so that the export can resume from it.
   const [lastOutcome, setLastOutcome] = useState<ExportOutcome | null>(null);
+  const unfinished = lastOutcome && lastOutcome.remaining.length > 0 ? lastOutcome : null;
 
-  const mutation = useProgressMutation({
+  async function listWantedJobs(): Promise<JobSummary[]> {
+    const jobs = await listJobs(services.workDb);
+    const selectedIds = new Set(selection?.jobIds);
+
+    return selection ? jobs.filter(({ id }) => selectedIds.has(id)) : jobs;
+  }
+
+  function shareOutcome({ uri, kind, failed, remaining }: ExportOutcome): void {
+    const isComplete = failed.length === 0 && remaining.length === 0;
+
+    share(uri, kind, isComplete ? selection?.onComplete : undefined);
+  }
+
+  const mutation: ProgressMutation<void, ExportOutcome | null> = useProgressMutation({
     mutationKey: mutationKeys.exportFile,
-    async mutationFn(previous: ExportOutcome | null, control) {
-      const jobs = previous?.remaining ?? (await listJobs(services.workDb));
-      if (jobs.length === 0) return null;
+    async mutationFn(_variables, control) {
+      const jobs = unfinished?.remaining ?? (await listWantedJobs());
+      const [firstJob] = jobs;
+      if (!firstJob) return null;
 
-      return exportJobs(
-        services,
-        {
-          jobs,
-          readJob: (id) => readWholeJob(services.workDb, id),
-          reportContext: await readReportContext(),
-          ...control,
-        },
-        previous,
-      );
+      const request = {
+        jobs,
+        readJob: (id: string) => readWholeJob(services.workDb, id),
+        reportContext: await readReportContext(),
+        ...control,
+      };
+
+      return selection?.jobIds.length === 1
+        ? exportOneJob(services, request, firstJob.id)
+        : exportJobs(services, request, unfinished);
     },
     onSuccess: (outcome) => {
       setLastOutcome(outcome);
       if (outcome === null) showToast({ message: t('export.nothing') });
-      else if (outcome.pdfNames.length > 0) shareZip(outcome.zipUri);
+      else if (outcome.pdfNames.length > 0) shareOutcome(outcome);
     },
     onError: (error) => showToast({ message: failureMessage(t, t('export.failed'), error) }),
   });
 
-  return { ...mutation, data: lastOutcome };
+  return { ...mutation, data: lastOutcome, hasNextZip: unfinished !== null };
 }

@@ -9,13 +9,6 @@ const en = {
     saved: 'Yes, it is saved',
     notSaved: 'Not saved',
     reminder: 'Time for a backup',
-    onPhone_one: '1 file is not in the backup',
-    onPhone_other: '{{count}} files are not in the backup',
-    onPhoneHint:
-      'Everything else is in it. Restoring an earlier backup puts back what is missing on this phone:',
-    inBackup_one: '1 file of this backup is damaged or missing',
-    inBackup_other: '{{count}} files of this backup are damaged or missing',
-    inBackupHint: 'Everything else is intact. Another copy or an earlier backup may have:',
     kinds: { photo: 'Photo {{number}}', report: 'PDF', heldPicture: 'Unsaved camera picture' },
     fileOfJob: '• {{file}} ({{job}})',
     showAll: 'Show all',
@@ -41,14 +34,6 @@ const de: typeof en = {
     saved: 'Ja, gespeichert',
     notSaved: 'Nein',
     reminder: 'Zeit für eine Sicherung',
-    onPhone_one: '1 Datei fehlt in der Sicherung',
-    onPhone_other: '{{count}} Dateien fehlen in der Sicherung',
-    onPhoneHint:
-      'Alles andere ist enthalten. Eine frühere Sicherung bringt zurück, was auf diesem Handy fehlt:',
-    inBackup_one: '1 Datei dieser Sicherung ist beschädigt oder fehlt',
-    inBackup_other: '{{count}} Dateien dieser Sicherung sind beschädigt oder fehlen',
-    inBackupHint:
-      'Alles andere ist intakt. Eine andere Kopie oder frühere Sicherung hat vielleicht noch:',
     kinds: { photo: 'Foto {{number}}', report: 'PDF', heldPicture: 'Nicht gespeichertes Foto' },
     fileOfJob: '• {{file}} ({{job}})',
     showAll: 'Alle anzeigen',

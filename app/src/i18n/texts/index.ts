@@ -7,6 +7,7 @@ import { damage } from './damage';
 import { directory } from './directory';
 import { emergency } from './emergency';
 import { forecast } from './forecast';
+import { handOver } from './handOver';
 import { hazards } from './hazards';
 import { jobs } from './jobs';
 import { lmra } from './lmra';
@@ -51,6 +52,7 @@ function collect(language: Language) {
     ...backup[language],
     ...restore[language],
     ...backupFiles[language],
+    ...handOver[language],
     ...billing[language],
     ...about[language],
     ...privacy[language],

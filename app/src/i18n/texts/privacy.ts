@@ -4,7 +4,11 @@ const en = {
     title: 'Privacy',
     phone: {
       title: 'Your work stays on this phone',
-      text: 'Jobs, LMRAs, names, photos, notes and searches are never sent to us. They leave only in a PDF, export or backup that you share, and in an iPhone’s own backup. There is no account, and Turmlog has no advertising and does not track how you use it.',
+      text: 'Jobs, LMRAs, names, photos, notes and searches are never sent to us. They leave only in a PDF, export, hand-over or backup that you share, and in an iPhone’s own backup. There is no account, and Turmlog has no advertising and does not track how you use it.',
+    },
+    handOver: {
+      title: 'What a hand-over holds',
+      text: 'It holds the jobs that you select, with their customers, notes, photos, PDFs and LMRAs, which name their crew. Site notes go along only if you tick them. Your other jobs and your settings stay here. The file is not encrypted, does not pass our server, and cannot be taken back once you have shared it.',
     },
     sees: {
       title: 'What our server sees',
@@ -20,7 +24,7 @@ const en = {
     },
     location: {
       title: 'Location and photos',
-      text: 'Your location is used only while Turmlog is open: for turbines nearby, for the emergency card, and to note where a photo was taken. A photo’s place and time go with it into reports and backups. From your library, Turmlog gets only the photos that you choose.',
+      text: 'Your location is used only while Turmlog is open: for turbines nearby, for the emergency card, and to note where a photo was taken. A photo’s place and time go with it into reports, hand-overs and backups. From your library, Turmlog gets only the photos that you choose.',
     },
     cloud: {
       title: 'The phone’s own backup',
@@ -39,7 +43,11 @@ const de: typeof en = {
     title: 'Datenschutz',
     phone: {
       title: 'Deine Aufträge bleiben auf diesem Handy',
-      text: 'Aufträge, LMRAs, Namen, Fotos, Notizen und Suchen werden nie an uns gesendet. Sie verlassen das Handy nur in einem PDF, einem Export oder einer Sicherung, die du teilst, und im Backup eines iPhones. Es gibt kein Konto, und Turmlog zeigt keine Werbung und wertet deine Nutzung nicht aus.',
+      text: 'Aufträge, LMRAs, Namen, Fotos, Notizen und Suchen werden nie an uns gesendet. Sie verlassen das Handy nur in einem PDF, einem Export, einer Übergabe oder einer Sicherung, die du teilst, und im Backup eines iPhones. Es gibt kein Konto, und Turmlog zeigt keine Werbung und wertet deine Nutzung nicht aus.',
+    },
+    handOver: {
+      title: 'Was eine Übergabe enthält',
+      text: 'Sie enthält die Aufträge, die du auswählst, mit Kunden, Notizen, Fotos, PDFs und LMRAs samt den Namen des Teams. Standortnotizen gehen nur mit, wenn du den Haken setzt. Deine anderen Aufträge und deine Einstellungen bleiben hier. Die Datei ist unverschlüsselt, läuft nicht über unseren Server und lässt sich nach dem Teilen nicht zurückholen.',
     },
     sees: {
       title: 'Was unser Server sieht',
@@ -55,7 +63,7 @@ const de: typeof en = {
     },
     location: {
       title: 'Standort und Fotos',
-      text: 'Dein Standort wird nur genutzt, solange Turmlog offen ist: für Anlagen in der Nähe, für die Notfallkarte und um zu vermerken, wo ein Foto entstand. Ort und Zeit eines Fotos stehen auch in Berichten und Sicherungen. Aus deiner Mediathek bekommt Turmlog nur die Fotos, die du auswählst.',
+      text: 'Dein Standort wird nur genutzt, solange Turmlog offen ist: für Anlagen in der Nähe, für die Notfallkarte und um zu vermerken, wo ein Foto entstand. Ort und Zeit eines Fotos stehen auch in Berichten, Übergaben und Sicherungen. Aus deiner Mediathek bekommt Turmlog nur die Fotos, die du auswählst.',
     },
     cloud: {
       title: 'Das Backup des Handys',

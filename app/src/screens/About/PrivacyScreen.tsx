@@ -9,7 +9,16 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { useLinks } from '../../hooks/common/useLinks';
 import type { ScreenProps } from '../../types/navigation';
 
-const TOPICS = ['phone', 'sees', 'keeps', 'map', 'location', 'cloud', 'errorLog'] as const;
+const TOPICS = [
+  'phone',
+  'handOver',
+  'sees',
+  'keeps',
+  'map',
+  'location',
+  'cloud',
+  'errorLog',
+] as const;
 
 export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
   const { t } = useTranslation();

@@ -25,7 +25,7 @@ export function Changes({ offer: { backup, preview }, answers, onAnswer }: Props
   const { t, format } = useLocalizer();
   const { added, filledCount, skipped, replaced, differences } = preview.plan;
   const origin = joinDistinct(
-    t('backup.madeOn', { time: format.dateAndTime(backup.createdAt) }),
+    t(`${backup.purpose}.madeOn`, { time: format.dateAndTime(backup.createdAt) }),
     backup.part.total > 1 ? t('backup.part', { ...backup.part }) : null,
   );
   const skips = <Superseded title={t('restore.skips')} records={skipped} />;
@@ -42,7 +42,7 @@ export function Changes({ offer: { backup, preview }, answers, onAnswer }: Props
     <ScrollBody>
       <Text variant="heading">{origin}</Text>
       <Hint>{t(differences.length > 0 ? 'restore.youDecide' : 'restore.onlyAdds')}</Hint>
-      <LostFiles where="inBackup" files={backup.lostFiles} />
+      <LostFiles purpose={backup.purpose} where="inFile" files={backup.lostFiles} />
       <Counts
         title={t('restore.adds')}
         rows={[
@@ -64,7 +64,7 @@ export function Changes({ offer: { backup, preview }, answers, onAnswer }: Props
           onChange={(choices) => onAnswer({ choices })}
         />
       )}
-      {preview.offeredSettings.length > 0 && (
+      {backup.settings && preview.offeredSettings.length > 0 && (
         <OfferedSettings
           names={preview.offeredSettings}
           inFile={backup.settings}

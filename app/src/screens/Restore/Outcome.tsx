@@ -20,7 +20,7 @@ export function Outcome({ backup, hasChanged, hint, children }: Props): ReactEle
   const isComplete = useIsComplete();
 
   if (isComplete(backup)) {
-    const title = t(hasChanged ? 'backup.restored' : 'backup.nothingNew');
+    const title = t(hasChanged ? `${backup.purpose}.restored` : 'backup.nothingNew');
 
     return (
       <EmptyState icon="check-circle-outline" title={title} hint={hint}>
@@ -35,7 +35,7 @@ export function Outcome({ backup, hasChanged, hint, children }: Props): ReactEle
     return (
       <EmptyState icon="file-alert-outline" title={title} hint={hint}>
         <Column style={{ alignSelf: 'stretch' }}>
-          <LostFiles where="inBackup" files={backup.lostFiles} />
+          <LostFiles purpose={backup.purpose} where="inFile" files={backup.lostFiles} />
         </Column>
         <MissingParts />
         {children}

@@ -33,6 +33,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
   } = useRestore();
   const isComplete = useIsComplete();
   const confirmedAtMillis = useRef(0);
+  const purpose = 'backup' in step ? step.backup.purpose : 'backup';
 
   function restore(): void {
     confirmedAtMillis.current = Date.now();
@@ -78,7 +79,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
 
   return (
     <Screen>
-      <BackHeader title={t('backup.restore')} onBack={() => navigation.goBack()} />
+      <BackHeader title={t(`${purpose}.restore`)} onBack={() => navigation.goBack()} />
       {step.name === 'choose' && (
         <EmptyState icon="tray-arrow-down" title={t('backup.start')} hint={t('backup.startHint')}>
           <MissingParts />

@@ -86,11 +86,12 @@ export function BackupSettings(): ReactElement {
           <ActionRow
             icon="tray-arrow-down"
             title={t('backup.restore')}
+            detail={t('handOver.restoreHint')}
             onPress={() => navigation.navigate('Restore')}
           />
         )}
       </ListCard>
-      <LostFiles where="onPhone" files={(unconfirmed ?? saved)?.lostFiles ?? []} />
+      <LostFiles purpose="backup" where="onPhone" files={(unconfirmed ?? saved)?.lostFiles ?? []} />
       <Hint>{t('backup.hint')}</Hint>
     </Section>
   );

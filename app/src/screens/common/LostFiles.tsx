@@ -4,16 +4,18 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { useLocalizer } from '../../i18n/LocaleProvider';
+import type { BackupPurpose } from '../../types/backup';
 import type { LostFile } from '../../types/backupFiles';
 
 const MAX_COLLAPSED_FILES = 5;
 
 interface Props {
   files: LostFile[];
-  where: 'onPhone' | 'inBackup';
+  purpose: BackupPurpose;
+  where: 'onPhone' | 'inFile';
 }
 
-export function LostFiles({ files, where }: Props): ReactElement | null {
+export function LostFiles({ files, purpose, where }: Props): ReactElement | null {
   const { t, format } = useLocalizer();
   const [showsAll, setShowsAll] = useState(false);
   if (files.length === 0) return null;
@@ -24,8 +26,8 @@ export function LostFiles({ files, where }: Props): ReactElement | null {
   return (
     <Notice
       tone="caution"
-      title={t(`backupFiles.${where}`, { count: files.length })}
-      detail={t(`backupFiles.${where}Hint`)}
+      title={t(`${purpose}.lostFiles.${where}`, { count: files.length })}
+      detail={t(`${purpose}.lostFiles.${where}Hint`)}
       action={shown.length < files.length ? showAll : undefined}
     >
       {shown.map(({ filePath, kind, number, label, job }) => (

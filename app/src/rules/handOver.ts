@@ -1,0 +1,49 @@
+import type { Turbine } from '@turmlog/contract';
+
+import { findFarmNote } from './farmNotes';
+import { buildWork } from './work';
+import type { HandOverRequest } from '../types/backup';
+import { SITE_NOTE_FIELDS, type NotedSite, type SiteNoteField } from '../types/siteNotes';
+import type { Kind, Records, Work } from '../types/work';
+
+/** Each kind of record says which of its records go into a hand-over. A new kind must say so too. */
+type Filters = { [K in Kind]: (record: Records[K]) => boolean };
+
+/** Picks the records that a colleague gets with these jobs. */
+export function selectForHandOver(
+  work: Work,
+  { jobIds, withSiteNotes }: HandOverRequest,
+  sites: NotedSite[],
+): Work {
+  const selectedIds = new Set(jobIds);
+  const turbines = work.jobs.filter(({ id }) => selectedIds.has(id)).map(({ turbine }) => turbine);
+  const shownNotes = turbines.flatMap((turbine) =>
+    SITE_NOTE_FIELDS.map((field) => ({ field, turbineId: noteOwnerId(turbine, field, sites) })),
+  );
+  const isOfSelectedJob = ({ jobId }: { jobId: string }) => selectedIds.has(jobId);
+
+  const filters: Filters = {
+    jobs: ({ id }) => selectedIds.has(id),
+    photos: isOfSelectedJob,
+    lmras: isOfSelectedJob,
+    reports: isOfSelectedJob,
+    heldPictures: isOfSelectedJob,
+    siteNotes: ({ turbineId, field }) =>
+      withSiteNotes &&
+      shownNotes.some((shown) => shown.turbineId === turbineId && shown.field === field),
+    // Another crew must give its own answers.
+    lmraDrafts: () => false,
+    favorites: () => false,
+    wrenches: () => false,
+    logos: () => false,
+  };
+
+  return buildWork((kind) => work[kind].filter(filters[kind]));
+}
+
+/** A turbine without an access note or a control room of its own shows that of a neighbour. */
+function noteOwnerId(turbine: Turbine, field: SiteNoteField, sites: NotedSite[]): string {
+  const neighbour = field === 'towerId' ? null : findFarmNote(turbine, field, sites)?.neighbour;
+
+  return (neighbour ?? turbine).id;
+}
