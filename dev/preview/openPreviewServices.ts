@@ -10,6 +10,7 @@ import { switchedCamera } from './switchedCamera';
 import { switchedDatabaseFiles } from './switchedDatabaseFiles';
 import { switchedLocation } from './switchedLocation';
 import { readSwitch, switches, watchSwitch } from './switches';
+import { fillEmptyPhone } from './week/fillEmptyPhone';
 import { createApi } from '../../app/src/services/api';
 import { createLogger } from '../../app/src/services/logger';
 import type { BaseServices } from '../../app/src/types/services';
@@ -20,6 +21,7 @@ const serverUrl = `http://${window.location.hostname}:${switches.getState().port
 
 export async function openPreviewServices(): Promise<BaseServices> {
   watchSwitch('language', () => window.location.reload());
+  watchSwitch('work', () => window.location.reload());
   watchSwitch('damaged', (name) => name !== 'nothing' && window.location.reload());
   watchSwitch('weather', (scenario) => void switchServer('weather', scenario));
   await switchServer('weather', readSwitch('weather'));
@@ -27,7 +29,7 @@ export async function openPreviewServices(): Promise<BaseServices> {
 
   const files = await openBrowserFiles();
 
-  return {
+  const services: BaseServices = {
     databaseFiles: switchedDatabaseFiles(),
     ...switchedCamera(files),
     ...browserPrinting(serverUrl, files),
@@ -49,6 +51,10 @@ export async function openPreviewServices(): Promise<BaseServices> {
     sha256: (bytes) => crypto.subtle.digest('SHA-256', bytes.slice()),
     newId: () => crypto.randomUUID(),
   };
+  // If the week cannot be saved, as without a server, the app starts all the same.
+  if (readSwitch('work') === 'week') await fillEmptyPhone(services).catch(reportError);
+
+  return services;
 }
 
 function watchConnection(listener: (isOnline: boolean) => void): () => void {

@@ -12,6 +12,7 @@ export const SWITCHES = {
   camera: ['granted', 'denied'],
   storage: ['free', 'full'],
   damaged: ['nothing', 'directory.db', 'work.db'],
+  work: ['own', 'week'],
   language: ['browser', 'en', 'de'],
 };
 

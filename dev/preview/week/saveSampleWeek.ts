@@ -1,0 +1,31 @@
+import type { Turbine } from '@turmlog/contract';
+
+import { turbineAt } from './farms';
+import { FAVORITES, SITES, WRENCH } from './sampleCrew';
+import { saveSampleJobs } from './saveSampleJobs';
+import type { WeekTools } from './types';
+import { addFavorite } from '../../../app/src/storage/work/favorites';
+import { saveSiteNote } from '../../../app/src/storage/work/siteNotes';
+import { saveWrench } from '../../../app/src/storage/work/wrenches';
+import { SITE_NOTE_FIELDS } from '../../../app/src/types/siteNotes';
+
+export async function saveSampleWeek(tools: WeekTools, farms: Turbine[][]): Promise<void> {
+  const { workDb, newId } = tools;
+  const updatedAt = tools.now().toISOString();
+
+  await saveSampleJobs(tools, farms);
+  await saveWrench(workDb, { ...WRENCH, id: newId(), updatedAt });
+
+  for (const spot of FAVORITES) {
+    await addFavorite(workDb, { turbine: turbineAt(farms, spot), addedAt: updatedAt });
+  }
+
+  for (const site of SITES) {
+    const turbineId = turbineAt(farms, site.at).id;
+
+    for (const field of SITE_NOTE_FIELDS) {
+      const text = site[field];
+      if (text) await saveSiteNote(workDb, { turbineId, field, text, updatedAt });
+    }
+  }
+}

@@ -1,0 +1,42 @@
+import type { Question } from '../../../app/src/rules/lmra/questions';
+import type { Job } from '../../../app/src/types/job';
+import type { Photo } from '../../../app/src/types/photo';
+import type { Services } from '../../../app/src/types/services';
+import type { SiteNotes } from '../../../app/src/types/siteNotes';
+
+/** A spot names a turbine of any directory. Both indexes count from 0. */
+export type Spot = [farm: number, turbine: number];
+
+export interface SampleLmra {
+  /** The crew has read this gust at the turbine. */
+  gust: string;
+  /** The crew answers this question with No, which makes the result a stop. */
+  no?: { questionId: Question['id']; note: string };
+  /** The crew has answered only this many questions, so the LMRA stays a draft. */
+  answeredCount?: number;
+}
+
+/** The scenes are in the order in which `drawnPhoto` has them. */
+export const SCENES = ['door', 'flange', 'bolt', 'blade'] as const;
+
+export interface SamplePhoto extends Partial<Pick<Photo, 'caption' | 'finding'>> {
+  scene: (typeof SCENES)[number];
+}
+
+export interface SampleJob
+  extends
+    Pick<Job, 'title' | 'taskType' | 'activity'>,
+    Partial<Pick<Job, 'liftLimitMs' | 'notes' | 'stateLeft'>> {
+  /** The day counts from today, so -1 is yesterday. */
+  day: number;
+  at: Spot;
+  lmra?: SampleLmra;
+  photos?: SamplePhoto[];
+}
+
+export interface SampleSite extends Partial<SiteNotes> {
+  at: Spot;
+}
+
+/** The week is saved with these services. */
+export type WeekTools = Pick<Services, 'workDb' | 'files' | 'resizeImage' | 'newId' | 'now'>;
