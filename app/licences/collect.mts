@@ -10,7 +10,10 @@ import manifest from '../package.json' with { type: 'json' };
 
 const NOTICE_FILE = /^(licen[cs]e|notice)/i;
 
-const packageSchema = z.object({ license: z.string() });
+/** These packages state their licence only in their LICENSE file. */
+const UNDECLARED_LICENCES: Record<string, string> = { suncalc: 'BSD-2-Clause' };
+
+const packageSchema = z.object({ license: z.string().optional() });
 
 /** "a in b" is the copy of a that b brings, for where several versions are installed. */
 function describe(library: string) {
@@ -23,11 +26,14 @@ function describe(library: string) {
 
   const folder = path.dirname(file);
   const { license } = packageSchema.parse(JSON.parse(readFileSync(file, 'utf8')));
+  const licence = license ?? UNDECLARED_LICENCES[name];
+  if (!licence) throw new Error(`${name} declares no licence. Add it to UNDECLARED_LICENCES.`);
+
   const notices = readdirSync(folder)
     .filter((entry) => NOTICE_FILE.test(entry))
     .map((entry) => readFileSync(path.join(folder, entry), 'utf8'));
 
-  return { name, licence: license, paragraphs: notices.flatMap(toParagraphs) };
+  return { name, licence, paragraphs: notices.flatMap(toParagraphs) };
 }
 
 /** The files are wrapped for a screen twice as wide as a phone's. */
