@@ -51,6 +51,22 @@ describe.each(['none', 'expired'] as const)('with the entitlement "%s"', (status
   });
 });
 
+test('the paywall of Create PDF tells an expired user where the export is', async () => {
+  await openJobAs('expired');
+
+  await tap('Create PDF');
+
+  expect(screen.getByText(/in Settings, tap “Export all jobs as PDFs”/)).toBeVisible();
+});
+
+test('the paywall promises no export to someone who never subscribed', async () => {
+  await openJobAs('none');
+
+  await tap('Create PDF');
+
+  expect(screen.queryByText(/Export all jobs/)).toBeNull();
+});
+
 test('the export opens the paywall for someone who never subscribed', async () => {
   await openJobAs('none');
   await tap('Back');

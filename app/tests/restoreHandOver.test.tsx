@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+
+import { aFullStore } from './fixtures/backup';
+import { handOver } from './fixtures/handOver';
+import { aPhone, openApp } from './phone/TestPhone';
+import { goToOffer, openOffer } from './phone/twoPhones';
+import { tap, type } from './phone/user';
+import { photoPath } from '../src/storage/work/photos';
+
+test('Restore calls a hand-over by its name, and never a backup', async () => {
+  await openOffer(await aPhone(), await handOver(await aFullStore()));
+
+  expect(screen.getByText(/^Hand-over of /)).toBeVisible();
+  expect(screen.queryByText(/backup/i)).toBeNull();
+});
+
+test('Restore says when a hand-over has arrived', async () => {
+  await openOffer(await aPhone(), await handOver(await aFullStore()));
+
+  await tap('Restore');
+
+  expect(screen.getByText('The hand-over is on this phone')).toBeVisible();
+});
+
+test('a hand-over changes no setting, even on a phone with no work', async () => {
+  const phone = await openApp();
+  await tap('Settings');
+  await type('Wind limit', '9');
+  await tap('Back');
+  await goToOffer(phone, await handOver(await aFullStore()));
+
+  await tap('Restore');
+  await tap('Done');
+
+  expect(screen.getByLabelText('Wind limit')).toHaveDisplayValue('9');
+});
+
+test('Restore names a photo that a hand-over lacks', async () => {
+  const store = await aFullStore();
+  await store.files.remove(store.files.uriOf(photoPath('first')));
+
+  await openOffer(await aPhone(), await handOver(store));
+
+  expect(screen.getByText('1 file of this hand-over is damaged or missing')).toBeVisible();
+});
