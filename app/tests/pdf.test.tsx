@@ -177,3 +177,20 @@ describe('when a turbine with two jobs leaves the register', () => {
     expect(screen.getByText('No longer in the register')).toBeVisible();
   });
 });
+
+test('the PDF names the job’s activity', async () => {
+  const phone = await openJob({ job: { activity: 'rope' } });
+
+  await tap('Create PDF');
+
+  expect(readPreview(phone)).toMatch(/Activity.*Rope or platform/s);
+});
+
+test('the PDF’s screen leads with the job', async () => {
+  await openJob();
+
+  await tap('Create PDF');
+
+  expect(screen.getByRole('heading', { name: 'Flange bolt check' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Share PDF' })).toBeVisible();
+});

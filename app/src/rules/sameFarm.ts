@@ -8,7 +8,7 @@ import { foldWords } from './search/words';
 type FarmTurbine = Pick<Turbine, 'windFarm' | 'lat' | 'lon' | 'municipality' | 'district'>;
 
 /** The distance is limited because farms in different parts of the country share names. */
-const MAX_FARM_WIDTH_M = 20_000;
+export const MAX_FARM_WIDTH_M = 20_000;
 
 /** These words mark a name as that of a farm, a company or a single turbine, but do not identify it. */
 const GENERIC_WORDS = new Set([

@@ -35,7 +35,10 @@ export const jobSchema = z.object({
 export type Job = z.infer<typeof jobSchema>;
 
 /** The job form asks for these fields. */
-export type JobDetails = Pick<Job, 'title' | 'taskType' | 'date' | 'customer' | 'orderNumber'>;
+export type JobDetails = Pick<
+  Job,
+  'title' | 'taskType' | 'activity' | 'liftLimitMs' | 'date' | 'customer' | 'orderNumber'
+>;
 
 /** These fields change as the work goes on. */
 export type JobProgress = Pick<Job, 'status' | 'notes' | 'stateLeft'>;

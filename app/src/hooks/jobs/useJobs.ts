@@ -1,18 +1,15 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Turbine } from '@turmlog/contract';
-import { useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { listJobs } from '../../storage/work/jobLists';
 import {
-  addJob,
   changeJob,
   deleteJob,
   findJob,
   findLastJob,
   type JobChange,
 } from '../../storage/work/jobs';
-import type { Job, JobDetails, JobSummary } from '../../types/job';
+import type { Job, JobSummary } from '../../types/job';
 import { useAutosavedText, type AutosavedText } from '../common/useAutosavedText';
 import { queryKeys } from '../query/queryKeys';
 import { useAppMutation, type Mutation } from '../query/useAppMutation';
@@ -38,35 +35,6 @@ export function useJob(id: string): UseQueryResult<Job | null> {
   const { workDb } = useServices();
 
   return useQuery({ queryKey: queryKeys.job(id), queryFn: () => findJob(workDb, id) });
-}
-
-/** One form creates one job, however often it is submitted. The mutation's data is that job's id. */
-export function useCreateJob(): Mutation<JobDetails & { turbine: Turbine }, string> {
-  const { workDb, newId, now } = useServices();
-  const [id] = useState(newId);
-
-  return useAppMutation({
-    mutationKey: ['createJob'],
-    exclusive: true,
-    mutationFn: async (details) => {
-      if (await findJob(workDb, id)) return id;
-      const createdAt = now().toISOString();
-      await addJob(workDb, {
-        ...details,
-        id,
-        activity: null,
-        liftLimitMs: null,
-        status: 'open',
-        notes: '',
-        stateLeft: null,
-        createdAt,
-        updatedAt: createdAt,
-      });
-
-      return id;
-    },
-    invalidates: queryKeys.jobs,
-  });
 }
 
 export function useChangeJob(id: string): Mutation<JobChange> {

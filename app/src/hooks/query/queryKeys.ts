@@ -19,6 +19,7 @@ export const queryKeys = {
   history: [...directory, 'history'],
   turbine: (id: string | undefined): unknown[] => [...directory, 'turbine', id],
   knownTurbine: (id: string): unknown[] => [...directory, 'knownTurbine', id],
+  farmTurbines: (id: string): unknown[] => [...directory, 'farm', id],
   turbineSearch: (
     term: string,
     filters: Filters,
@@ -52,6 +53,7 @@ export const queryKeys = {
   turbineJobs: (turbineId: string): unknown[] => [...jobs, 'ofTurbine', turbineId],
   strayFiles: ['strayFiles'],
   lastJob: [...jobs, 'last'],
+  lastCustomer: (turbineIds: string[]): unknown[] => [...jobs, 'lastCustomer', turbineIds],
   openJobTurbines: [...jobs, 'openTurbines'],
   job: (id: string): unknown[] => [...jobs, 'job', id],
   photos: (jobId: string): unknown[] => [...jobs, 'photos', jobId],

@@ -28,6 +28,7 @@ function aboutJob({ job, lmras, photos, sender, t, format }: ReportContent): Fac
     { label: t('jobForm.customer'), value: job.customer },
     { label: t('jobForm.orderNumber'), value: job.orderNumber },
     { label: t('jobForm.taskType'), value: t(`taskTypes.${job.taskType}`) },
+    { label: t('lmra.activity'), value: job.activity ? t(`activities.${job.activity}`) : '' },
     { label: t('jobForm.date'), value: format.date(job.date) },
     { label: t('settings.technician'), value: sender.technician.trim() },
     { label: t('lmra.crew'), value: joinDistinct(...namedCrew(lmras.flatMap(({ crew }) => crew))) },

@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { JobFields } from './JobFields';
@@ -11,10 +9,11 @@ import { Dock } from '../../components/Dock';
 import { IconLine } from '../../components/IconLine';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { useConfirmLeave } from '../../hooks/common/useConfirmLeave';
+import { useJobForm } from '../../hooks/jobs/useJobForm';
 import { useChangeJob } from '../../hooks/jobs/useJobs';
-import { jobDetailsSchema } from '../../rules/jobDetails';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { nameAndSite } from '../../rules/turbineLabels';
-import type { Job, JobDetails } from '../../types/job';
+import type { Job } from '../../types/job';
 import type { ScreenProps } from '../../types/navigation';
 import { WithJob } from '../common/WithJob';
 
@@ -30,12 +29,12 @@ export function EditJobScreen({ navigation, route }: ScreenProps<'EditJob'>): Re
 }
 
 function EditForm({ job }: { job: Job }): ReactElement {
-  const { t } = useTranslation();
+  const { t, format } = useLocalizer();
   const navigation = useNavigation();
   const change = useChangeJob(job.id);
-  const { control, formState, handleSubmit } = useForm<JobDetails>({
-    resolver: zodResolver(jobDetailsSchema),
-    defaultValues: job,
+  const { control, formState, handleSubmit } = useJobForm({
+    ...job,
+    liftLimit: job.liftLimitMs === null ? '' : format.fieldNumber(job.liftLimitMs),
   });
 
   useConfirmLeave(formState.isDirty && !change.isSuccess);
@@ -49,7 +48,7 @@ function EditForm({ job }: { job: Job }): ReactElement {
         <IconLine icon="wind-turbine" color="textMuted">
           {nameAndSite(job.turbine)}
         </IconLine>
-        <JobFields control={control} />
+        <JobFields control={control} turbines={[job.turbine]} />
       </ScrollBody>
       <Dock>
         <Button

@@ -1,18 +1,31 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ActivityFields } from './ActivityFields';
 import { DayField } from './DayField';
+import { TextField } from './TextField';
 import { Choices } from '../../components/Choices';
-import { Field } from '../../components/Field';
+import { Column } from '../../components/Layout';
 import { Section } from '../../components/Section';
-import { MAX_JOB_TEXT_LENGTH } from '../../rules/jobDetails';
-import { TASK_TYPES, type JobDetails } from '../../types/job';
+import type { JobForm } from '../../hooks/jobs/useJobForm';
+import { parseLimit } from '../../rules/weather/limit';
+import { TASK_TYPES } from '../../types/job';
+import type { StoredTurbine } from '../../types/stored';
+import { WorkWindowLine } from '../common/WorkWindowLine';
 
-export function JobFields({ control }: { control: Control<JobDetails> }): ReactElement {
+interface Props {
+  control: JobForm['control'];
+  turbines: StoredTurbine[];
+  suggestedCustomer?: string | null;
+}
+
+export function JobFields({ control, turbines, suggestedCustomer }: Props): ReactElement {
   const { t } = useTranslation();
   const { field: taskType } = useController({ control, name: 'taskType' });
   const { field: date } = useController({ control, name: 'date' });
+  const [activity, liftLimit] = useWatch({ control, name: ['activity', 'liftLimit'] });
+  const liftLimitMs = parseLimit(liftLimit).value;
 
   return (
     <>
@@ -27,49 +40,32 @@ export function JobFields({ control }: { control: Control<JobDetails> }): ReactE
           onChange={taskType.onChange}
         />
       </Section>
-      <DayField day={date.value} onChange={date.onChange} />
+      <ActivityFields control={control} />
+      <Column gap="s">
+        <DayField day={date.value} onChange={date.onChange} />
+        <WorkWindowLine
+          works={turbines.map((turbine) => ({ turbine, activity, liftLimitMs }))}
+          date={date.value}
+        />
+      </Column>
       <TextField
         control={control}
         name="customer"
         aside={t('common.optional')}
+        suggestion={suggestedCustomer}
         autoCapitalize="words"
       />
       <TextField
         control={control}
         name="orderNumber"
-        aside={t('common.optional')}
+        aside={
+          turbines.length === 1
+            ? t('common.optional')
+            : t('jobForm.optionalForAll', { count: turbines.length })
+        }
         autoCapitalize="characters"
         autoCorrect={false}
       />
     </>
-  );
-}
-
-interface TextFieldProps extends Omit<ComponentProps<typeof Field>, 'label'> {
-  control: Control<JobDetails>;
-  name: 'title' | 'customer' | 'orderNumber';
-}
-
-function TextField({ control, name, ...props }: TextFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
-
-  const problem =
-    fieldState.error?.type === 'too_big'
-      ? t('jobForm.tooLong', { max: MAX_JOB_TEXT_LENGTH, length: value.trim().length })
-      : t('jobForm.missing');
-
-  return (
-    <Field
-      ref={ref}
-      label={t(`jobForm.${name}`)}
-      value={value}
-      error={fieldState.invalid ? problem : undefined}
-      onChangeText={onChange}
-      {...props}
-    />
   );
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { SpeedField } from './SpeedField';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Choices } from '../../components/Choices';
@@ -19,6 +18,7 @@ import {
   type StopReason,
 } from '../../types/lmra';
 import type { Tone } from '../../types/tone';
+import { SpeedField } from '../common/SpeedField';
 
 /** These reasons for a stop tell the crew to type a reading. */
 const REASONS_NEEDING_READING: StopReason[] = ['gustUnknown', 'earlierReading'];

@@ -1,39 +1,44 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReportSummary } from './ReportSummary';
 import { ActionRow } from '../../components/ActionRow';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
-import { ListCard, Panel } from '../../components/Card';
+import { ListCard } from '../../components/Card';
 import { Dock } from '../../components/Dock';
-import { Icon } from '../../components/Icon';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useConfirm } from '../../hooks/common/useConfirm';
 import { useSharing } from '../../hooks/common/useSharing';
-import { useJob } from '../../hooks/jobs/useJobs';
 import { useDeleteReport, useReports } from '../../hooks/reports/useReports';
-import { joinDistinct } from '../../i18n/joinDistinct';
-import { useLocalizer } from '../../i18n/LocaleProvider';
-import { fileNameOf } from '../../rules/fileNames';
+import type { Job } from '../../types/job';
 import type { ScreenProps } from '../../types/navigation';
 import type { PdfReport } from '../../types/report';
+import { WithJob } from '../common/WithJob';
 
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactElement {
   const { t } = useTranslation();
   const { jobId, reportId } = route.params;
-  const { data: job } = useJob(jobId);
   const reports = useReports(jobId);
 
   return (
     <Screen>
-      <BackHeader title={t('pdf.title')} subtitle={job?.title} onBack={() => navigation.goBack()} />
+      <BackHeader title={t('pdf.title')} onBack={() => navigation.goBack()} />
       <QueryBoundary query={reports}>
         {(data) => {
           const report = data.find(({ id }) => id === reportId);
 
-          return report && <ReportFile report={report} onDeleted={() => navigation.goBack()} />;
+          return (
+            report && (
+              <WithJob jobId={jobId}>
+                {(job) => (
+                  <ReportFile job={job} report={report} onDeleted={() => navigation.goBack()} />
+                )}
+              </WithJob>
+            )
+          );
         }}
       </QueryBoundary>
     </Screen>
@@ -41,13 +46,15 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
 }
 
 function ReportFile({
+  job,
   report,
   onDeleted,
 }: {
+  job: Job;
   report: PdfReport;
   onDeleted: () => void;
 }): ReactElement {
-  const { t, format } = useLocalizer();
+  const { t } = useTranslation();
   const confirm = useConfirm();
   const remove = useDeleteReport(report, onDeleted);
   const { previewReport, shareReport } = useSharing();
@@ -55,18 +62,7 @@ function ReportFile({
   return (
     <>
       <ScrollBody>
-        <Panel align="center" gap="m" paddingX="xl" paddingY="xxl">
-          <Icon name="file-check-outline" color="panelGo" size="hero" />
-          <Text variant="label" color="onPanel" align="center" style={{ maxWidth: '100%' }}>
-            {fileNameOf(report.filePath)}
-          </Text>
-          <Text variant="caption" color="onPanelMuted" align="center">
-            {joinDistinct(
-              t('pdf.created', { time: format.dateAndTime(report.createdAt) }),
-              format.fileSize(report.sizeBytes),
-            )}
-          </Text>
-        </Panel>
+        <ReportSummary job={job} report={report} />
         <Text variant="caption" color="textMuted">
           {t('pdf.asItWas')}
         </Text>

@@ -26,6 +26,15 @@ export function addJob(db: Database, job: Job): Promise<void> {
   return db.transaction((transaction) => writeJobs(transaction, [job]));
 }
 
+/** Adds all of the jobs or none. If one of them is already there, they have been added before. */
+export function addJobsOnce(db: Database, jobs: Job[]): Promise<void> {
+  return db.transaction(async (transaction) => {
+    for (const { id } of jobs) if (await findJob(transaction, id)) return;
+
+    await writeJobs(transaction, jobs);
+  });
+}
+
 async function writeJobs(transaction: SqlDriver, jobs: Job[]): Promise<void> {
   for (const { id, turbine, ...changing } of jobs) {
     const fixed = {
@@ -52,6 +61,21 @@ export async function findLastJob(db: SqlReader): Promise<Job | null> {
   );
 
   return row && toJob(row);
+}
+
+/** Returns the customer of the newest job at these turbines that names one. */
+export async function findLastCustomer(
+  db: SqlReader,
+  turbineIds: string[],
+): Promise<string | null> {
+  const row = await db.getFirstAsync<Pick<Job, 'customer'>>(
+    `SELECT customer FROM jobs
+     WHERE turbineId IN (SELECT value FROM json_each(?)) AND customer != ''
+     ORDER BY createdAt DESC LIMIT 1`,
+    [JSON.stringify(turbineIds)],
+  );
+
+  return row?.customer ?? null;
 }
 
 async function listAllJobs(db: SqlReader, onDamaged?: OnDamaged): Promise<Job[]> {

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { SpeedInMph } from './SpeedInMph';
+import type { InputProps } from '../../components/Input';
 import { NumberField } from '../../components/NumberField';
 import type { TypedNumber } from '../../rules/typedNumber';
-import { SpeedInMph } from '../common/SpeedInMph';
 
 interface Props {
+  ref?: InputProps['ref'];
   label: string;
   aside?: string;
   autoFocus?: boolean;
@@ -17,6 +19,7 @@ interface Props {
  * The speed is typed in m/s whatever the chosen units, because control rooms report it that way.
  */
 export function SpeedField({
+  ref,
   label,
   aside,
   autoFocus,
@@ -26,6 +29,7 @@ export function SpeedField({
 }: Props): ReactElement {
   return (
     <NumberField
+      ref={ref}
       label={label}
       aside={aside}
       autoFocus={autoFocus}
