@@ -28,6 +28,7 @@ import { LmraFormScreen } from './screens/LmraForm/LmraFormScreen';
 import { LmraRecordScreen } from './screens/LmraRecord/LmraRecordScreen';
 import { ManufacturersScreen } from './screens/Manufacturers/ManufacturersScreen';
 import { MapScreen } from './screens/Map/MapScreen';
+import { MoveJobsScreen } from './screens/MoveJobs/MoveJobsScreen';
 import { NearbyScreen } from './screens/Nearby/NearbyScreen';
 import { NotedSitesScreen } from './screens/NotedSites/NotedSitesScreen';
 import { PaywallScreen } from './screens/Paywall/PaywallScreen';
@@ -102,6 +103,7 @@ export function Navigation({ opensRestore }: { opensRestore: boolean }): ReactEl
         <Stack.Screen name="Licence" component={LicenceScreen} />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Manufacturers" component={ManufacturersScreen} />
+          <Stack.Screen name="MoveJobs" component={MoveJobsScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       </Stack.Navigator>

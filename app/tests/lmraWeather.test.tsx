@@ -136,7 +136,7 @@ describe('after stops for rope and roof and a go on the ground', () => {
   test('the job’s row is a caution', async () => {
     await tap('Back');
 
-    expect(screen.getByTestId('lmra-result')).toHaveStyle(CAUTION);
+    expect(screen.getByText(/There was a stop/)).toHaveStyle({ color: palettes.light.caution });
   });
 });
 
@@ -145,7 +145,7 @@ test('a go in calm weather is green in the job’s row', async () => {
 
   await tap('Back');
 
-  expect(screen.getByTestId('lmra-result')).toHaveStyle({ backgroundColor: palettes.light.goSoft });
+  expect(screen.getByText(/No reason to stop/)).toHaveStyle({ color: palettes.light.go });
 });
 
 test('a go turns to a caution once the weather has turned', async () => {

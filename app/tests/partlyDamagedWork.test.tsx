@@ -7,9 +7,9 @@ import { tap } from './phone/user';
 
 const NOTICE = /^Some of your work is damaged/;
 
-async function openWithDamagedPhotos(phone: DiskPhone): Promise<void> {
+async function openWithDamagedLmras(phone: DiskPhone): Promise<void> {
   await phone.runSql('work.db', 'PRAGMA wal_checkpoint(TRUNCATE)');
-  await phone.damageTable('work.db', 'photos');
+  await phone.damageTable('work.db', 'lmras');
   await phone.openApp();
   await tap('Jobs', 'tab');
 }
@@ -30,7 +30,7 @@ async function aPartOfTwo(number: number): Promise<Uint8Array> {
 
 test('work with a damaged table can be shared', async () => {
   const phone = await aDiskPhone();
-  await openWithDamagedPhotos(phone);
+  await openWithDamagedLmras(phone);
 
   await tap(NOTICE);
   await tap('Share the database files');
@@ -40,7 +40,7 @@ test('work with a damaged table can be shared', async () => {
 
 test('work with a damaged table can be set aside for a backup', async () => {
   const phone = await aDiskPhone();
-  await openWithDamagedPhotos(phone);
+  await openWithDamagedLmras(phone);
 
   await tap(NOTICE);
   await tap('Set aside and restore');
@@ -89,7 +89,7 @@ test('parts that were restored into work that is now set aside count as missing'
   await tap(/^Restore a backup/);
   await restoreFrom(phone, await aPartOfTwo(2));
   await screen.unmount();
-  await openWithDamagedPhotos(phone);
+  await openWithDamagedLmras(phone);
   await tap(NOTICE);
   await tap('Set aside and restore');
 

@@ -38,20 +38,20 @@ describe.each([
   test('does not hide this phone’s stop in the job’s row', async () => {
     await restoreLmras([STOP], [goAfter(minutes)]);
 
-    expect(screen.getByTestId('lmra-result')).toHaveTextContent(warning);
+    expect(screen.getByTestId('job-status')).toHaveTextContent(warning);
   });
 
   test('does not hide a restored stop in the job’s row', async () => {
     await restoreLmras([goAfter(minutes)], [STOP]);
 
-    expect(screen.getByTestId('lmra-result')).toHaveTextContent(warning);
+    expect(screen.getByTestId('job-status')).toHaveTextContent(warning);
   });
 });
 
 test('a restored go supersedes the stop that its crew had seen', async () => {
   await restoreLmras([STOP], [STOP, anLmra({}, { recentLmras: [STOP] })]);
 
-  expect(screen.getByTestId('lmra-result')).not.toHaveTextContent(/was a stop|Do not start/);
+  expect(screen.getByTestId('job-status')).not.toHaveTextContent(/was a stop|Do not start/);
 });
 
 test('the screen says why a draft that was locked since does not arrive', async () => {

@@ -5,6 +5,8 @@ const TABLES_IN_NO_BACKUP = [
   'awaitedPictures',
   // The search history is not the user's work.
   'history',
+  // The next search fills this index from the jobs.
+  'jobSearch',
   // This table records which parts of a backup this phone has restored.
   'restoredParts',
 ];

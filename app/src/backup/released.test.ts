@@ -16,6 +16,8 @@ import { readReleased } from '../../tests/fixtures/releasedFiles';
 import { emptyWork } from '../rules/work';
 import { openDatabase } from '../storage/openDatabase';
 import { readAllWork } from '../storage/work/allWork';
+import { listJobs } from '../storage/work/jobLists';
+import { searchJobIds } from '../storage/work/jobSearch';
 import { workMigrations } from '../storage/work/migrations';
 
 const zip = readReleased('backup-format-1.zip');
@@ -66,6 +68,14 @@ describe('a released work.db', () => {
   });
 
   afterEach(() => rmSync(folder, { recursive: true }));
+
+  test('has jobs that the search finds', async () => {
+    const jobs = await listJobs(phone.workDb);
+
+    expect(await searchJobIds(phone.workDb, jobs[0]?.title.toUpperCase() ?? '')).toContain(
+      jobs[0]?.id,
+    );
+  });
 
   test('opens with every field of every record', async () => {
     expect(await workIn(phone)).toMatchObject(releasedWork());

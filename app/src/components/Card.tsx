@@ -41,6 +41,25 @@ export function ListCard({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+interface SliceProps extends PropsWithChildren {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** A virtualised list draws its rows one by one. Their slices together look like a `ListCard`. */
+export function CardSlice({ isFirst, isLast, children }: SliceProps): ReactElement {
+  return (
+    <Card
+      style={[
+        !isFirst && { borderTopLeftRadius: 0, borderTopRightRadius: 0, borderTopWidth: 0 },
+        !isLast && { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+      ]}
+    >
+      {children}
+    </Card>
+  );
+}
+
 /** A panel is the navy background for the main figure of a screen. */
 export function Panel({ style, ...props }: LayoutProps): ReactElement {
   return (

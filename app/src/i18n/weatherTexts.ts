@@ -65,6 +65,9 @@ export function dayGustText(
   return isLowerBound && gustMs !== null ? `≥${figure}` : figure;
 }
 
-export function weatherAge({ weather, now }: WeatherContext, format: Format): string {
+export function weatherAge(
+  { weather, now }: Pick<WeatherContext, 'weather' | 'now'>,
+  format: Format,
+): string {
   return format.age(weather.snapshot.fetchedAt, serverTime(weather, now));
 }

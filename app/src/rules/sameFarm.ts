@@ -33,7 +33,7 @@ export function isSameFarm(a: FarmTurbine, b: FarmTurbine): boolean {
 }
 
 /** A rough position can be far off, so its municipality counts as well. */
-function areNear(a: FarmTurbine, b: FarmTurbine): boolean {
+export function areNear(a: FarmTurbine, b: FarmTurbine): boolean {
   if (distanceM(a, b) <= MAX_FARM_WIDTH_M) return true;
 
   const isSameMunicipality =
@@ -42,7 +42,7 @@ function areNear(a: FarmTurbine, b: FarmTurbine): boolean {
 }
 
 /** "WP Groß-Beuchte II" gives "grossbeuchte2". "Einzelanlage" and "WEA 1" name no farm and give null. */
-function plainFarmName(windFarm: string | null): string | null {
+export function plainFarmName(windFarm: string | null): string | null {
   const folded = foldWords(windFarm ?? '').join(' ');
   if (NO_FARM.test(folded)) return null;
 

@@ -2,6 +2,8 @@ import type { Turbine } from '@turmlog/contract';
 
 import { joinCompact, foldWords } from './search/words';
 
+const FARM_WORD = /^(wp|\S*windpark|windfeld|gmbh|&|co\.?|(co\.?)?kg)$/i;
+
 /** Returns the place that is shown with a name, because hundreds of turbines are called "WEA 1". */
 export function siteOf(turbine: Turbine): string {
   // Some operators enter the turbine's own name as its farm.
@@ -19,6 +21,18 @@ export function siteBesideName(turbine: Turbine): string | null {
 
 export function nameAndSite(turbine: Turbine): string {
   return [turbine.name, siteBesideName(turbine)].filter(Boolean).join(' · ');
+}
+
+/** Turns "Windpark Nordfeld WEA 7" into "WEA 7". A name that has no other words stays whole. */
+export function withoutFarmWords({ name, windFarm }: Pick<Turbine, 'name' | 'windFarm'>): string {
+  const words = name.split(/[\s_]+/).filter((word) => word !== '-');
+  const farmWords = (windFarm ?? '').toLowerCase().split(/[\s_]+/);
+  // A word with a digit may be what tells the turbine apart, even if its farm has it too.
+  const own = words.filter(
+    (word) => /\d/.test(word) || !(FARM_WORD.test(word) || farmWords.includes(word.toLowerCase())),
+  );
+
+  return (own.length > 0 ? own : words).join(' ');
 }
 
 /** Returns a text such as "Vestas V90", without repeating a manufacturer that starts the model. */

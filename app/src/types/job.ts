@@ -43,14 +43,27 @@ export type JobDetails = Pick<
 /** These fields change as the work goes on. */
 export type JobProgress = Pick<Job, 'status' | 'notes' | 'stateLeft'>;
 
+/** The list needs only these facts of a turbine, to name it and to find its farm and daylight. */
+export const listedTurbineSchema = storedTurbineSchema.pick({
+  id: true,
+  name: true,
+  windFarm: true,
+  lat: true,
+  lon: true,
+  municipality: true,
+  district: true,
+});
+export type ListedTurbine = z.infer<typeof listedTurbineSchema>;
+
 /** A summary has what the job list shows of a job. */
-export interface JobSummary extends Pick<Job, 'id' | 'title' | 'taskType' | 'date' | 'status'> {
+export interface JobSummary extends Omit<
+  Job,
+  'turbine' | 'taskType' | 'notes' | 'createdAt' | 'updatedAt'
+> {
   turbineId: string;
   turbineLabel: string;
-  photoCount: number;
-  reportCount: number;
-  /** `stopCount` counts the job's LMRAs whose result is a stop. */
-  stopCount: number;
+  /** The turbine is null if its saved copy is damaged, so that one job cannot hide the whole list. */
+  turbine: ListedTurbine | null;
   latestLmra: LmraOutcome | null;
 }
 
@@ -61,7 +74,16 @@ export interface JobWithRecords {
   photos: Photo[];
 }
 
-export interface JobCount {
+/** A search that is not empty covers all jobs, whatever the status is. */
+export interface JobFilter {
   status: Job['status'];
-  count: number;
+  search: string;
+}
+
+export interface JobPage {
+  filter: JobFilter;
+  /** `ids` has every job that passes the filter, and `jobs` the first of them. */
+  ids: string[];
+  jobs: JobSummary[];
+  hasAnyJob: boolean;
 }

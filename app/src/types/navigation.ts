@@ -31,6 +31,7 @@ export type StackParams = {
   NewJob: { turbineId?: string };
   EditJob: { jobId: string };
   Job: { jobId: string };
+  MoveJobs: { jobIds: string[] };
   Photo: { jobId: string; photoId: string };
   LmraForm: { jobId: string };
   LmraRecord: { jobId: string; lmraId: string };

@@ -60,7 +60,7 @@ export class DiskPhone extends TestPhone {
   async damageTable(name: string, table: string): Promise<void> {
     const connection = await this.databaseFiles.open(name);
     const pages = await connection.getAllAsync<{ rootpage: number }>(
-      'SELECT rootpage FROM sqlite_schema WHERE tbl_name = ?',
+      'SELECT rootpage FROM sqlite_schema WHERE tbl_name = ? AND rootpage > 0',
       [table],
     );
     await connection.closeAsync();

@@ -1,106 +1,91 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { LmraResult } from './LmraResult';
-import { useLocalizer } from '../../i18n/LocaleProvider';
-import { berlinDay } from '../../rules/berlin';
-import type { LmraStatus } from '../../rules/lmra/status';
-import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
-import type { JobSummary, TaskType } from '../../types/job';
-import { Card } from '../Card';
-import type { IconName } from '../Icon';
-import { IconLine } from '../IconLine';
-import { IconTile } from '../IconTile';
-import { Column, Divider, Row } from '../Layout';
+import { space } from '../../theme/metrics';
+import type { JobSummary } from '../../types/job';
+import { Icon } from '../Icon';
+import { Column, Row } from '../Layout';
 import { Text } from '../Text';
-import { TONES } from '../tones';
 import { Touchable } from '../Touchable';
 
-const TASK_ICONS: Record<TaskType, IconName> = {
-  inspection: 'magnify-scan',
-  repair: 'hammer-wrench',
-  service: 'wrench-outline',
-  other: 'clipboard-text-outline',
-};
-
-interface Props {
+export interface JobCardProps {
   job: JobSummary;
-  lmraStatus?: LmraStatus;
-  now: Date;
+  /** The aside stands beside the title, and tells the job from its neighbours in the list. */
+  aside: string;
+  /** With a value here, the card is a checkbox. */
+  checked?: boolean;
   onPress: () => void;
 }
 
-export function JobCard({ job, lmraStatus, now, onPress }: Props): ReactElement {
-  const { t, format } = useLocalizer();
-  const isCompactLayout = useIsCompactLayout();
-  const today = berlinDay(now);
-  const isThisYear = job.date.slice(0, 4) === today.slice(0, 4);
-  const date = isThisYear ? format.dayAndMonth(job.date) : format.date(job.date);
+interface Props extends JobCardProps, PropsWithChildren {
+  /** A stop puts the status line on a red band. */
+  isStop: boolean;
+}
+
+/** The children are the job's status line. */
+export function JobCard({ job, aside, checked, isStop, onPress, children }: Props): ReactElement {
+  const isCheckbox = checked !== undefined;
 
   return (
-    <Touchable onPress={onPress}>
-      <Card>
-        <Row gap="m" paddingX="l" paddingY="m">
-          {!isCompactLayout && (
-            <IconTile icon={job.status === 'done' ? 'check' : TASK_ICONS[job.taskType]} />
-          )}
-          <Column grow gap="hair">
-            <Row gap="s" align="flex-start">
-              <Text variant="label" grow>
-                {job.title}
-              </Text>
-              {job.date === today ? (
-                <Text variant="caption" weight="semibold" color="primary">
-                  {t('common.today')}
-                </Text>
-              ) : (
-                <Text variant="caption" color="textMuted">
-                  {date}
-                </Text>
-              )}
-            </Row>
-            <Row gap="s" align="flex-end">
-              <Text variant="caption" color="textMuted" grow>
-                {job.turbineLabel}
-              </Text>
-              {job.photoCount > 0 && (
-                <IconLine
-                  icon="image-outline"
-                  color="textMuted"
-                  aria-label={t('jobs.photoCount', { count: job.photoCount })}
-                >
-                  {job.photoCount}
-                </IconLine>
-              )}
-              {job.reportCount > 0 && (
-                <IconLine icon="file-document-outline" color="textMuted">
-                  PDF
-                </IconLine>
-              )}
-            </Row>
-          </Column>
-        </Row>
-        {job.latestLmra ? (
-          <LmraResult lmra={job.latestLmra} status={lmraStatus} now={now} />
-        ) : (
-          <NoLmra status={job.status} />
+    <Touchable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={checked}
+      background={checked ? 'primarySoft' : 'surface'}
+      onPress={onPress}
+    >
+      <Row gap="m" paddingX="l" style={styles.facts}>
+        {isCheckbox && (
+          <Icon
+            name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            color={checked ? 'primary' : 'outline'}
+            size="header"
+          />
         )}
-      </Card>
+        <Column grow gap="hair">
+          <Row wrap justify="space-between" style={styles.titles}>
+            <Text variant="label">{job.title}</Text>
+            <Text variant="label">{aside}</Text>
+          </Row>
+          <Order {...job} />
+        </Column>
+      </Row>
+      <Column
+        testID="job-status"
+        paddingX="l"
+        background={isStop ? 'stop' : undefined}
+        style={isStop ? styles.band : styles.status}
+      >
+        {children}
+      </Column>
     </Touchable>
   );
 }
 
-function NoLmra({ status }: Pick<JobSummary, 'status'>): ReactElement {
-  const { t } = useTranslation();
-
+/** A long customer is cut short, so that the order number stays whole on the same line. */
+function Order({
+  customer,
+  orderNumber,
+}: Pick<JobSummary, 'customer' | 'orderNumber'>): ReactElement {
   return (
-    <>
-      <Divider />
-      <Row paddingX="l" paddingY="s">
-        <IconLine icon={TONES.unknown.icon} color="textMuted">
-          {t(`lmra.none.${status}`)}
-        </IconLine>
-      </Row>
-    </>
+    <Row gap="xs">
+      {customer !== '' && (
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {customer}
+        </Text>
+      )}
+      {orderNumber !== '' && (
+        <Text variant="caption" color="textMuted" style={customer !== '' && styles.afterCustomer}>
+          {customer === '' ? orderNumber : `· ${orderNumber}`}
+        </Text>
+      )}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  facts: { paddingTop: space.s },
+  titles: { columnGap: space.m },
+  afterCustomer: { flexShrink: 0, maxWidth: '70%' },
+  status: { paddingTop: space.hair, paddingBottom: space.s },
+  band: { marginTop: space.icon, paddingTop: space.icon, paddingBottom: space.icon },
+});

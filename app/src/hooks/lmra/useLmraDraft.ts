@@ -26,6 +26,16 @@ export function useSavedLmraDraft(jobId: string): UseQueryResult<LmraDraft> {
   });
 }
 
+/** Follows a job's draft as it is saved. The data is null if the job has none. */
+export function useLmraDraft(jobId: string): UseQueryResult<LmraDraft | null> {
+  const { workDb } = useServices();
+
+  return useQuery({
+    queryKey: queryKeys.lmraDraft(jobId),
+    queryFn: () => findLmraDraft(workDb, jobId),
+  });
+}
+
 interface LmraEntry {
   hasDraft: boolean;
   /** Calls back when the form can open. A new LMRA may show the paywall instead, but a draft always opens. */
@@ -36,11 +46,7 @@ export function useLmraEntry(jobId: string): LmraEntry {
   const { workDb, now } = useServices();
   const { technician } = useSettings();
   const access = useAccess('lmra');
-
-  const { data: hasDraft = false } = useQuery({
-    queryKey: queryKeys.hasLmraDraft(jobId),
-    queryFn: async () => (await findLmraDraft(workDb, jobId)) !== null,
-  });
+  const hasDraft = Boolean(useLmraDraft(jobId).data);
 
   const start = useAppMutation({
     mutationKey: ['startLmraDraft'],
@@ -49,7 +55,7 @@ export function useLmraEntry(jobId: string): LmraEntry {
       const form = emptyForm(lastCrew.length > 0 ? lastCrew : [technician]);
       await startLmraDraft(workDb, jobId, { form, touchedAt: now().toISOString() });
     },
-    invalidates: queryKeys.hasLmraDraft(jobId),
+    invalidates: queryKeys.lmraDraft(jobId),
   });
 
   return {
@@ -68,7 +74,7 @@ export function useDiscardLmraDraft(jobId: string, onDiscarded: () => void): Mut
   return useAppMutation({
     mutationKey: ['discardLmraDraft'],
     mutationFn: () => discardLmraDraft(workDb, jobId),
-    invalidates: queryKeys.hasLmraDraft(jobId),
+    invalidates: queryKeys.lmraDraft(jobId),
     onSuccess: onDiscarded,
   });
 }

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormSetValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import type { Activity, LmraDraft, LmraForm } from '../../types/lmra';
 import { useConfirm } from '../common/useConfirm';
 import { useConfirmLeave } from '../common/useConfirmLeave';
 import { useNow } from '../common/useNow';
+import { queryKeys } from '../query/queryKeys';
 
 export type SetField = UseFormSetValue<LmraForm>;
 
@@ -40,9 +41,11 @@ export function useLmraForm(jobId: string, saved: LmraDraft): LmraEditor {
   const showsLapsed = isDraftExpired(touchedAt, useNow()) && hasChecks(form);
   const shownForm = showsLapsed ? withoutChecks(form) : form;
 
+  const client = useQueryClient();
   const save = useMutation({
     mutationKey: ['saveLmraDraft'],
     mutationFn: (draft: LmraDraft) => saveLmraDraft(workDb, jobId, draft),
+    onSuccess: () => void client.invalidateQueries({ queryKey: queryKeys.lmraDraft(jobId) }),
     onSettled: (_result, error) => setSaveError(error),
   });
   useConfirmLeave(saveError !== null);

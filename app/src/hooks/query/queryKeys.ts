@@ -2,6 +2,7 @@ import type { PlaceCategory, Position } from '@turmlog/contract';
 
 import type { NearestOptions } from '../../storage/directory/nearest';
 import type { Filters, NotedTower, StatusFilter } from '../../types/directory';
+import type { JobFilter } from '../../types/job';
 import type { Bounds, Viewport } from '../../types/map';
 
 /** The key of every query that reads turbines begins with this, so that a sync can invalidate them all. */
@@ -49,7 +50,8 @@ export const queryKeys = {
   manufacturers: (status: StatusFilter): unknown[] => [...directory, 'manufacturers', status],
 
   jobs,
-  jobList: (limit: number): unknown[] => [...jobs, 'list', limit],
+  jobList: (filter: JobFilter, limit: number): unknown[] => [...jobs, 'list', filter, limit],
+  jobSummaries: (ids: string[]): unknown[] => [...jobs, 'summaries', ids],
   turbineJobs: (turbineId: string): unknown[] => [...jobs, 'ofTurbine', turbineId],
   strayFiles: ['strayFiles'],
   lastJob: [...jobs, 'last'],
@@ -60,7 +62,7 @@ export const queryKeys = {
   pendingPhotos: (jobId: string): unknown[] => [...jobs, 'pendingPhotos', jobId],
   lmras: (jobId: string): unknown[] => [...jobs, 'lmras', jobId],
   recentLmras: (turbineId: string): unknown[] => [...jobs, 'recentLmras', turbineId],
-  hasLmraDraft: (jobId: string): unknown[] => [...jobs, 'hasLmraDraft', jobId],
+  lmraDraft: (jobId: string): unknown[] => [...jobs, 'lmraDraft', jobId],
   reports: (jobId: string): unknown[] => [...jobs, 'reports', jobId],
 
   savedLmraDraft: (jobId: string): unknown[] => ['savedLmraDraft', jobId],

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { mergeDownload } from '../../rules/weather/mergeDownload';
@@ -32,4 +32,17 @@ export function weatherSource(
 
 export function useCachedWeather(turbineId: string): UseQueryResult<CachedWeather | null> {
   return useQuery(cacheQuery(weatherSource(useServices(), turbineId)));
+}
+
+/** Returns null if none of the turbines has cached weather. */
+export function useOldestWeather(turbineIds: string[]): CachedWeather | null {
+  const services = useServices();
+  const queries = [...new Set(turbineIds)].map((id) => cacheQuery(weatherSource(services, id)));
+  const weathers = useQueries({ queries }).flatMap(({ data }) => data ?? []);
+
+  return (
+    weathers.sort(
+      (a, b) => Date.parse(a.snapshot.fetchedAt) - Date.parse(b.snapshot.fetchedAt),
+    )[0] ?? null
+  );
 }

@@ -34,11 +34,30 @@ export function resultText(
       t(`activities.${activity}`),
       `${t('common.today')} ${format.time(submittedAt)}`,
     ),
-    cautions: [
-      ...new Set(status.stops.map((stop) => stopText(stop, localizer))),
-      ...status.hazards.map((hazard) => hazardLabel(hazard, localizer)),
-    ],
+    cautions: cautionTexts(status, localizer),
   };
+}
+
+/** Words a current result for a job's row. Whatever speaks against a go takes the go's place. */
+export function shortResultText(
+  { result }: LmraOutcome,
+  status: LmraStatus,
+  localizer: Localizer,
+): string {
+  const { t } = localizer;
+  const cautions = joinDistinct(
+    status.hasWorsened ? t('jobList.turned') : null,
+    ...cautionTexts(status, localizer),
+  );
+
+  return cautions === '' ? t(`jobList.result.${result}`) : cautions;
+}
+
+function cautionTexts({ stops, hazards }: LmraStatus, localizer: Localizer): string[] {
+  return [
+    ...new Set(stops.map((stop) => stopText(stop, localizer))),
+    ...hazards.map((hazard) => hazardLabel(hazard, localizer)),
+  ];
 }
 
 export function stopText({ submittedAt, activity }: LmraOutcome, { t, format }: Localizer): string {

@@ -9,6 +9,7 @@ import { emergency } from './emergency';
 import { forecast } from './forecast';
 import { handOver } from './handOver';
 import { hazards } from './hazards';
+import { jobList } from './jobList';
 import { jobs } from './jobs';
 import { lmra } from './lmra';
 import { lmraForm } from './lmraForm';
@@ -37,6 +38,7 @@ function collect(language: Language) {
     ...forecast[language],
     ...hazards[language],
     ...jobs[language],
+    ...jobList[language],
     ...photos[language],
     ...strayFiles[language],
     ...lmra[language],

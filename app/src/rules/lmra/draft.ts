@@ -1,4 +1,5 @@
-import type { LmraForm } from '../../types/lmra';
+import { repliesOf } from './questions';
+import type { LmraDraft, LmraForm } from '../../types/lmra';
 import { millisSince, MINUTE_MILLIS } from '../time';
 
 const DRAFT_LIFETIME_MILLIS = 30 * MINUTE_MILLIS;
@@ -37,4 +38,14 @@ export function hasChecks({ liftLimit, reading, answers, confirmed }: LmraForm):
   const hasAnswers = Object.keys(answers).length > 0;
 
   return hasAnswers || confirmed || liftLimit !== '' || reading.gust !== '';
+}
+
+/** The answers of an expired draft do not count, because the form will clear them. */
+export function draftProgress(
+  { form, touchedAt }: LmraDraft,
+  now: Date,
+): { done: number; total: number } {
+  const replies = repliesOf(isDraftExpired(touchedAt, now) ? withoutChecks(form) : form);
+
+  return { done: replies.filter(({ answer }) => answer !== null).length, total: replies.length };
 }

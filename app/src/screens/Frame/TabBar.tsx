@@ -22,17 +22,27 @@ const TABS: { name: keyof TabParams; icon: IconName; activeIcon: IconName }[] = 
 /** The five German labels need this screen width at full size, and are scaled down below it. */
 const MIN_FULL_SIZE_WIDTH_PT = 350;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+/** A tab sets this as its `tabBarStyle` to hide the bar. */
+export const HIDDEN_TAB_BAR = { display: 'none' } as const;
+
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const fontSize = textStyles.small.fontSize * Math.min(1, width / MIN_FULL_SIZE_WIDTH_PT);
+  const route = state.routes[state.index];
+  if (route && descriptors[route.key]?.options.tabBarStyle === HIDDEN_TAB_BAR) return null;
 
   return (
     <Column background="surface" style={{ paddingBottom: insets.bottom }}>
       <Divider />
       <Row role="tablist" paddingY="hair">
         {TABS.map(({ name, icon, activeIcon }) => {
-          const isActive = state.routes[state.index]?.name === name;
+          const isActive = route?.name === name;
           const color = isActive ? 'primary' : 'textMuted';
 
           return (

@@ -40,6 +40,13 @@ export function JobActions({ job }: { job: Job }): ReactElement {
   return (
     <Column paddingY="s">
       <ListCard>
+        {!isDone && (
+          <ActionRow
+            icon="calendar-arrow-right"
+            title={t('move.action')}
+            onPress={() => navigation.navigate('MoveJobs', { jobIds: [job.id] })}
+          />
+        )}
         <ActionRow
           kind="acts"
           icon={isDone ? 'restore' : 'check'}

@@ -1,56 +1,109 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { BackupReminder } from './BackupReminder';
+import { GroupHeading } from './GroupHeading';
+import { SelectAll } from './SelectAll';
+import { CardSlice } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { RowList } from '../../components/RowList';
 import { Section } from '../../components/Section';
 import { useNow } from '../../hooks/common/useNow';
-import { joinDistinct } from '../../i18n/joinDistinct';
-import { useLocalizer } from '../../i18n/LocaleProvider';
+import type { JobSelection } from '../../hooks/jobs/useJobSelection';
+import { berlinDay } from '../../rules/berlin';
+import { groupJobs, type JobGroup, nameInGroup } from '../../rules/jobGroups';
 import { size, space } from '../../theme/metrics';
-import type { JobCount, JobSummary } from '../../types/job';
+import type { JobPage, JobSummary } from '../../types/job';
 import { JobRow } from '../common/JobRow';
 
 /** This padding lets the last job scroll clear of the floating button. */
 const BOTTOM_PADDING = size.control + space.xxl;
 
-interface Props {
-  /** `jobs` holds the jobs that have been loaded so far, which may be fewer than `counts` says. */
-  jobs: JobSummary[];
-  counts: JobCount[];
-  onEndReached: () => void;
-  onOpen: (jobId: string) => void;
+/** An item without a job is its group's heading. */
+interface Item {
+  group: JobGroup;
+  job: JobSummary | null;
 }
 
-export function JobList({ jobs, counts, onEndReached, onOpen }: Props): ReactElement {
-  const { t, format } = useLocalizer();
+interface Props {
+  page: JobPage;
+  selection: JobSelection;
+  onEndReached: () => void;
+}
+
+export function JobList({
+  page: { filter, ids, jobs },
+  selection,
+  onEndReached,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const now = useNow();
+  const today = berlinDay(now);
+  const isSearch = filter.search !== '';
+  // A search may show only a part of a farm's day.
+  const canMove = filter.status === 'open' && !isSearch && !selection.isActive;
 
-  const headingsAndJobs = counts.flatMap(({ status, count }) => {
-    const group = jobs.filter((job) => job.status === status);
-    const heading = joinDistinct(t(`jobs.status.${status}`), format.number(count));
+  const items = useMemo(
+    () =>
+      groupJobs(jobs, today).flatMap((group) =>
+        [null, ...group.jobs].map((job) => ({ group, job })),
+      ),
+    [jobs, today],
+  );
 
-    return group.length === 0 ? [] : [heading, ...group];
-  });
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter.status, filter.search]);
+
+  function renderHeader(): ReactElement {
+    if (selection.isActive) return <SelectAll jobIds={ids} selection={selection} />;
+    if (!isSearch) return <BackupReminder />;
+
+    return (
+      <Column paddingX="l">
+        <Section title={t('jobList.found', { count: ids.length })} />
+      </Column>
+    );
+  }
+
+  function renderJob(job: JobSummary, group: JobGroup): ReactElement {
+    const isTicked = selection.ids.has(job.id);
+
+    return (
+      <Column paddingX="l">
+        <CardSlice isFirst={job === group.jobs[0]} isLast={job === group.jobs.at(-1)}>
+          <JobRow
+            job={job}
+            aside={nameInGroup(job, group.jobs)}
+            now={now}
+            checked={selection.isActive ? isTicked : undefined}
+            onPress={() => {
+              if (selection.isActive) selection.setTicked([job.id], !isTicked);
+              else navigation.navigate('Job', { jobId: job.id });
+            }}
+          />
+        </CardSlice>
+      </Column>
+    );
+  }
 
   return (
-    <RowList
-      data={headingsAndJobs}
-      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-      getItemType={(item) => typeof item}
-      ListHeaderComponent={BackupReminder}
+    <RowList<Item>
+      ref={list}
+      data={items}
+      keyExtractor={({ group, job }) => job?.id ?? `heading ${group.jobs[0].id}`}
+      getItemType={({ job }) => (job ? 'job' : 'heading')}
+      ListHeaderComponent={renderHeader()}
       ItemSeparatorComponent={null}
       contentContainerStyle={{ paddingBottom: BOTTOM_PADDING }}
       onEndReached={onEndReached}
-      renderItem={({ item }) => (
-        <Column paddingX="l" paddingY="icon">
-          {typeof item === 'string' ? (
-            <Section title={item} />
-          ) : (
-            <JobRow job={item} now={now} onPress={() => onOpen(item.id)} />
-          )}
-        </Column>
-      )}
+      renderItem={({ item: { group, job } }) =>
+        job ? renderJob(job, group) : <GroupHeading group={group} today={today} canMove={canMove} />
+      }
     />
   );
 }

@@ -1,52 +1,75 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { JobList } from './JobList';
+import { JobsToolbar } from './JobsToolbar';
+import { NoJobs } from './NoJobs';
+import { SelectionActions } from './SelectionActions';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { useJobList } from '../../hooks/jobs/useJobList';
+import { useJobSelection } from '../../hooks/jobs/useJobSelection';
 import { space } from '../../theme/metrics';
+import type { Job } from '../../types/job';
 import type { TabScreenProps } from '../../types/navigation';
 import { DamagedWorkNotice } from '../Failure/DamagedWorkNotice';
+import { HIDDEN_TAB_BAR } from '../Frame/TabBar';
 import { TabHeader } from '../Frame/TabHeader';
 
 export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement {
   const { t } = useTranslation();
-  const { list, loadMore } = useJobList();
+  const [status, setStatus] = useState<Job['status']>('open');
+  const [search, setSearch] = useState<string | null>(null);
+  const { list, loadMore } = useJobList({ status, search: search?.trim() ?? '' });
+  const selection = useJobSelection();
+
+  // The selection's dock takes the place of the tab bar.
+  useLayoutEffect(() => {
+    if (!selection.isActive) return;
+
+    navigation.setOptions({ tabBarStyle: HIDDEN_TAB_BAR });
+    return () => navigation.setOptions({ tabBarStyle: undefined });
+  }, [navigation, selection.isActive]);
+
+  function startJob(): void {
+    // The user comes back to the list that has the new job.
+    setStatus('open');
+    setSearch(null);
+    navigation.navigate('NewJob', {});
+  }
 
   return (
     <Screen>
       <TabHeader tab="Jobs" />
       <DamagedWorkNotice style={styles.notice} />
+      {list.data?.hasAnyJob !== false && (
+        <JobsToolbar
+          status={status}
+          search={search}
+          selection={selection}
+          onStatusChange={setStatus}
+          onSearchChange={setSearch}
+        />
+      )}
       <QueryBoundary query={list}>
-        {({ jobs, counts }) =>
-          jobs.length === 0 ? (
-            <EmptyState
-              icon="clipboard-text-outline"
-              title={t('jobs.empty')}
-              hint={t('jobs.emptyHint')}
-            />
+        {(page) =>
+          page.ids.length === 0 ? (
+            <NoJobs page={page} />
           ) : (
-            <JobList
-              jobs={jobs}
-              counts={counts}
-              onEndReached={loadMore}
-              onOpen={(jobId) => navigation.navigate('Job', { jobId })}
-            />
+            <JobList page={page} selection={selection} onEndReached={loadMore} />
           )
         }
       </QueryBoundary>
-      <Column style={styles.floating}>
-        <Button
-          label={t('jobs.new')}
-          icon="plus"
-          onPress={() => navigation.navigate('NewJob', {})}
-        />
-      </Column>
+      {selection.isActive ? (
+        <SelectionActions jobIds={[...selection.ids]} onDone={selection.end} />
+      ) : (
+        <Column style={styles.floating}>
+          <Button label={t('jobs.new')} icon="plus" onPress={startJob} />
+        </Column>
+      )}
     </Screen>
   );
 }

@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
 import { useNow } from '../../hooks/common/useNow';
 import { useTurbineJobs } from '../../hooks/jobs/useJobs';
+import { dayName } from '../../i18n/dayName';
+import { useLocalizer } from '../../i18n/LocaleProvider';
+import { berlinDay } from '../../rules/berlin';
 import { JobRow } from '../common/JobRow';
 
 const MAX_COLLAPSED_JOBS = 5;
 
 export function TurbineJobs({ turbineId }: { turbineId: string }): ReactElement | null {
-  const { t } = useTranslation();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const navigation = useNavigation();
   const now = useNow();
   const { data: jobs = [] } = useTurbineJobs(turbineId);
@@ -22,14 +26,17 @@ export function TurbineJobs({ turbineId }: { turbineId: string }): ReactElement 
 
   return (
     <Section title={t('jobs.ofTurbine')}>
-      {shown.map((job) => (
-        <JobRow
-          key={job.id}
-          job={job}
-          now={now}
-          onPress={() => navigation.navigate('Job', { jobId: job.id })}
-        />
-      ))}
+      <ListCard>
+        {shown.map((job) => (
+          <JobRow
+            key={job.id}
+            job={job}
+            aside={dayName(job.date, berlinDay(now), localizer)}
+            now={now}
+            onPress={() => navigation.navigate('Job', { jobId: job.id })}
+          />
+        ))}
+      </ListCard>
       {shown.length < jobs.length && (
         <TextButton
           label={t('jobs.showAll', { count: jobs.length })}

@@ -1,47 +1,74 @@
 import type { SqlReader } from '../../types/database';
-import type { JobCount, JobSummary } from '../../types/job';
-import type { LmraOutcome } from '../../types/lmra';
+import { type Job, type JobSummary, listedTurbineSchema } from '../../types/job';
+import type { Activity, LmraOutcome } from '../../types/lmra';
 
-type SummaryRow = Omit<JobSummary, 'latestLmra'> & (LmraOutcome | Record<keyof LmraOutcome, null>);
+type LmraColumns = Omit<LmraOutcome, 'activity'> & { lmraActivity: Activity };
+type SummaryRow = Omit<JobSummary, 'turbine' | 'latestLmra'> & { turbine: string } & (
+    LmraColumns | Record<keyof LmraColumns, null>
+  );
 
-/** The list loads this many jobs before the user scrolls. */
-export const INITIAL_JOB_COUNT = 50;
-const NO_LIMIT = -1;
+/** Open jobs come first, from the earliest day on. Done jobs follow, with the newest first. */
+export const LIST_ORDER = `status DESC, iif(status = 'open', date || createdAt, NULL),
+  date DESC, createdAt DESC, jobs.rowid`;
 
 /**
  * Lists open jobs before done ones, each with the newest first. Without `turbineId`, it covers all
  * turbines.
  */
-export async function listJobs(
+export function listJobs(
   db: SqlReader,
-  { turbineId = null, limit = NO_LIMIT }: { turbineId?: string | null; limit?: number } = {},
+  { turbineId = null }: { turbineId?: string | null } = {},
+): Promise<JobSummary[]> {
+  return readSummaries(
+    db,
+    `WHERE $turbineId IS NULL OR turbineId = $turbineId
+     ORDER BY status DESC, date DESC, createdAt DESC, id`,
+    { $turbineId: turbineId },
+  );
+}
+
+export function listJobsById(db: SqlReader, ids: string[]): Promise<JobSummary[]> {
+  return readSummaries(
+    db,
+    `WHERE id IN (SELECT value FROM json_each($ids)) ORDER BY ${LIST_ORDER}`,
+    { $ids: JSON.stringify(ids) },
+  );
+}
+
+async function readSummaries(
+  db: SqlReader,
+  clauses: string,
+  params: Record<string, string | null>,
 ): Promise<JobSummary[]> {
   const rows = await db.getAllAsync<SummaryRow>(
-    `SELECT id, title, taskType, date, status, turbineId, turbineLabel,
-            result, lmras.activity, submittedAt,
-            (SELECT count(*) FROM photos WHERE jobId = jobs.id) AS photoCount,
-            (SELECT count(*) FROM reports WHERE jobId = jobs.id) AS reportCount,
-            (SELECT count(*) FROM lmras WHERE jobId = jobs.id AND result = 'stop') AS stopCount
+    `SELECT id, title, date, status, stateLeft, customer, orderNumber, jobs.activity, liftLimitMs,
+            turbineId, turbineLabel, iif(json_valid(turbine), turbine, 'null') AS turbine,
+            result, lmras.activity AS lmraActivity, submittedAt
      FROM jobs
      LEFT JOIN lmras ON lmras.jobId = jobs.id
        AND sequence = (SELECT max(sequence) FROM lmras WHERE jobId = jobs.id)
-     WHERE $turbineId IS NULL OR turbineId = $turbineId
-     ORDER BY status DESC, date DESC, createdAt DESC, id LIMIT $limit`,
-    { $turbineId: turbineId, $limit: limit },
+     ${clauses}`,
+    params,
   );
 
-  return rows.map(({ result, activity, submittedAt, ...job }) => ({
+  return rows.map(({ turbine, result, lmraActivity, submittedAt, ...job }) => ({
     ...job,
-    latestLmra: result === null ? null : { result, activity, submittedAt },
+    turbine: listedTurbineSchema.safeParse(JSON.parse(turbine)).data ?? null,
+    latestLmra: result === null ? null : { result, activity: lmraActivity, submittedAt },
   }));
 }
 
-/** Counts the open jobs and then the done ones. A status that no job has is left out. */
-export function countJobs(db: SqlReader): Promise<JobCount[]> {
-  return db.getAllAsync<JobCount>(
-    'SELECT status, count(*) AS count FROM jobs GROUP BY status ORDER BY status DESC',
-    [],
+export async function listJobIds(db: SqlReader, status: Job['status']): Promise<string[]> {
+  const rows = await db.getAllAsync<{ id: string }>(
+    `SELECT id FROM jobs WHERE status = ? ORDER BY ${LIST_ORDER}`,
+    [status],
   );
+
+  return rows.map(({ id }) => id);
+}
+
+export async function hasJobs(db: SqlReader): Promise<boolean> {
+  return (await db.getFirstAsync('SELECT 1 FROM jobs LIMIT 1', [])) !== null;
 }
 
 /** Lists the turbines that have an open job, starting with those whose job is closest to `day`. */

@@ -110,4 +110,13 @@ export const workMigrations: string[] = [
 
   `ALTER TABLE jobs ADD COLUMN activity TEXT;
    ALTER TABLE jobs ADD COLUMN liftLimitMs REAL;`,
+
+  `CREATE TABLE jobSearch (
+     jobId TEXT PRIMARY KEY REFERENCES jobs ON DELETE CASCADE,
+     words TEXT NOT NULL,
+     plainOrderNumber TEXT NOT NULL
+   );
+   CREATE TRIGGER changedJobLeavesSearch AFTER UPDATE OF title, customer, orderNumber ON jobs
+   BEGIN DELETE FROM jobSearch WHERE jobId = NEW.id; END;
+   CREATE INDEX jobsOfTurbine ON jobs (turbineId);`,
 ];

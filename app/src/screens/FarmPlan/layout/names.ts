@@ -1,9 +1,9 @@
 import type { Turbine } from '@turmlog/contract';
 
 import { distanceM } from '../../../rules/geo';
+import { withoutFarmWords } from '../../../rules/turbineLabels';
 
 const MAX_LINE_LENGTH = 13;
-const FARM_WORD = /^(wp|\S*windpark|windfeld|gmbh|&|co\.?|(co\.?)?kg)$/i;
 const NEIGHBOURS_WITHIN_M = 2000;
 
 /**
@@ -30,17 +30,10 @@ export function distinctNames(turbines: Turbine[]): (turbine: Turbine) => string
 }
 
 /** Fits a name into one or two short lines. A long name first loses the words of its farm's name. */
-export function nameLines({ name, windFarm }: Turbine): string[] {
-  if (name.length <= MAX_LINE_LENGTH) return [name];
-
-  const words = name.split(/[\s_]+/).filter((word) => word !== '-');
-  const farmWords = (windFarm ?? '').toLowerCase().split(/[\s_]+/);
-  // A word with a digit may be what tells the turbine apart, even if its farm has it too.
-  const own = words.filter(
-    (word) => /\d/.test(word) || !(FARM_WORD.test(word) || farmWords.includes(word.toLowerCase())),
-  );
-
-  return inTwoLines((own.length > 0 ? own : words).join(' '));
+export function nameLines(turbine: Turbine): string[] {
+  return turbine.name.length <= MAX_LINE_LENGTH
+    ? [turbine.name]
+    : inTwoLines(withoutFarmWords(turbine));
 }
 
 /** Keeps the start and the end, where the numbers are. */

@@ -1,0 +1,73 @@
+import { berlinDay } from './berlin';
+import type { Situation } from './lmra/assess';
+import { activeStops } from './lmra/recent';
+import { isPast, lmraStatus, type LmraStatus, uncheckedStatus } from './lmra/status';
+import type { JobSummary, StateLeft } from '../types/job';
+import type { Lmra, LmraDraft, LmraOutcome } from '../types/lmra';
+import type { Tone } from '../types/tone';
+
+const STATE_TONES: Record<StateLeft, Tone> = { running: 'go', limited: 'caution', stopped: 'stop' };
+
+interface LmraOfJob {
+  kind: 'lmra';
+  lmra: LmraOutcome;
+  status: LmraStatus;
+}
+
+/** A job's row says one of these things in its status line. */
+export type JobStatus =
+  | LmraOfJob
+  | { kind: 'stopInOtherJob'; stop: Lmra }
+  | { kind: 'draft'; draft: LmraDraft }
+  | { kind: 'done'; tone: Tone }
+  | { kind: 'overdue' | 'window' | 'loading' };
+
+/** The situation is null while it loads, and nothing is green until then. */
+export function jobStatus(
+  job: JobSummary,
+  situation: Situation | null,
+  draft: LmraDraft | null,
+  now: Date,
+): JobStatus {
+  const today = berlinDay(now);
+  const stops = activeStops(situation?.recentLmras ?? [], now);
+  const current = currentLmra(job, situation, stops, now);
+  if (current && current.status.tone !== 'go') return current;
+
+  const stop = stops.at(-1);
+  if (stop && job.status === 'open') return { kind: 'stopInOtherJob', stop };
+  if (draft && berlinDay(draft.touchedAt) === today) return { kind: 'draft', draft };
+  // Today's go says nothing about the later day that its job has been moved to.
+  if (current && job.date <= today) return current;
+
+  if (job.status === 'done') {
+    const tone = job.stateLeft ? STATE_TONES[job.stateLeft] : 'unknown';
+    const mayBeGreen = situation !== null && !stop;
+
+    return { kind: 'done', tone: tone === 'go' && !mayBeGreen ? 'unknown' : tone };
+  }
+
+  if (job.date < today) return { kind: 'overdue' };
+  return { kind: situation === null ? 'loading' : 'window' };
+}
+
+/** A stop that still stands counts even if a wrong clock dated the job's last LMRA to another day. */
+function currentLmra(
+  { id, latestLmra }: JobSummary,
+  situation: Situation | null,
+  stops: Lmra[],
+  now: Date,
+): LmraOfJob | null {
+  const isOwn = ({ jobId }: Lmra) => jobId === id;
+  const ofToday = latestLmra && !isPast(latestLmra, now) ? latestLmra : null;
+
+  if (ofToday?.result === 'go') {
+    const go = situation?.recentLmras.findLast(isOwn);
+    const status = go ? lmraStatus(go, situation) : uncheckedStatus(ofToday);
+
+    return { kind: 'lmra', lmra: ofToday, status };
+  }
+
+  const stop = stops.findLast(isOwn) ?? ofToday;
+  return stop && { kind: 'lmra', lmra: stop, status: uncheckedStatus(stop) };
+}

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+
+import { WorkWindowLine } from './WorkWindowLine';
+import type { IconName } from '../../components/Icon';
+import { IconLine } from '../../components/IconLine';
+import { Text } from '../../components/Text';
+import { TONES } from '../../components/tones';
+import { dayName } from '../../i18n/dayName';
+import { shortResultText, stopText } from '../../i18n/lmra/result';
+import { useLocalizer } from '../../i18n/LocaleProvider';
+import { berlinDay } from '../../rules/berlin';
+import { worksOf } from '../../rules/jobGroups';
+import type { JobStatus } from '../../rules/jobStatus';
+import { draftProgress } from '../../rules/lmra/draft';
+import type { JobSummary } from '../../types/job';
+import type { Tone } from '../../types/tone';
+
+interface Props {
+  job: JobSummary;
+  status: JobStatus;
+  now: Date;
+}
+
+export function JobStatusLine({ job, status, now }: Props): ReactElement {
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
+
+  switch (status.kind) {
+    case 'lmra':
+      return (
+        <Line
+          tone={status.status.tone}
+          isOnBand={status.lmra.result === 'stop'}
+          title={shortResultText(status.lmra, status.status, localizer)}
+          detail={t('jobList.lmraAt', { time: format.time(status.lmra.submittedAt) })}
+        />
+      );
+    case 'stopInOtherJob':
+      return (
+        <Line
+          tone="caution"
+          title={stopText(status.stop, localizer)}
+          detail={t('lmra.inOtherJob')}
+        />
+      );
+    case 'draft':
+      return (
+        <Line
+          icon="circle-half-full"
+          title={t('jobList.draft')}
+          detail={t('common.countOf', draftProgress(status.draft, now))}
+        />
+      );
+    case 'done':
+      return job.stateLeft ? (
+        <Line tone={status.tone} title={t(`jobList.left.${job.stateLeft}`)} />
+      ) : (
+        <Line icon="check" title={t('jobs.status.done')} />
+      );
+    case 'overdue':
+      return (
+        <Line
+          icon="calendar-alert-outline"
+          title={t('jobList.plannedFor', { day: dayName(job.date, berlinDay(now), localizer) })}
+        />
+      );
+    case 'window':
+      return <WorkWindowLine works={worksOf([job])} date={job.date} />;
+    case 'loading':
+      return <Line title={t('common.loading')} />;
+  }
+}
+
+interface LineProps {
+  tone?: Tone;
+  icon?: IconName;
+  isOnBand?: boolean;
+  title: string;
+  detail?: string;
+}
+
+function Line({ tone = 'unknown', icon, isOnBand, title, detail }: LineProps): ReactElement {
+  const look = TONES[tone];
+
+  return (
+    <IconLine
+      icon={icon ?? look.icon}
+      color={isOnBand ? look.color : look.onSurface}
+      weight="semibold"
+    >
+      {title}
+      {detail !== undefined && (
+        <Text variant="caption" color={isOnBand ? look.color : 'textMuted'}>{` · ${detail}`}</Text>
+      )}
+    </IconLine>
+  );
+}

@@ -1,0 +1,56 @@
+import { readJobPage } from './jobPage';
+import { addJob } from './jobs';
+import { openEmptyDatabases } from '../../../tests/fixtures/directory';
+import { aJob } from '../../../tests/fixtures/job';
+import type { Job } from '../../types/job';
+
+async function withThreeJobs(status: Job['status']) {
+  const { workDb } = await openEmptyDatabases();
+  for (const day of ['2', '3', '1'])
+    await addJob(workDb, aJob({ id: day, date: `2027-01-0${day}`, status }));
+
+  return workDb;
+}
+
+test('open jobs are all read, from the earliest day on', async () => {
+  const { jobs } = await readJobPage(
+    await withThreeJobs('open'),
+    { status: 'open', search: '' },
+    2,
+  );
+
+  expect(jobs.map(({ id }) => id)).toEqual(['1', '2', '3']);
+});
+
+test('done jobs are read up to the limit, with the newest first', async () => {
+  const { jobs } = await readJobPage(
+    await withThreeJobs('done'),
+    { status: 'done', search: '' },
+    2,
+  );
+
+  expect(jobs.map(({ id }) => id)).toEqual(['3', '2']);
+});
+
+test('a search names its matches beyond the limit, so that all can be selected', async () => {
+  const { ids } = await readJobPage(
+    await withThreeJobs('done'),
+    { status: 'open', search: 'nordfeld' },
+    2,
+  );
+
+  expect(ids).toEqual(['3', '2', '1']);
+});
+
+test('a job with a damaged turbine stays in the list', async () => {
+  const db = await withThreeJobs('open');
+  await db.transaction((transaction) =>
+    transaction.execAsync(
+      `DROP TRIGGER jobKeepsItsTurbine; UPDATE jobs SET turbine = '{x' WHERE id = '1'`,
+    ),
+  );
+
+  const { jobs } = await readJobPage(db, { status: 'open', search: '' });
+
+  expect(jobs[0]).toMatchObject({ id: '1', turbine: null });
+});
