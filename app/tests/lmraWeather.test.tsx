@@ -9,7 +9,6 @@ import { aPhoneWithJob, goToJob, openJob, storeWork } from './phone/work';
 import { palettes } from '../src/theme/palettes';
 
 const GUSTY = anLmra({ reading: aReading('18.5') });
-const CAUTION = { backgroundColor: palettes.light.cautionSoft };
 
 async function startLmraIn(weather: WeatherOptions): Promise<TestPhone> {
   const phone = await aPhoneWithJob();

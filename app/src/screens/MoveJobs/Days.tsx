@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DayRow } from './DayRow';
+import { WeatherSource } from './WeatherSource';
 import { ListCard } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -12,7 +13,6 @@ import { workLabel } from '../../i18n/workTexts';
 import { dayAfter } from '../../rules/berlin';
 import { needsDaylight } from '../../rules/weather/work';
 import type { PlannedWork } from '../../types/plannedWork';
-import { WeatherSource } from './WeatherSource';
 
 const OFFERED_DAYS = 7;
 
