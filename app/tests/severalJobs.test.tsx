@@ -77,6 +77,15 @@ test('jobs that could not be saved are created by the next try', async () => {
   expect(await savedJobs(phone)).toHaveLength(2);
 });
 
+test('a storm at a ticked turbine leaves no window', async () => {
+  const phone = await openFormAtNordfeld();
+  phone.server.weather = { always: { gustHubMs: 20 } };
+
+  await tap(/WEA 03/, 'checkbox');
+
+  expect(screen.getByText(/No window.*Tower and nacelle/)).toBeVisible();
+});
+
 test('ticks do not follow into another farm', async () => {
   await openFormAtNordfeld();
   await tap(/WEA 03/, 'checkbox');

@@ -25,4 +25,9 @@ test('one form for several turbines', async ({ tour, page }) => {
   await tour.fill(texts.lmraForm.liftLimit, '9');
   await tour.screenshotFrom(tour.text(texts.lmra.activity), 'jobs-new-activity');
   await tour.screenshotFrom(tour.text(texts.jobForm.suggested), 'jobs-new-customer');
+
+  await tour.tap(texts.jobForm.changeTurbine);
+  await page.getByRole('searchbox').fill('WEA 02 Windpark');
+  await tour.tap(/[kM]W/);
+  await tour.screenshotFrom(tour.text(texts.jobForm.sameFarm), 'jobs-new-other-farm');
 });

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { size } from '../theme/metrics';
+import { size, space } from '../theme/metrics';
 
 interface Props {
   label: string;
@@ -28,10 +28,10 @@ export function CheckRow({ label, detail, checked, onChange }: Props): ReactElem
           color={checked ? 'primary' : 'outline'}
           size="header"
         />
-        <Text weight="medium" grow>
-          {label}
-        </Text>
-        {detail !== undefined && <Text color="textMuted">{detail}</Text>}
+        <Row grow wrap justify="space-between" style={{ columnGap: space.m }}>
+          <Text weight="medium">{label}</Text>
+          {detail !== undefined && <Text color="textMuted">{detail}</Text>}
+        </Row>
       </Row>
     </Touchable>
   );

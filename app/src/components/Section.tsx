@@ -12,7 +12,7 @@ interface Props extends PropsWithChildren {
 export function Section({ title, aside, children }: Props): ReactElement {
   return (
     <Column gap="s" style={{ paddingTop: space.xs }}>
-      <Row wrap justify="space-between">
+      <Row wrap justify="space-between" style={{ columnGap: space.s }}>
         <Text role="heading" variant="caption" weight="semibold" color="textMuted">
           {title}
         </Text>

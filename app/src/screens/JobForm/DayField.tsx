@@ -9,6 +9,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useLanguage } from '../../hooks/settings/useLanguage';
 import { useLocalizer } from '../../i18n/LocaleProvider';
 import { dayAfter } from '../../rules/berlin';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 
 interface Props {
   day: string;
@@ -22,6 +23,7 @@ export function DayField({ day, onChange }: Props): ReactElement {
   const { t, format } = useLocalizer();
   const { DayPicker } = useServices();
   const language = useLanguage();
+  const isCompactLayout = useIsCompactLayout();
   const [isPicking, setIsPicking] = useState(false);
 
   return (
@@ -38,7 +40,7 @@ export function DayField({ day, onChange }: Props): ReactElement {
         <Column grow>
           <Button
             variant="outline"
-            icon="calendar-outline"
+            icon={isCompactLayout ? undefined : 'calendar-outline'}
             label={format.weekdayAndDate(day)}
             onPress={() => {
               Keyboard.dismiss();

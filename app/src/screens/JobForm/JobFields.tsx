@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityFields } from './ActivityFields';
 import { DayField } from './DayField';
 import { TextField } from './TextField';
+import { WeatherDownload } from './WeatherDownload';
 import { Choices } from '../../components/Choices';
 import { Column } from '../../components/Layout';
 import { Section } from '../../components/Section';
@@ -47,6 +48,9 @@ export function JobFields({ control, turbines, suggestedCustomer }: Props): Reac
           works={turbines.map((turbine) => ({ turbine, activity, liftLimitMs }))}
           date={date.value}
         />
+        {turbines.map(({ id }) => (
+          <WeatherDownload key={id} turbineId={id} />
+        ))}
       </Column>
       <TextField
         control={control}
