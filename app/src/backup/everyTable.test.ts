@@ -1,15 +1,5 @@
 import { aFullStore, anEmptyStore, backUp, restore } from '../../tests/fixtures/backup';
-
-const TABLES_IN_NO_BACKUP = [
-  // This table records which job the open camera belongs to.
-  'awaitedPictures',
-  // The search history is not the user's work.
-  'history',
-  // The next search fills this index from the jobs.
-  'jobSearch',
-  // This table records which parts of a backup this phone has restored.
-  'restoredParts',
-];
+import { TABLES_IN_NO_BACKUP } from '../storage/work/revision';
 
 // A new table fails this test until it has a kind in `RECORD_KINDS` and a row in `aFullStore`.
 test('a restore fills every table, apart from the named exceptions', async () => {

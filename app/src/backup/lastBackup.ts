@@ -1,27 +1,26 @@
 import { addWeeks } from 'date-fns/addWeeks';
 
-import { backupIdOf, type BackupTools } from './format';
-import { readAllWork } from '../storage/work/allWork';
 import { findFirstJobTime } from '../storage/work/jobLists';
+import { readRevision } from '../storage/work/revision';
 import type { BackupResult } from '../types/backupFiles';
 import type { Services } from '../types/services';
 import type { Preferences } from '../types/settings';
 
 const TIME_KEY = 'lastBackupAt';
-const ID_KEY = 'lastBackupId';
+const REVISION_KEY = 'lastBackupRevision';
 
-type Tools = BackupTools & Pick<Services, 'preferences'>;
+type Tools = Pick<Services, 'preferences' | 'workDb' | 'files' | 'now'>;
 
 export function readLastBackupAt(preferences: Preferences): Promise<string | null> {
   return preferences.getItem(TIME_KEY);
 }
 
-/** A backup that left out an unreadable file is noted without its id, so that another is due in a week. */
+/** A backup that left out an unreadable file is noted without its revision, so that another is due in a week. */
 export async function recordBackup(
   { preferences, now }: Tools,
-  { backupId, unreadableCount }: BackupResult,
+  { revision, unreadableCount }: BackupResult,
 ): Promise<void> {
-  await preferences.setItem(ID_KEY, unreadableCount === 0 ? backupId : '');
+  await preferences.setItem(REVISION_KEY, unreadableCount === 0 ? revision : '');
   await preferences.setItem(TIME_KEY, now().toISOString());
 }
 
@@ -35,8 +34,5 @@ export async function isBackupDue(tools: Tools): Promise<boolean> {
   const since = (await readLastBackupAt(preferences)) ?? (await findFirstJobTime(workDb));
   if (since === null || now() <= addWeeks(since, 1)) return false;
 
-  const savedId = await preferences.getItem(ID_KEY);
-  return (
-    savedId === null || savedId !== (await backupIdOf(await readAllWork(workDb, files), tools))
-  );
+  return (await preferences.getItem(REVISION_KEY)) !== (await readRevision(workDb, files));
 }

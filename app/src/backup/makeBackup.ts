@@ -5,6 +5,7 @@ import { describeLostFiles } from './lostFiles';
 import { splitIntoParts, filterByJob } from './parts';
 import { berlinDay } from '../rules/berlin';
 import { readAllWork } from '../storage/work/allWork';
+import { readRevision } from '../storage/work/revision';
 import { savedFileSize } from '../storage/work/savedFiles';
 import type { BackupPart } from '../types/backup';
 import type { BackupResult } from '../types/backupFiles';
@@ -23,6 +24,8 @@ export async function makeBackup(
   const savedBefore = new Set(previous?.savedJobIds);
   const partsBefore = previous?.part.number ?? 0;
 
+  // The revision is read before the work, so that a change between the two counts as not backed up.
+  const revision = previous?.revision ?? (await readRevision(tools.workDb, files));
   const damagedRecords: BackupResult['damagedRecords'] = [];
   const allWork = await tools.workDb.transaction((transaction) =>
     readAllWork(transaction, files, (kind) => damagedRecords.push(kind)),
@@ -50,6 +53,7 @@ export async function makeBackup(
   return {
     uri,
     backupId,
+    revision,
     part,
     damagedRecords,
     savedJobIds: [...savedBefore, ...jobIds],

@@ -11,12 +11,12 @@ export async function openDatabaseFile(
   files: DatabaseFiles,
   name: string,
   migrations: string[],
-  check?: (db: Database) => Promise<unknown>,
+  afterOpen?: (db: Database) => Promise<unknown>,
 ): Promise<OpenFile> {
   const connection = await files.open(name);
   try {
     const db = await openDatabase(connection, migrations);
-    await check?.(db);
+    await afterOpen?.(db);
 
     return { db, close: () => connection.closeAsync() };
   } catch (error) {

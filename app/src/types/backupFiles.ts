@@ -15,6 +15,8 @@ export interface LostFile {
 export interface BackupResult {
   uri: string;
   backupId: string;
+  /** The work had this revision when the first part was made. */
+  revision: string;
   part: BackupPart;
   /** The list has the kind of each record that could not be read and was left out. */
   damagedRecords: Kind[];

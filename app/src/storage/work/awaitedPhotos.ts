@@ -15,5 +15,8 @@ export async function setJobAwaitingPhotos(db: Database, jobId: string | null): 
 }
 
 export function findJobAwaitingPhotos(db: SqlReader): Promise<Pick<Job, 'id' | 'title'> | null> {
-  return db.getFirstAsync('SELECT id, title FROM jobs JOIN awaitedPictures ON jobId = id', []);
+  return db.getFirstAsync(
+    'SELECT id, title FROM jobs WHERE id = (SELECT jobId FROM awaitedPictures)',
+    [],
+  );
 }

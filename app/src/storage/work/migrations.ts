@@ -119,4 +119,7 @@ export const workMigrations: string[] = [
    CREATE TRIGGER changedJobLeavesSearch AFTER UPDATE OF title, customer, orderNumber ON jobs
    BEGIN DELETE FROM jobSearch WHERE jobId = NEW.id; END;
    CREATE INDEX jobsOfTurbine ON jobs (turbineId);`,
+
+  `CREATE TABLE revision (mark TEXT NOT NULL);
+   INSERT INTO revision VALUES (hex(randomblob(8)));`,
 ];
