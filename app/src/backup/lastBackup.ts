@@ -18,7 +18,7 @@ export function readLastBackupAt(preferences: Preferences): Promise<string | nul
 /** A backup that left out an unreadable file is noted without its revision, so that another is due in a week. */
 export async function recordBackup(
   { preferences, now }: Tools,
-  { revision, unreadableCount }: BackupResult,
+  { revision, unreadableCount }: Pick<BackupResult, 'revision' | 'unreadableCount'>,
 ): Promise<void> {
   await preferences.setItem(REVISION_KEY, unreadableCount === 0 ? revision : '');
   await preferences.setItem(TIME_KEY, now().toISOString());

@@ -4,7 +4,9 @@ import { turbineAt } from './farms';
 import { FAVORITES, SITES, WRENCH } from './sampleCrew';
 import { saveSampleJobs } from './saveSampleJobs';
 import type { WeekTools } from './types';
+import { recordBackup } from '../../../app/src/backup/lastBackup';
 import { addFavorite } from '../../../app/src/storage/work/favorites';
+import { readRevision } from '../../../app/src/storage/work/revision';
 import { saveSiteNote } from '../../../app/src/storage/work/siteNotes';
 import { saveWrench } from '../../../app/src/storage/work/wrenches';
 import { SITE_NOTE_FIELDS } from '../../../app/src/types/siteNotes';
@@ -28,4 +30,10 @@ export async function saveSampleWeek(tools: WeekTools, farms: Turbine[][]): Prom
       if (text) await saveSiteNote(workDb, { turbineId, field, text, updatedAt });
     }
   }
+
+  // The week counts as backed up, so that Jobs does not open with the reminder.
+  await recordBackup(tools, {
+    revision: await readRevision(workDb, tools.files),
+    unreadableCount: 0,
+  });
 }

@@ -39,4 +39,7 @@ export interface SampleSite extends Partial<SiteNotes> {
 }
 
 /** The week is saved with these services. */
-export type WeekTools = Pick<Services, 'workDb' | 'files' | 'resizeImage' | 'newId' | 'now'>;
+export type WeekTools = Pick<
+  Services,
+  'workDb' | 'files' | 'preferences' | 'resizeImage' | 'newId' | 'now'
+>;
