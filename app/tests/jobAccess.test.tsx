@@ -56,7 +56,7 @@ test('the paywall of Create PDF tells an expired user where the export is', asyn
 
   await tap('Create PDF');
 
-  expect(screen.getByText(/in Settings, tap “Export all jobs as PDFs”/)).toBeVisible();
+  expect(screen.getByText(/In Settings, tap “Export all jobs as PDFs”/)).toBeVisible();
 });
 
 test('the paywall promises no export to someone who never subscribed', async () => {

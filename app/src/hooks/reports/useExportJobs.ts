@@ -23,6 +23,8 @@ interface Selection {
 interface ExportMutation extends ProgressMutation<void, ExportOutcome | null> {
   /** While the last zip has left jobs over, `mutate` makes the next zip instead of a new export. */
   hasNextZip: boolean;
+  /** `incomplete` is the last outcome, if it left jobs out. */
+  incomplete: ExportOutcome | null;
 }
 
 /** Shares the PDFs of the selected jobs, or of all jobs. A single selected job needs no zip. */
@@ -33,8 +35,8 @@ export function useExportJobs(selection?: Selection): ExportMutation {
   const readReportContext = useReportContext();
   const { share } = useSharing();
   // The last outcome stays when the next zip fails or is cancelled, so that the export can resume from it.
-  const [lastOutcome, setLastOutcome] = useState<ExportOutcome | null>(null);
-  const unfinished = lastOutcome && lastOutcome.remaining.length > 0 ? lastOutcome : null;
+  const [incomplete, setIncomplete] = useState<ExportOutcome | null>(null);
+  const previousZip = incomplete && incomplete.remaining.length > 0 ? incomplete : null;
 
   async function listWantedJobs(): Promise<JobSummary[]> {
     const jobs = await listJobs(services.workDb);
@@ -43,16 +45,18 @@ export function useExportJobs(selection?: Selection): ExportMutation {
     return selection ? jobs.filter(({ id }) => selectedIds.has(id)) : jobs;
   }
 
-  function shareOutcome({ uri, kind, failed, remaining }: ExportOutcome): void {
+  function shareOutcome(outcome: ExportOutcome): void {
+    const { uri, kind, pdfNames, failed, remaining } = outcome;
     const isComplete = failed.length === 0 && remaining.length === 0;
 
-    share(uri, kind, isComplete ? selection?.onComplete : undefined);
+    setIncomplete(isComplete ? null : outcome);
+    if (pdfNames.length > 0) share(uri, kind, isComplete ? selection?.onComplete : undefined);
   }
 
   const mutation: ProgressMutation<void, ExportOutcome | null> = useProgressMutation({
     mutationKey: mutationKeys.exportFile,
     async mutationFn(_variables, control) {
-      const jobs = unfinished?.remaining ?? (await listWantedJobs());
+      const jobs = previousZip?.remaining ?? (await listWantedJobs());
       const [firstJob] = jobs;
       if (!firstJob) return null;
 
@@ -65,15 +69,14 @@ export function useExportJobs(selection?: Selection): ExportMutation {
 
       return selection?.jobIds.length === 1
         ? exportOneJob(services, request, firstJob.id)
-        : exportJobs(services, request, unfinished);
+        : exportJobs(services, request, previousZip);
     },
     onSuccess: (outcome) => {
-      setLastOutcome(outcome);
       if (outcome === null) showToast({ message: t('export.nothing') });
-      else if (outcome.pdfNames.length > 0) shareOutcome(outcome);
+      else shareOutcome(outcome);
     },
     onError: (error) => showToast({ message: failureMessage(t, t('export.failed'), error) }),
   });
 
-  return { ...mutation, data: lastOutcome, hasNextZip: unfinished !== null };
+  return { ...mutation, incomplete, hasNextZip: previousZip !== null };
 }

@@ -30,7 +30,7 @@ const en = {
     },
     trialTerms: '1 month free. It ends by itself.',
     jobsStay: 'Your jobs stay readable and exportable.',
-    whereToExport: 'You still get the PDFs of all your jobs: in Settings, tap “{{action}}”.',
+    whereToExport: 'In Settings, tap “{{action}}”.',
     startTrial: 'Start free month',
     subscribe: { month: 'Subscribe for {{price}} a month', year: 'Subscribe for {{price}} a year' },
     renews: 'The subscription renews until you cancel it in the store.',
@@ -81,8 +81,7 @@ const de: typeof en = {
     },
     trialTerms: '1 Monat gratis. Endet automatisch.',
     jobsStay: 'Deine Aufträge bleiben lesbar und exportierbar.',
-    whereToExport:
-      'Die PDFs aller Aufträge bekommst du weiterhin: Tippe in den Einstellungen auf „{{action}}“.',
+    whereToExport: 'Tippe dazu in den Einstellungen auf „{{action}}“.',
     startTrial: 'Gratismonat starten',
     subscribe: {
       month: 'Für {{price}} im Monat abonnieren',

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DockDetails } from './DockDetails';
+import { SelectionDock } from './SelectionDock';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CheckRow } from '../../components/CheckRow';
@@ -25,52 +25,55 @@ export function HandOverStep({ jobIds, onDone, onBack }: Props): ReactElement {
 
   if (progress) {
     return (
-      <TaskProgress
-        progress={progress}
-        label={t('backup.progress', { ...progress })}
-        onCancel={cancel}
-      />
+      <SelectionDock>
+        <TaskProgress
+          progress={progress}
+          label={t('backup.progress', { ...progress })}
+          onCancel={cancel}
+        />
+      </SelectionDock>
     );
   }
 
   if (made && made.lostFiles.length > 0) {
     return (
-      <>
-        <DockDetails>
-          <LostFiles purpose="handOver" where="onPhone" files={made.lostFiles} />
-        </DockDetails>
+      <SelectionDock
+        details={<LostFiles purpose="handOver" where="onPhone" files={made.lostFiles} />}
+      >
         <Button label={t('common.done')} onPress={onDone} />
-      </>
+      </SelectionDock>
     );
   }
 
-  return (
+  const details = (
     <>
-      <DockDetails>
-        <Text role="heading" variant="heading">
-          {t('handOver.title', { count: jobIds.length })}
-        </Text>
-        <Card>
-          <CheckRow
-            label={t('handOver.withSiteNotes')}
-            checked={withSiteNotes}
-            onChange={setWithSiteNotes}
-          />
-        </Card>
-        <Text variant="caption" color="textMuted">
-          {t('handOver.hint')}
-        </Text>
-      </DockDetails>
+      <Text role="heading" variant="heading">
+        {t('handOver.title', { count: jobIds.length })}
+      </Text>
+      <Card>
+        <CheckRow
+          label={t('handOver.withSiteNotes')}
+          checked={withSiteNotes}
+          onChange={setWithSiteNotes}
+        />
+      </Card>
+      <Text variant="caption" color="textMuted">
+        {t('handOver.hint')}
+      </Text>
+    </>
+  );
+
+  return (
+    <SelectionDock details={details}>
       <Row wrap gap="s">
         <Button grow variant="outline" label={t('common.back')} onPress={onBack} />
         <Button
           grow
-          icon="share-variant-outline"
           label={t('handOver.share')}
           busy={isPending}
           onPress={() => mutate({ jobIds, withSiteNotes })}
         />
       </Row>
-    </>
+    </SelectionDock>
   );
 }

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DockDetails } from './DockDetails';
 import { HandOverStep } from './HandOverStep';
+import { SelectionDock } from './SelectionDock';
 import { Button } from '../../components/Button';
-import { Dock } from '../../components/Dock';
 import { Row } from '../../components/Layout';
 import { TaskProgress } from '../../components/TaskProgress';
 import { useAccess } from '../../hooks/billing/useEntitlement';
@@ -19,11 +18,7 @@ interface Props {
 
 export function SelectionActions(props: Props): ReactElement {
   // A change of the selection cancels the work and starts anew, so a file never holds an unticked job.
-  return (
-    <Dock>
-      <Actions key={props.jobIds.join()} {...props} />
-    </Dock>
-  );
+  return <Actions key={props.jobIds.join()} {...props} />;
 }
 
 function Actions({ jobIds, onDone }: Props): ReactElement {
@@ -37,21 +32,18 @@ function Actions({ jobIds, onDone }: Props): ReactElement {
 
   if (pdfs.progress) {
     return (
-      <TaskProgress
-        progress={pdfs.progress}
-        label={t('export.progress', { ...pdfs.progress })}
-        onCancel={pdfs.cancel}
-      />
+      <SelectionDock>
+        <TaskProgress
+          progress={pdfs.progress}
+          label={t('export.progress', { ...pdfs.progress })}
+          onCancel={pdfs.cancel}
+        />
+      </SelectionDock>
     );
   }
 
   return (
-    <>
-      {pdfs.data && (
-        <DockDetails>
-          <ExportNotices outcome={pdfs.data} />
-        </DockDetails>
-      )}
+    <SelectionDock details={pdfs.incomplete && <ExportNotices outcome={pdfs.incomplete} />}>
       <Row wrap gap="s">
         <Button
           grow
@@ -70,6 +62,6 @@ function Actions({ jobIds, onDone }: Props): ReactElement {
           onPress={access.isAllowed ? () => pdfs.mutate() : access.showPaywall}
         />
       </Row>
-    </>
+    </SelectionDock>
   );
 }

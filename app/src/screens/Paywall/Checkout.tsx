@@ -45,6 +45,11 @@ export function Checkout({ onUnlocked }: { onUnlocked: () => void }): ReactEleme
         <Text variant="caption" color="textMuted" align="center">
           {t('billing.jobsStay')}
         </Text>
+        {status === 'expired' && (
+          <Text variant="caption" align="center">
+            {t('billing.whereToExport', { action: t('export.start') })}
+          </Text>
+        )}
       </Column>
 
       {hasTrialLeft && (

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Checkout } from './Checkout';
-import { Hint } from '../../components/Hint';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
@@ -12,7 +11,6 @@ import { ListItemText } from '../../components/ListItemText';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TurbineDrawing } from '../../components/TurbineDrawing';
-import { useEntitlement } from '../../hooks/billing/useEntitlement';
 import { space } from '../../theme/metrics';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { ScreenProps } from '../../types/navigation';
@@ -27,7 +25,6 @@ const BENEFITS = [
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const isCompactLayout = useIsCompactLayout();
-  const { status } = useEntitlement();
 
   return (
     <Screen background="panel">
@@ -62,9 +59,6 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
           style={styles.fill}
         >
           <Column gap="l" paddingY="s">
-            {status === 'expired' && route.params.feature === 'pdf' && (
-              <Hint>{t('billing.whereToExport', { action: t('export.start') })}</Hint>
-            )}
             {BENEFITS.map(({ name, icon }) => (
               <Row key={name} gap="l">
                 <IconTile icon={icon} />

@@ -11,7 +11,7 @@ import { ExportNotices } from '../common/ExportNotices';
 export function ExportAll(): ReactElement {
   const { t } = useTranslation();
   const access = useAccess('export');
-  const { mutate, cancel, progress, data: outcome, hasNextZip } = useExportJobs();
+  const { mutate, cancel, progress, incomplete, hasNextZip } = useExportJobs();
 
   return (
     <>
@@ -32,7 +32,7 @@ export function ExportAll(): ReactElement {
           />
         )}
       </ListCard>
-      {outcome && <ExportNotices outcome={outcome} />}
+      {incomplete && <ExportNotices outcome={incomplete} />}
     </>
   );
 }
