@@ -65,6 +65,13 @@ export function dayGustText(
   return isLowerBound && gustMs !== null ? `≥${figure}` : figure;
 }
 
+/** Says how a wind at the hub came about. The wind at 10 m is the provider's own, and gets no remark. */
+export function heightBasis({ weather, height }: WeatherContext, { t }: Localizer): string | null {
+  if (height === 'ground') return null;
+
+  return t(weather.hubHeightEstimated ? 'weather.estimated' : 'weather.calculated');
+}
+
 export function weatherAge(
   { weather, now }: Pick<WeatherContext, 'weather' | 'now'>,
   format: Format,

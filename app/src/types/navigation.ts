@@ -6,6 +6,7 @@ import type { Turbine } from '@turmlog/contract';
 import type { PaidFeature } from './billing';
 import type { Library } from './library';
 import type { Bounds } from './map';
+import type { WorkKind } from './plannedWork';
 import type { Wrench } from './torque';
 
 export type TabParams = {
@@ -21,7 +22,7 @@ export type StackParams = {
   Manufacturers: undefined;
   SharedPosition: { bounds: Bounds };
   Turbine: { turbineId: string };
-  Forecast: { turbineId: string };
+  Forecast: { turbineId: string; work?: WorkKind };
   Nearby: { turbineId: string };
   SiteNotes: { turbineId: string; label: string };
   NotedSites: undefined;

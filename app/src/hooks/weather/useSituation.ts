@@ -4,7 +4,7 @@ import { useCachedWeather } from './useCachedWeather';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import type { Situation } from '../../rules/lmra/assess';
-import { newestReading } from '../../rules/lmra/recent';
+import { TOWER_WORK, workContext, workLimit } from '../../rules/weather/work';
 import type { WeatherContext } from '../../types/weather';
 import { useNow } from '../common/useNow';
 import { recentLmrasQuery } from '../lmra/useLmras';
@@ -22,21 +22,30 @@ export function useSituation(turbineId: string): Situation | null {
 interface WeatherContextState {
   /** The context is null while it is pending, and if the phone has no weather. */
   context: WeatherContext | null;
+  /**
+   * A crane lift can lack its limit. The context then has the general limit, which no lift may exceed,
+   * so it can show hazards but must show no all-clear and no window.
+   */
+  hasLimit: boolean;
   isPending: boolean;
 }
 
-/** Returns what a turbine's weather is judged from, for work in its tower and nacelle. */
-export function useWeatherContext(turbineId: string): WeatherContextState {
-  const { windLimitMs: limitMs } = useSettings();
+/** Returns what a turbine's weather is judged from, for a kind of work. */
+export function useWeatherContext(turbineId: string, work = TOWER_WORK): WeatherContextState {
+  const limits = useSettings();
   const now = useNow();
   const cached = useCachedWeather(turbineId);
   const lmras = useRecentLmras(turbineId);
 
   const isPending = cached.isPending || lmras.isPending;
-  if (isPending || !cached.data) return { context: null, isPending };
+  const hasLimit = workLimit(work, limits) !== null;
+  if (isPending) return { context: null, hasLimit, isPending };
 
-  const reading = newestReading(lmras.data ?? [], 'tower', now);
-  return { context: { weather: cached.data, reading, height: 'hub', limitMs, now }, isPending };
+  const context = workContext(
+    { activity: work.activity, liftLimitMs: work.liftLimitMs ?? limits.windLimitMs },
+    { limits, weather: cached.data ?? null, recentLmras: lmras.data ?? [], now },
+  );
+  return { context, hasLimit, isPending };
 }
 
 function useRecentLmras(turbineId: string) {

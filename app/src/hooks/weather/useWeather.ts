@@ -7,22 +7,25 @@ import { useShowToast } from '../../contexts/ToastContext';
 import { MINUTE_MILLIS } from '../../rules/time';
 import { isDownloadDue, isUpToDate } from '../../rules/weather/freshness';
 import { isNewer } from '../../rules/weather/mergeDownload';
+import type { WorkKind } from '../../types/plannedWork';
 import type { WeatherContext } from '../../types/weather';
 import { useCachedQuery } from '../query/useCachedQuery';
 
 export interface WeatherState {
   /** The context holds the latest weather that the phone has, however old. */
   context: WeatherContext | null;
+  /** Without a limit of the work's own, the context shows hazards but clears nothing. */
+  hasLimit: boolean;
   isLoading: boolean;
   refresh: () => void;
 }
 
 /** Returns the cached weather at once. Opening a screen fetches newer weather, unless it is up to date. */
-export function useWeather(turbineId: string): WeatherState {
+export function useWeather(turbineId: string, work?: WorkKind): WeatherState {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const services = useServices();
-  const { context, isPending } = useWeatherContext(turbineId);
+  const { context, hasLimit, isPending } = useWeatherContext(turbineId, work);
   const shouldFetchOnOpen = context === null || !isUpToDate(context.weather, context.now);
   const shouldPoll = context === null || isDownloadDue(context.weather, context.now);
 
@@ -41,6 +44,7 @@ export function useWeather(turbineId: string): WeatherState {
 
   return {
     context,
+    hasLimit,
     isLoading: isPending || weather.isLoading,
     refresh: () => void refresh(),
   };

@@ -42,6 +42,9 @@ const en = {
     caution: 'Caution',
     notWorkable: 'Not workable',
     dark: 'Dark',
+    inDaylight: 'in daylight only',
+    notJudged: 'Wind not judged',
+    needsLimit: 'A crane lift has no window without its limit.',
     tooFar: 'Too far ahead',
     noPlan: {
       loading: 'Loading',
@@ -116,6 +119,9 @@ const de: typeof en = {
     caution: 'Vorsicht',
     notWorkable: 'Nicht möglich',
     dark: 'Dunkel',
+    inDaylight: 'nur bei Tageslicht',
+    notJudged: 'Wind nicht bewertet',
+    needsLimit: 'Ohne Grenzwert gibt es für den Kranhub kein Fenster.',
     tooFar: 'Noch zu unsicher',
     noPlan: {
       loading: 'Lädt',

@@ -2,6 +2,8 @@ const en = {
   findings: { none: 'None', minor: 'Minor', major: 'Major' },
   photos: {
     title: 'Photos',
+    showAll: 'All {{total}}',
+    showFewer: 'Fewer',
     camera: 'Camera',
     gallery: 'Gallery',
     numbered: 'Photo {{number}}',
@@ -45,6 +47,8 @@ const de: typeof en = {
   findings: { none: 'Keiner', minor: 'Gering', major: 'Erheblich' },
   photos: {
     title: 'Fotos',
+    showAll: 'Alle {{total}}',
+    showFewer: 'Weniger',
     camera: 'Kamera',
     gallery: 'Galerie',
     numbered: 'Foto {{number}}',

@@ -15,6 +15,7 @@ const en = {
     all: 'All turbines with your notes',
     none: 'No site notes',
     noneHint: 'Open a turbine to add some.',
+    addControlRoom: 'Add control room',
     callControlRoom: 'Call the control room',
   },
   plan: {
@@ -47,6 +48,7 @@ const de: typeof en = {
     all: 'Alle Anlagen mit deinen Notizen',
     none: 'Keine Standortnotizen',
     noneHint: 'Öffne eine Anlage, um welche anzulegen.',
+    addControlRoom: 'Leitwarte notieren',
     callControlRoom: 'Leitwarte anrufen',
   },
   plan: {

@@ -14,19 +14,22 @@ import { useWeatherContext } from '../../hooks/weather/useSituation';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { siteOf } from '../../rules/turbineLabels';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
+import type { WorkKind } from '../../types/plannedWork';
 
 export function FavoriteCard({
   favorite: { turbine, isInDirectory },
+  work,
   distinction,
 }: {
   favorite: ListedFavorite;
+  work: WorkKind;
   /** This text tells the turbine apart from other favorites with the same label. */
   distinction: string | null;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompactLayout = useIsCompactLayout();
-  const cached = useWeatherContext(turbine.id);
+  const cached = useWeatherContext(turbine.id, work);
   const context = isInDirectory ? cached.context : null;
   const params = { turbineId: turbine.id };
 
@@ -44,7 +47,7 @@ export function FavoriteCard({
             {context && !isCompactLayout && <GustNow context={context} />}
           </Row>
           {context && isCompactLayout && <GustNow context={context} />}
-          {context && <HazardsNow context={context} />}
+          {context && <HazardsNow context={context} hasLimit={cached.hasLimit} />}
           {context === null && !cached.isPending && (
             <Badge
               tone="unknown"
@@ -53,9 +56,9 @@ export function FavoriteCard({
           )}
         </Column>
       </Touchable>
-      {context && (
-        <Touchable onPress={() => navigation.navigate('Forecast', params)}>
-          <WeekStrip context={context} />
+      {context && cached.hasLimit && (
+        <Touchable onPress={() => navigation.navigate('Forecast', { ...params, work })}>
+          <WeekStrip work={{ ...work, turbine }} context={context} />
         </Touchable>
       )}
     </ListCard>

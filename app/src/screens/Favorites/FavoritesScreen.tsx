@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { FavoriteCard } from './FavoriteCard';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { WeatherCredit } from '../../components/weather/WeatherCredit';
 import { WorkdayLegend } from '../../components/weather/WorkdayLegend';
+import { useSettings } from '../../contexts/SettingsContext';
 import { useLinks } from '../../hooks/common/useLinks';
 import { useDistinctions } from '../../hooks/directory/useDistinctions';
 import {
@@ -19,6 +21,9 @@ import {
 } from '../../hooks/directory/useFavorites';
 import { useCachedWeather } from '../../hooks/weather/useCachedWeather';
 import { useRefreshWeather } from '../../hooks/weather/usePrefetchWeather';
+import { useWorkChoice, type WorkChoice } from '../../hooks/weather/useWorkChoice';
+import { needsDaylight, workLimit } from '../../rules/weather/work';
+import { WorkSelector } from '../common/WorkSelector';
 import { TabHeader } from '../Frame/TabHeader';
 
 export function FavoritesScreen(): ReactElement {
@@ -34,6 +39,7 @@ export function FavoritesScreen(): ReactElement {
 
 function FavoriteList({ favorites }: { favorites: ListedFavorite[] }): ReactElement {
   const { t } = useTranslation();
+  const choice = useWorkChoice();
   const remove = useRemoveFavorite();
   const refresh = useRefreshWeather();
   const distinctionText = useDistinctions(favorites.map(({ turbine }) => turbine));
@@ -56,20 +62,36 @@ function FavoriteList({ favorites }: { favorites: ListedFavorite[] }): ReactElem
       refreshing={refresh.isPending}
       onRefresh={() => refresh.mutate()}
       ItemSeparatorComponent={null}
-      ListHeaderComponent={
-        <Column paddingX="l" paddingY="xs">
-          <WorkdayLegend showsDark={false} />
-        </Column>
-      }
+      ListHeaderComponent={<Header choice={choice} />}
       ListFooterComponent={firstId === undefined ? null : <Credit turbineId={firstId} />}
       renderItem={({ item }) => (
         <SwipeToRemove onRemove={() => remove.mutate(item)}>
           <Column background="background" paddingX="l" paddingY="icon">
-            <FavoriteCard favorite={item} distinction={distinctionText(item.turbine)} />
+            <FavoriteCard
+              favorite={item}
+              work={choice.work}
+              distinction={distinctionText(item.turbine)}
+            />
           </Column>
         </SwipeToRemove>
       )}
     />
+  );
+}
+
+function Header({ choice }: { choice: WorkChoice }): ReactElement {
+  const { t } = useTranslation();
+  const limits = useSettings();
+
+  return (
+    <Column gap="s" paddingX="l" paddingY="xs">
+      <WorkSelector choice={choice} />
+      {workLimit(choice.work, limits) === null ? (
+        <Notice tone="unknown" title={t('windows.needsLimit')} />
+      ) : (
+        <WorkdayLegend showsDark={needsDaylight(choice.work)} />
+      )}
+    </Column>
   );
 }
 

@@ -1,3 +1,4 @@
+import { GROUND_WIND_HEIGHT_M } from '@turmlog/contract';
 import type { ReactElement } from 'react';
 
 import { Badge } from '../../components/Badge';
@@ -6,7 +7,7 @@ import { Text } from '../../components/Text';
 import { gustTone, TONES } from '../../components/tones';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { useFormat, useLocalizer } from '../../i18n/LocaleProvider';
-import { hazardLabel, weatherAge } from '../../i18n/weatherTexts';
+import { hazardLabel, heightBasis, weatherAge } from '../../i18n/weatherTexts';
 import { hazardTone } from '../../rules/weather/hazards';
 import { judgeNow } from '../../rules/weather/judge';
 import type { WeatherContext } from '../../types/weather';
@@ -24,16 +25,21 @@ export function GustNow({ context }: { context: WeatherContext }): ReactElement 
   );
 }
 
-export function HazardsNow({ context }: { context: WeatherContext }): ReactElement {
+interface HazardsProps {
+  context: WeatherContext;
+  hasLimit: boolean;
+}
+
+export function HazardsNow({ context, hasLimit }: HazardsProps): ReactElement {
   const localizer = useLocalizer();
   const { t, format } = localizer;
-  const { weather } = context;
+  const { weather, height } = context;
   const { hazards, tone } = judgeNow(context);
 
   return (
     <Column gap="icon">
       <Row wrap gap="xs">
-        {hazards.length === 0 && <Badge tone={tone} label={t('hazards.none')} />}
+        {hasLimit && hazards.length === 0 && <Badge tone={tone} label={t('hazards.none')} />}
         {hazards.map((hazard) => (
           <Badge
             key={hazard.kind}
@@ -41,11 +47,14 @@ export function HazardsNow({ context }: { context: WeatherContext }): ReactEleme
             label={hazardLabel(hazard, localizer)}
           />
         ))}
+        {!hasLimit && <Badge tone="unknown" label={t('windows.noPlan.noLimit')} />}
       </Row>
       <Text variant="small" color="textMuted">
         {joinDistinct(
-          t('favorites.hubGust', { height: format.length(weather.hubHeightM) }),
-          t(weather.hubHeightEstimated ? 'weather.estimated' : 'weather.calculated'),
+          height === 'hub'
+            ? t('favorites.hubGust', { height: format.length(weather.hubHeightM) })
+            : t('weather.gustAt', { height: format.length(GROUND_WIND_HEIGHT_M) }),
+          heightBasis(context, localizer),
           weatherAge(context, format),
         )}
       </Text>

@@ -9,11 +9,17 @@ import { useForecastDays } from '../../hooks/weather/useForecastDays';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { dayAfter } from '../../rules/berlin';
 import { PLANNING_DAYS } from '../../rules/weather/days';
-import { planDay } from '../../rules/weather/windows';
+import { planWork } from '../../rules/weather/workDays';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
+import type { PlannedWork } from '../../types/plannedWork';
 import type { WeatherContext } from '../../types/weather';
 
-export function WeekStrip({ context }: { context: WeatherContext }): ReactElement {
+interface Props {
+  work: PlannedWork;
+  context: WeatherContext;
+}
+
+export function WeekStrip({ work, context }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isCompactLayout = useIsCompactLayout();
@@ -37,7 +43,7 @@ export function WeekStrip({ context }: { context: WeatherContext }): ReactElemen
               {date === today ? t('common.today') : format.weekday(date)}
             </Text>
             {day ? (
-              <DayOutlook plan={planDay(context, day)} />
+              <DayOutlook plan={planWork(work, context, day)} />
             ) : (
               <Column
                 aria-label={t(isLocked ? 'favorites.locked' : 'common.unknown')}

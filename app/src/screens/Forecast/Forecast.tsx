@@ -20,22 +20,33 @@ import { WeatherCredit } from '../../components/weather/WeatherCredit';
 import { useAccess } from '../../hooks/billing/useEntitlement';
 import { useLinks } from '../../hooks/common/useLinks';
 import { useForecastDays } from '../../hooks/weather/useForecastDays';
+import type { WorkChoice } from '../../hooks/weather/useWorkChoice';
 import { useFormat } from '../../i18n/LocaleProvider';
 import { weatherAge } from '../../i18n/weatherTexts';
+import type { ForecastDay } from '../../rules/weather/days';
 import { isFresh } from '../../rules/weather/freshness';
-import { planDay } from '../../rules/weather/windows';
+import { planWork } from '../../rules/weather/workDays';
 import type { WeatherContext } from '../../types/weather';
+import { WorkSelector } from '../common/WorkSelector';
 
 const VIEWS = ['week', 'day', 'hour'] as const;
 
 interface Props {
   turbine: Turbine;
   context: WeatherContext;
+  choice: WorkChoice;
+  hasLimit: boolean;
   /** `expiredFallback` is shown when today is after the last day of the cached forecast. */
   expiredFallback: ReactElement;
 }
 
-export function Forecast({ turbine, context, expiredFallback }: Props): ReactElement {
+export function Forecast({
+  turbine,
+  context,
+  choice,
+  hasLimit,
+  expiredFallback,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { weather, now } = context;
@@ -53,9 +64,12 @@ export function Forecast({ turbine, context, expiredFallback }: Props): ReactEle
     setView('hour');
   }
 
-  const plan = planDay(context, day);
+  const planOf = (forecastDay: ForecastDay) =>
+    planWork({ ...choice.work, turbine }, context, forecastDay);
+  const plan = planOf(day);
+  const shownView = hasLimit ? view : null;
   const age = weatherAge(context, format);
-  const showsLock = view === 'week' && lockedDates.length > 0;
+  const showsLock = shownView === 'week' && lockedDates.length > 0;
   const pager = (
     <DayPager
       date={day.date}
@@ -77,23 +91,25 @@ export function Forecast({ turbine, context, expiredFallback }: Props): ReactEle
         />
       </Column>
       <ScrollBody key={view}>
+        <WorkSelector choice={choice} />
+        {!hasLimit && <Notice tone="unknown" title={t('windows.needsLimit')} />}
         {!isFresh(weather, now) && (
           <Notice tone="caution" icon="update" title={t('forecast.cached', { age })} />
         )}
         <OfficialWarnings context={context} />
-        {view === 'week' && (
+        {shownView === 'week' && (
           <WeekView
             context={context}
-            plans={open.map((openDay) => planDay(context, openDay))}
+            plans={open.map(planOf)}
             today={today}
             chosenDate={day.date}
             onChoose={showHoursOf}
           />
         )}
-        {view === 'day' && (
+        {shownView === 'day' && (
           <DayView turbine={turbine} context={context} plan={plan} pager={pager} />
         )}
-        {view === 'hour' && <HourView context={context} plan={plan} pager={pager} />}
+        {shownView === 'hour' && <HourView context={context} plan={plan} pager={pager} />}
         {showsLock && <LockedDays dates={lockedDates} onPress={showPaywall} />}
         <Column align="center" gap="xs">
           <WarningsStatus context={context} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconLine } from '../../components/IconLine';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { HazardLine, WorstHazard } from '../../components/weather/HazardLine';
@@ -12,9 +13,10 @@ interface Props {
   time: string;
   judgement: Judgement;
   limitMs: number;
+  isTooDark?: boolean;
 }
 
-export function HourRow({ time, judgement, limitMs }: Props): ReactElement {
+export function HourRow({ time, judgement, limitMs, isTooDark }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isNow = time === 'now';
@@ -36,6 +38,11 @@ export function HourRow({ time, judgement, limitMs }: Props): ReactElement {
         {judgement.hazards.slice(1).map((hazard) => (
           <HazardLine key={hazard.kind} hazard={hazard} on="onSurface" />
         ))}
+        {isTooDark && (
+          <IconLine icon="weather-night" color="textMuted">
+            {t('windows.dark')}
+          </IconLine>
+        )}
       </Column>
       <Text variant="label">
         {format.gust(judgement.gustMs, limitMs)}

@@ -36,7 +36,13 @@ export function HourView({ context, plan, pager }: Props): ReactElement {
       <ListCard>
         {nowIndex >= 0 && <HourRow time="now" judgement={judgeNow(context)} limitMs={limitMs} />}
         {plan.hours.slice(nowIndex + 1).map((hour) => (
-          <HourRow key={hour.time} time={hour.time} judgement={hour} limitMs={limitMs} />
+          <HourRow
+            key={hour.time}
+            time={hour.time}
+            judgement={hour}
+            limitMs={limitMs}
+            isTooDark={hour.isTooDark}
+          />
         ))}
       </ListCard>
     </>

@@ -7,7 +7,9 @@ import { JobHeading } from './JobHeading';
 import { LmraSection } from './LmraSection';
 import { Notes } from './Notes';
 import { PhotoSection } from './PhotoSection';
+import { SiteActions } from './SiteActions';
 import { StateLeftChoice } from './StateLeftChoice';
+import { WindNow } from './WindNow';
 import { ScrollBody } from '../../components/Screen';
 import { useJobNotes } from '../../hooks/jobs/useJobs';
 import type { Job } from '../../types/job';
@@ -19,6 +21,8 @@ export function JobBody({ job }: { job: Job }): ReactElement {
     <>
       <ScrollBody>
         <JobHeading job={job} />
+        <WindNow job={job} />
+        <SiteActions job={job} />
         <LmraSection job={job} />
         <PhotoSection jobId={job.id} />
         <Notes notes={notes} />

@@ -16,13 +16,22 @@ export function JobHeading({ job }: { job: Job }): ReactElement {
   const { t, format } = useLocalizer();
   const navigation = useNavigation();
   const isCompactLayout = useIsCompactLayout();
-  const order = joinDistinct(job.customer, job.orderNumber);
+  // With large text the order number gets its own line, so that it does not break at a hyphen.
+  const order = [job.customer, job.orderNumber]
+    .filter(Boolean)
+    .join(isCompactLayout ? '\n' : ' · ');
 
   return (
-    <Column>
-      <Text role="heading" variant={isCompactLayout ? 'heading' : 'title'}>
-        {job.title}
-      </Text>
+    <Column gap="hair">
+      <Row wrap justify="space-between" gap="xs">
+        <Text role="heading" variant={isCompactLayout ? 'heading' : 'title'}>
+          {job.title}
+        </Text>
+        <Badge
+          tone={job.status === 'done' ? 'go' : 'unknown'}
+          label={t(`jobs.status.${job.status}`)}
+        />
+      </Row>
       <Touchable
         role="link"
         aria-label={nameAndSite(job.turbine)}
@@ -35,15 +44,9 @@ export function JobHeading({ job }: { job: Job }): ReactElement {
           <Icon name="chevron-right" color="primary" />
         </Row>
       </Touchable>
-      <Row wrap justify="space-between" gap="s">
-        <Text variant="caption" color="textMuted">
-          {joinDistinct(t(`taskTypes.${job.taskType}`), format.weekdayAndDate(job.date))}
-        </Text>
-        <Badge
-          tone={job.status === 'done' ? 'go' : 'unknown'}
-          label={t(`jobs.status.${job.status}`)}
-        />
-      </Row>
+      <Text variant="caption" color="textMuted">
+        {joinDistinct(t(`taskTypes.${job.taskType}`), format.weekdayAndDate(job.date))}
+      </Text>
       {order !== '' && (
         <Text variant="caption" color="textMuted">
           {order}

@@ -7,10 +7,12 @@ import { ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { LmraResult } from '../../components/jobs/LmraResult';
 import { RecentStops } from '../../components/jobs/RecentStops';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { ListItemText } from '../../components/ListItemText';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
 import { TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../hooks/common/useNow';
@@ -19,6 +21,7 @@ import { useLmras } from '../../hooks/lmra/useLmras';
 import { useSituation } from '../../hooks/weather/useSituation';
 import { recentStops } from '../../rules/lmra/recent';
 import { lmraStatus } from '../../rules/lmra/status';
+import { space } from '../../theme/metrics';
 import type { Job } from '../../types/job';
 import type { Lmra } from '../../types/lmra';
 
@@ -28,22 +31,31 @@ export function LmraSection({ job }: { job: Job }): ReactElement {
   const now = useNow();
   const query = useLmras(job.id);
   const { hasDraft, enter } = useLmraEntry(job.id);
-  const newLabel = query.data?.length ? t('lmra.new') : t('lmra.start');
+  const latest = query.data?.at(-1);
+  const openForm = () => enter(() => navigation.navigate('LmraForm', { jobId: job.id }));
   const situation = useSituation(job.turbine.id);
   const stops = recentStops(situation?.recentLmras ?? [], now);
 
   function renderLmra(lmra: Lmra): ReactElement {
     const status = lmraStatus(lmra, situation);
+    const offersNew = lmra === latest && !hasDraft;
 
     return (
-      <Touchable
-        key={lmra.id}
-        onPress={() => navigation.navigate('LmraRecord', { jobId: job.id, lmraId: lmra.id })}
-      >
-        <LmraResult lmra={lmra} status={status} now={now}>
-          <Icon name="chevron-right" color={TONES[status.tone].color} />
-        </LmraResult>
-      </Touchable>
+      <Column key={lmra.id}>
+        <Touchable
+          onPress={() => navigation.navigate('LmraRecord', { jobId: job.id, lmraId: lmra.id })}
+        >
+          <LmraResult lmra={lmra} status={status} now={now}>
+            <Icon name="chevron-right" color={TONES[status.tone].color} />
+          </LmraResult>
+        </Touchable>
+        <Row wrap justify="space-between" paddingX="l" style={{ columnGap: space.s }}>
+          <Text variant="caption" color="textMuted" style={{ paddingVertical: space.s }}>
+            {lmra.crew.join(', ') || t('lmra.noCrew')}
+          </Text>
+          {offersNew && <TextButton icon="plus" label={t('lmra.new')} onPress={openForm} />}
+        </Row>
+      </Column>
     );
   }
 
@@ -63,12 +75,14 @@ export function LmraSection({ job }: { job: Job }): ReactElement {
         )}
       </QueryBoundary>
       <RecentStops stops={stops.filter(({ jobId }) => jobId !== job.id)} jobId={job.id} />
-      <Button
-        variant="soft"
-        icon={hasDraft ? 'progress-pencil' : 'plus'}
-        label={hasDraft ? t('lmra.continue') : newLabel}
-        onPress={() => enter(() => navigation.navigate('LmraForm', { jobId: job.id }))}
-      />
+      {(hasDraft || latest === undefined) && (
+        <Button
+          variant="soft"
+          icon={hasDraft ? 'progress-pencil' : 'plus'}
+          label={hasDraft ? t('lmra.continue') : t('lmra.start')}
+          onPress={openForm}
+        />
+      )}
     </Section>
   );
 }

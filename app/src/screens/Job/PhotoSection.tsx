@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PendingPhotosNotice } from './PendingPhotosNotice';
@@ -9,9 +9,12 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
+import { TextButton } from '../../components/TextButton';
 import { useAddPhotos } from '../../hooks/photos/useAddPhotos';
 import { usePhotos } from '../../hooks/photos/usePhotos';
 import { MAX_PHOTOS } from '../../rules/photos';
+
+const MAX_FOLDED_PHOTOS = 6;
 
 export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation();
@@ -20,12 +23,30 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
   const add = useAddPhotos(jobId);
   const count = photos.data?.length ?? 0;
   const cannotAdd = add.isPending || count >= MAX_PHOTOS;
+  const [showsAll, setShowsAll] = useState(false);
+  const canFold = count > MAX_FOLDED_PHOTOS;
+  const isFolded = canFold && !showsAll;
+
+  function addFrom(source: Parameters<typeof add.mutate>[0]): void {
+    // A new photo comes last, and must be in sight to get its caption.
+    setShowsAll(true);
+    add.mutate(source);
+  }
 
   // The buttons come before the grid, so that they stay in one place as it grows.
   return (
     <Section
       title={t('photos.title')}
-      aside={t('common.countOf', { done: count, total: MAX_PHOTOS })}
+      aside={isFolded ? undefined : t('common.countOf', { done: count, total: MAX_PHOTOS })}
+      action={
+        canFold && (
+          <TextButton
+            icon={isFolded ? 'chevron-down' : 'chevron-up'}
+            label={isFolded ? t('photos.showAll', { total: count }) : t('photos.showFewer')}
+            onPress={() => setShowsAll(isFolded)}
+          />
+        )
+      }
     >
       <Row wrap gap="s">
         <Button
@@ -34,7 +55,7 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
           icon="camera-outline"
           label={t('photos.camera')}
           disabled={cannotAdd}
-          onPress={() => add.mutate('camera')}
+          onPress={() => addFrom('camera')}
         />
         <Button
           grow
@@ -42,7 +63,7 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
           icon="image-multiple-outline"
           label={t('photos.gallery')}
           disabled={cannotAdd}
-          onPress={() => add.mutate('gallery')}
+          onPress={() => addFrom('gallery')}
         />
       </Row>
       <PhotoNotices add={add} isFull={count >= MAX_PHOTOS} />
@@ -50,13 +71,13 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
         <PendingPhotosNotice
           jobId={jobId}
           error={add.data === 'denied' ? null : add.data?.lastError}
-          onRetry={() => add.mutate('pending')}
+          onRetry={() => addFrom('pending')}
         />
       )}
       <QueryBoundary query={photos}>
         {(data) => (
           <PhotoGrid
-            photos={data}
+            photos={isFolded ? data.slice(0, MAX_FOLDED_PHOTOS) : data}
             onOpen={(photoId) => navigation.navigate('Photo', { jobId, photoId })}
           />
         )}
