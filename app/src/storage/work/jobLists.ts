@@ -67,6 +67,22 @@ export async function listJobIds(db: SqlReader, status: Job['status']): Promise<
   return rows.map(({ id }) => id);
 }
 
+/** Counts the open jobs up to the day of the job at `limit`, and at least up to today. */
+export async function countOpenInWholeDays(
+  db: SqlReader,
+  today: string,
+  limit: number,
+): Promise<number> {
+  const row = await db.getFirstAsync<{ count: number }>(
+    `WITH earliest AS (SELECT date FROM jobs WHERE status = 'open' ORDER BY date LIMIT $limit)
+     SELECT count(*) AS count FROM jobs
+     WHERE status = 'open' AND date <= max($today, (SELECT max(date) FROM earliest))`,
+    { $today: today, $limit: limit },
+  );
+
+  return row?.count ?? 0;
+}
+
 export async function hasJobs(db: SqlReader): Promise<boolean> {
   return (await db.getFirstAsync('SELECT 1 FROM jobs LIMIT 1', [])) !== null;
 }
