@@ -21,11 +21,8 @@ import { JobRow } from '../common/JobRow';
 /** This padding lets the last job scroll clear of the floating button. */
 const BOTTOM_PADDING = size.control + space.xxl;
 
-/** An item without a job is its group's heading. */
-interface Item {
-  group: JobGroup;
-  job: JobSummary | null;
-}
+type Item =
+  { kind: 'heading'; group: JobGroup } | { kind: 'job'; group: JobGroup; job: JobSummary };
 
 interface Props {
   page: JobPage;
@@ -46,13 +43,7 @@ export function JobList({
   // A search may show only a part of a farm's day.
   const canMove = filter.status === 'open' && !isSearch && !selection.isActive;
 
-  const items = useMemo(
-    () =>
-      groupJobs(jobs, today).flatMap((group) =>
-        [null, ...group.jobs].map((job) => ({ group, job })),
-      ),
-    [jobs, today],
-  );
+  const items = useMemo(() => groupJobs(jobs, today).flatMap(toItems), [jobs, today]);
 
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
@@ -95,15 +86,30 @@ export function JobList({
     <RowList<Item>
       ref={list}
       data={items}
-      keyExtractor={({ group, job }) => job?.id ?? `heading ${group.jobs[0].id}`}
-      getItemType={({ job }) => (job ? 'job' : 'heading')}
+      keyExtractor={keyOf}
+      getItemType={({ kind }) => kind}
       ListHeaderComponent={renderHeader()}
       ItemSeparatorComponent={null}
       contentContainerStyle={{ paddingBottom: BOTTOM_PADDING }}
       onEndReached={onEndReached}
-      renderItem={({ item: { group, job } }) =>
-        job ? renderJob(job, group) : <GroupHeading group={group} today={today} canMove={canMove} />
+      renderItem={({ item }) =>
+        item.kind === 'job' ? (
+          renderJob(item.job, item.group)
+        ) : (
+          <GroupHeading group={item.group} today={today} canMove={canMove} />
+        )
       }
     />
   );
+}
+
+function toItems(group: JobGroup): Item[] {
+  return [
+    { kind: 'heading', group },
+    ...group.jobs.map((job): Item => ({ kind: 'job', group, job })),
+  ];
+}
+
+function keyOf(item: Item): string {
+  return item.kind === 'job' ? item.job.id : `heading ${item.group.jobs[0].id}`;
 }
