@@ -8,7 +8,9 @@ type SummaryRow = Omit<JobSummary, 'turbine' | 'latestLmra'> & { turbine: string
   );
 
 /** Open jobs come first, from the earliest day on. Done jobs follow, with the newest first. */
-export const LIST_ORDER = `status DESC, iif(status = 'open', date || createdAt, NULL),
+export const LIST_ORDER = `status DESC,
+  CASE WHEN status = 'open' THEN date END ASC,
+  CASE WHEN status = 'open' THEN createdAt END ASC,
   date DESC, createdAt DESC, jobs.rowid`;
 
 /**
@@ -35,6 +37,7 @@ export function listJobsById(db: SqlReader, ids: string[]): Promise<JobSummary[]
   );
 }
 
+/** A job whose saved turbine is damaged stays in the list, with null for its turbine. */
 async function readSummaries(
   db: SqlReader,
   clauses: string,
@@ -67,7 +70,10 @@ export async function listJobIds(db: SqlReader, status: Job['status']): Promise<
   return rows.map(({ id }) => id);
 }
 
-/** Counts the open jobs up to the day of the job at `limit`, and at least up to today. */
+/**
+ * Counts the earliest `limit` open jobs, and the others on the same days. Overdue jobs and today's
+ * always count.
+ */
 export async function countOpenInWholeDays(
   db: SqlReader,
   today: string,
