@@ -15,6 +15,7 @@ export type CreateJobs = Mutation<
 /** One form creates one job for each of its turbines, however often it is submitted. */
 export function useCreateJobs(): CreateJobs {
   const { workDb, newId, now } = useServices();
+  // Each submission gives its first job this id, which is how `addJobsOnce` recognises a repeat.
   const [firstId] = useState(newId);
 
   return useAppMutation({

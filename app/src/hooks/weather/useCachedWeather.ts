@@ -39,10 +39,9 @@ export function useOldestWeather(turbineIds: string[]): CachedWeather | null {
   const services = useServices();
   const queries = [...new Set(turbineIds)].map((id) => cacheQuery(weatherSource(services, id)));
   const weathers = useQueries({ queries }).flatMap(({ data }) => data ?? []);
-
-  return (
-    weathers.sort(
-      (a, b) => Date.parse(a.snapshot.fetchedAt) - Date.parse(b.snapshot.fetchedAt),
-    )[0] ?? null
+  const [oldest] = weathers.sort(
+    (a, b) => Date.parse(a.snapshot.fetchedAt) - Date.parse(b.snapshot.fetchedAt),
   );
+
+  return oldest ?? null;
 }

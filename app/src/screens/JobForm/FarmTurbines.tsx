@@ -28,9 +28,12 @@ export function FarmTurbines({ farm, firstId, tickedIds, onTick }: Props): React
 
   const others = farm.filter(({ id }) => id !== firstId);
   const firstIndex = farm.findIndex(({ id }) => id === firstId);
-  const next = others.slice(0, firstIndex + COLLAPSED_COUNT).slice(-COLLAPSED_COUNT);
+  // Near the end of the farm, earlier turbines fill the list up.
+  const maxStart = Math.max(0, others.length - COLLAPSED_COUNT);
+  const start = Math.min(firstIndex, maxStart);
+  const neighbours = others.slice(start, start + COLLAPSED_COUNT);
   const shown = others.filter(
-    (other) => isExpanded || next.includes(other) || tickedIds.includes(other.id),
+    (other) => isExpanded || neighbours.includes(other) || tickedIds.includes(other.id),
   );
 
   return (

@@ -1,6 +1,9 @@
 import { useWeather } from '../../hooks/weather/useWeather';
 
-/** A work window reads cached weather, and no prefetch covers a turbine before it has a job. */
+/**
+ * Fetches the weather for the form's work window, because no prefetch covers a turbine before it has
+ * a job. It is a component that draws nothing, so that the form can have one for each turbine.
+ */
 export function WeatherDownload({ turbineId }: { turbineId: string }): null {
   useWeather(turbineId);
 
