@@ -121,7 +121,7 @@ test('while selecting, a tap ticks a job', async () => {
   expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/Job B/);
 });
 
-test('Send PDFs shares the ticked job, and ends the selection', async () => {
+test('Send PDFs shares the ticked job', async () => {
   const phone = await openJob();
   await tap('Back');
   await tap('Select');
@@ -130,6 +130,15 @@ test('Send PDFs shares the ticked job, and ends the selection', async () => {
   await tap('Send PDFs');
 
   expect(phone.sharing.shared).toEqual([expect.stringContaining('.pdf')]);
+});
+
+test('the tab bar comes back after Send PDFs', async () => {
+  await openJobs({});
+  await tap('Select');
+  await tap(/Flange bolt check/, 'checkbox');
+
+  await tap('Send PDFs');
+
   expect(screen.getByRole('tab', { name: 'Jobs' })).toBeVisible();
 });
 

@@ -155,30 +155,30 @@ describe('the customer of the last job at the farm', () => {
 
 test('a new user plans 14 jobs in 4 farms on 4 days with at most 50 taps', async () => {
   const phone = await openApp(TURBINES);
-  const firstWork = [
-    () => type('Title', 'Annual service'),
-    () => tap('Tower and nacelle', 'radio'),
-  ];
-  const sameWork = [() => tap(/^Like the last job/)];
   const week = { Nordfeld: [2, 3, 4], Eichow: [2, 3, 4], Sonnenhang: [2, 3], Deichblick: [2, 3] };
+  const countedTap = jest.fn(tap);
+  const countedType = jest.fn(type);
+
+  await countedTap('Jobs', 'tab');
+  for (const [day, [farm, others]] of Object.entries(week).entries()) {
+    await countedTap('New job');
+    await countedType('Search turbines', `${farm} WEA 01`);
+    await countedTap(/^WEA 01 /);
+    for (const number of others) await countedTap(new RegExp(`WEA 0${number}`), 'checkbox');
+    if (day === 0) {
+      await countedType('Title', 'Annual service');
+      await countedTap('Tower and nacelle', 'radio');
+    } else {
+      await countedTap(/^Like the last job/);
+    }
+    for (let step = 0; step < day; step++) await countedTap('Next day');
+    await countedType('Customer', `${farm} GmbH`);
+    await countedType('Order number', `A-${day}`);
+    await countedTap(`Create ${others.length + 1} jobs`);
+  }
+
   // Typing counts as the tap into its field.
-  const taps = [
-    () => tap('Jobs', 'tab'),
-    ...Object.entries(week).flatMap(([farm, others], day) => [
-      () => tap('New job'),
-      () => type('Search turbines', `${farm} WEA 01`),
-      () => tap(/^WEA 01 /),
-      ...others.map((number) => () => tap(new RegExp(`WEA 0${number}`), 'checkbox')),
-      ...(day === 0 ? firstWork : sameWork),
-      ...Array.from({ length: day }, () => () => tap('Next day')),
-      () => type('Customer', `${farm} GmbH`),
-      () => type('Order number', `A-${day}`),
-      () => tap(`Create ${others.length + 1} jobs`),
-    ]),
-  ];
-
-  for (const step of taps) await step();
-
+  const tapCount = countedTap.mock.calls.length + countedType.mock.calls.length;
   expect(await savedJobs(phone)).toHaveLength(14);
-  expect(taps.length).toBeLessThanOrEqual(50);
+  expect(tapCount).toBeLessThanOrEqual(50);
 });
