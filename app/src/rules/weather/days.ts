@@ -1,7 +1,7 @@
 import type { ForecastHour, Weather } from '@turmlog/contract';
 
 import { FREE_FORECAST_DAYS } from '../access';
-import { berlinDay, dayAfter } from '../berlin';
+import { berlinDay, berlinHour, dayAfter } from '../berlin';
 
 /** Further ahead than this, a forecast is a trend and no basis for a plan. */
 export const PLANNING_DAYS = 7;
@@ -25,14 +25,19 @@ export function forecastDays(weather: Weather, today: string, maySeeAll: boolean
   const firstLockedDay = dayAfter(today, FREE_FORECAST_DAYS);
   const isOpen = ({ date }: ForecastDay) => maySeeAll || date < firstLockedDay;
 
-  const days: ForecastDay[] = [];
+  const allDays: ForecastDay[] = [];
   for (const hour of weather.hours) {
-    const date = berlinDay(hour.time);
-    const last = days.at(-1);
+    const last = allDays.at(-1);
 
-    if (last?.date === date) last.hours.push(hour);
-    else if (date >= today) days.push({ date, hours: [hour], isTrend: date >= firstTrendDay });
+    // Working out a date is slow on a phone, so it is done only for the first hour of each day.
+    if (last && berlinHour(hour.time) !== 0) {
+      last.hours.push(hour);
+    } else {
+      const date = berlinDay(hour.time);
+      allDays.push({ date, hours: [hour], isTrend: date >= firstTrendDay });
+    }
   }
+  const days = allDays.filter(({ date }) => date >= today);
 
   return {
     open: days.filter(isOpen),
