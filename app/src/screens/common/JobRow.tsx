@@ -14,7 +14,7 @@ export function JobRow({ job, now, ...card }: JobCardProps & { now: Date }): Rea
 
   return (
     <JobCard {...card} job={job} isStop={isStop}>
-      <JobStatusLine job={job} status={status} now={now} />
+      <JobStatusLine job={job} status={status} isOnBand={isStop} now={now} />
     </JobCard>
   );
 }

@@ -18,10 +18,12 @@ import type { Tone } from '../../types/tone';
 interface Props {
   job: JobSummary;
   status: JobStatus;
+  /** The card puts a stop on a red band, where the text needs another colour. */
+  isOnBand: boolean;
   now: Date;
 }
 
-export function JobStatusLine({ job, status, now }: Props): ReactElement {
+export function JobStatusLine({ job, status, isOnBand, now }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, format } = localizer;
 
@@ -30,7 +32,7 @@ export function JobStatusLine({ job, status, now }: Props): ReactElement {
       return (
         <Line
           tone={status.status.tone}
-          isOnBand={status.lmra.result === 'stop'}
+          isOnBand={isOnBand}
           title={shortResultText(status.lmra, status.status, localizer)}
           detail={t('jobList.lmraAt', { time: format.time(status.lmra.submittedAt) })}
         />
