@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DayRow } from './DayRow';
-import { WeatherSource } from './WeatherSource';
+import { OldestForecast } from './OldestForecast';
 import { ListCard } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -59,7 +59,7 @@ export function Days({ works, today, plannedDate, onPick }: Props): ReactElement
         ))}
       </ListCard>
       <WorkdayLegend showsDark={works.some(needsDaylight)} />
-      <WeatherSource turbineIds={works.map(({ turbine }) => turbine.id)} />
+      <OldestForecast turbineIds={works.map(({ turbine }) => turbine.id)} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useLocalizer } from '../../i18n/LocaleProvider';
 import { weatherAge } from '../../i18n/weatherTexts';
 
 /** Gives the age and the provider of the oldest forecast that the windows come from. */
-export function WeatherSource({ turbineIds }: { turbineIds: string[] }): ReactElement | null {
+export function OldestForecast({ turbineIds }: { turbineIds: string[] }): ReactElement | null {
   const { t, format } = useLocalizer();
   const now = useNow();
   const { openWebPage } = useLinks();
