@@ -1,7 +1,7 @@
 import { jobStatus } from './jobStatus';
 import { draftProgress } from './lmra/draft';
 import { aJobSummary } from '../../tests/fixtures/job';
-import { aForm, anLmra, aSituation } from '../../tests/fixtures/lmra';
+import { aForm, anLmra, aReading, aSituation } from '../../tests/fixtures/lmra';
 import { aWeather, minutesLater, MORNING } from '../../tests/fixtures/weather';
 import type { JobSummary } from '../types/job';
 import type { Lmra, LmraDraft } from '../types/lmra';
@@ -35,6 +35,27 @@ test('yesterday’s go gives way to the window', () => {
 
 test('a job that is moved to tomorrow leaves today’s go behind', () => {
   expect(statusOf({ date: '2027-01-08', latestLmra: GO }, [GO]).kind).toBe('window');
+});
+
+test('a go gives way to the window once the lift plan’s limit has been lowered', () => {
+  const go = anLmra({ activity: 'crane', liftLimit: '12', reading: aReading('5', 'crane') });
+
+  expect(statusOf({ activity: 'crane', liftLimitMs: 4, latestLmra: go }, [go]).kind).toBe('window');
+});
+
+test('a go for the job’s own activity and limit is shown', () => {
+  const go = anLmra({ activity: 'crane', liftLimit: '12', reading: aReading('5', 'crane') });
+
+  expect(statusOf({ activity: 'crane', liftLimitMs: 12, latestLmra: go }, [go])).toMatchObject({
+    status: { tone: 'go' },
+  });
+});
+
+test('today’s go does not hide that the turbine was left stopped', () => {
+  expect(statusOf({ status: 'done', stateLeft: 'stopped', latestLmra: GO }, [GO])).toEqual({
+    kind: 'done',
+    tone: 'stop',
+  });
 });
 
 test('a go is a caution once the weather has turned', () => {

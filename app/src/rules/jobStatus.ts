@@ -37,8 +37,7 @@ export function jobStatus(
   const stop = stops.at(-1);
   if (stop && job.status === 'open') return { kind: 'stopInOtherJob', stop };
   if (draft && berlinDay(draft.touchedAt) === today) return { kind: 'draft', draft };
-  // Today's go says nothing about the later day that its job has been moved to.
-  if (current && job.date <= today) return current;
+  if (current && goSpeaksFor(job, situation, today)) return current;
 
   if (job.status === 'done') {
     const tone = job.stateLeft ? STATE_TONES[job.stateLeft] : 'unknown';
@@ -49,6 +48,19 @@ export function jobStatus(
 
   if (job.date < today) return { kind: 'overdue' };
   return { kind: situation === null ? 'loading' : 'window' };
+}
+
+/**
+ * A row does not say what its go was for. So a go stands for no later day, other activity or lower
+ * limit, and never for the turbine's condition.
+ */
+function goSpeaksFor(job: JobSummary, situation: Situation | null, today: string): boolean {
+  if (job.date > today) return false;
+  if (job.status === 'done') return job.stateLeft === null || job.stateLeft === 'running';
+  if (job.activity !== null && job.activity !== job.latestLmra?.activity) return false;
+
+  const go = situation?.recentLmras.findLast(({ jobId }) => jobId === job.id);
+  return job.liftLimitMs === null || (go?.limitMs ?? Infinity) <= job.liftLimitMs;
 }
 
 /** A stop that still stands counts even if a wrong clock dated the job's last LMRA to another day. */
