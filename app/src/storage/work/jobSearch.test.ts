@@ -56,6 +56,17 @@ test('open jobs come before done ones', async () => {
   expect(await searchJobIds(db, '2027')).toEqual(['oil', 'service']);
 });
 
+test.each(['Windpark', 'WP', 'WEA'])('"%s" alone can be searched for', async (text) => {
+  expect(await searchJobIds(db, text)).not.toEqual([]);
+});
+
+test('on a full disk, a job that is not indexed yet is found', async () => {
+  for (let index = 0; index < 100; index += 1) await addJob(db, aJob({ id: `job-${index}` }));
+  await db.transaction((transaction) => transaction.execAsync('PRAGMA max_page_count = 1'));
+
+  expect(await searchJobIds(db, 'müller')).toEqual(['oil']);
+});
+
 describe('after an earlier search', () => {
   beforeEach(() => searchJobIds(db, 'müller'));
 
