@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+
+import { anLmra } from './fixtures/lmra';
+import { tap, type } from './phone/user';
+import { aPhoneWithJob, failWrites, storeWork } from './phone/work';
+
+test('a go for the tower does not hide that a crane job has no window', async () => {
+  const phone = await aPhoneWithJob({
+    job: { activity: 'crane', liftLimitMs: 6 },
+    lmras: [anLmra()],
+  });
+  phone.server.weather = { always: { gustHubMs: 7 } };
+  await phone.openApp();
+
+  await tap('Jobs', 'tab');
+
+  expect(screen.getByTestId('job-status')).toHaveTextContent(/No window/);
+});
+
+test('the selection says how many of its jobs the search does not show', async () => {
+  const phone = await aPhoneWithJob({ job: { customer: 'Nordwind' } });
+  await storeWork(phone, { job: { id: 'other', customer: 'Müller' } });
+  await phone.openApp();
+  await tap('Jobs', 'tab');
+  await tap('Search jobs');
+  await type('Search jobs', 'Nordwind');
+  await tap('Select');
+  await tap(/Select all/, 'checkbox');
+
+  await type('Search jobs', 'Müller');
+  await tap(/Select all/, 'checkbox');
+
+  expect(screen.getByText('2 selected · 1 of them not in this list')).toBeVisible();
+});
+
+test('a search finds its job while nothing can be saved', async () => {
+  const phone = await aPhoneWithJob({ job: { status: 'done' } });
+  await phone.openApp();
+  await tap('Jobs', 'tab');
+  failWrites(phone);
+
+  await tap('Search jobs');
+  await type('Search jobs', 'flange');
+
+  expect(screen.getByText('Flange bolt check')).toBeVisible();
+});
