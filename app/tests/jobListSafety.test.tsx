@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { anLmra } from './fixtures/lmra';
+import { anLmra, aReading } from './fixtures/lmra';
 import { tap, type } from './phone/user';
-import { aPhoneWithJob, failWrites, storeWork } from './phone/work';
+import { aPhoneWithJob, failWrites, openJob, storeWork } from './phone/work';
+import { texts } from '../src/i18n/texts';
 
 test('a go for the tower does not hide that a crane job has no window', async () => {
   const phone = await aPhoneWithJob({
@@ -15,6 +16,15 @@ test('a go for the tower does not hide that a crane job has no window', async ()
   await tap('Jobs', 'tab');
 
   expect(screen.getByTestId('job-status')).toHaveTextContent(/No window/);
+});
+
+test('a job shows no go once its lift limit is below the wind', async () => {
+  const go = anLmra({ activity: 'crane', liftLimit: '12', reading: aReading('5', 'crane') });
+
+  await openJob({ job: { activity: 'crane', liftLimitMs: 4 }, lmras: [go] });
+
+  expect(screen.getByText(texts.en.lmra.turned)).toBeVisible();
+  expect(screen.queryByText(texts.en.lmra.result.go)).toBeNull();
 });
 
 test('the selection says how many of its jobs the search does not show', async () => {

@@ -37,10 +37,12 @@ test('a job that is moved to tomorrow leaves today’s go behind', () => {
   expect(statusOf({ date: '2027-01-08', latestLmra: GO }, [GO]).kind).toBe('window');
 });
 
-test('a go gives way to the window once the lift plan’s limit has been lowered', () => {
+test('a go is a caution once the job’s lift limit is below the wind', () => {
   const go = anLmra({ activity: 'crane', liftLimit: '12', reading: aReading('5', 'crane') });
 
-  expect(statusOf({ activity: 'crane', liftLimitMs: 4, latestLmra: go }, [go]).kind).toBe('window');
+  expect(statusOf({ activity: 'crane', liftLimitMs: 4, latestLmra: go }, [go])).toMatchObject({
+    status: { tone: 'caution' },
+  });
 });
 
 test('a go for the job’s own activity and limit is shown', () => {

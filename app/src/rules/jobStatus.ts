@@ -37,7 +37,7 @@ export function jobStatus(
   const stop = stops.at(-1);
   if (stop && job.status === 'open') return { kind: 'stopInOtherJob', stop };
   if (draft && berlinDay(draft.touchedAt) === today) return { kind: 'draft', draft };
-  if (current && goSpeaksFor(job, situation, today)) return current;
+  if (current && goSpeaksFor(job, today)) return current;
 
   if (job.status === 'done') {
     const tone = job.stateLeft ? STATE_TONES[job.stateLeft] : 'unknown';
@@ -51,21 +51,19 @@ export function jobStatus(
 }
 
 /**
- * A row does not say what its go was for. So a go stands for no later day, other activity or lower
- * limit, and never for the turbine's condition.
+ * A row does not say what its go was for. So a go stands for no later day or other activity, and
+ * never for the turbine's condition.
  */
-function goSpeaksFor(job: JobSummary, situation: Situation | null, today: string): boolean {
+function goSpeaksFor(job: JobSummary, today: string): boolean {
   if (job.date > today) return false;
   if (job.status === 'done') return job.stateLeft === null || job.stateLeft === 'running';
-  if (job.activity !== null && job.activity !== job.latestLmra?.activity) return false;
 
-  const go = situation?.recentLmras.findLast(({ jobId }) => jobId === job.id);
-  return job.liftLimitMs === null || (go?.limitMs ?? Infinity) <= job.liftLimitMs;
+  return job.activity === null || job.activity === job.latestLmra?.activity;
 }
 
 /** A stop that still stands counts even if a wrong clock dated the job's last LMRA to another day. */
 function currentLmra(
-  { id, latestLmra }: JobSummary,
+  { id, latestLmra, liftLimitMs }: JobSummary,
   situation: Situation | null,
   stops: Lmra[],
   now: Date,
@@ -75,7 +73,7 @@ function currentLmra(
 
   if (ofToday?.result === 'go') {
     const go = situation?.recentLmras.findLast(isOwn);
-    const status = go ? lmraStatus(go, situation) : uncheckedStatus(ofToday);
+    const status = go ? lmraStatus(go, situation, liftLimitMs) : uncheckedStatus(ofToday);
 
     return { kind: 'lmra', lmra: ofToday, status };
   }

@@ -1,7 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 
 import type { Situation } from './assess';
-import { limitFor } from './limit';
+import { activityLimit } from './limit';
 import { newestReading, activeStops } from './recent';
 import { heightOf } from './weather';
 import type { Assessment, Lmra, LmraOutcome } from '../../types/lmra';
@@ -46,11 +46,15 @@ export function uncheckedStatus({ result }: LmraOutcome): LmraStatus {
   };
 }
 
-/** The situation is null while it is still loading. */
-export function lmraStatus(lmra: Lmra, situation: Situation | null): LmraStatus {
+/** The situation is null while it is still loading. `liftLimitMs` is the limit that the LMRA's job has now. */
+export function lmraStatus(
+  lmra: Lmra,
+  situation: Situation | null,
+  liftLimitMs: number | null = null,
+): LmraStatus {
   if (situation === null || !isGoOfToday(lmra, situation.now)) return uncheckedStatus(lmra);
 
-  const { present, since } = judgeForGo(lmra, situation);
+  const { present, since } = judgeForGo(lmra, situation, liftLimitMs);
   const newBlockers = [...present.filter(isPresent), ...since].filter(
     (hazard) => blocksWork(hazard) && !isDataGap(hazard) && !wasKnown(hazard, lmra),
   );
@@ -81,12 +85,13 @@ export function recordedTone(lmra: Lmra): Tone {
 function judgeForGo(
   go: Lmra,
   { limits, weather, recentLmras, now }: Situation,
+  liftLimitMs: number | null,
 ): Record<'present' | 'since', Hazard[]> {
   const { activity } = go;
-  // The limit in Settings may have been lowered since.
+  // The limit in Settings or the job's lift limit may have been lowered since.
   const limitMs = Math.min(
     go.limitMs ?? Infinity,
-    limitFor(activity, limits, '') ?? limits.windLimitMs,
+    activityLimit(activity, limits, liftLimitMs) ?? limits.windLimitMs,
   );
   const reading = newestReading(recentLmras, activity, now);
   if (weather === null) {

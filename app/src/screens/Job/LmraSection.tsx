@@ -37,7 +37,7 @@ export function LmraSection({ job }: { job: Job }): ReactElement {
   const stops = recentStops(situation?.recentLmras ?? [], now);
 
   function renderLmra(lmra: Lmra): ReactElement {
-    const status = lmraStatus(lmra, situation);
+    const status = lmraStatus(lmra, situation, job.liftLimitMs);
     const offersNew = lmra === latest && !hasDraft;
 
     return (

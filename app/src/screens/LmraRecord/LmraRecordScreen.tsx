@@ -43,7 +43,7 @@ function LmraRecord({ job, navigation, route }: Props & { job: Job }): ReactElem
   const situation = useSituation(job.turbine.id);
   const lmra = useLmras(jobId).data?.find(({ id }) => id === lmraId);
   const { hasDraft, enter } = useLmraEntry(jobId);
-  const status = lmra && lmraStatus(lmra, situation);
+  const status = lmra && lmraStatus(lmra, situation, job.liftLimitMs);
   const { background, color } = TONES[status?.tone ?? 'unknown'];
 
   return (
