@@ -27,7 +27,7 @@ test('a job shows no go once its lift limit is below the wind', async () => {
   expect(screen.queryByText(texts.en.lmra.result.go)).toBeNull();
 });
 
-test('the selection says how many of its jobs the search does not show', async () => {
+test('a job that was ticked in an earlier search is not sent', async () => {
   const phone = await aPhoneWithJob({ job: { customer: 'Nordwind' } });
   await storeWork(phone, { job: { id: 'other', customer: 'Müller' } });
   await phone.openApp();
@@ -38,9 +38,8 @@ test('the selection says how many of its jobs the search does not show', async (
   await tap(/Select all/, 'checkbox');
 
   await type('Search jobs', 'Müller');
-  await tap(/Select all/, 'checkbox');
 
-  expect(screen.getByText('2 selected · 1 of them not in this list')).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Send PDF/ })).toBeDisabled();
 });
 
 test('a search finds its job while nothing can be saved', async () => {

@@ -25,6 +25,8 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
   const [search, setSearch] = useState<string | null>(null);
   const { list, loadMore } = useJobList({ status, search: search?.trim() ?? '' });
   const selection = useJobSelection();
+  // A tick from an earlier search may be on another customer's job, so only listed jobs count.
+  const selectedIds = list.data?.ids.filter((id) => selection.ids.has(id)) ?? [];
 
   // The selection's dock takes the place of the tab bar.
   useLayoutEffect(() => {
@@ -64,7 +66,7 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
         }
       </QueryBoundary>
       {selection.isActive ? (
-        <SelectionActions jobIds={[...selection.ids]} onDone={selection.end} />
+        <SelectionActions jobIds={selectedIds} onDone={selection.end} />
       ) : (
         <Column style={styles.floating}>
           <Button label={t('jobs.new')} icon="plus" onPress={startJob} />
