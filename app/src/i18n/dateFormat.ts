@@ -14,6 +14,8 @@ export interface DateFormat {
   /** Shows the weekday, day and month. */
   day: DateFormatter;
   dayAndMonth: DateFormatter;
+  /** Shows an ISO day's day and month, and its year only if that is not the year of `today`. */
+  shortDate: (day: string, today: string) => string;
   /** Shows the day, month and time. */
   dayAndTime: DateFormatter;
   /** Shows the weekday, the full date and the time. */
@@ -60,10 +62,15 @@ export function createDateFormat(language: Language, t: TFunction): DateFormat {
     hourCycle: 'h23',
   };
 
+  const withYear = formatter({ ...dayAndMonth, year: 'numeric' });
+  const withoutYear = formatter(dayAndMonth);
+
   return {
-    date: formatter({ ...dayAndMonth, year: 'numeric' }),
+    date: withYear,
     day: formatter({ ...dayAndMonth, weekday: 'short' }),
-    dayAndMonth: formatter(dayAndMonth),
+    dayAndMonth: withoutYear,
+    shortDate: (day, today) =>
+      day.slice(0, 4) === today.slice(0, 4) ? withoutYear(day) : withYear(day),
     dayAndTime: formatter({ ...dayAndMonth, ...clock }),
     dateAndTime: formatter({ ...dayAndMonth, ...clock, weekday: 'short', year: 'numeric' }),
     weekdayAndDate: formatter({ ...dayAndMonth, weekday: 'short', year: 'numeric' }),

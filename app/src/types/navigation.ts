@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Turbine } from '@turmlog/contract';
 
 import type { PaidFeature } from './billing';
+import type { FindingDetails } from './finding';
 import type { Library } from './library';
 import type { Bounds } from './map';
 import type { WorkKind } from './plannedWork';
@@ -34,6 +35,14 @@ export type StackParams = {
   Job: { jobId: string };
   MoveJobs: { jobIds: string[] };
   Photo: { jobId: string; photoId: string };
+  JobFindings: { jobId: string };
+  /** Without a `findingId` the form makes a new finding, which starts with the photo and `prefill`. */
+  Finding: {
+    jobId: string;
+    findingId?: string;
+    photoId?: string;
+    prefill?: Partial<FindingDetails>;
+  };
   LmraForm: { jobId: string };
   LmraRecord: { jobId: string; lmraId: string };
   Report: { jobId: string; reportId: string };

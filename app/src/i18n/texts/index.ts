@@ -6,6 +6,7 @@ import { common } from './common';
 import { damage } from './damage';
 import { directory } from './directory';
 import { emergency } from './emergency';
+import { findings } from './findings';
 import { forecast } from './forecast';
 import { handOver } from './handOver';
 import { hazards } from './hazards';
@@ -40,6 +41,7 @@ function collect(language: Language) {
     ...jobs[language],
     ...jobList[language],
     ...photos[language],
+    ...findings[language],
     ...strayFiles[language],
     ...lmra[language],
     ...lmraForm[language],
