@@ -61,18 +61,15 @@ test.each([
   expect(screen.getByText(text)).toBeVisible();
 });
 
-test('a caption and a finding are saved', async () => {
+test('a caption is saved', async () => {
   const phone = await openJob({ photos: [{}] });
   await tap('Photo 1');
 
   await type('Caption', 'Rust on bolt 41');
-  await tap('Major', 'radio');
   await phone.restartApp();
   await goToJob();
 
-  expect(
-    screen.getByRole('button', { name: 'Photo 1 · Major finding · Rust on bolt 41' }),
-  ).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Photo 1 · Rust on bolt 41' })).toBeVisible();
 });
 
 test('a caption that is too long says by how much', async () => {

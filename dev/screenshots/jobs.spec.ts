@@ -27,7 +27,6 @@ test('a job from its LMRA to its PDF', async ({ tour, page }) => {
   }
   await tour.tap(/oto 3$/);
   await tour.fill(texts.photos.caption, 'Flugrost an der Scheibe von Schraube 41');
-  await tour.tap(texts.findings.minor, 'radio');
   await tour.screenshot('photo');
   await tour.back();
   await tour.fill(texts.jobs.notes, 'Flansch 1 und 2 geprüft, alle Markierungen fluchten.');

@@ -67,8 +67,8 @@ const USUAL = {
   lmras: [GO, STOP],
   photos: [
     { caption: 'Turmtür', lat: 53.91, lon: 9.12 },
-    { caption: 'Spalt <b & >0,2 mm am Flansch 2', finding: 'major', lat: 53.91, lon: 9.12 },
-    { caption: 'Flugrost an der Scheibe von Schraube 41', finding: 'minor', takenAt: null },
+    { caption: 'Spalt <b & >0,2 mm am Flansch 2', lat: 53.91, lon: 9.12 },
+    { caption: 'Flugrost an der Scheibe von Schraube 41', takenAt: null },
   ],
 } satisfies Sample;
 

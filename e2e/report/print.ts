@@ -41,7 +41,11 @@ export async function printSample(
     fonts: await tools.printer.readFonts(),
   });
 
-  const uri = await printReport(tools, { job: aJob(job), lmras, photos: stored }, context);
+  const uri = await printReport(
+    tools,
+    { job: aJob(job), lmras, photos: stored, findings: [] },
+    context,
+  );
 
   return files.read(uri);
 }

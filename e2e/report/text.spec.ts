@@ -24,7 +24,7 @@ test('the first page runs from the company to the signature lines', async ({ pag
       stateLeft: 'limited',
       notes: 'Flange 3 is left.',
     },
-    photos: [{ caption: 'Rust on bolt 41', finding: 'minor' }],
+    photos: [{ caption: 'Rust on bolt 41' }],
   });
 
   expect(first?.text).toMatch(

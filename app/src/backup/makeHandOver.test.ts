@@ -65,6 +65,9 @@ test('a hand-over holds the job’s own records, and no draft, favorite, wrench 
   expect(KINDS.filter((kind) => work[kind].length > 0)).toEqual([
     'jobs',
     'photos',
+    'findings',
+    'findingEntries',
+    'findingPhotos',
     'lmras',
     'reports',
     'heldPictures',

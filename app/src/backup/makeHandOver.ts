@@ -7,6 +7,7 @@ import { berlinDay } from '../rules/berlin';
 import { selectForHandOver } from '../rules/handOver';
 import { listNotedSites } from '../storage/knownTurbines';
 import { readAllWork } from '../storage/work/allWork';
+import { listOpenFindings } from '../storage/work/findings/openFindings';
 import { readWholeJob } from '../storage/work/jobs';
 import { savedFileSize } from '../storage/work/savedFiles';
 import type { HandOverRequest } from '../types/backup';
@@ -49,8 +50,13 @@ export async function makeHandOver(
 async function readSelectedWork(tools: Tools, request: HandOverRequest): Promise<Work> {
   const { workDb, files } = tools;
 
-  // Reading a job rejects if it is damaged, so that no job arrives without an LMRA that says stop.
-  for (const id of request.jobIds) await readWholeJob(workDb, id);
+  const findingIds = new Set<string>();
+  for (const jobId of request.jobIds) {
+    // Reading a job rejects if it is damaged, so that no job arrives without an LMRA that says stop.
+    const { job, findings } = await readWholeJob(workDb, jobId);
+    const open = await listOpenFindings(workDb, job.turbine.id);
+    for (const { id } of [...findings, ...open]) findingIds.add(id);
+  }
 
   const ignoreOtherDamage = () => undefined;
   const allWork = await workDb.transaction((transaction) =>
@@ -58,5 +64,5 @@ async function readSelectedWork(tools: Tools, request: HandOverRequest): Promise
   );
   const sites = request.withSiteNotes ? await listNotedSites(tools) : [];
 
-  return selectForHandOver(allWork, request, sites);
+  return selectForHandOver(allWork, request, sites, findingIds);
 }

@@ -1,6 +1,7 @@
 import type { BackupTools } from './format';
 import type { Backup } from './openBackup';
 import { hasSameFile } from './restoreFiles';
+import { incomingFindings } from '../rules/restore/incomingFindings';
 import { planKind } from '../rules/restore/planKind';
 import { findSuperseded } from '../rules/restore/superseded';
 import { withUniqueNames, withUniquePaths, withOwnIds } from '../rules/restore/uniqueNames';
@@ -30,6 +31,7 @@ export async function planRestore(
   const own = withoutRecords(phone, replaced);
   const incoming = {
     ...withoutRecords(file, skipped),
+    ...incomingFindings(file, phone),
     reports: await placeReports(tools, backup, phone.reports),
     wrenches: withUniqueNames(withOwnIds(file.wrenches, phone.wrenches), phone.wrenches),
   };

@@ -23,11 +23,14 @@ import { workMigrations } from '../storage/work/migrations';
 const zip = readReleased('backup-format-1.zip');
 const entries = unzipSync(zip);
 
+/** A photo's `finding` becomes a record of its own, which markedPhotos.test.ts covers. */
+const DROPPED_FIELDS = ['changedAt', 'finding'];
+
 /** Reads the released records as plain JSON, so that no schema of today can drop a field unnoticed. */
 function releasedWork(): object {
   const json = strFromU8(entries['content.json'] ?? new Uint8Array());
   const content: unknown = JSON.parse(json, (key, value: unknown) =>
-    key === 'changedAt' ? undefined : value,
+    DROPPED_FIELDS.includes(key) ? undefined : value,
   );
   const { logo, ...lists } = z
     .object({ work: z.looseObject({ logo: z.string() }) })

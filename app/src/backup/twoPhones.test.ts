@@ -30,7 +30,6 @@ const JOB_COLUMNS = [
 const VALUE_QUERIES = [
   ...JOB_COLUMNS.map((column) => `SELECT 'jobs/' || id || '/${column}', ${column} FROM jobs`),
   "SELECT 'photos/' || id || '/caption', caption FROM photos",
-  "SELECT 'photos/' || id || '/finding', finding FROM photos",
   "SELECT 'photos/' || id || '/lat', lat || ' ' || lon FROM photos",
   "SELECT 'lmras/' || (record ->> 'id'), record FROM lmras",
   "SELECT 'lmraDrafts/' || jobId || '/form', touchedAt || (form -> 'notes') FROM lmraDrafts",

@@ -1,8 +1,12 @@
 import { z } from 'zod';
 
+import { EMPTY_DETAILS } from '../rules/findings/emptyDetails';
+import { SEVERITIES } from '../types/finding';
+
 const format1Schema = z.looseObject({
   work: z.looseObject({
     jobs: z.array(z.looseObject({})),
+    photos: z.array(z.looseObject({ finding: z.enum(SEVERITIES).nullable(), addedAt: z.string() })),
     logo: z.string().nullable(),
     lmraDrafts: z.array(z.looseObject({ touchedAt: z.string() })),
   }),
@@ -20,5 +24,35 @@ function fromFormat1(json: unknown): unknown {
   const logos = work.logo === null ? [] : [{ dataUrl: work.logo }];
   const lmraDrafts = work.lmraDrafts.map((draft) => ({ ...draft, startedAt: draft.touchedAt }));
 
-  return { ...rest, work: { ...work, jobs, logos, lmraDrafts } };
+  return { ...rest, work: { ...work, jobs, logos, lmraDrafts, ...findingsFromPhotos(work) } };
+}
+
+/** A finding takes its photo's id, as in the migration of `work.db`, so a restore doubles none. */
+function findingsFromPhotos({ jobs, photos }: z.infer<typeof format1Schema>['work']): object {
+  const jobsById = new Map(jobs.map((job) => [job.id, job]));
+  const marked = photos.flatMap((photo) => {
+    const job = jobsById.get(photo.jobId);
+
+    return job && photo.finding ? { photo, job } : [];
+  });
+
+  return {
+    findings: marked.map(({ photo, job }) => ({ id: photo.id, turbine: job.turbine })),
+    findingEntries: marked.map(({ photo, job }) => ({
+      ...EMPTY_DETAILS,
+      findingId: photo.id,
+      jobId: job.id,
+      state: 'new',
+      day: job.date,
+      jobCreatedAt: job.createdAt,
+      recordedOn: photo.addedAt.split('T')[0],
+      description: photo.caption,
+      severity: photo.finding,
+    })),
+    findingPhotos: marked.map(({ photo, job }) => ({
+      findingId: photo.id,
+      jobId: job.id,
+      photoId: photo.id,
+    })),
+  };
 }

@@ -15,6 +15,9 @@ export function emptyWork(): Work {
   return {
     jobs: [],
     photos: [],
+    findings: [],
+    findingEntries: [],
+    findingPhotos: [],
     lmras: [],
     reports: [],
     lmraDrafts: [],

@@ -69,11 +69,12 @@ export async function listNotedSites(databases: Databases): Promise<NotedSite[]>
   return sites;
 }
 
-/** On a phone that was restored from a backup, only a job or a favorite knows a former turbine. */
+/** On a phone that was restored from a backup, only the user's work knows a former turbine. */
 async function findCopyInWork(workDb: SqlReader, id: string): Promise<Turbine | null> {
   const row = await workDb.getFirstAsync<{ turbine: string }>(
     `SELECT turbine, createdAt AS copiedAt FROM jobs WHERE turbineId = $id
      UNION ALL SELECT turbine, addedAt FROM favorites WHERE turbineId = $id
+     UNION ALL SELECT turbine, NULL FROM findings WHERE turbineId = $id
      ORDER BY copiedAt DESC`,
     { $id: id },
   );

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { idSchema, storedTurbineSchema, timeSchema, type StoredTurbine } from './stored';
+
 export const COMPONENTS = [
   'foundation',
   'tower',
@@ -40,6 +42,34 @@ export const findingDetailsSchema = z.object({
 });
 export type FindingDetails = z.infer<typeof findingDetailsSchema>;
 
+/** A finding belongs to a turbine. Its entries say what it is and whether it is open. */
+export const findingSchema = z.object({ id: idSchema, turbine: storedTurbineSchema });
+export type Finding = z.infer<typeof findingSchema>;
+
+/** An entry is what one job said about a finding. */
+export const findingEntrySchema = findingDetailsSchema.extend({
+  findingId: idSchema,
+  /** The job may have been deleted, or be on another phone. */
+  jobId: idSchema,
+  state: z.enum(['new', 'stillThere', 'fixed']),
+  /** The day and `jobCreatedAt` place the entry among the turbine's jobs, also without its own. */
+  day: z.iso.date(),
+  jobCreatedAt: timeSchema,
+  /** The state was entered on this day, by the phone's clock. */
+  recordedOn: z.iso.date(),
+});
+export type FindingEntry = z.infer<typeof findingEntrySchema>;
+
+/** This record attaches one of a job's photos to that job's entry. */
+export const findingPhotoSchema = z.object({
+  findingId: idSchema,
+  jobId: idSchema,
+  photoId: idSchema,
+});
+export type FindingPhoto = z.infer<typeof findingPhotoSchema>;
+
+export type FindingCounts = Record<FindingEntry['state'], number>;
+
 /** A job finding is a finding as it stood in one job. */
 export interface JobFinding {
   id: string;
@@ -49,4 +79,19 @@ export interface JobFinding {
   foundOn: string;
   /** The photos are those of this job. */
   photoIds: string[];
+}
+
+export type FindingInput = Pick<JobFinding, 'id' | 'details' | 'photoIds'>;
+
+export interface FindingCheck {
+  id: string;
+  /** Null takes the job's check back. */
+  state: 'fixed' | 'stillThere' | null;
+}
+
+/** An open finding has the wording of its latest entry. */
+export interface OpenFinding extends Pick<JobFinding, 'id' | 'details' | 'foundOn'> {
+  turbine: StoredTurbine;
+  /** This is the latest job on this phone that has an entry for the finding. */
+  jobId: string | null;
 }

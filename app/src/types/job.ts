@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { FindingCounts, JobFinding } from './finding';
 import { ACTIVITIES, type Lmra, type LmraOutcome } from './lmra';
 import type { Photo } from './photo';
 import { idSchema, storedTurbineSchema, timeSchema } from './stored';
@@ -65,6 +66,7 @@ export interface JobSummary extends Omit<
   /** The turbine is null if its saved copy is damaged, so that one job cannot hide the whole list. */
   turbine: ListedTurbine | null;
   latestLmra: LmraOutcome | null;
+  findingCounts: FindingCounts;
 }
 
 /** `JobWithRecords` is a job with all the records that its report prints. */
@@ -72,6 +74,7 @@ export interface JobWithRecords {
   job: Job;
   lmras: Lmra[];
   photos: Photo[];
+  findings: JobFinding[];
 }
 
 /** A search that is not empty covers all jobs, whatever the status is. */

@@ -3,16 +3,12 @@ import { z } from 'zod';
 
 import { idSchema, timeSchema } from './stored';
 
-export const FINDINGS = ['minor', 'major'] as const;
-export type Finding = (typeof FINDINGS)[number];
-
 export const photoSchema = z.object({
   id: idSchema,
   jobId: idSchema,
   /** The path is relative to the documents folder, which iOS moves on an update. */
   filePath: z.string(),
   caption: z.string(),
-  finding: z.enum(FINDINGS).nullable(),
   /** The time is null if the photo's EXIF data has no usable one. */
   takenAt: timeSchema.nullable(),
   addedAt: timeSchema,
@@ -27,7 +23,7 @@ export const pendingPhotoSchema = z.object({
   filePath: z.string().regex(/^held\/[\w-]+\.jpg$/),
 });
 
-export type PhotoChange = Partial<Pick<Photo, 'caption' | 'finding' | 'lat' | 'lon'>>;
+export type PhotoChange = Partial<Pick<Photo, 'caption' | 'lat' | 'lon'>>;
 
 /** An incoming photo is still at full size and has not been saved to a job yet. */
 export interface IncomingPhoto extends Pick<Photo, 'takenAt'> {

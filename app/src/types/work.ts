@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { favoriteSchema } from './favorite';
+import { findingEntrySchema, findingPhotoSchema, findingSchema } from './finding';
 import { jobSchema } from './job';
 import { jobDraftSchema, lmraSchema } from './lmra';
 import { pendingPhotoSchema, photoSchema } from './photo';
@@ -13,6 +14,9 @@ export const workSchema = z.object({
   // A restore writes the kinds in this order, so each stands after those that it refers to.
   jobs: z.array(jobSchema),
   photos: z.array(photoSchema),
+  findings: z.array(findingSchema),
+  findingEntries: z.array(findingEntrySchema),
+  findingPhotos: z.array(findingPhotoSchema),
   lmras: z.array(lmraSchema),
   reports: z.array(reportSchema),
   lmraDrafts: z.array(jobDraftSchema),
@@ -39,6 +43,9 @@ export type KindWithFile = { [K in Kind]: 'filePath' extends keyof Records[K] ? 
 interface UncomparedFields {
   jobs: 'id' | 'turbine' | 'createdAt' | 'updatedAt';
   photos: 'id' | 'jobId' | 'filePath' | 'takenAt' | 'addedAt' | 'lon';
+  findings: 'id' | 'turbine';
+  findingEntries: 'findingId' | 'jobId' | 'day' | 'jobCreatedAt' | 'recordedOn';
+  findingPhotos: 'findingId' | 'jobId' | 'photoId';
   lmras: keyof Records['lmras'];
   reports: 'id' | 'jobId' | 'filePath' | 'sizeBytes' | 'createdAt';
   lmraDrafts: 'jobId' | 'startedAt' | 'touchedAt';

@@ -19,7 +19,7 @@ export const DONE_JOBS: SampleJob[] = [
     at: [0, 2],
     stateLeft: 'running',
     notes: 'Erosion an Blatt A bei der Jahreswartung erneut ansehen.',
-    photos: [{ scene: 'blade', caption: 'Erosion an der Vorderkante, Blatt A', finding: 'minor' }],
+    photos: [{ scene: 'blade', caption: 'Erosion an der Vorderkante, Blatt A' }],
   },
   { ...BASE, day: -4, at: [2, 0], stateLeft: 'running', photos: [{ scene: 'door' }] },
   {
@@ -45,7 +45,7 @@ export const DONE_JOBS: SampleJob[] = [
     lmra: { gust: '5,8' },
     photos: [
       { scene: 'door', caption: 'Turmeingang' },
-      { scene: 'blade', caption: 'Riss an der Hinterkante, Blatt B, 35 cm', finding: 'major' },
+      { scene: 'blade', caption: 'Riss an der Hinterkante, Blatt B, 35 cm' },
     ],
   },
   {
@@ -71,10 +71,10 @@ export const OPEN_JOBS: SampleJob[] = [
     photos: [
       { scene: 'door', caption: 'Turmeingang' },
       { scene: 'flange', caption: 'Turmflansch 1' },
-      { scene: 'bolt', caption: 'Korrosion an Schraube 14, Flansch 1', finding: 'minor' },
+      { scene: 'bolt', caption: 'Korrosion an Schraube 14, Flansch 1' },
       { scene: 'flange', caption: 'Turmflansch 2' },
       { scene: 'bolt' },
-      { scene: 'blade', caption: 'Riss an der Saugseite, Blatt C', finding: 'major' },
+      { scene: 'blade', caption: 'Riss an der Saugseite, Blatt C' },
       { scene: 'blade' },
     ],
   },

@@ -20,7 +20,6 @@ export async function saveSamplePhoto(
     id: tools.newId(),
     jobId: job.id,
     caption: '',
-    finding: null,
     takenAt: job.updatedAt,
     addedAt: job.updatedAt,
     lat: job.turbine.lat,

@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '../../contexts/ServicesContext';
 import { fitCaption, MAX_CAPTION_LENGTH } from '../../rules/photos';
 import { changePhoto, deletePhoto, listPhotos } from '../../storage/work/photos';
-import type { Finding, Photo } from '../../types/photo';
+import type { Photo } from '../../types/photo';
 import { useAutosavedText, type AutosavedText } from '../common/useAutosavedText';
 import { queryKeys } from '../query/queryKeys';
 import { useAppMutation, type Mutation } from '../query/useAppMutation';
@@ -34,16 +34,6 @@ export function useCaption({ id, jobId, caption }: Photo): AutosavedText {
   });
 
   return useAutosavedText(caption, save, (text) => fitCaption(text).length <= MAX_CAPTION_LENGTH);
-}
-
-export function useSetFinding({ id, jobId }: Photo): Mutation<Finding | null> {
-  const { workDb } = useServices();
-
-  return useAppMutation({
-    mutationKey: ['setFinding'],
-    mutationFn: (finding) => changePhoto(workDb, id, { finding }),
-    invalidates: queryKeys.photos(jobId),
-  });
 }
 
 export function useDeletePhoto(photo: Photo, onDeleted: () => void): Mutation {

@@ -1,7 +1,9 @@
 import { draftText } from './draftText';
+import { findingFields } from './findingFields';
 import type { Difference } from '../../types/restore';
 import type { ComparedFields, Kind, Records, Work } from '../../types/work';
 import type { Localizer } from '../createLocalizer';
+import { findingTitle } from '../findingTexts';
 import { joinDistinct } from '../joinDistinct';
 import { photoPosition } from '../photoFacts';
 import { chartRowText } from '../wrenchFacts';
@@ -86,10 +88,15 @@ function textsByKind(
       subject: photoName,
       fields: {
         caption: (photo) => text(t('photos.caption'), photo.caption),
-        finding: (photo) => text(t('photos.finding'), t(`findings.${photo.finding ?? 'none'}`)),
         lat: (photo) => text(t('restore.fields.position'), photoPosition(photo, localizer)),
       },
     },
+    findings: NEVER_DIFFERS,
+    findingEntries: {
+      subject: (entry) => joinDistinct(findingTitle(entry, localizer), jobName(entry.jobId)),
+      fields: findingFields(localizer),
+    },
+    findingPhotos: NEVER_DIFFERS,
     lmras: NEVER_DIFFERS,
     reports: NEVER_DIFFERS,
     lmraDrafts: {

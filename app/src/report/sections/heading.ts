@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { StateLeft } from '../../types/job';
-import type { Photo } from '../../types/photo';
+import type { JobFinding } from '../../types/finding';
 import type { Tone } from '../../types/tone';
 import type { ReportContent } from '../content';
 import { SKYLINE } from '../drawings';
@@ -37,7 +37,7 @@ export function heading(content: ReportContent): Html {
     ${summaryHtml(content)}`;
 }
 
-function summaryHtml({ job: { stateLeft, status }, photos, t }: ReportContent): Html {
+function summaryHtml({ job: { stateLeft, status }, findings, t }: ReportContent): Html {
   const state =
     stateLeft === null
       ? statementHtml('unknown', t('report.notStated'))
@@ -55,14 +55,14 @@ function summaryHtml({ job: { stateLeft, status }, photos, t }: ReportContent): 
     </div>
     <div>
       <p class="muted">${t('report.findings')}</p>
-      ${findingCounts(photos, t)}
+      ${findingCounts(findings, t)}
     </div>
   </div>`;
 }
 
-function findingCounts(photos: Photo[], t: TFunction): Html {
-  const major = photos.filter(({ finding }) => finding === 'major').length;
-  const minor = photos.filter(({ finding }) => finding === 'minor').length;
+function findingCounts(findings: JobFinding[], t: TFunction): Html {
+  const major = findings.filter(({ details }) => details.severity === 'major').length;
+  const minor = findings.filter(({ details }) => details.severity === 'minor').length;
   if (major + minor === 0) return statementHtml('unknown', t('report.noFindings'));
 
   return statementHtml(

@@ -3,7 +3,7 @@ import { joinDistinct } from '../../i18n/joinDistinct';
 import { photoPosition, photoTime } from '../../i18n/photoFacts';
 import type { PrintedPhoto, ReportContent } from '../content';
 import { html, type Html } from '../html';
-import { badge, FINDING_TONES, pageHead } from '../parts';
+import { pageHead } from '../parts';
 
 const PHOTOS_PER_PAGE = 2;
 
@@ -23,7 +23,7 @@ export function photoPages(content: ReportContent): Html[] {
 
 function figureHtml(photo: PrintedPhoto, number: number, localizer: Localizer): Html {
   const { t } = localizer;
-  const { finding, caption } = photo;
+  const { caption } = photo;
   // Base64 has nothing to escape, and looking through megabytes of it is slow on a phone.
   const jpeg: Html = { markup: photo.jpegBase64 };
   const image = photo.jpegBase64
@@ -35,7 +35,6 @@ function figureHtml(photo: PrintedPhoto, number: number, localizer: Localizer): 
     <figcaption>
       <p class="photo-line">
         <b>${t('photos.numbered', { number })}</b>
-        ${finding && badge(FINDING_TONES[finding], t(`photos.findingOf.${finding}`))}
         <span class="muted"
           >${joinDistinct(photoTime(photo, localizer), photoPosition(photo, localizer))}</span
         >

@@ -2,10 +2,10 @@ import type { ReportContent } from '../content';
 import { html, type Html } from '../html';
 import { asTyped, badge, FINDING_TONES, listTable } from '../parts';
 
-/** A finding is a photo that is marked as one. */
-export function findings({ photos, t }: ReportContent): Html | null {
-  const rows = photos.flatMap(({ finding, caption }, index) => {
-    if (finding === null) return [];
+export function findings({ photos, findings, t }: ReportContent): Html | null {
+  const rows = photos.flatMap(({ id, caption }, index) => {
+    const finding = findings.find(({ photoIds }) => photoIds.includes(id))?.details.severity;
+    if (!finding) return [];
 
     return html`<tr>
       <td class="narrow"><b>${index + 1}</b></td>

@@ -6,12 +6,10 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
 import type { ShownPhoto } from '../../hooks/photos/usePhotos';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { radius } from '../../theme/metrics';
-import type { Finding } from '../../types/photo';
 
 const GUTTER = 3;
 
@@ -26,14 +24,10 @@ export function PhotoGrid({ photos, onOpen }: Props): ReactElement | null {
 
   return (
     <Row wrap style={styles.grid}>
-      {photos.map(({ id, uri, caption, finding }, index) => (
+      {photos.map(({ id, uri, caption }, index) => (
         <Column key={id} style={styles.cell}>
           <Touchable
-            aria-label={joinDistinct(
-              t('photos.numbered', { number: index + 1 }),
-              finding && t(`photos.findingOf.${finding}`),
-              caption,
-            )}
+            aria-label={joinDistinct(t('photos.numbered', { number: index + 1 }), caption)}
             background="surfaceMuted"
             corners="tile"
             style={styles.tile}
@@ -47,22 +41,10 @@ export function PhotoGrid({ photos, onOpen }: Props): ReactElement | null {
                 </Text>
                 {caption !== '' && <Icon name="text" color="onPanel" size="inline" />}
               </Row>
-              {finding && <FindingTag finding={finding} />}
             </Row>
           </Touchable>
         </Column>
       ))}
-    </Row>
-  );
-}
-
-function FindingTag({ finding }: { finding: Finding }): ReactElement {
-  const isMajor = finding === 'major';
-  const { icon, onSurface } = TONES[isMajor ? 'stop' : 'caution'];
-
-  return (
-    <Row background={isMajor ? 'stopSoft' : 'cautionSoft'} padding="xs" style={styles.tag}>
-      <Icon name={icon} color={onSurface} size="inline" />
     </Row>
   );
 }

@@ -8,17 +8,10 @@ import { Dock } from '../../components/Dock';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { ScrollBody } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { Segments } from '../../components/Segments';
 import { TextButton } from '../../components/TextButton';
 import { useConfirm } from '../../hooks/common/useConfirm';
-import {
-  useCaption,
-  useDeletePhoto,
-  useSetFinding,
-  type ShownPhoto,
-} from '../../hooks/photos/usePhotos';
-import { FINDINGS, type Photo } from '../../types/photo';
+import { useCaption, useDeletePhoto, type ShownPhoto } from '../../hooks/photos/usePhotos';
+import type { Photo } from '../../types/photo';
 
 interface Props {
   photo: ShownPhoto;
@@ -32,7 +25,6 @@ export function PhotoEditor({ photo, previous, next, onShow, onLeave }: Props): 
   const { t } = useTranslation();
   const confirm = useConfirm();
   const caption = useCaption(photo);
-  const setFinding = useSetFinding(photo);
   const remove = useDeletePhoto(photo, onLeave);
 
   return (
@@ -40,15 +32,6 @@ export function PhotoEditor({ photo, previous, next, onShow, onLeave }: Props): 
       <ScrollBody>
         <LargePhoto photo={photo} />
         <CaptionField caption={caption} />
-        <Section title={t('photos.finding')}>
-          <Segments
-            label={t('photos.finding')}
-            options={['none', ...FINDINGS]}
-            getOptionLabel={(finding) => t(`findings.${finding}`)}
-            value={photo.finding ?? 'none'}
-            onChange={(finding) => setFinding.mutate(finding === 'none' ? null : finding)}
-          />
-        </Section>
         <TextButton
           icon="trash-can-outline"
           color="stop"

@@ -1,4 +1,7 @@
 import { favoriteKind } from './favorites';
+import { findingEntryKind } from './findings/entries';
+import { findingKind } from './findings/findings';
+import { findingPhotoKind } from './findings/photos';
 import { jobKind } from './jobs';
 import { lmraDraftKind } from './lmraDrafts';
 import { lmraKind } from './lmras';
@@ -17,6 +20,9 @@ import { KINDS, type Kind, type Work } from '../../types/work';
 export const RECORD_KINDS: { [K in Kind]: RecordKind<K> } = {
   jobs: jobKind,
   photos: photoKind,
+  findings: findingKind,
+  findingEntries: findingEntryKind,
+  findingPhotos: findingPhotoKind,
   lmras: lmraKind,
   reports: reportKind,
   lmraDrafts: lmraDraftKind,

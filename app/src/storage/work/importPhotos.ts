@@ -58,7 +58,6 @@ async function importPhoto(
     id: tools.newId(),
     jobId,
     caption: '',
-    finding: null,
     takenAt,
     addedAt: tools.now().toISOString(),
     lat: position?.lat ?? null,

@@ -1,11 +1,13 @@
 import type { SqlReader } from '../../types/database';
+import type { FindingCounts } from '../../types/finding';
 import { type Job, type JobSummary, listedTurbineSchema } from '../../types/job';
 import type { Activity, LmraOutcome } from '../../types/lmra';
 
 type LmraColumns = Omit<LmraOutcome, 'activity'> & { lmraActivity: Activity };
-type SummaryRow = Omit<JobSummary, 'turbine' | 'latestLmra'> & { turbine: string } & (
-    LmraColumns | Record<keyof LmraColumns, null>
-  );
+type SummaryRow = Omit<JobSummary, 'turbine' | 'latestLmra' | 'findingCounts'> & {
+  turbine: string;
+} & FindingCounts &
+  (LmraColumns | Record<keyof LmraColumns, null>);
 
 /** Open jobs come first, from the earliest day on. Done jobs follow, with the newest first. */
 export const LIST_ORDER = `status DESC,
@@ -46,7 +48,8 @@ async function readSummaries(
   const rows = await db.getAllAsync<SummaryRow>(
     `SELECT id, title, date, status, stateLeft, customer, orderNumber, jobs.activity, liftLimitMs,
             turbineId, turbineLabel, iif(json_valid(turbine), turbine, 'null') AS turbine,
-            result, lmras.activity AS lmraActivity, submittedAt
+            result, lmras.activity AS lmraActivity, submittedAt,
+            ${countOf('new')}, ${countOf('stillThere')}, ${countOf('fixed')}
      FROM jobs
      LEFT JOIN lmras ON lmras.jobId = jobs.id
        AND sequence = (SELECT max(sequence) FROM lmras WHERE jobId = jobs.id)
@@ -54,11 +57,18 @@ async function readSummaries(
     params,
   );
 
-  return rows.map(({ turbine, result, lmraActivity, submittedAt, ...job }) => ({
-    ...job,
-    turbine: listedTurbineSchema.safeParse(JSON.parse(turbine)).data ?? null,
-    latestLmra: result === null ? null : { result, activity: lmraActivity, submittedAt },
-  }));
+  return rows.map(
+    ({ turbine, result, lmraActivity, submittedAt, new: found, stillThere, fixed, ...job }) => ({
+      ...job,
+      turbine: listedTurbineSchema.safeParse(JSON.parse(turbine)).data ?? null,
+      latestLmra: result === null ? null : { result, activity: lmraActivity, submittedAt },
+      findingCounts: { new: found, stillThere, fixed },
+    }),
+  );
+}
+
+function countOf(state: keyof FindingCounts): string {
+  return `(SELECT count(*) FROM findingEntries WHERE jobId = jobs.id AND state = '${state}') AS ${state}`;
 }
 
 export async function listJobIds(db: SqlReader, status: Job['status']): Promise<string[]> {

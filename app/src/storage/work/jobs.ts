@@ -1,3 +1,5 @@
+import { deleteFindingsOnlyIn } from './findings/findings';
+import { listJobFindings } from './findings/jobFindings';
 import { listLmras } from './lmras';
 import { toRecords, type OnDamaged } from './parseStored';
 import { pendingPhotosOf } from './pendingPhotos';
@@ -98,6 +100,7 @@ export function readWholeJob(db: Database, id: string): Promise<JobWithRecords> 
       job,
       lmras: await listLmras(transaction, id),
       photos: await listPhotos(transaction, id),
+      findings: await listJobFindings(transaction, job),
     };
   });
 }
@@ -108,7 +111,7 @@ export function changeJob(db: Database, id: string, change: JobChange, now: Date
   return updateRow(db, 'jobs', id, { ...change, updatedAt: now.toISOString() });
 }
 
-/** Deletes the job together with its photos, LMRAs and PDFs. */
+/** Deletes the job together with its photos, LMRAs, PDFs and the findings that only it has. */
 export async function deleteJob(store: WorkStore, id: string): Promise<void> {
   const saved = await store.workDb.getAllAsync<SavedFile>(
     `SELECT filePath FROM photos WHERE jobId = $id
@@ -117,9 +120,10 @@ export async function deleteJob(store: WorkStore, id: string): Promise<void> {
   );
   const pending = await pendingPhotosOf(store.files, id);
 
-  await deleteWithFiles(store, [...saved, ...pending], (transaction) =>
-    transaction.runAsync('DELETE FROM jobs WHERE id = ?', [id]),
-  );
+  await deleteWithFiles(store, [...saved, ...pending], async (transaction) => {
+    await deleteFindingsOnlyIn(transaction, id);
+    await transaction.runAsync('DELETE FROM jobs WHERE id = ?', [id]);
+  });
 }
 
 export const jobKind: RecordKind<'jobs'> = {

@@ -27,5 +27,10 @@ test('a database from before there were wrenches and backups keeps its jobs and 
 
   const db = await openDatabase(driver, workMigrations);
 
-  expect(await readWholeJob(db, job.id)).toEqual({ job, lmras: [], photos: [aPhoto()] });
+  expect(await readWholeJob(db, job.id)).toEqual({
+    job,
+    lmras: [],
+    photos: [aPhoto()],
+    findings: [],
+  });
 });

@@ -1,3 +1,5 @@
+import { FINDINGS_MIGRATION } from './findings/migration';
+
 export const workMigrations: string[] = [
   `CREATE TABLE history (turbineId TEXT PRIMARY KEY, query TEXT NOT NULL, at TEXT NOT NULL);`,
   `CREATE TABLE favorites (turbineId TEXT PRIMARY KEY, turbine TEXT NOT NULL, addedAt TEXT NOT NULL);`,
@@ -122,4 +124,6 @@ export const workMigrations: string[] = [
 
   `CREATE TABLE revision (mark TEXT NOT NULL);
    INSERT INTO revision VALUES (hex(randomblob(8)));`,
+
+  FINDINGS_MIGRATION,
 ];

@@ -74,7 +74,6 @@ export const photoKind: RecordKind<'photos'> = {
   jobIdOf: ({ jobId }) => jobId,
   fields: {
     caption: { keepBoth: (a, b) => joinInLine(a.caption, b.caption, MAX_CAPTION_LENGTH) },
-    finding: {},
     lat: { togetherWith: ['lon'] },
   },
   readAll: listAllPhotos,

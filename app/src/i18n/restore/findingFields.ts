@@ -1,0 +1,31 @@
+import type { FindingEntry } from '../../types/finding';
+import type { ComparedFields } from '../../types/work';
+import type { Localizer } from '../createLocalizer';
+
+type FieldTexts = Record<
+  ComparedFields['findingEntries'],
+  (entry: FindingEntry) => { label: string; value: string | null }
+>;
+
+export function findingFields({ t, format }: Localizer): FieldTexts {
+  const text = (field: keyof FieldTexts, value: string | null) => ({
+    label: t(`restore.findingFields.${field}`),
+    value,
+  });
+
+  return {
+    state: ({ state }) => text('state', t(`finding.states.${state}`)),
+    component: ({ component }) =>
+      text('component', component && t(`finding.components.${component}`)),
+    description: ({ description }) => text('description', description),
+    severity: ({ severity }) => text('severity', t(`finding.severities.${severity}`)),
+    action: ({ action }) => text('action', action),
+    dueDate: ({ dueDate }) => text('dueDate', dueDate && format.weekdayAndDate(dueDate)),
+    blade: ({ blade }) => text('blade', blade && t('finding.bladeNamed', { blade })),
+    side: ({ side }) => text('side', side && t(`finding.sides.${side}`)),
+    radiusM: ({ radiusM }) =>
+      text('radiusM', radiusM === null ? null : format.plainNumber(radiusM)),
+    damage: ({ damage }) => text('damage', damage && t(`finding.damages.${damage}`)),
+    category: ({ category }) => text('category', category && String(category)),
+  };
+}

@@ -1,0 +1,55 @@
+import { DETAIL_COLUMNS, FOUND_ON, isLatestAndOpen } from './entries';
+import { listFindingPhotos } from './photos';
+import type { SqlReader } from '../../../types/database';
+import type { FindingDetails, JobFinding } from '../../../types/finding';
+import type { Job } from '../../../types/job';
+
+type Row = Pick<JobFinding, 'id' | 'state' | 'foundOn'> & FindingDetails;
+
+/**
+ * Lists the findings as they stood in a job, in the order in which they were made. One that earlier
+ * jobs had left open is not checked, unless the job has an entry for it.
+ */
+export function listJobFindings(db: SqlReader, job: Job): Promise<JobFinding[]> {
+  return readFindings(db, job, { withWholeDay: false });
+}
+
+/** The jobs of one day are worked in any order, so an open job can also check what the others found. */
+export function listFindingsToCheck(db: SqlReader, job: Job): Promise<JobFinding[]> {
+  return readFindings(db, job, { withWholeDay: job.status === 'open' });
+}
+
+async function readFindings(
+  db: SqlReader,
+  job: Job,
+  { withWholeDay }: { withWholeDay: boolean },
+): Promise<JobFinding[]> {
+  const isEarlier = (table: string) =>
+    `(${table}.day < $date
+      OR (${table}.day = $date AND ($withWholeDay OR ${table}.jobCreatedAt <= $createdAt)))`;
+  const rows = await db.getAllAsync<Row>(
+    `SELECT id, iif(jobId = $jobId, state, 'notChecked') AS state, ${FOUND_ON} AS foundOn,
+            ${DETAIL_COLUMNS}
+     FROM findings JOIN findingEntries AS entry ON findingId = id
+     WHERE turbineId = $turbineId AND CASE
+       WHEN id IN (SELECT findingId FROM findingEntries WHERE jobId = $jobId) THEN jobId = $jobId
+       ELSE ${isLatestAndOpen(isEarlier)} END
+     ORDER BY findings.rowid`,
+    {
+      $jobId: job.id,
+      $turbineId: job.turbine.id,
+      $date: job.date,
+      $createdAt: job.createdAt,
+      $withWholeDay: Number(withWholeDay),
+    },
+  );
+  const photos = await listFindingPhotos(db, job.id);
+
+  return rows.map(({ id, state, foundOn, ...details }) => ({
+    id,
+    state,
+    details,
+    foundOn,
+    photoIds: photos.filter(({ findingId }) => findingId === id).map(({ photoId }) => photoId),
+  }));
+}
