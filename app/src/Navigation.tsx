@@ -16,11 +16,13 @@ import { EmergencyTurbineScreen } from './screens/Emergency/EmergencyTurbineScre
 import { ScreenErrorBoundary } from './screens/Failure/ScreenErrorBoundary';
 import { FarmPlanScreen } from './screens/FarmPlan/FarmPlanScreen';
 import { FavoritesScreen } from './screens/Favorites/FavoritesScreen';
+import { FindingScreen } from './screens/Finding/FindingScreen';
 import { WithDirectory } from './screens/FirstLaunch/WithDirectory';
 import { ForecastScreen } from './screens/Forecast/ForecastScreen';
 import { ScreenFrame } from './screens/Frame/ScreenFrame';
 import { TabBar } from './screens/Frame/TabBar';
 import { JobScreen } from './screens/Job/JobScreen';
+import { JobFindingsScreen } from './screens/JobFindings/JobFindingsScreen';
 import { EditJobScreen } from './screens/JobForm/EditJobScreen';
 import { NewJobScreen } from './screens/JobForm/NewJobScreen';
 import { JobsScreen } from './screens/Jobs/JobsScreen';
@@ -87,6 +89,8 @@ export function Navigation({ opensRestore }: { opensRestore: boolean }): ReactEl
         <Stack.Screen name="NewJob" component={NewJobScreen} />
         <Stack.Screen name="EditJob" component={EditJobScreen} />
         <Stack.Screen name="Job" component={JobScreen} />
+        <Stack.Screen name="JobFindings" component={JobFindingsScreen} />
+        <Stack.Screen name="Finding" component={FindingScreen} />
         <Stack.Screen name="Photo" component={PhotoScreen} />
         <Stack.Screen name="LmraForm" component={LmraFormScreen} />
         <Stack.Screen name="LmraRecord" component={LmraRecordScreen} />

@@ -11,17 +11,22 @@ import { useIsCompactLayout } from '../theme/useIsCompactLayout';
 
 /**
  * Only the layout with three options a row has room for an icon. Two options have long names, and
- * four or five are narrow.
+ * four or five are narrow. With `fit`, a row takes as many options as their names allow.
  */
 const LAYOUTS = {
   2: { share: '40%', minHeight: size.largeControl, hasIcon: false },
   3: { share: '25%', minHeight: size.largeControl, hasIcon: true },
   4: { share: '20%', minHeight: size.target, hasIcon: false },
   5: { share: 'auto', minHeight: size.control, hasIcon: false },
+  fit: { share: 'auto', minHeight: size.target, hasIcon: false },
 } as const;
 
 interface Props<Value extends string> extends ChoiceProps<Value> {
   perRow?: keyof typeof LAYOUTS;
+  /** Dense options are only as high as a glove needs, for a form with many choices. */
+  dense?: boolean;
+  /** This icon is shown in any layout. */
+  getOptionIcon?: (option: Value) => IconName | undefined;
   /** This option is shown in red when it is chosen. */
   stopOption?: Value;
   repeatable?: boolean;
@@ -34,11 +39,14 @@ export function Choices<Value extends string>({
   getOptionLabel,
   value,
   perRow = 3,
+  dense = false,
+  getOptionIcon,
   stopOption,
   repeatable,
   onChange,
 }: Props<Value>): ReactElement {
-  const { share, minHeight, hasIcon } = LAYOUTS[perRow];
+  const { share, hasIcon } = LAYOUTS[perRow];
+  const minHeight = dense ? size.target : LAYOUTS[perRow].minHeight;
   const flexBasis = useIsCompactLayout() ? 'auto' : share;
 
   return (
@@ -46,6 +54,7 @@ export function Choices<Value extends string>({
       {options.map((option) => {
         const chosenLook = option === stopOption ? STOP : CHOSEN;
         const { icon, color, ...containerColors } = option === value ? chosenLook : UNCHOSEN;
+        const shownIcon = getOptionIcon?.(option) ?? (hasIcon ? icon : undefined);
 
         return (
           <Touchable
@@ -59,8 +68,13 @@ export function Choices<Value extends string>({
             repeatable={repeatable}
             onPress={() => onChange(option)}
           >
-            <Row justify="center" gap="xs" padding="icon">
-              {icon && hasIcon && <Icon name={icon} color={color} />}
+            <Row
+              justify="center"
+              gap="xs"
+              padding="icon"
+              paddingX={perRow === 'fit' ? 'm' : 'icon'}
+            >
+              {shownIcon && <Icon name={shownIcon} color={color} />}
               <Text
                 variant={perRow === 5 ? 'caption' : 'label'}
                 weight="semibold"

@@ -6,6 +6,7 @@ import { joinDistinct } from '../../i18n/joinDistinct';
 import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { FindingDetails } from '../../types/finding';
+import { Icon } from '../Icon';
 import { IconLine } from '../IconLine';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
@@ -19,10 +20,12 @@ interface Props {
   detail?: string;
   /** With this ISO day, the row says when the finding is due or that it is overdue. */
   today?: string;
+  /** A chevron says that the row opens, where it does not stand in a list of rows that do. */
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
-export function FindingRow({ details, detail, today, onPress }: Props): ReactElement {
+export function FindingRow({ details, detail, today, hasChevron, onPress }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, format } = localizer;
   const isCompact = useIsCompactLayout();
@@ -74,6 +77,7 @@ export function FindingRow({ details, detail, today, onPress }: Props): ReactEle
           {status}
         </Column>
       )}
+      {hasChevron && <Icon name="chevron-right" color="outline" />}
     </Row>
   );
   if (!onPress) return content;

@@ -6,6 +6,7 @@ import { common } from './common';
 import { damage } from './damage';
 import { directory } from './directory';
 import { emergency } from './emergency';
+import { findingForm } from './findingForm';
 import { findings } from './findings';
 import { forecast } from './forecast';
 import { handOver } from './handOver';
@@ -42,6 +43,7 @@ function collect(language: Language) {
     ...jobList[language],
     ...photos[language],
     ...findings[language],
+    ...findingForm[language],
     ...strayFiles[language],
     ...lmra[language],
     ...lmraForm[language],

@@ -4,6 +4,7 @@ import { CreatePdf } from './CreatePdf';
 import { EarlierReports } from './EarlierReports';
 import { JobActions } from './JobActions';
 import { JobHeading } from './JobHeading';
+import { JobRecords } from './JobRecords';
 import { LmraSection } from './LmraSection';
 import { Notes } from './Notes';
 import { PhotoSection } from './PhotoSection';
@@ -26,6 +27,7 @@ export function JobBody({ job }: { job: Job }): ReactElement {
         <LmraSection job={job} />
         <PhotoSection jobId={job.id} />
         <Notes notes={notes} />
+        <JobRecords jobId={job.id} />
         <StateLeftChoice job={job} />
         <EarlierReports jobId={job.id} />
         <JobActions job={job} />

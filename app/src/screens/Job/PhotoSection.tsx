@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PendingPhotosNotice } from './PendingPhotosNotice';
 import { PhotoGrid } from './PhotoGrid';
-import { PhotoNotices } from './PhotoNotices';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -13,6 +11,8 @@ import { TextButton } from '../../components/TextButton';
 import { useAddPhotos } from '../../hooks/photos/useAddPhotos';
 import { usePhotos } from '../../hooks/photos/usePhotos';
 import { MAX_PHOTOS } from '../../rules/photos';
+import { PendingPhotosNotice } from '../common/PendingPhotosNotice';
+import { PhotoNotices } from '../common/PhotoNotices';
 
 const MAX_FOLDED_PHOTOS = 6;
 

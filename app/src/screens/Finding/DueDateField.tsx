@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { Section } from '../../components/Section';
+import { useServices } from '../../contexts/ServicesContext';
+import { useLocalizer } from '../../i18n/LocaleProvider';
+import { berlinDay } from '../../rules/berlin';
+
+interface Props {
+  day: string | null;
+  onChange: (day: string | null) => void;
+}
+
+export function DueDateField({ day, onChange }: Props): ReactElement {
+  const { t, format, language } = useLocalizer();
+  const { DayPicker, now } = useServices();
+  const [isPicking, setIsPicking] = useState(false);
+
+  return (
+    <Section title={t('findingForm.dueDate')} aside={t('common.optional')}>
+      <Row align="stretch" gap="s">
+        <Column grow>
+          <Button
+            variant="outline"
+            icon="calendar-outline"
+            label={day === null ? t('findingForm.chooseDueDate') : format.weekdayAndDate(day)}
+            onPress={() => {
+              Keyboard.dismiss();
+              setIsPicking(!isPicking);
+            }}
+          />
+        </Column>
+        {day !== null && (
+          <IconButton
+            icon="close"
+            label={t('findingForm.removeDueDate')}
+            color="primary"
+            background="primarySoft"
+            onPress={() => onChange(null)}
+          />
+        )}
+      </Row>
+      {isPicking && (
+        <DayPicker
+          day={day ?? berlinDay(now())}
+          language={language}
+          onPick={onChange}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Section>
+  );
+}

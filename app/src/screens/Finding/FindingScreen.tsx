@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FindingEditor } from './FindingEditor';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Screen } from '../../components/Screen';
+import { useServices } from '../../contexts/ServicesContext';
+import { useDeleteFinding, useJobFindings } from '../../hooks/findings/useFindings';
+import { detailsAfter, type FindingDraft } from '../../rules/findingDraft';
+import type { JobFinding } from '../../types/finding';
+import type { Job } from '../../types/job';
+import type { ScreenProps } from '../../types/navigation';
+import { JobHeader } from '../common/JobHeader';
+import { WithJob } from '../common/WithJob';
+
+export function FindingScreen({ navigation, route }: ScreenProps<'Finding'>): ReactElement {
+  const { t } = useTranslation();
+  const { newId } = useServices();
+  const { jobId, findingId, photoId, prefill } = route.params;
+  const [id] = useState(() => findingId ?? newId());
+  const query = useJobFindings(jobId);
+  const remove = useDeleteFinding(jobId);
+
+  function newDraft(findings: JobFinding[]): FindingDraft {
+    const last = findings.filter(({ state }) => state === 'new').at(-1);
+
+    return {
+      id,
+      details: { ...detailsAfter(last?.details), ...prefill },
+      photoIds: photoId === undefined ? [] : [photoId],
+    };
+  }
+
+  function renderEditor(job: Job, findings: JobFinding[]): ReactElement {
+    const saved = findings.find((finding) => finding.id === id);
+    if (!saved && findingId !== undefined) {
+      return <EmptyState icon="trash-can-outline" title={t('findingForm.gone')} />;
+    }
+
+    return (
+      <FindingEditor
+        job={job}
+        finding={saved ?? newDraft(findings)}
+        state={saved?.state}
+        onNext={(last) => navigation.replace('Finding', { jobId, prefill: detailsAfter(last) })}
+        onDelete={() => remove.mutate(id, { onSuccess: () => navigation.goBack() })}
+        onDone={() => navigation.goBack()}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <JobHeader jobId={jobId} title={t('finding.one')} />
+      <WithJob jobId={jobId}>
+        {(job) => (
+          <QueryBoundary query={query}>{(findings) => renderEditor(job, findings)}</QueryBoundary>
+        )}
+      </WithJob>
+    </Screen>
+  );
+}
