@@ -20,12 +20,13 @@ interface Props {
   detail?: string;
   /** With this ISO day, the row says when the finding is due or that it is overdue. */
   today?: string;
+  isFixed?: boolean;
   /** A chevron says that the row opens, where it does not stand in a list of rows that do. */
   hasChevron?: boolean;
   onPress?: () => void;
 }
 
-export function FindingRow({ details, detail, today, hasChevron, onPress }: Props): ReactElement {
+export function FindingRow({ details, detail, today, isFixed, hasChevron, onPress }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, format } = localizer;
   const isCompact = useIsCompactLayout();
@@ -37,12 +38,14 @@ export function FindingRow({ details, detail, today, hasChevron, onPress }: Prop
   const due = showsDue
     ? t(isOverdue ? 'finding.overdue' : 'finding.due', { date: format.shortDate(dueDate, today) })
     : null;
+  const fixed = isFixed ? t('finding.states.fixed') : null;
 
   const status = (
     <>
       <Row>
         <SeverityBadge severity={severity} />
       </Row>
+      {isFixed && <IconLine icon="check-bold" color="go">{fixed}</IconLine>}
       {isOverdue && (
         <IconLine icon="clock-alert-outline" color="caution" weight="semibold">
           {due}
@@ -84,7 +87,7 @@ export function FindingRow({ details, detail, today, hasChevron, onPress }: Prop
 
   return (
     <Touchable
-      aria-label={joinDistinct(title, subtitle, t(`finding.severities.${severity}`), due)}
+      aria-label={joinDistinct(title, subtitle, t(`finding.severities.${severity}`), fixed, due)}
       onPress={onPress}
     >
       {content}

@@ -3,21 +3,20 @@ import { useEffect, useState } from 'react';
 
 import { useDeleteFinding, useSaveFinding } from './useFindings';
 import { useFormat } from '../../i18n/LocaleProvider';
-import { type FindingDraft, isBlank, isDescribed } from '../../rules/findingDraft';
+import { isBlank, isDescribed } from '../../rules/findings/input';
 import { type NumberProblem, parseNumber } from '../../rules/typedNumber';
-import type { FindingDetails } from '../../types/finding';
+import type { FindingDetails, FindingInput } from '../../types/finding';
 import { useConfirmLeave } from '../common/useConfirmLeave';
 
 const RADIUS_RANGE_M = { min: 0, max: 999 };
 
 interface Options {
   jobId: string;
-  /** This is the finding as it is saved or, until then, as a new one starts. */
-  finding: FindingDraft;
-  isSaved: boolean;
+  start: FindingInput;
+  saved: FindingInput | undefined;
 }
 
-export interface FindingForm extends FindingDraft {
+export interface FindingForm extends FindingInput {
   radiusText: string;
   radiusProblem: NumberProblem | null;
   /** The obstacle is named only after the user has tried to finish. */
@@ -32,18 +31,19 @@ export interface FindingForm extends FindingDraft {
 }
 
 /** Saves a finding on every change, so that nothing is lost when the app is killed. */
-export function useFindingForm({ jobId, finding, isSaved }: Options): FindingForm {
+export function useFindingForm({ jobId, start, saved }: Options): FindingForm {
   const navigation = useNavigation();
   const format = useFormat();
   const save = useSaveFinding(jobId);
   const remove = useDeleteFinding(jobId);
-  const [isMadeHere] = useState(!isSaved);
-  const [edited, setEdited] = useState<FindingDraft | null>(null);
+  const isSaved = saved !== undefined;
+  const [startedUnsaved] = useState(!isSaved);
+  const [edited, setEdited] = useState<FindingInput | null>(null);
   const [typedRadius, setTypedRadius] = useState<string | null>(null);
   const [saveError, setSaveError] = useState<Error | null>(null);
   const [hasTriedToFinish, setHasTriedToFinish] = useState(false);
 
-  const { id, details, photoIds } = edited ?? finding;
+  const { id, details, photoIds } = edited ?? saved ?? start;
   const draft = { id, details, photoIds };
   const radiusText =
     typedRadius ?? (details.radiusM === null ? '' : format.fieldNumber(details.radiusM));
@@ -63,11 +63,11 @@ export function useFindingForm({ jobId, finding, isSaved }: Options): FindingFor
     });
   }, [navigation, isSaved, hasUnsavedInput]);
 
-  function write(next: FindingDraft, onSuccess?: () => void): void {
+  function write(next: FindingInput, onSuccess?: () => void): void {
     const onSettled = (_result: unknown, error: Error | null) => setSaveError(error);
 
     setEdited(next);
-    if (isMadeHere && isBlank(next)) remove.mutate(id, { onSettled });
+    if (startedUnsaved && isBlank(next)) remove.mutate(id, { onSettled });
     else save.mutate(next, { onSuccess, onSettled });
   }
 

@@ -6,39 +6,34 @@ import { ComponentField } from './ComponentField';
 import { DueDateField } from './DueDateField';
 import { FindingDock } from './FindingDock';
 import { FindingPhotos } from './FindingPhotos';
+import { OwnFindingActions } from './OwnFindingActions';
 import { Choices } from '../../components/Choices';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { TextButton } from '../../components/TextButton';
-import { useConfirm } from '../../hooks/common/useConfirm';
 import { useFindingForm } from '../../hooks/findings/useFindingForm';
-import type { FindingDraft } from '../../rules/findingDraft';
-import { type FindingDetails, type JobFinding, SEVERITIES } from '../../types/finding';
+import { type EditableFinding, type FindingDetails, type FindingInput, SEVERITIES } from '../../types/finding';
 import type { Job } from '../../types/job';
 
 interface Props {
   job: Job;
-  finding: FindingDraft;
-  /** A finding has no state until it is saved. */
-  state: JobFinding['state'] | undefined;
+  /** The form shows `start` until the finding is saved. */
+  start: FindingInput;
+  saved: EditableFinding | undefined;
   onNext: (last: FindingDetails) => void;
   onDelete: () => void;
   onDone: () => void;
 }
 
 export function FindingEditor({
-  job,
-  finding,
-  state,
+  job, start, saved,
   onNext,
   onDelete,
   onDone,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const form = useFindingForm({ jobId: job.id, finding, isSaved: state !== undefined });
+  const form = useFindingForm({ jobId: job.id, start, saved });
   const { details, change } = form;
   const isOnBlade = details.component === 'blade';
 
@@ -58,11 +53,11 @@ export function FindingEditor({
   return (
     <>
       <ScrollBody>
-        {state && state !== 'new' && (
+        {saved && !saved.isFoundInJob && (
           <Notice
             tone="unknown"
             icon="history"
-            title={t(`finding.states.${state}`)}
+            title={t(`finding.states.${saved.state}`)}
             detail={t('findingForm.earlierHint')}
           />
         )}
@@ -96,24 +91,8 @@ export function FindingEditor({
           onChangeText={(action) => change({ action })}
         />
         <DueDateField day={details.dueDate} onChange={(dueDate) => change({ dueDate })} />
-        {state === 'new' && (
-          <TextButton
-            icon="trash-can-outline"
-            color="stop"
-            label={t('findingForm.delete')}
-            onPress={() =>
-              confirm(
-                {
-                  title: t('findingForm.deleteTitle'),
-                  message: t('findingForm.deleteMessage'),
-                  action: 'delete',
-                },
-                onDelete,
-              )
-            }
-          />
-        )}
-      </ScrollBody>
+        {saved?.isFoundInJob && <OwnFindingActions jobId={job.id} finding={saved} onDelete={onDelete} />}
+</ScrollBody>
       <FindingDock form={form} onNext={() => onNext(details)} onDone={onDone} />
     </>
   );

@@ -7,8 +7,8 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../contexts/ServicesContext';
 import { useDeleteFinding, useJobFindings } from '../../hooks/findings/useFindings';
-import { detailsAfter, type FindingDraft } from '../../rules/findingDraft';
-import type { JobFinding } from '../../types/finding';
+import { detailsAfter } from '../../rules/findings/input';
+import type { EditableFinding, FindingInput } from '../../types/finding';
 import type { Job } from '../../types/job';
 import type { ScreenProps } from '../../types/navigation';
 import { JobHeader } from '../common/JobHeader';
@@ -22,8 +22,8 @@ export function FindingScreen({ navigation, route }: ScreenProps<'Finding'>): Re
   const query = useJobFindings(jobId);
   const remove = useDeleteFinding(jobId);
 
-  function newDraft(findings: JobFinding[]): FindingDraft {
-    const last = findings.filter(({ state }) => state === 'new').at(-1);
+  function startOfNew(findings: EditableFinding[]): FindingInput {
+    const last = findings.filter(({ isFoundInJob }) => isFoundInJob).at(-1);
 
     return {
       id,
@@ -32,7 +32,7 @@ export function FindingScreen({ navigation, route }: ScreenProps<'Finding'>): Re
     };
   }
 
-  function renderEditor(job: Job, findings: JobFinding[]): ReactElement {
+  function renderEditor(job: Job, findings: EditableFinding[]): ReactElement {
     const saved = findings.find((finding) => finding.id === id);
     if (!saved && findingId !== undefined) {
       return <EmptyState icon="trash-can-outline" title={t('findingForm.gone')} />;
@@ -41,8 +41,8 @@ export function FindingScreen({ navigation, route }: ScreenProps<'Finding'>): Re
     return (
       <FindingEditor
         job={job}
-        finding={saved ?? newDraft(findings)}
-        state={saved?.state}
+        start={startOfNew(findings)}
+        saved={saved}
         onNext={(last) => navigation.replace('Finding', { jobId, prefill: detailsAfter(last) })}
         onDelete={() => remove.mutate(id, { onSuccess: () => navigation.goBack() })}
         onDone={() => navigation.goBack()}

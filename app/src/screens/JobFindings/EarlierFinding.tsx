@@ -11,13 +11,13 @@ import { joinDistinct } from '../../i18n/joinDistinct';
 import { useLocalizer } from '../../i18n/LocaleProvider';
 import { berlinDay } from '../../rules/berlin';
 import { space } from '../../theme/metrics';
-import type { JobFinding } from '../../types/finding';
+import type { EditableFinding } from '../../types/finding';
 
 const CHECKED_STATES = ['fixed', 'stillThere'] as const;
 
 interface Props {
   jobId: string;
-  finding: JobFinding;
+  finding: EditableFinding;
   onOpen: () => void;
 }
 

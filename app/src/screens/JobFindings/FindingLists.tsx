@@ -7,18 +7,18 @@ import { EmptyState } from '../../components/EmptyState';
 import { FindingRow } from '../../components/findings/FindingRow';
 import { ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import type { JobFinding } from '../../types/finding';
+import type { EditableFinding } from '../../types/finding';
 
 interface Props {
   jobId: string;
-  findings: JobFinding[];
+  findings: EditableFinding[];
   onOpen: (findingId: string) => void;
 }
 
 export function FindingLists({ jobId, findings, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
-  const added = findings.filter(({ state }) => state === 'new');
-  const earlier = findings.filter(({ state }) => state !== 'new');
+  const added = findings.filter(({ isFoundInJob }) => isFoundInJob);
+  const earlier = findings.filter(({ isFoundInJob }) => !isFoundInJob);
   const checked = earlier.filter(({ state }) => state !== 'notChecked');
 
   if (findings.length === 0) {
@@ -53,8 +53,8 @@ export function FindingLists({ jobId, findings, onOpen }: Props): ReactElement {
       {added.length > 0 && (
         <Section title={t('jobFindings.added', { total: added.length })}>
           <ListCard>
-            {added.map(({ id, details }) => (
-              <FindingRow key={id} details={details} onPress={() => onOpen(id)} />
+            {added.map(({ id, details, state }) => (
+              <FindingRow key={id} details={details} isFixed={state === 'fixed'} onPress={() => onOpen(id)} />
             ))}
           </ListCard>
         </Section>

@@ -20,11 +20,11 @@ export function PhotoFindings({ photo }: { photo: Photo }): ReactElement {
   return (
     <Section title={t(findings.length > 1 ? 'finding.many' : 'finding.one')}>
       <ListCard>
-        {findings.map(({ id, details }) => (
+        {findings.map(({ id, details, state }) => (
           <FindingRow
             key={id}
             hasChevron
-            details={details}
+            details={details} isFixed={state === 'fixed'}
             onPress={() => navigation.navigate('Finding', { jobId, findingId: id })}
           />
         ))}

@@ -1,22 +1,11 @@
-import type { FindingDetails, JobFinding } from '../types/finding';
-
-/** A draft is what the form shows of a finding, whether or not it is saved yet. */
-export type FindingDraft = Pick<JobFinding, 'id' | 'details' | 'photoIds'>;
+import { EMPTY_DETAILS } from './emptyDetails';
+import type { FindingDetails, FindingInput } from '../../types/finding';
 
 /** A new finding starts with the component, blade and side of the last one. */
 export function detailsAfter(last: FindingDetails | undefined): FindingDetails {
-  return {
-    component: last?.component ?? null,
-    blade: last?.blade ?? null,
-    side: last?.side ?? null,
-    description: '',
-    severity: 'minor',
-    action: '',
-    dueDate: null,
-    radiusM: null,
-    damage: null,
-    category: null,
-  };
+  const { component, blade, side } = last ?? EMPTY_DETAILS;
+
+  return { ...EMPTY_DETAILS, component, blade, side };
 }
 
 /** On a blade, the kind of damage will do as the description. */
@@ -24,8 +13,8 @@ export function isDescribed({ description, component, damage }: FindingDetails):
   return description.trim() !== '' || (component === 'blade' && damage !== null);
 }
 
-/** A blank draft has at most a component, a blade and a side. */
-export function isBlank({ details, photoIds }: FindingDraft): boolean {
+/** A blank finding has at most a component, a blade and a side. */
+export function isBlank({ details, photoIds }: FindingInput): boolean {
   const { severity, action, dueDate, radiusM, category } = details;
 
   return (

@@ -1,0 +1,29 @@
+import { listEntries } from './entries';
+import { listFindingsToCheck } from './jobFindings';
+import type { SqlReader } from '../../../types/database';
+import { type EditableFinding, findingDetailsSchema } from '../../../types/finding';
+import type { Job } from '../../../types/job';
+
+const DETAIL_FIELDS = findingDetailsSchema.keyof().options;
+
+export async function listEditableFindings(db: SqlReader, job: Job): Promise<EditableFinding[]> {
+  const findings = await listFindingsToCheck(db, job);
+
+  return Promise.all(
+    findings.map(async (finding) => {
+      const { id, state, details } = finding;
+      if (state === 'new' || state === 'notChecked') {
+        return { ...finding, isFoundInJob: state === 'new', isReworded: false };
+      }
+
+      const entries = await listEntries(db, id);
+      const previous = entries[entries.findIndex(({ jobId }) => jobId === job.id) - 1];
+
+      return {
+        ...finding,
+        isFoundInJob: previous === undefined,
+        isReworded: DETAIL_FIELDS.some((field) => previous && previous[field] !== details[field]),
+      };
+    }),
+  );
+}
