@@ -28,7 +28,9 @@ test('a major blade finding on a photo takes seven taps, and only its radius is 
   for (const step of taps) await step();
 
   expect(taps).toHaveLength(7);
-  expect(screen.getByRole('button', { name: /^Crack · Blade B · Trailing edge · 21.5\sm · Major$/ })).toBeVisible();
+  expect(
+    screen.getByRole('button', { name: /^Crack · Blade B · Trailing edge · 21.5\sm · Major$/ }),
+  ).toBeVisible();
 });
 
 test.each([[['Next finding']], [['Done', 'New finding']]])(
@@ -43,7 +45,9 @@ test.each([[['Next finding']], [['Done', 'New finding']]])(
     await tap('Done');
 
     expect(screen.getByText('New in this job · 2')).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Erosion · Blade B · Trailing edge · Minor' })).toBeVisible();
+    expect(
+      screen.getByRole('button', { name: 'Erosion · Blade B · Trailing edge · Minor' }),
+    ).toBeVisible();
   },
 );
 

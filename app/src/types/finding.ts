@@ -81,6 +81,14 @@ export interface JobFinding {
   photoIds: string[];
 }
 
+/** The screens of a job also need to know what that job added to a finding. */
+export interface EditableFinding extends JobFinding {
+  /** This job made the finding, and may have fixed it too. */
+  isFoundInJob: boolean;
+  /** This job's details differ from those of the entry before. */
+  isReworded: boolean;
+}
+
 export type FindingInput = Pick<JobFinding, 'id' | 'details' | 'photoIds'>;
 
 export interface FindingCheck {

@@ -26,7 +26,14 @@ interface Props {
   onPress?: () => void;
 }
 
-export function FindingRow({ details, detail, today, isFixed, hasChevron, onPress }: Props): ReactElement {
+export function FindingRow({
+  details,
+  detail,
+  today,
+  isFixed,
+  hasChevron,
+  onPress,
+}: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, format } = localizer;
   const isCompact = useIsCompactLayout();
@@ -45,7 +52,11 @@ export function FindingRow({ details, detail, today, isFixed, hasChevron, onPres
       <Row>
         <SeverityBadge severity={severity} />
       </Row>
-      {isFixed && <IconLine icon="check-bold" color="go">{fixed}</IconLine>}
+      {isFixed && (
+        <IconLine icon="check-bold" color="go">
+          {fixed}
+        </IconLine>
+      )}
       {isOverdue && (
         <IconLine icon="clock-alert-outline" color="caution" weight="semibold">
           {due}

@@ -9,14 +9,14 @@ import {
   setFindingState,
 } from '../../storage/work/findings/changeFindings';
 import { listFindingsOnlyIn } from '../../storage/work/findings/findings';
-import { listFindingsToCheck } from '../../storage/work/findings/jobFindings';
+import { listEditableFindings } from '../../storage/work/findings/editableFindings';
 import { listOpenFindings } from '../../storage/work/findings/openFindings';
 import { findJob } from '../../storage/work/jobs';
-import type { FindingCheck, FindingInput, JobFinding, OpenFinding } from '../../types/finding';
+import type { EditableFinding, FindingCheck, FindingInput, OpenFinding } from '../../types/finding';
 import { queryKeys } from '../query/queryKeys';
 import { useAppMutation, type Mutation } from '../query/useAppMutation';
 
-export function useJobFindings(jobId: string): UseQueryResult<JobFinding[]> {
+export function useJobFindings(jobId: string): UseQueryResult<EditableFinding[]> {
   const { workDb } = useServices();
 
   return useQuery({
@@ -24,7 +24,7 @@ export function useJobFindings(jobId: string): UseQueryResult<JobFinding[]> {
     queryFn: async () => {
       const job = await findJob(workDb, jobId);
 
-      return job ? listFindingsToCheck(workDb, job) : [];
+      return job ? listEditableFindings(workDb, job) : [];
     },
   });
 }

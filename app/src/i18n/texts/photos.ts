@@ -35,7 +35,7 @@ const en = {
     captionPlaceholder: 'What does the photo show?',
     captionTooLong: 'Only the first {{max}} characters are saved. This has {{excess}} too many.',
     finding: 'Finding',
-    findingOf: { minor: 'Minor finding', major: 'Major finding' },
+    findingOf: { minor: 'Minor finding', major: 'Major finding', fixed: 'Fixed finding' },
     taken: 'Taken {{time}}',
     added: 'Added {{time}}',
     delete: 'Delete photo',
@@ -81,7 +81,7 @@ const de: typeof en = {
     captionTooLong:
       'Nur die ersten {{max}} Zeichen werden gespeichert. Hier sind {{excess}} zu viel.',
     finding: 'Mangel',
-    findingOf: { minor: 'Geringer Mangel', major: 'Erheblicher Mangel' },
+    findingOf: { minor: 'Geringer Mangel', major: 'Erheblicher Mangel', fixed: 'Behobener Mangel' },
     taken: 'Aufgenommen {{time}}',
     added: 'Hinzugefügt {{time}}',
     delete: 'Foto löschen',

@@ -13,7 +13,12 @@ import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useFindingForm } from '../../hooks/findings/useFindingForm';
-import { type EditableFinding, type FindingDetails, type FindingInput, SEVERITIES } from '../../types/finding';
+import {
+  type EditableFinding,
+  type FindingDetails,
+  type FindingInput,
+  SEVERITIES,
+} from '../../types/finding';
 import type { Job } from '../../types/job';
 
 interface Props {
@@ -27,7 +32,9 @@ interface Props {
 }
 
 export function FindingEditor({
-  job, start, saved,
+  job,
+  start,
+  saved,
   onNext,
   onDelete,
   onDone,
@@ -91,8 +98,10 @@ export function FindingEditor({
           onChangeText={(action) => change({ action })}
         />
         <DueDateField day={details.dueDate} onChange={(dueDate) => change({ dueDate })} />
-        {saved?.isFoundInJob && <OwnFindingActions jobId={job.id} finding={saved} onDelete={onDelete} />}
-</ScrollBody>
+        {saved?.isFoundInJob && (
+          <OwnFindingActions jobId={job.id} finding={saved} onDelete={onDelete} />
+        )}
+      </ScrollBody>
       <FindingDock form={form} onNext={() => onNext(details)} onDone={onDone} />
     </>
   );

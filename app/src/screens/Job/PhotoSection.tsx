@@ -8,6 +8,7 @@ import { Row } from '../../components/Layout';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
+import { useJobFindings } from '../../hooks/findings/useFindings';
 import { useAddPhotos } from '../../hooks/photos/useAddPhotos';
 import { usePhotos } from '../../hooks/photos/usePhotos';
 import { MAX_PHOTOS } from '../../rules/photos';
@@ -20,6 +21,7 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const photos = usePhotos(jobId);
+  const { data: findings = [] } = useJobFindings(jobId);
   const add = useAddPhotos(jobId);
   const count = photos.data?.length ?? 0;
   const cannotAdd = add.isPending || count >= MAX_PHOTOS;
@@ -78,6 +80,7 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
         {(data) => (
           <PhotoGrid
             photos={isFolded ? data.slice(0, MAX_FOLDED_PHOTOS) : data}
+            findings={findings}
             onOpen={(photoId) => navigation.navigate('Photo', { jobId, photoId })}
           />
         )}

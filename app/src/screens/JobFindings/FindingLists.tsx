@@ -54,7 +54,12 @@ export function FindingLists({ jobId, findings, onOpen }: Props): ReactElement {
         <Section title={t('jobFindings.added', { total: added.length })}>
           <ListCard>
             {added.map(({ id, details, state }) => (
-              <FindingRow key={id} details={details} isFixed={state === 'fixed'} onPress={() => onOpen(id)} />
+              <FindingRow
+                key={id}
+                details={details}
+                isFixed={state === 'fixed'}
+                onPress={() => onOpen(id)}
+              />
             ))}
           </ListCard>
         </Section>

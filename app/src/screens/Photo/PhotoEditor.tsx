@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CaptionField } from './CaptionField';
 import { LargePhoto } from './LargePhoto';
+import { PhotoFindings } from './PhotoFindings';
 import { Button } from '../../components/Button';
 import { Dock } from '../../components/Dock';
 import { IconButton } from '../../components/IconButton';
@@ -32,6 +33,7 @@ export function PhotoEditor({ photo, previous, next, onShow, onLeave }: Props): 
       <ScrollBody>
         <LargePhoto photo={photo} />
         <CaptionField caption={caption} />
+        <PhotoFindings photo={photo} />
         <TextButton
           icon="trash-can-outline"
           color="stop"

@@ -24,7 +24,8 @@ export function PhotoFindings({ photo }: { photo: Photo }): ReactElement {
           <FindingRow
             key={id}
             hasChevron
-            details={details} isFixed={state === 'fixed'}
+            details={details}
+            isFixed={state === 'fixed'}
             onPress={() => navigation.navigate('Finding', { jobId, findingId: id })}
           />
         ))}
