@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { test } from '@playwright/test';
 
+import { CROWDED_BLADES, USUAL_FINDINGS } from './reportFindings';
 import { projectFolder } from './tour';
 import { ALL_YES, anLmra, aReading } from '../../app/tests/fixtures/lmra';
 import {
@@ -65,6 +66,7 @@ const USUAL = {
     notes: NOTES,
   },
   lmras: [GO, STOP],
+  findings: USUAL_FINDINGS,
   photos: [
     { caption: 'Turmtür', lat: 53.91, lon: 9.12 },
     { caption: 'Spalt <b & >0,2 mm am Flansch 2', lat: 53.91, lon: 9.12 },
@@ -75,6 +77,10 @@ const USUAL = {
 const SAMPLES: Record<string, Sample> = {
   bare: {},
   usual: USUAL,
+  blades: {
+    job: { title: 'Rotorblattinspektion', taskType: 'inspection' },
+    findings: CROWDED_BLADES,
+  },
   long: {
     ...USUAL,
     job: {

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { printReport } from '../../app/src/report/printReport';
 import { PHOTO_SIZE } from '../../app/src/rules/photos';
 import { readSettings } from '../../app/src/rules/settings';
+import type { JobFinding } from '../../app/src/types/finding';
 import type { Job } from '../../app/src/types/job';
 import type { Language } from '../../app/src/types/language';
 import type { Lmra } from '../../app/src/types/lmra';
@@ -20,6 +21,7 @@ import { readPdf, type PdfPage } from '../readPdf.ts';
 export interface Sample {
   job?: Partial<Job>;
   lmras?: Lmra[];
+  findings?: JobFinding[];
   /** The photos are drawn upright, wide, wide, upright, and so on. */
   photos?: Partial<Photo>[];
   language?: Language;
@@ -29,7 +31,7 @@ export interface Sample {
 
 export async function printSample(
   browser: Browser,
-  { job, lmras = [], photos = [], language = 'en', sender, hasLogo }: Sample,
+  { job, lmras = [], findings = [], photos = [], language = 'en', sender, hasLogo }: Sample,
 ): Promise<Buffer> {
   const files = new MemoryFiles();
   const stored = await Promise.all(photos.map((photo, index) => storePhoto(files, photo, index)));
@@ -43,7 +45,7 @@ export async function printSample(
 
   const uri = await printReport(
     tools,
-    { job: aJob(job), lmras, photos: stored, findings: [] },
+    { job: aJob(job), lmras, photos: stored, findings },
     context,
   );
 

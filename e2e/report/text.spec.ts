@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { test } from './print';
 import { anLmra, aReading } from '../../app/tests/fixtures/lmra';
+import { anOilLeak } from '../../app/tests/fixtures/reportFindings';
 import { aWeather, GALE_WARNING, warningsWith } from '../../app/tests/fixtures/weather';
 
 const STOP = anLmra({ answers: { wind: 'no' }, notes: { wind: 'Rising fast' } });
@@ -24,7 +25,7 @@ test('the first page runs from the company to the signature lines', async ({ pag
       stateLeft: 'limited',
       notes: 'Flange 3 is left.',
     },
-    photos: [{ caption: 'Rust on bolt 41' }],
+    findings: [anOilLeak({ description: 'Rust on bolt 41' })],
   });
 
   expect(first?.text).toMatch(

@@ -12,20 +12,25 @@ export function findingTitle(
   return t(component === 'blade' && damage ? `finding.damages.${damage}` : 'finding.undescribed');
 }
 
-/**
- * Says where a finding is, as in "Gearbox" or "Blade B · Trailing edge · 21.5 m". A radius is in
- * metres whatever the units are, as it is marked on the blade.
- */
-export function findingPlace(
-  { component, blade, side, radiusM }: FindingDetails,
-  { t, format }: Localizer,
-): string {
-  if (component === null) return '';
-  if (component !== 'blade') return t(`finding.components.${component}`);
+/** Says where a finding is, as in "Gearbox" or "Blade B · Trailing edge · 21.5 m". */
+export function findingPlace(details: FindingDetails, localizer: Localizer): string {
+  const { component, side, radiusM } = details;
+  if (component !== 'blade') return componentName(details, localizer);
 
   return joinDistinct(
-    blade ? t('finding.bladeNamed', { blade }) : t('finding.components.blade'),
-    side && t(`finding.sides.${side}`),
-    radiusM === null ? null : `${format.plainNumber(radiusM)}\u00a0m`,
+    componentName(details, localizer),
+    side && localizer.t(`finding.sides.${side}`),
+    radiusM === null ? null : radiusText(radiusM, localizer),
   );
+}
+
+export function componentName({ component, blade }: FindingDetails, { t }: Localizer): string {
+  if (component === 'blade' && blade) return t('finding.bladeNamed', { blade });
+
+  return component === null ? '' : t(`finding.components.${component}`);
+}
+
+/** A radius is in metres whatever the units are, as it is marked on the blade. */
+export function radiusText(radiusM: number, { format }: Localizer): string {
+  return `${format.plainNumber(radiusM)}\u00a0m`;
 }

@@ -47,6 +47,7 @@ const TABLES = `
 
 const STATUSES = `
   .shape { flex: none; width: 1em; height: 1.35em; fill: currentColor; fill-rule: evenodd; }
+  .accent { color: ${colors.primary}; }
   .go { color: ${colors.go}; }
   .caution { color: ${colors.caution}; }
   .stop { color: ${colors.stop}; }
@@ -76,6 +77,19 @@ const OPENING = `
   footer { display: flex; align-items: center; gap: 7pt; margin-top: 14pt; padding-top: 7pt; border-top: 0.5pt solid ${colors.divider}; font-size: 7.5pt; }
   .mark { flex: none; width: 20pt; height: 20pt; }`;
 
+const FINDINGS = `
+  .findings th, .findings td { padding-right: 7pt; }
+  .findings tr > :last-child { padding-right: 0; }
+  .findings .badge { white-space: nowrap; }
+  .component { width: 12%; overflow-wrap: normal; }
+  .photo-numbers { width: 7%; overflow-wrap: normal; }
+  .state { display: flex; gap: 0.4em; white-space: nowrap; }
+  .found-on { font-size: 8pt; }
+  .blade { margin-top: 20pt; }
+  .blade-opening { break-inside: avoid; break-after: avoid; }
+  .blade-drawing { display: block; width: 100%; }
+  .legend { margin: 3pt 0 6pt; font-size: 8pt; }`;
+
 const LMRAS = `
   .result .badge { display: flex; margin-bottom: 6pt; padding: 6pt 10pt; border-radius: 6pt; font-size: 13pt; }
   .result li { margin: 0 0 4pt 14pt; }
@@ -99,6 +113,7 @@ export function styles({ regular, semibold }: ReportFonts): Html {
     TABLES,
     STATUSES,
     OPENING,
+    FINDINGS,
     LMRAS,
     PHOTOS,
   ];

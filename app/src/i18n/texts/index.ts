@@ -21,6 +21,7 @@ import { photos } from './photos';
 import { privacy } from './privacy';
 import { questions } from './questions';
 import { report } from './report';
+import { reportFindings } from './reportFindings';
 import { restore } from './restore';
 import { settings } from './settings';
 import { site } from './site';
@@ -49,6 +50,7 @@ function collect(language: Language) {
     ...lmraForm[language],
     ...questions[language],
     ...report[language],
+    ...reportFindings[language],
     ...torque[language],
     ...nearby[language],
     ...news[language],
