@@ -15,6 +15,8 @@ export interface PdfPage {
   /** Every run of white space is reduced to one space. */
   text: string;
   images: Box[];
+  /** Each box encloses a drawn line. */
+  strokes: Box[];
 }
 
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
@@ -34,14 +36,15 @@ async function readPage(page: Page): Promise<PdfPage> {
     .map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : ''))
     .join('');
 
-  return { width, height, text: text.replace(/\s+/g, ' '), images: await imagesOn(page) };
+  return { width, height, text: text.replace(/\s+/g, ' '), ...(await graphicsOn(page)) };
 }
 
 /** A PDF draws an image into the unit square, so the current transform is the image's box. */
-async function imagesOn(page: Page): Promise<Box[]> {
+async function graphicsOn(page: Page): Promise<Pick<PdfPage, 'images' | 'strokes'>> {
   const { OPS } = await getResolvedPDFJS();
   const { fnArray, argsArray } = await page.getOperatorList();
   const images: Box[] = [];
+  const strokes: Box[] = [];
   const saved: Box[] = [];
   let box: Box = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -51,9 +54,16 @@ async function imagesOn(page: Page): Promise<Box[]> {
     if (operation === OPS.transform)
       box = transformBox(box, z.array(z.number()).parse(argsArray[index]));
     if (operation === OPS.paintImageXObject) images.push(box);
+    if (operation === OPS.constructPath) {
+      const [paint, , bounds] = z.array(z.unknown()).parse(argsArray[index]);
+      if (paint !== OPS.stroke) continue;
+
+      const [left = 0, bottom = 0, right = 0, top = 0] = z.instanceof(Float32Array).parse(bounds);
+      strokes.push(transformBox(box, [right - left, 0, 0, top - bottom, left, bottom]));
+    }
   }
 
-  return images;
+  return { images, strokes };
 }
 
 function transformBox(box: Box, [scaleX = 1, , , scaleY = 1, x = 0, y = 0]: number[]): Box {

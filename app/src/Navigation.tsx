@@ -91,7 +91,8 @@ export function Navigation({ opensRestore }: { opensRestore: boolean }): ReactEl
         <Stack.Screen name="Job" component={JobScreen} />
         <Stack.Screen name="JobFindings" component={JobFindingsScreen} />
         <Stack.Screen name="Finding" component={FindingScreen} />
-        <Stack.Screen name="Photo" component={PhotoScreen} />
+        {/* From iOS 26, a mark that is drawn to the right would count as the swipe that goes back. */}
+        <Stack.Screen name="Photo" component={PhotoScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="LmraForm" component={LmraFormScreen} />
         <Stack.Screen name="LmraRecord" component={LmraRecordScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />

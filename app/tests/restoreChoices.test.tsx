@@ -85,7 +85,7 @@ describe('with three differences', () => {
   });
 
   test('the restore waits for the date after both texts were kept', async () => {
-    await tap('Keep both for all texts');
+    await tap('Keep both wherever possible');
 
     expect(screen.getByRole('button', { name: '1 difference still open' })).toBeDisabled();
   });

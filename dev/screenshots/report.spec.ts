@@ -6,6 +6,7 @@ import { test } from '@playwright/test';
 import { CROWDED_BLADES, USUAL_FINDINGS } from './reportFindings';
 import { projectFolder } from './tour';
 import { ALL_YES, anLmra, aReading } from '../../app/tests/fixtures/lmra';
+import { ARROW, CIRCLE } from '../../app/tests/fixtures/marks';
 import {
   aWeather,
   GALE_WARNING,
@@ -70,7 +71,11 @@ const USUAL = {
   photos: [
     { caption: 'Turmtür', lat: 53.91, lon: 9.12 },
     { caption: 'Spalt <b & >0,2 mm am Flansch 2', lat: 53.91, lon: 9.12 },
-    { caption: 'Flugrost an der Scheibe von Schraube 41', takenAt: null },
+    {
+      caption: 'Flugrost an der Scheibe von Schraube 41',
+      marks: [ARROW, CIRCLE],
+      takenAt: null,
+    },
   ],
 } satisfies Sample;
 

@@ -51,7 +51,7 @@ export class Tour {
 
   tap(
     name: string | RegExp,
-    role: 'button' | 'tab' | 'radio' | 'checkbox' = 'button',
+    role: 'button' | 'tab' | 'radio' | 'checkbox' | 'switch' = 'button',
   ): Promise<void> {
     return this.page.getByRole(role, { name }).first().click();
   }

@@ -21,10 +21,14 @@ export function upgradeContent(json: unknown, version: number): unknown {
 function fromFormat1(json: unknown): unknown {
   const { work, ...rest } = format1Schema.parse(json);
   const jobs = work.jobs.map((job) => ({ ...job, activity: null, liftLimitMs: null }));
+  const photos = work.photos.map((photo) => ({ ...photo, marks: [] }));
   const logos = work.logo === null ? [] : [{ dataUrl: work.logo }];
   const lmraDrafts = work.lmraDrafts.map((draft) => ({ ...draft, startedAt: draft.touchedAt }));
 
-  return { ...rest, work: { ...work, jobs, logos, lmraDrafts, ...findingsFromPhotos(work) } };
+  return {
+    ...rest,
+    work: { ...work, jobs, photos, logos, lmraDrafts, ...findingsFromPhotos(work) },
+  };
 }
 
 /** A finding takes its photo's id, as in the migration of `work.db`, so a restore doubles none. */

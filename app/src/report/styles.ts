@@ -100,7 +100,9 @@ const PHOTOS = `
   figure { break-inside: avoid; }
   figure + figure { margin-top: 12pt; }
   figure div { display: flex; align-items: center; justify-content: center; height: ${PHOTO_HEIGHT}; background: ${colors.background}; }
-  figure img { max-width: 100%; max-height: ${PHOTO_HEIGHT}; }
+  .photo { position: relative; }
+  .photo svg { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
+  .photo img { display: block; max-width: 100%; max-height: ${PHOTO_HEIGHT}; }
   figcaption { margin-top: 5pt; }
   .photo-line { display: flex; gap: 8pt; margin-bottom: 2pt; white-space: nowrap; }
   .photo-line .muted { margin-left: auto; font-size: 8pt; }`;

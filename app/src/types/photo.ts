@@ -1,6 +1,7 @@
 import type { Position } from '@turmlog/contract';
 import { z } from 'zod';
 
+import { markSchema } from './mark';
 import { idSchema, timeSchema } from './stored';
 
 export const photoSchema = z.object({
@@ -9,6 +10,8 @@ export const photoSchema = z.object({
   /** The path is relative to the documents folder, which iOS moves on an update. */
   filePath: z.string(),
   caption: z.string(),
+  /** The marks are drawn over the photo, whose file never changes. The latest comes last. */
+  marks: z.array(markSchema),
   /** The time is null if the photo's EXIF data has no usable one. */
   takenAt: timeSchema.nullable(),
   addedAt: timeSchema,

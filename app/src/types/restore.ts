@@ -4,8 +4,8 @@ import type { ComparedFields, Kind, Records, Work } from './work';
 export interface FieldRule<Item> {
   /** These fields mean nothing without this one, so they are compared and taken with it. */
   togetherWith?: (keyof Item)[];
-  /** Returns a text that holds both values, or null if the field cannot hold both. */
-  keepBoth?: (onPhone: Item, inFile: Item) => string | null;
+  /** Returns a value that holds both, or null if the field cannot hold both. */
+  keepBoth?: (onPhone: Item, inFile: Item) => Item[keyof Item] | null;
 }
 
 /** A draft later becomes an LMRA, and a pending photo becomes a saved one. */

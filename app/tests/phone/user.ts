@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { isValidElement } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
-type Role = 'button' | 'tab' | 'radio' | 'checkbox' | 'link';
+type Role = 'button' | 'tab' | 'radio' | 'checkbox' | 'link' | 'switch';
 
 /** Lets timers, queries and the renders that they cause finish. */
 export async function settle(): Promise<void> {

@@ -74,7 +74,14 @@ export const OPEN_JOBS: SampleJob[] = [
       { scene: 'bolt', caption: 'Korrosion an Schraube 14, Flansch 1' },
       { scene: 'flange', caption: 'Turmflansch 2' },
       { scene: 'bolt' },
-      { scene: 'blade', caption: 'Riss an der Saugseite, Blatt C' },
+      {
+        scene: 'blade',
+        caption: 'Riss an der Saugseite, Blatt C',
+        marks: [
+          { shape: 'circle', from: { x: -250, y: -50 }, to: { x: 130, y: -50 } },
+          { shape: 'arrow', from: { x: 520, y: 680 }, to: { x: 100, y: 280 } },
+        ],
+      },
       { scene: 'blade' },
     ],
   },

@@ -20,6 +20,7 @@ export async function saveSamplePhoto(
     id: tools.newId(),
     jobId: job.id,
     caption: '',
+    marks: [],
     takenAt: job.updatedAt,
     addedAt: job.updatedAt,
     lat: job.turbine.lat,

@@ -19,7 +19,7 @@ export interface SampleLmra {
 /** The scenes are in the order in which `drawnPhoto` has them. */
 export const SCENES = ['door', 'flange', 'bolt', 'blade'] as const;
 
-export interface SamplePhoto extends Partial<Pick<Photo, 'caption'>> {
+export interface SamplePhoto extends Partial<Pick<Photo, 'caption' | 'marks'>> {
   scene: (typeof SCENES)[number];
 }
 

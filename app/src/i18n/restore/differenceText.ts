@@ -5,7 +5,7 @@ import type { ComparedFields, Kind, Records, Work } from '../../types/work';
 import type { Localizer } from '../createLocalizer';
 import { findingTitle } from '../findingTexts';
 import { joinDistinct } from '../joinDistinct';
-import { photoPosition } from '../photoFacts';
+import { marksText, photoPosition } from '../photoFacts';
 import { chartRowText } from '../wrenchFacts';
 
 /** A record that differs from the backup is named from the phone's data, not from the file's. */
@@ -88,6 +88,7 @@ function textsByKind(
       subject: photoName,
       fields: {
         caption: (photo) => text(t('photos.caption'), photo.caption),
+        marks: (photo) => text(t('marks.title'), marksText(photo.marks, localizer)),
         lat: (photo) => text(t('restore.fields.position'), photoPosition(photo, localizer)),
       },
     },

@@ -15,6 +15,7 @@ import { jobList } from './jobList';
 import { jobs } from './jobs';
 import { lmra } from './lmra';
 import { lmraForm } from './lmraForm';
+import { marks } from './marks';
 import { nearby } from './nearby';
 import { news } from './news';
 import { photos } from './photos';
@@ -42,6 +43,7 @@ function collect(language: Language) {
     ...hazards[language],
     ...jobs[language],
     ...jobList[language],
+    ...marks[language],
     ...photos[language],
     ...findings[language],
     ...findingForm[language],

@@ -30,7 +30,7 @@ const en = {
     all: {
       phone: 'All from this phone',
       file: 'All from the file',
-      both: 'Keep both for all texts',
+      both: 'Keep both wherever possible',
     },
     choice: { phone: 'On this phone', file: 'In the file', both: 'Keep both' },
     open_one: '1 difference still open',
@@ -103,7 +103,7 @@ const de: typeof en = {
     all: {
       phone: 'Alle von diesem Handy',
       file: 'Alle aus der Datei',
-      both: 'Bei allen Texten beide behalten',
+      both: 'Beide behalten, wo es geht',
     },
     choice: { phone: 'Auf diesem Handy', file: 'In der Datei', both: 'Beide behalten' },
     open_one: 'Noch 1 Unterschied offen',

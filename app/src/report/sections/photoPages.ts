@@ -3,6 +3,7 @@ import { joinDistinct } from '../../i18n/joinDistinct';
 import { photoPosition, photoTime } from '../../i18n/photoFacts';
 import type { PrintedPhoto, ReportContent } from '../content';
 import { html, type Html } from '../html';
+import { marksSvg } from '../marksSvg';
 import { pageHead } from '../parts';
 
 const PHOTOS_PER_PAGE = 2;
@@ -27,7 +28,9 @@ function figureHtml(photo: PrintedPhoto, number: number, localizer: Localizer): 
   // Base64 has nothing to escape, and looking through megabytes of it is slow on a phone.
   const jpeg: Html = { markup: photo.jpegBase64 };
   const image = photo.jpegBase64
-    ? html`<img src="data:image/jpeg;base64,${jpeg}" alt="" />`
+    ? html`<span class="photo"
+        ><img src="data:image/jpeg;base64,${jpeg}" alt="" />${marksSvg(photo.marks)}</span
+      >`
     : t('backupFiles.missingPhoto');
 
   return html`<figure>

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
+import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
@@ -29,7 +29,7 @@ export function PhotoGrid({ photos, findings, onOpen }: Props): ReactElement | n
 
   return (
     <Row wrap style={styles.grid}>
-      {photos.map(({ id, uri, caption }, index) => {
+      {photos.map(({ id, uri, marks, caption }, index) => {
         const status = photoStatus(id, findings);
 
         return (
@@ -45,7 +45,7 @@ export function PhotoGrid({ photos, findings, onOpen }: Props): ReactElement | n
               style={styles.tile}
               onPress={() => onOpen(id)}
             >
-              <Image source={{ uri }} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+              <PhotoThumbnail photo={{ uri, marks }} style={StyleSheet.absoluteFill} />
               <Row justify="space-between" padding="icon">
                 <Row background="panel" gap="xs" paddingX="icon" paddingY="xs" style={styles.tag}>
                   <Text variant="small" weight="semibold" color="onPanel" allowFontScaling={false}>

@@ -58,6 +58,7 @@ async function importPhoto(
     id: tools.newId(),
     jobId,
     caption: '',
+    marks: [],
     takenAt,
     addedAt: tools.now().toISOString(),
     lat: position?.lat ?? null,

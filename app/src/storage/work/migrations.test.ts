@@ -21,9 +21,10 @@ test('a database from before there were jobs keeps its favorites', async () => {
 test('a database from before there were wrenches and backups keeps its jobs and photos', async () => {
   const driver = openNodeSqlite();
   const job = aJob();
+  const { marks: _marks, ...photoRow } = aPhoto();
   await openDatabase(driver, workMigrations.slice(0, 3));
   await insertRow(driver, 'jobs', aReleasedJobRow());
-  await insertRow(driver, 'photos', { ...aPhoto(), sequence: 1 });
+  await insertRow(driver, 'photos', { ...photoRow, sequence: 1 });
 
   const db = await openDatabase(driver, workMigrations);
 

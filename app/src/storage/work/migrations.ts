@@ -126,4 +126,6 @@ export const workMigrations: string[] = [
    INSERT INTO revision VALUES (hex(randomblob(8)));`,
 
   FINDINGS_MIGRATION,
+
+  `ALTER TABLE photos ADD COLUMN marks TEXT NOT NULL DEFAULT '[]';`,
 ];

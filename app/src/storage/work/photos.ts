@@ -1,6 +1,8 @@
+import { parseStored, toRecords, type OnDamaged } from './parseStored';
 import type { RecordKind } from './recordKind';
 import { nextSequence, updateRow, upsertRow, type RowOf } from './rows';
 import { PHOTO_FOLDER, addWithFiles, deleteWithFiles, type WorkStore } from './savedFiles';
+import { joinMarks } from '../../rules/marks';
 import { MAX_CAPTION_LENGTH, MAX_PHOTOS } from '../../rules/photos';
 import { joinInLine } from '../../rules/restore/joinTexts';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
@@ -12,16 +14,27 @@ export function photoPath(id: string): string {
   return `${PHOTO_FOLDER}/${id}.jpg`;
 }
 
-function listAllPhotos(db: SqlReader): Promise<Photo[]> {
-  return db.getAllAsync<RowOf<Photo>>(`SELECT ${COLUMNS} FROM photos ORDER BY jobId, sequence`, []);
+function toPhoto(row: RowOf<Photo>): Photo {
+  return { ...row, marks: parseStored(photoSchema.shape.marks, row.marks) };
+}
+
+async function listAllPhotos(db: SqlReader, onDamaged?: OnDamaged): Promise<Photo[]> {
+  const rows = await db.getAllAsync<RowOf<Photo>>(
+    `SELECT ${COLUMNS} FROM photos ORDER BY jobId, sequence`,
+    [],
+  );
+
+  return toRecords(rows, toPhoto, onDamaged);
 }
 
 /** Lists a job's photos in the order in which they were added. */
-export function listPhotos(db: SqlReader, jobId: string): Promise<Photo[]> {
-  return db.getAllAsync<RowOf<Photo>>(
+export async function listPhotos(db: SqlReader, jobId: string): Promise<Photo[]> {
+  const rows = await db.getAllAsync<RowOf<Photo>>(
     `SELECT ${COLUMNS} FROM photos WHERE jobId = ? ORDER BY sequence`,
     [jobId],
   );
+
+  return rows.map(toPhoto);
 }
 
 /** Moves the temporary JPEG at `uri` into the documents folder and adds its row. */
@@ -42,10 +55,15 @@ export function addPhoto(
 }
 
 async function writePhotos(transaction: SqlDriver, photos: Photo[]): Promise<void> {
-  for (const { id, jobId, ...changing } of photos) {
+  for (const { id, jobId, marks, ...changing } of photos) {
     const sequence = await nextSequence(transaction, 'photos', jobId);
 
-    await upsertRow(transaction, 'photos', { id, jobId, sequence }, changing);
+    await upsertRow(
+      transaction,
+      'photos',
+      { id, jobId, sequence },
+      { ...changing, marks: JSON.stringify(marks) },
+    );
   }
 }
 
@@ -74,8 +92,9 @@ export const photoKind: RecordKind<'photos'> = {
   jobIdOf: ({ jobId }) => jobId,
   fields: {
     caption: { keepBoth: (a, b) => joinInLine(a.caption, b.caption, MAX_CAPTION_LENGTH) },
+    marks: { keepBoth: (a, b) => joinMarks(a.marks, b.marks) },
     lat: { togetherWith: ['lon'] },
   },
-  readAll: listAllPhotos,
+  readAll: (db, _files, onDamaged) => listAllPhotos(db, onDamaged),
   writeAll: writePhotos,
 };
