@@ -22,6 +22,7 @@ const JOB_COLUMNS = [
   'notes',
   'stateLeft',
 ];
+const ENTRY_COLUMNS = ['state', 'description', 'severity', 'radiusM'];
 
 /**
  * Each query returns values with a `place`, which has the same form as the id of a restore
@@ -31,6 +32,13 @@ const VALUE_QUERIES = [
   ...JOB_COLUMNS.map((column) => `SELECT 'jobs/' || id || '/${column}', ${column} FROM jobs`),
   "SELECT 'photos/' || id || '/caption', caption FROM photos",
   "SELECT 'photos/' || id || '/lat', lat || ' ' || lon FROM photos",
+  "SELECT 'findings/' || id, turbine FROM findings",
+  ...ENTRY_COLUMNS.map(
+    (column) =>
+      `SELECT 'findingEntries/' || findingId || '/' || jobId || '/${column}', ${column}
+       FROM findingEntries WHERE jobId IN (SELECT id FROM jobs)`,
+  ),
+  "SELECT 'findingPhotos/' || findingId || '/' || photoId, jobId FROM findingPhotos",
   "SELECT 'lmras/' || (record ->> 'id'), record FROM lmras",
   "SELECT 'lmraDrafts/' || jobId || '/form', touchedAt || (form -> 'notes') FROM lmraDrafts",
   "SELECT 'favorites/' || turbineId, turbine FROM favorites",

@@ -8,8 +8,8 @@ export const timeSchema = z.iso.datetime();
 export const TURBINE_VERSION = 1;
 
 /**
- * A job or a favorite keeps this copy of its turbine. It is declared apart from the API's turbine,
- * so that a change of the API cannot make stored work unreadable. A new field needs a default.
+ * A job, a finding or a favorite keeps this copy of its turbine. It is declared apart from the API's
+ * turbine, so that a change of the API cannot make stored work unreadable. A new field needs a default.
  */
 export const storedTurbineSchema = z.object({
   id: z.string(),

@@ -25,6 +25,10 @@ const en = {
     delete: 'Delete job',
     deleteTitle: 'Delete “{{title}}”?',
     deleteMessage: '{{photos}}, {{lmras}} and {{pdfs}} go with it. This cannot be undone.',
+    deleteWithFindings_one:
+      '1 finding, {{photos}}, {{lmras}} and {{pdfs}} go with it. This cannot be undone.',
+    deleteWithFindings_other:
+      '{{count}} findings, {{photos}}, {{lmras}} and {{pdfs}} go with it. This cannot be undone.',
   },
   jobForm: {
     whichTurbine: 'Which turbine?',
@@ -85,6 +89,10 @@ const de: typeof en = {
     deleteTitle: '„{{title}}“ löschen?',
     deleteMessage:
       '{{photos}}, {{lmras}} und {{pdfs}} werden ebenfalls gelöscht. Das lässt sich nicht rückgängig machen.',
+    deleteWithFindings_one:
+      '1 Mangel, {{photos}}, {{lmras}} und {{pdfs}} werden ebenfalls gelöscht. Das lässt sich nicht rückgängig machen.',
+    deleteWithFindings_other:
+      '{{count}} Mängel, {{photos}}, {{lmras}} und {{pdfs}} werden ebenfalls gelöscht. Das lässt sich nicht rückgängig machen.',
   },
   jobForm: {
     whichTurbine: 'Welche Anlage?',

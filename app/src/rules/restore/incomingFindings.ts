@@ -1,3 +1,4 @@
+import type { FindingEntry } from '../../types/finding';
 import type { Work } from '../../types/work';
 
 type FindingRecords = Pick<Work, 'findings' | 'findingEntries' | 'findingPhotos'>;
@@ -18,9 +19,27 @@ export function incomingFindings(file: Work, phone: Work): FindingRecords {
 
   return {
     findings: file.findings.filter(({ id }) => withEntry.has(id)),
-    findingEntries,
+    findingEntries: withoutRewordedCaptions(findingEntries, phone),
     findingPhotos: file.findingPhotos.filter(({ findingId }) => withEntry.has(findingId)),
   };
+}
+
+/**
+ * A finding that was a marked photo has that photo's id, and began with its caption. If the user has
+ * reworded it since, the caption is no difference to ask about, because the photo still has it.
+ */
+function withoutRewordedCaptions(entries: FindingEntry[], phone: Work): FindingEntry[] {
+  const captions = new Map(phone.photos.map(({ id, caption }) => [id, caption]));
+  const keyOf = ({ findingId, jobId }: FindingEntry) => `${findingId}/${jobId}`;
+  const described = new Set(
+    phone.findingEntries.filter((own) => own.description !== '').map(keyOf),
+  );
+
+  return entries.map((entry) =>
+    described.has(keyOf(entry)) && entry.description === captions.get(entry.findingId)
+      ? { ...entry, description: '' }
+      : entry,
+  );
 }
 
 function idsOf(records: { id: string }[]): Set<string> {

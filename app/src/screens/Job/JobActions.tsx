@@ -6,6 +6,7 @@ import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { useConfirm } from '../../hooks/common/useConfirm';
+import { useFindingsOnlyIn } from '../../hooks/findings/useFindings';
 import { useChangeJob, useDeleteJob } from '../../hooks/jobs/useJobs';
 import { useLmras } from '../../hooks/lmra/useLmras';
 import { usePhotos } from '../../hooks/photos/usePhotos';
@@ -21,12 +22,14 @@ export function JobActions({ job }: { job: Job }): ReactElement {
   const { data: photos } = usePhotos(job.id);
   const { data: lmras } = useLmras(job.id);
   const { data: reports } = useReports(job.id);
+  const { data: findings } = useFindingsOnlyIn(job.id);
   const isDone = job.status === 'done';
 
   function confirmDelete(): void {
-    if (!photos || !lmras || !reports) return;
+    if (!photos || !lmras || !reports || !findings) return;
 
-    const message = t('jobs.deleteMessage', {
+    const message = t(findings.length > 0 ? 'jobs.deleteWithFindings' : 'jobs.deleteMessage', {
+      count: findings.length,
       photos: t('jobs.photoCount', { count: photos.length }),
       lmras: t('jobs.lmraCount', { count: lmras.length }),
       pdfs: t('jobs.pdfCount', { count: reports.length }),

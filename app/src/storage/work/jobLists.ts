@@ -25,9 +25,9 @@ export function listJobs(
 ): Promise<JobSummary[]> {
   return readSummaries(
     db,
-    `WHERE $turbineId IS NULL OR turbineId = $turbineId
+    `${turbineId === null ? '' : 'WHERE turbineId = $turbineId'}
      ORDER BY status DESC, date DESC, createdAt DESC, id`,
-    { $turbineId: turbineId },
+    turbineId === null ? {} : { $turbineId: turbineId },
   );
 }
 
