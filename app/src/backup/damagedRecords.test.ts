@@ -2,7 +2,15 @@ import { aFullStore, anEmptyStore, backUp, restore } from '../../tests/fixtures/
 import { readAllWork } from '../storage/work/allWork';
 import type { Work } from '../types/work';
 
-const NO_JOB = { jobs: [], photos: [], lmras: [], reports: [], lmraDrafts: [], heldPictures: [] };
+const NO_JOB = {
+  jobs: [],
+  photos: [],
+  findingPhotos: [],
+  lmras: [],
+  reports: [],
+  lmraDrafts: [],
+  heldPictures: [],
+};
 
 test.each<[string, string, Partial<Work>]>([
   ['wrench', "UPDATE wrenches SET chart = '[x'", { wrenches: [] }],

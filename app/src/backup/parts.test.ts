@@ -16,11 +16,13 @@ beforeEach(async () => {
 });
 
 test('a part holds what belongs to no job, and nothing of another part’s job', () => {
-  const { favorites, siteNotes, wrenches, logos } = work;
+  const { findings, findingEntries, favorites, siteNotes, wrenches, logos } = work;
 
   expect(filterByJob(work, (id) => id === otherJob.id)).toEqual({
     ...emptyWork(),
     jobs: [otherJob],
+    findings,
+    findingEntries,
     favorites,
     siteNotes,
     wrenches,

@@ -8,6 +8,9 @@ import {
   type Store,
 } from '../../tests/fixtures/backup';
 import { applyEdits, edits } from '../../tests/fixtures/edits';
+import { JUNE } from '../../tests/fixtures/findingStory';
+import { listOpenFindings } from '../storage/work/findings/openFindings';
+import { listJobFindings } from '../storage/work/findings/jobFindings';
 import type { Choice } from '../types/restore';
 
 const JOB_COLUMNS = [
@@ -123,6 +126,21 @@ test('a second restore with the same choices changes nothing', async () => {
     await restore();
 
     expect(await everythingIn(phone)).toEqual(afterFirst);
+  });
+
+  await fc.assert(property, { seed: 2027, numRuns: 25 });
+});
+
+test('after a restore, the open findings are those that a later job has to check', async () => {
+  const wordingOf = ({ id, details }: { id: string; details: object }) => ({ id, details });
+  const property = fc.property(scenarios, async (scenario) => {
+    const { phone, restore } = await play(scenario);
+
+    await restore();
+
+    const open = await listOpenFindings(phone.workDb);
+    const toCheck = await listJobFindings(phone.workDb, JUNE);
+    expect(open.map(wordingOf)).toEqual(toCheck.map(wordingOf));
   });
 
   await fc.assert(property, { seed: 2027, numRuns: 25 });

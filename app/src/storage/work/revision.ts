@@ -9,6 +9,8 @@ export const TABLES_IN_NO_BACKUP = [
   'history',
   // The next search fills this index from the jobs.
   'jobSearch',
+  // Triggers fill this index from the findings' entries.
+  'openFindings',
   // This table records which parts of a backup this phone has restored.
   'restoredParts',
   // This table has the mark of the latest change.

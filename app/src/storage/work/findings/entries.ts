@@ -4,34 +4,20 @@ import { findingDetailsSchema, type FindingEntry } from '../../../types/finding'
 import type { RecordKind } from '../recordKind';
 import { upsertRow } from '../rows';
 
-// The pieces of SQL in this file are for queries that call their row of `findingEntries` "entry".
+// The next two pieces of SQL are for queries that call their row of `findingEntries` "entry".
 
-export const DETAIL_COLUMNS = findingDetailsSchema.keyof().options.join();
+export const DETAIL_COLUMNS = findingDetailsSchema
+  .keyof()
+  .options.map((name) => `entry.${name}`)
+  .join();
 
 export const FOUND_ON = '(SELECT min(day) FROM findingEntries WHERE findingId = entry.findingId)';
-
-/** The entry that made a finding comes first, wherever its job has been moved. */
-function orderOf(table: string): string {
-  return `${table}.state != 'new', ${table}.day, ${table}.jobCreatedAt, ${table}.jobId`;
-}
-
-/**
- * The condition holds for the latest entry of an open finding, among the entries that `counts`
- * lets pass. To outweigh a fix, an entry must come after it and be entered on a later day, so
- * moving a job reopens nothing.
- */
-export function isLatestAndOpen(counts: (table: string) => string = () => 'TRUE'): string {
-  return `entry.state != 'fixed' AND ${counts('entry')} AND NOT EXISTS (
-    SELECT 1 FROM findingEntries AS other
-    WHERE other.findingId = entry.findingId AND ${counts('other')}
-      AND ((${orderOf('other')}) > (${orderOf('entry')})
-        OR (other.state = 'fixed' AND other.recordedOn >= entry.recordedOn)))`;
-}
 
 /** Lists a finding's entries from the first to the latest. */
 export function listEntries(db: SqlReader, findingId: string): Promise<FindingEntry[]> {
   return db.getAllAsync(
-    `SELECT * FROM findingEntries AS entry WHERE findingId = ? ORDER BY ${orderOf('entry')}`,
+    `SELECT * FROM findingEntries WHERE findingId = ?
+     ORDER BY state != 'new', day, jobCreatedAt, jobId`,
     [findingId],
   );
 }

@@ -1,4 +1,4 @@
-import { DETAIL_COLUMNS, FOUND_ON, isLatestAndOpen } from './entries';
+import { DETAIL_COLUMNS, FOUND_ON } from './entries';
 import { listFindingPhotos } from './photos';
 import type { SqlReader } from '../../../types/database';
 import type { FindingDetails, JobFinding } from '../../../types/finding';
@@ -24,16 +24,17 @@ async function readFindings(
   job: Job,
   { withWholeDay }: { withWholeDay: boolean },
 ): Promise<JobFinding[]> {
-  const isEarlier = (table: string) =>
-    `(${table}.day < $date
-      OR (${table}.day = $date AND ($withWholeDay OR ${table}.jobCreatedAt <= $createdAt)))`;
+  const isEarlier = (day: string, jobCreatedAt: string) =>
+    `(${day} < $date OR (${day} = $date AND ($withWholeDay OR ${jobCreatedAt} <= $createdAt)))`;
   const rows = await db.getAllAsync<Row>(
     `SELECT id, iif(jobId = $jobId, state, 'notChecked') AS state, ${FOUND_ON} AS foundOn,
             ${DETAIL_COLUMNS}
      FROM findings JOIN findingEntries AS entry ON findingId = id
      WHERE turbineId = $turbineId AND CASE
        WHEN id IN (SELECT findingId FROM findingEntries WHERE jobId = $jobId) THEN jobId = $jobId
-       ELSE ${isLatestAndOpen(isEarlier)} END
+       ELSE state != 'fixed' AND ${isEarlier('day', 'jobCreatedAt')} AND jobId NOT IN (
+         SELECT jobId FROM supersededEntries
+         WHERE findingId = id AND ${isEarlier('byDay', 'byJobCreatedAt')}) END
      ORDER BY findings.rowid`,
     {
       $jobId: job.id,

@@ -1,7 +1,7 @@
 /** An entry has no foreign key to its job, because it can be on a phone without that job. */
 const TABLES = `
   CREATE TABLE findings (id TEXT PRIMARY KEY, turbineId TEXT NOT NULL, turbine TEXT NOT NULL);
-  CREATE INDEX findingsOfTurbine ON findings (turbineId, id);
+  CREATE INDEX findingsOfTurbine ON findings (turbineId);
 
   CREATE TABLE findingEntries (
     findingId TEXT NOT NULL REFERENCES findings ON DELETE CASCADE,
@@ -40,13 +40,50 @@ const followJob = (jobId: string) => `
     AND (jobs.date < day OR (jobs.date > day AND day != recordedOn));`;
 
 /** A restore can add a job and its entries in either order. */
-const TRIGGERS = `
+const DAY_TRIGGERS = `
   CREATE TRIGGER entriesFollowMovedJob AFTER UPDATE OF date ON jobs
   BEGIN ${followJob('NEW.id')} END;
   CREATE TRIGGER entriesFollowAddedJob AFTER INSERT ON jobs
   BEGIN ${followJob('NEW.id')} END;
   CREATE TRIGGER addedEntryFollowsJob AFTER INSERT ON findingEntries
   BEGIN ${followJob('NEW.jobId')} END;`;
+
+/**
+ * A row names an entry, and the day and job's time of another that supersedes it. A fix also
+ * supersedes what was not entered on a later day, so moving a job reopens nothing.
+ */
+const SUPERSEDED_ENTRIES = `
+  CREATE VIEW supersededEntries AS
+  SELECT findingId, entry.jobId, other.day AS byDay, other.jobCreatedAt AS byJobCreatedAt
+  FROM findingEntries AS entry JOIN findingEntries AS other USING (findingId)
+  WHERE (other.state != 'new', other.day, other.jobCreatedAt, other.jobId)
+      > (entry.state != 'new', entry.day, entry.jobCreatedAt, entry.jobId)
+     OR (other.state = 'fixed' AND other.recordedOn >= entry.recordedOn);`;
+
+const refreshOpen = (findingId: string) => `
+  DELETE FROM openFindings WHERE findingId = ${findingId};
+  INSERT INTO openFindings
+  SELECT turbineId, findingId, jobId, severity, dueDate
+  FROM findings JOIN findingEntries ON findingId = id
+  WHERE id = ${findingId} AND state != 'fixed'
+    AND jobId NOT IN (SELECT jobId FROM supersededEntries WHERE findingId = ${findingId});`;
+
+/** This table is an index of each open finding's latest entry. Only its triggers write it. */
+const OPEN_FINDINGS = `
+  CREATE TABLE openFindings (
+    turbineId TEXT NOT NULL,
+    findingId TEXT NOT NULL UNIQUE,
+    jobId TEXT NOT NULL,
+    severity TEXT NOT NULL,
+    dueDate TEXT,
+    PRIMARY KEY (turbineId, findingId)
+  ) WITHOUT ROWID;
+  CREATE TRIGGER addedEntryRefreshesOpen AFTER INSERT ON findingEntries
+  BEGIN ${refreshOpen('NEW.findingId')} END;
+  CREATE TRIGGER changedEntryRefreshesOpen AFTER UPDATE ON findingEntries
+  BEGIN ${refreshOpen('NEW.findingId')} END;
+  CREATE TRIGGER deletedEntryRefreshesOpen AFTER DELETE ON findingEntries
+  BEGIN ${refreshOpen('OLD.findingId')} END;`;
 
 /** A finding takes its photo's id, as it does when a backup of format 1 is read. */
 const FROM_MARKED_PHOTOS = `
@@ -62,4 +99,5 @@ const FROM_MARKED_PHOTOS = `
   INSERT INTO findingPhotos SELECT findingId, jobId, findingId FROM findingEntries;
   ALTER TABLE photos DROP COLUMN finding;`;
 
-export const FINDINGS_MIGRATION = TABLES + TRIGGERS + FROM_MARKED_PHOTOS;
+export const FINDINGS_MIGRATION =
+  TABLES + DAY_TRIGGERS + SUPERSEDED_ENTRIES + OPEN_FINDINGS + FROM_MARKED_PHOTOS;

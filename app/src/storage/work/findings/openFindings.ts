@@ -1,4 +1,4 @@
-import { DETAIL_COLUMNS, FOUND_ON, isLatestAndOpen } from './entries';
+import { DETAIL_COLUMNS, FOUND_ON } from './entries';
 import type { SqlReader } from '../../../types/database';
 import type { FindingDetails, OpenFinding } from '../../../types/finding';
 import type { RowOf } from '../rows';
@@ -13,8 +13,9 @@ export async function listOpenFindings(db: SqlReader, turbineId?: string): Promi
        (SELECT jobId FROM findingEntries JOIN jobs ON jobs.id = jobId
         WHERE findingId = entry.findingId
         ORDER BY state = 'new', day DESC, jobCreatedAt DESC) AS jobId
-     FROM findings JOIN findingEntries AS entry ON findingId = id
-     WHERE ${isLatestAndOpen()} ${turbineId ? 'AND turbineId = ?' : ''}
+     FROM openFindings JOIN findingEntries AS entry USING (findingId, jobId)
+     JOIN findings ON id = findingId
+     ${turbineId ? 'WHERE openFindings.turbineId = ?' : ''}
      ORDER BY findings.rowid`,
     turbineId ? [turbineId] : [],
   );
