@@ -4,6 +4,7 @@ import { test } from './print';
 import { MAX_CAPTION_LENGTH } from '../../app/src/rules/photos';
 import { PAPER, PAPER_MARGINS } from '../../app/src/theme/paper';
 import type { Photo } from '../../app/src/types/photo';
+import { anOilLeak } from '../../app/tests/fixtures/reportFindings';
 
 /** Returns photos whose captions have 200 characters of the widest letter and end in their number. */
 function withLongCaptions(count: number): Partial<Photo>[] {
@@ -57,4 +58,17 @@ test('a photo without a time says when it was added', async ({ pagesOf }) => {
   const [, page] = await pagesOf({ photos: [{ takenAt: null }] });
 
   expect(page?.text).toContain('Added Thu, 7 Jan 2027, 06:00');
+});
+
+test('a photo names its own findings by their numbers in the table', async ({ pagesOf }) => {
+  const photoIds = ['photo-0'];
+  const findings = [
+    anOilLeak({}, { state: 'fixed', photoIds }),
+    anOilLeak({}, { photoIds }),
+    anOilLeak({ severity: 'major' }),
+  ];
+
+  const pages = await pagesOf({ findings, photos: [{}] });
+
+  expect(pages.at(-1)?.text).toContain('Photo 1 Finding 2 · Minor Finding 3 · Fixed Taken');
 });

@@ -104,7 +104,7 @@ const PHOTOS = `
   .photo svg { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
   .photo img { display: block; max-width: 100%; max-height: ${PHOTO_HEIGHT}; }
   figcaption { margin-top: 5pt; }
-  .photo-line { display: flex; gap: 8pt; margin-bottom: 2pt; white-space: nowrap; }
+  .photo-line { display: flex; flex-wrap: wrap; gap: 2pt 8pt; margin-bottom: 2pt; white-space: nowrap; }
   .photo-line .muted { margin-left: auto; font-size: 8pt; }`;
 
 export function styles({ regular, semibold }: ReportFonts): Html {

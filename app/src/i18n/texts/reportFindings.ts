@@ -2,6 +2,7 @@ const en = {
   reportFindings: {
     count_one: '1 finding',
     count_other: '{{count}} findings',
+    numbered: 'Finding {{number}}',
     open: 'Open findings',
     noneRecorded: 'None recorded',
     noneOpen: 'None',
@@ -48,6 +49,7 @@ const de: typeof en = {
   reportFindings: {
     count_one: '1 Mangel',
     count_other: '{{count}} Mängel',
+    numbered: 'Mangel {{number}}',
     open: 'Offene Mängel',
     noneRecorded: 'Keine erfasst',
     noneOpen: 'Keine',

@@ -1,10 +1,12 @@
-import type { Localizer } from '../../i18n/createLocalizer';
+import type { TFunction } from 'i18next';
+
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { photoPosition, photoTime } from '../../i18n/photoFacts';
 import type { PrintedPhoto, ReportContent } from '../content';
+import { numberFindings, type NumberedFinding } from '../findingNumbers';
 import { html, type Html } from '../html';
 import { marksSvg } from '../marksSvg';
-import { pageHead } from '../parts';
+import { badge, FINDING_TONES, pageHead } from '../parts';
 
 const PHOTOS_PER_PAGE = 2;
 
@@ -22,9 +24,11 @@ export function photoPages(content: ReportContent): Html[] {
   return pages;
 }
 
-function figureHtml(photo: PrintedPhoto, number: number, localizer: Localizer): Html {
-  const { t } = localizer;
-  const { caption } = photo;
+function figureHtml(photo: PrintedPhoto, number: number, content: ReportContent): Html {
+  const { t } = content;
+  const findings = numberFindings(content.findings).filter(({ photoIds }) =>
+    photoIds.includes(photo.id),
+  );
   // Base64 has nothing to escape, and looking through megabytes of it is slow on a phone.
   const jpeg: Html = { markup: photo.jpegBase64 };
   const image = photo.jpegBase64
@@ -38,11 +42,23 @@ function figureHtml(photo: PrintedPhoto, number: number, localizer: Localizer): 
     <figcaption>
       <p class="photo-line">
         <b>${t('photos.numbered', { number })}</b>
+        ${findings.map((finding) => findingBadge(finding, t))}
         <span class="muted"
-          >${joinDistinct(photoTime(photo, localizer), photoPosition(photo, localizer))}</span
+          >${joinDistinct(photoTime(photo, content), photoPosition(photo, content))}</span
         >
       </p>
-      <p>${caption}</p>
+      <p>${photo.caption}</p>
     </figcaption>
   </figure>`;
+}
+
+function findingBadge(
+  { number, state, details: { severity } }: NumberedFinding,
+  t: TFunction,
+): Html {
+  const name = t('reportFindings.numbered', { number });
+
+  return state === 'fixed'
+    ? badge('go', joinDistinct(name, t('finding.states.fixed')))
+    : badge(FINDING_TONES[severity], joinDistinct(name, t(`finding.severities.${severity}`)));
 }
