@@ -12,6 +12,8 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInputInstance>;
   variant?: 'body' | 'figure';
   invalid?: boolean;
+  /** A multiline input starts one line high instead of three. */
+  startsShort?: boolean;
   before?: ReactNode;
   after?: ReactNode;
 }
@@ -19,6 +21,7 @@ export interface InputProps extends TextInputProps {
 export function Input({
   variant = 'body',
   invalid,
+  startsShort,
   before,
   after,
   onBlur,
@@ -45,6 +48,7 @@ export function Input({
         style={[
           styles.text,
           props.multiline && styles.lines,
+          props.multiline && !startsShort && styles.tall,
           { fontFamily, fontSize, color: colors.text },
         ]}
         onFocus={() => setHasFocus(true)}
@@ -62,5 +66,6 @@ export function Input({
 const styles = StyleSheet.create({
   frame: { borderWidth: BORDER, borderRadius: radius.control },
   text: { flex: 1, minWidth: 0, minHeight: size.control - 2 * BORDER, paddingHorizontal: 0 },
-  lines: { minHeight: 96, paddingTop: space.m, paddingBottom: space.m, textAlignVertical: 'top' },
+  tall: { minHeight: 96 },
+  lines: { paddingTop: space.m, paddingBottom: space.m, textAlignVertical: 'top' },
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { PhotoChoices } from './PhotoChoices';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
+import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useAddPhotos } from '../../hooks/photos/useAddPhotos';
 import { usePhotos } from '../../hooks/photos/usePhotos';
@@ -46,7 +46,7 @@ export function FindingPhotos({ jobId, photoIds, onChange }: Props): ReactElemen
     <>
       <Row wrap align="stretch" gap="s">
         {photos.map(
-          ({ id, uri }, index) =>
+          ({ id, uri, marks }, index) =>
             photoIds.includes(id) &&
             !isChoosing && (
               <Touchable
@@ -57,7 +57,7 @@ export function FindingPhotos({ jobId, photoIds, onChange }: Props): ReactElemen
                 style={styles.thumbnail}
                 onPress={() => navigation.navigate('Photo', { jobId, photoId: id })}
               >
-                <Image source={{ uri }} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+                <PhotoThumbnail photo={{ uri, marks }} style={StyleSheet.absoluteFill} />
               </Touchable>
             ),
         )}

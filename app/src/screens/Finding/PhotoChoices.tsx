@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
+import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { Touchable } from '../../components/Touchable';
 import type { ShownPhoto } from '../../hooks/photos/usePhotos';
 import { joinDistinct } from '../../i18n/joinDistinct';
@@ -21,7 +21,7 @@ export function PhotoChoices({ photos, chosenIds, onChange }: Props): ReactEleme
 
   return (
     <Row wrap style={styles.grid}>
-      {photos.map(({ id, uri, caption }, index) => {
+      {photos.map(({ id, uri, marks, caption }, index) => {
         const isChosen = chosenIds.includes(id);
         const others = chosenIds.filter((other) => other !== id);
 
@@ -36,7 +36,7 @@ export function PhotoChoices({ photos, chosenIds, onChange }: Props): ReactEleme
               style={styles.tile}
               onPress={() => onChange(isChosen ? others : [...others, id])}
             >
-              <Image source={{ uri }} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+              <PhotoThumbnail photo={{ uri, marks }} style={StyleSheet.absoluteFill} />
               <Column background="surface" padding="hair" style={styles.box}>
                 <Icon
                   name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'}

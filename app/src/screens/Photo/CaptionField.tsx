@@ -19,6 +19,7 @@ export function CaptionField({
     <>
       <Field
         multiline
+        startsShort
         submitBehavior="blurAndSubmit"
         enterKeyHint="done"
         label={t('photos.caption')}
