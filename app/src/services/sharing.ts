@@ -5,6 +5,7 @@ import type { Sharing } from '../types/files';
 
 /** Android goes by the MIME type, and iOS by the UTI. */
 const KINDS = {
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
   jpeg: { mimeType: 'image/jpeg', UTI: 'public.jpeg' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   text: { mimeType: 'text/plain', UTI: 'public.plain-text' },

@@ -44,5 +44,5 @@ export interface Files {
 export interface Sharing {
   /** Rejects when the phone has no app that shows a PDF. */
   preview: (uri: string) => Promise<void>;
-  share: (uri: string, kind: 'jpeg' | 'pdf' | 'text' | 'zip') => Promise<void>;
+  share: (uri: string, kind: 'csv' | 'jpeg' | 'pdf' | 'text' | 'zip') => Promise<void>;
 }
