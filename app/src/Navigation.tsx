@@ -33,6 +33,8 @@ import { MapScreen } from './screens/Map/MapScreen';
 import { MoveJobsScreen } from './screens/MoveJobs/MoveJobsScreen';
 import { NearbyScreen } from './screens/Nearby/NearbyScreen';
 import { NotedSitesScreen } from './screens/NotedSites/NotedSitesScreen';
+import { FindingWithoutJobScreen } from './screens/OpenFindings/FindingWithoutJobScreen';
+import { OpenFindingsScreen } from './screens/OpenFindings/OpenFindingsScreen';
 import { PaywallScreen } from './screens/Paywall/PaywallScreen';
 import { PhotoScreen } from './screens/Photo/PhotoScreen';
 import { ReportScreen } from './screens/Report/ReportScreen';
@@ -73,6 +75,8 @@ export function Navigation({ opensRestore }: { opensRestore: boolean }): ReactEl
         <Stack.Screen name="Forecast" component={ForecastScreen} />
         <Stack.Screen name="Nearby" component={NearbyScreen} />
         <Stack.Screen name="NotedSites" component={NotedSitesScreen} />
+        <Stack.Screen name="OpenFindings" component={OpenFindingsScreen} />
+        <Stack.Screen name="FindingWithoutJob" component={FindingWithoutJobScreen} />
         <Stack.Screen name="SiteNotes" component={SiteNotesScreen} />
         {/* On iOS a drag of the plan would count as the swipe that goes back. */}
         <Stack.Screen

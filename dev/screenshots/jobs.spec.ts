@@ -88,7 +88,6 @@ test('a stop, and a list of jobs', async ({ tour, page }) => {
   await tour.tap(/Blattinspektion/);
   await page.getByRole('link').click();
   await tour.screenshotFrom(tour.text(texts.turbine.navigate), 'turbine-actions');
-  await tour.screenshotFrom(tour.text(texts.jobs.ofTurbine), 'turbine-jobs');
 });
 
 test('a lift with no signal, no camera and no storage', async ({ tour, page, preview }) => {

@@ -60,6 +60,12 @@ test('today’s go does not hide that the turbine was left stopped', () => {
   });
 });
 
+test.each(['new', 'stillThere'])('today’s go does not hide a done job’s %s finding', (state) => {
+  const findingCounts = { new: 0, fixed: 0, stillThere: 0, [state]: 1 };
+
+  expect(statusOf({ ...LEFT_RUNNING, findingCounts, latestLmra: GO }, [GO]).kind).toBe('done');
+});
+
 test('a go is a caution once the weather has turned', () => {
   const situation = aSituation({
     recentLmras: [GO],

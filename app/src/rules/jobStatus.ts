@@ -2,11 +2,10 @@ import { berlinDay } from './berlin';
 import type { Situation } from './lmra/assess';
 import { activeStops } from './lmra/recent';
 import { isPast, lmraStatus, type LmraStatus, uncheckedStatus } from './lmra/status';
-import type { JobSummary, StateLeft } from '../types/job';
+import { stateLeftTone } from './turbineLog';
+import type { JobSummary } from '../types/job';
 import type { Lmra, LmraDraft, LmraOutcome } from '../types/lmra';
 import type { Tone } from '../types/tone';
-
-const STATE_TONES: Record<StateLeft, Tone> = { running: 'go', limited: 'caution', stopped: 'stop' };
 
 interface LmraOfJob {
   kind: 'lmra';
@@ -39,13 +38,7 @@ export function jobStatus(
   if (draft && berlinDay(draft.touchedAt) === today) return { kind: 'draft', draft };
   if (current && goSpeaksFor(job, today)) return current;
 
-  if (job.status === 'done') {
-    const tone = job.stateLeft ? STATE_TONES[job.stateLeft] : 'unknown';
-    const mayBeGreen = situation !== null && !stop;
-
-    return { kind: 'done', tone: tone === 'go' && !mayBeGreen ? 'unknown' : tone };
-  }
-
+  if (job.status === 'done') return { kind: 'done', tone: stateLeftTone(job.stateLeft, situation) };
   if (job.date < today) return { kind: 'overdue' };
   return { kind: situation === null ? 'loading' : 'window' };
 }
@@ -56,9 +49,15 @@ export function jobStatus(
  */
 function goSpeaksFor(job: JobSummary, today: string): boolean {
   if (job.date > today) return false;
-  if (job.status === 'done') return job.stateLeft === null || job.stateLeft === 'running';
+  if (job.status === 'done') return !leftAFault(job);
 
   return job.activity === null || job.activity === job.latestLmra?.activity;
+}
+
+function leftAFault({ stateLeft, findingCounts }: JobSummary): boolean {
+  const leftFindings = findingCounts.new + findingCounts.stillThere > 0;
+
+  return leftFindings || stateLeft === 'limited' || stateLeft === 'stopped';
 }
 
 /** A stop that still stands counts even if a wrong clock dated the job's last LMRA to another day. */

@@ -27,6 +27,8 @@ export type StackParams = {
   Nearby: { turbineId: string };
   SiteNotes: { turbineId: string; label: string };
   NotedSites: undefined;
+  OpenFindings: { turbineId?: string };
+  FindingWithoutJob: { turbineId: string; findingId: string };
   FarmPlan: { turbine: Turbine };
   Emergency: { turbine?: Turbine };
   EmergencyTurbine: undefined;

@@ -29,6 +29,7 @@ import { site } from './site';
 import { strayFiles } from './strayFiles';
 import { torque } from './torque';
 import { turbine } from './turbine';
+import { turbineLog } from './turbineLog';
 import { weather } from './weather';
 import type { Language } from '../../types/language';
 
@@ -38,6 +39,7 @@ function collect(language: Language) {
     ...damage[language],
     ...directory[language],
     ...turbine[language],
+    ...turbineLog[language],
     ...weather[language],
     ...forecast[language],
     ...hazards[language],

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { CreatePdf } from './CreatePdf';
@@ -14,8 +15,10 @@ import { WindNow } from './WindNow';
 import { ScrollBody } from '../../components/Screen';
 import { useJobNotes } from '../../hooks/jobs/useJobs';
 import type { Job } from '../../types/job';
+import { TurbineCondition } from '../common/TurbineCondition';
 
 export function JobBody({ job }: { job: Job }): ReactElement {
+  const navigation = useNavigation();
   const notes = useJobNotes(job);
 
   return (
@@ -24,7 +27,8 @@ export function JobBody({ job }: { job: Job }): ReactElement {
         <JobHeading job={job} />
         <WindNow job={job} />
         <SiteActions job={job} />
-        <LmraSection job={job} />
+{job.status === 'open' && <TurbineCondition turbineId={job.turbine.id} onOpenFindings={() => navigation.navigate('JobFindings', { jobId: job.id })} />}
+<LmraSection job={job} />
         <PhotoSection jobId={job.id} />
         <Notes notes={notes} />
         <JobRecords jobId={job.id} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupReminder } from './BackupReminder';
 import { GroupHeading } from './GroupHeading';
+import { JobRow } from './JobRow';
 import { SelectAll } from './SelectAll';
 import { CardSlice } from '../../components/Card';
 import { Column } from '../../components/Layout';
@@ -16,7 +17,6 @@ import { berlinDay } from '../../rules/berlin';
 import { groupJobs, type JobGroup, nameInGroup } from '../../rules/jobGroups';
 import { size, space } from '../../theme/metrics';
 import type { JobPage, JobSummary } from '../../types/job';
-import { JobRow } from '../common/JobRow';
 
 /** This padding lets the last job scroll clear of the floating button. */
 const BOTTOM_PADDING = size.control + space.xxl;

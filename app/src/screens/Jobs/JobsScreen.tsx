@@ -2,6 +2,7 @@ import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { HeaderButton } from './HeaderButton';
 import { JobList } from './JobList';
 import { JobsToolbar } from './JobsToolbar';
 import { NoJobs } from './NoJobs';
@@ -45,7 +46,9 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
 
   return (
     <Screen>
-      <TabHeader tab="Jobs" />
+      <TabHeader tab="Jobs">
+<HeaderButton icon="alert-outline" label={t('openFindings.button')} onPress={() => navigation.navigate('OpenFindings', {})} />
+</TabHeader>
       <DamagedWorkNotice style={styles.notice} />
       {list.data?.hasAnyJob !== false && (
         <JobsToolbar

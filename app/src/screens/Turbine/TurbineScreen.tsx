@@ -10,7 +10,8 @@ import { FormerTurbine } from './FormerTurbine';
 import { Heading } from './Heading';
 import { LocationFacts } from './LocationFacts';
 import { SiteNotesCard } from './SiteNotesCard';
-import { TurbineJobs } from './TurbineJobs';
+import { TurbineFindings } from './TurbineFindings';
+import { TurbineLog } from './TurbineLog';
 import { BackHeader } from '../../components/BackHeader';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
@@ -26,6 +27,7 @@ import { useAddress } from '../../hooks/site/useAddress';
 import { isRoughRegisterPosition } from '../../rules/roughPosition';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { ScreenProps } from '../../types/navigation';
+import { TurbineCondition } from '../common/TurbineCondition';
 import { WithTurbine } from '../common/WithTurbine';
 import { EmergencyPill } from '../Frame/EmergencyPill';
 
@@ -56,7 +58,8 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
           <ScrollBody key={turbineId}>
             <Heading turbine={turbine} />
             {turbine.temporarilyShutDown && <Notice tone="caution" title={t('turbine.shutDown')} />}
-            <CurrentWeather turbine={turbine} />
+<TurbineCondition turbineId={turbineId} onOpenFindings={() => navigation.navigate('OpenFindings', { turbineId })} />
+<CurrentWeather turbine={turbine} />
             <Actions turbine={turbine} />
             {isRoughRegisterPosition(turbine) && (
               <Notice tone="caution" title={t('turbine.rough')} detail={t('turbine.roughHint')} />
@@ -64,7 +67,8 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
             <Facts turbine={turbine} />
             <LocationFacts turbine={turbine} />
             <SiteNotesCard turbine={turbine} />
-            <TurbineJobs turbineId={turbineId} />
+            <TurbineFindings turbineId={turbineId} />
+<TurbineLog turbineId={turbineId} />
             <Credits turbine={turbine} />
           </ScrollBody>
         )}

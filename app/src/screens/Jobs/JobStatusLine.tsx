@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { WorkWindowLine } from './WorkWindowLine';
 import type { IconName } from '../../components/Icon';
 import { IconLine } from '../../components/IconLine';
 import { Text } from '../../components/Text';
@@ -8,12 +7,14 @@ import { TONES } from '../../components/tones';
 import { dayName } from '../../i18n/dayName';
 import { shortResultText, stopText } from '../../i18n/lmra/result';
 import { useLocalizer } from '../../i18n/LocaleProvider';
+import { jobFindingsText } from '../../i18n/turbineLogTexts';
 import { berlinDay } from '../../rules/berlin';
 import { worksOf } from '../../rules/jobGroups';
 import type { JobStatus } from '../../rules/jobStatus';
 import { draftProgress } from '../../rules/lmra/draft';
 import type { JobSummary } from '../../types/job';
 import type { Tone } from '../../types/tone';
+import { WorkWindowLine } from '../common/WorkWindowLine';
 
 interface Props {
   job: JobSummary;
@@ -54,10 +55,8 @@ export function JobStatusLine({ job, status, isOnBand, now }: Props): ReactEleme
         />
       );
     case 'done':
-      return job.stateLeft ? (
-        <Line tone={status.tone} title={t(`jobList.left.${job.stateLeft}`)} />
-      ) : (
-        <Line icon="check" title={t('jobs.status.done')} />
+      return (
+        <Line tone={status.tone} icon={job.stateLeft ? undefined : 'check'} title={t(job.stateLeft ? `jobList.left.${job.stateLeft}` : 'jobs.status.done')} detail={jobFindingsText(job, localizer)} />
       );
     case 'overdue':
       return (
