@@ -22,7 +22,5 @@ export function lastStateText(
 ): string {
   if (date === null) return t(`jobList.left.${state}`);
 
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  const day = isThisYear ? format.dayAndMonth(date) : format.date(date);
-  return t(`turbineLog.leftOn.${state}`, { day });
+  return t(`turbineLog.leftOn.${state}`, { day: format.shortDate(date, today) });
 }

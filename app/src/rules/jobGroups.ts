@@ -1,10 +1,6 @@
-import { areNear, plainFarmName } from './sameFarm';
-import { withoutFarmWords } from './turbineLabels';
-import type { JobSummary, ListedTurbine } from '../types/job';
+import { groupByFarm, nameInFarm } from './farmGroups';
+import type { JobSummary } from '../types/job';
 import type { PlannedWork } from '../types/plannedWork';
-
-const MAX_UNSHORTENED_NAME_LENGTH = 13;
-const REGISTER_DIGITS_SHOWN = 4;
 
 /** A group holds the open or the done jobs of one day at one farm. */
 export interface JobGroup {
@@ -15,56 +11,17 @@ export interface JobGroup {
   jobs: [JobSummary, ...JobSummary[]];
 }
 
-/** The groups come in the order of their first jobs. Turbines without a farm go by municipality. */
 export function groupJobs(jobs: JobSummary[], today: string): JobGroup[] {
-  const groupsByKey = new Map<string, JobGroup[]>();
+  const dateOf = ({ status, date }: JobSummary) => (status === 'open' && date < today ? null : date);
+  const groups = groupByFarm(jobs, (job) => [job.status, dateOf(job)].join());
 
-  for (const job of jobs) {
-    const date = job.status === 'open' && job.date < today ? null : job.date;
-    const { site, plainName } = placeOf(job);
-    const key = [job.status, date, plainName].join();
-    const namesakes = groupsByKey.get(key) ?? [];
-    const group = namesakes.find(
-      ({ jobs: [first] }) => first.turbine && job.turbine && areNear(first.turbine, job.turbine),
-    );
-
-    if (group) group.jobs.push(job);
-    else groupsByKey.set(key, [...namesakes, { status: job.status, date, site, jobs: [job] }]);
-  }
-
-  return [...groupsByKey.values()].flat();
+  return groups.map(({ site, items }) => ({ status: items[0].status, date: dateOf(items[0]), site, jobs: items }));
 }
 
-export function placeOf({ turbine, turbineLabel }: JobSummary): {
-  site: string;
-  plainName: string;
-} {
-  const farm = turbine?.windFarm ?? '';
-  const plainName = plainFarmName(farm);
-  if (plainName !== null) return { site: farm, plainName };
-
-  const site = turbine?.municipality ?? turbine?.district ?? turbineLabel;
-  return { site, plainName: site };
-}
-
-/** Returns as much of a turbine's name as tells it from the others under its farm's heading. */
 export function nameInGroup({ turbine, turbineLabel }: JobSummary, group: JobSummary[]): string {
-  if (turbine === null) return turbineLabel;
+  const neighbours = group.flatMap((job) => job.turbine ?? []);
 
-  const name = shortName(turbine);
-  const namesakes = group
-    .flatMap((job) => job.turbine ?? [])
-    .filter((other) => other.id !== turbine.id && shortName(other) === name);
-  if (namesakes.length === 0) return name;
-
-  const hasTwin = namesakes.some((other) => other.name === turbine.name);
-  return hasTwin ? `${name} …${turbine.id.slice(-REGISTER_DIGITS_SHOWN)}` : turbine.name;
-}
-
-function shortName(turbine: ListedTurbine): string {
-  return turbine.name.length > MAX_UNSHORTENED_NAME_LENGTH
-    ? withoutFarmWords(turbine)
-    : turbine.name;
+  return turbine ? nameInFarm(turbine, neighbours) : turbineLabel;
 }
 
 export function worksOf(jobs: JobSummary[]): PlannedWork[] {

@@ -53,6 +53,7 @@ export const queryKeys = {
   jobList: (filter: JobFilter, limit: number): unknown[] => [...jobs, 'list', filter, limit],
   jobSummaries: (ids: string[]): unknown[] => [...jobs, 'summaries', ids],
   turbineJobs: (turbineId: string): unknown[] => [...jobs, 'ofTurbine', turbineId],
+  findingList: (today: string, limit: number, turbineId?: string): unknown[] => [...jobs, 'findingList', today, limit, turbineId],
   strayFiles: ['strayFiles'],
   lastJob: [...jobs, 'last'],
   lastCustomer: (turbineIds: string[]): unknown[] => [...jobs, 'lastCustomer', turbineIds],

@@ -16,7 +16,6 @@ const en = {
     },
   },
   openFindings: {
-    button: 'Findings',
     title: 'Open findings',
     count_zero: 'No open findings',
     count_one: '1 open finding',
@@ -68,7 +67,6 @@ const de: typeof en = {
     },
   },
   openFindings: {
-    button: 'Mängel',
     title: 'Offene Mängel',
     count_zero: 'Keine offenen Mängel',
     count_one: '1 offener Mangel',

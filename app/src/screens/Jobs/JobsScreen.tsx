@@ -47,7 +47,7 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
   return (
     <Screen>
       <TabHeader tab="Jobs">
-<HeaderButton icon="alert-outline" label={t('openFindings.button')} onPress={() => navigation.navigate('OpenFindings', {})} />
+<HeaderButton icon="alert-outline" label={t('finding.many')} onPress={() => navigation.navigate('OpenFindings', {})} />
 </TabHeader>
       <DamagedWorkNotice style={styles.notice} />
       {list.data?.hasAnyJob !== false && (

@@ -12,7 +12,8 @@ import { useJobSummaries } from '../../hooks/jobs/useJobList';
 import { useMoveJobs } from '../../hooks/jobs/useMoveJobs';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { berlinDay } from '../../rules/berlin';
-import { nameInGroup, placeOf, worksOf } from '../../rules/jobGroups';
+import { placeOf } from '../../rules/farmGroups';
+import { nameInGroup, worksOf } from '../../rules/jobGroups';
 import type { JobSummary } from '../../types/job';
 import type { ScreenProps } from '../../types/navigation';
 
