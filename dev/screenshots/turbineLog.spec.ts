@@ -17,5 +17,8 @@ test('open findings and a turbine’s log', async ({ tour, page }) => {
   await page.getByRole('link').first().click();
   await tour.screenshot('log-turbine');
   await tour.screenshotFrom(tour.text(`${texts.openFindings.title} · `), 'log-turbine-findings');
-  await tour.screenshotFrom(page.getByRole('heading', { name: texts.turbineLog.title }), 'log-turbine-jobs');
+  await tour.screenshotFrom(
+    page.getByRole('heading', { name: texts.turbineLog.title }),
+    'log-turbine-jobs',
+  );
 });

@@ -1,3 +1,13 @@
+import {
+  CHARGER,
+  CORRODED_BOLT,
+  EDGE_CRACK,
+  EROSION,
+  LIGHTNING,
+  OIL_LEAK,
+  SEAL,
+  SHELL_CRACK,
+} from './sampleFindings';
 import type { SampleJob } from './types';
 
 const SERVICE = { title: 'Jahreswartung', taskType: 'service', activity: 'tower' } as const;
@@ -12,6 +22,14 @@ const GENERATOR = { title: 'Generator tauschen', taskType: 'repair', activity: '
 const GEARBOX = { title: 'Getriebe tauschen', taskType: 'repair', activity: 'crane' } as const;
 
 export const DONE_JOBS: SampleJob[] = [
+  {
+    ...SERVICE,
+    title: 'Halbjahreswartung',
+    day: -182,
+    at: [0, 2],
+    stateLeft: 'running',
+    findings: { new: [SEAL, OIL_LEAK] },
+  },
   { ...LIFT, day: -34, at: [3, 0], stateLeft: 'running' },
   {
     ...BLADES,
@@ -19,7 +37,7 @@ export const DONE_JOBS: SampleJob[] = [
     at: [0, 2],
     stateLeft: 'running',
     notes: 'Erosion an Blatt A bei der Jahreswartung erneut ansehen.',
-    photos: [{ scene: 'blade', caption: 'Erosion an der Vorderkante, Blatt A' }],
+    photos: [{ scene: 'blade', caption: 'Erosion an der Vorderkante, Blatt A', finding: EROSION }],
   },
   { ...BASE, day: -4, at: [2, 0], stateLeft: 'running', photos: [{ scene: 'door' }] },
   {
@@ -35,6 +53,7 @@ export const DONE_JOBS: SampleJob[] = [
     at: [2, 2],
     stateLeft: 'limited',
     notes: 'Ladegerät von Achse 2 ist bestellt. Die Anlage läuft bis dahin gedrosselt.',
+    findings: { new: [CHARGER] },
   },
   {
     ...BLADES,
@@ -45,8 +64,9 @@ export const DONE_JOBS: SampleJob[] = [
     lmra: { gust: '5,8' },
     photos: [
       { scene: 'door', caption: 'Turmeingang' },
-      { scene: 'blade', caption: 'Riss an der Hinterkante, Blatt B, 35 cm' },
+      { scene: 'blade', caption: 'Riss an der Hinterkante, Blatt B, 35 cm', finding: EDGE_CRACK },
     ],
+    findings: { new: [LIGHTNING] },
   },
   {
     ...SERVICE,
@@ -71,12 +91,13 @@ export const OPEN_JOBS: SampleJob[] = [
     photos: [
       { scene: 'door', caption: 'Turmeingang' },
       { scene: 'flange', caption: 'Turmflansch 1' },
-      { scene: 'bolt', caption: 'Korrosion an Schraube 14, Flansch 1' },
+      { scene: 'bolt', caption: 'Korrosion an Schraube 14, Flansch 1', finding: CORRODED_BOLT },
       { scene: 'flange', caption: 'Turmflansch 2' },
       { scene: 'bolt' },
       {
         scene: 'blade',
         caption: 'Riss an der Saugseite, Blatt C',
+        finding: SHELL_CRACK,
         marks: [
           { shape: 'circle', from: { x: -250, y: -50 }, to: { x: 130, y: -50 } },
           { shape: 'arrow', from: { x: 520, y: 680 }, to: { x: 100, y: 280 } },
@@ -84,6 +105,7 @@ export const OPEN_JOBS: SampleJob[] = [
       },
       { scene: 'blade' },
     ],
+    findings: { stillThere: [EROSION], fixed: [OIL_LEAK] },
   },
   {
     ...OIL,

@@ -3,6 +3,7 @@ import type { Turbine } from '@turmlog/contract';
 import { turbineAt } from './farms';
 import { CUSTOMER_BY_FARM } from './sampleCrew';
 import { DONE_JOBS, OPEN_JOBS } from './sampleJobs';
+import { saveSampleFindings } from './saveSampleFindings';
 import { saveSampleLmra } from './saveSampleLmra';
 import { saveSamplePhoto } from './saveSamplePhoto';
 import type { WeekTools } from './types';
@@ -17,7 +18,7 @@ export async function saveSampleJobs(tools: WeekTools, farms: Turbine[][]): Prom
   const now = tools.now();
 
   for (const [index, sample] of [...DONE_JOBS, ...OPEN_JOBS].entries()) {
-    const { day, at, lmra, photos = [], ...fields } = sample;
+    const { day, at, lmra, photos = [], findings, ...fields } = sample;
     const [farm] = at;
     // A past job was last changed on its day, and any other just now.
     const changedAt = new Date(now.getTime() + Math.min(day, 0) * DAY_MILLIS);
@@ -39,5 +40,6 @@ export async function saveSampleJobs(tools: WeekTools, farms: Turbine[][]): Prom
     await addJob(tools.workDb, job);
     if (lmra) await saveSampleLmra(tools, job, lmra);
     for (const photo of photos) await saveSamplePhoto(tools, job, photo);
+    await saveSampleFindings(tools, job, findings);
   }
 }

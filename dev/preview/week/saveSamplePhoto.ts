@@ -1,3 +1,4 @@
+import { saveSampleFinding } from './saveSampleFindings';
 import { type SamplePhoto, SCENES, type WeekTools } from './types';
 import { PHOTO_SIZE } from '../../../app/src/rules/photos';
 import { addPhoto } from '../../../app/src/storage/work/photos';
@@ -9,7 +10,7 @@ const DRAWING_PX = 1200;
 export async function saveSamplePhoto(
   tools: WeekTools,
   job: Job,
-  { scene, ...sample }: SamplePhoto,
+  { scene, finding, ...sample }: SamplePhoto,
 ): Promise<void> {
   const drawing = drawnPhoto(SCENES.indexOf(scene), DRAWING_PX);
   const uri = await tools.resizeImage(
@@ -29,4 +30,5 @@ export async function saveSamplePhoto(
   };
 
   await addPhoto(tools, photo, uri);
+  if (finding) await saveSampleFinding(tools, job, finding, [photo.id]);
 }

@@ -1,4 +1,5 @@
 import type { Question } from '../../../app/src/rules/lmra/questions';
+import type { FindingDetails } from '../../../app/src/types/finding';
 import type { Job } from '../../../app/src/types/job';
 import type { Photo } from '../../../app/src/types/photo';
 import type { Services } from '../../../app/src/types/services';
@@ -16,11 +17,19 @@ export interface SampleLmra {
   answeredCount?: number;
 }
 
+export interface SampleFinding extends Partial<Omit<FindingDetails, 'dueDate'>> {
+  id: string;
+  /** The day counts from today. */
+  dueDay?: number;
+}
+
 /** The scenes are in the order in which `drawnPhoto` has them. */
 export const SCENES = ['door', 'flange', 'bolt', 'blade'] as const;
 
 export interface SamplePhoto extends Partial<Pick<Photo, 'caption' | 'marks'>> {
   scene: (typeof SCENES)[number];
+  /** The job makes this finding from the photo. */
+  finding?: SampleFinding;
 }
 
 export interface SampleJob
@@ -32,6 +41,8 @@ export interface SampleJob
   at: Spot;
   lmra?: SampleLmra;
   photos?: SamplePhoto[];
+  /** These findings have no photo in this job. */
+  findings?: Partial<Record<'new' | 'stillThere' | 'fixed', SampleFinding[]>>;
 }
 
 export interface SampleSite extends Partial<SiteNotes> {
