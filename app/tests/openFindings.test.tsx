@@ -54,7 +54,15 @@ test('a finding whose job is on another phone can be read whole', async () => {
 
   await tap(/^Gap/);
 
-  for (const text of ['Major', /Trailing edge/, 'Crack', '4', 'Laminate', '15 Jan 2027', '5 Jan 2027'])
+  for (const text of [
+    'Major',
+    /Trailing edge/,
+    'Crack',
+    '4',
+    'Laminate',
+    '15 Jan 2027',
+    '5 Jan 2027',
+  ])
     expect(screen.getByText(text)).toBeVisible();
 });
 

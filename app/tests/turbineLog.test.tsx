@@ -14,7 +14,10 @@ async function aPhoneWithFindings(turbine = aTurbine()) {
   const phone = await aPhoneWithJob({ job: { turbine } });
   const { workDb } = phone.databases;
   await storeOpenFinding(workDb, 'Rust', { job: { turbine, date: '2026-10-14' } });
-  await storeOpenFinding(workDb, 'Crack', { job: { turbine, stateLeft: 'stopped' }, severity: 'major' });
+  await storeOpenFinding(workDb, 'Crack', {
+    job: { turbine, stateLeft: 'stopped' },
+    severity: 'major',
+  });
 
   return phone;
 }
@@ -37,7 +40,9 @@ test('a new job says its turbine’s condition', async () => {
 
 test('the condition leads to the findings of that turbine alone', async () => {
   const phone = await aPhoneWithFindings();
-  await storeOpenFinding(phone.databases.workDb, 'Leak', { job: { turbine: aTurbine({ id: 'other' }) } });
+  await storeOpenFinding(phone.databases.workDb, 'Leak', {
+    job: { turbine: aTurbine({ id: 'other' }) },
+  });
   await phone.openApp();
   await openTurbine();
 
@@ -61,7 +66,9 @@ test('the log does not show an LMRA’s go', async () => {
 
   await openTurbine();
 
-  expect(screen.getByRole('button', { name: /^Flange bolt check/ })).not.toHaveTextContent(/No reason to stop/);
+  expect(screen.getByRole('button', { name: /^Flange bolt check/ })).not.toHaveTextContent(
+    /No reason to stop/,
+  );
 });
 
 test('the log shows an LMRA’s stop while it stands', async () => {

@@ -52,8 +52,9 @@ export function placeOf({ turbine, turbineLabel }: AtTurbine): {
 /** Returns as much of a turbine's name as tells it from the others under its farm's heading. */
 export function nameInFarm(turbine: ListedTurbine, neighbours: ListedTurbine[]): string {
   const name = shortName(turbine);
-  const namesakes = neighbours
-    .filter((other) => other.id !== turbine.id && shortName(other) === name);
+  const namesakes = neighbours.filter(
+    (other) => other.id !== turbine.id && shortName(other) === name,
+  );
   if (namesakes.length === 0) return name;
 
   const hasTwin = namesakes.some((other) => other.name === turbine.name);
@@ -65,4 +66,3 @@ function shortName(turbine: ListedTurbine): string {
     ? withoutFarmWords(turbine)
     : turbine.name;
 }
-

@@ -12,10 +12,16 @@ export interface JobGroup {
 }
 
 export function groupJobs(jobs: JobSummary[], today: string): JobGroup[] {
-  const dateOf = ({ status, date }: JobSummary) => (status === 'open' && date < today ? null : date);
+  const dateOf = ({ status, date }: JobSummary) =>
+    status === 'open' && date < today ? null : date;
   const groups = groupByFarm(jobs, (job) => [job.status, dateOf(job)].join());
 
-  return groups.map(({ site, items }) => ({ status: items[0].status, date: dateOf(items[0]), site, jobs: items }));
+  return groups.map(({ site, items }) => ({
+    status: items[0].status,
+    date: dateOf(items[0]),
+    site,
+    jobs: items,
+  }));
 }
 
 export function nameInGroup({ turbine, turbineLabel }: JobSummary, group: JobSummary[]): string {

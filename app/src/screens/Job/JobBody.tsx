@@ -27,8 +27,13 @@ export function JobBody({ job }: { job: Job }): ReactElement {
         <JobHeading job={job} />
         <WindNow job={job} />
         <SiteActions job={job} />
-{job.status === 'open' && <TurbineCondition turbineId={job.turbine.id} onOpenFindings={() => navigation.navigate('JobFindings', { jobId: job.id })} />}
-<LmraSection job={job} />
+        {job.status === 'open' && (
+          <TurbineCondition
+            turbineId={job.turbine.id}
+            onOpenFindings={() => navigation.navigate('JobFindings', { jobId: job.id })}
+          />
+        )}
+        <LmraSection job={job} />
         <PhotoSection jobId={job.id} />
         <Notes notes={notes} />
         <JobRecords jobId={job.id} />

@@ -56,7 +56,12 @@ export function JobStatusLine({ job, status, isOnBand, now }: Props): ReactEleme
       );
     case 'done':
       return (
-        <Line tone={status.tone} icon={job.stateLeft ? undefined : 'check'} title={t(job.stateLeft ? `jobList.left.${job.stateLeft}` : 'jobs.status.done')} detail={jobFindingsText(job, localizer)} />
+        <Line
+          tone={status.tone}
+          icon={job.stateLeft ? undefined : 'check'}
+          title={t(job.stateLeft ? `jobList.left.${job.stateLeft}` : 'jobs.status.done')}
+          detail={jobFindingsText(job, localizer)}
+        />
       );
     case 'overdue':
       return (

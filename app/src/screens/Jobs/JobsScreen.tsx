@@ -47,8 +47,12 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
   return (
     <Screen>
       <TabHeader tab="Jobs">
-<HeaderButton icon="alert-outline" label={t('finding.many')} onPress={() => navigation.navigate('OpenFindings', {})} />
-</TabHeader>
+        <HeaderButton
+          icon="alert-outline"
+          label={t('finding.many')}
+          onPress={() => navigation.navigate('OpenFindings', {})}
+        />
+      </TabHeader>
       <DamagedWorkNotice style={styles.notice} />
       {list.data?.hasAnyJob !== false && (
         <JobsToolbar

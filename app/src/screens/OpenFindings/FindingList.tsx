@@ -59,7 +59,9 @@ export function FindingList({ farms, today, onEndReached }: Props): ReactElement
   return (
     <RowList<Item>
       data={items}
-      keyExtractor={(item, index) => (item.kind === 'finding' ? item.finding.id : `heading ${index}`)}
+      keyExtractor={(item, index) =>
+        item.kind === 'finding' ? item.finding.id : `heading ${index}`
+      }
       getItemType={({ kind }) => kind}
       ItemSeparatorComponent={null}
       contentContainerStyle={{ paddingHorizontal: space.l, paddingBottom: space.l }}

@@ -29,10 +29,13 @@ export function FormerTurbine({ turbine }: { turbine: Turbine }): ReactElement {
         title={t('turbine.gone')}
         detail={t('turbine.goneHint', { name: turbine.name })}
       />
-<TurbineCondition turbineId={turbine.id} onOpenFindings={() => navigation.navigate('OpenFindings', { turbineId: turbine.id })} />
-<SiteNotesCard turbine={turbine} />
+      <TurbineCondition
+        turbineId={turbine.id}
+        onOpenFindings={() => navigation.navigate('OpenFindings', { turbineId: turbine.id })}
+      />
+      <SiteNotesCard turbine={turbine} />
       <TurbineFindings turbineId={turbine.id} />
-<TurbineLog turbineId={turbine.id} />
+      <TurbineLog turbineId={turbine.id} />
     </ScrollBody>
   );
 }

@@ -58,8 +58,11 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
           <ScrollBody key={turbineId}>
             <Heading turbine={turbine} />
             {turbine.temporarilyShutDown && <Notice tone="caution" title={t('turbine.shutDown')} />}
-<TurbineCondition turbineId={turbineId} onOpenFindings={() => navigation.navigate('OpenFindings', { turbineId })} />
-<CurrentWeather turbine={turbine} />
+            <TurbineCondition
+              turbineId={turbineId}
+              onOpenFindings={() => navigation.navigate('OpenFindings', { turbineId })}
+            />
+            <CurrentWeather turbine={turbine} />
             <Actions turbine={turbine} />
             {isRoughRegisterPosition(turbine) && (
               <Notice tone="caution" title={t('turbine.rough')} detail={t('turbine.roughHint')} />
@@ -68,7 +71,7 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
             <LocationFacts turbine={turbine} />
             <SiteNotesCard turbine={turbine} />
             <TurbineFindings turbineId={turbineId} />
-<TurbineLog turbineId={turbineId} />
+            <TurbineLog turbineId={turbineId} />
             <Credits turbine={turbine} />
           </ScrollBody>
         )}

@@ -15,7 +15,9 @@ beforeEach(async () => {
 });
 
 function inFarm(windFarm: string | null, lat = 54) {
-  return { turbine: aTurbine({ id: `${windFarm} ${lat}`, windFarm, lat, municipality: `Ort ${lat}` }) };
+  return {
+    turbine: aTurbine({ id: `${windFarm} ${lat}`, windFarm, lat, municipality: `Ort ${lat}` }),
+  };
 }
 
 async function idsByFarm(limit?: number) {

@@ -29,10 +29,12 @@ export async function readFindingPage(
 ): Promise<FindingPage> {
   const sites = await listSites(db, today, turbineId);
   const total = (count: keyof OpenCounts) => sites.reduce((sum, site) => sum + site[count], 0);
-  const groups = groupByFarm(sites.map((site) => {
-    const turbine = turbineFromJson(site.turbine);
-    return { ...site, turbine, turbineLabel: turbine.name };
-  }));
+  const groups = groupByFarm(
+    sites.map((site) => {
+      const turbine = turbineFromJson(site.turbine);
+      return { ...site, turbine, turbineLabel: turbine.name };
+    }),
+  );
 
   const farms: FarmFindings[] = [];
   let readCount = 0;
