@@ -8,11 +8,14 @@ test('open findings and a turbine’s log', async ({ tour, page }) => {
   await tour.tap(texts.jobs.status.done, 'radio');
   await tour.screenshot('log-done-jobs');
   await tour.tap(texts.finding.many);
+  await tour.text(texts.openFindings.share).waitFor();
   await tour.screenshot('log-open-findings');
   await tour.back();
 
   await tour.tap(texts.jobs.status.open, 'radio');
+  await tour.text('Azimutbremse prüfen').waitFor();
   await tour.tap(/Jahreswartung/);
+  await page.getByRole('button', { name: /^4 / }).waitFor();
   await tour.screenshot('log-job');
   await page.getByRole('link').first().click();
   await tour.screenshot('log-turbine');

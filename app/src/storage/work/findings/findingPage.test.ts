@@ -1,10 +1,12 @@
-import { setFindingState } from './changeFindings';
+import { deleteFinding, setFindingState } from './changeFindings';
 import { readFindingPage } from './findingPage';
 import { openEmptyDatabases } from '../../../../tests/fixtures/directory';
+import { aJob } from '../../../../tests/fixtures/job';
 import { storeOpenFinding } from '../../../../tests/fixtures/openFinding';
 import { aTurbine } from '../../../../tests/fixtures/turbine';
 import { MORNING } from '../../../../tests/fixtures/weather';
 import type { Database } from '../../../types/database';
+import { addJob } from '../jobs';
 
 const TODAY = '2027-01-07';
 const YESTERDAY = '2027-01-06';
@@ -76,4 +78,23 @@ test('a fixed finding is neither listed nor counted', async () => {
   await setFindingState(db, 'rust', { id: 'rust', state: 'fixed' }, MORNING);
 
   expect(await readFindingPage(db, TODAY)).toMatchObject({ counts: { open: 0 }, farms: [] });
+});
+
+test('a finding counts again when its fix is taken back', async () => {
+  await storeOpenFinding(db, 'rust');
+  await addJob(db, aJob({ id: 'repair' }));
+  await setFindingState(db, 'repair', { id: 'rust', state: 'fixed' }, MORNING);
+
+  await setFindingState(db, 'repair', { id: 'rust', state: null }, MORNING);
+
+  expect((await readFindingPage(db, TODAY)).counts.open).toBe(1);
+});
+
+test('a deleted finding is no longer counted', async () => {
+  await storeOpenFinding(db, 'leak');
+  await storeOpenFinding(db, 'rust');
+
+  await deleteFinding(db, 'rust', 'rust');
+
+  expect((await readFindingPage(db, TODAY)).counts.open).toBe(1);
 });

@@ -1,4 +1,3 @@
-import { isLatestAndOpen } from './entries';
 import { listOpenFindings } from './openFindings';
 import { groupByFarm } from '../../../rules/farmGroups';
 import { urgentFirst } from '../../../rules/findings/urgentFirst';
@@ -59,14 +58,13 @@ export async function readFindingPage(
 function listSites(db: SqlReader, today: string, turbineId?: string): Promise<SiteRow[]> {
   return db.getAllAsync(
     `WITH turbines AS (
-       SELECT turbineId, max(findings.rowid) AS newest, count(*) AS open,
+       SELECT turbineId, findingId, count(*) AS open,
               total(dueDate < ?) AS overdue, total(severity = 'major') AS major
-       FROM findings JOIN findingEntries AS entry ON findingId = id
-       WHERE ${isLatestAndOpen()} ${turbineId ? 'AND turbineId = ?' : ''}
+       FROM openFindings ${turbineId ? 'WHERE turbineId = ?' : ''}
        GROUP BY turbineId)
      SELECT group_concat(turbines.turbineId) AS turbineIds, turbine,
             sum(open) AS open, sum(overdue) AS overdue, sum(major) AS major
-     FROM turbines JOIN findings ON findings.rowid = newest
+     FROM turbines JOIN findings ON id = findingId
      GROUP BY json_extract(turbine, '$.windFarm', '$.municipality', '$.district')
      ORDER BY sum(overdue) = 0, sum(major) = 0,
               coalesce(turbine ->> 'windFarm', turbine ->> 'municipality')`,
