@@ -6,6 +6,7 @@ test('open findings and a turbine’s log', async ({ tour, page }) => {
 
   await tour.tap(texts.tabs.Jobs, 'tab');
   await tour.tap(texts.jobs.status.done, 'radio');
+  await tour.text(texts.jobList.left.stopped).waitFor();
   await tour.screenshot('log-done-jobs');
   await tour.tap(texts.finding.many);
   await tour.text(texts.openFindings.share).waitFor();

@@ -6,6 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { size, space } from '../../theme/metrics';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { TabParams } from '../../types/navigation';
 
 /** The children are placed to the left of the settings button. */
@@ -15,10 +16,11 @@ export function TabHeader({
 }: PropsWithChildren<{ tab: keyof TabParams }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompactLayout = useIsCompactLayout();
 
   return (
     <Row gap="xs" style={{ minHeight: size.control, paddingLeft: space.l, paddingRight: space.xs }}>
-      <Text role="heading" variant="title" grow numberOfLines={1}>
+      <Text role="heading" variant={isCompactLayout ? 'heading' : 'title'} grow numberOfLines={1}>
         {t(`tabs.${tab}`)}
       </Text>
       {children}
