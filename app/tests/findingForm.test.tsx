@@ -134,3 +134,30 @@ test('a finding made from a photo takes its caption, and Done saves it', async (
 
   expect(screen.getByRole('button', { name: 'Rust on bolt 41 · Minor' })).toBeVisible();
 });
+
+test('the job that made a finding can fix it on the spot', async () => {
+  await openJob();
+  await startFinding();
+  await type('Description', 'Bolt 41 moved');
+
+  await tap('Fixed in this job', 'checkbox');
+  await tap('Done');
+
+  expect(screen.getByText('New in this job · 1')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Bolt 41 moved · Minor · Fixed' })).toBeVisible();
+});
+
+test('a form shows what was changed in the same finding by way of its photo', async () => {
+  await openJob();
+  await startFinding();
+  await type('Description', 'Oil leak');
+  await tap('Camera');
+  await tap('Photo 1');
+  await tap(/^Oil leak/);
+
+  await type('Description', 'Oil drips');
+  await tap('Back');
+  await tap('Back');
+
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Oil drips');
+});

@@ -16,7 +16,7 @@ test('findings are recorded, and checked in a later job', async ({ tour, page })
   await tour.screenshot('finding-components');
   await tour.tap(finding.components.gearbox, 'radio');
   await tour.fill(findingForm.description, 'Ölaustritt am Filter');
-  await tour.tap(findingForm.next);
+  await tour.tap(findingForm.nextShort);
   await tour.screenshot('finding-next');
 
   await tour.tap(findingForm.component);
@@ -39,6 +39,10 @@ test('findings are recorded, and checked in a later job', async ({ tour, page })
   await tour.screenshot('job-findings-new');
   await tour.back();
   await tour.screenshotFrom(tour.text(texts.photos.title), 'job-findings-row');
+  await tour.tap(/oto 1 · /);
+  await tour.screenshotFrom(tour.text(texts.photos.delete), 'photo-findings');
+  await tour.back();
+  await tour.screenshotFrom(tour.text(finding.many), 'job-records');
   await tour.back();
 
   await createJob(tour, page, 'Jahreswartung');
@@ -47,5 +51,7 @@ test('findings are recorded, and checked in a later job', async ({ tour, page })
   await tour.tap(jobFindings.add);
   await tour.fill(findingForm.description, 'Schraube 41 nachgezogen');
   await tour.tap(texts.common.done);
-  await tour.screenshot('job-findings');
+  await tour.screenshotFrom(tour.text(jobFindings.earlier), 'job-findings');
+  await tour.tap(/^Ölaustritt/);
+  await tour.screenshot('finding-earlier');
 });

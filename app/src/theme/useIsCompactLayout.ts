@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 const MIN_ROW_WIDTH_PT = 310;
 
 /** Tells whether the user's text size is so large that elements in a row must be stacked. */
-export function useIsCompactLayout(): boolean {
+export function useIsCompactLayout(minRowWidthPt = MIN_ROW_WIDTH_PT): boolean {
   const { width, fontScale } = useWindowDimensions();
 
-  return width / fontScale < MIN_ROW_WIDTH_PT;
+  return width / fontScale < minRowWidthPt;
 }

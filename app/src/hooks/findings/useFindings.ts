@@ -8,8 +8,8 @@ import {
   saveFinding,
   setFindingState,
 } from '../../storage/work/findings/changeFindings';
-import { listFindingsOnlyIn } from '../../storage/work/findings/findings';
 import { listEditableFindings } from '../../storage/work/findings/editableFindings';
+import { listFindingsOnlyIn } from '../../storage/work/findings/findings';
 import { listOpenFindings } from '../../storage/work/findings/openFindings';
 import { findJob } from '../../storage/work/jobs';
 import type { EditableFinding, FindingCheck, FindingInput, OpenFinding } from '../../types/finding';

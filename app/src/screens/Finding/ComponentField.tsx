@@ -9,7 +9,11 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { joinDistinct } from '../../i18n/joinDistinct';
+import { size, space } from '../../theme/metrics';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import { BLADES, COMPONENTS, type FindingDetails } from '../../types/finding';
+
+const BLADES_WIDTH = BLADES.length * (size.target + space.s);
 
 interface Props {
   details: FindingDetails;
@@ -20,7 +24,9 @@ interface Props {
 export function ComponentField({ details, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const isCompact = useIsCompactLayout();
   const { component } = details;
+  const offersBlades = !isOpen && (component === null || component === 'blade');
   const name = t(component ? `finding.components.${component}` : 'findingForm.choose');
 
   function choose(choice: Partial<FindingDetails>): void {
@@ -31,7 +37,7 @@ export function ComponentField({ details, onChange }: Props): ReactElement {
   return (
     <>
       <Row wrap align="flex-start" gap="s">
-        <Column style={{ flexGrow: 1, maxWidth: '100%' }}>
+        <Column style={{ flexGrow: 1, flexBasis: isCompact ? '100%' : 0 }}>
           <Section title={t('findingForm.component')}>
             <Touchable
               aria-label={joinDistinct(t('findingForm.component'), name)}
@@ -53,17 +59,19 @@ export function ComponentField({ details, onChange }: Props): ReactElement {
             </Touchable>
           </Section>
         </Column>
-        {(component === null || component === 'blade') && (
-          <Section title={t('findingForm.blade')}>
-            <Choices
-              perRow="fit"
-              label={t('findingForm.blade')}
-              options={BLADES}
-              getOptionLabel={(blade) => blade}
-              value={details.blade}
-              onChange={(blade) => choose({ component: 'blade', blade })}
-            />
-          </Section>
+        {offersBlades && (
+          <Column style={{ width: isCompact ? '100%' : BLADES_WIDTH }}>
+            <Section title={t('findingForm.blade')}>
+              <Choices
+                perRow="fit"
+                label={t('findingForm.blade')}
+                options={BLADES}
+                getOptionLabel={(blade) => blade}
+                value={details.blade}
+                onChange={(blade) => choose({ component: 'blade', blade })}
+              />
+            </Section>
+          </Column>
         )}
       </Row>
       {isOpen && (

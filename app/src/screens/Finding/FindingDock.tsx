@@ -7,6 +7,7 @@ import { FieldError } from '../../components/FieldError';
 import { Row } from '../../components/Layout';
 import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import type { FindingForm } from '../../hooks/findings/useFindingForm';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 
 interface Props {
   form: FindingForm;
@@ -17,6 +18,7 @@ interface Props {
 /** The form is longer than the screen, so its problems are said in the dock, which is always in view. */
 export function FindingDock({ form, onNext, onDone }: Props): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const { saveError, obstacle, retry, finish } = form;
 
   if (saveError) {
@@ -31,7 +33,12 @@ export function FindingDock({ form, onNext, onDone }: Props): ReactElement {
     <Dock>
       {obstacle && <FieldError message={t(`findingForm.obstacles.${obstacle}`)} />}
       <Row wrap gap="s">
-        <Button grow variant="soft" label={t('findingForm.next')} onPress={() => finish(onNext)} />
+        <Button
+          grow
+          variant="soft"
+          label={t(isCompact ? 'findingForm.nextShort' : 'findingForm.next')}
+          onPress={() => finish(onNext)}
+        />
         <Button grow label={t('common.done')} onPress={() => finish(onDone)} />
       </Row>
     </Dock>
