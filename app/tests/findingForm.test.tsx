@@ -140,7 +140,7 @@ test('the job that made a finding can fix it on the spot', async () => {
   await startFinding();
   await type('Description', 'Bolt 41 moved');
 
-  await tap('Fixed in this job', 'checkbox');
+  await tap(/Fixed in this job/, 'checkbox');
   await tap('Done');
 
   expect(screen.getByText('New in this job · 1')).toBeVisible();

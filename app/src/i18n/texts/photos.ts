@@ -1,5 +1,4 @@
 const en = {
-  findings: { none: 'None', minor: 'Minor', major: 'Major' },
   photos: {
     title: 'Photos',
     showAll: 'All {{total}}',
@@ -34,7 +33,6 @@ const en = {
     caption: 'Caption',
     captionPlaceholder: 'What does the photo show?',
     captionTooLong: 'Only the first {{max}} characters are saved. This has {{excess}} too many.',
-    finding: 'Finding',
     findingOf: { minor: 'Minor finding', major: 'Major finding', fixed: 'Fixed finding' },
     taken: 'Taken {{time}}',
     added: 'Added {{time}}',
@@ -44,7 +42,6 @@ const en = {
 };
 
 const de: typeof en = {
-  findings: { none: 'Keiner', minor: 'Gering', major: 'Erheblich' },
   photos: {
     title: 'Fotos',
     showAll: 'Alle {{total}}',
@@ -80,7 +77,6 @@ const de: typeof en = {
     captionPlaceholder: 'Was zeigt das Foto?',
     captionTooLong:
       'Nur die ersten {{max}} Zeichen werden gespeichert. Hier sind {{excess}} zu viel.',
-    finding: 'Mangel',
     findingOf: { minor: 'Geringer Mangel', major: 'Erheblicher Mangel', fixed: 'Behobener Mangel' },
     taken: 'Aufgenommen {{time}}',
     added: 'Hinzugefügt {{time}}',
