@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { test } from './print';
-import { APRIL, fixedInMay, JANUARY, MARCH, MAY } from '../../app/tests/fixtures/findingStory';
 import { addJob, readWholeJob } from '../../app/src/storage/work/jobs';
+import { APRIL, fixedInMay, JANUARY, MARCH, MAY } from '../../app/tests/fixtures/findingStory';
 
 for (const { job, row } of [
   { job: JANUARY, row: 'Bearing noise New' },

@@ -9,8 +9,8 @@ import {
 } from '../../tests/fixtures/backup';
 import { applyEdits, edits } from '../../tests/fixtures/edits';
 import { JUNE } from '../../tests/fixtures/findingStory';
-import { listOpenFindings } from '../storage/work/findings/openFindings';
 import { listJobFindings } from '../storage/work/findings/jobFindings';
+import { listOpenFindings } from '../storage/work/findings/openFindings';
 import type { Choice } from '../types/restore';
 
 const JOB_COLUMNS = [
