@@ -8,7 +8,7 @@ import type { FindingCheck, FindingInput } from '../../../types/finding';
 import type { Job } from '../../../types/job';
 import { findJob } from '../jobs';
 
-/** Makes a finding, or rewords it in this job alone. To reword an unchecked one says that it is still there. */
+/** Makes a finding, or rewords it in this job alone. An unchecked finding becomes "still there". */
 export function saveFinding(
   db: Database,
   jobId: string,
@@ -19,7 +19,7 @@ export function saveFinding(
     const job = await readJob(transaction, jobId);
     const entries = await listEntries(transaction, id);
     const entry = entries.find((each) => each.jobId === jobId) ?? {
-      ...entryHead(id, job, now),
+      ...entryKeyAndDates(id, job, now),
       state: entries.length === 0 ? ('new' as const) : ('stillThere' as const),
     };
 
@@ -29,7 +29,10 @@ export function saveFinding(
   });
 }
 
-/** The job that made a finding can fix it on the spot. Otherwise the finding is new in that job. */
+/**
+ * Saves a job's check of a finding, or takes it back. In the job that made the finding, anything
+ * but a fix leaves it "new".
+ */
 export function setFindingState(
   db: Database,
   jobId: string,
@@ -41,12 +44,13 @@ export function setFindingState(
     const finding = (await listFindingsToCheck(transaction, job)).find(({ id }) => id === check.id);
     if (!finding) throw new Error('The job does not have this finding.');
 
-    const [first] = await listEntries(transaction, finding.id);
-    const state = first?.jobId === jobId && check.state !== 'fixed' ? 'new' : check.state;
+    const [firstEntry] = await listEntries(transaction, finding.id);
+    const isFoundInJob = firstEntry?.jobId === jobId;
+    const state = isFoundInJob && check.state !== 'fixed' ? 'new' : check.state;
     if (state === null) return deleteEntry(transaction, finding.id, jobId);
 
     await writeEntries(transaction, [
-      { ...entryHead(finding.id, job, now), ...finding.details, state },
+      { ...entryKeyAndDates(finding.id, job, now), ...finding.details, state },
     ]);
   });
 }
@@ -68,7 +72,7 @@ async function readJob(db: SqlReader, id: string): Promise<Job> {
   return job;
 }
 
-function entryHead(findingId: string, job: Job, now: Date) {
+function entryKeyAndDates(findingId: string, job: Job, now: Date) {
   return {
     findingId,
     jobId: job.id,

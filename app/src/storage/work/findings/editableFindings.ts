@@ -17,13 +17,13 @@ export async function listEditableFindings(db: SqlReader, job: Job): Promise<Edi
       }
 
       const entries = await listEntries(db, id);
-      const previous = entries[entries.findIndex(({ jobId }) => jobId === job.id) - 1];
+      const ownIndex = entries.findIndex(({ jobId }) => jobId === job.id);
+      const previous = entries[ownIndex - 1];
+      if (previous === undefined) return { ...finding, isFoundInJob: true, isReworded: false };
 
-      return {
-        ...finding,
-        isFoundInJob: previous === undefined,
-        isReworded: DETAIL_FIELDS.some((field) => previous && previous[field] !== details[field]),
-      };
+      const isReworded = DETAIL_FIELDS.some((field) => previous[field] !== details[field]);
+
+      return { ...finding, isFoundInJob: false, isReworded };
     }),
   );
 }

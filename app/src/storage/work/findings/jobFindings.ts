@@ -6,6 +6,17 @@ import type { Job } from '../../../types/job';
 
 type Row = Pick<JobFinding, 'id' | 'state' | 'foundOn'> & FindingDetails;
 
+const isBeforeJob = (day: string, jobCreatedAt: string) =>
+  `(${day} < $date OR (${day} = $date AND ($withWholeDay OR ${jobCreatedAt} <= $createdAt)))`;
+
+const JOB_HAS_ENTRY = 'id IN (SELECT findingId FROM findingEntries WHERE jobId = $jobId)';
+
+/** This condition picks the entry with which the earlier jobs had left a finding open. */
+const WAS_LEFT_OPEN = `
+  state != 'fixed' AND ${isBeforeJob('day', 'jobCreatedAt')} AND jobId NOT IN (
+    SELECT jobId FROM supersededEntries
+    WHERE findingId = id AND ${isBeforeJob('byDay', 'byJobCreatedAt')})`;
+
 /**
  * Lists the findings as they stood in a job, in the order in which they were made. One that earlier
  * jobs had left open is not checked, unless the job has an entry for it.
@@ -24,17 +35,12 @@ async function readFindings(
   job: Job,
   { withWholeDay }: { withWholeDay: boolean },
 ): Promise<JobFinding[]> {
-  const isEarlier = (day: string, jobCreatedAt: string) =>
-    `(${day} < $date OR (${day} = $date AND ($withWholeDay OR ${jobCreatedAt} <= $createdAt)))`;
   const rows = await db.getAllAsync<Row>(
     `SELECT id, iif(jobId = $jobId, state, 'notChecked') AS state, ${FOUND_ON} AS foundOn,
             ${DETAIL_COLUMNS}
      FROM findings JOIN findingEntries AS entry ON findingId = id
-     WHERE turbineId = $turbineId AND CASE
-       WHEN id IN (SELECT findingId FROM findingEntries WHERE jobId = $jobId) THEN jobId = $jobId
-       ELSE state != 'fixed' AND ${isEarlier('day', 'jobCreatedAt')} AND jobId NOT IN (
-         SELECT jobId FROM supersededEntries
-         WHERE findingId = id AND ${isEarlier('byDay', 'byJobCreatedAt')}) END
+     WHERE turbineId = $turbineId
+       AND CASE WHEN ${JOB_HAS_ENTRY} THEN jobId = $jobId ELSE ${WAS_LEFT_OPEN} END
      ORDER BY findings.rowid`,
     {
       $jobId: job.id,

@@ -49,8 +49,9 @@ const DAY_TRIGGERS = `
   BEGIN ${followJob('NEW.jobId')} END;`;
 
 /**
- * A row names an entry, and the day and job's time of another that supersedes it. A fix also
- * supersedes what was not entered on a later day, so moving a job reopens nothing.
+ * An entry is superseded by each later entry of its finding. It is also superseded by a fix that was
+ * entered on the same day or after, so that moving a job reopens nothing. The `by` columns are those
+ * of the superseding entry.
  */
 const SUPERSEDED_ENTRIES = `
   CREATE VIEW supersededEntries AS
