@@ -1,5 +1,5 @@
 import { html, type Html } from './html';
-import { markPath, strokeShare } from '../rules/marks';
+import { markPath, strokeScale } from '../rules/marks';
 import { MARK_STROKES } from '../theme/marks';
 import { LONG_EDGE_UNITS, type Mark } from '../types/mark';
 
@@ -13,7 +13,7 @@ export function marksSvg(marks: Mark[]): Html {
         html`<path
           d="${markPath(mark)}"
           stroke="${color}"
-          stroke-width="${width * strokeShare(mark)}"
+          stroke-width="${width * strokeScale(mark)}"
         />`,
     ),
   );

@@ -12,7 +12,7 @@ export function markPath(mark: Mark): string {
 }
 
 /** A small mark gets thinner lines, which would otherwise hide what it points out. */
-export function strokeShare(mark: Mark): number {
+export function strokeScale(mark: Mark): number {
   return Math.min(1, Math.sqrt(lengthOf(mark) / TAPPED_MARK_SIZE));
 }
 
@@ -45,19 +45,19 @@ function arrowPath(mark: Mark): string {
   const towardsTail = Math.atan2(from.y - to.y, from.x - to.x);
   const length = Math.min(MAX_BARB_LENGTH, lengthOf(mark) * 0.4);
   const barb = (turn: number) =>
-    pair({
+    svgPoint({
       x: to.x + length * Math.cos(towardsTail + turn),
       y: to.y + length * Math.sin(towardsTail + turn),
     });
 
-  return `M${pair(from)}L${pair(to)}M${barb(BARB_ANGLE)}L${pair(to)}L${barb(-BARB_ANGLE)}`;
+  return `M${svgPoint(from)}L${svgPoint(to)}M${barb(BARB_ANGLE)}L${svgPoint(to)}L${barb(-BARB_ANGLE)}`;
 }
 
 function circlePath(mark: Mark): string {
   const { x, y } = mark.from;
   const radius = Math.round(lengthOf(mark));
-  const left = pair({ x: x - radius, y });
-  const right = pair({ x: x + radius, y });
+  const left = svgPoint({ x: x - radius, y });
+  const right = svgPoint({ x: x + radius, y });
   const halfTo = `A${radius} ${radius} 0 0 0 `;
 
   return `M${left}${halfTo}${right}${halfTo}${left}Z`;
@@ -71,7 +71,7 @@ function rounded({ x, y }: Spot): Spot {
   return { x: Math.round(x), y: Math.round(y) };
 }
 
-function pair(spot: Spot): string {
+function svgPoint(spot: Spot): string {
   const { x, y } = rounded(spot);
 
   return `${x} ${y}`;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { markPath, strokeShare } from '../../rules/marks';
+import { markPath, strokeScale } from '../../rules/marks';
 import { WHOLE_PHOTO, type PhotoView } from '../../rules/photoView';
 import { MARK_STROKES } from '../../theme/marks';
 import type { Size } from '../../types/map';
@@ -38,7 +38,7 @@ export function PhotoMarks({
               d={markPath(mark)}
               fill="none"
               stroke={stroke.color}
-              strokeWidth={stroke.width * Math.min(strokeShare(mark), 1 / zoom)}
+              strokeWidth={stroke.width * Math.min(strokeScale(mark), 1 / zoom)}
               strokeLinecap="round"
               strokeLinejoin="round"
             />

@@ -17,7 +17,9 @@ export function bladeLegend(findings: NumberedFinding[], { job, t }: ReportConte
   const rotorM = rotorRadiusM(job.turbine);
   const drawn = findings.filter(({ details }) => details.radiusM !== null);
   const undrawn = findings.filter(({ details }) => details.radiusM === null);
-  const beyond = drawn.filter(({ details }) => (details.radiusM ?? 0) > (rotorM ?? Infinity));
+  const beyond = findings.filter(
+    ({ details: { radiusM } }) => radiusM !== null && rotorM !== null && radiusM > rotorM,
+  );
   const tags = drawn.flatMap(({ details }) => sideTag(details) ?? []);
 
   return html`<div class="legend muted">

@@ -3,6 +3,7 @@ import type { Job } from '../../types/job';
 
 const TICK_STEPS_M = [1, 2, 5, 10, 20, 50, 100];
 const MAX_TICKS = 10;
+const MAX_TICK_FRACTION = 0.94;
 
 export function rotorRadiusM({ rotorDiameterM }: Job['turbine']): number | null {
   return rotorDiameterM ? rotorDiameterM / 2 : null;
@@ -20,6 +21,6 @@ export function ticksM(tipRadiusM: number): number[] {
   const stepM = TICK_STEPS_M.find((step) => tipRadiusM / step <= MAX_TICKS) ?? tipRadiusM;
 
   return Array.from({ length: MAX_TICKS }, (_, index) => index * stepM).filter(
-    (radiusM) => radiusM < 0.94 * tipRadiusM,
+    (radiusM) => radiusM < MAX_TICK_FRACTION * tipRadiusM,
   );
 }
