@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import { html, type Html } from './html';
-import { badge, FINDING_TONES, shape } from './parts';
+import { badge, shape } from './parts';
+import { SEVERITY_TONES } from '../rules/conditionTones';
 import type { JobFinding } from '../types/finding';
 import type { Photo } from '../types/photo';
 
@@ -31,7 +32,7 @@ export function stateLabel({ state }: JobFinding, t: TFunction): Html {
 }
 
 export function severityBadge({ details: { severity } }: JobFinding, t: TFunction): Html {
-  return badge(FINDING_TONES[severity], t(`finding.severities.${severity}`));
+  return badge(SEVERITY_TONES[severity], t(`finding.severities.${severity}`));
 }
 
 /** Lists a finding's photos by the numbers that they have on the photo pages. */

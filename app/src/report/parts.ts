@@ -5,7 +5,6 @@ import { html, type Html } from './html';
 import { joinDistinct } from '../i18n/joinDistinct';
 import { nameAndSite } from '../rules/turbineLabels';
 import type { Fact } from '../types/fact';
-import type { Severity } from '../types/finding';
 import type { Tone } from '../types/tone';
 
 /** A tone is a shape as well as a colour, since reports get printed in grey. */
@@ -15,8 +14,6 @@ const SHAPES: Record<Tone, string> = {
   stop: 'M4.7 0h6.6L16 4.7v6.6L11.3 16H4.7L0 11.3V4.7ZM7 3.5v5.8h2V3.5Zm0 7.2v2h2v-2Z',
   unknown: 'M8 0a8 8 0 1 0 0 16A8 8 0 0 0 8 0Zm0 1.6a6.4 6.4 0 1 1 0 12.8A6.4 6.4 0 0 1 8 1.6Z',
 };
-
-export const FINDING_TONES: Record<Severity, Tone> = { minor: 'caution', major: 'stop' };
 
 export function shape(tone: Tone): Html {
   return html`<svg class="shape ${tone}" viewBox="0 0 16 16">

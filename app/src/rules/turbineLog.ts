@@ -1,9 +1,8 @@
+import { STATE_LEFT_TONES } from './conditionTones';
 import type { Situation } from './lmra/assess';
 import { activeStops } from './lmra/recent';
 import type { JobSummary, StateLeft } from '../types/job';
 import type { Tone } from '../types/tone';
-
-const STATE_TONES: Record<StateLeft, Tone> = { running: 'go', limited: 'caution', stopped: 'stop' };
 
 export interface LastState {
   state: StateLeft;
@@ -28,7 +27,7 @@ export function lastStateLeft(jobs: JobSummary[], today: string): LastState | nu
 
 /** A running turbine is not green while a stop stands there, or while the situation loads. */
 export function stateLeftTone(state: StateLeft | null, situation: Situation | null): Tone {
-  const tone = state ? STATE_TONES[state] : 'unknown';
+  const tone = state ? STATE_LEFT_TONES[state] : 'unknown';
   const mayBeGreen =
     situation !== null && activeStops(situation.recentLmras, situation.now).length === 0;
 

@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SEVERITY_TONES } from '../../rules/conditionTones';
 import type { Severity } from '../../types/finding';
 import { Badge } from '../Badge';
 
 export function SeverityBadge({ severity }: { severity: Severity }): ReactElement {
   const { t } = useTranslation();
 
-  return (
-    <Badge
-      tone={severity === 'major' ? 'stop' : 'caution'}
-      label={t(`finding.severities.${severity}`)}
-    />
-  );
+  return <Badge tone={SEVERITY_TONES[severity]} label={t(`finding.severities.${severity}`)} />;
 }

@@ -2,11 +2,12 @@ import type { TFunction } from 'i18next';
 
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { photoPosition, photoTime } from '../../i18n/photoFacts';
+import { SEVERITY_TONES } from '../../rules/conditionTones';
 import type { PrintedPhoto, ReportContent } from '../content';
 import { numberFindings, type NumberedFinding } from '../findingNumbers';
 import { html, type Html } from '../html';
 import { marksSvg } from '../marksSvg';
-import { badge, FINDING_TONES, pageHead } from '../parts';
+import { badge, pageHead } from '../parts';
 
 const PHOTOS_PER_PAGE = 2;
 
@@ -60,5 +61,5 @@ function findingBadge(
 
   return state === 'fixed'
     ? badge('go', joinDistinct(name, t('finding.states.fixed')))
-    : badge(FINDING_TONES[severity], joinDistinct(name, t(`finding.severities.${severity}`)));
+    : badge(SEVERITY_TONES[severity], joinDistinct(name, t(`finding.severities.${severity}`)));
 }

@@ -1,24 +1,18 @@
 import type { TFunction } from 'i18next';
 
 import { joinDistinct } from '../../i18n/joinDistinct';
+import { STATE_LEFT_TONES } from '../../rules/conditionTones';
 import type { JobFinding } from '../../types/finding';
-import type { StateLeft } from '../../types/job';
 import type { Tone } from '../../types/tone';
 import type { ReportContent } from '../content';
 import { html, type Html } from '../html';
 import { shape } from '../parts';
 
-const STATE_TONES: Record<StateLeft, Tone> = {
-  running: 'go',
-  limited: 'caution',
-  stopped: 'stop',
-};
-
 export function summary({ job: { stateLeft }, findings, t }: ReportContent): Html {
   const state =
     stateLeft === null
       ? statement('unknown', t('report.notStated'))
-      : statement(STATE_TONES[stateLeft], t(`statesLeft.${stateLeft}`));
+      : statement(STATE_LEFT_TONES[stateLeft], t(`statesLeft.${stateLeft}`));
 
   const newCount = countIn(findings, ['new']);
   const earlierCount = countIn(findings, ['stillThere', 'notChecked']);
