@@ -29,8 +29,8 @@ export function useJobFindings(jobId: string): UseQueryResult<EditableFinding[]>
   });
 }
 
-/** Lists the open findings of one turbine or of all, with overdue and major ones first. */
-export function useOpenFindings(turbineId?: string): UseQueryResult<OpenFinding[]> {
+/** Lists a turbine's open findings, with overdue and major ones first. */
+export function useOpenFindings(turbineId: string): UseQueryResult<OpenFinding[]> {
   const { workDb, now } = useServices();
 
   return useQuery({
