@@ -30,7 +30,7 @@ async function reword(): Promise<void> {
 test.each([
   ['Fixed', 'Findings · 1 fixed'],
   ['Still there', 'Findings · 1 still there'],
-])('an earlier finding can be marked as %s', async (state, summary) => {
+])('an earlier finding can be checked as %s', async (state, summary) => {
   await openLaterJob();
 
   await tap(state, 'radio');
@@ -39,7 +39,7 @@ test.each([
   expect(screen.getByRole('button', { name: summary })).toBeVisible();
 });
 
-test('a second tap takes the mark back without a question', async () => {
+test('a second tap takes the check back without a question', async () => {
   const phone = await openLaterJob();
   await tap('Fixed', 'radio');
 
