@@ -11,7 +11,8 @@ export const DETAIL_COLUMNS = findingDetailsSchema
   .options.map((name) => `entry.${name}`)
   .join();
 
-export const FOUND_ON = '(SELECT min(day) FROM findingEntries WHERE findingId = entry.findingId)';
+export const FOUND_ON = `(SELECT day FROM findingEntries WHERE findingId = entry.findingId
+  ORDER BY state != 'new', day)`;
 
 /** Lists a finding's entries from the first to the latest. */
 export function listEntries(db: SqlReader, findingId: string): Promise<FindingEntry[]> {

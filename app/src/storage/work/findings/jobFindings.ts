@@ -7,9 +7,11 @@ import type { Job } from '../../../types/job';
 type Row = Pick<JobFinding, 'id' | 'state' | 'foundOn'> & FindingDetails;
 
 const isBeforeJob = (day: string, jobCreatedAt: string) =>
-  `(${day} < $date OR (${day} = $date AND ($withWholeDay OR ${jobCreatedAt} <= $createdAt)))`;
+  `(${day} < $date OR (${day} = $date AND ($withLater OR ${jobCreatedAt} <= $createdAt)))`;
 
 const JOB_HAS_ENTRY = 'id IN (SELECT findingId FROM findingEntries WHERE jobId = $jobId)';
+
+const IS_OPEN_NOW = 'jobId IN (SELECT jobId FROM openFindings WHERE findingId = id)';
 
 /** This condition picks the entry with which the earlier jobs had left a finding open. */
 const WAS_LEFT_OPEN = `
@@ -22,32 +24,34 @@ const WAS_LEFT_OPEN = `
  * jobs had left open is not checked, unless the job has an entry for it.
  */
 export function listJobFindings(db: SqlReader, job: Job): Promise<JobFinding[]> {
-  return readFindings(db, job, { withWholeDay: false });
+  return readFindings(db, job, { withLater: false });
 }
 
-/** The jobs of one day are worked in any order, so an open job can also check what the others found. */
+/** Jobs are not always worked as planned, so an open job can also check what later ones found. */
 export function listFindingsToCheck(db: SqlReader, job: Job): Promise<JobFinding[]> {
-  return readFindings(db, job, { withWholeDay: job.status === 'open' });
+  return readFindings(db, job, { withLater: job.status === 'open' });
 }
 
 async function readFindings(
   db: SqlReader,
   job: Job,
-  { withWholeDay }: { withWholeDay: boolean },
+  { withLater }: { withLater: boolean },
 ): Promise<JobFinding[]> {
   const rows = await db.getAllAsync<Row>(
     `SELECT id, iif(jobId = $jobId, state, 'notChecked') AS state, ${FOUND_ON} AS foundOn,
             ${DETAIL_COLUMNS}
      FROM findings JOIN findingEntries AS entry ON findingId = id
      WHERE turbineId = $turbineId
-       AND CASE WHEN ${JOB_HAS_ENTRY} THEN jobId = $jobId ELSE ${WAS_LEFT_OPEN} END
+       AND CASE WHEN ${JOB_HAS_ENTRY} THEN jobId = $jobId
+                WHEN ${FOUND_ON} > $date THEN $withLater AND ${IS_OPEN_NOW}
+                ELSE ${WAS_LEFT_OPEN} END
      ORDER BY findings.rowid`,
     {
       $jobId: job.id,
       $turbineId: job.turbine.id,
       $date: job.date,
       $createdAt: job.createdAt,
-      $withWholeDay: Number(withWholeDay),
+      $withLater: Number(withLater),
     },
   );
   const photos = await listFindingPhotos(db, job.id);
