@@ -4,6 +4,7 @@ import { BackupError, backupIdOf, type BackupTools } from './format';
 import { describeLostFiles } from './lostFiles';
 import { splitIntoParts } from './parts';
 import { berlinDay } from '../rules/berlin';
+import { DamagedRecordError } from '../rules/damage';
 import { selectForHandOver } from '../rules/handOver';
 import { listNotedSites } from '../storage/knownTurbines';
 import { readAllWork } from '../storage/work/allWork';
@@ -62,6 +63,10 @@ async function readSelectedWork(tools: Tools, request: HandOverRequest): Promise
   const allWork = await workDb.transaction((transaction) =>
     readAllWork(transaction, files, ignoreOtherDamage),
   );
+  const readableIds = new Set(allWork.findings.map(({ id }) => id));
+  if ([...findingIds].some((id) => !readableIds.has(id)))
+    throw new DamagedRecordError('A finding of these jobs cannot be read.');
+
   const sites = request.withSiteNotes ? await listNotedSites(tools) : [];
 
   return selectForHandOver(allWork, request, sites, findingIds);

@@ -1,6 +1,7 @@
 import { areNear, plainFarmName } from './sameFarm';
 import { withoutFarmWords } from './turbineLabels';
-import type { JobSummary, ListedTurbine } from '../types/job';
+import type { JobSummary } from '../types/job';
+import type { NamedTurbine } from '../types/stored';
 
 const MAX_UNSHORTENED_NAME_LENGTH = 13;
 const REGISTER_DIGITS_SHOWN = 4;
@@ -50,7 +51,7 @@ export function placeOf({ turbine, turbineLabel }: AtTurbine): {
 }
 
 /** Returns as much of a turbine's name as tells it from the others under its farm's heading. */
-export function nameInFarm(turbine: ListedTurbine, neighbours: ListedTurbine[]): string {
+export function nameInFarm(turbine: NamedTurbine, neighbours: NamedTurbine[]): string {
   const name = shortName(turbine);
   const namesakes = neighbours.filter(
     (other) => other.id !== turbine.id && shortName(other) === name,
@@ -61,7 +62,7 @@ export function nameInFarm(turbine: ListedTurbine, neighbours: ListedTurbine[]):
   return hasTwin ? `${name} …${turbine.id.slice(-REGISTER_DIGITS_SHOWN)}` : turbine.name;
 }
 
-function shortName(turbine: ListedTurbine): string {
+function shortName(turbine: NamedTurbine): string {
   return turbine.name.length > MAX_UNSHORTENED_NAME_LENGTH
     ? withoutFarmWords(turbine)
     : turbine.name;

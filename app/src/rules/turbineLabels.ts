@@ -1,11 +1,12 @@
 import type { Turbine } from '@turmlog/contract';
 
+import type { NamedTurbine } from '../types/stored';
 import { joinCompact, foldWords } from './search/words';
 
 const FARM_WORD = /^(wp|\S*windpark|windfeld|gmbh|&|co\.?|(co\.?)?kg)$/i;
 
 /** Returns the place that is shown with a name, because hundreds of turbines are called "WEA 1". */
-export function siteOf(turbine: Turbine): string {
+export function siteOf(turbine: NamedTurbine): string {
   // Some operators enter the turbine's own name as its farm.
   const farm = turbine.windFarm === turbine.name ? null : turbine.windFarm;
 
@@ -13,13 +14,13 @@ export function siteOf(turbine: Turbine): string {
 }
 
 /** Returns null if the name already includes the site, as in "WEA 7 Windpark Nordfeld". */
-export function siteBesideName(turbine: Turbine): string | null {
+export function siteBesideName(turbine: NamedTurbine): string | null {
   const site = siteOf(turbine);
 
   return turbine.name.includes(site) ? null : site;
 }
 
-export function nameAndSite(turbine: Turbine): string {
+export function nameAndSite(turbine: NamedTurbine): string {
   return [turbine.name, siteBesideName(turbine)].filter(Boolean).join(' · ');
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, storedTurbineSchema, timeSchema, type StoredTurbine } from './stored';
+import { idSchema, storedTurbineSchema, timeSchema, type NamedTurbine } from './stored';
 
 export const COMPONENTS = [
   'foundation',
@@ -99,7 +99,8 @@ export interface FindingCheck {
 
 /** An open finding has the wording of its latest entry. */
 export interface OpenFinding extends Pick<JobFinding, 'id' | 'details' | 'foundOn'> {
-  turbine: StoredTurbine;
+  /** If the saved turbine is damaged, its register number stands for its name. */
+  turbine: NamedTurbine;
   /** This is the latest job on this phone that has an entry for the finding. */
   jobId: string | null;
 }

@@ -36,3 +36,8 @@ export const storedTurbineSchema = z.object({
   updatedAt: timeSchema,
 });
 export type StoredTurbine = z.infer<typeof storedTurbineSchema>;
+
+export type NamedTurbine = Pick<
+  StoredTurbine,
+  'id' | 'name' | 'windFarm' | 'municipality' | 'district'
+>;

@@ -1,10 +1,9 @@
-import { listOpenFindings } from './openFindings';
+import { listOpenFindings, readableTurbine, TURBINE_JSON } from './openFindings';
 import { groupByFarm } from '../../../rules/farmGroups';
 import { urgentFirst } from '../../../rules/findings/urgentFirst';
 import type { SqlReader } from '../../../types/database';
 import type { OpenFinding } from '../../../types/finding';
 import type { FarmFindings, FindingPage, OpenCounts } from '../../../types/findingPage';
-import { turbineFromJson } from '../turbineJson';
 
 export const INITIAL_FINDING_COUNT = 30;
 
@@ -17,6 +16,8 @@ interface PageOptions {
 /** A site has the turbines with the same farm name in one municipality. A farm can have several. */
 interface SiteRow extends OpenCounts {
   turbineIds: string;
+  /** One of the turbines stands for the site. */
+  turbineId: string;
   turbine: string;
 }
 
@@ -30,8 +31,8 @@ export async function readFindingPage(
   const total = (count: keyof OpenCounts) => sites.reduce((sum, site) => sum + site[count], 0);
   const groups = groupByFarm(
     sites.map((site) => {
-      const turbine = turbineFromJson(site.turbine);
-      return { ...site, turbine, turbineLabel: turbine.name };
+      const turbine = readableTurbine(site.turbine);
+      return { ...site, turbine, turbineLabel: turbine?.name ?? site.turbineId };
     }),
   );
 
@@ -61,10 +62,12 @@ function listSites(db: SqlReader, today: string, turbineId?: string): Promise<Si
        SELECT turbineId, findingId, count(*) AS open,
               total(dueDate < ?) AS overdue, total(severity = 'major') AS major
        FROM openFindings ${turbineId ? 'WHERE turbineId = ?' : ''}
-       GROUP BY turbineId)
-     SELECT group_concat(turbines.turbineId) AS turbineIds, turbine,
+       GROUP BY turbineId),
+     copies AS (
+       SELECT turbines.*, ${TURBINE_JSON} AS turbine FROM turbines JOIN findings ON id = findingId)
+     SELECT group_concat(turbineId) AS turbineIds, turbineId, turbine,
             sum(open) AS open, sum(overdue) AS overdue, sum(major) AS major
-     FROM turbines JOIN findings ON id = findingId
+     FROM copies
      GROUP BY json_extract(turbine, '$.windFarm', '$.municipality', '$.district')
      ORDER BY sum(overdue) = 0, sum(major) = 0,
               coalesce(turbine ->> 'windFarm', turbine ->> 'municipality')`,

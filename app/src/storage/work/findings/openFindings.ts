@@ -1,15 +1,25 @@
 import { DETAIL_COLUMNS, FOUND_ON } from './entries';
 import type { SqlReader } from '../../../types/database';
 import type { FindingDetails, OpenFinding } from '../../../types/finding';
+import { type ListedTurbine, listedTurbineSchema } from '../../../types/job';
+import type { NamedTurbine } from '../../../types/stored';
 import type { RowOf } from '../rows';
-import { turbineFromJson } from '../turbineJson';
 
-type Row = RowOf<Omit<OpenFinding, 'details'>> & FindingDetails;
+type Row = RowOf<Omit<OpenFinding, 'details'>> & FindingDetails & { turbineId: string };
+
+/** SQLite's JSON functions fail on a text that is no JSON. */
+export const TURBINE_JSON = `iif(json_valid(turbine), turbine, 'null')`;
+
+/** Takes the value of `TURBINE_JSON`, and returns null for a damaged turbine. */
+export function readableTurbine(json: string): ListedTurbine | null {
+  return listedTurbineSchema.safeParse(JSON.parse(json)).data ?? null;
+}
 
 /** Lists open findings in the order in which they were made. Without `turbineId`, it lists all. */
 export async function listOpenFindings(db: SqlReader, turbineId?: string): Promise<OpenFinding[]> {
   const rows = await db.getAllAsync<Row>(
-    `SELECT id, turbine, ${FOUND_ON} AS foundOn, ${DETAIL_COLUMNS},
+    `SELECT id, findings.turbineId, ${TURBINE_JSON} AS turbine,
+       ${FOUND_ON} AS foundOn, ${DETAIL_COLUMNS},
        (SELECT jobId FROM findingEntries JOIN jobs ON jobs.id = jobId
         WHERE findingId = entry.findingId
         ORDER BY state = 'new', day DESC, jobCreatedAt DESC) AS jobId
@@ -20,11 +30,15 @@ export async function listOpenFindings(db: SqlReader, turbineId?: string): Promi
     turbineId ? [turbineId] : [],
   );
 
-  return rows.map(({ id, turbine, foundOn, jobId, ...details }) => ({
+  return rows.map(({ id, turbineId, turbine, foundOn, jobId, ...details }) => ({
     id,
     details,
     foundOn,
-    turbine: turbineFromJson(turbine),
+    turbine: readableTurbine(turbine) ?? namedById(turbineId),
     jobId,
   }));
+}
+
+function namedById(id: string): NamedTurbine {
+  return { id, name: id, windFarm: null, municipality: null, district: null };
 }
