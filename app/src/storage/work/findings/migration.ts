@@ -50,15 +50,16 @@ const DAY_TRIGGERS = `
 
 /**
  * An entry is superseded by each later entry of its finding. It is also superseded by a fix that was
- * entered on the same day or after, so that moving a job reopens nothing. The `by` columns are those
- * of the superseding entry.
+ * entered on the same day or after, so that moving a job reopens nothing. But no fix supersedes what
+ * was seen after it had been entered. The `by` columns are those of the superseding entry.
  */
 const SUPERSEDED_ENTRIES = `
   CREATE VIEW supersededEntries AS
   SELECT findingId, entry.jobId, other.day AS byDay, other.jobCreatedAt AS byJobCreatedAt
   FROM findingEntries AS entry JOIN findingEntries AS other USING (findingId)
-  WHERE (other.state != 'new', other.day, other.jobCreatedAt, other.jobId)
+  WHERE ((other.state != 'new', other.day, other.jobCreatedAt, other.jobId)
       > (entry.state != 'new', entry.day, entry.jobCreatedAt, entry.jobId)
+      AND NOT (other.state = 'fixed' AND other.recordedOn < min(entry.day, entry.recordedOn)))
      OR (other.state = 'fixed' AND other.recordedOn >= entry.recordedOn);`;
 
 const refreshOpen = (findingId: string) => `
