@@ -35,6 +35,8 @@ export interface NumberFormat {
   temperature: ValueFormatter;
   precipitation: ValueFormatter;
   fileSize: ValueFormatter;
+  /** Formats minutes as hours and minutes without a unit, such as "12:30". */
+  duration: ValueFormatter;
   numberProblem: (problem: NumberProblem) => string;
   direction: ValueFormatter;
   coordinates: (position: Position) => string;
@@ -71,6 +73,9 @@ export function createNumberFormat(language: Language, units: Units, t: TFunctio
     temperature: measure(system.temperature),
     precipitation: measure(system.precipitation),
     fileSize: measure((bytes) => (bytes < 1e6 ? [bytes / 1e3, 'kB', 0] : [bytes / 1e6, 'MB', 1])),
+    duration: orUnknown(
+      (minutes) => `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`,
+    ),
     numberProblem: (problem) =>
       problem.kind === 'ambiguous'
         ? t('numberProblem.ambiguous', {

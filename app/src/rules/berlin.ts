@@ -1,6 +1,8 @@
 import { DAY_MILLIS, HOUR_MILLIS } from './time';
 
 export const BERLIN_ZONE = 'Europe/Berlin';
+export const WINTER_OFFSET = '+01:00';
+const SUMMER_OFFSET = '+02:00';
 
 const hourFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: BERLIN_ZONE,
@@ -28,6 +30,25 @@ export function berlinDay(time: string | Date): string {
   const isPastMidnight = berlinHour(moment) < moment.getUTCHours();
 
   return dayAfter(moment.toISOString(), isPastMidnight ? 1 : 0);
+}
+
+/** Returns the time that Berlin's clocks show, as "07:30". */
+export function berlinTime(moment: Date): string {
+  return clockTime(berlinHour(moment), moment.getUTCMinutes());
+}
+
+export function clockTime(hour: number, minute: number): string {
+  return [hour, minute].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/**
+ * Returns the moments of a day at which Berlin's clocks show a time. There is none in the hour that
+ * they skip in March, and there are two in the hour that they repeat in October.
+ */
+export function berlinMoments(day: string, time: string): Date[] {
+  return [SUMMER_OFFSET, WINTER_OFFSET]
+    .map((offset) => new Date(`${day}T${time}:00${offset}`))
+    .filter((moment) => berlinTime(moment) === time);
 }
 
 export function dayAfter(day: string, days: number): string {
