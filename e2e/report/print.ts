@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 import { printReport } from '../../app/src/report/printReport';
 import { PHOTO_SIZE } from '../../app/src/rules/photos';
+import { emptySheet } from '../../app/src/rules/serviceSheet';
 import { readSettings } from '../../app/src/rules/settings';
 import type { JobFinding } from '../../app/src/types/finding';
 import type { Job } from '../../app/src/types/job';
@@ -45,7 +46,7 @@ export async function printSample(
 
   const uri = await printReport(
     tools,
-    { job: aJob(job), lmras, photos: stored, findings },
+    { job: aJob(job), lmras, photos: stored, findings, sheet: emptySheet(aJob(job).id) },
     context,
   );
 

@@ -68,6 +68,7 @@ test('a hand-over holds the job’s own records, and no draft, favorite, wrench 
     'findings',
     'findingEntries',
     'findingPhotos',
+    'serviceSheets',
     'lmras',
     'reports',
     'heldPictures',

@@ -27,7 +27,15 @@ function fromFormat1(json: unknown): unknown {
 
   return {
     ...rest,
-    work: { ...work, jobs, photos, logos, lmraDrafts, ...findingsFromPhotos(work) },
+    work: {
+      ...work,
+      jobs,
+      photos,
+      logos,
+      lmraDrafts,
+      serviceSheets: [],
+      ...findingsFromPhotos(work),
+    },
   };
 }
 

@@ -31,6 +31,7 @@ export function selectForHandOver(
     findings: ({ id }) => findingIds.has(id),
     findingEntries: ({ findingId }) => findingIds.has(findingId),
     findingPhotos: isOfSelectedJob,
+    serviceSheets: isOfSelectedJob,
     lmras: isOfSelectedJob,
     reports: isOfSelectedJob,
     heldPictures: isOfSelectedJob,

@@ -18,6 +18,7 @@ export function emptyWork(): Work {
     findings: [],
     findingEntries: [],
     findingPhotos: [],
+    serviceSheets: [],
     lmras: [],
     reports: [],
     lmraDrafts: [],

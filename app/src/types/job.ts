@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { FindingCounts, JobFinding } from './finding';
 import { ACTIVITIES, type Lmra, type LmraOutcome } from './lmra';
 import type { Photo } from './photo';
+import type { ServiceSheet } from './serviceSheet';
 import { idSchema, storedTurbineSchema, timeSchema } from './stored';
 
 export const TASK_TYPES = ['inspection', 'repair', 'service', 'other'] as const;
@@ -75,6 +76,7 @@ export interface JobWithRecords {
   lmras: Lmra[];
   photos: Photo[];
   findings: JobFinding[];
+  sheet: ServiceSheet;
 }
 
 /** A search that is not empty covers all jobs, whatever the status is. */

@@ -13,3 +13,7 @@ export const serviceSheetSchema = z.object({
   bolts: z.array(boltEntrySchema),
 });
 export type ServiceSheet = z.infer<typeof serviceSheetSchema>;
+
+export type SheetList = Exclude<keyof ServiceSheet, 'jobId'>;
+export type SheetEntries = { [L in SheetList]: ServiceSheet[L][number] };
+export type SheetLists = { [L in SheetList]: SheetEntries[L][] };

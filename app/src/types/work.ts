@@ -6,6 +6,7 @@ import { jobSchema } from './job';
 import { jobDraftSchema, lmraSchema } from './lmra';
 import { pendingPhotoSchema, photoSchema } from './photo';
 import { logoSchema, reportSchema } from './report';
+import { serviceSheetSchema } from './serviceSheet';
 import { siteNoteSchema } from './siteNotes';
 import { wrenchSchema } from './torque';
 
@@ -17,6 +18,7 @@ export const workSchema = z.object({
   findings: z.array(findingSchema),
   findingEntries: z.array(findingEntrySchema),
   findingPhotos: z.array(findingPhotoSchema),
+  serviceSheets: z.array(serviceSheetSchema),
   lmras: z.array(lmraSchema),
   reports: z.array(reportSchema),
   lmraDrafts: z.array(jobDraftSchema),
@@ -46,6 +48,7 @@ interface UncomparedFields {
   findings: 'id' | 'turbine';
   findingEntries: 'findingId' | 'jobId' | 'day' | 'jobCreatedAt' | 'recordedOn';
   findingPhotos: 'findingId' | 'jobId' | 'photoId';
+  serviceSheets: 'jobId';
   lmras: keyof Records['lmras'];
   reports: 'id' | 'jobId' | 'filePath' | 'sizeBytes' | 'createdAt';
   lmraDrafts: 'jobId' | 'startedAt' | 'touchedAt';

@@ -70,6 +70,7 @@ export const queryKeys = {
   jobFindings: (jobId: string): unknown[] => [...jobs, 'findings', jobId],
   findingsOnlyIn: (jobId: string): unknown[] => [...jobs, 'findingsOnlyIn', jobId],
   openFindings: (turbineId: string): unknown[] => [...jobs, 'openFindings', turbineId],
+  serviceSheet: (jobId: string): unknown[] => [...jobs, 'serviceSheet', jobId],
   lmras: (jobId: string): unknown[] => [...jobs, 'lmras', jobId],
   recentLmras: (turbineId: string): unknown[] => [...jobs, 'recentLmras', turbineId],
   lmraDraft: (jobId: string): unknown[] => [...jobs, 'lmraDraft', jobId],

@@ -1,5 +1,6 @@
 import { draftText } from './draftText';
 import { findingFields } from './findingFields';
+import { sheetFields } from './sheetFields';
 import type { Difference } from '../../types/restore';
 import type { ComparedFields, Kind, Records, Work } from '../../types/work';
 import type { Localizer } from '../createLocalizer';
@@ -98,6 +99,7 @@ function textsByKind(
       fields: findingFields(localizer),
     },
     findingPhotos: NEVER_DIFFERS,
+    serviceSheets: { subject: ({ jobId }) => jobName(jobId), fields: sheetFields(localizer) },
     lmras: NEVER_DIFFERS,
     reports: NEVER_DIFFERS,
     lmraDrafts: {

@@ -18,6 +18,7 @@ import { lmraForm } from './lmraForm';
 import { marks } from './marks';
 import { nearby } from './nearby';
 import { news } from './news';
+import { parts } from './parts';
 import { photos } from './photos';
 import { privacy } from './privacy';
 import { questions } from './questions';
@@ -46,6 +47,7 @@ function collect(language: Language) {
     ...jobs[language],
     ...jobList[language],
     ...marks[language],
+    ...parts[language],
     ...photos[language],
     ...findings[language],
     ...findingForm[language],

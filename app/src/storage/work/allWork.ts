@@ -10,6 +10,7 @@ import { pendingPhotoKind } from './pendingPhotos';
 import { photoKind } from './photos';
 import type { RecordKind } from './recordKind';
 import { reportKind } from './reports';
+import { serviceSheetKind } from './serviceSheets';
 import { siteNoteKind } from './siteNotes';
 import { wrenchKind } from './wrenches';
 import { emptyWork } from '../../rules/work';
@@ -23,6 +24,7 @@ export const RECORD_KINDS: { [K in Kind]: RecordKind<K> } = {
   findings: findingKind,
   findingEntries: findingEntryKind,
   findingPhotos: findingPhotoKind,
+  serviceSheets: serviceSheetKind,
   lmras: lmraKind,
   reports: reportKind,
   lmraDrafts: lmraDraftKind,

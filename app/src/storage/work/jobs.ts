@@ -7,6 +7,7 @@ import { listPhotos } from './photos';
 import type { RecordKind } from './recordKind';
 import { updateRow, upsertRow, type RowOf } from './rows';
 import { deleteWithFiles, type SavedFile, type WorkStore } from './savedFiles';
+import { readServiceSheet } from './serviceSheets';
 import { turbineFromJson, turbineToJson } from './turbineJson';
 import { MAX_JOB_TEXT_LENGTH } from '../../rules/jobDetails';
 import { joinInLine, joinParagraphs } from '../../rules/restore/joinTexts';
@@ -101,6 +102,7 @@ export function readWholeJob(db: Database, id: string): Promise<JobWithRecords> 
       lmras: await listLmras(transaction, id),
       photos: await listPhotos(transaction, id),
       findings: await listJobFindings(transaction, job),
+      sheet: await readServiceSheet(transaction, id),
     };
   });
 }

@@ -32,6 +32,7 @@ test('a database from before there were wrenches and backups keeps its jobs and 
     job,
     lmras: [],
     photos: [aPhoto()],
+    sheet: { jobId: job.id, times: [], parts: [], bolts: [] },
     findings: [],
   });
 });

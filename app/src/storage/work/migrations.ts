@@ -128,4 +128,11 @@ export const workMigrations: string[] = [
   FINDINGS_MIGRATION,
 
   `ALTER TABLE photos ADD COLUMN marks TEXT NOT NULL DEFAULT '[]';`,
+
+  `CREATE TABLE serviceSheets (
+     jobId TEXT PRIMARY KEY REFERENCES jobs ON DELETE CASCADE,
+     times TEXT NOT NULL,
+     parts TEXT NOT NULL,
+     bolts TEXT NOT NULL
+   );`,
 ];

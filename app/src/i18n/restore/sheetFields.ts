@@ -1,0 +1,38 @@
+import type { BoltEntry } from '../../types/boltEntry';
+import type { ServiceSheet, SheetList } from '../../types/serviceSheet';
+import type { TimeEntry } from '../../types/timeEntry';
+import type { Localizer } from '../createLocalizer';
+import { joinDistinct } from '../joinDistinct';
+import { partLine } from '../partTexts';
+
+type SheetFields = Record<SheetList, (sheet: ServiceSheet) => { label: string; value: string }>;
+
+/** The user chooses between two whole lists, so each shows all of its entries. */
+export function sheetFields(localizer: Localizer): SheetFields {
+  const listText = (list: SheetList, lines: string[]) => ({
+    label: localizer.t(`restore.sheetLists.${list}`),
+    value: lines.join('\n'),
+  });
+
+  return {
+    times: ({ times }) =>
+      listText(
+        'times',
+        times.map((entry) => timeLine(entry, localizer)),
+      ),
+    parts: ({ parts }) =>
+      listText(
+        'parts',
+        parts.map((part) => partLine(part, localizer)),
+      ),
+    bolts: ({ bolts }) => listText('bolts', bolts.map(boltLine)),
+  };
+}
+
+function timeLine({ day, from, to, people }: TimeEntry, { format }: Localizer): string {
+  return joinDistinct(format.weekdayAndDate(day), `${from}–${to ?? ''}`, people.join(', '));
+}
+
+function boltLine({ joint, size, grade, tool }: BoltEntry): string {
+  return joinDistinct(joint, size, grade, tool);
+}
