@@ -7,7 +7,6 @@ import type { ServiceSheet } from './serviceSheet';
 import { idSchema, storedTurbineSchema, timeSchema } from './stored';
 
 export const TASK_TYPES = ['inspection', 'repair', 'service', 'other'] as const;
-export type TaskType = (typeof TASK_TYPES)[number];
 
 export const STATES_LEFT = ['running', 'limited', 'stopped'] as const;
 export type StateLeft = (typeof STATES_LEFT)[number];

@@ -32,7 +32,7 @@ export function isPast({ submittedAt }: LmraOutcome, now: Date): boolean {
   return berlinDay(submittedAt) !== berlinDay(now);
 }
 
-export function isGoOfToday(lmra: LmraOutcome, now: Date): boolean {
+function isGoOfToday(lmra: LmraOutcome, now: Date): boolean {
   return lmra.result === 'go' && !isPast(lmra, now);
 }
 

@@ -10,7 +10,7 @@ import type { Situation } from '../lmra/assess';
 
 /** Where several reasons keep a day from being planned, the first of these is given. */
 const NO_PLAN_REASONS = ['loading', 'past', 'noLimit', 'locked', 'noForecast'] as const;
-export type NoPlanReason = (typeof NO_PLAN_REASONS)[number];
+type NoPlanReason = (typeof NO_PLAN_REASONS)[number];
 
 /** A work day has a plan, or the reason why it has none. */
 export type WorkDay =
