@@ -1,4 +1,5 @@
 import { FINDINGS_MIGRATION } from './findings/migration';
+import { TIME_DAYS_MIGRATION } from './timeDaysMigration';
 
 export const workMigrations: string[] = [
   `CREATE TABLE history (turbineId TEXT PRIMARY KEY, query TEXT NOT NULL, at TEXT NOT NULL);`,
@@ -135,4 +136,6 @@ export const workMigrations: string[] = [
      parts TEXT NOT NULL,
      bolts TEXT NOT NULL
    );`,
+
+  TIME_DAYS_MIGRATION,
 ];

@@ -15,6 +15,8 @@ export const TABLES_IN_NO_BACKUP = [
   'restoredParts',
   // This table has the mark of the latest change.
   'revision',
+  // Triggers fill this index from the sheets' times.
+  'timeDays',
 ];
 
 /**
