@@ -28,6 +28,7 @@ import { restore } from './restore';
 import { settings } from './settings';
 import { site } from './site';
 import { strayFiles } from './strayFiles';
+import { times } from './times';
 import { torque } from './torque';
 import { turbine } from './turbine';
 import { turbineLog } from './turbineLog';
@@ -51,6 +52,7 @@ function collect(language: Language) {
     ...photos[language],
     ...findings[language],
     ...findingForm[language],
+    ...times[language],
     ...strayFiles[language],
     ...lmra[language],
     ...lmraForm[language],

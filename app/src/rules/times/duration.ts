@@ -1,8 +1,8 @@
 import type { TimeEntry } from '../../types/timeEntry';
-import { berlinMoments, dayAfter, WINTER_OFFSET } from '../berlin';
+import { berlinHour, berlinMoments, dayAfter, WINTER_OFFSET } from '../berlin';
 import { MINUTE_MILLIS } from '../time';
 
-export type Timing = Pick<TimeEntry, 'day' | 'from' | 'to' | 'inWinterTime' | 'breakMinutes'>;
+type Timing = Pick<TimeEntry, 'day' | 'from' | 'to' | 'inWinterTime' | 'breakMinutes'>;
 
 export function entryStart({ day, from, inWinterTime = [] }: Timing): Date {
   return momentOf(day, from, inWinterTime.includes('from'));
@@ -24,6 +24,13 @@ export function entryMinutes(entry: Timing): number | null {
   if (end === null) return null;
 
   return (end.getTime() - entryStart(entry).getTime()) / MINUTE_MILLIS - entry.breakMinutes;
+}
+
+export function passesClockChange(entry: Timing): boolean {
+  const end = entryEnd(entry);
+  const offsetHours = (moment: Date) => (berlinHour(moment) - moment.getUTCHours() + 24) % 24;
+
+  return end !== null && offsetHours(end) !== offsetHours(entryStart(entry));
 }
 
 export function earliestFirst<Entry extends Timing>(entries: Entry[]): Entry[] {
