@@ -7,6 +7,7 @@ const format1Schema = z.looseObject({
   work: z.looseObject({
     jobs: z.array(z.looseObject({})),
     photos: z.array(z.looseObject({ finding: z.enum(SEVERITIES).nullable(), addedAt: z.string() })),
+    wrenches: z.array(z.looseObject({})),
     logo: z.string().nullable(),
     lmraDrafts: z.array(z.looseObject({ touchedAt: z.string() })),
   }),
@@ -22,6 +23,7 @@ function fromFormat1(json: unknown): unknown {
   const { work, ...rest } = format1Schema.parse(json);
   const jobs = work.jobs.map((job) => ({ ...job, activity: null, liftLimitMs: null }));
   const photos = work.photos.map((photo) => ({ ...photo, marks: [] }));
+  const wrenches = work.wrenches.map((wrench) => ({ ...wrench, calibratedUntil: null }));
   const logos = work.logo === null ? [] : [{ dataUrl: work.logo }];
   const lmraDrafts = work.lmraDrafts.map((draft) => ({ ...draft, startedAt: draft.touchedAt }));
 
@@ -31,6 +33,7 @@ function fromFormat1(json: unknown): unknown {
       ...work,
       jobs,
       photos,
+      wrenches,
       logos,
       lmraDrafts,
       serviceSheets: [],

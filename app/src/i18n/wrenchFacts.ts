@@ -1,4 +1,5 @@
 import type { Localizer } from './createLocalizer';
+import { isCalibrationExpired } from '../rules/bolts/calibration';
 import { torqueRange, type PumpSetting } from '../rules/torque/pressure';
 import type { ChartRow, TorqueUnit, Wrench } from '../types/torque';
 
@@ -7,6 +8,21 @@ export function chartRange(wrench: Wrench, unit: TorqueUnit, { t, format }: Loca
   const { min, max } = torqueRange(wrench, unit);
 
   return t('wrenches.range', { min: format.plainNumber(min), max: format.plainNumber(max), unit });
+}
+
+/** Says how a calibration stands on an ISO day. It returns null for a tool without a date. */
+export function calibrationStatus(
+  calibratedUntil: string | null,
+  day: string,
+  { t, format }: Localizer,
+): { tone: 'go' | 'caution'; label: string } | null {
+  if (calibratedUntil === null) return null;
+
+  const date = format.date(calibratedUntil);
+
+  return isCalibrationExpired(calibratedUntil, day)
+    ? { tone: 'caution', label: t('calibration.expired', { date }) }
+    : { tone: 'go', label: t('calibration.valid', { date }) };
 }
 
 /** Names the two rows that a pressure lies between, so the user can check the printed chart. */

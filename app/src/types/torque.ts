@@ -31,12 +31,13 @@ export const wrenchSchema = z.object({
   torqueUnit: z.enum(TORQUE_UNITS),
   /** A chart has two rows or more, in which pressure and torque both rise. */
   chart: z.array(chartRowSchema),
+  calibratedUntil: z.iso.date().nullable(),
   updatedAt: timeSchema,
 });
 export type Wrench = z.infer<typeof wrenchSchema>;
 
 export type TypedChartRow = Record<keyof ChartRow, string>;
 
-export interface TypedWrench extends Pick<Wrench, 'name' | 'pressureUnit' | 'torqueUnit'> {
+export interface TypedWrench extends Omit<Wrench, 'id' | 'chart' | 'updatedAt'> {
   rows: TypedChartRow[];
 }

@@ -36,7 +36,7 @@ export const SITES: SampleSite[] = [
   { at: [3, 1], controlRoom: '069 90009 310', access: 'Kranstellfläche freihalten.' },
 ];
 
-export const WRENCH: Omit<Wrench, 'id' | 'updatedAt'> = {
+export const WRENCH: Omit<Wrench, 'id' | 'calibratedUntil' | 'updatedAt'> = {
   name: 'Hydraulikschrauber HS 3',
   pressureUnit: 'bar',
   torqueUnit: 'Nm',

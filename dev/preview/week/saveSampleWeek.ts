@@ -16,7 +16,7 @@ export async function saveSampleWeek(tools: WeekTools, farms: Turbine[][]): Prom
   const updatedAt = tools.now().toISOString();
 
   await saveSampleJobs(tools, farms);
-  await saveWrench(workDb, { ...WRENCH, id: newId(), updatedAt });
+  await saveWrench(workDb, { ...WRENCH, id: newId(), calibratedUntil: null, updatedAt });
 
   for (const spot of FAVORITES) {
     await addFavorite(workDb, { turbine: turbineAt(farms, spot), addedAt: updatedAt });

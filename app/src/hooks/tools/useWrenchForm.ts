@@ -67,12 +67,20 @@ export function useWrenchForm(wrench: Wrench | undefined): WrenchForm {
     confirm({ title, message: t('wrenches.suspectMessage'), action: 'saveAnyway' }, save);
   }
 
-  const submit = handleSubmit(({ name, torqueUnit }) => {
+  const submit = handleSubmit(({ name, torqueUnit, calibratedUntil }) => {
     // In a long chart the bad row may be far out of sight.
     const problem = problems.find(Boolean);
     if (problem) setFocus(`rows.${problems.indexOf(problem)}.${problem.column}`);
-    if (chart)
-      saveUnlessSuspect({ id, name: cleanWrenchName(name), pressureUnit, torqueUnit, chart });
+    if (!chart) return;
+
+    saveUnlessSuspect({
+      id,
+      name: cleanWrenchName(name),
+      pressureUnit,
+      torqueUnit,
+      chart,
+      calibratedUntil,
+    });
   });
 
   function findFault(): WrenchForm['fault'] {
@@ -98,14 +106,15 @@ function toTyped(wrench: Wrench | undefined, { fieldNumber }: Format): TypedWren
       name: '',
       pressureUnit: 'bar',
       torqueUnit: 'Nm',
+      calibratedUntil: null,
       rows: [EMPTY_CHART_ROW, EMPTY_CHART_ROW],
     };
   }
 
-  const { name, pressureUnit, torqueUnit, chart } = wrench;
+  const { name, pressureUnit, torqueUnit, calibratedUntil, chart } = wrench;
   const rows = chart.map(({ pressure, torque }) => ({
     pressure: fieldNumber(pressure),
     torque: fieldNumber(torque),
   }));
-  return { name, pressureUnit, torqueUnit, rows };
+  return { name, pressureUnit, torqueUnit, calibratedUntil, rows };
 }

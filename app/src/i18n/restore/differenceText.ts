@@ -116,6 +116,8 @@ function textsByKind(
       subject: ({ name }) => name,
       fields: {
         name: (wrench) => text(t('wrenches.name'), wrench.name),
+        calibratedUntil: ({ calibratedUntil }) =>
+          text(t('calibration.label'), calibratedUntil && format.date(calibratedUntil)),
         chart: (wrench) =>
           text(
             t('wrenches.chart'),

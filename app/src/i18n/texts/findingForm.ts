@@ -40,7 +40,6 @@ const en = {
     action: 'Action',
     actionPlaceholder: 'What needs to be done?',
     dueDate: 'Due date',
-    chooseDueDate: 'Choose a day',
     removeDueDate: 'Remove due date',
     obstacles: {
       description: 'Describe the finding.',
@@ -99,7 +98,6 @@ const de: typeof en = {
     action: 'Maßnahme',
     actionPlaceholder: 'Was ist zu tun?',
     dueDate: 'Frist',
-    chooseDueDate: 'Tag wählen',
     removeDueDate: 'Frist entfernen',
     obstacles: {
       description: 'Beschreibe den Mangel.',

@@ -29,6 +29,12 @@ const en = {
     ratioHint:
       'Take the torque ratio from the multiplier’s plate. The gear ratio is higher, and would leave the bolt too loose.',
   },
+  calibration: {
+    label: 'Calibrated until',
+    remove: 'Remove the calibration date',
+    valid: 'Calibrated until {{date}}',
+    expired: 'Calibration expired on {{date}}',
+  },
   wrenches: {
     title: 'Your hydraulic wrenches',
     none: 'Save each wrench once, with the pressure chart from its own calibration certificate.',
@@ -103,6 +109,12 @@ const de: typeof en = {
     ratio: 'Drehmomentverhältnis',
     ratioHint:
       'Nimm das Drehmomentverhältnis vom Typenschild. Die Getriebeübersetzung ist höher, mit ihr bliebe die Schraube zu locker.',
+  },
+  calibration: {
+    label: 'Kalibriert bis',
+    remove: 'Kalibrierdatum entfernen',
+    valid: 'Kalibriert bis {{date}}',
+    expired: 'Kalibrierung abgelaufen am {{date}}',
   },
   wrenches: {
     title: 'Deine Hydraulikschrauber',

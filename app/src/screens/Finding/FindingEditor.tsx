@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { BladeFields } from './BladeFields';
 import { ComponentField } from './ComponentField';
-import { DueDateField } from './DueDateField';
 import { FindingDock } from './FindingDock';
 import { FindingPhotos } from './FindingPhotos';
 import { OwnFindingActions } from './OwnFindingActions';
@@ -20,6 +19,7 @@ import {
   SEVERITIES,
 } from '../../types/finding';
 import type { Job } from '../../types/job';
+import { OptionalDayField } from '../common/OptionalDayField';
 
 interface Props {
   job: Job;
@@ -97,7 +97,12 @@ export function FindingEditor({
           value={details.action}
           onChangeText={(action) => change({ action })}
         />
-        <DueDateField day={details.dueDate} onChange={(dueDate) => change({ dueDate })} />
+        <OptionalDayField
+          label={t('findingForm.dueDate')}
+          removeLabel={t('findingForm.removeDueDate')}
+          day={details.dueDate}
+          onChange={(dueDate) => change({ dueDate })}
+        />
         {saved?.isFoundInJob && (
           <OwnFindingActions jobId={job.id} finding={saved} onDelete={onDelete} />
         )}

@@ -4,11 +4,14 @@ import { Calculator } from './Calculator';
 import { TorqueAndUnit } from './TorqueFields';
 import { WrenchList } from './WrenchList';
 import { FieldError } from '../../components/FieldError';
+import { Notice } from '../../components/Notice';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { useTorqueEntries } from '../../contexts/TorqueContext';
+import { useNow } from '../../hooks/common/useNow';
 import { useWrenches } from '../../hooks/tools/useWrenches';
 import { useLocalizer } from '../../i18n/LocaleProvider';
-import { betweenRows, chartRange } from '../../i18n/wrenchFacts';
+import { betweenRows, calibrationStatus, chartRange } from '../../i18n/wrenchFacts';
+import { berlinDay } from '../../rules/berlin';
 import { parseTorqueFields } from '../../rules/torque/fields';
 import { pumpSetting } from '../../rules/torque/pressure';
 
@@ -26,6 +29,8 @@ export function HydraulicMode(): ReactElement {
   const isOnlyChoice = wrenches.length === 1 && entries.wrenchId === null;
   const wrench = isOnlyChoice ? wrenches[0] : wrenches.find(({ id }) => id === entries.wrenchId);
   const setting = wrench && torque !== null ? pumpSetting(wrench, torque, entries.unit) : null;
+  const today = berlinDay(useNow());
+  const calibration = calibrationStatus(wrench?.calibratedUntil ?? null, today, localizer);
 
   function explainResult(): string {
     if (!wrench) return t(wrenches.length === 0 ? 'wrenches.addFirst' : 'wrenches.choose');
@@ -44,6 +49,7 @@ export function HydraulicMode(): ReactElement {
       aside={wrench?.name}
       explanation={explainResult()}
     >
+      {calibration?.tone === 'caution' && <Notice tone="caution" title={calibration.label} />}
       <TorqueAndUnit label={t('torque.required')} />
       {wrench && torque !== null && !setting && (
         <FieldError

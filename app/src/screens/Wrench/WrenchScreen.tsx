@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalibrationField } from './CalibrationField';
 import { ChartRows } from './ChartRows';
 import { ChartUnits } from './ChartUnits';
 import { NameField } from './NameField';
@@ -42,6 +43,7 @@ export function WrenchScreen({ navigation, route }: ScreenProps<'Wrench'>): Reac
       </BackHeader>
       <ScrollBody>
         <NameField control={control} wrenchId={wrench?.id} />
+        <CalibrationField control={control} />
         <ChartUnits control={control} />
         <ChartRows control={control} problems={rowProblems} />
       </ScrollBody>

@@ -138,4 +138,6 @@ export const workMigrations: string[] = [
    );`,
 
   TIME_DAYS_MIGRATION,
+
+  `ALTER TABLE wrenches ADD COLUMN calibratedUntil TEXT;`,
 ];

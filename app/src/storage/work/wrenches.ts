@@ -38,7 +38,11 @@ export async function deleteWrench(db: Database, id: string): Promise<void> {
 export const wrenchKind: RecordKind<'wrenches'> = {
   keyOf: ({ id }) => id,
   jobIdOf: () => null,
-  fields: { name: {}, chart: { togetherWith: ['pressureUnit', 'torqueUnit'] } },
+  fields: {
+    name: {},
+    chart: { togetherWith: ['pressureUnit', 'torqueUnit'] },
+    calibratedUntil: {},
+  },
   readAll: (db, _files, onDamaged) => listWrenches(db, onDamaged),
   writeAll: writeWrenches,
 };

@@ -10,23 +10,25 @@ import { useLocalizer } from '../../i18n/LocaleProvider';
 import { berlinDay } from '../../rules/berlin';
 
 interface Props {
+  label: string;
+  removeLabel: string;
   day: string | null;
   onChange: (day: string | null) => void;
 }
 
-export function DueDateField({ day, onChange }: Props): ReactElement {
+export function OptionalDayField({ label, removeLabel, day, onChange }: Props): ReactElement {
   const { t, format, language } = useLocalizer();
   const { DayPicker, now } = useServices();
   const [isPicking, setIsPicking] = useState(false);
 
   return (
-    <Section title={t('findingForm.dueDate')} aside={t('common.optional')}>
+    <Section title={label} aside={t('common.optional')}>
       <Row align="stretch" gap="s">
         <Column grow>
           <Button
             variant="outline"
             icon="calendar-outline"
-            label={day === null ? t('findingForm.chooseDueDate') : format.weekdayAndDate(day)}
+            label={day === null ? t('common.chooseDay') : format.weekdayAndDate(day)}
             onPress={() => {
               Keyboard.dismiss();
               setIsPicking(!isPicking);
@@ -36,7 +38,7 @@ export function DueDateField({ day, onChange }: Props): ReactElement {
         {day !== null && (
           <IconButton
             icon="close"
-            label={t('findingForm.removeDueDate')}
+            label={removeLabel}
             color="primary"
             background="primarySoft"
             onPress={() => onChange(null)}
