@@ -45,6 +45,8 @@ import { SettingsScreen } from './screens/Settings/SettingsScreen';
 import { SharedPositionScreen } from './screens/SharedPosition/SharedPositionScreen';
 import { SiteNotesScreen } from './screens/SiteNotes/SiteNotesScreen';
 import { StrayFilesScreen } from './screens/StrayFiles/StrayFilesScreen';
+import { TimeEntryScreen } from './screens/TimeEntry/TimeEntryScreen';
+import { TimesScreen } from './screens/Times/TimesScreen';
 import { ToolsScreen } from './screens/Tools/ToolsScreen';
 import { TorqueScreen } from './screens/Torque/TorqueScreen';
 import { TurbineScreen } from './screens/Turbine/TurbineScreen';
@@ -93,6 +95,8 @@ export function Navigation({ opensRestore }: { opensRestore: boolean }): ReactEl
         <Stack.Screen name="NewJob" component={NewJobScreen} />
         <Stack.Screen name="EditJob" component={EditJobScreen} />
         <Stack.Screen name="Job" component={JobScreen} />
+        <Stack.Screen name="Times" component={TimesScreen} />
+        <Stack.Screen name="TimeEntry" component={TimeEntryScreen} />
         <Stack.Screen name="JobFindings" component={JobFindingsScreen} />
         <Stack.Screen name="Finding" component={FindingScreen} />
         {/* From iOS 26, a mark that is drawn to the right would count as the swipe that goes back. */}

@@ -37,6 +37,9 @@ export type StackParams = {
   Job: { jobId: string };
   MoveJobs: { jobIds: string[] };
   Photo: { jobId: string; photoId: string };
+  Times: { jobId: string };
+  /** Without an `entryId` the form makes a new entry, which starts where `previousId` ended. */
+  TimeEntry: { jobId: string; entryId?: string; previousId?: string };
   JobFindings: { jobId: string };
   /** Without a `findingId` the form makes a new finding, which starts with the photo and `prefill`. */
   Finding: {

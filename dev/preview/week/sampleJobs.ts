@@ -8,6 +8,7 @@ import {
   SEAL,
   SHELL_CRACK,
 } from './sampleFindings';
+import { AFTERNOON, MORNING, STILL_WORKING, WHOLE_DAY } from './sampleTimes';
 import type { SampleJob } from './types';
 
 const SERVICE = { title: 'Jahreswartung', taskType: 'service', activity: 'tower' } as const;
@@ -39,11 +40,19 @@ export const DONE_JOBS: SampleJob[] = [
     notes: 'Erosion an Blatt A bei der Jahreswartung erneut ansehen.',
     photos: [{ scene: 'blade', caption: 'Erosion an der Vorderkante, Blatt A', finding: EROSION }],
   },
-  { ...BASE, day: -4, at: [2, 0], stateLeft: 'running', photos: [{ scene: 'door' }] },
+  {
+    ...BASE,
+    day: -4,
+    at: [2, 0],
+    times: WHOLE_DAY,
+    stateLeft: 'running',
+    photos: [{ scene: 'door' }],
+  },
   {
     ...OIL,
     day: -3,
     at: [2, 1],
+    times: MORNING,
     stateLeft: 'running',
     notes: 'Probe bei 48 °C gezogen. Öl klar, kein Abrieb am Magnetstab.',
   },
@@ -51,6 +60,7 @@ export const DONE_JOBS: SampleJob[] = [
     ...PITCH,
     day: -3,
     at: [2, 2],
+    times: AFTERNOON,
     stateLeft: 'limited',
     notes: 'Ladegerät von Achse 2 ist bestellt. Die Anlage läuft bis dahin gedrosselt.',
     findings: { new: [CHARGER] },
@@ -59,6 +69,7 @@ export const DONE_JOBS: SampleJob[] = [
     ...BLADES,
     day: -2,
     at: [1, 0],
+    times: WHOLE_DAY,
     stateLeft: 'stopped',
     notes: 'Anlage bleibt wegen Riss an Blatt B gestoppt. Leitwarte um 14:40 Uhr informiert.',
     lmra: { gust: '5,8' },
@@ -72,12 +83,20 @@ export const DONE_JOBS: SampleJob[] = [
     ...SERVICE,
     day: -1,
     at: [0, 0],
+    times: MORNING,
     stateLeft: 'running',
     notes: 'Wartung nach Plan, ohne Befund.',
     lmra: { gust: '7,1' },
     photos: [{ scene: 'door' }, { scene: 'flange', caption: 'Turmflansch 1' }],
   },
-  { ...SERVICE, day: -1, at: [0, 1], stateLeft: 'running', lmra: { gust: '8,3' } },
+  {
+    ...SERVICE,
+    day: -1,
+    at: [0, 1],
+    times: AFTERNOON,
+    stateLeft: 'running',
+    lmra: { gust: '8,3' },
+  },
 ];
 
 export const OPEN_JOBS: SampleJob[] = [
@@ -86,6 +105,7 @@ export const OPEN_JOBS: SampleJob[] = [
     ...SERVICE,
     day: 0,
     at: [0, 2],
+    times: STILL_WORKING,
     notes: 'Ölfilter und Kohlebürsten getauscht. Azimutlager noch abschmieren.',
     lmra: { gust: '7,4' },
     photos: [

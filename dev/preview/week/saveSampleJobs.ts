@@ -6,6 +6,7 @@ import { DONE_JOBS, OPEN_JOBS } from './sampleJobs';
 import { saveSampleFindings } from './saveSampleFindings';
 import { saveSampleLmra } from './saveSampleLmra';
 import { saveSamplePhoto } from './saveSamplePhoto';
+import { saveSampleTime } from './saveSampleTime';
 import type { WeekTools } from './types';
 import { berlinDay, dayAfter } from '../../../app/src/rules/berlin';
 import { DAY_MILLIS } from '../../../app/src/rules/time';
@@ -18,7 +19,7 @@ export async function saveSampleJobs(tools: WeekTools, farms: Turbine[][]): Prom
   const now = tools.now();
 
   for (const [index, sample] of [...DONE_JOBS, ...OPEN_JOBS].entries()) {
-    const { day, at, lmra, photos = [], findings, ...fields } = sample;
+    const { day, at, times = [], lmra, photos = [], findings, ...fields } = sample;
     const [farm] = at;
     // A past job was last changed on its day, and any other just now.
     const changedAt = new Date(now.getTime() + Math.min(day, 0) * DAY_MILLIS);
@@ -38,6 +39,7 @@ export async function saveSampleJobs(tools: WeekTools, farms: Turbine[][]): Prom
     };
 
     await addJob(tools.workDb, job);
+    for (const time of times) await saveSampleTime(tools, job, time);
     if (lmra) await saveSampleLmra(tools, job, lmra);
     for (const photo of photos) await saveSamplePhoto(tools, job, photo);
     await saveSampleFindings(tools, job, findings);

@@ -4,6 +4,7 @@ import type { Job } from '../../../app/src/types/job';
 import type { Photo } from '../../../app/src/types/photo';
 import type { Services } from '../../../app/src/types/services';
 import type { SiteNotes } from '../../../app/src/types/siteNotes';
+import type { TimeEntry } from '../../../app/src/types/timeEntry';
 
 /** A spot names a turbine of any directory. Both indexes count from 0. */
 export type Spot = [farm: number, turbine: number];
@@ -23,6 +24,10 @@ export interface SampleFinding extends Partial<Omit<FindingDetails, 'dueDate'>> 
   dueDay?: number;
 }
 
+/** The whole crew spends this time on the job's day. */
+export type SampleTime = Pick<TimeEntry, 'kind' | 'from' | 'to'> &
+  Partial<Pick<TimeEntry, 'breakMinutes' | 'distanceKm'>>;
+
 /** The scenes are in the order in which `drawnPhoto` has them. */
 export const SCENES = ['door', 'flange', 'bolt', 'blade'] as const;
 
@@ -39,6 +44,7 @@ export interface SampleJob
   /** The day counts from today, so -1 is yesterday. */
   day: number;
   at: Spot;
+  times?: SampleTime[];
   lmra?: SampleLmra;
   photos?: SamplePhoto[];
   /** These findings have no photo in this job. */

@@ -73,6 +73,8 @@ export const queryKeys = {
   serviceSheet: (jobId: string): unknown[] => [...jobs, 'serviceSheet', jobId],
   lmras: (jobId: string): unknown[] => [...jobs, 'lmras', jobId],
   recentLmras: (turbineId: string): unknown[] => [...jobs, 'recentLmras', turbineId],
+  crews: (jobId: string): unknown[] => [...jobs, 'crews', jobId],
+  timesAround: (day: string): unknown[] => [...jobs, 'timesAround', day],
   lmraDraft: (jobId: string): unknown[] => [...jobs, 'lmraDraft', jobId],
   reports: (jobId: string): unknown[] => [...jobs, 'reports', jobId],
 

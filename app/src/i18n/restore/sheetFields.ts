@@ -4,6 +4,7 @@ import type { TimeEntry } from '../../types/timeEntry';
 import type { Localizer } from '../createLocalizer';
 import { joinDistinct } from '../joinDistinct';
 import { partLine } from '../partTexts';
+import { timingText } from '../timeTexts';
 
 type SheetFields = Record<SheetList, (sheet: ServiceSheet) => { label: string; value: string }>;
 
@@ -29,8 +30,13 @@ export function sheetFields(localizer: Localizer): SheetFields {
   };
 }
 
-function timeLine({ day, from, to, people }: TimeEntry, { format }: Localizer): string {
-  return joinDistinct(format.weekdayAndDate(day), `${from}–${to ?? ''}`, people.join(', '));
+function timeLine(entry: TimeEntry, localizer: Localizer): string {
+  return joinDistinct(
+    localizer.format.weekdayAndDate(entry.day),
+    localizer.t(`times.kinds.${entry.kind}`),
+    timingText(entry, localizer),
+    entry.people.join(', '),
+  );
 }
 
 function boltLine({ joint, size, grade, tool }: BoltEntry): string {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TimesRow } from './TimesRow';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { useJobFindings } from '../../hooks/findings/useFindings';
@@ -14,6 +15,7 @@ export function JobRecords({ jobId }: { jobId: string }): ReactElement {
   return (
     <ListCard>
       <FindingsRow jobId={jobId} />
+      <TimesRow jobId={jobId} />
     </ListCard>
   );
 }

@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ActivityFields } from './ActivityFields';
-import { DayField } from './DayField';
+import { DayField } from '../common/DayField';
 import { TextField } from './TextField';
 import { WeatherDownload } from './WeatherDownload';
 import { Choices } from '../../components/Choices';

@@ -1,0 +1,31 @@
+import { newTimeInput } from './startInput';
+import { aJob } from '../../../tests/fixtures/job';
+import { aTimeEntry } from '../../../tests/fixtures/timeEntry';
+
+const situation = {
+  job: aJob({ date: '2027-01-05' }),
+  entries: [],
+  crew: ['Ole'],
+  today: '2027-01-08',
+};
+
+test.each([
+  ['open', '2027-01-08'],
+  ['done', '2027-01-05'],
+] as const)('the first entry of an earlier job that is %s is on %s', (status, day) => {
+  expect(newTimeInput({ ...situation, job: { ...situation.job, status } }).day).toBe(day);
+});
+
+test("a new day starts with the LMRA's crew, and not at yesterday's end", () => {
+  const input = newTimeInput({ ...situation, entries: [aTimeEntry({ day: '2027-01-07' })] });
+
+  expect(input).toMatchObject({ day: '2027-01-08', from: { text: '' }, chosenNames: ['Ole'] });
+});
+
+test('the entry after a night shift starts on the next morning', () => {
+  const night = aTimeEntry({ day: '2027-01-05', from: '22:00', to: '06:00' });
+
+  const input = newTimeInput({ ...situation, entries: [night], previousId: night.id });
+
+  expect(input).toMatchObject({ day: '2027-01-06', from: { text: '06:00' } });
+});
