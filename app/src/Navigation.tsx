@@ -11,6 +11,8 @@ import { LibrariesScreen } from './screens/About/LibrariesScreen';
 import { LicenceScreen } from './screens/About/LicenceScreen';
 import { PrivacyScreen } from './screens/About/PrivacyScreen';
 import { SourcesScreen } from './screens/About/SourcesScreen';
+import { BoltEntryScreen } from './screens/BoltEntry/BoltEntryScreen';
+import { BoltsScreen } from './screens/Bolts/BoltsScreen';
 import { EmergencyScreen } from './screens/Emergency/EmergencyScreen';
 import { EmergencyTurbineScreen } from './screens/Emergency/EmergencyTurbineScreen';
 import { ScreenErrorBoundary } from './screens/Failure/ScreenErrorBoundary';
@@ -97,6 +99,8 @@ export function Navigation({ opensRestore }: { opensRestore: boolean }): ReactEl
         <Stack.Screen name="Job" component={JobScreen} />
         <Stack.Screen name="Times" component={TimesScreen} />
         <Stack.Screen name="TimeEntry" component={TimeEntryScreen} />
+        <Stack.Screen name="Bolts" component={BoltsScreen} />
+        <Stack.Screen name="BoltEntry" component={BoltEntryScreen} />
         <Stack.Screen name="JobFindings" component={JobFindingsScreen} />
         <Stack.Screen name="Finding" component={FindingScreen} />
         {/* From iOS 26, a mark that is drawn to the right would count as the swipe that goes back. */}

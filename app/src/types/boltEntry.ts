@@ -20,3 +20,12 @@ export const boltEntrySchema = z.object({
   movedBolts: z.array(z.int()),
 });
 export type BoltEntry = z.infer<typeof boltEntrySchema>;
+
+/** Another job offers its joints to a job at the same turbine, or at a turbine of the same type. */
+export interface EarlierJoints {
+  source: 'turbine' | 'type';
+  title: string;
+  turbineLabel: string;
+  date: string;
+  bolts: BoltEntry[];
+}

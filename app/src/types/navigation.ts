@@ -45,12 +45,16 @@ export type StackParams = {
   Finding: {
     jobId: string;
     findingId?: string;
+    /** A new finding gets this id, by which the caller can find it again. */
+    newFindingId?: string;
     photoId?: string;
     prefill?: Partial<FindingDetails>;
   };
   LmraForm: { jobId: string };
   LmraRecord: { jobId: string; lmraId: string };
   Report: { jobId: string; reportId: string };
+  Bolts: { jobId: string };
+  BoltEntry: { jobId: string; entryId?: string };
   Torque: undefined;
   Wrench: { wrench?: Wrench };
   Settings: undefined;

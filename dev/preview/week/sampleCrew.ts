@@ -37,7 +37,7 @@ export const SITES: SampleSite[] = [
 ];
 
 export const WRENCH: Omit<Wrench, 'id' | 'calibratedUntil' | 'updatedAt'> = {
-  name: 'Hydraulikschrauber HS 3',
+  name: 'HS 3 · 20417',
   pressureUnit: 'bar',
   torqueUnit: 'Nm',
   chart: [

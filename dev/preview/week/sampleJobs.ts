@@ -1,3 +1,4 @@
+import { JOINTS_WITH_MOVED_BOLT, TIGHT_JOINTS } from './sampleBolts';
 import {
   CHARGER,
   CORRODED_BOLT,
@@ -85,6 +86,7 @@ export const DONE_JOBS: SampleJob[] = [
     at: [0, 0],
     times: MORNING,
     stateLeft: 'running',
+    bolts: TIGHT_JOINTS,
     notes: 'Wartung nach Plan, ohne Befund.',
     lmra: { gust: '7,1' },
     photos: [{ scene: 'door' }, { scene: 'flange', caption: 'Turmflansch 1' }],
@@ -95,6 +97,7 @@ export const DONE_JOBS: SampleJob[] = [
     at: [0, 1],
     times: AFTERNOON,
     stateLeft: 'running',
+    bolts: TIGHT_JOINTS,
     lmra: { gust: '8,3' },
   },
 ];
@@ -106,6 +109,7 @@ export const OPEN_JOBS: SampleJob[] = [
     day: 0,
     at: [0, 2],
     times: STILL_WORKING,
+    bolts: JOINTS_WITH_MOVED_BOLT,
     notes: 'Ölfilter und Kohlebürsten getauscht. Azimutlager noch abschmieren.',
     lmra: { gust: '7,4' },
     photos: [

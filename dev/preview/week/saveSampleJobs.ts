@@ -1,6 +1,7 @@
 import type { Turbine } from '@turmlog/contract';
 
 import { turbineAt } from './farms';
+import { saveSampleBolts } from './sampleBolts';
 import { CUSTOMER_BY_FARM } from './sampleCrew';
 import { DONE_JOBS, OPEN_JOBS } from './sampleJobs';
 import { saveSampleFindings } from './saveSampleFindings';
@@ -19,7 +20,7 @@ export async function saveSampleJobs(tools: WeekTools, farms: Turbine[][]): Prom
   const now = tools.now();
 
   for (const [index, sample] of [...DONE_JOBS, ...OPEN_JOBS].entries()) {
-    const { day, at, times = [], lmra, photos = [], findings, ...fields } = sample;
+    const { day, at, times = [], lmra, photos = [], findings, bolts, ...fields } = sample;
     const [farm] = at;
     // A past job was last changed on its day, and any other just now.
     const changedAt = new Date(now.getTime() + Math.min(day, 0) * DAY_MILLIS);
@@ -40,6 +41,7 @@ export async function saveSampleJobs(tools: WeekTools, farms: Turbine[][]): Prom
 
     await addJob(tools.workDb, job);
     for (const time of times) await saveSampleTime(tools, job, time);
+    if (bolts) await saveSampleBolts(tools, job.id, bolts);
     if (lmra) await saveSampleLmra(tools, job, lmra);
     for (const photo of photos) await saveSamplePhoto(tools, job, photo);
     await saveSampleFindings(tools, job, findings);

@@ -1,7 +1,8 @@
 import type { Turbine } from '@turmlog/contract';
 
 import { turbineAt } from './farms';
-import { FAVORITES, SITES, WRENCH } from './sampleCrew';
+import { sampleWrench } from './sampleBolts';
+import { FAVORITES, SITES } from './sampleCrew';
 import { saveSampleJobs } from './saveSampleJobs';
 import type { WeekTools } from './types';
 import { recordBackup } from '../../../app/src/backup/lastBackup';
@@ -12,11 +13,11 @@ import { saveWrench } from '../../../app/src/storage/work/wrenches';
 import { SITE_NOTE_FIELDS } from '../../../app/src/types/siteNotes';
 
 export async function saveSampleWeek(tools: WeekTools, farms: Turbine[][]): Promise<void> {
-  const { workDb, newId } = tools;
+  const { workDb } = tools;
   const updatedAt = tools.now().toISOString();
 
   await saveSampleJobs(tools, farms);
-  await saveWrench(workDb, { ...WRENCH, id: newId(), calibratedUntil: null, updatedAt });
+  await saveWrench(workDb, sampleWrench(tools.now()));
 
   for (const spot of FAVORITES) {
     await addFavorite(workDb, { turbine: turbineAt(farms, spot), addedAt: updatedAt });

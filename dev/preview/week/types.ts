@@ -1,3 +1,4 @@
+import type { SampleJoint } from './sampleBolts';
 import type { Question } from '../../../app/src/rules/lmra/questions';
 import type { FindingDetails } from '../../../app/src/types/finding';
 import type { Job } from '../../../app/src/types/job';
@@ -45,6 +46,7 @@ export interface SampleJob
   day: number;
   at: Spot;
   times?: SampleTime[];
+  bolts?: SampleJoint[];
   lmra?: SampleLmra;
   photos?: SamplePhoto[];
   /** These findings have no photo in this job. */

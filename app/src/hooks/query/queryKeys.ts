@@ -72,6 +72,7 @@ export const queryKeys = {
   openFindings: (turbineId: string): unknown[] => [...jobs, 'openFindings', turbineId],
   serviceSheet: (jobId: string): unknown[] => [...jobs, 'serviceSheet', jobId],
   lmras: (jobId: string): unknown[] => [...jobs, 'lmras', jobId],
+  earlierJoints: (jobId: string): unknown[] => [...jobs, 'earlierJoints', jobId],
   recentLmras: (turbineId: string): unknown[] => [...jobs, 'recentLmras', turbineId],
   crews: (jobId: string): unknown[] => [...jobs, 'crews', jobId],
   timesAround: (day: string): unknown[] => [...jobs, 'timesAround', day],

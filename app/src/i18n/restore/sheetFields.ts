@@ -1,6 +1,6 @@
-import type { BoltEntry } from '../../types/boltEntry';
 import type { ServiceSheet, SheetList } from '../../types/serviceSheet';
 import type { TimeEntry } from '../../types/timeEntry';
+import { boltLine } from '../boltTexts';
 import type { Localizer } from '../createLocalizer';
 import { joinDistinct } from '../joinDistinct';
 import { partLine } from '../partTexts';
@@ -26,7 +26,11 @@ export function sheetFields(localizer: Localizer): SheetFields {
         'parts',
         parts.map((part) => partLine(part, localizer)),
       ),
-    bolts: ({ bolts }) => listText('bolts', bolts.map(boltLine)),
+    bolts: ({ bolts }) =>
+      listText(
+        'bolts',
+        bolts.map((entry) => boltLine(entry, localizer)),
+      ),
   };
 }
 
@@ -37,8 +41,4 @@ function timeLine(entry: TimeEntry, localizer: Localizer): string {
     timingText(entry, localizer),
     entry.people.join(', '),
   );
-}
-
-function boltLine({ joint, size, grade, tool }: BoltEntry): string {
-  return joinDistinct(joint, size, grade, tool);
 }

@@ -2,6 +2,7 @@ import { about } from './about';
 import { backup } from './backup';
 import { backupFiles } from './backupFiles';
 import { billing } from './billing';
+import { bolts } from './bolts';
 import { common } from './common';
 import { damage } from './damage';
 import { directory } from './directory';
@@ -59,6 +60,7 @@ function collect(language: Language) {
     ...questions[language],
     ...report[language],
     ...reportFindings[language],
+    ...bolts[language],
     ...torque[language],
     ...nearby[language],
     ...news[language],

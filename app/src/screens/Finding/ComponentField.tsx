@@ -1,14 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Choices } from '../../components/Choices';
-import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { joinDistinct } from '../../i18n/joinDistinct';
+import { SelectButton } from '../../components/SelectButton';
 import { size, space } from '../../theme/metrics';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import { BLADES, COMPONENTS, type FindingDetails } from '../../types/finding';
@@ -27,7 +23,6 @@ export function ComponentField({ details, onChange }: Props): ReactElement {
   const isCompact = useIsCompactLayout();
   const { component } = details;
   const offersBlades = !isOpen && (component === null || component === 'blade');
-  const name = t(component ? `finding.components.${component}` : 'findingForm.choose');
 
   function choose(choice: Partial<FindingDetails>): void {
     setIsOpen(false);
@@ -38,26 +33,14 @@ export function ComponentField({ details, onChange }: Props): ReactElement {
     <>
       <Row wrap align="flex-start" gap="s">
         <Column style={{ flexGrow: 1, flexBasis: isCompact ? '100%' : 0 }}>
-          <Section title={t('findingForm.component')}>
-            <Touchable
-              aria-label={joinDistinct(t('findingForm.component'), name)}
-              aria-expanded={isOpen}
-              background="surface"
-              border="outline"
-              corners="control"
-              onPress={() => {
-                Keyboard.dismiss();
-                setIsOpen(!isOpen);
-              }}
-            >
-              <Row justify="space-between" gap="s" paddingX="l" paddingY="icon">
-                <Text variant="label" color={component ? 'text' : 'textMuted'}>
-                  {name}
-                </Text>
-                <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="textMuted" />
-              </Row>
-            </Touchable>
-          </Section>
+          <SelectButton
+            dense
+            label={t('findingForm.component')}
+            value={component && t(`finding.components.${component}`)}
+            placeholder={t('findingForm.choose')}
+            isOpen={isOpen}
+            onPress={() => setIsOpen(!isOpen)}
+          />
         </Column>
         {offersBlades && (
           <Column style={{ width: isCompact ? '100%' : BLADES_WIDTH }}>

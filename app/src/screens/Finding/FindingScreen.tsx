@@ -17,8 +17,8 @@ import { WithJob } from '../common/WithJob';
 export function FindingScreen({ navigation, route }: ScreenProps<'Finding'>): ReactElement {
   const { t } = useTranslation();
   const { newId } = useServices();
-  const { jobId, findingId, photoId, prefill } = route.params;
-  const [id] = useState(() => findingId ?? newId());
+  const { jobId, findingId, newFindingId, photoId, prefill } = route.params;
+  const [id] = useState(() => findingId ?? newFindingId ?? newId());
   const query = useJobFindings(jobId);
   const remove = useDeleteFinding(jobId);
 

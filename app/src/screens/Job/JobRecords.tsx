@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BoltsRow } from './BoltsRow';
 import { TimesRow } from './TimesRow';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
@@ -16,6 +17,7 @@ export function JobRecords({ jobId }: { jobId: string }): ReactElement {
     <ListCard>
       <FindingsRow jobId={jobId} />
       <TimesRow jobId={jobId} />
+      <BoltsRow jobId={jobId} />
     </ListCard>
   );
 }

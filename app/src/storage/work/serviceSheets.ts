@@ -52,6 +52,15 @@ export function saveSheetEntry<L extends SheetList>(
   );
 }
 
+export function addSheetEntries<L extends SheetList>(
+  db: Database,
+  jobId: string,
+  list: L,
+  added: SheetEntries[L][],
+): Promise<void> {
+  return changeList(db, jobId, list, (entries) => [...entries, ...added]);
+}
+
 export function deleteSheetEntry(
   db: Database,
   jobId: string,

@@ -1,0 +1,108 @@
+import { COUNT_FIELDS, jointResult, parseCounts, type CountField } from './counts';
+import { pressureFor } from './tool';
+import type { BoltEntry } from '../../types/boltEntry';
+import type { Wrench } from '../../types/torque';
+import { parseNumber } from '../typedNumber';
+
+/** The input holds a joint's fields as they are typed. */
+export interface BoltInput
+  extends
+    Pick<BoltEntry, 'joint' | 'size' | 'grade' | 'tool' | 'calibratedUntil'>,
+    Record<CountField | 'torque', string> {
+  /** Such a tool has a typed name and no chart. */
+  isOtherTool: boolean;
+  /** A pressure is held together with its torque, so that it never counts for another one. */
+  setting: { torqueNm: number | null; pressure: BoltEntry['pressure'] } | null;
+}
+
+export const OTHER_TOOL = { isOtherTool: true, tool: '', calibratedUntil: null, setting: null };
+
+/** A new joint starts with the tool of the last one. A torque that merely looks right is not offered. */
+export function jointAfter(last: BoltEntry | undefined, id: string): BoltEntry {
+  return {
+    id,
+    joint: '',
+    size: '',
+    grade: '',
+    boltCount: null,
+    checkedCount: null,
+    targetTorqueNm: null,
+    tool: last?.tool ?? '',
+    pressure: null,
+    calibratedUntil: last?.calibratedUntil ?? null,
+    movedBolts: [],
+  };
+}
+
+/** Copies the wrench's name, its date and its pressure for the typed torque. */
+export function withWrench(input: BoltInput, wrench: Wrench): BoltInput {
+  const torqueNm = parseNumber(input.torque).value;
+
+  return {
+    ...input,
+    isOtherTool: false,
+    tool: wrench.name,
+    calibratedUntil: wrench.calibratedUntil,
+    setting: { torqueNm, pressure: pressureFor(wrench, torqueNm) },
+  };
+}
+
+export function pressureOf({ torque, setting }: BoltInput): BoltEntry['pressure'] {
+  return setting?.torqueNm === parseNumber(torque).value ? setting.pressure : null;
+}
+
+/** Tells whether the wrench now gives another pressure or date than the entry's copy has. */
+export function hasWrenchChanged(input: BoltInput, wrench: Wrench): boolean {
+  const copied = pressureOf(input);
+  const current = pressureOf(withWrench(input, wrench));
+
+  return (
+    input.calibratedUntil !== wrench.calibratedUntil ||
+    copied?.value !== current?.value ||
+    copied?.unit !== current?.unit
+  );
+}
+
+/** A blank input has at most a tool. */
+export function isBlank(input: BoltInput): boolean {
+  const { joint, size, grade, torque, boltCount, checkedCount, movedBolts } = input;
+
+  return [joint, size, grade, torque, boltCount, checkedCount, movedBolts].join('').trim() === '';
+}
+
+/** `opened` is the entry as the form found it. A mistyped number leaves its values in place. */
+export function toBoltEntry(input: BoltInput, opened: BoltEntry): BoltEntry {
+  const torque = parseNumber(input.torque);
+
+  return {
+    id: opened.id,
+    joint: input.joint.trim(),
+    size: input.size.trim(),
+    grade: input.grade.trim(),
+    targetTorqueNm:
+      torque.problem?.kind === 'empty' ? null : (torque.value ?? opened.targetTorqueNm),
+    tool: input.tool.trim(),
+    pressure: pressureOf(input),
+    calibratedUntil: input.calibratedUntil,
+    ...countsToSave(input, opened),
+  };
+}
+
+function countsToSave(input: BoltInput, opened: BoltEntry): Pick<BoltEntry, CountField> {
+  const counts = parseCounts(input);
+  const hasProblem = COUNT_FIELDS.some((field) => counts[field].problem);
+
+  // The three values of an earlier result stay together, so that they never contradict each other.
+  if (hasProblem && jointResult(opened) !== 'unchecked') {
+    const { boltCount, checkedCount, movedBolts } = opened;
+
+    return { boltCount, checkedCount, movedBolts };
+  }
+
+  return {
+    boltCount: counts.boltCount.value,
+    // Without its moved bolts, a joint that counts as checked would be reported as tight.
+    checkedCount: counts.movedBolts.problem ? null : counts.checkedCount.value,
+    movedBolts: counts.movedBolts.value ?? [],
+  };
+}
