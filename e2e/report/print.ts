@@ -46,7 +46,14 @@ export async function printSample(
 
   const uri = await printReport(
     tools,
-    { job: aJob(job), lmras, photos: stored, findings, sheet: emptySheet(aJob(job).id) },
+    {
+      job: aJob(job),
+      lmras,
+      photos: stored,
+      findings,
+      signatures: [],
+      sheet: emptySheet(aJob(job).id),
+    },
     context,
   );
 

@@ -71,6 +71,7 @@ test('a hand-over holds the job’s own records, and no draft, favorite, wrench 
     'serviceSheets',
     'lmras',
     'reports',
+    'signatures',
     'heldPictures',
   ]);
 });

@@ -37,6 +37,7 @@ function fromFormat1(json: unknown): unknown {
       logos,
       lmraDrafts,
       serviceSheets: [],
+      signatures: [],
       ...findingsFromPhotos(work),
     },
   };

@@ -34,6 +34,7 @@ export function selectForHandOver(
     serviceSheets: isOfSelectedJob,
     lmras: isOfSelectedJob,
     reports: isOfSelectedJob,
+    signatures: isOfSelectedJob,
     heldPictures: isOfSelectedJob,
     siteNotes: ({ turbineId, field }) =>
       withSiteNotes &&

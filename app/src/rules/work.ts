@@ -21,6 +21,7 @@ export function emptyWork(): Work {
     serviceSheets: [],
     lmras: [],
     reports: [],
+    signatures: [],
     lmraDrafts: [],
     heldPictures: [],
     favorites: [],

@@ -4,6 +4,7 @@ import type { FindingCounts, JobFinding } from './finding';
 import { ACTIVITIES, type Lmra, type LmraOutcome } from './lmra';
 import type { Photo } from './photo';
 import type { ServiceSheet } from './serviceSheet';
+import type { Signature } from './signature';
 import { idSchema, storedTurbineSchema, timeSchema } from './stored';
 
 export const TASK_TYPES = ['inspection', 'repair', 'service', 'other'] as const;
@@ -73,6 +74,8 @@ export interface JobSummary extends Omit<
 export interface JobWithRecords {
   job: Job;
   lmras: Lmra[];
+  /** These may be outdated. `validSignatures` picks those that can be printed. */
+  signatures: Signature[];
   photos: Photo[];
   findings: JobFinding[];
   sheet: ServiceSheet;

@@ -7,6 +7,7 @@ import { jobDraftSchema, lmraSchema } from './lmra';
 import { pendingPhotoSchema, photoSchema } from './photo';
 import { logoSchema, reportSchema } from './report';
 import { serviceSheetSchema } from './serviceSheet';
+import { signatureSchema } from './signature';
 import { siteNoteSchema } from './siteNotes';
 import { wrenchSchema } from './torque';
 
@@ -21,6 +22,7 @@ export const workSchema = z.object({
   serviceSheets: z.array(serviceSheetSchema),
   lmras: z.array(lmraSchema),
   reports: z.array(reportSchema),
+  signatures: z.array(signatureSchema),
   lmraDrafts: z.array(jobDraftSchema),
   heldPictures: z.array(pendingPhotoSchema),
   favorites: z.array(favoriteSchema),
@@ -51,6 +53,7 @@ interface UncomparedFields {
   serviceSheets: 'jobId';
   lmras: keyof Records['lmras'];
   reports: 'id' | 'jobId' | 'filePath' | 'sizeBytes' | 'createdAt';
+  signatures: 'jobId' | 'role' | 'name' | 'strokes' | 'isAbsent' | 'signedContent';
   lmraDrafts: 'jobId' | 'startedAt' | 'touchedAt';
   heldPictures: 'jobId' | 'filePath';
   favorites: 'turbine' | 'addedAt';

@@ -7,6 +7,7 @@ import type { Localizer } from '../createLocalizer';
 import { findingTitle } from '../findingTexts';
 import { joinDistinct } from '../joinDistinct';
 import { marksText, photoPosition } from '../photoFacts';
+import { signatureText } from '../signatureTexts';
 import { chartRowText } from '../wrenchFacts';
 
 /** A record that differs from the backup is named from the phone's data, not from the file's. */
@@ -102,6 +103,13 @@ function textsByKind(
     serviceSheets: { subject: ({ jobId }) => jobName(jobId), fields: sheetFields(localizer) },
     lmras: NEVER_DIFFERS,
     reports: NEVER_DIFFERS,
+    signatures: {
+      subject: ({ jobId }) => jobName(jobId),
+      fields: {
+        signedAt: (signature) =>
+          text(t(`signature.of.${signature.role}`), signatureText(signature, localizer)),
+      },
+    },
     lmraDrafts: {
       subject: ({ jobId }) => jobName(jobId),
       fields: { form: (draft) => text(t('restore.fields.draft'), draftText(draft, localizer)) },

@@ -9,6 +9,7 @@ import { directory } from './directory';
 import { emergency } from './emergency';
 import { findingForm } from './findingForm';
 import { findings } from './findings';
+import { finish } from './finish';
 import { forecast } from './forecast';
 import { handOver } from './handOver';
 import { hazards } from './hazards';
@@ -47,6 +48,7 @@ function collect(language: Language) {
     ...forecast[language],
     ...hazards[language],
     ...jobs[language],
+    ...finish[language],
     ...jobList[language],
     ...marks[language],
     ...parts[language],

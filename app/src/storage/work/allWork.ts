@@ -11,6 +11,7 @@ import { photoKind } from './photos';
 import type { RecordKind } from './recordKind';
 import { reportKind } from './reports';
 import { serviceSheetKind } from './serviceSheets';
+import { signatureKind } from './signatures';
 import { siteNoteKind } from './siteNotes';
 import { wrenchKind } from './wrenches';
 import { emptyWork } from '../../rules/work';
@@ -27,6 +28,7 @@ export const RECORD_KINDS: { [K in Kind]: RecordKind<K> } = {
   serviceSheets: serviceSheetKind,
   lmras: lmraKind,
   reports: reportKind,
+  signatures: signatureKind,
   lmraDrafts: lmraDraftKind,
   heldPictures: pendingPhotoKind,
   favorites: favoriteKind,

@@ -8,6 +8,7 @@ import type { RecordKind } from './recordKind';
 import { updateRow, upsertRow, type RowOf } from './rows';
 import { deleteWithFiles, type SavedFile, type WorkStore } from './savedFiles';
 import { readServiceSheet } from './serviceSheets';
+import { listSignatures } from './signatures';
 import { turbineFromJson, turbineToJson } from './turbineJson';
 import { MAX_JOB_TEXT_LENGTH } from '../../rules/jobDetails';
 import { joinInLine, joinParagraphs } from '../../rules/restore/joinTexts';
@@ -100,6 +101,7 @@ export function readWholeJob(db: Database, id: string): Promise<JobWithRecords> 
     return {
       job,
       lmras: await listLmras(transaction, id),
+      signatures: await listSignatures(transaction, id),
       photos: await listPhotos(transaction, id),
       findings: await listJobFindings(transaction, job),
       sheet: await readServiceSheet(transaction, id),

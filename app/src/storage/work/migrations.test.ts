@@ -31,6 +31,7 @@ test('a database from before there were wrenches and backups keeps its jobs and 
   expect(await readWholeJob(db, job.id)).toEqual({
     job,
     lmras: [],
+    signatures: [],
     photos: [aPhoto()],
     sheet: { jobId: job.id, times: [], parts: [], bolts: [] },
     findings: [],

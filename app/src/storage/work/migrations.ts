@@ -140,4 +140,15 @@ export const workMigrations: string[] = [
   TIME_DAYS_MIGRATION,
 
   `ALTER TABLE wrenches ADD COLUMN calibratedUntil TEXT;`,
+
+  `CREATE TABLE signatures (
+     jobId TEXT NOT NULL REFERENCES jobs ON DELETE CASCADE,
+     role TEXT NOT NULL,
+     name TEXT NOT NULL,
+     strokes TEXT NOT NULL,
+     isAbsent INTEGER NOT NULL,
+     signedAt TEXT NOT NULL,
+     signedContent TEXT NOT NULL,
+     PRIMARY KEY (jobId, role)
+   );`,
 ];

@@ -1,0 +1,83 @@
+const en = {
+  finish: {
+    title: 'Finish job',
+    action: 'Finish job',
+    withPdf: 'Finish and create PDF',
+    done: 'The job is done.',
+    unfinished: 'Still open',
+    neverBlocks: 'You can finish anyway',
+    notChecked_one: '1 finding not checked',
+    notChecked_other: '{{count}} findings not checked',
+    withoutEnd_one: '1 time entry without an end',
+    withoutEnd_other: '{{count}} time entries without an end',
+    notInSum: 'Not in the sum',
+    withoutResult_one: '1 joint without a result',
+    withoutResult_other: '{{count}} joints without a result',
+    draft: 'LMRA not submitted',
+    pendingPhotos_one: '1 photo not saved yet',
+    pendingPhotos_other: '{{count}} photos not saved yet',
+    notInPdf: 'Will not be in the PDF',
+  },
+  signature: {
+    of: { technician: 'Technician’s signature', customer: 'Customer’s signature' },
+    nameOf: { technician: 'Technician’s name', customer: 'Name of who signs' },
+    presence: { signs: 'Signs', absent: 'Customer not on site' },
+    signHere: 'Sign here with a finger',
+    signed: 'Signed',
+    notSigned: 'Not signed',
+    signAgain: 'Sign again',
+    deleteTitle: 'Delete this signature?',
+    nameMissing: 'Enter the name that goes with this signature.',
+    covers:
+      'A signature covers the job’s details, the state left, notes, findings, times, parts and bolts.',
+    changed: 'Changed after signing',
+    notPrinted: {
+      technician: 'The technician’s signature is no longer printed.',
+      customer: 'The customer’s signature is no longer printed.',
+      both: 'The two signatures are no longer printed.',
+    },
+  },
+};
+
+const de: typeof en = {
+  finish: {
+    title: 'Auftrag abschließen',
+    action: 'Abschließen',
+    withPdf: 'Abschließen und PDF erstellen',
+    done: 'Der Auftrag ist erledigt.',
+    unfinished: 'Noch offen',
+    neverBlocks: 'Abschließen geht trotzdem',
+    notChecked_one: '1 Mangel nicht geprüft',
+    notChecked_other: '{{count}} Mängel nicht geprüft',
+    withoutEnd_one: '1 Zeiteintrag ohne Ende',
+    withoutEnd_other: '{{count}} Zeiteinträge ohne Ende',
+    notInSum: 'Nicht in der Summe',
+    withoutResult_one: '1 Verbindung ohne Ergebnis',
+    withoutResult_other: '{{count}} Verbindungen ohne Ergebnis',
+    draft: 'LMRA nicht abgeschlossen',
+    pendingPhotos_one: '1 Foto noch nicht gespeichert',
+    pendingPhotos_other: '{{count}} Fotos noch nicht gespeichert',
+    notInPdf: 'Kommt nicht ins PDF',
+  },
+  signature: {
+    of: { technician: 'Unterschrift Techniker', customer: 'Unterschrift Kunde' },
+    nameOf: { technician: 'Name des Technikers', customer: 'Wer unterschreibt?' },
+    presence: { signs: 'Unterschreibt', absent: 'Kunde nicht vor Ort' },
+    signHere: 'Hier mit dem Finger unterschreiben',
+    signed: 'Unterschrieben',
+    notSigned: 'Nicht unterschrieben',
+    signAgain: 'Neu unterschreiben',
+    deleteTitle: 'Diese Unterschrift löschen?',
+    nameMissing: 'Gib den Namen zu dieser Unterschrift ein.',
+    covers:
+      'Eine Unterschrift gilt für Auftragsdaten, Anlagenzustand, Notizen, Mängel, Zeiten, Material und Schraubprotokoll.',
+    changed: 'Nach dem Unterschreiben geändert',
+    notPrinted: {
+      technician: 'Die Unterschrift des Technikers kommt nicht mehr ins PDF.',
+      customer: 'Die Unterschrift des Kunden kommt nicht mehr ins PDF.',
+      both: 'Beide Unterschriften kommen nicht mehr ins PDF.',
+    },
+  },
+};
+
+export const finish = { en, de };
