@@ -23,6 +23,7 @@ import { WithDirectory } from './screens/FirstLaunch/WithDirectory';
 import { ForecastScreen } from './screens/Forecast/ForecastScreen';
 import { ScreenFrame } from './screens/Frame/ScreenFrame';
 import { TabBar } from './screens/Frame/TabBar';
+import { HoursScreen } from './screens/Hours/HoursScreen';
 import { JobScreen } from './screens/Job/JobScreen';
 import { JobFindingsScreen } from './screens/JobFindings/JobFindingsScreen';
 import { EditJobScreen } from './screens/JobForm/EditJobScreen';
@@ -79,6 +80,7 @@ export function Navigation({ opensRestore }: { opensRestore: boolean }): ReactEl
         <Stack.Screen name="Forecast" component={ForecastScreen} />
         <Stack.Screen name="Nearby" component={NearbyScreen} />
         <Stack.Screen name="NotedSites" component={NotedSitesScreen} />
+        <Stack.Screen name="Hours" component={HoursScreen} />
         <Stack.Screen name="OpenFindings" component={OpenFindingsScreen} />
         <Stack.Screen name="FindingWithoutJob" component={FindingWithoutJobScreen} />
         <Stack.Screen name="SiteNotes" component={SiteNotesScreen} />

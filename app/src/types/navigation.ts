@@ -27,6 +27,7 @@ export type StackParams = {
   Nearby: { turbineId: string };
   SiteNotes: { turbineId: string; label: string };
   NotedSites: undefined;
+  Hours: undefined;
   OpenFindings: { turbineId?: string };
   FindingWithoutJob: { turbineId: string; findingId: string };
   FarmPlan: { turbine: Turbine };

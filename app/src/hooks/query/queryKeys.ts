@@ -60,6 +60,7 @@ export const queryKeys = {
     limit,
     turbineId,
   ],
+  weekEntries: (monday: string): unknown[] => [...jobs, 'weekEntries', monday],
   strayFiles: ['strayFiles'],
   lastJob: [...jobs, 'last'],
   lastCustomer: (turbineIds: string[]): unknown[] => [...jobs, 'lastCustomer', turbineIds],

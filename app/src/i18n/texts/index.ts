@@ -13,6 +13,7 @@ import { finish } from './finish';
 import { forecast } from './forecast';
 import { handOver } from './handOver';
 import { hazards } from './hazards';
+import { hours } from './hours';
 import { jobList } from './jobList';
 import { jobs } from './jobs';
 import { lmra } from './lmra';
@@ -47,6 +48,7 @@ function collect(language: Language) {
     ...weather[language],
     ...forecast[language],
     ...hazards[language],
+    ...hours[language],
     ...jobs[language],
     ...finish[language],
     ...jobList[language],

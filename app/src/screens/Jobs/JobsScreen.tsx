@@ -52,6 +52,11 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
           label={t('finding.many')}
           onPress={() => navigation.navigate('OpenFindings', {})}
         />
+        <HeaderButton
+          icon="clock-outline"
+          label={t('hours.title')}
+          onPress={() => navigation.navigate('Hours')}
+        />
       </TabHeader>
       <DamagedWorkNotice style={styles.notice} />
       {list.data?.hasAnyJob !== false && (
