@@ -42,7 +42,7 @@ export function SelectButton({
           onPress();
         }}
       >
-        <Row justify="space-between" gap="s" paddingX="l" paddingY="xs">
+        <Row justify="space-between" gap="hair" paddingX="l" paddingY="xs">
           <Text variant="label" color={value === null ? 'textMuted' : 'text'}>
             {value ?? placeholder}
           </Text>

@@ -1,6 +1,7 @@
 const en = {
   bolts: {
     title: 'Bolt record',
+    header: 'Bolt record',
     none: 'No joints entered',
     count_one: '1 joint',
     count_other: '{{count}} joints',
@@ -22,6 +23,7 @@ const en = {
     toolName: 'Name of the tool',
     needsTorque: 'Enter the target torque.',
     needsWrench: 'Choose a saved wrench to get its pressure.',
+    noPressure: 'No pressure for this torque.',
     noCalibration: 'No calibration date',
     wrenchChanged: 'The wrench’s chart or date has changed since this entry.',
     useCurrentWrench: 'Use today’s values',
@@ -61,6 +63,7 @@ const en = {
 const de: typeof en = {
   bolts: {
     title: 'Schraubprotokoll',
+    header: 'Schraub\u00adprotokoll',
     none: 'Keine Verbindung eingetragen',
     count_one: '1 Verbindung',
     count_other: '{{count}} Verbindungen',
@@ -84,6 +87,7 @@ const de: typeof en = {
     toolName: 'Name des Werkzeugs',
     needsTorque: 'Trag das Sollmoment ein.',
     needsWrench: 'Wähle einen gespeicherten Schrauber.',
+    noPressure: 'Kein Druck für dieses Sollmoment.',
     noCalibration: 'Kein Kalibrierdatum',
     wrenchChanged: 'Tabelle oder Datum des Schraubers haben sich seit diesem Eintrag geändert.',
     useCurrentWrench: 'Heutige Werte übernehmen',

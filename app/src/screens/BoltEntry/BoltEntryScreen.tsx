@@ -22,7 +22,7 @@ export function BoltEntryScreen({ navigation, route }: ScreenProps<'BoltEntry'>)
   }
 
   return (
-    <EntryScreen title={t('bolts.title')} jobId={jobId} list="bolts" entryId={entryId}>
+    <EntryScreen title={t('bolts.header')} jobId={jobId} list="bolts" entryId={entryId}>
       {(slot, job, { bolts }) =>
         !isPending && (
           <BoltEditor

@@ -11,6 +11,7 @@ import type { BoltForm } from '../../hooks/bolts/useBoltForm';
 import { useLocalizer } from '../../i18n/LocaleProvider';
 import { calibrationStatus } from '../../i18n/wrenchFacts';
 import { hasWrenchChanged, pressureOf } from '../../rules/bolts/input';
+import { parseNumber } from '../../rules/typedNumber';
 import { space } from '../../theme/metrics';
 
 const STRIP_COLORS = {
@@ -28,13 +29,15 @@ export function PressurePanel({ form, jobDay }: { form: BoltForm; jobDay: string
   const localizer = useLocalizer();
   const { t, format } = localizer;
   const { input, wrench } = form;
+  const torqueNm = parseNumber(input.torque).value;
   const pressure = pressureOf(input);
 
   function describeTool(): Strip {
     const calibration = calibrationStatus(input.calibratedUntil, jobDay, localizer);
     if (calibration?.tone === 'caution') return calibration;
     if (!wrench && !pressure) return { tone: 'unknown', label: t('bolts.needsWrench') };
-    if (input.torque.trim() === '') return { tone: 'unknown', label: t('bolts.needsTorque') };
+    if (torqueNm === null) return { tone: 'unknown', label: t('bolts.needsTorque') };
+    if (!pressure) return { tone: 'unknown', label: t('bolts.noPressure') };
 
     return calibration ?? { tone: 'unknown', label: t('bolts.noCalibration') };
   }

@@ -44,7 +44,7 @@ export function TorqueAndTool({ form, wrenches }: Props): ReactElement {
   return (
     <>
       <Row wrap align="flex-start" gap="s">
-        <FieldCell share={3}>
+        <FieldCell share={2}>
           <NumberField
             label={t('bolts.torque')}
             unit="Nm"
@@ -53,7 +53,7 @@ export function TorqueAndTool({ form, wrenches }: Props): ReactElement {
             onChangeText={form.changeTorque}
           />
         </FieldCell>
-        <FieldCell share={4}>
+        <FieldCell share={2}>
           <SelectButton
             label={t('bolts.tool')}
             value={input.isOtherTool ? t('bolts.otherTool') : input.tool || null}

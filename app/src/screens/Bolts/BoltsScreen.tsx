@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { JointRow } from './JointRow';
-import { RepeatJoints } from './RepeatJoints';
+import { NoJoints } from './NoJoints';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Dock } from '../../components/Dock';
-import { EmptyState } from '../../components/EmptyState';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -25,13 +24,7 @@ export function BoltsScreen({ navigation, route }: ScreenProps<'Bolts'>): ReactE
   const query = useServiceSheet(jobId);
 
   function renderJoints(job: Job, entries: BoltEntry[]): ReactElement {
-    if (entries.length === 0) {
-      return (
-        <EmptyState icon="nut" title={t('bolts.none')} hint={t('bolts.emptyHint')}>
-          <RepeatJoints job={job} />
-        </EmptyState>
-      );
-    }
+    if (entries.length === 0) return <NoJoints job={job} />;
 
     return (
       <ScrollBody>
@@ -53,7 +46,7 @@ export function BoltsScreen({ navigation, route }: ScreenProps<'Bolts'>): ReactE
 
   return (
     <Screen>
-      <JobHeader jobId={jobId} title={t('bolts.title')} />
+      <JobHeader jobId={jobId} title={t('bolts.header')} />
       <WithJob jobId={jobId}>
         {(job) => (
           <QueryBoundary query={query}>{({ bolts }) => renderJoints(job, bolts)}</QueryBoundary>
