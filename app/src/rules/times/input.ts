@@ -28,7 +28,7 @@ export interface TimeInput {
   typedNames: string[];
 }
 
-export interface ParsedClock {
+interface ParsedClock {
   time: string | null;
   isRepeated: boolean;
   problem: 'noStart' | 'notATime' | 'startAtMidnight' | 'skippedTime' | 'repeatedTime' | null;

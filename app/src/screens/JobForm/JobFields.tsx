@@ -3,7 +3,6 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ActivityFields } from './ActivityFields';
-import { DayField } from '../common/DayField';
 import { TextField } from './TextField';
 import { WeatherDownload } from './WeatherDownload';
 import { Choices } from '../../components/Choices';
@@ -13,6 +12,7 @@ import type { JobForm } from '../../hooks/jobs/useJobForm';
 import { parseLimit } from '../../rules/weather/limit';
 import { TASK_TYPES } from '../../types/job';
 import type { StoredTurbine } from '../../types/stored';
+import { DayField } from '../common/DayField';
 import { WorkWindowLine } from '../common/WorkWindowLine';
 
 interface Props {

@@ -15,7 +15,6 @@ import { distinctPeople } from '../../rules/times/people';
 import { TIME_KINDS } from '../../types/timeEntry';
 import { DayField } from '../common/DayField';
 import { EntryFrame } from '../common/EntryFrame';
-import { TIME_KIND_ICONS } from '../common/timeKindIcons';
 import { TimeOverlaps } from '../common/TimeOverlaps';
 
 interface Props {
@@ -43,7 +42,6 @@ export function TimeEditor({ slot, start, knownNames, onNext }: Props): ReactEle
       <Segments
         label={t('timeForm.kind')}
         options={TIME_KINDS}
-        icons={TIME_KIND_ICONS}
         getOptionLabel={(kind) => t(`times.kinds.${kind}`)}
         value={input.kind}
         onChange={(kind) => change({ kind })}
