@@ -38,6 +38,8 @@ import { NearbyScreen } from './screens/Nearby/NearbyScreen';
 import { NotedSitesScreen } from './screens/NotedSites/NotedSitesScreen';
 import { FindingWithoutJobScreen } from './screens/OpenFindings/FindingWithoutJobScreen';
 import { OpenFindingsScreen } from './screens/OpenFindings/OpenFindingsScreen';
+import { PartScreen } from './screens/Part/PartScreen';
+import { PartsScreen } from './screens/Parts/PartsScreen';
 import { PaywallScreen } from './screens/Paywall/PaywallScreen';
 import { PhotoScreen } from './screens/Photo/PhotoScreen';
 import { ReportScreen } from './screens/Report/ReportScreen';
@@ -107,6 +109,8 @@ export function Navigation({ opensRestore }: { opensRestore: boolean }): ReactEl
         <Stack.Screen name="Finding" component={FindingScreen} />
         {/* From iOS 26, a mark that is drawn to the right would count as the swipe that goes back. */}
         <Stack.Screen name="Photo" component={PhotoScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Parts" component={PartsScreen} />
+        <Stack.Screen name="Part" component={PartScreen} />
         <Stack.Screen name="LmraForm" component={LmraFormScreen} />
         <Stack.Screen name="LmraRecord" component={LmraRecordScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />

@@ -1,6 +1,10 @@
 import type { Localizer } from './createLocalizer';
 import { joinDistinct } from './joinDistinct';
-import type { Part } from '../types/part';
+import type { EarlierPart, Part } from '../types/part';
+
+export function partTitle({ name, articleNumber }: EarlierPart): string {
+  return name || articleNumber;
+}
 
 /** Returns the quantity with its unit, as in "5 litres". */
 export function quantityText({ quantity, unit }: Part, { t, format }: Localizer): string {
@@ -16,8 +20,8 @@ export function serialNumbersText(part: Part, { t }: Localizer): string {
 
 export function partLine(part: Part, localizer: Localizer): string {
   return joinDistinct(
-    `${quantityText(part, localizer)} ${part.name}`,
-    part.articleNumber,
+    `${quantityText(part, localizer)} ${partTitle(part)}`,
+    part.name && part.articleNumber,
     serialNumbersText(part, localizer),
   );
 }

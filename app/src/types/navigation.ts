@@ -36,6 +36,8 @@ export type StackParams = {
   NewJob: { turbineId?: string };
   EditJob: { jobId: string };
   Job: { jobId: string };
+  Parts: { jobId: string };
+  Part: { jobId: string; partId?: string };
   MoveJobs: { jobIds: string[] };
   Photo: { jobId: string; photoId: string };
   Times: { jobId: string };

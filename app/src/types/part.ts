@@ -14,3 +14,6 @@ export const partSchema = z.object({
   newSerialNumber: z.string(),
 });
 export type Part = z.infer<typeof partSchema>;
+
+/** A suggestion fills in these fields, which stay the same from job to job. */
+export type EarlierPart = Pick<Part, 'name' | 'articleNumber' | 'unit'>;

@@ -81,6 +81,7 @@ export const queryKeys = {
   reports: (jobId: string): unknown[] => [...jobs, 'reports', jobId],
 
   savedLmraDraft: (jobId: string): unknown[] => ['savedLmraDraft', jobId],
+  earlierParts: (partId: string): unknown[] => ['earlierParts', partId],
   logo: ['logo'],
   lastBackup: ['lastBackup'],
   isBackupDue: (lastBackupAt?: string | null): unknown[] => ['isBackupDue', lastBackupAt],

@@ -5,15 +5,24 @@ const BEYOND_ASCII = /[^ -~]+/g;
  * "MÜNSTER-07", "muenster 7" and "Munster7" all give "munster" and "7".
  */
 export function foldWords(text: string): string[] {
-  const folded = toPlainText(text).replace(/([aou])e+/g, '$1');
+  const folded = foldSpelling(text);
 
   // A number starts after its leading zeros, unless it has nothing else.
   return folded.match(/[a-z]+|[1-9]\d*|0(?!\d)/g) ?? [];
 }
 
+/** Normalises the spelling and keeps only letters and digits, so "Öl 310-04" gives "ol31004". */
+export function foldCompact(text: string): string {
+  return foldSpelling(text).replace(/[^a-z\d]/g, '');
+}
+
 /** Returns the runs of letters in lower case. Unlike `foldWords`, it keeps "ae", "oe" and "ue". */
 export function wordsAsTyped(text: string): string[] {
   return toPlainText(text).match(/[a-z]+/g) ?? [];
+}
+
+function foldSpelling(text: string): string {
+  return toPlainText(text).replace(/([aou])e+/g, '$1');
 }
 
 function toPlainText(text: string): string {

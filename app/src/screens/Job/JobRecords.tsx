@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BoltsRow } from './BoltsRow';
+import { PartsRow } from './PartsRow';
 import { TimesRow } from './TimesRow';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
@@ -17,6 +18,7 @@ export function JobRecords({ jobId }: { jobId: string }): ReactElement {
     <ListCard>
       <FindingsRow jobId={jobId} />
       <TimesRow jobId={jobId} />
+      <PartsRow jobId={jobId} />
       <BoltsRow jobId={jobId} />
     </ListCard>
   );
