@@ -51,7 +51,10 @@ test('work with a damaged table can be set aside for a backup', async () => {
 
 async function openSettingsWithDamagedWrench(): Promise<DiskPhone> {
   const phone = await aDiskPhone();
-  await phone.runSql('work.db', "INSERT INTO wrenches VALUES ('a', 'HS 3', 'bar', 'Nm', '[x', '')");
+  await phone.runSql(
+    'work.db',
+    "INSERT INTO wrenches (id, name, pressureUnit, torqueUnit, chart, updatedAt) VALUES ('a', 'HS 3', 'bar', 'Nm', '[x', '')",
+  );
   await phone.openApp();
   await tap('Jobs', 'tab');
   await tap('Settings');

@@ -6,6 +6,8 @@ const NO_JOB = {
   jobs: [],
   photos: [],
   findingPhotos: [],
+  serviceSheets: [],
+  signatures: [],
   lmras: [],
   reports: [],
   lmraDrafts: [],
@@ -16,6 +18,7 @@ test.each<[string, string, Partial<Work>]>([
   ['wrench', "UPDATE wrenches SET chart = '[x'", { wrenches: [] }],
   ['favorite', "UPDATE favorites SET turbine = '{}'", { favorites: [] }],
   ['draft', "UPDATE lmraDrafts SET form = 'x'", { lmraDrafts: [] }],
+  ['sheet', "UPDATE serviceSheets SET parts = '[{'", { serviceSheets: [] }],
   ['LMRA', "DROP TRIGGER lmraIsNotUpdated; UPDATE lmras SET record = '{}'", { lmras: [] }],
   ['job', "DROP TRIGGER jobKeepsItsTurbine; UPDATE jobs SET turbine = '{}'", NO_JOB],
 ])('a backup saves all but a damaged %s', async (_kind, damage, lost) => {

@@ -79,7 +79,7 @@ test('a marked photo without a caption becomes a finding in a backup', () => {
   const photos = [{ ...aPhoto(), finding: 'major' }];
 
   const content = upgradeContent(
-    { work: { jobs: [aJob()], photos, lmraDrafts: [], logo: null } },
+    { work: { jobs: [aJob()], photos, lmraDrafts: [], wrenches: [], logo: null } },
     1,
   );
 

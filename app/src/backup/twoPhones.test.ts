@@ -42,6 +42,10 @@ const VALUE_QUERIES = [
        FROM findingEntries WHERE jobId IN (SELECT id FROM jobs)`,
   ),
   "SELECT 'findingPhotos/' || findingId || '/' || photoId, jobId FROM findingPhotos",
+  ...['times', 'parts', 'bolts'].map(
+    (list) =>
+      `SELECT 'serviceSheets/' || jobId || '/${list}', nullif(${list}, '[]') FROM serviceSheets`,
+  ),
   "SELECT 'lmras/' || (record ->> 'id'), record FROM lmras",
   "SELECT 'lmraDrafts/' || jobId || '/form', touchedAt || (form -> 'notes') FROM lmraDrafts",
   "SELECT 'favorites/' || turbineId, turbine FROM favorites",

@@ -9,6 +9,7 @@ import {
   SEAL,
   SHELL_CRACK,
 } from './sampleFindings';
+import { PITCH_PARTS, SERVICE_PARTS } from './sampleParts';
 import { AFTERNOON, MORNING, STILL_WORKING, WHOLE_DAY } from './sampleTimes';
 import type { SampleJob } from './types';
 
@@ -64,6 +65,7 @@ export const DONE_JOBS: SampleJob[] = [
     times: AFTERNOON,
     stateLeft: 'limited',
     notes: 'Ladegerät von Achse 2 ist bestellt. Die Anlage läuft bis dahin gedrosselt.',
+    parts: PITCH_PARTS,
     findings: { new: [CHARGER] },
   },
   {
@@ -88,6 +90,7 @@ export const DONE_JOBS: SampleJob[] = [
     stateLeft: 'running',
     bolts: TIGHT_JOINTS,
     notes: 'Wartung nach Plan, ohne Befund.',
+    parts: SERVICE_PARTS,
     lmra: { gust: '7,1' },
     photos: [{ scene: 'door' }, { scene: 'flange', caption: 'Turmflansch 1' }],
   },
@@ -111,6 +114,7 @@ export const OPEN_JOBS: SampleJob[] = [
     times: STILL_WORKING,
     bolts: JOINTS_WITH_MOVED_BOLT,
     notes: 'Ölfilter und Kohlebürsten getauscht. Azimutlager noch abschmieren.',
+    parts: SERVICE_PARTS,
     lmra: { gust: '7,4' },
     photos: [
       { scene: 'door', caption: 'Turmeingang' },

@@ -6,6 +6,7 @@ import { CUSTOMER_BY_FARM } from './sampleCrew';
 import { DONE_JOBS, OPEN_JOBS } from './sampleJobs';
 import { saveSampleFindings } from './saveSampleFindings';
 import { saveSampleLmra } from './saveSampleLmra';
+import { saveSamplePart } from './saveSamplePart';
 import { saveSamplePhoto } from './saveSamplePhoto';
 import { saveSampleTime } from './saveSampleTime';
 import type { WeekTools } from './types';
@@ -20,7 +21,17 @@ export async function saveSampleJobs(tools: WeekTools, farms: Turbine[][]): Prom
   const now = tools.now();
 
   for (const [index, sample] of [...DONE_JOBS, ...OPEN_JOBS].entries()) {
-    const { day, at, times = [], lmra, photos = [], findings, bolts, ...fields } = sample;
+    const {
+      day,
+      at,
+      times = [],
+      parts = [],
+      lmra,
+      photos = [],
+      findings,
+      bolts,
+      ...fields
+    } = sample;
     const [farm] = at;
     // A past job was last changed on its day, and any other just now.
     const changedAt = new Date(now.getTime() + Math.min(day, 0) * DAY_MILLIS);
@@ -42,6 +53,7 @@ export async function saveSampleJobs(tools: WeekTools, farms: Turbine[][]): Prom
     await addJob(tools.workDb, job);
     for (const time of times) await saveSampleTime(tools, job, time);
     if (bolts) await saveSampleBolts(tools, job.id, bolts);
+    for (const part of parts) await saveSamplePart(tools, job, part);
     if (lmra) await saveSampleLmra(tools, job, lmra);
     for (const photo of photos) await saveSamplePhoto(tools, job, photo);
     await saveSampleFindings(tools, job, findings);

@@ -2,6 +2,7 @@ import type { SampleJoint } from './sampleBolts';
 import type { Question } from '../../../app/src/rules/lmra/questions';
 import type { FindingDetails } from '../../../app/src/types/finding';
 import type { Job } from '../../../app/src/types/job';
+import type { Part } from '../../../app/src/types/part';
 import type { Photo } from '../../../app/src/types/photo';
 import type { Services } from '../../../app/src/types/services';
 import type { SiteNotes } from '../../../app/src/types/siteNotes';
@@ -18,6 +19,8 @@ export interface SampleLmra {
   /** The crew has answered only this many questions, so the LMRA stays a draft. */
   answeredCount?: number;
 }
+
+export type SamplePart = Partial<Omit<Part, 'id'>>;
 
 export interface SampleFinding extends Partial<Omit<FindingDetails, 'dueDate'>> {
   id: string;
@@ -49,6 +52,7 @@ export interface SampleJob
   bolts?: SampleJoint[];
   lmra?: SampleLmra;
   photos?: SamplePhoto[];
+  parts?: SamplePart[];
   /** These findings have no photo in this job. */
   findings?: Partial<Record<'new' | 'stillThere' | 'fixed', SampleFinding[]>>;
 }

@@ -9,6 +9,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useLocalizer } from '../../i18n/LocaleProvider';
 import { parseQuantity, type PartInput, stepQuantity } from '../../rules/parts/input';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import { PART_UNITS } from '../../types/part';
 
 interface Props {
@@ -18,7 +19,9 @@ interface Props {
 
 export function QuantityFields({ input, onChange }: Props): ReactElement {
   const { t, format } = useLocalizer();
+  const isCompact = useIsCompactLayout();
   const { value, problem } = parseQuantity(input.quantity);
+  const unitName = t(`parts.units.${input.unit}`, { count: value ?? 1 });
   const changeQuantity = (quantity: string) => onChange({ quantity });
 
   function renderStep(step: 1 | -1): ReactElement {
@@ -48,9 +51,7 @@ export function QuantityFields({ input, onChange }: Props): ReactElement {
             variant="figure"
             inputMode="decimal"
             invalid={problem !== null}
-            after={
-              <Text color="textMuted">{t(`parts.units.${input.unit}`, { count: value ?? 1 })}</Text>
-            }
+            after={!isCompact && <Text color="textMuted">{unitName}</Text>}
             value={input.quantity}
             onChangeText={changeQuantity}
           />
