@@ -19,6 +19,7 @@ import { ScreenErrorBoundary } from './screens/Failure/ScreenErrorBoundary';
 import { FarmPlanScreen } from './screens/FarmPlan/FarmPlanScreen';
 import { FavoritesScreen } from './screens/Favorites/FavoritesScreen';
 import { FindingScreen } from './screens/Finding/FindingScreen';
+import { FinishScreen } from './screens/Finish/FinishScreen';
 import { WithDirectory } from './screens/FirstLaunch/WithDirectory';
 import { ForecastScreen } from './screens/Forecast/ForecastScreen';
 import { ScreenFrame } from './screens/Frame/ScreenFrame';
@@ -107,8 +108,9 @@ export function Navigation({ opensRestore }: { opensRestore: boolean }): ReactEl
         <Stack.Screen name="BoltEntry" component={BoltEntryScreen} />
         <Stack.Screen name="JobFindings" component={JobFindingsScreen} />
         <Stack.Screen name="Finding" component={FindingScreen} />
-        {/* From iOS 26, a mark that is drawn to the right would count as the swipe that goes back. */}
+        {/* From iOS 26, drawing to the right on these two would count as the swipe that goes back. */}
         <Stack.Screen name="Photo" component={PhotoScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Finish" component={FinishScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Parts" component={PartsScreen} />
         <Stack.Screen name="Part" component={PartScreen} />
         <Stack.Screen name="LmraForm" component={LmraFormScreen} />

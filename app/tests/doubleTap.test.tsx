@@ -19,13 +19,13 @@ test('a double tap on Submit leaves the red banner in view', async () => {
   expect(screen.queryByText('0 of 16 answered')).toBeNull();
 });
 
-test('a double tap on "Mark as done" does not reopen the job', async () => {
+test('a double tap on "Finish job" does not skip the signatures', async () => {
   await openJob();
 
-  await tapQuickly('Mark as done');
-  await tap('Reopen');
+  await tapQuickly('Finish job');
+  await tap('Finish and create PDF');
 
-  expect(screen.getByRole('button', { name: 'Reopen' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Finish and create PDF' })).toBeVisible();
 });
 
 test('a double tap on a cross in the history spares the row that moves up', async () => {
@@ -95,7 +95,7 @@ test('a double tap on Back goes back one screen', async () => {
   await tapQuickly('Back');
   await tap('Back');
 
-  expect(screen.getByRole('button', { name: 'Mark as done' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Finish job' })).toBeVisible();
 });
 
 test('a double tap on "Continue LMRA" changes no answer that comes under the finger', async () => {

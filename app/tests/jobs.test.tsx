@@ -16,10 +16,12 @@ test('after a fresh install, Jobs is empty with a hint', async () => {
   expect(screen.getByText(/A job holds the LMRA, photos and notes/)).toBeVisible();
 });
 
-test('a job that is marked as done moves to Done', async () => {
+test('a finished job moves to Done', async () => {
   await openJob();
 
-  await tap('Mark as done');
+  await tap('Finish job');
+  await tap('Finish and create PDF');
+  await tap('Back');
   await tap('Back');
   await tap('Done', 'radio');
 
@@ -28,7 +30,9 @@ test('a job that is marked as done moves to Done', async () => {
 
 test('a done job can be reopened', async () => {
   await openJob();
-  await tap('Mark as done');
+  await tap('Finish job');
+  await tap('Finish and create PDF');
+  await tap('Back');
 
   await tap('Reopen');
   await tap('Back');
@@ -83,10 +87,12 @@ test('a job that is open twice shows the notes that were typed last', async () =
 
 test('the state that the turbine was left in is saved', async () => {
   const phone = await openJob();
+  await tap('Finish job');
 
   await tap('Limited', 'radio');
   await phone.restartApp();
   await goToJob();
+  await tap('Finish job');
 
   expect(screen.getByRole('radio', { name: 'Limited' })).toBeChecked();
 });

@@ -30,7 +30,9 @@ test('a job from its LMRA to its PDF', async ({ tour, page }) => {
   await tour.screenshot('photo');
   await tour.back();
   await tour.fill(texts.jobs.notes, 'Flansch 1 und 2 geprüft, alle Markierungen fluchten.');
+  await tour.tap(texts.finish.action);
   await tour.tap(texts.statesLeft.running, 'radio');
+  await tour.back();
 
   await tour.tap(texts.pdf.create);
   await tour.text(texts.pdf.asItWas).waitFor();
@@ -46,7 +48,12 @@ test('a stop, and a list of jobs', async ({ tour, page }) => {
   await tour.start({ entitlement: 'active', weather: 'storm' });
   await createJob(tour, page, 'Getriebeölprobe');
   await tour.tap(texts.photos.camera);
-  await tour.tap(texts.jobs.markDone);
+  await tour.tap(texts.finish.action);
+  await tour.tap(texts.statesLeft.running, 'radio');
+  await tour.tap(texts.finish.withPdf);
+  await tour.text(texts.pdf.asItWas).waitFor();
+  await page.bringToFront();
+  await tour.back();
   await tour.back();
   await createJob(tour, page, 'Blattinspektion');
   await tour.back();

@@ -13,6 +13,12 @@ export function validSignatures(records: SignedJob): Signature[] {
   );
 }
 
+export function outdatedSignatures(records: SignedJob): Signature[] {
+  const content = contentToSign(records);
+
+  return records.signatures.filter((signature) => isOutdated(signature, content));
+}
+
 export function isDrawn({ strokes }: Signature): boolean {
   return strokes.length > 0;
 }

@@ -1,4 +1,4 @@
-import type { Stroke } from '../types/signature';
+import { SIGNATURE_BOX, type Stroke } from '../types/signature';
 
 /** Returns an SVG path. With round line caps, a stroke of one point shows as a dot. */
 export function strokesPath(strokes: Stroke[]): string {
@@ -15,4 +15,18 @@ function strokePath(stroke: Stroke): string {
   });
 
   return segments.join('');
+}
+
+export interface PadTouch {
+  x: number;
+  y: number;
+}
+
+/** A finger that leaves the pad draws along its edge. */
+export function pointInBox({ x, y }: PadTouch, padWidth: number): Stroke[number] {
+  const scale = SIGNATURE_BOX.width / padWidth;
+  const fit = (value: number, limit: number) =>
+    Math.min(Math.max(Math.round(value * scale), 0), limit);
+
+  return [fit(x, SIGNATURE_BOX.width), fit(y, SIGNATURE_BOX.height)];
 }

@@ -55,6 +55,7 @@ export type StackParams = {
   };
   LmraForm: { jobId: string };
   LmraRecord: { jobId: string; lmraId: string };
+  Finish: { jobId: string };
   Report: { jobId: string; reportId: string };
   Bolts: { jobId: string };
   BoltEntry: { jobId: string; entryId?: string };

@@ -8,6 +8,7 @@ import { saveSampleFindings } from './saveSampleFindings';
 import { saveSampleLmra } from './saveSampleLmra';
 import { saveSamplePart } from './saveSamplePart';
 import { saveSamplePhoto } from './saveSamplePhoto';
+import { saveSampleSignatures } from './saveSampleSignatures';
 import { saveSampleTime } from './saveSampleTime';
 import type { WeekTools } from './types';
 import { berlinDay, dayAfter } from '../../../app/src/rules/berlin';
@@ -57,5 +58,7 @@ export async function saveSampleJobs(tools: WeekTools, farms: Turbine[][]): Prom
     if (lmra) await saveSampleLmra(tools, job, lmra);
     for (const photo of photos) await saveSamplePhoto(tools, job, photo);
     await saveSampleFindings(tools, job, findings);
+    // The signatures come last, because a later change would void them.
+    if (job.status === 'done') await saveSampleSignatures(tools, job);
   }
 }

@@ -66,6 +66,8 @@ export const queryKeys = {
   lastCustomer: (turbineIds: string[]): unknown[] => [...jobs, 'lastCustomer', turbineIds],
   openJobTurbines: [...jobs, 'openTurbines'],
   job: (id: string): unknown[] => [...jobs, 'job', id],
+  /** This key lies under the job's own, so that saving the notes invalidates it too. */
+  signedJob: (id: string): unknown[] => [...jobs, 'job', id, 'signed'],
   photos: (jobId: string): unknown[] => [...jobs, 'photos', jobId],
   pendingPhotos: (jobId: string): unknown[] => [...jobs, 'pendingPhotos', jobId],
   jobFindings: (jobId: string): unknown[] => [...jobs, 'findings', jobId],

@@ -24,7 +24,10 @@ export function useReports(jobId: string): UseQueryResult<PdfReport[]> {
 }
 
 /** The mutation takes the notes as they stand on the screen, because saving them may have failed. */
-export function useCreateReport(jobId: string): ProgressMutation<{ notes: string }, PdfReport> {
+export function useCreateReport(
+  jobId: string,
+  failureHint: string,
+): ProgressMutation<{ notes: string }, PdfReport> {
   const { t } = useTranslation();
   const services = useServices();
   const readReportContext = useReportContext();
@@ -53,7 +56,7 @@ export function useCreateReport(jobId: string): ProgressMutation<{ notes: string
     onError: (error) =>
       services.dialogs.alert({
         title: t('pdf.failed'),
-        message: failureMessage(t, t('pdf.failedHint'), error),
+        message: failureMessage(t, failureHint, error),
       }),
   });
 }

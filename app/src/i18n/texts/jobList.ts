@@ -13,7 +13,7 @@ const en = {
     none: { open: 'No open jobs', done: 'No done jobs yet' },
     noneHint: {
       open: 'Your earlier jobs are under Done.',
-      done: 'A job comes here when you mark it as done.',
+      done: 'A job comes here when you finish it.',
     },
     select: 'Select',
     selectAll: 'Select all',
@@ -57,7 +57,7 @@ const de: typeof en = {
     none: { open: 'Keine offenen Aufträge', done: 'Noch nichts erledigt' },
     noneHint: {
       open: 'Deine bisherigen Aufträge stehen unter „Erledigt“.',
-      done: 'Hier steht ein Auftrag, sobald du ihn als erledigt markierst.',
+      done: 'Hier steht ein Auftrag, sobald du ihn abschließt.',
     },
     select: 'Auswählen',
     selectAll: 'Alle auswählen',

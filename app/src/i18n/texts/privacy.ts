@@ -6,9 +6,13 @@ const en = {
       title: 'Your work stays on this phone',
       text: 'Jobs, LMRAs, names, photos, notes and searches are never sent to us. They leave only in a PDF, export, hand-over or backup that you share, and in an iPhone’s own backup. There is no account, and Turmlog has no advertising and does not track how you use it.',
     },
+    signatures: {
+      title: 'Names and signatures',
+      text: 'Turmlog sends names and signatures nowhere. They are saved with their job on this phone, and they are in the PDFs, backups and hand-overs that you share. Of a signature, Turmlog saves the line, the name, the time and a copy of what was signed. Deleting the job deletes them here.',
+    },
     handOver: {
       title: 'What a hand-over holds',
-      text: 'It holds the jobs that you select, with their customers, notes, photos, PDFs and LMRAs, which name their crew. Site notes go along only if you tick them. Your other jobs and your settings stay here. The file is not encrypted, does not pass our server, and cannot be taken back once you have shared it.',
+      text: 'It holds the jobs that you select, with their customers, notes, photos, findings, parts, bolts, signatures and PDFs, and their times and LMRAs, which name the crew. Site notes go along only if you tick them. Your other jobs and your settings stay here. The file is not encrypted, does not pass our server, and cannot be taken back once you have shared it.',
     },
     sees: {
       title: 'What our server sees',
@@ -45,9 +49,13 @@ const de: typeof en = {
       title: 'Deine Aufträge bleiben auf diesem Handy',
       text: 'Aufträge, LMRAs, Namen, Fotos, Notizen und Suchen werden nie an uns gesendet. Sie verlassen das Handy nur in einem PDF, einem Export, einer Übergabe oder einer Sicherung, die du teilst, und im Backup eines iPhones. Es gibt kein Konto, und Turmlog zeigt keine Werbung und wertet deine Nutzung nicht aus.',
     },
+    signatures: {
+      title: 'Namen und Unterschriften',
+      text: 'Turmlog sendet Namen und Unterschriften nirgendwohin. Sie werden mit ihrem Auftrag auf diesem Handy gespeichert und stehen in den PDFs, Sicherungen und Übergaben, die du teilst. Von einer Unterschrift speichert Turmlog den Schriftzug, den Namen, die Zeit und eine Kopie dessen, was unterschrieben wurde. Löschst du den Auftrag, werden sie hier mitgelöscht.',
+    },
     handOver: {
       title: 'Was eine Übergabe enthält',
-      text: 'Sie enthält die Aufträge, die du auswählst, mit Kunden, Notizen, Fotos, PDFs und LMRAs samt den Namen des Teams. Standortnotizen gehen nur mit, wenn du den Haken setzt. Deine anderen Aufträge und deine Einstellungen bleiben hier. Die Datei ist unverschlüsselt, läuft nicht über unseren Server und lässt sich nach dem Teilen nicht zurückholen.',
+      text: 'Sie enthält die Aufträge, die du auswählst, mit Kunden, Notizen, Fotos, Mängeln, Material, Schraubprotokoll, Unterschriften, PDFs, Zeiten und LMRAs samt den Namen des Teams. Standortnotizen gehen nur mit, wenn du den Haken setzt. Deine anderen Aufträge und deine Einstellungen bleiben hier. Die Datei ist unverschlüsselt, läuft nicht über unseren Server und lässt sich nach dem Teilen nicht zurückholen.',
     },
     sees: {
       title: 'Was unser Server sieht',

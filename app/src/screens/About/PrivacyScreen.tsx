@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../types/navigation';
 
 const TOPICS = [
   'phone',
+  'signatures',
   'handOver',
   'sees',
   'keeps',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignaturesRow } from './SignaturesRow';
 import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { Column } from '../../components/Layout';
@@ -50,12 +51,15 @@ export function JobActions({ job }: { job: Job }): ReactElement {
             onPress={() => navigation.navigate('MoveJobs', { jobIds: [job.id] })}
           />
         )}
-        <ActionRow
-          kind="acts"
-          icon={isDone ? 'restore' : 'check'}
-          title={t(isDone ? 'jobs.reopen' : 'jobs.markDone')}
-          onPress={() => change.mutate({ status: isDone ? 'open' : 'done' })}
-        />
+        {isDone && <SignaturesRow job={job} />}
+        {isDone && (
+          <ActionRow
+            kind="acts"
+            icon="restore"
+            title={t('jobs.reopen')}
+            onPress={() => change.mutate({ status: 'open' })}
+          />
+        )}
         <ActionRow
           kind="deletes"
           icon="trash-can-outline"

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { CreatePdf } from './CreatePdf';
 import { EarlierReports } from './EarlierReports';
 import { JobActions } from './JobActions';
+import { JobDock } from './JobDock';
 import { JobHeading } from './JobHeading';
 import { JobRecords } from './JobRecords';
 import { LmraSection } from './LmraSection';
 import { Notes } from './Notes';
 import { PhotoSection } from './PhotoSection';
 import { SiteActions } from './SiteActions';
-import { StateLeftChoice } from './StateLeftChoice';
 import { WindNow } from './WindNow';
 import { ScrollBody } from '../../components/Screen';
 import { useJobNotes } from '../../hooks/jobs/useJobs';
@@ -37,11 +36,10 @@ export function JobBody({ job }: { job: Job }): ReactElement {
         <PhotoSection jobId={job.id} />
         <Notes notes={notes} />
         <JobRecords jobId={job.id} />
-        <StateLeftChoice job={job} />
         <EarlierReports jobId={job.id} />
         <JobActions job={job} />
       </ScrollBody>
-      <CreatePdf jobId={job.id} notes={notes.text} />
+      <JobDock job={job} notes={notes} />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { listSignatures } from './signatures';
 import { turbineFromJson, turbineToJson } from './turbineJson';
 import { MAX_JOB_TEXT_LENGTH } from '../../rules/jobDetails';
 import { joinInLine, joinParagraphs } from '../../rules/restore/joinTexts';
+import type { SignedJob } from '../../rules/signatures';
 import { nameAndSite } from '../../rules/turbineLabels';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import {
@@ -92,19 +93,29 @@ function toJob(row: JobRow): Job {
   return { ...row, turbine: turbineFromJson(row.turbine) };
 }
 
+/** Reads a job's signatures with all that they cover. */
+export async function findSignedJob(db: SqlReader, id: string): Promise<SignedJob | null> {
+  const job = await findJob(db, id);
+  if (job === null) return null;
+
+  return {
+    job,
+    findings: await listJobFindings(db, job),
+    sheet: await readServiceSheet(db, id),
+    signatures: await listSignatures(db, id),
+  };
+}
+
 /** Reads in a transaction, which waits for earlier writes, so the result includes the latest edit. */
 export function readWholeJob(db: Database, id: string): Promise<JobWithRecords> {
   return db.transaction(async (transaction) => {
-    const job = await findJob(transaction, id);
-    if (job === null) throw new Error('The job has been deleted.');
+    const signedJob = await findSignedJob(transaction, id);
+    if (signedJob === null) throw new Error('The job has been deleted.');
 
     return {
-      job,
+      ...signedJob,
       lmras: await listLmras(transaction, id),
-      signatures: await listSignatures(transaction, id),
       photos: await listPhotos(transaction, id),
-      findings: await listJobFindings(transaction, job),
-      sheet: await readServiceSheet(transaction, id),
     };
   });
 }
