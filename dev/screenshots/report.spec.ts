@@ -4,6 +4,7 @@ import path from 'node:path';
 import { test } from '@playwright/test';
 
 import { CROWDED_BLADES, USUAL_FINDINGS } from './reportFindings';
+import { LONG_SHEET, SCRAWL, USUAL_SHEET } from './reportSheet';
 import { projectFolder } from './tour';
 import { ALL_YES, anLmra, aReading } from '../../app/tests/fixtures/lmra';
 import { ARROW, CIRCLE } from '../../app/tests/fixtures/marks';
@@ -68,6 +69,11 @@ const USUAL = {
   },
   lmras: [GO, STOP],
   findings: USUAL_FINDINGS,
+  sheet: USUAL_SHEET,
+  signatures: [
+    { name: 'Jana Brandt', strokes: SCRAWL, signedAt: minutesLater(380).toISOString() },
+    { role: 'customer', isAbsent: true },
+  ],
   photos: [
     { caption: 'Turmtür', lat: 53.91, lon: 9.12 },
     { caption: 'Spalt <b & >0,2 mm am Flansch 2', lat: 53.91, lon: 9.12 },
@@ -94,6 +100,7 @@ const SAMPLES: Record<string, Sample> = {
       stateLeft: 'limited',
       notes: `${NOTES}\n\n`.repeat(16),
     },
+    sheet: LONG_SHEET,
     lmras: [GO, OVERRULED, STOP, LIFT],
     photos: USUAL.photos.map((photo) => ({ ...photo, caption: NOTES.repeat(2).slice(0, 200) })),
   },

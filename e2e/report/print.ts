@@ -5,12 +5,15 @@ import { printReport } from '../../app/src/report/printReport';
 import { PHOTO_SIZE } from '../../app/src/rules/photos';
 import { emptySheet } from '../../app/src/rules/serviceSheet';
 import { readSettings } from '../../app/src/rules/settings';
+import { contentToSign } from '../../app/src/rules/signatures';
 import type { JobFinding } from '../../app/src/types/finding';
-import type { Job } from '../../app/src/types/job';
+import type { Job, JobWithRecords } from '../../app/src/types/job';
 import type { Language } from '../../app/src/types/language';
 import type { Lmra } from '../../app/src/types/lmra';
 import type { Photo } from '../../app/src/types/photo';
 import type { Sender } from '../../app/src/types/report';
+import type { SheetLists } from '../../app/src/types/serviceSheet';
+import type { Signature } from '../../app/src/types/signature';
 import { aJob, aPhoto } from '../../app/tests/fixtures/job';
 import { aReportContext } from '../../app/tests/fixtures/reportContext';
 import { printIn } from '../../dev/chromium.ts';
@@ -23,6 +26,9 @@ export interface Sample {
   job?: Partial<Job>;
   lmras?: Lmra[];
   findings?: JobFinding[];
+  sheet?: Partial<SheetLists>;
+  /** A signature is for the sample as it is, unless it says what else was signed. */
+  signatures?: Partial<Signature>[];
   /** The photos are drawn upright, wide, wide, upright, and so on. */
   photos?: Partial<Photo>[];
   language?: Language;
@@ -30,10 +36,8 @@ export interface Sample {
   hasLogo?: boolean;
 }
 
-export async function printSample(
-  browser: Browser,
-  { job, lmras = [], findings = [], photos = [], language = 'en', sender, hasLogo }: Sample,
-): Promise<Buffer> {
+export async function printSample(browser: Browser, sample: Sample): Promise<Buffer> {
+  const { photos = [], language = 'en', sender, hasLogo } = sample;
   const files = new MemoryFiles();
   const stored = await Promise.all(photos.map((photo, index) => storePhoto(files, photo, index)));
   const tools = nodePrintTools(files, (html) => printIn(browser, html));
@@ -44,26 +48,49 @@ export async function printSample(
     fonts: await tools.printer.readFonts(),
   });
 
-  const uri = await printReport(
-    tools,
-    {
-      job: aJob(job),
-      lmras,
-      photos: stored,
-      findings,
-      signatures: [],
-      sheet: emptySheet(aJob(job).id),
-    },
-    context,
-  );
+  const uri = await printReport(tools, { ...recordsOf(sample), photos: stored }, context);
 
   return files.read(uri);
 }
 
-export const test = base.extend<{ pagesOf: (sample: Sample) => Promise<PdfPage[]> }>({
+interface Printing {
+  pagesOf: (sample: Sample) => Promise<PdfPage[]>;
+  textOf: (sample: Sample) => Promise<string>;
+}
+
+export const test = base.extend<Printing>({
   pagesOf: ({ browser }, provide) =>
     provide(async (sample) => readPdf(await printSample(browser, sample))),
+  textOf: ({ pagesOf }, provide) =>
+    provide(async (sample) => (await pagesOf(sample)).map(({ text }) => text).join(' ')),
 });
+
+function recordsOf(sample: Sample): Omit<JobWithRecords, 'photos'> {
+  const { lmras = [], findings = [], signatures = [] } = sample;
+  const job = aJob(sample.job);
+  const signed = { job, findings, sheet: { ...emptySheet(job.id), ...sample.sheet } };
+  const signedContent = contentToSign(signed);
+
+  return {
+    ...signed,
+    lmras,
+    signatures: signatures.map((signature) => ({
+      jobId: job.id,
+      role: 'technician',
+      name: 'Sina Signer',
+      strokes: [
+        [
+          [100, 100],
+          [300, 150],
+        ],
+      ],
+      isAbsent: false,
+      signedAt: job.createdAt,
+      signedContent,
+      ...signature,
+    })),
+  };
+}
 
 async function storePhoto(
   files: MemoryFiles,

@@ -136,3 +136,11 @@ test('a note that looks like a placeholder is printed as typed', async ({ pagesO
 
   expect(lmra?.text).toContain(note);
 });
+
+test('the foot of a later page names the job as typed', async ({ pagesOf }) => {
+  const orderNumber = '1/2" \\a </style>';
+
+  const [, photos] = await pagesOf({ job: { orderNumber }, photos: [{}] });
+
+  expect(photos?.text).toContain(`7 Jan 2027 · ${orderNumber}`);
+});

@@ -33,3 +33,7 @@ export const MARK = html`<svg class="mark" viewBox="-42 -100 84 84">
   </g>
   <path d="M-2.8-54-3.6-16h7.2L2.8-54Z" fill="${panelAccent}" />
 </svg>`;
+
+export const CLOCK = html`<svg class="shape accent" viewBox="0 0 16 16">
+  <path d="M8 0a8 8 0 1 0 0 16A8 8 0 0 0 8 0ZM7.1 3.5h1.8v4l2.9 1.8-.9 1.5-3.8-2.3Z" />
+</svg>`;

@@ -1,12 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import { html, type Html } from './html';
-import { badge, shape } from './parts';
+import { badge, EMPTY_CELL, shape } from './parts';
 import { SEVERITY_TONES } from '../rules/conditionTones';
 import type { JobFinding } from '../types/finding';
 import type { Photo } from '../types/photo';
-
-export const EMPTY_CELL = '–';
 
 const DISC = 'M8 0a8 8 0 1 0 0 16A8 8 0 0 0 8 0Z';
 const PLUS = 'M7 4h2v3h3v2H9v3H7V9H4V7h3Z';

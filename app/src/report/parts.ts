@@ -7,6 +7,8 @@ import { nameAndSite } from '../rules/turbineLabels';
 import type { Fact } from '../types/fact';
 import type { Tone } from '../types/tone';
 
+export const EMPTY_CELL = '–';
+
 /** A tone is a shape as well as a colour, since reports get printed in grey. */
 const SHAPES: Record<Tone, string> = {
   go: 'M8 0a8 8 0 1 0 0 16A8 8 0 0 0 8 0ZM6.7 11.9 3.2 8.4l1.3-1.3 2.2 2.2 4.8-4.8 1.3 1.3Z',
@@ -44,9 +46,16 @@ export function factTable(facts: Fact[], t: TFunction): Html {
   </table>`;
 }
 
-export function listTable(headings: string[], rows: Html[]): Html {
+/** The title is part of the table's head, so it is repeated on each page that the table runs on to. */
+export function listTable(headings: string[], rows: Html[], title?: string): Html {
   return html`<table class="list">
     <thead>
+      ${
+        title !== undefined &&
+        html`<tr>
+          <th class="table-title" colspan="${headings.length}"><h2>${title}</h2></th>
+        </tr>`
+      }
       <tr>
         ${headings.map((heading) => html`<th>${heading}</th>`)}
       </tr>
@@ -55,6 +64,10 @@ export function listTable(headings: string[], rows: Html[]): Html {
       ${rows}
     </tbody>
   </table>`;
+}
+
+export function jobLine({ job, format }: ReportContent): string {
+  return joinDistinct(job.title, nameAndSite(job.turbine), format.date(job.date), job.orderNumber);
 }
 
 /** A page that is passed on alone still says which job it belongs to. */

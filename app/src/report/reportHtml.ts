@@ -1,6 +1,8 @@
 import type { ReportContent } from './content';
 import { html } from './html';
+import { jobLine } from './parts';
 import { blades } from './sections/blades';
+import { boltsTable } from './sections/boltsTable';
 import { signaturesAndCredits } from './sections/closing';
 import { jobAndTurbine } from './sections/facts';
 import { findingsTable } from './sections/findingsTable';
@@ -8,8 +10,10 @@ import { heading } from './sections/heading';
 import { lmraOverview } from './sections/lmraOverview';
 import { lmraPages } from './sections/lmraPages';
 import { notes } from './sections/notes';
+import { partsTable } from './sections/partsTable';
 import { photoPages } from './sections/photoPages';
 import { summary } from './sections/summary';
+import { timesTable } from './sections/timesTable';
 import { styles } from './styles';
 import { joinDistinct } from '../i18n/joinDistinct';
 import { nameAndSite } from '../rules/turbineLabels';
@@ -23,8 +27,10 @@ export function reportHtml(content: ReportContent): string {
     jobAndTurbine(content),
     findingsTable(content),
     notes(content),
-    // Nobody should sign a page that holds nothing else.
-    html`<div class="unbroken">${lmraOverview(content)}${signaturesAndCredits(content)}</div>`,
+    timesTable(content),
+    partsTable(content),
+    boltsTable(content),
+    html`<div class="closing">${lmraOverview(content)}${signaturesAndCredits(content)}</div>`,
     ...blades(content),
     ...lmraPages(content),
     ...photoPages(content),
@@ -35,7 +41,7 @@ export function reportHtml(content: ReportContent): string {
       <head>
         <meta charset="utf-8" />
         <title>${joinDistinct(job.title, nameAndSite(job.turbine))}</title>
-        ${styles(fonts)}
+        ${styles(fonts, jobLine(content))}
       </head>
       <body>
         ${sections.filter((section) => section !== null)}

@@ -9,24 +9,26 @@ const { top, right, bottom, left } = PAPER_MARGINS;
 /** Two photos and their captions must leave spare room on a page, because iOS prints 7% larger. */
 const PHOTO_HEIGHT = '90mm';
 
-const PAGE = `
+const pageMargins = (footer: string) => `
   /* Only iOS knows this property, and there the margins come from the printer. */
   @supports not (-webkit-touch-callout: none) {
     @page {
       margin: ${top}pt ${right}pt ${bottom}pt ${left}pt;
-      @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt Plex; color: ${colors.textMuted}; }
+      @bottom-left { content: ${cssString(footer)}; font: 7.5pt Plex; color: ${colors.textMuted}; }
+      @bottom-right { content: counter(page) ' / ' counter(pages); width: 50pt; font: 7.5pt Plex; color: ${colors.textMuted}; }
     }
-  }
+  }`;
+
+const PAGE = `
   * { box-sizing: border-box; margin: 0; padding: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
   body { font: 9pt/1.35 Plex, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; font-variant-ligatures: none; }
   h1 { font-size: 22pt; line-height: 1.2; letter-spacing: -0.3pt; }
   h2 { font-size: 10.5pt; margin-bottom: 3pt; break-after: avoid; }
   h1, h2, b { font-weight: 600; }
-  section { margin-top: 13pt; }
+  section { margin-top: 12pt; }
   .muted { color: ${colors.textMuted}; }
   .typed { white-space: pre-wrap; }
-  .unbroken { break-inside: avoid; }
   .halves { display: flex; gap: 20pt; }
   .halves > * { flex: 1; min-width: 0; }
   .page { break-before: page; }
@@ -37,12 +39,14 @@ const TABLES = `
   table { width: 100%; border-collapse: collapse; }
   tr { break-inside: avoid; }
   th { font-weight: 400; color: ${colors.textMuted}; white-space: nowrap; }
-  th, td { padding: 3.5pt 10pt 3.5pt 0; text-align: left; vertical-align: top; }
+  th, td { padding: 3pt 10pt 3pt 0; text-align: left; vertical-align: top; }
   th:last-child, td:last-child { padding-right: 0; }
   .facts tr { border-top: 0.5pt solid ${colors.divider}; }
   .facts th { width: 84pt; }
   .list th { font-size: 8pt; border-bottom: 0.75pt solid ${colors.text}; }
   .list td { border-bottom: 0.5pt solid ${colors.divider}; }
+  .list .table-title { padding: 0; border: 0; color: inherit; }
+  .remark { font-size: 8pt; }
   .narrow { width: 1%; white-space: nowrap; }`;
 
 const STATUSES = `
@@ -64,16 +68,34 @@ const OPENING = `
   header img { max-width: 120pt; max-height: 40pt; }
   header div { flex: 1; }
   header b { font-size: 12.5pt; }
-  .title { margin-top: 8pt; display: flex; align-items: flex-end; justify-content: space-between; gap: 12pt; }
+  .title { display: flex; align-items: flex-end; justify-content: space-between; gap: 12pt; }
   .title p { margin: 2pt 0 10pt; font-size: 12.5pt; }
   .skyline { flex: none; width: 74pt; height: 68pt; margin-right: 12pt; }
   .summary { display: flex; border: 0.75pt solid; border-radius: 8pt; }
-  .summary > div { flex: 1 1 auto; padding: 8pt 11pt; }
+  .summary > div { flex: 1 1 auto; padding: 7pt 9pt; font-size: 8pt; }
   .summary > div + div { border-left: 0.5pt solid ${colors.divider}; }
-  .summary b { display: flex; gap: 5pt; margin-top: 2pt; font-size: 12pt; }
+  .summary b { display: flex; gap: 5pt; margin-top: 2pt; font-size: 11pt; }`;
+
+const SHEET = `
+  .times tr > :nth-child(n + 5) { text-align: right; }
+  .span { width: 84pt; }
+  .sums { display: flex; justify-content: space-between; padding-top: 4pt; break-before: avoid; }
+  .part-number { width: 19%; }
+  .bolt-size { width: 12%; }
+  .tool { width: 24%; }
+  .moved { width: 13%; }`;
+
+/**
+ * Nobody should sign a page that holds nothing else. So the signatures form one block with the LMRAs'
+ * results, and that block takes the end of the notes or table before it along to a new page.
+ */
+const CLOSING = `
+  .closing, .signing { break-inside: avoid; }
+  section:not(.halves) + .closing, .signing { break-before: avoid; }
   .subject { margin-top: 10pt; font-size: 8pt; }
-  .signatures { padding-top: 34pt; break-inside: avoid; }
-  .signatures div { padding-top: 4pt; border-top: 0.75pt solid; }
+  .signature { display: flex; align-items: flex-end; height: 52pt; margin-bottom: 4pt; border-bottom: 0.75pt solid; }
+  .signature svg { width: 100%; height: 100%; }
+  .signature p { margin-bottom: 4pt; }
   footer { display: flex; align-items: center; gap: 7pt; margin-top: 14pt; padding-top: 7pt; border-top: 0.5pt solid ${colors.divider}; font-size: 7.5pt; }
   .mark { flex: none; width: 20pt; height: 20pt; }`;
 
@@ -84,7 +106,6 @@ const FINDINGS = `
   .component { width: 12%; overflow-wrap: normal; }
   .photo-numbers { width: 7%; overflow-wrap: normal; }
   .state { display: flex; gap: 0.4em; white-space: nowrap; }
-  .found-on { font-size: 8pt; }
   .blade { margin-top: 20pt; }
   .blade-opening { break-inside: avoid; break-after: avoid; }
   .blade-drawing { display: block; width: 100%; }
@@ -107,20 +128,28 @@ const PHOTOS = `
   .photo-line { display: flex; flex-wrap: wrap; gap: 2pt 8pt; margin-bottom: 2pt; white-space: nowrap; }
   .photo-line .muted { margin-left: auto; font-size: 8pt; }`;
 
-export function styles({ regular, semibold }: ReportFonts): Html {
+export function styles({ regular, semibold }: ReportFonts, footer: string): Html {
   const rules = [
     fontFace(400, regular),
     fontFace(600, semibold),
+    pageMargins(footer),
     PAGE,
     TABLES,
     STATUSES,
     OPENING,
     FINDINGS,
+    SHEET,
+    CLOSING,
     LMRAS,
     PHOTOS,
   ];
 
   return { markup: `<style>${rules.join('\n')}</style>` };
+}
+
+/** Escapes whatever could end the string or the style element. */
+function cssString(text: string): string {
+  return `"${text.replace(/["\\<\n\r\f]/g, (char) => `\\${char.charCodeAt(0).toString(16)} `)}"`;
 }
 
 /** Without `swap`, a page that is printed before its font is ready would have no text. */

@@ -27,6 +27,7 @@ import { privacy } from './privacy';
 import { questions } from './questions';
 import { report } from './report';
 import { reportFindings } from './reportFindings';
+import { reportSheet } from './reportSheet';
 import { restore } from './restore';
 import { settings } from './settings';
 import { site } from './site';
@@ -64,6 +65,7 @@ function collect(language: Language) {
     ...questions[language],
     ...report[language],
     ...reportFindings[language],
+    ...reportSheet[language],
     ...bolts[language],
     ...torque[language],
     ...nearby[language],

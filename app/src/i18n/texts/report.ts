@@ -45,7 +45,7 @@ const en = {
     number: 'No.',
     photo: 'Photo',
     time: 'Time, activity',
-    result: 'Result',
+    result: 'Result, crew',
     briefReasons: {
       answeredNo: 'A question answered No',
       readingAboveLimit: 'Gust above limit',
@@ -124,7 +124,7 @@ const de: typeof en = {
     number: 'Nr.',
     photo: 'Foto',
     time: 'Zeit, Tätigkeit',
-    result: 'Ergebnis',
+    result: 'Ergebnis, Team',
     briefReasons: {
       answeredNo: 'Frage verneint',
       readingAboveLimit: 'Böe über Grenzwert',

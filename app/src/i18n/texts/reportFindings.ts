@@ -60,7 +60,7 @@ const de: typeof en = {
     },
     newCount: '{{count}} neu',
     earlierCount: '{{count}} früher festgestellt',
-    fixed: 'In diesem Auftrag behoben',
+    fixed: 'Im Auftrag behoben',
     component: 'Bauteil',
     findingAndAction: 'Feststellung und Maßnahme',
     state: 'Stand',

@@ -5,10 +5,10 @@ import { BLADES, type FindingDetails, type JobFinding } from '../../types/findin
 import { bladeDrawing } from '../blade/drawing';
 import { bladeLegend } from '../blade/legend';
 import type { ReportContent } from '../content';
-import { EMPTY_CELL, photoNumbers, severityBadge, stateLabel } from '../findingCells';
+import { photoNumbers, severityBadge, stateLabel } from '../findingCells';
 import { numberFindings, type NumberedFinding } from '../findingNumbers';
 import { html, type Html } from '../html';
-import { listTable } from '../parts';
+import { EMPTY_CELL, listTable } from '../parts';
 
 /** Returns a section for each blade with findings, and a last one for those that name no blade. */
 export function blades(content: ReportContent): Html[] {

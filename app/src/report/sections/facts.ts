@@ -23,7 +23,7 @@ export function jobAndTurbine(content: ReportContent): Html {
 }
 
 /** Lists the job's facts and leaves out the empty ones. */
-function aboutJob({ job, lmras, photos, sender, t, format }: ReportContent): Fact[] {
+function aboutJob({ job, lmras, sender, t, format }: ReportContent): Fact[] {
   return [
     { label: t('jobForm.customer'), value: job.customer },
     { label: t('jobForm.orderNumber'), value: job.orderNumber },
@@ -32,7 +32,6 @@ function aboutJob({ job, lmras, photos, sender, t, format }: ReportContent): Fac
     { label: t('jobForm.date'), value: format.date(job.date) },
     { label: t('settings.technician'), value: sender.technician.trim() },
     { label: t('lmra.crew'), value: joinDistinct(...namedCrew(lmras.flatMap(({ crew }) => crew))) },
-    { label: t('photos.title'), value: photos.length > 0 ? format.number(photos.length) : '' },
   ].filter(({ value }) => value !== '');
 }
 

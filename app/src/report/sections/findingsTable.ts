@@ -3,10 +3,10 @@ import { componentName, findingTitle, radiusText } from '../../i18n/findingTexts
 import { joinDistinct } from '../../i18n/joinDistinct';
 import type { FindingDetails, JobFinding } from '../../types/finding';
 import type { ReportContent } from '../content';
-import { EMPTY_CELL, photoNumbers, severityBadge, stateLabel } from '../findingCells';
+import { photoNumbers, severityBadge, stateLabel } from '../findingCells';
 import { numberFindings, type NumberedFinding } from '../findingNumbers';
 import { html, type Html } from '../html';
-import { asTyped, listTable } from '../parts';
+import { asTyped, EMPTY_CELL, listTable } from '../parts';
 
 export function findingsTable(content: ReportContent): Html | null {
   const { findings, t } = content;
@@ -23,10 +23,7 @@ export function findingsTable(content: ReportContent): Html | null {
   ];
   const rows = numberFindings(findings).map((finding) => rowHtml(finding, content));
 
-  return html`<section class="findings">
-    <h2>${t('finding.many')}</h2>
-    ${listTable(headings, rows)}
-  </section>`;
+  return html`<section class="findings">${listTable(headings, rows, t('finding.many'))}</section>`;
 }
 
 function rowHtml(finding: NumberedFinding, content: ReportContent): Html {
@@ -68,7 +65,7 @@ function foundOnHtml({ state, foundOn }: JobFinding, { t, format }: Localizer): 
 
   const key = state === 'stillThere' ? 'reportFindings.since' : 'reportFindings.found';
 
-  return html`<p class="found-on muted">${t(key, { date: format.date(foundOn) })}</p>`;
+  return html`<p class="remark muted">${t(key, { date: format.date(foundOn) })}</p>`;
 }
 
 /** A finding is overdue as of the job's day, so that a later print reads the same. */

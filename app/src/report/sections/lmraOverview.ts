@@ -10,13 +10,12 @@ import { badge, listTable } from '../parts';
 
 export function lmraOverview(content: ReportContent): Html {
   const { lmras, t } = content;
+  if (lmras.length === 0) return html`<section>${t('report.noLmra')}</section>`;
+
   const headings = [t('report.time'), t('report.result'), t('report.gust'), t('report.limit')];
   const rows = lmras.map((lmra) => rowHtml(lmra, content));
 
-  return html`<section>
-    <h2>${t('lmra.longTitle')}</h2>
-    ${rows.length === 0 ? html`<p>${t('report.noLmra')}</p>` : listTable(headings, rows)}
-  </section>`;
+  return html`<section>${listTable(headings, rows, t('lmra.longTitle'))}</section>`;
 }
 
 function rowHtml(lmra: Lmra, localizer: Localizer): Html {
@@ -34,6 +33,7 @@ function rowHtml(lmra: Lmra, localizer: Localizer): Html {
     <td>
       ${badge(recordedTone(lmra), t(`lmra.result.${lmra.result}`))}
       <p>${reasons}</p>
+      <p class="muted">${joinDistinct(...lmra.crew)}</p>
     </td>
     <td class="narrow">${gustsHtml(lmra, localizer)}</td>
     <td class="narrow">${format.speed(lmra.limitMs)}</td>

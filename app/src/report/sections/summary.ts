@@ -1,14 +1,19 @@
 import type { TFunction } from 'i18next';
 
 import { joinDistinct } from '../../i18n/joinDistinct';
+import { hoursText, kmText } from '../../i18n/timeTexts';
 import { STATE_LEFT_TONES } from '../../rules/conditionTones';
+import { sumTimes } from '../../rules/times/sums';
 import type { JobFinding } from '../../types/finding';
 import type { Tone } from '../../types/tone';
 import type { ReportContent } from '../content';
+import { CLOCK } from '../drawings';
 import { html, type Html } from '../html';
 import { shape } from '../parts';
 
-export function summary({ job: { stateLeft }, findings, t }: ReportContent): Html {
+export function summary(content: ReportContent): Html {
+  const { job, findings, sheet, t } = content;
+  const { stateLeft } = job;
   const state =
     stateLeft === null
       ? statement('unknown', t('report.notStated'))
@@ -27,7 +32,20 @@ export function summary({ job: { stateLeft }, findings, t }: ReportContent): Htm
     ${cell(t('jobs.stateLeft'), state)}
     ${cell(t('reportFindings.open'), openFindings(findings, t), origins)}
     ${fixedCount > 0 && cell(t('reportFindings.fixed'), fixed)}
+    ${sheet.times.length > 0 && timesCell(content)}
   </div>`;
+}
+
+function timesCell(content: ReportContent): Html {
+  const { sheet, t } = content;
+  const { minutes, people, distanceKm, runningCount } = sumTimes(sheet.times);
+  const detail = joinDistinct(
+    people.length > 0 ? t('reportTimes.peopleCount', { count: people.length }) : null,
+    kmText(distanceKm, content),
+    runningCount > 0 ? t('times.withoutEnd', { count: runningCount }) : null,
+  );
+
+  return cell(t('times.title'), html`<b>${CLOCK}${hoursText(minutes, content)}</b>`, detail);
 }
 
 function openFindings(findings: JobFinding[], t: TFunction): Html {

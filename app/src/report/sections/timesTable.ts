@@ -1,0 +1,71 @@
+import type { Localizer } from '../../i18n/createLocalizer';
+import { joinDistinct } from '../../i18n/joinDistinct';
+import { hoursText, spanText } from '../../i18n/timeTexts';
+import { earliestFirst, entryMinutes, passesClockChange } from '../../rules/times/duration';
+import { sumTimes } from '../../rules/times/sums';
+import { TIME_KINDS, type TimeEntry } from '../../types/timeEntry';
+import type { ReportContent } from '../content';
+import { html, type Html } from '../html';
+import { EMPTY_CELL, listTable } from '../parts';
+
+export function timesTable(content: ReportContent): Html | null {
+  const { sheet, t } = content;
+  if (sheet.times.length === 0) return null;
+
+  const headings = [
+    t('reportTimes.day'),
+    t('reportTimes.kind'),
+    t('reportTimes.people'),
+    t('reportTimes.span'),
+    t('reportTimes.break'),
+    'km',
+    t('reportTimes.perPerson'),
+    t('reportTimes.total'),
+  ];
+  const rows = earliestFirst(sheet.times).map((entry) => rowHtml(entry, content));
+
+  return html`<section class="times">
+    ${listTable(headings, rows, t('times.title'))} ${sumsHtml(sheet.times, content)}
+  </section>`;
+}
+
+/** Every row has its day, because any row can be the first on a page. */
+function rowHtml(entry: TimeEntry, localizer: Localizer): Html {
+  const { t, format } = localizer;
+  const { day, kind, people, to, breakMinutes } = entry;
+  const { minutes, distanceKm } = sumTimes([entry]);
+
+  return html`<tr>
+    <td class="narrow">${format.date(day)}</td>
+    <td class="narrow">${t(`times.kinds.${kind}`)}</td>
+    <td>${joinDistinct(...people)}</td>
+    <td class="span">${spanHtml(entry, localizer)}</td>
+    <td class="narrow">${breakMinutes > 0 ? format.duration(breakMinutes) : EMPTY_CELL}</td>
+    <td class="narrow">${distanceKm > 0 ? format.number(distanceKm, 1) : EMPTY_CELL}</td>
+    <td class="narrow">${format.duration(entryMinutes(entry))}</td>
+    <td class="narrow">${to === null ? EMPTY_CELL : format.duration(minutes)}</td>
+  </tr>`;
+}
+
+/** The remarks explain a duration that is not simply the end less the start. */
+function spanHtml(entry: TimeEntry, localizer: Localizer): Html {
+  const { t } = localizer;
+
+  return html`<p>${spanText(entry, localizer)}</p>
+    <p class="remark muted">${passesClockChange(entry) && t('times.clockChange')}</p>
+    <p class="remark caution">${entry.to === null && t('times.notCounted')}</p>`;
+}
+
+/** The sums stand after the table, because a table's foot would be repeated on every page. */
+function sumsHtml(times: TimeEntry[], localizer: Localizer): Html {
+  const { t, format } = localizer;
+  const { minutes, minutesByKind } = sumTimes(times);
+  const byKind = TIME_KINDS.filter((kind) => minutesByKind[kind] > 0).map(
+    (kind) => `${t(`times.kinds.${kind}`)} ${format.duration(minutesByKind[kind])}`,
+  );
+
+  return html`<div class="sums">
+    <p class="muted">${joinDistinct(...byKind)}</p>
+    <b>${t('times.sum')} ${hoursText(minutes, localizer)}</b>
+  </div>`;
+}

@@ -1,0 +1,82 @@
+import { expect } from '@playwright/test';
+
+import { test, type Sample } from './print';
+import { anLmra } from '../../app/tests/fixtures/lmra';
+import { aPart } from '../../app/tests/fixtures/part';
+import { aTimeEntry } from '../../app/tests/fixtures/timeEntry';
+
+test('a signature is drawn, with its name and time', async ({ pagesOf }) => {
+  const signature = {
+    role: 'customer',
+    name: 'Ida Kern',
+    signedAt: '2027-01-07T14:34:00.000Z',
+  } as const;
+
+  const [unsigned] = await pagesOf({});
+  const [signed] = await pagesOf({ signatures: [signature] });
+
+  expect(signed?.text).toMatch(/For the customer Ida Kern · Thu, 7 Jan 2027.{1,4}15:34/);
+  expect(signed?.strokes.slice(unsigned?.strokes.length)).toHaveLength(1);
+});
+
+test('a job that changed after signing is printed like an unsigned one', async ({ pagesOf }) => {
+  const changed = await pagesOf({ signatures: [{ signedContent: 'The job as it was before' }] });
+
+  expect(changed).toEqual(await pagesOf({}));
+});
+
+test('an absent customer is stated beside the line for the technician', async ({ textOf }) => {
+  const text = await textOf({ signatures: [{ role: 'customer', isAbsent: true }] });
+
+  expect(text).toContain(
+    'For the contractor Name, date, signature Customer not on site For the customer Not signed',
+  );
+});
+
+const copies = <Item>(count: number, item: Item) => Array.from({ length: count }, () => item);
+
+/**
+ * Each sweep lengthens one section until the signatures have moved from the first page to the second.
+ * A step adds less than the signatures' height, so no sweep can jump over the page's end.
+ */
+const SWEEPS: Record<string, { counts: number[]; sample: (count: number) => Sample }> = {
+  notes: {
+    counts: [18, 26, 34, 42],
+    sample: (count) => ({ job: { notes: 'Marker\n'.repeat(count) } }),
+  },
+  times: {
+    counts: [10, 15, 20, 25],
+    sample: (count) => ({ sheet: { times: copies(count, aTimeEntry({ people: ['Marker'] })) } }),
+  },
+  parts: {
+    counts: [6, 11, 16, 21, 26],
+    sample: (count) => ({
+      sheet: { parts: copies(count, aPart({ name: 'Marker' })) },
+      lmras: [anLmra()],
+    }),
+  },
+  LMRAs: {
+    counts: [5, 8, 11, 14],
+    sample: (count) => ({ lmras: copies(count, { ...anLmra(), crew: ['Marker'], answers: [] }) }),
+  },
+};
+
+for (const [name, { counts, sample }] of Object.entries(SWEEPS)) {
+  test(`the signatures share a page with the end of the ${name}, at any length`, async ({
+    pagesOf,
+  }) => {
+    const signedPages = new Set<number>();
+
+    for (const count of counts) {
+      const pages = await pagesOf(sample(count));
+      const index = pages.findIndex(({ text }) => text.includes('For the customer'));
+      signedPages.add(index + 1);
+
+      expect(pages[index]?.text, `with ${count}`).toMatch(
+        /Marker.*For the customer.*Created with Turmlog/,
+      );
+    }
+
+    expect([...signedPages]).toEqual([1, 2]);
+  });
+}
