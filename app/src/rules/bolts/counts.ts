@@ -4,7 +4,7 @@ import type { BoltEntry } from '../../types/boltEntry';
 export const COUNT_FIELDS = ['boltCount', 'checkedCount', 'movedBolts'] as const;
 export type CountField = (typeof COUNT_FIELDS)[number];
 
-export type CountProblem =
+type CountProblem =
   | BoltNumbersProblem
   | { kind: 'notACount'; min: number; max: number }
   | { kind: 'moreCheckedThanExist' | 'moreMovedThanChecked'; max: number };
