@@ -50,12 +50,14 @@ export function useSigningGesture({ signature, isLocked, padWidth, onStroke }: O
     onDeactivate: () => onStroke(points.current),
     onFinalize: () => setDraft([]),
   });
-  // A tap on an empty pad is no signature, and is often only meant to close the keyboard.
   const dot = useTapGesture({
     testID: `dot-${signature.role}`,
     runOnJS: true,
-    enabled: !isLocked && isDrawn(signature),
-    onActivate: (touch) => onStroke([pointInBox(touch, padWidth)]),
+    enabled: !isLocked,
+    onActivate: (touch) => {
+      // A tap on an empty pad is no signature, and is often only meant to close the keyboard.
+      if (isDrawn(signature)) onStroke([pointInBox(touch, padWidth)]);
+    },
   });
 
   return { gesture: useCompetingGestures(draw, dot), draft };
