@@ -1,5 +1,5 @@
 import type { ReportContent } from './content';
-import { html } from './html';
+import { html, type Html } from './html';
 import { jobLine } from './parts';
 import { blades } from './sections/blades';
 import { boltsTable } from './sections/boltsTable';
@@ -25,12 +25,7 @@ export function reportHtml(content: ReportContent): string {
     heading(content),
     summary(content),
     jobAndTurbine(content),
-    findingsTable(content),
-    notes(content),
-    timesTable(content),
-    partsTable(content),
-    boltsTable(content),
-    html`<div class="closing">${lmraOverview(content)}${signaturesAndCredits(content)}</div>`,
+    ...workAndSignatures(content),
     ...blades(content),
     ...lmraPages(content),
     ...photoPages(content),
@@ -44,7 +39,22 @@ export function reportHtml(content: ReportContent): string {
         ${styles(fonts, jobLine(content))}
       </head>
       <body>
-        ${sections.filter((section) => section !== null)}
+        ${sections}
       </body>
     </html>`.markup;
+}
+
+function workAndSignatures(content: ReportContent): Html[] {
+  const signatures = signaturesAndCredits(content);
+  const sections = [
+    findingsTable(content),
+    notes(content),
+    timesTable(content),
+    partsTable(content),
+    boltsTable(content),
+    lmraOverview(content),
+  ].filter((section) => section !== null);
+  if (sections.length === 0) return [signatures];
+
+  return sections.map((section) => section(section === sections.at(-1) ? signatures : null));
 }

@@ -79,19 +79,23 @@ const OPENING = `
 const SHEET = `
   .times tr > :nth-child(n + 5) { text-align: right; }
   .span { width: 84pt; }
-  .sums { display: flex; justify-content: space-between; padding-top: 4pt; break-before: avoid; }
+  .sums { display: flex; justify-content: space-between; padding-top: 4pt; }
   .part-number { width: 19%; }
   .bolt-size { width: 12%; }
   .tool { width: 24%; }
   .moved { width: 13%; }`;
 
 /**
- * Nobody should sign a page that holds nothing else. So the signatures form one block with the LMRAs'
- * results, and that block takes the end of the notes or table before it along to a new page.
+ * The signatures take a table's last row along to a new page, or the last lines of the notes, among
+ * which they count as one line. WebKit ignores `break-before: avoid`, so iOS moves all LMRAs' results.
  */
 const CLOSING = `
-  .closing, .signing { break-inside: avoid; }
-  section:not(.halves) + .closing, .signing { break-before: avoid; }
+  .ending { break-before: avoid; }
+  .list .ending td { padding: 0; border: 0; }
+  .notes { widows: 3; }
+  .signing { display: inline-block; width: 100%; vertical-align: top; }
+  @supports (-webkit-touch-callout: none) { .lmras { break-inside: avoid; } }
+  .no-lmra { margin-top: 12pt; }
   .subject { margin-top: 10pt; font-size: 8pt; }
   .signature { display: flex; align-items: flex-end; height: 52pt; margin-bottom: 4pt; border-bottom: 0.75pt solid; }
   .signature svg { width: 100%; height: 100%; }

@@ -6,9 +6,10 @@ import { jointResult } from '../../rules/bolts/counts';
 import type { BoltEntry } from '../../types/boltEntry';
 import type { ReportContent } from '../content';
 import { html, type Html } from '../html';
-import { badge, EMPTY_CELL, listTable } from '../parts';
+import { badge, EMPTY_CELL } from '../parts';
+import { tableSection, type Section } from '../section';
 
-export function boltsTable(content: ReportContent): Html | null {
+export function boltsTable(content: ReportContent): Section | null {
   const { sheet, t } = content;
   if (sheet.bolts.length === 0) return null;
 
@@ -23,7 +24,7 @@ export function boltsTable(content: ReportContent): Html | null {
   ];
   const rows = sheet.bolts.map((entry) => rowHtml(entry, content));
 
-  return html`<section class="bolts">${listTable(headings, rows, t('bolts.title'))}</section>`;
+  return tableSection({ className: 'bolts', title: t('bolts.title'), headings, rows });
 }
 
 function rowHtml(entry: BoltEntry, content: ReportContent): Html {

@@ -13,6 +13,7 @@ export function signaturesAndCredits(content: ReportContent): Html {
   );
 
   return html`<div class="signing">
+    ${lmras.length === 0 && html`<p class="no-lmra">${t('report.noLmra')}</p>`}
     <p class="subject muted">${t('report.job')}: ${jobLine(content)}</p>
     ${signatureFields(content)}
     <footer class="muted">

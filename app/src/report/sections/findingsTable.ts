@@ -6,9 +6,10 @@ import type { ReportContent } from '../content';
 import { photoNumbers, severityBadge, stateLabel } from '../findingCells';
 import { numberFindings, type NumberedFinding } from '../findingNumbers';
 import { html, type Html } from '../html';
-import { asTyped, EMPTY_CELL, listTable } from '../parts';
+import { asTyped, EMPTY_CELL } from '../parts';
+import { tableSection, type Section } from '../section';
 
-export function findingsTable(content: ReportContent): Html | null {
+export function findingsTable(content: ReportContent): Section | null {
   const { findings, t } = content;
   if (findings.length === 0) return null;
 
@@ -23,7 +24,7 @@ export function findingsTable(content: ReportContent): Html | null {
   ];
   const rows = numberFindings(findings).map((finding) => rowHtml(finding, content));
 
-  return html`<section class="findings">${listTable(headings, rows, t('finding.many'))}</section>`;
+  return tableSection({ className: 'findings', title: t('finding.many'), headings, rows });
 }
 
 function rowHtml(finding: NumberedFinding, content: ReportContent): Html {

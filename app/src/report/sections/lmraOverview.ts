@@ -6,16 +6,17 @@ import { recordedCautions, recordedTone } from '../../rules/lmra/status';
 import type { Lmra } from '../../types/lmra';
 import type { ReportContent } from '../content';
 import { html, type Html } from '../html';
-import { badge, listTable } from '../parts';
+import { badge } from '../parts';
+import { tableSection, type Section } from '../section';
 
-export function lmraOverview(content: ReportContent): Html {
+export function lmraOverview(content: ReportContent): Section | null {
   const { lmras, t } = content;
-  if (lmras.length === 0) return html`<section>${t('report.noLmra')}</section>`;
+  if (lmras.length === 0) return null;
 
   const headings = [t('report.time'), t('report.result'), t('report.gust'), t('report.limit')];
   const rows = lmras.map((lmra) => rowHtml(lmra, content));
 
-  return html`<section>${listTable(headings, rows, t('lmra.longTitle'))}</section>`;
+  return tableSection({ className: 'lmras', title: t('lmra.longTitle'), headings, rows });
 }
 
 function rowHtml(lmra: Lmra, localizer: Localizer): Html {

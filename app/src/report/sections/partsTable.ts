@@ -1,9 +1,10 @@
 import { quantityText } from '../../i18n/partTexts';
 import type { ReportContent } from '../content';
-import { html, type Html } from '../html';
-import { EMPTY_CELL, listTable } from '../parts';
+import { html } from '../html';
+import { EMPTY_CELL } from '../parts';
+import { tableSection, type Section } from '../section';
 
-export function partsTable(content: ReportContent): Html | null {
+export function partsTable(content: ReportContent): Section | null {
   const { sheet, t } = content;
   if (sheet.parts.length === 0) return null;
 
@@ -25,5 +26,5 @@ export function partsTable(content: ReportContent): Html | null {
       </tr>`,
   );
 
-  return html`<section>${listTable(headings, rows, t('parts.title'))}</section>`;
+  return tableSection({ className: 'parts', title: t('parts.title'), headings, rows });
 }

@@ -6,9 +6,10 @@ import { sumTimes } from '../../rules/times/sums';
 import { TIME_KINDS, type TimeEntry } from '../../types/timeEntry';
 import type { ReportContent } from '../content';
 import { html, type Html } from '../html';
-import { EMPTY_CELL, listTable } from '../parts';
+import { EMPTY_CELL } from '../parts';
+import { tableSection, type Section } from '../section';
 
-export function timesTable(content: ReportContent): Html | null {
+export function timesTable(content: ReportContent): Section | null {
   const { sheet, t } = content;
   if (sheet.times.length === 0) return null;
 
@@ -24,9 +25,13 @@ export function timesTable(content: ReportContent): Html | null {
   ];
   const rows = earliestFirst(sheet.times).map((entry) => rowHtml(entry, content));
 
-  return html`<section class="times">
-    ${listTable(headings, rows, t('times.title'))} ${sumsHtml(sheet.times, content)}
-  </section>`;
+  return tableSection({
+    className: 'times',
+    title: t('times.title'),
+    headings,
+    rows,
+    sums: sumsHtml(sheet.times, content),
+  });
 }
 
 /** Every row has its day, because any row can be the first on a page. */
@@ -56,7 +61,6 @@ function spanHtml(entry: TimeEntry, localizer: Localizer): Html {
     <p class="remark caution">${entry.to === null && t('times.notCounted')}</p>`;
 }
 
-/** The sums stand after the table, because a table's foot would be repeated on every page. */
 function sumsHtml(times: TimeEntry[], localizer: Localizer): Html {
   const { t, format } = localizer;
   const { minutes, minutesByKind } = sumTimes(times);
