@@ -84,7 +84,10 @@ export function useEntryForm<L extends SheetList, Input extends object>(
   };
 }
 
-/** Asks before unsaved input is left. The returned function lifts that question, and then navigates. */
+/**
+ * Asks before unsaved input is left, and returns a function that leaves without asking. That function
+ * navigates in an effect, because the question is only switched off by the next render.
+ */
 function useLeave(hasUnsavedInput: boolean): (navigate: () => void) => void {
   const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
 

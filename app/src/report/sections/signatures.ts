@@ -12,9 +12,14 @@ export function signatureFields(content: ReportContent): Html {
   const technician = signatures.find(({ role }) => role === 'technician');
   const customer = signatures.find(({ role }) => role === 'customer');
 
+  const forContractor = technician
+    ? recorded(technician, content)
+    : blank(sender.technician.trim(), content);
+  const forCustomer = customer ? recorded(customer, content) : blank('', content);
+
   return html`<div class="halves">
-    ${field(t('report.forContractor'), technician ? recorded(technician, content) : blank(sender.technician.trim(), content))}
-    ${field(t('report.forCustomer'), customer ? recorded(customer, content) : blank('', content))}
+    ${field(t('report.forContractor'), forContractor)}
+    ${field(t('report.forCustomer'), forCustomer)}
   </div>`;
 }
 

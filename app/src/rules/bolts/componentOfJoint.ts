@@ -19,7 +19,9 @@ const COMPONENT_WORDS: [Component, RegExp][] = [
 
 /** Suggests a finding's component from the name of a joint, in German or English. */
 export function componentOfJoint(joint: string): Component {
-  const [component = null] = COMPONENT_WORDS.find(([, words]) => words.test(joint)) ?? [];
+  for (const [component, words] of COMPONENT_WORDS) {
+    if (words.test(joint)) return component;
+  }
 
-  return component;
+  return null;
 }

@@ -36,7 +36,7 @@ export function needsCheck({ to, overlapping }: WeekEntry): boolean {
   return to === null || overlapping.length > 0;
 }
 
-/** Returns the people by name. A shared drive's distance goes to its first person, to count once. */
+/** Returns the people in the order of their names. */
 export function splitByPerson(entries: WeekEntry[]): PersonEntries[] {
   const names = distinctPeople(entries.flatMap(({ people }) => people));
 
@@ -46,11 +46,18 @@ export function splitByPerson(entries: WeekEntry[]): PersonEntries[] {
       name,
       entries: entries
         .filter(({ people }) => includesPerson(people, name))
-        .map((entry) => ({
-          ...entry,
-          people: [name],
-          overlapping: includesPerson(entry.overlapping, name) ? [name] : [],
-          distanceKm: includesPerson(entry.people.slice(0, 1), name) ? entry.distanceKm : null,
-        })),
+        .map((entry) => entryOfPerson(entry, name)),
     }));
+}
+
+/** A shared drive's distance goes to its first person, so that it counts once. */
+function entryOfPerson(entry: WeekEntry, name: string): WeekEntry {
+  const isFirstPerson = includesPerson(entry.people.slice(0, 1), name);
+
+  return {
+    ...entry,
+    people: [name],
+    overlapping: includesPerson(entry.overlapping, name) ? [name] : [],
+    distanceKm: isFirstPerson ? entry.distanceKm : null,
+  };
 }

@@ -37,6 +37,7 @@ export function highlightMatch(name: string, typed: string): LabelPart[] {
   const hasWord = (text: string) => foldCompact(text).includes(word);
   if (word === '' || !hasWord(name)) return [{ text: name, matched: false }];
 
+  // Folding changes a text's length, so the loops look for the shortest piece that has the word.
   let end = 1;
   while (!hasWord(name.slice(0, end))) end++;
   let start = end - 1;

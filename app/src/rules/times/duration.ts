@@ -8,14 +8,15 @@ export function entryStart({ day, from, inWinterTime = [] }: Timing): Date {
   return momentOf(day, from, inWinterTime.includes('from'));
 }
 
-/** Returns null while the entry has no end. */
+/** Returns null while the entry has no end. An end before the start is on the next day. */
 export function entryEnd(entry: Timing): Date | null {
   const { day, to, inWinterTime = [] } = entry;
   if (to === null) return null;
 
-  const endOn = (endDay: string) => momentOf(endDay, to, inWinterTime.includes('to'));
+  const isWinterTime = inWinterTime.includes('to');
+  const sameDayEnd = momentOf(day, to, isWinterTime);
 
-  return endOn(day) < entryStart(entry) ? endOn(dayAfter(day, 1)) : endOn(day);
+  return sameDayEnd < entryStart(entry) ? momentOf(dayAfter(day, 1), to, isWinterTime) : sameDayEnd;
 }
 
 /** Returns the minutes that really passed for one person, less the break, or null without an end. */

@@ -30,6 +30,7 @@ export interface TimeInput {
 
 interface ParsedClock {
   time: string | null;
+  /** The clocks show a repeated time twice, in the night in which they go back. */
   isRepeated: boolean;
   problem: 'noStart' | 'notATime' | 'startAtMidnight' | 'skippedTime' | 'repeatedTime' | null;
 }
@@ -71,13 +72,16 @@ export function parseTimeInput(id: string, input: TimeInput): ParsedTimeInput {
     people,
     kind: input.kind,
     from: from.time,
+    // An entry with a bad break is saved without its end, so that it counts in no sum.
     to: breakMinutes === null ? null : to.time,
     ...(inWinterTime.length > 0 && { inWinterTime }),
     breakMinutes: breakMinutes ?? 0,
     distanceKm: distance?.value ?? null,
   };
 
-  return (entryMinutes(entry) ?? 0) < 0
+  const isBreakTooLong = (entryMinutes(entry) ?? 0) < 0;
+
+  return isBreakTooLong
     ? { ...parsed, entry: { ...entry, to: null }, breakProblem: 'breakTooLong' }
     : { ...parsed, entry };
 }
@@ -111,9 +115,9 @@ function parseEnd({ day, from, to }: TimeInput, start: ParsedClock): ParsedClock
 }
 
 function checkClockChange(day: string, time: string, { season }: ClockInput): ParsedClock {
-  const { length } = berlinMoments(day, time);
-  const isRepeated = length > 1;
-  if (length === 0) return withoutTime('skippedTime');
+  const moments = berlinMoments(day, time);
+  const isRepeated = moments.length > 1;
+  if (moments.length === 0) return withoutTime('skippedTime');
   if (isRepeated && season === null) return { time: null, isRepeated, problem: 'repeatedTime' };
 
   return { time, isRepeated, problem: null };

@@ -4,6 +4,7 @@ import type { TimeEntry } from '../../types/timeEntry';
 import { berlinDay, berlinTime } from '../berlin';
 import { HOUR_MILLIS, MINUTE_MILLIS } from '../time';
 
+/** Returns a moment as the form shows it. It has a season only in the hour that the clocks repeat. */
 export function clockInputAt(moment: Date): ClockInput {
   const text = berlinTime(moment);
   if (showsSameTime(moment, -1)) return { text, season: 'winterTime' };

@@ -1,6 +1,9 @@
 import { clockTime } from '../berlin';
 
-/** A number keypad has no colon, so a point, a comma or nothing may stand before the minutes. */
+/**
+ * A number keypad has no colon, so a point, a comma or nothing may stand before the minutes.
+ * The minutes always have two digits, so "730" is 07:30 and "17" is 17:00.
+ */
 const TYPED_TIME = /^(\d{1,2}?)[:., ]?([0-5]\d)?\s*(?:uhr|h)?$/i;
 const TYPED_BREAK = /^(?:(\d{1,3})\s*(?:min\.?)?|(\d{1,2}):([0-5]\d))$/i;
 

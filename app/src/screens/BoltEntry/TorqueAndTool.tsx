@@ -16,7 +16,7 @@ import { pressureFor } from '../../rules/bolts/tool';
 import { parseNumber } from '../../rules/typedNumber';
 import type { Wrench } from '../../types/torque';
 
-/** This option follows the ids of the saved wrenches. */
+/** Every other option is the id of a saved wrench. */
 const OTHER_OPTION = 'other';
 
 interface Props {
