@@ -82,6 +82,15 @@ test('a missing end can be entered in its job, and then counts', async () => {
   expect(screen.getByRole('heading', { name: 'Jana Brandt: 8:30 h' })).toBeVisible();
 });
 
+test('the CSV is named after its week', async () => {
+  const { sharing } = await openHours({ day: '2026-12-30' });
+  await tap('Previous week');
+
+  await tap('Share as CSV');
+
+  expect(sharing.shared).toEqual([expect.stringContaining('Turmlog_Hours_2026-W53.csv')]);
+});
+
 test('without a subscription, the CSV has the week that is shown', async () => {
   const { files, sharing } = await openHours(
     { day: '2026-12-30', kind: 'travel', from: '06:00', to: '07:15', distanceKm: 62 },
@@ -91,7 +100,6 @@ test('without a subscription, the CSV has the week that is shown', async () => {
 
   await tap('Share as CSV');
 
-  expect(sharing.shared).toEqual([expect.stringContaining('Turmlog_Hours_2026-W53.csv')]);
   expect(sharing.shared.flatMap((uri) => files.read(uri).toString().split('\r\n'))).toEqual([
     '\ufeffDay,Person,Kind,From,To,Break in min,Hours,km,Job,Turbine,Customer,Order number,Note',
     '2026-12-30,Jana Brandt,Travel,06:00,07:15,0,1.25,62,Service 1,WEA 07 · Windpark Nordfeld,Nordwind,A-1,',

@@ -75,14 +75,22 @@ test('a drive outlives an app that is killed before Done', async () => {
   expect(screen.getByRole('button', { name: 'Times · 2:00 h · 62 km' })).toBeVisible();
 });
 
-test('the next entry goes on from the last one, with its people', async () => {
+test('the next entry starts where the last one ended', async () => {
+  await openTimes();
+  await addTime('630', '730');
+
+  await tap(/^Next( entry)?$/);
+
+  expect(screen.getByLabelText('From')).toHaveDisplayValue('07:30');
+});
+
+test('the next entry has the people of the last one', async () => {
   await openTimes();
   await addTime('630', '730');
   await tap(/Murat Yilmaz/, 'checkbox');
 
   await tap(/^Next( entry)?$/);
 
-  expect(screen.getByLabelText('From')).toHaveDisplayValue('07:30');
   expect(screen.getByRole('checkbox', { name: /Murat Yilmaz/ })).not.toBeChecked();
 });
 

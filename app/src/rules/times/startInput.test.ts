@@ -16,10 +16,16 @@ test.each([
   expect(newTimeInput({ ...situation, job: { ...situation.job, status } }).day).toBe(day);
 });
 
-test("a new day starts with the LMRA's crew, and not at yesterday's end", () => {
+test("a new day starts with the LMRA's crew", () => {
   const input = newTimeInput({ ...situation, entries: [aTimeEntry({ day: '2027-01-07' })] });
 
-  expect(input).toMatchObject({ day: '2027-01-08', from: { text: '' }, chosenNames: ['Ole'] });
+  expect(input.chosenNames).toEqual(['Ole']);
+});
+
+test("a new day does not start at yesterday's end", () => {
+  const input = newTimeInput({ ...situation, entries: [aTimeEntry({ day: '2027-01-07' })] });
+
+  expect(input).toMatchObject({ day: '2027-01-08', from: { text: '' } });
 });
 
 test('the entry after a night shift starts on the next morning', () => {
