@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SignatureFields } from './SignatureFields';
 import { SignatureSection } from './SignatureSection';
 import { Choices } from '../../components/Choices';
-import { useConfirm } from '../../hooks/common/useConfirm';
+import { useConfirmDeleteSignature } from '../../hooks/signatures/useConfirmDeleteSignature';
 import type { SignatureForm } from '../../hooks/signatures/useSignatureForm';
 import { isDrawn } from '../../rules/signatures';
 
@@ -19,7 +19,7 @@ interface Props {
 /** A second tap clears the choice, since a job can also be finished with neither. */
 export function CustomerSignature({ form, showsErrors }: Props): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDeleteSignature();
   const [presence, setPresence] = useState(savedPresence(form));
 
   function choose(tapped: Presence): void {
@@ -29,7 +29,7 @@ export function CustomerSignature({ form, showsErrors }: Props): ReactElement {
       form.reset({ isAbsent: chosen === 'absent' });
     };
 
-    if (hasSigned(form)) confirm({ title: t('signature.deleteTitle'), action: 'delete' }, apply);
+    if (hasSigned(form)) confirmDelete(apply);
     else apply();
   }
 

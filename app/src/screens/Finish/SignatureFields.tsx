@@ -8,7 +8,7 @@ import { Input } from '../../components/Input';
 import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import { useConfirm } from '../../hooks/common/useConfirm';
+import { useConfirmDeleteSignature } from '../../hooks/signatures/useConfirmDeleteSignature';
 import type { SignatureForm } from '../../hooks/signatures/useSignatureForm';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { useLocalizer } from '../../i18n/LocaleProvider';
@@ -26,13 +26,13 @@ interface Props {
 export function SignatureFields({ form, showsErrors }: Props): ReactElement {
   const { t, format } = useLocalizer();
   const { outline } = useColors();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDeleteSignature();
   const { signature, isLocked, changeStrokes } = form;
   const { role, name, strokes, signedAt } = signature;
   const hasError = showsErrors && form.lacksName;
 
   function signAgain(): void {
-    confirm({ title: t('signature.deleteTitle'), action: 'delete' }, () => changeStrokes([]));
+    confirmDelete(() => changeStrokes([]));
   }
 
   return (

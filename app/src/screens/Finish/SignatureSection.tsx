@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import { Section } from '../../components/Section';
-import { useConfirm } from '../../hooks/common/useConfirm';
+import { useConfirmDeleteSignature } from '../../hooks/signatures/useConfirmDeleteSignature';
 import type { SignatureForm } from '../../hooks/signatures/useSignatureForm';
 
 /** The notices stand below the pad, so that it does not move between two strokes. */
@@ -13,10 +13,10 @@ export function SignatureSection({
   children,
 }: PropsWithChildren<{ form: SignatureForm }>): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDeleteSignature();
 
-  function confirmDelete(): void {
-    confirm({ title: t('signature.deleteTitle'), action: 'delete' }, () => form.changeStrokes([]));
+  function deleteOld(): void {
+    confirmDelete(() => form.changeStrokes([]));
   }
 
   return (
@@ -27,7 +27,7 @@ export function SignatureSection({
           tone="caution"
           title={t('signature.changed')}
           detail={t('signature.changedHint')}
-          action={{ label: t('signature.deleteOld'), onPress: confirmDelete }}
+          action={{ label: t('signature.deleteOld'), onPress: deleteOld }}
         />
       )}
       {form.saveError && <SaveErrorNotice error={form.saveError} onRetry={form.retry} />}
