@@ -13,7 +13,9 @@ test('a wrench is saved with its calibration date', async () => {
 
   await tap('Save wrench');
 
-  expect(await listWrenches(phone.databases.workDb)).toMatchObject([{ calibratedUntil: '2027-06-30' }]);
+  expect(await listWrenches(phone.databases.workDb)).toMatchObject([
+    { calibratedUntil: '2027-06-30' },
+  ]);
 });
 
 test('the converter says that the chosen wrench’s calibration has expired', async () => {
