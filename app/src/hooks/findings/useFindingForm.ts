@@ -38,6 +38,7 @@ export function useFindingForm({ jobId, start, saved }: Options): FindingForm {
   const remove = useDeleteFinding(jobId);
   const isSaved = saved !== undefined;
   const [startedUnsaved] = useState(!isSaved);
+  const [openedRadiusM] = useState(saved?.details.radiusM ?? null);
   const [edited, setEdited] = useState<FindingInput | null>(null);
   const [typedRadius, setTypedRadius] = useState<string | null>(null);
   const [saveError, setSaveError] = useState<Error | null>(null);
@@ -76,8 +77,11 @@ export function useFindingForm({ jobId, start, saved }: Options): FindingForm {
   }
 
   function changeRadius(text: string): void {
+    const { value } = parseNumber(text, RADIUS_RANGE_M);
+
     setTypedRadius(text);
-    change({ radiusM: parseNumber(text, RADIUS_RANGE_M).value });
+    // A mistyped radius leaves the one that the form opened with.
+    change({ radiusM: text.trim() === '' ? null : (value ?? openedRadiusM) });
   }
 
   function finish(onFinished: () => void): void {

@@ -31,6 +31,8 @@ export function useSignatureForm(
   const { workDb, now } = useServices();
   const jobId = records.job.id;
   const [edited, setEdited] = useState<Signature | null>(null);
+  // A name that is typed over an outdated signature replaces it only with the first new stroke.
+  const [newName, setNewName] = useState<string | null>(null);
   const [saveError, setSaveError] = useState<Error | null>(null);
   const mutation = useAppMutation({
     mutationKey: ['saveSignature'],
@@ -50,11 +52,14 @@ export function useSignatureForm(
   });
   const latest = edited ?? records.signatures.find((saved) => saved.role === role) ?? blank();
   const hasJobChanged = isOutdated(latest, signedContent);
-  const signature = hasJobChanged ? { ...latest, strokes: [] } : latest;
+  const signature = hasJobChanged
+    ? { ...latest, name: newName ?? latest.name, strokes: [] }
+    : latest;
   const hasName = signature.name.trim() !== '';
 
   function save(changed: Signature): void {
     setEdited(changed);
+    setNewName(null);
     mutation.mutate(changed, { onSettled: (_result, error) => setSaveError(error) });
   }
 
@@ -64,7 +69,7 @@ export function useSignatureForm(
     isLocked: edited === null && isDrawn(signature) && hasName,
     lacksName: isDrawn(signature) && !hasName,
     saveError,
-    changeName: (name) => save({ ...signature, name }),
+    changeName: (name) => (hasJobChanged ? setNewName(name) : save({ ...signature, name })),
     changeStrokes: (strokes) => save({ ...blank(), name: signature.name, strokes }),
     reset: ({ isAbsent }) => save({ ...blank(), isAbsent }),
     retry: () => save(latest),

@@ -25,7 +25,13 @@ export function useTimeForm(slot: EntrySlot<'times'>, start: TimeInput): TimeFor
     const problem = firstProblem(parsed, localizer);
 
     // The mistyped "1575" was the valid "157" a moment ago, which must not replace the original time.
-    return { entry: problem !== null && original ? original : parsed.entry, problem };
+    if (problem !== null && original) return { entry: original, problem };
+    // A new entry has no original, so it loses its end until its start is right, and counts in no sum.
+    if (parsed.from.problem !== null && slot.saved) {
+      return { entry: { ...slot.saved, to: null }, problem };
+    }
+
+    return { entry: parsed.entry, problem };
   });
 
   return { ...form, parsed: parseTimeInput(slot.id, form.input) };

@@ -72,20 +72,29 @@ export function isBlank(input: BoltInput): boolean {
 
 /** `opened` is the entry as the form found it. A mistyped number leaves its values in place. */
 export function toBoltEntry(input: BoltInput, opened: BoltEntry): BoltEntry {
-  const torque = parseNumber(input.torque);
-
   return {
     id: opened.id,
     joint: input.joint.trim(),
     size: input.size.trim(),
     grade: input.grade.trim(),
-    targetTorqueNm:
-      torque.problem?.kind === 'empty' ? null : (torque.value ?? opened.targetTorqueNm),
     tool: input.tool.trim(),
-    pressure: pressureOf(input),
     calibratedUntil: input.calibratedUntil,
+    ...settingToSave(input, opened),
     ...countsToSave(input, opened),
   };
+}
+
+function settingToSave(
+  input: BoltInput,
+  opened: BoltEntry,
+): Pick<BoltEntry, 'targetTorqueNm' | 'pressure'> {
+  const { value } = parseNumber(input.torque);
+  const isMistyped = value === null && input.torque.trim() !== '';
+  if (!isMistyped) return { targetTorqueNm: value, pressure: pressureOf(input) };
+
+  const isSameTool = input.tool.trim() === opened.tool;
+
+  return { targetTorqueNm: opened.targetTorqueNm, pressure: isSameTool ? opened.pressure : null };
 }
 
 function countsToSave(input: BoltInput, opened: BoltEntry): Pick<BoltEntry, CountField> {
