@@ -1,5 +1,7 @@
 :root {
   color-scheme: light dark;
+  /* Chromium would take a finger's stroke to the right for its own gesture to go back. */
+  overscroll-behavior: none;
   --sea: light-dark(#dce5f0, #0a1524);
   --abroad: light-dark(#eef2f7, #101a28);
   --land: light-dark(#fff, #1a2738);
