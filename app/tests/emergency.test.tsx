@@ -141,8 +141,8 @@ test('leaving the card stops following the phone', async () => {
 });
 
 test.each([
-  [false, ['Call 112', 'Call the control room']],
-  [true, ['Call the control room', 'Call 112']],
+  [false, ['Call 112', 'Call control room']],
+  [true, ['Call control room', 'Call 112']],
 ])('with offshore %s the calls come in the order %j', async (offshore, order) => {
   await openCard('denied', { controlRoom: '040 66969 210' }, { offshore });
 
@@ -156,7 +156,7 @@ test('a neighbour in the same farm has the control room’s number too', async (
   await tap('Change');
   await tap(/^WEA 08/);
 
-  await tap('Call the control room');
+  await tap('Call control room');
 
   expect(phone.links.dial).toHaveBeenCalledWith('+494066969210');
 });

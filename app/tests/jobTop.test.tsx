@@ -59,7 +59,7 @@ test('a control room’s number that is noted from the job can be called there',
   await type('Control room’s number', '040/66969-210');
   await tap('Done');
 
-  await tap('Call the control room');
+  await tap('Call control room');
 
   expect(phone.links.dial).toHaveBeenCalledWith('+494066969210');
 });

@@ -66,7 +66,7 @@ test('the control room is called from the turbine', async () => {
   const phone = await note('Control room’s number', '040/66969-210');
   await tap('Done');
 
-  await tap('Call the control room');
+  await tap('Call control room');
 
   expect(phone.links.dial).toHaveBeenCalledWith('+494066969210');
 });

@@ -16,7 +16,7 @@ const en = {
     none: 'No site notes',
     noneHint: 'Open a turbine to add some.',
     addControlRoom: 'Add control room',
-    callControlRoom: 'Call the control room',
+    callControlRoom: 'Call control room',
   },
   plan: {
     title: 'Farm plan',

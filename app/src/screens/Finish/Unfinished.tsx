@@ -42,7 +42,7 @@ export function Unfinished({ records }: { records: SignedJob }): ReactElement | 
     },
     {
       name: 'withoutResult',
-      count: sheet.bolts.filter(({ checkedCount }) => checkedCount === null).length,
+      count: sheet.bolts.filter((entry) => jointResult(entry) === 'unchecked').length,
       detail: undefined,
       open: () => navigation.navigate('Bolts', { jobId }),
     },
