@@ -1,7 +1,5 @@
 :root {
   color-scheme: light dark;
-  /* Chromium would take a finger's stroke to the right for its own gesture to go back. */
-  overscroll-behavior: none;
   --sea: light-dark(#dce5f0, #0a1524);
   --abroad: light-dark(#eef2f7, #101a28);
   --land: light-dark(#fff, #1a2738);
@@ -24,6 +22,11 @@
 .phone :is(input, textarea) {
   outline: none;
   field-sizing: content;
+}
+
+/* A finger draws on these. Chromium would otherwise take its stroke to scroll or to go back. */
+.phone [role='img'] {
+  touch-action: none;
 }
 
 .switches {
