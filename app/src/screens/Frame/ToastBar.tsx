@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -10,14 +11,17 @@ import { useShowToast, useToast } from '../../contexts/ToastContext';
 import { useColors } from '../../theme/colors';
 import { radius, size, space } from '../../theme/metrics';
 
-/** This offset puts the toast above the tab bar and above a screen's main button. */
+/** This offset puts the toast above a screen's main button. */
 const BOTTOM_OFFSET = 92;
+/** On a tab, the main button floats above the tab bar. */
+const TABS_BOTTOM_OFFSET = BOTTOM_OFFSET + size.control;
 
 export function ToastBar(): ReactElement | null {
   const colors = useColors();
   const toast = useToast();
   const showToast = useShowToast();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const offset = useRoute().name === 'Tabs' ? TABS_BOTTOM_OFFSET : BOTTOM_OFFSET;
+  const bottom = useSafeAreaInsets().bottom + offset;
   if (toast === null) return null;
 
   const { message, action } = toast;
