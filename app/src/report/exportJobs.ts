@@ -1,7 +1,7 @@
 import type { ReportContext } from './content';
 import { printReport, type PrintTools } from './printReport';
 import { berlinDay } from '../rules/berlin';
-import { createReportNamer } from '../rules/fileNames';
+import { createReportNamer, reportZipName } from '../rules/fileNames';
 import type { ExportOutcome } from '../types/export';
 import type { JobSummary, JobWithRecords } from '../types/job';
 import type { Services } from '../types/services';
@@ -58,7 +58,7 @@ export async function exportJobs(
     return [];
   }
 
-  const zipName = `Turmlog_${berlinDay(reportContext.createdAt)}${before ? `_${zipNumber}` : ''}.zip`;
+  const zipName = reportZipName(berlinDay(reportContext.createdAt), jobs, zipNumber);
   const { uri, result: remaining } = await writeZip(tools.files, zipName, addWhatFits);
 
   return { uri, kind: 'zip', zipNumber, pdfNames, failed, remaining };

@@ -1,4 +1,4 @@
-import { createReportNamer } from './fileNames';
+import { createReportNamer, reportZipName } from './fileNames';
 import { aJob } from '../../tests/fixtures/job';
 
 const STEM = '2027-01-07_Windpark-Nordfeld_WEA-07';
@@ -17,4 +17,19 @@ test('a name that is taken, in whichever case, gets a number', () => {
   const taken = [`${STEM}_OIL.pdf`, `${STEM}_Oil_2.pdf`];
 
   expect(createReportNamer(taken)(aJob({ title: 'Oil' }))).toBe(`${STEM}_Oil_3.pdf`);
+});
+
+test.each([
+  [['Küstenwind AG', 'Küstenwind AG'], 'Turmlog_2027-01-08_Kuestenwind-AG.zip'],
+  [['Küstenwind AG', 'Stadtwerke'], 'Turmlog_2027-01-08.zip'],
+  [['Küstenwind AG', ''], 'Turmlog_2027-01-08.zip'],
+  [['', ''], 'Turmlog_2027-01-08.zip'],
+])('the zip for the customers %j is named %s', (customers, name) => {
+  const jobs = customers.map((customer) => aJob({ customer }));
+
+  expect(reportZipName('2027-01-08', jobs, 1)).toBe(name);
+});
+
+test('a later zip of an export has its number', () => {
+  expect(reportZipName('2027-01-08', [aJob({ customer: '' })], 2)).toBe('Turmlog_2027-01-08_2.zip');
 });

@@ -35,6 +35,20 @@ export function uniquePdfName(stem: string, takenNames: Set<string>): string {
   return name;
 }
 
+/** A zip whose jobs all have one customer is named after them, so that it reaches no other. */
+export function reportZipName(
+  day: string,
+  jobs: Pick<Job, 'customer'>[],
+  zipNumber: number,
+): string {
+  const customers = [...new Set(jobs.map(({ customer }) => customer))];
+  const parts = ['Turmlog', day];
+  if (customers.length === 1) parts.push(...customers.map(toFileNamePart));
+  if (zipNumber > 1) parts.push(String(zipNumber));
+
+  return `${parts.filter(Boolean).join('_')}.zip`;
+}
+
 export function fileNameOf(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
