@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Format } from '../../i18n/createLocalizer';
 import { useLocalizer } from '../../i18n/LocaleProvider';
 import { formatBoltNumbers } from '../../rules/bolts/boltNumbers';
-import { COUNT_FIELDS, parseCounts } from '../../rules/bolts/counts';
+import { hasCountProblem, parseCounts } from '../../rules/bolts/counts';
 import {
   isBlank,
   jointAfter,
@@ -34,9 +34,8 @@ export function useBoltForm(
   const [opened] = useState(slot.saved ?? jointAfter(last, slot.id));
 
   function findProblem(input: BoltInput): string | null {
-    const counts = parseCounts(input);
     const hasBadTorque = input.torque.trim() !== '' && parseNumber(input.torque).problem !== null;
-    if (hasBadTorque || COUNT_FIELDS.some((field) => counts[field].problem)) {
+    if (hasBadTorque || hasCountProblem(parseCounts(input))) {
       return t('bolts.problems.numbers');
     }
 

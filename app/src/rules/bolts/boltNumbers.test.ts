@@ -27,8 +27,8 @@ test('three or more neighbours are written as a range', () => {
   expect(formatBoltNumbers([7, 8, 41, 42, 43])).toBe('7, 8, 41–43');
 });
 
-test('written numbers are read back as they were', () => {
-  fc.assert(
+test('written numbers are read back as they were', async () => {
+  await fc.assert(
     fc.property(fc.uniqueArray(fc.integer({ min: 1, max: 20 })), (numbers) => {
       const bolts = [...numbers].sort((a, b) => a - b);
 

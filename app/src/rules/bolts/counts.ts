@@ -26,6 +26,10 @@ export function parseCounts(texts: Record<CountField, string>): TypedCounts {
   return { boltCount, checkedCount, movedBolts };
 }
 
+export function hasCountProblem(counts: TypedCounts): boolean {
+  return COUNT_FIELDS.some((field) => counts[field].problem !== null);
+}
+
 export function jointResult({
   checkedCount,
   movedBolts,

@@ -1,4 +1,4 @@
-import { COUNT_FIELDS, jointResult, parseCounts, type CountField } from './counts';
+import { hasCountProblem, jointResult, parseCounts, type CountField } from './counts';
 import { pressureFor } from './tool';
 import type { BoltEntry } from '../../types/boltEntry';
 import type { Wrench } from '../../types/torque';
@@ -9,15 +9,15 @@ export interface BoltInput
   extends
     Pick<BoltEntry, 'joint' | 'size' | 'grade' | 'tool' | 'calibratedUntil'>,
     Record<CountField | 'torque', string> {
-  /** Such a tool has a typed name and no chart. */
+  /** "Other tool" is not a saved wrench, so it has a typed name and no chart. */
   isOtherTool: boolean;
-  /** A pressure is held together with its torque, so that it never counts for another one. */
+  /** The setting pairs a pressure with its torque, so that it is never shown for another torque. */
   setting: { torqueNm: number | null; pressure: BoltEntry['pressure'] } | null;
 }
 
 export const OTHER_TOOL = { isOtherTool: true, tool: '', calibratedUntil: null, setting: null };
 
-/** A new joint starts with the tool of the last one. A torque that merely looks right is not offered. */
+/** A new joint takes the last one's tool. It does not take its torque, which may be wrong here. */
 export function jointAfter(last: BoltEntry | undefined, id: string): BoltEntry {
   return {
     id,
@@ -99,10 +99,9 @@ function settingToSave(
 
 function countsToSave(input: BoltInput, opened: BoltEntry): Pick<BoltEntry, CountField> {
   const counts = parseCounts(input);
-  const hasProblem = COUNT_FIELDS.some((field) => counts[field].problem);
 
   // The three values of an earlier result stay together, so that they never contradict each other.
-  if (hasProblem && jointResult(opened) !== 'unchecked') {
+  if (hasCountProblem(counts) && jointResult(opened) !== 'unchecked') {
     const { boltCount, checkedCount, movedBolts } = opened;
 
     return { boltCount, checkedCount, movedBolts };

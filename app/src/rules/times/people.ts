@@ -5,7 +5,7 @@ const SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 's
  * Returns the same key for "Jörg Müller" and "mueller, joerg". The search's `foldWords` goes too
  * far for names, since it would make one person of Michael and Michal.
  */
-export function personKey(name: string): string {
+function personKey(name: string): string {
   const plain = name
     .normalize()
     .toLowerCase()

@@ -18,9 +18,9 @@ import {
   viewOfAll,
   zoomedAt,
 } from './layout/view';
+import { MarkerButtons } from './MarkerButtons';
 import { PlanControls } from './PlanControls';
 import { PlanDrawing } from './PlanDrawing';
-import { MarkerButtons } from './MarkerButtons';
 import { Column } from '../../components/Layout';
 import { distanceM } from '../../rules/geo';
 import type { Fix } from '../../types/location';

@@ -10,6 +10,7 @@ import { usePendingPhotos } from '../../hooks/photos/usePendingPhotos';
 import { findingTitle } from '../../i18n/findingTexts';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { useLocalizer } from '../../i18n/LocaleProvider';
+import { jointResult } from '../../rules/bolts/counts';
 import type { SignedJob } from '../../rules/signatures';
 
 const MAX_NAMED_FINDINGS = 2;
