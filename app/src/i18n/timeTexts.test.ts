@@ -1,7 +1,8 @@
 import { createLocalizer } from './createLocalizer';
 import { sheetFields } from './restore/sheetFields';
-import { timingText } from './timeTexts';
+import { hoursByKindText, timingText } from './timeTexts';
 import { aTimeEntry } from '../../tests/fixtures/timeEntry';
+import { sumTimes } from '../rules/times/sums';
 
 const german = createLocalizer('de', 'metric');
 
@@ -9,6 +10,12 @@ test('a night shift says that it ends the next day and passes a clock change', (
   const night = aTimeEntry({ day: '2027-03-27', from: '22:00', to: '06:00' });
 
   expect(timingText(night, german)).toBe('22:00–06:00 (Folgetag) · Zeitumstellung');
+});
+
+test('the hours by kind leave out a kind without any', () => {
+  const sums = sumTimes([aTimeEntry(), aTimeEntry({ kind: 'travel', from: '06:30', to: '07:30' })]);
+
+  expect(hoursByKindText(sums, german)).toBe('Arbeit\u00a010:00 · Fahrt\u00a02:00');
 });
 
 test('Restore shows every field in which two time entries can differ', () => {

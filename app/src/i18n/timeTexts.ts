@@ -2,10 +2,20 @@ import type { Localizer } from './createLocalizer';
 import { joinDistinct } from './joinDistinct';
 import { berlinDay } from '../rules/berlin';
 import { entryEnd, passesClockChange } from '../rules/times/duration';
-import type { TimeEntry } from '../types/timeEntry';
+import type { TimeSums } from '../rules/times/sums';
+import { TIME_KINDS, type TimeEntry } from '../types/timeEntry';
 
 export function hoursText(minutes: number, { t, format }: Localizer): string {
   return t('times.hours', { duration: format.duration(minutes) });
+}
+
+/** Returns a line such as "Work 5:00 · Travel 2:00". */
+export function hoursByKindText({ minutesByKind }: TimeSums, { t, format }: Localizer): string {
+  return joinDistinct(
+    ...TIME_KINDS.filter((kind) => minutesByKind[kind] > 0).map(
+      (kind) => `${t(`times.kinds.${kind}`)}\u00a0${format.duration(minutesByKind[kind])}`,
+    ),
+  );
 }
 
 /** Travel is invoiced in kilometres, whatever units the app shows elsewhere. */

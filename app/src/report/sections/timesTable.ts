@@ -1,9 +1,9 @@
 import type { Localizer } from '../../i18n/createLocalizer';
 import { joinDistinct } from '../../i18n/joinDistinct';
-import { hoursText, spanText } from '../../i18n/timeTexts';
+import { hoursByKindText, hoursText, spanText } from '../../i18n/timeTexts';
 import { earliestFirst, entryMinutes, passesClockChange } from '../../rules/times/duration';
 import { sumTimes } from '../../rules/times/sums';
-import { TIME_KINDS, type TimeEntry } from '../../types/timeEntry';
+import type { TimeEntry } from '../../types/timeEntry';
 import type { ReportContent } from '../content';
 import { html, type Html } from '../html';
 import { EMPTY_CELL } from '../parts';
@@ -62,14 +62,10 @@ function spanHtml(entry: TimeEntry, localizer: Localizer): Html {
 }
 
 function sumsHtml(times: TimeEntry[], localizer: Localizer): Html {
-  const { t, format } = localizer;
-  const { minutes, minutesByKind } = sumTimes(times);
-  const byKind = TIME_KINDS.filter((kind) => minutesByKind[kind] > 0).map(
-    (kind) => `${t(`times.kinds.${kind}`)} ${format.duration(minutesByKind[kind])}`,
-  );
+  const sums = sumTimes(times);
 
   return html`<div class="sums">
-    <p class="muted">${joinDistinct(...byKind)}</p>
-    <b>${t('times.sum')} ${hoursText(minutes, localizer)}</b>
+    <p class="muted">${hoursByKindText(sums, localizer)}</p>
+    <b>${localizer.t('times.sum')} ${hoursText(sums.minutes, localizer)}</b>
   </div>`;
 }

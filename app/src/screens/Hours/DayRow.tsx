@@ -10,10 +10,10 @@ import { Touchable } from '../../components/Touchable';
 import { entryWarnings } from '../../i18n/hoursTexts';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { useLocalizer } from '../../i18n/LocaleProvider';
+import { hoursByKindText } from '../../i18n/timeTexts';
 import type { WeekEntry } from '../../rules/hours/weekHours';
 import { sumTimes } from '../../rules/times/sums';
 import { space } from '../../theme/metrics';
-import { TIME_KINDS } from '../../types/timeEntry';
 
 interface Props {
   day: string;
@@ -24,18 +24,17 @@ interface Props {
 /** Shows one person's sum for a day. A tap shows the entries that make it up. */
 export function DayRow({ day, entries, onOpenTimes }: Props): ReactElement {
   const localizer = useLocalizer();
-  const { t, format } = localizer;
+  const { format } = localizer;
   const [isExpanded, setIsExpanded] = useState(false);
-  const { minutes, minutesByKind } = sumTimes(entries);
-  const kinds = TIME_KINDS.filter((kind) => minutesByKind[kind] > 0).map(
-    (kind) => `${t(`times.kinds.${kind}`)}\u00a0${format.duration(minutesByKind[kind])}`,
-  );
+  const sums = sumTimes(entries);
+  const total = format.duration(sums.minutes);
+  const byKind = hoursByKindText(sums, localizer);
   const warning = joinDistinct(...entries.flatMap((entry) => entryWarnings(entry, localizer)));
 
   return (
     <>
       <Touchable
-        aria-label={joinDistinct(format.day(day), format.duration(minutes), ...kinds, warning)}
+        aria-label={joinDistinct(format.day(day), total, byKind, warning)}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
@@ -44,12 +43,12 @@ export function DayRow({ day, entries, onOpenTimes }: Props): ReactElement {
             <Text variant="label" grow>
               {format.day(day)}
             </Text>
-            <Text variant="label">{format.duration(minutes)}</Text>
+            <Text variant="label">{total}</Text>
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="outline" />
           </Row>
-          {kinds.length > 0 && (
+          {byKind !== '' && (
             <Text variant="caption" color="textMuted">
-              {joinDistinct(...kinds)}
+              {byKind}
             </Text>
           )}
           {warning !== '' && (
