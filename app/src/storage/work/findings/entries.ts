@@ -1,3 +1,4 @@
+import { entryOrder } from './entryOrder';
 import { joinParagraphs } from '../../../rules/restore/joinTexts';
 import type { SqlDriver, SqlReader } from '../../../types/database';
 import { findingDetailsSchema, type FindingEntry } from '../../../types/finding';
@@ -12,13 +13,13 @@ export const DETAIL_COLUMNS = findingDetailsSchema
   .join();
 
 export const FOUND_ON = `(SELECT day FROM findingEntries WHERE findingId = entry.findingId
-  ORDER BY state != 'new', day)`;
+  ORDER BY ${entryOrder('findingEntries')})`;
 
 /** Lists a finding's entries from the first to the latest. */
 export function listEntries(db: SqlReader, findingId: string): Promise<FindingEntry[]> {
   return db.getAllAsync(
     `SELECT * FROM findingEntries WHERE findingId = ?
-     ORDER BY state != 'new', day, jobCreatedAt, jobId`,
+     ORDER BY ${entryOrder('findingEntries')}`,
     [findingId],
   );
 }

@@ -1,4 +1,5 @@
 import { DETAIL_COLUMNS, FOUND_ON } from './entries';
+import { entryOrder } from './entryOrder';
 import type { SqlReader } from '../../../types/database';
 import type { FindingDetails, OpenFinding } from '../../../types/finding';
 import { type ListedTurbine, listedTurbineSchema } from '../../../types/job';
@@ -22,7 +23,7 @@ export async function listOpenFindings(db: SqlReader, turbineId?: string): Promi
        ${FOUND_ON} AS foundOn, ${DETAIL_COLUMNS},
        (SELECT jobId FROM findingEntries JOIN jobs ON jobs.id = jobId
         WHERE findingId = entry.findingId
-        ORDER BY state = 'new', day DESC, jobCreatedAt DESC) AS jobId
+        ORDER BY ${entryOrder('findingEntries', 'DESC')}) AS jobId
      FROM openFindings JOIN findingEntries AS entry USING (findingId, jobId)
      JOIN findings ON id = findingId
      ${turbineId ? 'WHERE openFindings.turbineId = ?' : ''}
