@@ -4,6 +4,7 @@ import { SeverityBadge } from './SeverityBadge';
 import { findingPlace, findingTitle } from '../../i18n/findingTexts';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { useLocalizer } from '../../i18n/LocaleProvider';
+import { isOverdue } from '../../rules/findings/isOverdue';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import type { FindingDetails } from '../../types/finding';
 import { Icon } from '../Icon';
@@ -41,9 +42,11 @@ export function FindingRow({
   const title = findingTitle(details, localizer);
   const subtitle = detail ?? findingPlace(details, localizer);
   const showsDue = today !== undefined && dueDate !== null;
-  const isOverdue = showsDue && dueDate < today;
+  const showsOverdue = showsDue && isOverdue(dueDate, today);
   const due = showsDue
-    ? t(isOverdue ? 'finding.overdue' : 'finding.due', { date: format.shortDate(dueDate, today) })
+    ? t(showsOverdue ? 'finding.overdue' : 'finding.due', {
+        date: format.shortDate(dueDate, today),
+      })
     : null;
   const fixed = isFixed ? t('finding.states.fixed') : null;
 
@@ -57,12 +60,12 @@ export function FindingRow({
           {fixed}
         </IconLine>
       )}
-      {isOverdue && (
+      {showsOverdue && (
         <IconLine icon="clock-alert-outline" color="caution" weight="semibold">
           {due}
         </IconLine>
       )}
-      {showsDue && !isOverdue && (
+      {showsDue && !showsOverdue && (
         <Text variant="caption" color="textMuted">
           {due}
         </Text>

@@ -1,6 +1,7 @@
 import type { Localizer } from '../../i18n/createLocalizer';
 import { componentName, findingTitle, radiusText } from '../../i18n/findingTexts';
 import { joinDistinct } from '../../i18n/joinDistinct';
+import { isOverdue } from '../../rules/findings/isOverdue';
 import type { FindingDetails, JobFinding } from '../../types/finding';
 import type { ReportContent } from '../content';
 import { photoNumbers, severityBadge, stateLabel } from '../findingCells';
@@ -76,8 +77,8 @@ function dueHtml(
 ): Html {
   if (dueDate === null) return html`${EMPTY_CELL}`;
 
-  const isOverdue = state !== 'fixed' && dueDate < job.date;
+  const showsOverdue = state !== 'fixed' && isOverdue(dueDate, job.date);
 
   return html`<p>${format.date(dueDate)}</p>
-    ${isOverdue && html`<b class="caution">${t('finding.overdue')}</b>`}`;
+    ${showsOverdue && html`<b class="caution">${t('finding.overdue')}</b>`}`;
 }

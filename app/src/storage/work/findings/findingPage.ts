@@ -1,5 +1,6 @@
 import { listOpenFindings, readableTurbine, TURBINE_JSON } from './openFindings';
 import { groupByFarm } from '../../../rules/farmGroups';
+import { isOverdue } from '../../../rules/findings/isOverdue';
 import { urgentFirst } from '../../../rules/findings/urgentFirst';
 import type { SqlReader } from '../../../types/database';
 import type { OpenFinding } from '../../../types/finding';
@@ -14,12 +15,14 @@ interface PageOptions {
 }
 
 /** A site has the turbines with the same farm name in one municipality. A farm can have several. */
-interface SiteRow extends OpenCounts {
+interface Site extends OpenCounts {
   turbineIds: string;
   /** One of the turbines stands for the site. */
   turbineId: string;
   turbine: string;
 }
+
+type SiteRow = Omit<Site, 'overdue'> & { dueDates: string | null };
 
 /** Counts all open findings, and reads those of the first farms. */
 export async function readFindingPage(
@@ -56,21 +59,26 @@ export async function readFindingPage(
 }
 
 /** Sites with an overdue finding come first, then those with a major one, and then the rest by name. */
-function listSites(db: SqlReader, today: string, turbineId?: string): Promise<SiteRow[]> {
-  return db.getAllAsync(
+async function listSites(db: SqlReader, today: string, turbineId?: string): Promise<Site[]> {
+  const rows = await db.getAllAsync<SiteRow>(
     `WITH turbines AS (
        SELECT turbineId, findingId, count(*) AS open,
-              total(dueDate < ?) AS overdue, total(severity = 'major') AS major
+              group_concat(dueDate) AS dueDates, total(severity = 'major') AS major
        FROM openFindings ${turbineId ? 'WHERE turbineId = ?' : ''}
        GROUP BY turbineId),
      copies AS (
        SELECT turbines.*, ${TURBINE_JSON} AS turbine FROM turbines JOIN findings ON id = findingId)
      SELECT group_concat(turbineId) AS turbineIds, turbineId, turbine,
-            sum(open) AS open, sum(overdue) AS overdue, sum(major) AS major
+            sum(open) AS open, group_concat(dueDates) AS dueDates, sum(major) AS major
      FROM copies
      GROUP BY json_extract(turbine, '$.windFarm', '$.municipality', '$.district')
-     ORDER BY sum(overdue) = 0, sum(major) = 0,
-              coalesce(turbine ->> 'windFarm', turbine ->> 'municipality')`,
-    turbineId ? [today, turbineId] : [today],
+     ORDER BY sum(major) = 0, coalesce(turbine ->> 'windFarm', turbine ->> 'municipality')`,
+    turbineId ? [turbineId] : [],
   );
+  const sites = rows.map(({ dueDates, ...site }) => ({
+    ...site,
+    overdue: dueDates?.split(',').filter((dueDate) => isOverdue(dueDate, today)).length ?? 0,
+  }));
+
+  return sites.sort((a, b) => Number(b.overdue > 0) - Number(a.overdue > 0));
 }
