@@ -12,6 +12,10 @@ const OTHER_STOP = { ...STOP, jobId: 'other' };
 const DRAFT = { form: aForm(), touchedAt: MORNING.toISOString() };
 const YESTERDAY = minutesLater(-24 * 60).toISOString();
 const LEFT_RUNNING = { status: 'done', stateLeft: 'running' } as const;
+const THUNDER_AFTER_GO = aSituation({
+  recentLmras: [GO],
+  weather: aWeather({ always: { thunder: true } }),
+});
 
 function statusOf(
   job: Partial<JobSummary>,
@@ -60,21 +64,31 @@ test('today’s go does not hide that the turbine was left stopped', () => {
   });
 });
 
-test.each(['new', 'stillThere'])('today’s go does not hide a done job’s %s finding', (state) => {
-  const findingCounts = { new: 0, fixed: 0, stillThere: 0, [state]: 1 };
-
-  expect(statusOf({ ...LEFT_RUNNING, findingCounts, latestLmra: GO }, [GO]).kind).toBe('done');
+test('today’s go gives way to a turbine that was left running', () => {
+  expect(statusOf({ ...LEFT_RUNNING, latestLmra: GO }, [GO]).kind).toBe('done');
 });
 
-test('a go is a caution once the weather has turned', () => {
-  const situation = aSituation({
-    recentLmras: [GO],
-    weather: aWeather({ always: { thunder: true } }),
-  });
+test('weather that turns after a job is done does not hide the state left', () => {
+  const job = aJobSummary({ status: 'done', stateLeft: 'stopped', latestLmra: GO });
 
-  expect(jobStatus(aJobSummary({ latestLmra: GO }), situation, null, MORNING)).toMatchObject({
-    status: { tone: 'caution' },
-  });
+  expect(jobStatus(job, THUNDER_AFTER_GO, null, MORNING)).toEqual({ kind: 'done', tone: 'stop' });
+});
+
+test.each(['new', 'stillThere', 'fixed'])(
+  'today’s go does not hide a done job’s %s finding',
+  (state) => {
+    const findingCounts = { new: 0, fixed: 0, stillThere: 0, [state]: 1 };
+
+    expect(statusOf({ status: 'done', findingCounts, latestLmra: GO }, [GO]).kind).toBe('done');
+  },
+);
+
+test('a go is a caution once the weather has turned', () => {
+  expect(jobStatus(aJobSummary({ latestLmra: GO }), THUNDER_AFTER_GO, null, MORNING)).toMatchObject(
+    {
+      status: { tone: 'caution' },
+    },
+  );
 });
 
 test('a go is not green before the situation has loaded', () => {

@@ -31,6 +31,9 @@ export function jobStatus(
   const today = berlinDay(now);
   const stops = activeStops(situation?.recentLmras ?? [], now);
   const current = currentLmra(job, situation, stops, now);
+  const done = { kind: 'done', tone: stateLeftTone(job.stateLeft, situation) } as const;
+  if (current?.status.tone === 'stop') return current;
+  if (job.status === 'done' && hasOutcome(job)) return done;
   if (current && current.status.tone !== 'go') return current;
 
   const stop = stops.at(-1);
@@ -38,26 +41,20 @@ export function jobStatus(
   if (draft && berlinDay(draft.touchedAt) === today) return { kind: 'draft', draft };
   if (current && goSpeaksFor(job, today)) return current;
 
-  if (job.status === 'done') return { kind: 'done', tone: stateLeftTone(job.stateLeft, situation) };
+  if (job.status === 'done') return done;
   if (job.date < today) return { kind: 'overdue' };
   return { kind: situation === null ? 'loading' : 'window' };
 }
 
-/**
- * A row does not say what its go was for. So a go stands for no later day or other activity, and
- * never for the turbine's condition.
- */
+/** A row does not say what its go was for, so a go stands for no later day or other activity. */
 function goSpeaksFor(job: JobSummary, today: string): boolean {
   if (job.date > today) return false;
-  if (job.status === 'done') return !leftAFault(job);
 
   return job.activity === null || job.activity === job.latestLmra?.activity;
 }
 
-function leftAFault({ stateLeft, findingCounts }: JobSummary): boolean {
-  const leftFindings = findingCounts.new + findingCounts.stillThere > 0;
-
-  return leftFindings || stateLeft === 'limited' || stateLeft === 'stopped';
+function hasOutcome({ stateLeft, findingCounts }: JobSummary): boolean {
+  return stateLeft !== null || Object.values(findingCounts).some((count) => count > 0);
 }
 
 /** A stop that still stands counts even if a wrong clock dated the job's last LMRA to another day. */
