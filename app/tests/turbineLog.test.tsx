@@ -51,6 +51,16 @@ test('the condition leads to the findings of that turbine alone', async () => {
   expect(screen.getByRole('heading', { name: '2 open findings' })).toBeVisible();
 });
 
+test('the log comes before the register’s facts', async () => {
+  await (await aPhoneWithJob()).openApp();
+
+  await openTurbine();
+
+  const [first, second] = screen.getAllByText(/^(Log|Hub height)$/);
+  expect(first).toHaveTextContent('Log');
+  expect(second).toHaveTextContent('Hub height');
+});
+
 test('the log says what a job fixed', async () => {
   const phone = await aPhoneWithFindings();
   await setFindingState(phone.databases.workDb, 'job-1', { id: 'Rust', state: 'fixed' }, MORNING);

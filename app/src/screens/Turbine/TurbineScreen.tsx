@@ -67,11 +67,11 @@ export function TurbineScreen({ navigation, route }: ScreenProps<'Turbine'>): Re
             {isRoughRegisterPosition(turbine) && (
               <Notice tone="caution" title={t('turbine.rough')} detail={t('turbine.roughHint')} />
             )}
+            <TurbineFindings turbineId={turbineId} />
+            <TurbineLog turbineId={turbineId} />
             <Facts turbine={turbine} />
             <LocationFacts turbine={turbine} />
             <SiteNotesCard turbine={turbine} />
-            <TurbineFindings turbineId={turbineId} />
-            <TurbineLog turbineId={turbineId} />
             <Credits turbine={turbine} />
           </ScrollBody>
         )}
