@@ -74,8 +74,19 @@ test('without a subscription, the CSV has every field of a finding', async () =>
 
   expect(sharedLines(phone)).toEqual([
     '\ufeffWind farm or place,Turbine,MaStR number,Component,Description,Severity,Action,Due,Found on,Blade,Side,Radius in m,Damage,Category',
-    `Windpark Nordfeld,WEA 07 · Windpark Nordfeld,${aTurbine().id},Blade,Gap,Major,Laminate,2027-01-15,2027-01-05,B,Trailing edge,21.5,Crack,4`,
+    `Windpark Nordfeld,WEA 07,${aTurbine().id},Blade,Gap,Major,Laminate,2027-01-15,2027-01-05,B,Trailing edge,21.5,Crack,4`,
   ]);
+});
+
+test('the CSV keeps Excel from reading a turbine’s name as a date', async () => {
+  const phone = await aPhone();
+  const turbine = aTurbine({ name: '1.2' });
+  await storeOpenFinding(phone.databases.workDb, 'Rust', { job: { turbine } });
+  await openList(phone);
+
+  await tap('Share as CSV');
+
+  expect(sharedLines(phone)[1]).toContain(',No. 1.2,');
 });
 
 test('the CSV also has the farms that the user has not scrolled to', async () => {

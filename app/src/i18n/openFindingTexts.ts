@@ -1,6 +1,5 @@
 import type { Localizer } from './createLocalizer';
 import { findingPlace, findingTitle } from './findingTexts';
-import { nameAndSite } from '../rules/turbineLabels';
 import type { Fact } from '../types/fact';
 import type { OpenFinding } from '../types/finding';
 import type { FarmFindings } from '../types/findingPage';
@@ -45,8 +44,10 @@ function cellsOf(
 
   return {
     site,
-    // Excel would turn a bare name such as "1.2" or "03" into a date or a number.
-    turbine: nameAndSite(turbine),
+    // Excel would turn a name without a letter, such as "1.2" or "03", into a date or a number.
+    turbine: /[a-z]/i.test(turbine.name)
+      ? turbine.name
+      : t('openFindings.numbered', { name: turbine.name }),
     registerNumber: turbine.id,
     component: component && t(`finding.components.${component}`),
     description: findingTitle(details, localizer),
