@@ -14,7 +14,8 @@ export type TabParams = {
   Map: undefined;
   Search: undefined;
   Favorites: undefined;
-  Jobs: undefined;
+  /** A new `createdJobId` turns the list to the open jobs. */
+  Jobs: { createdJobId: string } | undefined;
   Tools: undefined;
 };
 

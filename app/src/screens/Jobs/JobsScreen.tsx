@@ -1,4 +1,4 @@
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,19 +11,20 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
+import { useJobFilter } from '../../hooks/jobs/useJobFilter';
 import { useJobList } from '../../hooks/jobs/useJobList';
 import { useJobSelection } from '../../hooks/jobs/useJobSelection';
 import { space } from '../../theme/metrics';
-import type { Job } from '../../types/job';
 import type { TabScreenProps } from '../../types/navigation';
 import { DamagedWorkNotice } from '../Failure/DamagedWorkNotice';
 import { HIDDEN_TAB_BAR } from '../Frame/TabBar';
 import { TabHeader } from '../Frame/TabHeader';
 
-export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement {
+export function JobsScreen({ navigation, route }: TabScreenProps<'Jobs'>): ReactElement {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<Job['status']>('open');
-  const [search, setSearch] = useState<string | null>(null);
+  const { status, search, setStatus, setSearch, showOpenJobs } = useJobFilter(
+    route.params?.createdJobId,
+  );
   const { list, loadMore } = useJobList({ status, search: search?.trim() ?? '' });
   const selection = useJobSelection();
   // A tick from an earlier search may be on another customer's job, so only listed jobs count.
@@ -39,8 +40,7 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
 
   function startJob(): void {
     // The user comes back to the list that has the new job.
-    setStatus('open');
-    setSearch(null);
+    showOpenJobs();
     navigation.navigate('NewJob', {});
   }
 
