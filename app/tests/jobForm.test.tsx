@@ -27,6 +27,24 @@ test('a job that is created from a turbine opens with that turbine and today', a
   expect(screen.getByText('Repair · Thu, 7 Jan 2027')).toBeVisible();
 });
 
+test('a fault call becomes a repair without a tap', async () => {
+  await openNewJob();
+
+  await type('Title', 'Converter fault');
+  await tap('Create job');
+
+  expect(screen.getByText('Repair · Thu, 7 Jan 2027')).toBeVisible();
+});
+
+test('the title does not change a task type that was chosen', async () => {
+  await openNewJob();
+  await tap('Other', 'radio');
+
+  await type('Title', 'Converter fault');
+
+  expect(screen.getByRole('radio', { name: 'Other' })).toBeChecked();
+});
+
 test('a job can be opened with no signal, on a turbine found by searching', async () => {
   const phone = await openApp();
   await phone.setSignal('none');

@@ -2,10 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import type { Turbine } from '@turmlog/contract';
 import { useEffect } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { jobDetailsSchema, type JobFormValues } from '../../rules/jobDetails';
+import { taskTypeOfTitle } from '../../rules/taskTypeOfTitle';
 import { findLastCustomer } from '../../storage/work/jobs';
 import type { JobDetails } from '../../types/job';
 import { queryKeys } from '../query/queryKeys';
@@ -14,6 +15,15 @@ export type JobForm = UseFormReturn<JobFormValues, unknown, JobDetails>;
 
 export function useJobForm(defaultValues: JobFormValues): JobForm {
   return useForm({ resolver: zodResolver(jobDetailsSchema), defaultValues });
+}
+
+/** Lets the task type follow the title, until the user has chosen or copied one. */
+export function useSuggestedTaskType({ control, getFieldState, resetField }: JobForm): void {
+  const taskType = taskTypeOfTitle(useWatch({ control, name: 'title' }));
+
+  useEffect(() => {
+    if (!getFieldState('taskType').isTouched) resetField('taskType', { defaultValue: taskType });
+  }, [taskType, getFieldState, resetField]);
 }
 
 /**

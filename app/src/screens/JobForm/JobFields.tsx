@@ -10,7 +10,7 @@ import { Column } from '../../components/Layout';
 import { Section } from '../../components/Section';
 import type { JobForm } from '../../hooks/jobs/useJobForm';
 import { parseLimit } from '../../rules/weather/limit';
-import { TASK_TYPES } from '../../types/job';
+import { TASK_TYPES, type Job } from '../../types/job';
 import type { StoredTurbine } from '../../types/stored';
 import { DayField } from '../common/DayField';
 import { WorkWindowLine } from '../common/WorkWindowLine';
@@ -28,6 +28,12 @@ export function JobFields({ control, turbines, suggestedCustomer }: Props): Reac
   const [activity, liftLimit] = useWatch({ control, name: ['activity', 'liftLimit'] });
   const liftLimitMs = parseLimit(liftLimit).value;
 
+  function chooseTaskType(type: Job['taskType']): void {
+    taskType.onChange(type);
+    // This marks the field as touched, so that the title no longer suggests its value.
+    taskType.onBlur();
+  }
+
   return (
     <>
       <TextField control={control} name="title" placeholder={t('jobForm.titlePlaceholder')} />
@@ -38,7 +44,7 @@ export function JobFields({ control, turbines, suggestedCustomer }: Props): Reac
           options={TASK_TYPES}
           getOptionLabel={(type) => t(`taskTypes.${type}`)}
           value={taskType.value}
-          onChange={taskType.onChange}
+          onChange={chooseTaskType}
         />
       </Section>
       <ActivityFields control={control} />

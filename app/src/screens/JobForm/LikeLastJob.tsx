@@ -6,7 +6,7 @@ import type { JobForm } from '../../hooks/jobs/useJobForm';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import type { Job } from '../../types/job';
 
-const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
+const AS_IF_TYPED = { shouldDirty: true, shouldTouch: true, shouldValidate: true };
 
 interface Props {
   form: JobForm;

@@ -13,7 +13,11 @@ import { Dock } from '../../components/Dock';
 import { ScrollBody } from '../../components/Screen';
 import { useFarmTurbines } from '../../hooks/directory/useFarmTurbines';
 import type { CreateJobs } from '../../hooks/jobs/useCreateJobs';
-import { useSuggestedCustomer, type JobForm } from '../../hooks/jobs/useJobForm';
+import {
+  useSuggestedCustomer,
+  useSuggestedTaskType,
+  type JobForm,
+} from '../../hooks/jobs/useJobForm';
 import { useLastJob } from '../../hooks/jobs/useJobs';
 import { nameAndSite } from '../../rules/turbineLabels';
 
@@ -41,6 +45,7 @@ export function NewJobForm({
   const { data: lastJob } = useLastJob();
   const farm = useFarmTurbines(turbine);
   const suggestedCustomer = useSuggestedCustomer(form, farm);
+  useSuggestedTaskType(form);
 
   const ticked = farm.filter(({ id }) => id !== turbine.id && tickedIds.includes(id));
   const turbines = [turbine, ...ticked];

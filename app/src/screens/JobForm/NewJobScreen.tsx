@@ -24,7 +24,7 @@ export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): Reac
   const [tickedIds, setTickedIds] = useState<string[]>([]);
   const form = useJobForm({
     title: '',
-    taskType: 'service',
+    taskType: 'other',
     activity: null,
     liftLimit: '',
     date: berlinDay(now()),
