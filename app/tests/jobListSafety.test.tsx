@@ -23,7 +23,7 @@ test('a job shows no go once its lift limit is below the wind', async () => {
 
   await openJob({ job: { activity: 'crane', liftLimitMs: 4 }, lmras: [go] });
 
-  expect(screen.getByText(texts.en.lmra.turned)).toBeVisible();
+  expect(screen.getByText(texts.en.lmra.worsenedBy.limit)).toBeVisible();
   expect(screen.queryByText(texts.en.lmra.result.go)).toBeNull();
 });
 

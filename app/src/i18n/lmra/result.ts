@@ -29,7 +29,7 @@ export function resultText(
   }
 
   return {
-    title: t(status.hasWorsened ? 'lmra.turned' : `lmra.result.${result}`),
+    title: t(status.worsenedBy ? `lmra.worsenedBy.${status.worsenedBy}` : `lmra.result.${result}`),
     detail: joinDistinct(
       t(`activities.${activity}`),
       `${t('common.today')} ${format.time(submittedAt)}`,
@@ -46,7 +46,7 @@ export function shortResultText(
 ): string {
   const { t } = localizer;
   const cautions = joinDistinct(
-    status.hasWorsened ? t('jobList.turned') : null,
+    status.worsenedBy ? t(`jobList.worsenedBy.${status.worsenedBy}`) : null,
     ...cautionTexts(status, localizer),
   );
 

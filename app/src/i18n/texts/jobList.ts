@@ -20,7 +20,10 @@ const en = {
     selected: '{{count, number}} selected',
     result: { go: 'No reason to stop', stop: 'Do not start work' },
     lmraAt: 'LMRA {{time}}',
-    turned: 'Weather has turned: do a new LMRA',
+    worsenedBy: {
+      weather: 'Weather has turned: do a new LMRA',
+      limit: 'Limit lowered: do a new LMRA',
+    },
     draft: 'LMRA started',
     plannedFor: 'Planned for {{day}}',
     left: { running: 'Left running', limited: 'Left limited', stopped: 'Left stopped' },
@@ -64,7 +67,10 @@ const de: typeof en = {
     selected: '{{count, number}} gewählt',
     result: { go: 'Kein Stopp-Grund', stop: 'Arbeit nicht beginnen' },
     lmraAt: 'LMRA {{time}}',
-    turned: 'Wetter umgeschlagen: neue LMRA nötig',
+    worsenedBy: {
+      weather: 'Wetter umgeschlagen: neue LMRA nötig',
+      limit: 'Grenzwert gesenkt: neue LMRA nötig',
+    },
     draft: 'LMRA begonnen',
     plannedFor: 'Geplant für {{day}}',
     left: {

@@ -29,7 +29,10 @@ const en = {
       go: 'Past LMRA: no reason to stop on that day',
       stop: 'Past LMRA: do not start work',
     },
-    turned: 'The weather has turned. Do a new LMRA.',
+    worsenedBy: {
+      weather: 'The weather has turned. Do a new LMRA.',
+      limit: 'The limit has been lowered. Do a new LMRA.',
+    },
     earlierStop: 'There was a stop at {{time}}',
     inOtherJob: 'in another job',
     locked: 'Locked {{time}}',
@@ -122,7 +125,10 @@ const de: typeof en = {
       go: 'Frühere LMRA: damals kein Stopp-Grund',
       stop: 'Frühere LMRA: Arbeit nicht beginnen',
     },
-    turned: 'Das Wetter ist umgeschlagen. Mach eine neue LMRA.',
+    worsenedBy: {
+      weather: 'Das Wetter ist umgeschlagen. Mach eine neue LMRA.',
+      limit: 'Der Grenzwert wurde gesenkt. Mach eine neue LMRA.',
+    },
     earlierStop: 'Um {{time}} gab es einen Stopp',
     inOtherJob: 'in einem anderen Auftrag',
     locked: 'Abgeschlossen {{time}}',

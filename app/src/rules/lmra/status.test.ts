@@ -19,7 +19,7 @@ test('a go is not green until the weather has been read', () => {
 test('a go has worsened once the gust is above its limit', () => {
   expect(lmraStatus(GO, aSituation(gusting(15)))).toMatchObject<Partial<LmraStatus>>({
     tone: 'caution',
-    hasWorsened: true,
+    worsenedBy: 'weather',
   });
 });
 
@@ -27,7 +27,7 @@ test('a go still counts as worsened after the thunderstorm has passed', () => {
   const now = minutesLater(180);
   const weather = aWeather({ fetchedAt: now, inHour: { 7: { thunder: true } } });
 
-  expect(lmraStatus(GO, aSituation({ weather, now })).hasWorsened).toBe(true);
+  expect(lmraStatus(GO, aSituation({ weather, now })).worsenedBy).toBe('weather');
 });
 
 test.each([
@@ -42,18 +42,24 @@ test.each([
 test('a go has worsened once the limit has been lowered below the gust', () => {
   const limits = { ...readSettings(), windLimitMs: 8 };
 
-  expect(lmraStatus(GO, aSituation({ limits })).hasWorsened).toBe(true);
+  expect(lmraStatus(GO, aSituation({ limits })).worsenedBy).toBe('limit');
+});
+
+test('a gust above the go’s own limit is put down to the weather, even if the limit was lowered', () => {
+  const limits = { ...readSettings(), windLimitMs: 8 };
+
+  expect(lmraStatus(GO, aSituation({ ...gusting(15), limits })).worsenedBy).toBe('weather');
 });
 
 test.each([
-  [15, false],
-  [19, true],
-])('a go that overruled 15 m/s is a caution at %s m/s, and has worsened: %s', (gust, expected) => {
+  [15, null],
+  [19, 'weather'],
+])('a go that overruled 15 m/s is a caution at %s m/s, worsened by: %s', (gust, expected) => {
   const go = anLmra({ reading: aReading('8', 'turbine', 'The front is late.') }, gusting(15));
 
   expect(lmraStatus(go, aSituation(gusting(gust)))).toMatchObject<Partial<LmraStatus>>({
     tone: 'caution',
-    hasWorsened: expected,
+    worsenedBy: expected,
   });
 });
 

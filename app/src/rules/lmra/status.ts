@@ -21,11 +21,13 @@ export interface LmraStatus {
   tone: Tone;
   /** These hazards now speak against a go. */
   hazards: Hazard[];
-  /** Since the go, a hazard that blocks work has come up or has grown. */
-  hasWorsened: boolean;
+  /** Since the go, the weather or a lowered limit has brought up a hazard that blocks work. */
+  worsenedBy: 'weather' | 'limit' | null;
   /** These recent stops at the turbine are still active despite the go. */
   stops: Lmra[];
 }
+
+type GoHazards = Record<'present' | 'since', Hazard[]>;
 
 /** A result is valid until midnight in Berlin. */
 export function isPast({ submittedAt }: LmraOutcome, now: Date): boolean {
@@ -41,7 +43,7 @@ export function uncheckedStatus({ result }: LmraOutcome): LmraStatus {
   return {
     tone: result === 'stop' ? 'stop' : 'unknown',
     hazards: [],
-    hasWorsened: false,
+    worsenedBy: null,
     stops: [],
   };
 }
@@ -54,17 +56,23 @@ export function lmraStatus(
 ): LmraStatus {
   if (situation === null || !isGoOfToday(lmra, situation.now)) return uncheckedStatus(lmra);
 
-  const { present, since } = judgeForGo(lmra, situation, liftLimitMs);
-  const newBlockers = [...present.filter(isPresent), ...since].filter(
-    (hazard) => blocksWork(hazard) && !isDataGap(hazard) && !wasKnown(hazard, lmra),
-  );
-  const hazards = present.filter((hazard) => isCaution(hazard, lmra));
+  const { limits } = situation;
+  const currentLimitMs = activityLimit(lmra.activity, limits, liftLimitMs) ?? limits.windLimitMs;
+  const ownLimitMs = lmra.limitMs ?? currentLimitMs;
+  const atOwnLimit = judgeForGo(lmra, situation, ownLimitMs);
+  // The limit in Settings or the job's lift limit may have been lowered since.
+  const judged =
+    currentLimitMs < ownLimitMs ? judgeForGo(lmra, situation, currentLimitMs) : atOwnLimit;
+
+  const hasWorsened = hasNewBlocker(judged, lmra);
+  const cause = hasNewBlocker(atOwnLimit, lmra) ? 'weather' : 'limit';
+  const hazards = judged.present.filter((hazard) => isCaution(hazard, lmra));
   const stops = activeStops(situation.recentLmras, situation.now);
 
   return {
-    tone: newBlockers.length + hazards.length + stops.length > 0 ? 'caution' : 'go',
+    tone: hasWorsened || hazards.length + stops.length > 0 ? 'caution' : 'go',
     hazards,
-    hasWorsened: newBlockers.length > 0,
+    worsenedBy: hasWorsened ? cause : null,
     stops,
   };
 }
@@ -84,15 +92,10 @@ export function recordedTone(lmra: Lmra): Tone {
 /** Returns the hazards for a go's activity at this moment, and in the whole hours that have passed since the go. */
 function judgeForGo(
   go: Lmra,
-  { limits, weather, recentLmras, now }: Situation,
-  liftLimitMs: number | null,
-): Record<'present' | 'since', Hazard[]> {
+  { weather, recentLmras, now }: Situation,
+  limitMs: number,
+): GoHazards {
   const { activity } = go;
-  // The limit in Settings or the job's lift limit may have been lowered since.
-  const limitMs = Math.min(
-    go.limitMs ?? Infinity,
-    activityLimit(activity, limits, liftLimitMs) ?? limits.windLimitMs,
-  );
   const reading = newestReading(recentLmras, activity, now);
   if (weather === null) {
     return {
@@ -110,6 +113,12 @@ function judgeForGo(
     present: judgeNow(context).hazards,
     since: hours.flatMap((hour) => judgeHour(context, hour).hazards),
   };
+}
+
+function hasNewBlocker({ present, since }: GoHazards, go: Assessment): boolean {
+  return [...present.filter(isPresent), ...since].some(
+    (hazard) => blocksWork(hazard) && !isDataGap(hazard) && !wasKnown(hazard, go),
+  );
 }
 
 /** Losing the signal in the tower does not speak against a go, but never having checked the warnings does. */
