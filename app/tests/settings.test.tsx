@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { someTurbines } from './fixtures/turbine';
 import { openApp } from './phone/TestPhone';
 import { openTurbine, tap, type } from './phone/user';
+import { openJob } from './phone/work';
 
 async function openSettings() {
   const phone = await openApp();
@@ -98,4 +99,29 @@ test('"Update now" without a signal says that it failed', async () => {
   await tap(/^Update now/);
 
   expect(screen.getByText(/could not be updated/)).toBeVisible();
+});
+
+describe('a company that is entered from a job', () => {
+  async function enterCompany() {
+    const phone = await openJob();
+    await tap(/^Enter your company/);
+    await type('Company', 'Windservice Nord');
+    await tap('Done');
+
+    return phone;
+  }
+
+  test('is on the first PDF', async () => {
+    const { files, sharing } = await enterCompany();
+
+    await tap('Create PDF');
+
+    expect(files.read(sharing.previewed[0] ?? '').toString()).toContain('Windservice Nord');
+  });
+
+  test('is not asked for again', async () => {
+    await enterCompany();
+
+    expect(screen.queryByText('Enter your company')).toBeNull();
+  });
 });

@@ -63,6 +63,7 @@ export type StackParams = {
   Torque: undefined;
   Wrench: { wrench?: Wrench };
   Settings: undefined;
+  Sender: undefined;
   Backup: undefined;
   Restore: undefined;
   Privacy: undefined;

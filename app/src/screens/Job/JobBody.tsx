@@ -14,6 +14,7 @@ import { WindNow } from './WindNow';
 import { ScrollBody } from '../../components/Screen';
 import { useJobNotes } from '../../hooks/jobs/useJobs';
 import type { Job } from '../../types/job';
+import { MissingCompany } from '../common/MissingCompany';
 import { TurbineCondition } from '../common/TurbineCondition';
 
 export function JobBody({ job }: { job: Job }): ReactElement {
@@ -36,6 +37,7 @@ export function JobBody({ job }: { job: Job }): ReactElement {
         <PhotoSection jobId={job.id} />
         <Notes notes={notes} />
         <JobRecords jobId={job.id} />
+        <MissingCompany />
         <EarlierReports jobId={job.id} />
         <JobActions job={job} />
       </ScrollBody>

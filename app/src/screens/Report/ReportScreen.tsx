@@ -16,6 +16,7 @@ import { useDeleteReport, useReports } from '../../hooks/reports/useReports';
 import type { Job } from '../../types/job';
 import type { ScreenProps } from '../../types/navigation';
 import type { PdfReport } from '../../types/report';
+import { MissingCompany } from '../common/MissingCompany';
 import { WithJob } from '../common/WithJob';
 
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactElement {
@@ -63,6 +64,7 @@ function ReportFile({
     <>
       <ScrollBody>
         <ReportSummary job={job} report={report} />
+        <MissingCompany />
         <Text variant="caption" color="textMuted">
           {t('pdf.asItWas')}
         </Text>

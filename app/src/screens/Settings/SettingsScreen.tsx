@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { About } from './About';
 import { BackupSettings } from './BackupSettings';
 import { DataSettings } from './DataSettings';
+import { ExportAll } from './ExportAll';
 import { LimitSettings } from './LimitSettings';
-import { ReportSettings } from './ReportSettings';
+import { SenderFields } from './SenderFields';
 import { StrayFilesRow } from './StrayFilesRow';
 import { Subscription } from './Subscription';
 import { BackHeader } from '../../components/BackHeader';
@@ -47,7 +48,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onChange={(language) => change({ language })}
           />
         </Section>
-        <ReportSettings />
+        <Section title={t('settings.reports')}>
+          <SenderFields />
+          <ExportAll />
+        </Section>
         <BackupSettings />
         <StrayFilesRow />
         <DataSettings />

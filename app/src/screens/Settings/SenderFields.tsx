@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExportAll } from './ExportAll';
 import { LogoSetting } from './LogoSetting';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
-import { Section } from '../../components/Section';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useChangeSettings } from '../../hooks/settings/useChangeSettings';
 import type { Sender } from '../../types/report';
 
-export function ReportSettings(): ReactElement {
+export function SenderFields(): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
   const change = useChangeSettings();
@@ -27,14 +25,11 @@ export function ReportSettings(): ReactElement {
   );
 
   return (
-    <Section title={t('settings.reports')}>
-      <Card gap="s" padding="l">
-        {field('company')}
-        {field('companyContact')}
-        {field('technician')}
-        <LogoSetting />
-      </Card>
-      <ExportAll />
-    </Section>
+    <Card gap="s" padding="l">
+      {field('company')}
+      {field('companyContact')}
+      {field('technician')}
+      <LogoSetting />
+    </Card>
   );
 }
