@@ -104,6 +104,10 @@ describe('a standing stop', () => {
     });
   });
 
+  test('is not hidden by a hand-over', () => {
+    expect(statusOf({ handedOverOn: '2027-01-07', latestLmra: STOP }, [STOP]).kind).toBe('lmra');
+  });
+
   test('stays on a job that is moved', () => {
     expect(statusOf({ date: '2027-01-08', latestLmra: STOP }, [STOP])).toMatchObject({
       status: { tone: 'stop' },

@@ -17,6 +17,7 @@ interface LmraOfJob {
 export type JobStatus =
   | LmraOfJob
   | { kind: 'stopInOtherJob'; stop: Lmra }
+  | { kind: 'handedOver'; day: string }
   | { kind: 'draft'; draft: LmraDraft }
   | { kind: 'done'; tone: Tone }
   | { kind: 'overdue' | 'window' | 'loading' };
@@ -38,6 +39,7 @@ export function jobStatus(
 
   const stop = stops.at(-1);
   if (stop && job.status === 'open') return { kind: 'stopInOtherJob', stop };
+  if (job.handedOverOn) return { kind: 'handedOver', day: job.handedOverOn };
   if (draft && berlinDay(draft.touchedAt) === today) return { kind: 'draft', draft };
   if (current && goSpeaksFor(job, today)) return current;
 

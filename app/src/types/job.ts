@@ -68,6 +68,8 @@ export interface JobSummary extends Omit<
   turbine: ListedTurbine | null;
   latestLmra: LmraOutcome | null;
   findingCounts: FindingCounts;
+  /** An open job has this day while it is with a colleague. */
+  handedOverOn: string | null;
 }
 
 /** `JobWithRecords` is a job with all the records that its report prints. */

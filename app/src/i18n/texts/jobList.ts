@@ -24,6 +24,8 @@ const en = {
       weather: 'Weather has turned: do a new LMRA',
       limit: 'Limit lowered: do a new LMRA',
     },
+    handedOver: 'Handed over on {{day}}',
+    takeBack: 'Back with me',
     draft: 'LMRA started',
     plannedFor: 'Planned for {{day}}',
     left: { running: 'Left running', limited: 'Left limited', stopped: 'Left stopped' },
@@ -71,6 +73,8 @@ const de: typeof en = {
       weather: 'Wetter umgeschlagen: neue LMRA nötig',
       limit: 'Grenzwert gesenkt: neue LMRA nötig',
     },
+    handedOver: 'Übergeben am {{day}}',
+    takeBack: 'Wieder bei mir',
     draft: 'LMRA begonnen',
     plannedFor: 'Geplant für {{day}}',
     left: {

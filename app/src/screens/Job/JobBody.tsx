@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { EarlierReports } from './EarlierReports';
+import { HandedOver } from './HandedOver';
 import { JobActions } from './JobActions';
 import { JobDock } from './JobDock';
 import { JobHeading } from './JobHeading';
@@ -25,6 +26,7 @@ export function JobBody({ job }: { job: Job }): ReactElement {
     <>
       <ScrollBody>
         <JobHeading job={job} />
+        <HandedOver jobId={job.id} />
         <WindNow job={job} />
         <SiteActions job={job} />
         {job.status === 'open' && (

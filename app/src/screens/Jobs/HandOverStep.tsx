@@ -9,6 +9,7 @@ import { Row } from '../../components/Layout';
 import { TaskProgress } from '../../components/TaskProgress';
 import { Text } from '../../components/Text';
 import { useHandOver } from '../../hooks/backup/useHandOver';
+import { useMarkHandedOver } from '../../hooks/jobs/useHandedOver';
 import { LostFiles } from '../common/LostFiles';
 
 interface Props {
@@ -20,8 +21,14 @@ interface Props {
 /** Says what a hand-over holds, asks about the site notes, and shares the file. */
 export function HandOverStep({ jobIds, onDone, onBack }: Props): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending, progress, cancel, data: made } = useHandOver(onDone);
+  const mark = useMarkHandedOver(jobIds);
+  const { mutate, isPending, progress, cancel, data: made } = useHandOver(finish);
   const [withSiteNotes, setWithSiteNotes] = useState(false);
+
+  function finish(): void {
+    mark.mutate();
+    onDone();
+  }
 
   if (progress) {
     return (
@@ -40,7 +47,7 @@ export function HandOverStep({ jobIds, onDone, onBack }: Props): ReactElement {
       <SelectionDock
         details={<LostFiles purpose="handOver" where="onPhone" files={made.lostFiles} />}
       >
-        <Button label={t('common.done')} onPress={onDone} />
+        <Button label={t('common.done')} onPress={finish} />
       </SelectionDock>
     );
   }

@@ -46,6 +46,13 @@ export function JobStatusLine({ job, status, isOnBand, now }: Props): ReactEleme
           detail={t('lmra.inOtherJob')}
         />
       );
+    case 'handedOver':
+      return (
+        <Line
+          icon="account-arrow-right-outline"
+          title={t('jobList.handedOver', { day: format.day(status.day) })}
+        />
+      );
     case 'draft':
       return (
         <Line

@@ -48,9 +48,10 @@ async function readSummaries(
   const rows = await db.getAllAsync<SummaryRow>(
     `SELECT id, title, date, status, stateLeft, customer, orderNumber, jobs.activity, liftLimitMs,
             turbineId, turbineLabel, iif(json_valid(turbine), turbine, 'null') AS turbine,
-            result, lmras.activity AS lmraActivity, submittedAt,
+            result, lmras.activity AS lmraActivity, submittedAt, handedOverOn,
             ${countOf('new')}, ${countOf('stillThere')}, ${countOf('fixed')}
      FROM jobs
+     LEFT JOIN handedOverJobs ON handedOverJobs.jobId = jobs.id
      LEFT JOIN lmras ON lmras.jobId = jobs.id
        AND sequence = (SELECT max(sequence) FROM lmras WHERE jobId = jobs.id)
      ${clauses}`,

@@ -151,4 +151,11 @@ export const workMigrations: string[] = [
      signedContent TEXT NOT NULL,
      PRIMARY KEY (jobId, role)
    );`,
+
+  `CREATE TABLE handedOverJobs (
+     jobId TEXT PRIMARY KEY REFERENCES jobs ON DELETE CASCADE,
+     handedOverOn TEXT NOT NULL
+   );
+   CREATE TRIGGER doneJobIsBack AFTER UPDATE OF status ON jobs WHEN NEW.status = 'done'
+   BEGIN DELETE FROM handedOverJobs WHERE jobId = NEW.id; END;`,
 ];

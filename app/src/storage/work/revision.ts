@@ -5,6 +5,8 @@ import type { Files } from '../../types/files';
 export const TABLES_IN_NO_BACKUP = [
   // This table records which job the open camera belongs to.
   'awaitedPictures',
+  // This table records which open jobs this phone has handed over.
+  'handedOverJobs',
   // The search history is not the user's work.
   'history',
   // The next search fills this index from the jobs.

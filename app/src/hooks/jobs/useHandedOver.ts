@@ -1,0 +1,25 @@
+import { useServices } from '../../contexts/ServicesContext';
+import { berlinDay } from '../../rules/berlin';
+import { markHandedOver, unmarkHandedOver } from '../../storage/work/handedOverJobs';
+import { queryKeys } from '../query/queryKeys';
+import { type Mutation, useAppMutation } from '../query/useAppMutation';
+
+export function useMarkHandedOver(jobIds: string[]): Mutation {
+  const { workDb, now } = useServices();
+
+  return useAppMutation({
+    mutationKey: ['markHandedOver'],
+    mutationFn: () => markHandedOver(workDb, jobIds, berlinDay(now())),
+    invalidates: queryKeys.jobs,
+  });
+}
+
+export function useUnmarkHandedOver(jobId: string): Mutation {
+  const { workDb } = useServices();
+
+  return useAppMutation({
+    mutationKey: ['unmarkHandedOver'],
+    mutationFn: () => unmarkHandedOver(workDb, [jobId]),
+    invalidates: queryKeys.jobs,
+  });
+}
