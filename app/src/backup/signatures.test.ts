@@ -152,6 +152,12 @@ test('a name without strokes is no signature', async () => {
   expect(await validNames(phone)).toEqual([]);
 });
 
+test('strokes without a name are no signature', async () => {
+  await signJob(phone.workDb, { name: ' ' });
+
+  expect(await validNames(phone)).toEqual([]);
+});
+
 test('deleting a job deletes its signatures', async () => {
   await deleteJob(phone, id);
 

@@ -9,8 +9,15 @@ export function validSignatures(records: SignedJob): Signature[] {
   const content = contentToSign(records);
 
   return records.signatures.filter(
-    (signature) => signature.isAbsent || (isDrawn(signature) && !isOutdated(signature, content)),
+    (signature) => signature.isAbsent || (isComplete(signature) && !isOutdated(signature, content)),
   );
+}
+
+/** Tells whether a report would leave out a signature that somebody has drawn. */
+export function hasUnprintedSignature(records: SignedJob): boolean {
+  const valid = validSignatures(records);
+
+  return records.signatures.some((signature) => isDrawn(signature) && !valid.includes(signature));
 }
 
 export function outdatedSignatures(records: SignedJob): Signature[] {
@@ -21,6 +28,14 @@ export function outdatedSignatures(records: SignedJob): Signature[] {
 
 export function isDrawn({ strokes }: Signature): boolean {
   return strokes.length > 0;
+}
+
+export function lacksName(signature: Signature): boolean {
+  return isDrawn(signature) && signature.name.trim() === '';
+}
+
+export function isComplete(signature: Signature): boolean {
+  return isDrawn(signature) && !lacksName(signature);
 }
 
 export function isOutdated(signature: Signature, content: string): boolean {

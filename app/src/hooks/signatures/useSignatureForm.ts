@@ -1,7 +1,13 @@
 import { useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { contentToSign, isDrawn, isOutdated, type SignedJob } from '../../rules/signatures';
+import {
+  contentToSign,
+  isComplete,
+  isOutdated,
+  lacksName,
+  type SignedJob,
+} from '../../rules/signatures';
 import { saveSignature } from '../../storage/work/signatures';
 import type { Signature, Stroke } from '../../types/signature';
 import { queryKeys } from '../query/queryKeys';
@@ -55,7 +61,6 @@ export function useSignatureForm(
   const signature = hasJobChanged
     ? { ...latest, name: newName ?? latest.name, strokes: [] }
     : latest;
-  const hasName = signature.name.trim() !== '';
 
   function save(changed: Signature): void {
     setEdited(changed);
@@ -66,8 +71,8 @@ export function useSignatureForm(
   return {
     signature,
     isOutdated: hasJobChanged,
-    isLocked: edited === null && isDrawn(signature) && hasName,
-    lacksName: isDrawn(signature) && !hasName,
+    isLocked: edited === null && isComplete(signature),
+    lacksName: lacksName(signature),
     saveError,
     changeName: (name) => (hasJobChanged ? setNewName(name) : save({ ...signature, name })),
     changeStrokes: (strokes) => save({ ...blank(), name: signature.name, strokes }),

@@ -36,6 +36,7 @@ const en = {
     changedHint: 'Sign again, or take the change back.',
     deleteOld: 'Delete the old signature',
     undoStroke: 'Undo the last stroke',
+    notPrintedWithoutName: 'A signature has no name, and is not printed.',
     notPrinted: {
       technician: 'The job has changed. The technician’s signature is no longer printed.',
       customer: 'The job has changed. The customer’s signature is no longer printed.',
@@ -82,6 +83,7 @@ const de: typeof en = {
     changedHint: 'Neu unterschreiben oder die Änderung zurücknehmen.',
     deleteOld: 'Alte Unterschrift löschen',
     undoStroke: 'Letzten Strich zurücknehmen',
+    notPrintedWithoutName: 'Eine Unterschrift hat keinen Namen und kommt nicht ins PDF.',
     notPrinted: {
       technician: 'Auftrag geändert: Die Unterschrift des Technikers kommt nicht mehr ins PDF.',
       customer: 'Auftrag geändert: Die Unterschrift des Kunden kommt nicht mehr ins PDF.',

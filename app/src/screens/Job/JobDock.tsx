@@ -15,7 +15,7 @@ import { useLmraEntry } from '../../hooks/lmra/useLmraDraft';
 import { useIsAddingPhotos } from '../../hooks/photos/useAddPhotos';
 import { useCreateReport } from '../../hooks/reports/useReports';
 import { useSignedJob } from '../../hooks/signatures/useSignedJob';
-import { outdatedSignatures } from '../../rules/signatures';
+import { lacksName, outdatedSignatures } from '../../rules/signatures';
 import type { Job } from '../../types/job';
 import type { PdfReport } from '../../types/report';
 
@@ -32,7 +32,8 @@ export function JobDock({ job, notes }: { job: Job; notes: AutosavedText }): Rea
   const outdated = records
     ? outdatedSignatures({ ...records, job: { ...job, notes: notes.text } })
     : [];
-  const offersFinish = job.status === 'open' || outdated.length > 0;
+  const needsName = records?.signatures.some(lacksName) ?? false;
+  const offersFinish = job.status === 'open' || outdated.length > 0 || needsName;
 
   function show(report: PdfReport): void {
     if (!navigation.isFocused()) return;
@@ -50,6 +51,11 @@ export function JobDock({ job, notes }: { job: Job; notes: AutosavedText }): Rea
         </IconLine>
       )}
       <OutdatedSignatures signatures={outdated} />
+      {needsName && (
+        <IconLine role="alert" icon="alert" color="caution">
+          {t('signature.notPrintedWithoutName')}
+        </IconLine>
+      )}
       <Row wrap gap="s">
         <Button
           grow
