@@ -9,6 +9,7 @@ import {
   signAsCustomer,
   TECHNICIAN,
 } from './phone/signing';
+import type { TestPhone } from './phone/TestPhone';
 import { tap, type } from './phone/user';
 import { failWrites } from './phone/work';
 
@@ -86,16 +87,57 @@ test('a note that is only on the screen is printed without the signature', async
   expect(lastPdf(phone)).not.toContain(TECHNICIAN);
 });
 
-test('Send PDFs prints a changed job without its signature', async () => {
-  const phone = await openAndSign();
-  await tap('Back');
-  await type('Notes', 'Two more hours');
-  await tap('Back');
-  await tap('Select');
-  await tap(new RegExp(aJob().title), 'checkbox');
+test('a job says that a signature without a name is not printed', async () => {
+  await openAndSign();
+  await type('Technician’s name', '');
 
-  await tap('Send PDFs');
+  await tap('Back');
 
-  expect(lastPdf(phone)).toContain('Two more hours');
-  expect(lastPdf(phone)).not.toContain(TECHNICIAN);
+  expect(screen.getByText('A signature has no name, and is not printed.')).toBeVisible();
+});
+
+describe('Send PDFs', () => {
+  async function signAndChange(): Promise<TestPhone> {
+    const phone = await openAndSign();
+    await tap('Back');
+    await type('Notes', 'Two more hours');
+
+    return phone;
+  }
+
+  async function sendFromList(): Promise<void> {
+    await tap('Back');
+    await tap('Select');
+    await tap(new RegExp(aJob().title), 'checkbox');
+    await tap('Send PDFs');
+  }
+
+  test('asks nothing about a job whose signature holds', async () => {
+    const phone = await openAndSign();
+    await tap('Back');
+
+    await sendFromList();
+
+    expect(phone.dialogs.shown).toEqual([]);
+    expect(lastPdf(phone)).toContain(TECHNICIAN);
+  });
+
+  test('names a job that changed after signing, and sends nothing if the user cancels', async () => {
+    const phone = await signAndChange();
+    phone.dialogs.userConfirms = false;
+
+    await sendFromList();
+
+    expect(phone.dialogs.shown).toEqual([expect.stringContaining(aJob().title)]);
+    expect(phone.sharing.shared).toEqual([]);
+  });
+
+  test('prints a changed job without its signature if the user agrees', async () => {
+    const phone = await signAndChange();
+
+    await sendFromList();
+
+    expect(lastPdf(phone)).toContain('Two more hours');
+    expect(lastPdf(phone)).not.toContain(TECHNICIAN);
+  });
 });

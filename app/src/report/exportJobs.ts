@@ -2,6 +2,7 @@ import type { ReportContext } from './content';
 import { printReport, type PrintTools } from './printReport';
 import { berlinDay } from '../rules/berlin';
 import { createReportNamer, reportZipName } from '../rules/fileNames';
+import { hasUnprintedSignature } from '../rules/signatures';
 import type { ExportOutcome } from '../types/export';
 import type { JobSummary, JobWithRecords } from '../types/job';
 import type { Services } from '../types/services';
@@ -28,6 +29,7 @@ export async function exportJobs(
   const zipNumber = (before?.zipNumber ?? 0) + 1;
   const pdfNames = [...(before?.pdfNames ?? [])];
   const failed = [...(before?.failed ?? [])];
+  const unsigned: JobSummary[] = [];
   const nameFor = createReportNamer(pdfNames);
 
   async function addWhatFits(zip: ZipWriter): Promise<JobSummary[]> {
@@ -52,6 +54,7 @@ export async function exportJobs(
       const name = nameFor(printed.job);
       await zip.add(name, printed.pdf);
       pdfNames.push(name);
+      if (printed.lacksSignature) unsigned.push(summary);
       zipBytes += printed.sizeBytes;
     }
 
@@ -61,23 +64,24 @@ export async function exportJobs(
   const zipName = reportZipName(berlinDay(reportContext.createdAt), jobs, zipNumber);
   const { uri, result: remaining } = await writeZip(tools.files, zipName, addWhatFits);
 
-  return { uri, kind: 'zip', zipNumber, pdfNames, failed, remaining };
+  return { uri, kind: 'zip', zipNumber, pdfNames, failed, unsigned, remaining };
 }
 
 /** Makes the PDF of one job as a temporary file, under the name that it would have in a zip. */
 export async function exportOneJob(
   tools: PrintTools,
   request: ExportRequest,
-  jobId: string,
+  summary: JobSummary,
 ): Promise<ExportOutcome> {
   request.onProgress({ done: 0, total: 1 });
-  const { job, pdf } = await printJob(jobId, tools, request);
+  const { job, pdf, lacksSignature } = await printJob(summary.id, tools, request);
   request.signal.throwIfAborted();
 
   const name = createReportNamer()(job);
   const { uri } = await writeExport(tools.files, name, (file) => file.append(pdf));
+  const unsigned = lacksSignature ? [summary] : [];
 
-  return { uri, kind: 'pdf', zipNumber: 0, pdfNames: [name], failed: [], remaining: [] };
+  return { uri, kind: 'pdf', zipNumber: 0, pdfNames: [name], failed: [], unsigned, remaining: [] };
 }
 
 async function printJob(
@@ -92,5 +96,5 @@ async function printJob(
   const pdf = await tools.files.readBytes(uri);
   await tools.files.remove(uri);
 
-  return { job: wholeJob.job, pdf, sizeBytes };
+  return { job: wholeJob.job, pdf, sizeBytes, lacksSignature: hasUnprintedSignature(wholeJob) };
 }

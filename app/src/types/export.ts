@@ -8,6 +8,8 @@ export interface ExportOutcome {
   /** `pdfNames` and `failed` cover this zip and all earlier ones. */
   pdfNames: string[];
   failed: JobSummary[];
+  /** The PDFs of these jobs lack a signature that somebody has drawn. This covers only this zip. */
+  unsigned: JobSummary[];
   /** These jobs did not fit, and wait for the next zip. */
   remaining: JobSummary[];
 }

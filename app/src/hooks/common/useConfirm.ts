@@ -6,10 +6,10 @@ interface ConfirmOptions {
   title: string;
   /** The default message says that the action cannot be undone. */
   message?: string;
-  action: 'delete' | 'discard' | 'clearAndChange' | 'saveAnyway';
+  action: 'delete' | 'discard' | 'clearAndChange' | 'saveAnyway' | 'shareAnyway';
 }
 
-/** Asks before something is destroyed, or saved in spite of a doubt. */
+/** Asks before something is destroyed, or saved or shared in spite of a doubt. */
 export function useConfirm(): (options: ConfirmOptions, onConfirm: () => void) => void {
   const { t } = useTranslation();
   const { dialogs } = useServices();

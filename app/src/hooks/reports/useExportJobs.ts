@@ -1,15 +1,17 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useReportContext } from './useReportContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { failureMessage } from '../../i18n/failureMessage';
+import { jobSummaryText } from '../../i18n/jobSummaryText';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { exportJobs, exportOneJob } from '../../report/exportJobs';
 import { listJobs } from '../../storage/work/jobLists';
 import { readWholeJob } from '../../storage/work/jobs';
 import type { ExportOutcome } from '../../types/export';
 import type { JobSummary } from '../../types/job';
+import { useConfirm } from '../common/useConfirm';
 import { useSharing } from '../common/useSharing';
 import { mutationKeys } from '../query/queryKeys';
 import { type ProgressMutation, useProgressMutation } from '../query/useProgressMutation';
@@ -29,10 +31,12 @@ interface ExportMutation extends ProgressMutation<void, ExportOutcome | null> {
 
 /** Shares the PDFs of the selected jobs, or of all jobs. A single selected job needs no zip. */
 export function useExportJobs(selection?: Selection): ExportMutation {
-  const { t } = useTranslation();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const services = useServices();
   const showToast = useShowToast();
   const readReportContext = useReportContext();
+  const confirm = useConfirm();
   const { share } = useSharing();
   // The last outcome stays when the next zip fails or is cancelled, so that the export can resume from it.
   const [incomplete, setIncomplete] = useState<ExportOutcome | null>(null);
@@ -53,6 +57,19 @@ export function useExportJobs(selection?: Selection): ExportMutation {
     if (pdfNames.length > 0) share(uri, kind, isComplete ? selection?.onComplete : undefined);
   }
 
+  function confirmAndShare(outcome: ExportOutcome): void {
+    const names = outcome.unsigned.map((job) => jobSummaryText(job, localizer));
+
+    confirm(
+      {
+        title: t('export.unsigned', { count: names.length }),
+        message: [t('export.unsignedHint'), ...names].join('\n'),
+        action: 'shareAnyway',
+      },
+      () => shareOutcome(outcome),
+    );
+  }
+
   const mutation: ProgressMutation<void, ExportOutcome | null> = useProgressMutation({
     mutationKey: mutationKeys.exportFile,
     async mutationFn(_variables, control) {
@@ -68,11 +85,12 @@ export function useExportJobs(selection?: Selection): ExportMutation {
       };
 
       return selection?.jobIds.length === 1
-        ? exportOneJob(services, request, firstJob.id)
+        ? exportOneJob(services, request, firstJob)
         : exportJobs(services, request, previousZip);
     },
     onSuccess: (outcome) => {
       if (outcome === null) showToast({ message: t('export.nothing') });
+      else if (outcome.unsigned.length > 0) confirmAndShare(outcome);
       else shareOutcome(outcome);
     },
     onError: (error) => showToast({ message: failureMessage(t, t('export.failed'), error) }),

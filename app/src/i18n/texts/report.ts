@@ -28,6 +28,9 @@ const en = {
     failed: 'The export failed.',
     partly: '{{done}} of {{total}} jobs were exported',
     missing: 'PDF could not be created for:',
+    unsigned_one: '1 report lacks a signature',
+    unsigned_other: '{{count}} reports lack a signature',
+    unsignedHint: 'A signature is not printed if its job has changed since, or if it has no name:',
   },
   report: {
     titles: {
@@ -107,6 +110,10 @@ const de: typeof en = {
     failed: 'Der Export ist fehlgeschlagen.',
     partly: '{{done}} von {{total}} Aufträgen exportiert',
     missing: 'PDF konnte nicht erstellt werden für:',
+    unsigned_one: 'In 1 Bericht fehlt eine Unterschrift',
+    unsigned_other: 'In {{count}} Berichten fehlt eine Unterschrift',
+    unsignedHint:
+      'Eine Unterschrift kommt nicht ins PDF, wenn der Auftrag danach geändert wurde oder der Name fehlt:',
   },
   report: {
     titles: {

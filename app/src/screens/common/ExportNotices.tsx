@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '../../components/Notice';
-import { joinDistinct } from '../../i18n/joinDistinct';
+import { jobSummaryText } from '../../i18n/jobSummaryText';
 import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { ExportOutcome } from '../../types/export';
-import type { JobSummary } from '../../types/job';
 
 /** Says which jobs an export has left for the next zip, and which it could not print. */
 export function ExportNotices({ outcome }: { outcome: ExportOutcome }): ReactElement {
-  const { t, format } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const { zipNumber, pdfNames, failed, remaining } = outcome;
-  const nameOf = (job: JobSummary) =>
-    joinDistinct(job.title, job.turbineLabel, format.date(job.date));
+  const failedNames = failed.map((job) => jobSummaryText(job, localizer));
 
   return (
     <>
@@ -29,7 +28,7 @@ export function ExportNotices({ outcome }: { outcome: ExportOutcome }): ReactEle
             done: pdfNames.length,
             total: pdfNames.length + failed.length,
           })}
-          detail={[t('export.missing'), ...failed.map(nameOf)].join('\n')}
+          detail={[t('export.missing'), ...failedNames].join('\n')}
         />
       )}
     </>
