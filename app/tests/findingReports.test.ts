@@ -1,16 +1,6 @@
-import type { Store } from './fixtures/backup';
 import { check, fixedInMay, foundInJanuary, JANUARY, MARCH, MAY } from './fixtures/findingStory';
-import { aReportContext } from './fixtures/reportContext';
-import { reportHtml } from '../src/report/reportHtml';
-import { deleteJob, readWholeJob } from '../src/storage/work/jobs';
-import type { Job } from '../src/types/job';
-
-async function reportText({ workDb }: Store, job: Job): Promise<string> {
-  const context = aReportContext({ fonts: { regular: '', semibold: '' } });
-  const markup = reportHtml({ ...context, ...(await readWholeJob(workDb, job.id)), photos: [] });
-
-  return markup.replace(/<style>.*<\/style>|<[^>]*>/gs, ' ').replace(/\s+/g, ' ');
-}
+import { reportText } from './fixtures/reportText';
+import { deleteJob } from '../src/storage/work/jobs';
 
 const STORY = [
   { job: JANUARY, row: 'Bearing noise New Minor' },

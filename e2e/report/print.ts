@@ -5,7 +5,7 @@ import { printReport } from '../../app/src/report/printReport';
 import { PHOTO_SIZE } from '../../app/src/rules/photos';
 import { emptySheet } from '../../app/src/rules/serviceSheet';
 import { readSettings } from '../../app/src/rules/settings';
-import { contentToSign } from '../../app/src/rules/signatures';
+import { copyToSign } from '../../app/src/rules/signatures';
 import type { JobFinding } from '../../app/src/types/finding';
 import type { Job, JobWithRecords } from '../../app/src/types/job';
 import type { Language } from '../../app/src/types/language';
@@ -69,7 +69,7 @@ function recordsOf(sample: Sample): Omit<JobWithRecords, 'photos'> {
   const { lmras = [], findings = [], signatures = [] } = sample;
   const job = aJob(sample.job);
   const signed = { job, findings, sheet: { ...emptySheet(job.id), ...sample.sheet } };
-  const signedContent = contentToSign(signed);
+  const copy = copyToSign({ ...signed, signatures: [] });
 
   return {
     ...signed,
@@ -86,7 +86,7 @@ function recordsOf(sample: Sample): Omit<JobWithRecords, 'photos'> {
       ],
       isAbsent: false,
       signedAt: job.createdAt,
-      signedContent,
+      ...copy,
       ...signature,
     })),
   };

@@ -16,10 +16,12 @@ import { summary } from './sections/summary';
 import { timesTable } from './sections/timesTable';
 import { styles } from './styles';
 import { joinDistinct } from '../i18n/joinDistinct';
+import { findingsAsSigned } from '../rules/signatures';
 import { nameAndSite } from '../rules/turbineLabels';
 
 /** Returns a self-contained document, with its fonts, logo and photos embedded. */
-export function reportHtml(content: ReportContent): string {
+export function reportHtml(current: ReportContent): string {
+  const content = { ...current, findings: findingsAsSigned(current) };
   const { job, language, fonts } = content;
   const sections = [
     heading(content),

@@ -1,15 +1,18 @@
 import { isEmpty } from './restore/mergeRecord';
+import type { JobFinding } from '../types/finding';
 import type { JobDetails, JobWithRecords } from '../types/job';
 import type { Signature } from '../types/signature';
 
 export type SignedJob = Pick<JobWithRecords, 'job' | 'findings' | 'sheet' | 'signatures'>;
 
+type SignedCopy = Pick<Signature, 'signedContent' | 'signedFindings'>;
+
 /** Returns what a report may print. That the customer was not on site stays true after a change. */
 export function validSignatures(records: SignedJob): Signature[] {
-  const content = contentToSign(records);
+  const copy = copyToSign(records);
 
   return records.signatures.filter(
-    (signature) => signature.isAbsent || (isComplete(signature) && !isOutdated(signature, content)),
+    (signature) => signature.isAbsent || (isComplete(signature) && !isOutdated(signature, copy)),
   );
 }
 
@@ -21,9 +24,9 @@ export function hasUnprintedSignature(records: SignedJob): boolean {
 }
 
 export function outdatedSignatures(records: SignedJob): Signature[] {
-  const content = contentToSign(records);
+  const copy = copyToSign(records);
 
-  return records.signatures.filter((signature) => isOutdated(signature, content));
+  return records.signatures.filter((signature) => isOutdated(signature, copy));
 }
 
 export function isDrawn({ strokes }: Signature): boolean {
@@ -38,15 +41,46 @@ export function isComplete(signature: Signature): boolean {
   return isDrawn(signature) && !lacksName(signature);
 }
 
-export function isOutdated(signature: Signature, content: string): boolean {
-  return isDrawn(signature) && signature.signedContent !== content;
+export function isOutdated(signature: Signature, copy: SignedCopy): boolean {
+  const isSame =
+    signature.signedContent === copy.signedContent &&
+    toCanonicalJson(byId(signature.signedFindings)) === toCanonicalJson(byId(copy.signedFindings));
+
+  return isDrawn(signature) && !isSame;
+}
+
+/**
+ * Returns what a report prints now, which a new signature keeps as its copy. Other jobs can change
+ * this job's list of findings. That must neither alter a signed report nor void its signature, so
+ * the list of a signature that holds is kept. The customer's comes last, and wins if two differ.
+ */
+export function copyToSign(records: SignedJob): SignedCopy {
+  const signedContent = contentToSign(records);
+  const holding = records.signatures.filter(
+    (signature) => isDrawn(signature) && signature.signedContent === signedContent,
+  );
+  const signedFindings =
+    holding.at(-1)?.signedFindings ??
+    records.findings.map(({ id, state, details, foundOn }) => ({ id, state, details, foundOn }));
+
+  return { signedContent, signedFindings };
+}
+
+/** Returns the findings for a job's report. Photos are not signed, so they are the current ones. */
+export function findingsAsSigned(records: SignedJob): JobFinding[] {
+  const current = byId(records.findings);
+
+  return copyToSign(records).signedFindings.map((finding) => ({
+    ...finding,
+    photoIds: current[finding.id]?.photoIds ?? [],
+  }));
 }
 
 /**
  * Returns the text that a signature keeps as its copy of the job. Saved signatures are compared with
  * it, so a change of its form would void them all.
  */
-export function contentToSign({ job, findings, sheet }: Omit<SignedJob, 'signatures'>): string {
+function contentToSign({ job, findings, sheet }: SignedJob): string {
   const details: JobDetails = {
     title: job.title,
     taskType: job.taskType,
@@ -57,7 +91,8 @@ export function contentToSign({ job, findings, sheet }: Omit<SignedJob, 'signatu
     orderNumber: job.orderNumber,
   };
   const ownFindings = findings.filter(({ state }) => state !== 'notChecked');
-  const content = {
+
+  return toCanonicalJson({
     ...details,
     turbineId: job.turbine.id,
     stateLeft: job.stateLeft,
@@ -69,8 +104,14 @@ export function contentToSign({ job, findings, sheet }: Omit<SignedJob, 'signatu
     times: sheet.times,
     parts: sheet.parts,
     bolts: sheet.bolts,
-  };
+  });
+}
 
+function byId<Item extends { id: string }>(items: Item[]): Record<string, Item> {
+  return Object.fromEntries(items.map((item) => [item.id, item]));
+}
+
+function toCanonicalJson(content: object): string {
   return JSON.stringify(content, (_key, value: unknown) => toCanonical(value));
 }
 

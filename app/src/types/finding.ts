@@ -71,15 +71,16 @@ export type FindingPhoto = z.infer<typeof findingPhotoSchema>;
 export type FindingCounts = Record<FindingEntry['state'], number>;
 
 /** A job finding is a finding as it stood in one job. */
-export interface JobFinding {
-  id: string;
-  state: 'new' | 'stillThere' | 'fixed' | 'notChecked';
-  details: FindingDetails;
-  /** The finding was first made on this ISO day. */
-  foundOn: string;
+export const jobFindingSchema = z.object({
+  id: idSchema,
+  state: z.enum(['new', 'stillThere', 'fixed', 'notChecked']),
+  details: findingDetailsSchema,
+  /** The finding was first made on this day. */
+  foundOn: z.iso.date(),
   /** The photos are those of this job. */
-  photoIds: string[];
-}
+  photoIds: z.array(idSchema),
+});
+export type JobFinding = z.infer<typeof jobFindingSchema>;
 
 /** The screens of a job also need to know what that job added to a finding. */
 export interface EditableFinding extends JobFinding {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { jobFindingSchema } from './finding';
 import { idSchema, timeSchema } from './stored';
 
 /** The points of a signature lie in a box of this size, whatever the size of the screen. */
@@ -20,5 +21,7 @@ export const signatureSchema = z.object({
   signedAt: timeSchema,
   /** A signature is printed only while the job still equals this copy of what was signed. */
   signedContent: z.string(),
+  /** These findings stand above the signature, whatever other jobs say of them later. */
+  signedFindings: z.array(jobFindingSchema.omit({ photoIds: true })),
 });
 export type Signature = z.infer<typeof signatureSchema>;

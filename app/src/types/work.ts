@@ -53,7 +53,7 @@ interface UncomparedFields {
   serviceSheets: 'jobId';
   lmras: keyof Records['lmras'];
   reports: 'id' | 'jobId' | 'filePath' | 'sizeBytes' | 'createdAt';
-  signatures: 'jobId' | 'role' | 'name' | 'strokes' | 'isAbsent' | 'signedContent';
+  signatures: Exclude<keyof Records['signatures'], 'signedAt'>;
   lmraDrafts: 'jobId' | 'startedAt' | 'touchedAt';
   heldPictures: 'jobId' | 'filePath';
   favorites: 'turbine' | 'addedAt';

@@ -1,6 +1,6 @@
 import { CREW } from './sampleCrew';
 import type { WeekTools } from './types';
-import { contentToSign } from '../../../app/src/rules/signatures';
+import { copyToSign } from '../../../app/src/rules/signatures';
 import { readWholeJob } from '../../../app/src/storage/work/jobs';
 import { saveSignature } from '../../../app/src/storage/work/signatures';
 import type { Job } from '../../../app/src/types/job';
@@ -21,7 +21,7 @@ export async function saveSampleSignatures({ workDb }: WeekTools, job: Job): Pro
   const signed = {
     jobId: job.id,
     signedAt: `${job.date}T15:10:00.000Z`,
-    signedContent: contentToSign(await readWholeJob(workDb, job.id)),
+    ...copyToSign(await readWholeJob(workDb, job.id)),
   };
 
   await saveSignature(workDb, {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import {
-  contentToSign,
+  copyToSign,
   isComplete,
   isOutdated,
   lacksName,
@@ -46,7 +46,7 @@ export function useSignatureForm(
     invalidates: queryKeys.signedJob(jobId),
   });
 
-  const signedContent = contentToSign(records);
+  const copy = copyToSign(records);
   const blank = (): Signature => ({
     jobId,
     role,
@@ -54,10 +54,10 @@ export function useSignatureForm(
     strokes: [],
     isAbsent: false,
     signedAt: now().toISOString(),
-    signedContent,
+    ...copy,
   });
   const latest = edited ?? records.signatures.find((saved) => saved.role === role) ?? blank();
-  const hasJobChanged = isOutdated(latest, signedContent);
+  const hasJobChanged = isOutdated(latest, copy);
   const signature = hasJobChanged
     ? { ...latest, name: newName ?? latest.name, strokes: [] }
     : latest;

@@ -149,6 +149,7 @@ export const workMigrations: string[] = [
      isAbsent INTEGER NOT NULL,
      signedAt TEXT NOT NULL,
      signedContent TEXT NOT NULL,
+     signedFindings TEXT NOT NULL,
      PRIMARY KEY (jobId, role)
    );`,
 

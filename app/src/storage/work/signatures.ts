@@ -1,18 +1,22 @@
 import { parseStored, toRecords, type OnDamaged } from './parseStored';
 import type { RecordKind } from './recordKind';
-import { upsertRow } from './rows';
+import { upsertRow, type RowOf } from './rows';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import { signatureSchema, type Signature } from '../../types/signature';
 
-interface SignatureRow extends Omit<Signature, 'strokes' | 'isAbsent'> {
-  strokes: string;
+interface SignatureRow extends RowOf<Omit<Signature, 'isAbsent'>> {
   isAbsent: number;
 }
 
 function toSignature(row: SignatureRow): Signature {
-  const strokes = parseStored(signatureSchema.shape.strokes, row.strokes);
+  const { shape } = signatureSchema;
 
-  return { ...row, strokes, isAbsent: row.isAbsent === 1 };
+  return {
+    ...row,
+    strokes: parseStored(shape.strokes, row.strokes),
+    isAbsent: row.isAbsent === 1,
+    signedFindings: parseStored(shape.signedFindings, row.signedFindings),
+  };
 }
 
 /** The technician's signature comes before the customer's. */
@@ -40,8 +44,13 @@ export function saveSignature(db: Database, signature: Signature): Promise<void>
 }
 
 async function writeSignatures(transaction: SqlDriver, signatures: Signature[]): Promise<void> {
-  for (const { jobId, role, strokes, isAbsent, ...rest } of signatures) {
-    const changing = { ...rest, strokes: JSON.stringify(strokes), isAbsent: Number(isAbsent) };
+  for (const { jobId, role, strokes, isAbsent, signedFindings, ...rest } of signatures) {
+    const changing = {
+      ...rest,
+      strokes: JSON.stringify(strokes),
+      isAbsent: Number(isAbsent),
+      signedFindings: JSON.stringify(signedFindings),
+    };
 
     await upsertRow(transaction, 'signatures', { jobId, role }, changing);
   }
@@ -51,7 +60,9 @@ export const signatureKind: RecordKind<'signatures'> = {
   keyOf: ({ jobId, role }) => `${jobId}/${role}`,
   jobIdOf: ({ jobId }) => jobId,
   // A signature is taken as a whole, or one person's strokes could stand under what another signed.
-  fields: { signedAt: { togetherWith: ['name', 'strokes', 'isAbsent', 'signedContent'] } },
+  fields: {
+    signedAt: { togetherWith: ['name', 'strokes', 'isAbsent', 'signedContent', 'signedFindings'] },
+  },
   readAll: (db, _files, onDamaged) => listAllSignatures(db, onDamaged),
   writeAll: writeSignatures,
 };
