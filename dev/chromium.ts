@@ -3,6 +3,18 @@ import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Even a headless window loads the address bar's popups, which takes a second for each page.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it repeats the features that would use the network.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export function chromiumOptions(): LaunchOptions {
   const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : NAMES;
   const executablePath = candidates
@@ -11,7 +23,10 @@ export function chromiumOptions(): LaunchOptions {
   if (!executablePath)
     throw new Error('Cannot find Chromium. Put it on PATH, or set CHROMIUM_PATH.');
 
-  return { executablePath, args: ['--disable-background-networking'] };
+  return {
+    executablePath,
+    args: ['--disable-background-networking', `--disable-features=${DISABLED_FEATURES.join()}`],
+  };
 }
 
 /** Prints as Android's web view does. The page can neither run a script nor reach the network. */
