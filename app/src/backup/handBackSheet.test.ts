@@ -1,4 +1,10 @@
-import { anEmptyStore, restore, restoreChoosing, type Store } from '../../tests/fixtures/backup';
+import {
+  anEmptyStore,
+  backUp,
+  restore,
+  restoreChoosing,
+  type Store,
+} from '../../tests/fixtures/backup';
 import { handOver } from '../../tests/fixtures/handOver';
 import { aJob } from '../../tests/fixtures/job';
 import { aPart } from '../../tests/fixtures/part';
@@ -56,4 +62,41 @@ test('taking the colleague’s times keeps the parts that were entered meanwhile
   const { parts } = await sheetAfterHandBack('file');
 
   expect(parts).toEqual([aPart()]);
+});
+
+test.each([
+  ['file', []],
+  ['phone', [ORIGINAL]],
+] as const)('times that a colleague emptied follow the choice "%s"', async (choice, expected) => {
+  await deleteSheetEntry(colleague.workDb, JOB_ID, 'times', REPLACEMENT.id);
+
+  const { times } = await sheetAfterHandBack(choice);
+
+  expect(times).toEqual(expected);
+});
+
+test('times that were emptied on this phone do not come back unasked', async () => {
+  await deleteSheetEntry(lead.workDb, JOB_ID, 'times', ORIGINAL.id);
+
+  const { times } = await sheetAfterHandBack('phone');
+
+  expect(times).toEqual([]);
+});
+
+test('a blank form that a colleague closed does not count as emptying the parts', async () => {
+  await saveSheetEntry(lead.workDb, JOB_ID, 'parts', aPart());
+  await deleteSheetEntry(colleague.workDb, JOB_ID, 'parts', 'never-saved');
+
+  const { parts } = await sheetAfterHandBack('file');
+
+  expect(parts).toEqual([aPart()]);
+});
+
+test('a backup from before a list was filled cannot empty it', async () => {
+  const oldBackup = await backUp(lead);
+  await saveSheetEntry(lead.workDb, JOB_ID, 'parts', aPart());
+
+  await restoreChoosing(lead, oldBackup, () => 'file');
+
+  expect(await readServiceSheet(lead.workDb, JOB_ID)).toMatchObject({ parts: [aPart()] });
 });

@@ -43,8 +43,7 @@ const VALUE_QUERIES = [
   ),
   "SELECT 'findingPhotos/' || findingId || '/' || photoId, jobId FROM findingPhotos",
   ...['times', 'parts', 'bolts'].map(
-    (list) =>
-      `SELECT 'serviceSheets/' || jobId || '/${list}', nullif(${list}, '[]') FROM serviceSheets`,
+    (list) => `SELECT 'serviceSheets/' || jobId || '/${list}', ${list} FROM serviceSheets`,
   ),
   "SELECT 'lmras/' || (record ->> 'id'), record FROM lmras",
   "SELECT 'lmraDrafts/' || jobId || '/form', touchedAt || (form -> 'notes') FROM lmraDrafts",

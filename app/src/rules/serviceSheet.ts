@@ -4,10 +4,6 @@ export function emptySheet(jobId: string): ServiceSheet {
   return { jobId, times: [], parts: [], bolts: [] };
 }
 
-export function isEmptySheet({ times, parts, bolts }: SheetLists): boolean {
-  return times.length + parts.length + bolts.length === 0;
-}
-
 export function entriesOf<L extends SheetList>(sheet: SheetLists, list: L): SheetEntries[L][] {
   return sheet[list];
 }

@@ -6,7 +6,7 @@ import { jobSchema } from './job';
 import { jobDraftSchema, lmraSchema } from './lmra';
 import { pendingPhotoSchema, photoSchema } from './photo';
 import { logoSchema, reportSchema } from './report';
-import { serviceSheetSchema } from './serviceSheet';
+import { savedSheetSchema } from './serviceSheet';
 import { signatureSchema } from './signature';
 import { siteNoteSchema } from './siteNotes';
 import { wrenchSchema } from './torque';
@@ -19,7 +19,7 @@ export const workSchema = z.object({
   findings: z.array(findingSchema),
   findingEntries: z.array(findingEntrySchema),
   findingPhotos: z.array(findingPhotoSchema),
-  serviceSheets: z.array(serviceSheetSchema),
+  serviceSheets: z.array(savedSheetSchema),
   lmras: z.array(lmraSchema),
   reports: z.array(reportSchema),
   signatures: z.array(signatureSchema),

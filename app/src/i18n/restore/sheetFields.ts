@@ -1,4 +1,4 @@
-import type { ServiceSheet, SheetList } from '../../types/serviceSheet';
+import type { SavedSheet, SheetList } from '../../types/serviceSheet';
 import type { TimeEntry } from '../../types/timeEntry';
 import { boltLine } from '../boltTexts';
 import type { Localizer } from '../createLocalizer';
@@ -6,30 +6,30 @@ import { joinDistinct } from '../joinDistinct';
 import { partLine } from '../partTexts';
 import { timingText } from '../timeTexts';
 
-type SheetFields = Record<SheetList, (sheet: ServiceSheet) => { label: string; value: string }>;
+type SheetFields = Record<SheetList, (sheet: SavedSheet) => { label: string; value: string }>;
 
 /** The user chooses between two whole lists, so each shows all of its entries. */
 export function sheetFields(localizer: Localizer): SheetFields {
-  const listText = (list: SheetList, lines: string[]) => ({
+  const listText = (list: SheetList, lines: string[] = []) => ({
     label: localizer.t(`restore.sheetLists.${list}`),
-    value: lines.join('\n'),
+    value: lines.join('\n') || localizer.t('restore.emptiedList'),
   });
 
   return {
     times: ({ times }) =>
       listText(
         'times',
-        times.map((entry) => timeLine(entry, localizer)),
+        times?.map((entry) => timeLine(entry, localizer)),
       ),
     parts: ({ parts }) =>
       listText(
         'parts',
-        parts.map((part) => partLine(part, localizer)),
+        parts?.map((part) => partLine(part, localizer)),
       ),
     bolts: ({ bolts }) =>
       listText(
         'bolts',
-        bolts.map((entry) => boltLine(entry, localizer)),
+        bolts?.map((entry) => boltLine(entry, localizer)),
       ),
   };
 }

@@ -20,12 +20,12 @@ export function mergeRecord<Item, Field extends keyof Item>(
   };
 
   for (const field in rules) {
-    const { togetherWith = [], keepBoth } = rules[field];
+    const { togetherWith = [], keepBoth, isUnset = isEmpty } = rules[field];
     const names = [field, ...togetherWith];
-    if (isEmpty(inFile[field])) continue;
+    if (isUnset(inFile[field])) continue;
     if (names.every((name) => isSameValue(onPhone[name], inFile[name]))) continue;
 
-    if (isEmpty(onPhone[field])) {
+    if (isUnset(onPhone[field])) {
       takeFromFile(names);
       merged.filledCount++;
       continue;

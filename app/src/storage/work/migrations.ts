@@ -132,9 +132,9 @@ export const workMigrations: string[] = [
 
   `CREATE TABLE serviceSheets (
      jobId TEXT PRIMARY KEY REFERENCES jobs ON DELETE CASCADE,
-     times TEXT NOT NULL,
-     parts TEXT NOT NULL,
-     bolts TEXT NOT NULL
+     times TEXT,
+     parts TEXT,
+     bolts TEXT
    );`,
 
   TIME_DAYS_MIGRATION,

@@ -43,12 +43,12 @@ test('two entries that are saved at once both arrive', async () => {
   expect(await savedNames()).toEqual(['Oil', 'Seal']);
 });
 
-test('deleting the last entry leaves no empty sheet', async () => {
+test('deleting the last entry leaves an empty list', async () => {
   await savePart({ id: 'a' });
 
   await deleteSheetEntry(store.workDb, JOB_ID, 'parts', 'a');
 
-  expect(await everythingIn(store)).toMatchObject({ serviceSheets: [] });
+  expect(await savedNames()).toEqual([]);
 });
 
 test('a sheet is deleted with its job', async () => {

@@ -1,38 +1,42 @@
 import { parseStored, toRecords, type OnDamaged } from './parseStored';
 import type { RecordKind } from './recordKind';
-import { upsertRow, type RowOf } from './rows';
-import { emptySheet, entriesOf, isEmptySheet } from '../../rules/serviceSheet';
+import { upsertRow } from './rows';
+import { emptySheet, entriesOf } from '../../rules/serviceSheet';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import {
   serviceSheetSchema,
+  type SavedSheet,
   type ServiceSheet,
   type SheetEntries,
   type SheetList,
 } from '../../types/serviceSheet';
 
-type SheetRow = RowOf<ServiceSheet>;
+type SheetRow = { jobId: string } & Record<SheetList, string | null>;
 
-function toSheet({ jobId, times, parts, bolts }: SheetRow): ServiceSheet {
+function toSheet({ jobId, times, parts, bolts }: SheetRow): SavedSheet {
   const { shape } = serviceSheetSchema;
 
   return {
     jobId,
-    times: parseStored(shape.times, times),
-    parts: parseStored(shape.parts, parts),
-    bolts: parseStored(shape.bolts, bolts),
+    times: times === null ? null : parseStored(shape.times, times),
+    parts: parts === null ? null : parseStored(shape.parts, parts),
+    bolts: bolts === null ? null : parseStored(shape.bolts, bolts),
   };
 }
 
-/** A job without any entry has no row, and gets an empty sheet. */
+/** A job that has never had an entry has no row. */
 export async function readServiceSheet(db: SqlReader, jobId: string): Promise<ServiceSheet> {
   const row = await db.getFirstAsync<SheetRow>('SELECT * FROM serviceSheets WHERE jobId = ?', [
     jobId,
   ]);
+  if (row === null) return emptySheet(jobId);
 
-  return row ? toSheet(row) : emptySheet(jobId);
+  const { times, parts, bolts } = toSheet(row);
+
+  return { jobId, times: times ?? [], parts: parts ?? [], bolts: bolts ?? [] };
 }
 
-async function listSheets(db: SqlReader, onDamaged?: OnDamaged): Promise<ServiceSheet[]> {
+async function listSheets(db: SqlReader, onDamaged?: OnDamaged): Promise<SavedSheet[]> {
   const rows = await db.getAllAsync<SheetRow>('SELECT * FROM serviceSheets ORDER BY jobId', []);
 
   return toRecords(rows, toSheet, onDamaged);
@@ -78,34 +82,34 @@ function changeList<L extends SheetList>(
   change: (entries: SheetEntries[L][]) => SheetEntries[L][],
 ): Promise<void> {
   return db.transaction(async (transaction) => {
-    const saved = await readServiceSheet(transaction, jobId);
-    const sheet = { ...saved, [list]: change(entriesOf(saved, list)) };
+    const entries = entriesOf(await readServiceSheet(transaction, jobId), list);
+    const changed = change(entries);
+    // A blank form deletes an entry that was never saved, which must not count as emptying the list.
+    if (entries.length === 0 && changed.length === 0) return;
 
-    if (isEmptySheet(sheet)) {
-      await transaction.runAsync('DELETE FROM serviceSheets WHERE jobId = ?', [jobId]);
-    } else {
-      await writeSheets(transaction, [sheet]);
-    }
+    await upsertRow(transaction, 'serviceSheets', { jobId }, { [list]: JSON.stringify(changed) });
   });
 }
 
-async function writeSheets(transaction: SqlDriver, sheets: ServiceSheet[]): Promise<void> {
+async function writeSheets(transaction: SqlDriver, sheets: SavedSheet[]): Promise<void> {
   for (const { jobId, times, parts, bolts } of sheets) {
     const lists = {
-      times: JSON.stringify(times),
-      parts: JSON.stringify(parts),
-      bolts: JSON.stringify(bolts),
+      times: times && JSON.stringify(times),
+      parts: parts && JSON.stringify(parts),
+      bolts: bolts && JSON.stringify(bolts),
     };
 
     await upsertRow(transaction, 'serviceSheets', { jobId }, lists);
   }
 }
 
+/** Two lists are never joined, because an entry and its replacement would both be invoiced. */
+const WHOLE_LIST = { isUnset: (list: unknown): boolean => list === null };
+
 export const serviceSheetKind: RecordKind<'serviceSheets'> = {
   keyOf: ({ jobId }) => jobId,
   jobIdOf: ({ jobId }) => jobId,
-  // Two lists are never joined, because an entry and its replacement would both be invoiced.
-  fields: { times: {}, parts: {}, bolts: {} },
+  fields: { times: WHOLE_LIST, parts: WHOLE_LIST, bolts: WHOLE_LIST },
   readAll: (db, _files, onDamaged) => listSheets(db, onDamaged),
   writeAll: writeSheets,
 };
