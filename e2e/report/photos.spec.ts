@@ -63,8 +63,8 @@ test('a photo without a time says when it was added', async ({ pagesOf }) => {
 test('a photo names its own findings by their numbers in the table', async ({ pagesOf }) => {
   const photoIds = ['photo-0'];
   const findings = [
-    anOilLeak({}, { state: 'fixed', photoIds }),
-    anOilLeak({}, { photoIds }),
+    anOilLeak({}, { id: 'fixed', state: 'fixed', photoIds }),
+    anOilLeak({}, { id: 'minor', photoIds }),
     anOilLeak({ severity: 'major' }),
   ];
 
