@@ -4,7 +4,7 @@ import path from 'node:path';
 import { test } from '@playwright/test';
 
 import { CROWDED_BLADES, USUAL_FINDINGS } from './reportFindings';
-import { LONG_SHEET, SCRAWL, USUAL_SHEET } from './reportSheet';
+import { LONG_SHEET, SCRAWL, SMALL_SHEET, USUAL_SHEET } from './reportSheet';
 import { projectFolder } from './tour';
 import { ALL_YES, anLmra, aReading } from '../../app/tests/fixtures/lmra';
 import { ARROW, CIRCLE } from '../../app/tests/fixtures/marks';
@@ -87,6 +87,22 @@ const USUAL = {
 
 const SAMPLES: Record<string, Sample> = {
   bare: {},
+  small: {
+    ...USUAL,
+    job: {
+      ...USUAL.job,
+      taskType: 'service',
+      notes: `${NOTES}\nLeitwarte um 14:40 Uhr informiert.`,
+    },
+    lmras: [anLmra()],
+    findings: [],
+    sheet: SMALL_SHEET,
+    signatures: [
+      { name: 'Jana Brandt', strokes: SCRAWL },
+      { role: 'customer', name: 'Karl Petersen', strokes: SCRAWL },
+    ],
+    photos: [],
+  },
   usual: USUAL,
   blades: {
     job: { title: 'Rotorblattinspektion', taskType: 'inspection' },

@@ -32,6 +32,12 @@ export const USUAL_SHEET: SheetLists = {
   ],
 };
 
+export const SMALL_SHEET: SheetLists = {
+  times: USUAL_SHEET.times.slice(0, 2),
+  parts: USUAL_SHEET.parts.slice(0, 1),
+  bolts: USUAL_SHEET.bolts.slice(0, 1),
+};
+
 export const LONG_SHEET: SheetLists = {
   times: [
     ...USUAL_SHEET.times,

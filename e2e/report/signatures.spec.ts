@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test, type Sample } from './print';
+import { aBoltEntry } from '../../app/tests/fixtures/boltEntry';
 import { anLmra } from '../../app/tests/fixtures/lmra';
 import { aPart } from '../../app/tests/fixtures/part';
 import { aTimeEntry } from '../../app/tests/fixtures/timeEntry';
@@ -33,6 +34,20 @@ test('an absent customer is stated beside the line for the technician', async ({
   );
 });
 
+test('a small service fits on one page, with both signatures', async ({ pagesOf }) => {
+  const [firstPage] = await pagesOf({
+    language: 'de',
+    hasLogo: true,
+    sender: { technician: 'Jana Brandt' },
+    job: { customer: 'Nordwind', orderNumber: 'A-1', activity: 'tower', notes: 'Eins\nZwei\nDrei' },
+    lmras: [anLmra()],
+    sheet: { times: [aTimeEntry(), aTimeEntry()], parts: [aPart()], bolts: [aBoltEntry()] },
+    signatures: [{ role: 'technician' }, { role: 'customer', name: 'Ida Kern' }],
+  });
+
+  expect(firstPage?.text).toContain('Für den Kunden Ida Kern');
+});
+
 const MARKED_LMRA = { ...anLmra(), crew: ['Marker'], answers: [] };
 
 const copies = <Item>(count: number, item: Item) => Array.from({ length: count }, () => item);
@@ -51,12 +66,12 @@ const SWEEPS: Record<
     sample: (count) => ({ job: { notes: 'Marker\n'.repeat(count) } }),
   },
   times: {
-    counts: [10, 17, 24, 52, 59],
+    counts: [15, 21, 27, 59, 65],
     lastPage: 3,
     sample: (count) => ({ sheet: { times: copies(count, aTimeEntry({ people: ['Marker'] })) } }),
   },
   'LMRA that follows the parts': {
-    counts: [6, 13, 20, 27],
+    counts: [9, 15, 21, 27],
     lastPage: 2,
     sample: (count) => ({
       sheet: { parts: copies(count, aPart()) },

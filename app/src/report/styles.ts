@@ -22,11 +22,11 @@ const pageMargins = (footer: string) => `
 const PAGE = `
   * { box-sizing: border-box; margin: 0; padding: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-  body { font: 9pt/1.35 Plex, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; font-variant-ligatures: none; }
+  body { font: 9pt/1.3 Plex, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; font-variant-ligatures: none; }
   h1 { font-size: 22pt; line-height: 1.2; letter-spacing: -0.3pt; }
-  h2 { font-size: 10.5pt; margin-bottom: 3pt; break-after: avoid; }
+  h2 { font-size: 10.5pt; margin-bottom: 2pt; break-after: avoid; }
   h1, h2, b { font-weight: 600; }
-  section { margin-top: 12pt; }
+  section { margin-top: 10pt; }
   .muted { color: ${colors.textMuted}; }
   .typed { white-space: pre-wrap; }
   .halves { display: flex; gap: 20pt; }
@@ -39,7 +39,7 @@ const TABLES = `
   table { width: 100%; border-collapse: collapse; }
   tr { break-inside: avoid; }
   th { font-weight: 400; color: ${colors.textMuted}; white-space: nowrap; }
-  th, td { padding: 3pt 10pt 3pt 0; text-align: left; vertical-align: top; }
+  th, td { padding: 2.25pt 10pt 2.25pt 0; text-align: left; vertical-align: top; }
   th:last-child, td:last-child { padding-right: 0; }
   .facts tr { border-top: 0.5pt solid ${colors.divider}; }
   .facts th { width: 84pt; }
@@ -50,7 +50,7 @@ const TABLES = `
   .narrow { width: 1%; white-space: nowrap; }`;
 
 const STATUSES = `
-  .shape { flex: none; width: 1em; height: 1.35em; fill: currentColor; fill-rule: evenodd; }
+  .shape { flex: none; width: 1em; height: 1.3em; fill: currentColor; fill-rule: evenodd; }
   .accent { color: ${colors.primary}; }
   .go { color: ${colors.go}; }
   .caution { color: ${colors.caution}; }
@@ -69,17 +69,17 @@ const OPENING = `
   header div { flex: 1; }
   header b { font-size: 12.5pt; }
   .title { display: flex; align-items: flex-end; justify-content: space-between; gap: 12pt; }
-  .title p { margin: 2pt 0 10pt; font-size: 12.5pt; }
-  .skyline { flex: none; width: 74pt; height: 68pt; margin-right: 12pt; }
+  .title p { margin: 0 0 7pt; font-size: 12.5pt; }
+  .skyline { flex: none; width: 61pt; height: 56pt; margin-right: 12pt; }
   .summary { display: flex; border: 0.75pt solid; border-radius: 8pt; }
-  .summary > div { flex: 1 1 auto; padding: 7pt 9pt; font-size: 8pt; }
+  .summary > div { flex: 1 1 auto; padding: 5pt 9pt; font-size: 8pt; }
   .summary > div + div { border-left: 0.5pt solid ${colors.divider}; }
   .summary b { display: flex; gap: 5pt; margin-top: 2pt; font-size: 11pt; }`;
 
 const SHEET = `
   .times tr > :nth-child(n + 5) { text-align: right; }
   .span { width: 84pt; }
-  .sums { display: flex; justify-content: space-between; padding-top: 4pt; }
+  .sums { display: flex; justify-content: space-between; padding-top: 3pt; }
   .part-number { width: 19%; }
   .bolt-size { width: 12%; }
   .tool { width: 24%; }
@@ -96,11 +96,11 @@ const CLOSING = `
   .signing { display: inline-block; width: 100%; vertical-align: top; }
   @supports (-webkit-touch-callout: none) { .lmras { break-inside: avoid; } }
   .no-lmra { margin-top: 12pt; }
-  .subject { margin-top: 10pt; font-size: 8pt; }
-  .signature { display: flex; align-items: flex-end; height: 52pt; margin-bottom: 4pt; border-bottom: 0.75pt solid; }
+  .subject { margin-top: 8pt; font-size: 8pt; }
+  .signature { display: flex; align-items: flex-end; height: 46pt; margin-bottom: 3pt; border-bottom: 0.75pt solid; }
   .signature svg { width: 100%; height: 100%; }
   .signature p { margin-bottom: 4pt; }
-  footer { display: flex; align-items: center; gap: 7pt; margin-top: 14pt; padding-top: 7pt; border-top: 0.5pt solid ${colors.divider}; font-size: 7.5pt; }
+  footer { display: flex; align-items: center; gap: 7pt; margin-top: 8pt; padding-top: 5pt; border-top: 0.5pt solid ${colors.divider}; font-size: 7.5pt; }
   .mark { flex: none; width: 20pt; height: 20pt; }`;
 
 const FINDINGS = `
@@ -118,7 +118,6 @@ const FINDINGS = `
 const LMRAS = `
   .result .badge { display: flex; margin-bottom: 6pt; padding: 6pt 10pt; border-radius: 6pt; font-size: 13pt; }
   .result li { margin: 0 0 4pt 14pt; }
-  .questions td { padding-top: 2.5pt; padding-bottom: 2.5pt; }
   .small-print { margin-top: 7pt; font-size: 8pt; break-before: avoid; }`;
 
 const PHOTOS = `

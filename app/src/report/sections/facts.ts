@@ -24,11 +24,12 @@ export function jobAndTurbine(content: ReportContent): Html {
 
 /** Lists the job's facts and leaves out the empty ones. */
 function aboutJob({ job, lmras, sender, t, format }: ReportContent): Fact[] {
+  const activity = job.activity && t(`activities.${job.activity}`);
+
   return [
     { label: t('jobForm.customer'), value: job.customer },
     { label: t('jobForm.orderNumber'), value: job.orderNumber },
-    { label: t('jobForm.taskType'), value: t(`taskTypes.${job.taskType}`) },
-    { label: t('lmra.activity'), value: job.activity ? t(`activities.${job.activity}`) : '' },
+    { label: t('jobForm.taskType'), value: joinDistinct(t(`taskTypes.${job.taskType}`), activity) },
     { label: t('jobForm.date'), value: format.date(job.date) },
     { label: t('settings.technician'), value: sender.technician.trim() },
     { label: t('lmra.crew'), value: joinDistinct(...namedCrew(lmras.flatMap(({ crew }) => crew))) },
@@ -37,12 +38,12 @@ function aboutJob({ job, lmras, sender, t, format }: ReportContent): Fact[] {
 
 function aboutTurbine({ job: { turbine }, t, format }: ReportContent): Fact[] {
   const facts = turbineFacts(turbine, t, format);
-  const sizes = [facts.hubHeight, facts.rotor].map(({ value }) => value ?? t('common.unknown'));
+  const inOneLine = (...values: Fact['value'][]) =>
+    values.map((value) => value ?? t('common.unknown')).join(' · ');
 
   return [
-    { label: t('report.make'), value: makeOf(turbine) },
-    facts.power,
-    { label: t('report.sizes'), value: sizes.join(' · ') },
+    { label: t('report.make'), value: inOneLine(makeOf(turbine), facts.power.value) },
+    { label: t('report.sizes'), value: inOneLine(facts.hubHeight.value, facts.rotor.value) },
     facts.commissioning,
     facts.registerNumber,
     turbine.municipality === null ? facts.region : facts.location,

@@ -36,7 +36,7 @@ function rowHtml(lmra: Lmra, localizer: Localizer): Html {
       <p>${reasons}</p>
       <p class="muted">${joinDistinct(...lmra.crew)}</p>
     </td>
-    <td class="narrow">${gustsHtml(lmra, localizer)}</td>
+    <td class="narrow remark">${gustsHtml(lmra, localizer)}</td>
     <td class="narrow">${format.speed(lmra.limitMs)}</td>
   </tr>`;
 }

@@ -23,7 +23,7 @@ export function lmraPages(content: ReportContent): Html[] {
     return html`<div class="page">
       ${pageHead(t('report.lmraNumbered', { number: index + 1, total: lmras.length }), content)}
       ${resultHtml(lmra, content)} ${factTable(facts, t)}
-      <section class="questions">${questionTable(lmra, content)}</section>
+      <section>${questionTable(lmra, content)}</section>
       <p class="small-print muted">${t('report.confirmed')} ${t('lmra.disclaimer')}</p>
     </div>`;
   });
