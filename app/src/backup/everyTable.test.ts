@@ -1,10 +1,14 @@
 import { aFullStore, anEmptyStore, backUp, restore } from '../../tests/fixtures/backup';
+import { check, MARCH } from '../../tests/fixtures/findingStory';
 import { TABLES_IN_NO_BACKUP } from '../storage/work/revision';
 
 // A new table fails this test until it has a kind in `RECORD_KINDS` and a row in `aFullStore`.
 test('a restore fills every table, apart from the named exceptions', async () => {
+  const full = await aFullStore();
+  await check(full, MARCH, 'fixed');
+  await check(full, MARCH, null);
   const phone = await anEmptyStore();
-  await restore(phone, await backUp(await aFullStore()));
+  await restore(phone, await backUp(full));
 
   const tables = await phone.workDb.getAllAsync<{ name: string }>(
     "SELECT name FROM sqlite_schema WHERE type = 'table'",

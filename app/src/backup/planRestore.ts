@@ -1,7 +1,7 @@
 import type { BackupTools } from './format';
 import type { Backup } from './openBackup';
 import { hasSameFile } from './restoreFiles';
-import { incomingFindings } from '../rules/restore/incomingFindings';
+import { incomingFindings, withWordingOf } from '../rules/restore/incomingFindings';
 import { planKind } from '../rules/restore/planKind';
 import { findSuperseded } from '../rules/restore/superseded';
 import { withUniqueNames, withUniquePaths, withOwnIds } from '../rules/restore/uniqueNames';
@@ -28,7 +28,10 @@ export async function planRestore(
   const skipped = findSuperseded(file, { ...phone, photos: ownPhotos });
   const replaced = findSuperseded(phone, { ...file, photos: filePhotos });
 
-  const own = withoutRecords(phone, replaced);
+  const own = {
+    ...withoutRecords(phone, replaced),
+    findingEntries: withWordingOf(file.findingEntries, phone.findingEntries),
+  };
   const incoming = {
     ...withoutRecords(file, skipped),
     ...incomingFindings(file, phone),

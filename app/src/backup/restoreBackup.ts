@@ -32,8 +32,9 @@ export async function restoreWork(
         await files.write(copy.to, await backup.readFile(copy.from));
       });
       for (const { jobId } of replaced.lmraDrafts) await deleteLmraDraft(transaction, jobId);
-      await writeWork(transaction, added);
+      // An update can bring back a finding's entry, to which an added photo is then linked.
       await writeWork(transaction, updated);
+      await writeWork(transaction, added);
       control.signal.throwIfAborted();
 
       return replaced.heldPictures;

@@ -1,6 +1,7 @@
 import type { FindingEntry } from '../../types/finding';
 import type { ComparedFields } from '../../types/work';
 import type { Localizer } from '../createLocalizer';
+import { joinDistinct } from '../joinDistinct';
 
 type FieldTexts = Record<
   ComparedFields['findingEntries'],
@@ -14,7 +15,16 @@ export function findingFields({ t, format }: Localizer): FieldTexts {
   });
 
   return {
-    state: ({ state }) => text('state', t(`finding.states.${state}`)),
+    state: ({ state, recordedOn }) =>
+      text(
+        'state',
+        joinDistinct(
+          t(`finding.states.${state}`),
+          state === 'notChecked'
+            ? t('restore.takenBack')
+            : t('restore.enteredOn', { date: format.date(recordedOn) }),
+        ),
+      ),
     component: ({ component }) =>
       text('component', component && t(`finding.components.${component}`)),
     description: ({ description }) => text('description', description),

@@ -10,18 +10,39 @@ type FindingRecords = Pick<Work, 'findings' | 'findingEntries' | 'findingPhotos'
 export function incomingFindings(file: Work, phone: Work): FindingRecords {
   const jobsInFile = idsOf(file.jobs);
   const jobsOnPhone = idsOf(phone.jobs);
-  const known = idsOf([...file.findings, ...phone.findings]);
 
-  const findingEntries = file.findingEntries
-    .filter(({ findingId }) => known.has(findingId))
-    .filter(({ jobId }) => jobsInFile.has(jobId) || !jobsOnPhone.has(jobId));
-  const withEntry = new Set(findingEntries.map(({ findingId }) => findingId));
+  const entries = file.findingEntries.filter(
+    ({ jobId }) => jobsInFile.has(jobId) || !jobsOnPhone.has(jobId),
+  );
+  const withEntry = new Set(
+    entries.filter(({ state }) => state !== 'notChecked').map(({ findingId }) => findingId),
+  );
+  const findings = file.findings.filter(({ id }) => withEntry.has(id));
+  const known = idsOf([...findings, ...phone.findings]);
+  const isOfKnown = ({ findingId }: { findingId: string }) => known.has(findingId);
 
   return {
-    findings: file.findings.filter(({ id }) => withEntry.has(id)),
-    findingEntries: withoutRewordedCaptions(findingEntries, phone),
-    findingPhotos: file.findingPhotos.filter(({ findingId }) => withEntry.has(findingId)),
+    findings,
+    findingEntries: withWordingOf(
+      phone.findingEntries,
+      withoutRewordedCaptions(entries.filter(isOfKnown), phone),
+    ),
+    findingPhotos: file.findingPhotos.filter(isOfKnown),
   };
+}
+
+/**
+ * A check that was taken back has no wording. For the comparison it gets that of the other side's
+ * entry, so that the two differ only in their state.
+ */
+export function withWordingOf(otherSide: FindingEntry[], entries: FindingEntry[]): FindingEntry[] {
+  const others = new Map(otherSide.map((other) => [keyOf(other), other]));
+
+  return entries.map((entry) =>
+    entry.state === 'notChecked'
+      ? { ...entry, ...others.get(keyOf(entry)), state: entry.state }
+      : entry,
+  );
 }
 
 /**
@@ -30,7 +51,6 @@ export function incomingFindings(file: Work, phone: Work): FindingRecords {
  */
 function withoutRewordedCaptions(entries: FindingEntry[], phone: Work): FindingEntry[] {
   const captions = new Map(phone.photos.map(({ id, caption }) => [id, caption]));
-  const keyOf = ({ findingId, jobId }: FindingEntry) => `${findingId}/${jobId}`;
   const described = new Set(
     phone.findingEntries.filter((own) => own.description !== '').map(keyOf),
   );
@@ -40,6 +60,10 @@ function withoutRewordedCaptions(entries: FindingEntry[], phone: Work): FindingE
       ? { ...entry, description: '' }
       : entry,
   );
+}
+
+function keyOf({ findingId, jobId }: FindingEntry): string {
+  return `${findingId}/${jobId}`;
 }
 
 function idsOf(records: { id: string }[]): Set<string> {

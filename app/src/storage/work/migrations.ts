@@ -1,4 +1,4 @@
-import { FINDINGS_MIGRATION } from './findings/migration';
+import { FINDINGS_MIGRATION, TAKEN_BACK_CHECKS_MIGRATION } from './findings/migration';
 import { TIME_DAYS_MIGRATION } from './timeDaysMigration';
 
 export const workMigrations: string[] = [
@@ -159,4 +159,6 @@ export const workMigrations: string[] = [
    );
    CREATE TRIGGER doneJobIsBack AFTER UPDATE OF status ON jobs WHEN NEW.status = 'done'
    BEGIN DELETE FROM handedOverJobs WHERE jobId = NEW.id; END;`,
+
+  TAKEN_BACK_CHECKS_MIGRATION,
 ];

@@ -1,4 +1,4 @@
-import { listEntries, writeEntries } from './entries';
+import { listEntries, takenBackEntry, writeEntries } from './entries';
 import { listFindingsOnlyIn, writeFindings } from './findings';
 import { listFindingsToCheck } from './jobFindings';
 import { setFindingPhotos } from './photos';
@@ -47,10 +47,10 @@ export function setFindingState(
     const [firstEntry] = await listEntries(transaction, finding.id);
     const isFoundInJob = firstEntry?.jobId === jobId;
     const state = isFoundInJob && check.state !== 'fixed' ? 'new' : check.state;
-    if (state === null) return deleteEntry(transaction, finding.id, jobId);
+    const keyAndDates = entryKeyAndDates(finding.id, job, now);
 
     await writeEntries(transaction, [
-      { ...entryKeyAndDates(finding.id, job, now), ...finding.details, state },
+      state === null ? takenBackEntry(keyAndDates) : { ...keyAndDates, ...finding.details, state },
     ]);
   });
 }

@@ -1,9 +1,16 @@
 import { entryOrder } from './entryOrder';
+import { EMPTY_DETAILS } from '../../../rules/findings/emptyDetails';
 import { joinParagraphs } from '../../../rules/restore/joinTexts';
 import type { SqlDriver, SqlReader } from '../../../types/database';
-import { findingDetailsSchema, type FindingEntry } from '../../../types/finding';
+import {
+  findingDetailsSchema,
+  type FindingDetails,
+  type FindingEntry,
+} from '../../../types/finding';
 import type { RecordKind } from '../recordKind';
 import { upsertRow } from '../rows';
+
+type EntryKeyAndDates = Omit<FindingEntry, keyof FindingDetails | 'state'>;
 
 // The next two pieces of SQL are for queries that call their row of `findingEntries` "entry".
 
@@ -24,14 +31,33 @@ export function listEntries(db: SqlReader, findingId: string): Promise<FindingEn
   );
 }
 
+async function listAllEntries(db: SqlReader): Promise<FindingEntry[]> {
+  const entries = await db.getAllAsync<FindingEntry>(
+    'SELECT * FROM findingEntries ORDER BY findingId, jobId',
+    [],
+  );
+  const takenBack = await db.getAllAsync<EntryKeyAndDates>(
+    'SELECT * FROM takenBackChecks ORDER BY findingId, jobId',
+    [],
+  );
+
+  return [...entries, ...takenBack.map(takenBackEntry)];
+}
+
+export function takenBackEntry(keyAndDates: EntryKeyAndDates): FindingEntry {
+  return { ...keyAndDates, ...EMPTY_DETAILS, state: 'notChecked' };
+}
+
 export async function writeEntries(transaction: SqlDriver, entries: FindingEntry[]): Promise<void> {
-  for (const { findingId, jobId, day, jobCreatedAt, ...changing } of entries)
-    await upsertRow(
-      transaction,
-      'findingEntries',
-      { findingId, jobId, day, jobCreatedAt },
-      changing,
-    );
+  for (const { findingId, jobId, day, jobCreatedAt, ...changing } of entries) {
+    const fixed = { findingId, jobId, day, jobCreatedAt };
+
+    if (changing.state === 'notChecked') {
+      await upsertRow(transaction, 'takenBackChecks', fixed, { recordedOn: changing.recordedOn });
+    } else {
+      await upsertRow(transaction, 'findingEntries', fixed, changing);
+    }
+  }
 }
 
 export const findingEntryKind: RecordKind<'findingEntries'> = {
@@ -51,6 +77,6 @@ export const findingEntryKind: RecordKind<'findingEntries'> = {
     damage: {},
     category: {},
   },
-  readAll: (db) => db.getAllAsync('SELECT * FROM findingEntries ORDER BY findingId, jobId', []),
+  readAll: listAllEntries,
   writeAll: writeEntries,
 };

@@ -104,3 +104,21 @@ const FROM_MARKED_PHOTOS = `
 
 export const FINDINGS_MIGRATION =
   TABLES + DAY_TRIGGERS + SUPERSEDED_ENTRIES + OPEN_FINDINGS + FROM_MARKED_PHOTOS;
+
+/**
+ * A check that is taken back is remembered, so that a restore can tell it from one that was never
+ * made. It has its own table, because nothing else may count it. A row in one table replaces the other's.
+ */
+export const TAKEN_BACK_CHECKS_MIGRATION = `
+  CREATE TABLE takenBackChecks (
+    findingId TEXT NOT NULL REFERENCES findings ON DELETE CASCADE,
+    jobId TEXT NOT NULL,
+    day TEXT NOT NULL,
+    jobCreatedAt TEXT NOT NULL,
+    recordedOn TEXT NOT NULL,
+    PRIMARY KEY (findingId, jobId)
+  ) WITHOUT ROWID;
+  CREATE TRIGGER takenBackCheckReplacesEntry AFTER INSERT ON takenBackChecks
+  BEGIN DELETE FROM findingEntries WHERE findingId = NEW.findingId AND jobId = NEW.jobId; END;
+  CREATE TRIGGER entryReplacesTakenBackCheck AFTER INSERT ON findingEntries
+  BEGIN DELETE FROM takenBackChecks WHERE findingId = NEW.findingId AND jobId = NEW.jobId; END;`;

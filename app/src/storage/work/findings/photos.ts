@@ -1,7 +1,6 @@
 import type { SqlDriver, SqlReader } from '../../../types/database';
 import type { FindingPhoto } from '../../../types/finding';
 import type { RecordKind } from '../recordKind';
-import { insertRow } from '../rows';
 
 /** Lists the photos of a job's findings, in the order of the job's photos. */
 export function listFindingPhotos(db: SqlReader, jobId: string): Promise<FindingPhoto[]> {
@@ -29,12 +28,21 @@ export async function setFindingPhotos(
   );
 }
 
+/** A link is left out if its entry is, because the user has kept the check as taken back. */
+async function writeFindingPhotos(transaction: SqlDriver, links: FindingPhoto[]): Promise<void> {
+  for (const { findingId, jobId, photoId } of links) {
+    await transaction.runAsync(
+      `INSERT INTO findingPhotos (findingId, jobId, photoId)
+       SELECT findingId, jobId, ? FROM findingEntries WHERE findingId = ? AND jobId = ?`,
+      [photoId, findingId, jobId],
+    );
+  }
+}
+
 export const findingPhotoKind: RecordKind<'findingPhotos'> = {
   keyOf: ({ findingId, photoId }) => `${findingId}/${photoId}`,
   jobIdOf: ({ jobId }) => jobId,
   fields: {},
   readAll: (db) => db.getAllAsync('SELECT * FROM findingPhotos ORDER BY photoId, findingId', []),
-  async writeAll(transaction, links) {
-    for (const link of links) await insertRow(transaction, 'findingPhotos', link);
-  },
+  writeAll: writeFindingPhotos,
 };
