@@ -9,9 +9,12 @@ test.each(['41, 42', '41,42', '41 42', '41;42', '41.42', '41-42', '41 und 42', '
   },
 );
 
-test.each(['41-44', '41 - 44', '41–44', '41 bis 44'])('"%s" means four bolts', (text) => {
-  expect(parseBoltNumbers(text).value).toEqual([41, 42, 43, 44]);
-});
+test.each(['41-44', '41 - 44', '41–44', '41 bis 44', '41..44', '41...44', '41…44'])(
+  '"%s" means four bolts',
+  (text) => {
+    expect(parseBoltNumbers(text).value).toEqual([41, 42, 43, 44]);
+  },
+);
 
 test.each([
   ['41-', 'unreadable'],

@@ -8,7 +8,7 @@ export type BoltNumbersProblem =
 export type TypedBoltNumbers =
   { value: number[]; problem: null } | { value: null; problem: BoltNumbersProblem };
 
-const RANGE_SIGN = /\s*(?:[-–—]|bis|to)\s*/gi;
+const RANGE_SIGN = /\s*(?:[-–—…]|\.{2,}|bis|to)\s*/gi;
 const SEPARATOR = /[\s,;.+/]|und|and/i;
 const NUMBER_OR_RANGE = /^(\d+)(?:-(\d+))?$/;
 const MIN_RANGE_LENGTH = 3;
