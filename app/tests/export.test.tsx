@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { signJob } from './fixtures/signature';
 import { aPhone, type TestPhone } from './phone/TestPhone';
 import { tap, waitMinutes } from './phone/user';
 import { storeWork } from './phone/work';
@@ -36,6 +37,15 @@ test('an expired user exports every job in one share of one zip', async () => {
   expect(sharedZips(phone)).toEqual([
     [expect.stringContaining('Job 1.'), expect.stringContaining('Job 2.')],
   ]);
+});
+
+test('a zip is not shared unasked if one of its reports lacks a signature', async () => {
+  const phone = await openSettingsWithJobs(2);
+  await signJob(phone.databases.workDb, { jobId: '2', name: '' });
+
+  await tap(/^Export all/);
+
+  expect(phone.dialogs.shown).toEqual([expect.stringMatching(/^1 report lacks.*\nJob 2\./)]);
 });
 
 test('jobs of the same name are all in the zip', async () => {
