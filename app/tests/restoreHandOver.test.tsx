@@ -2,10 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { aFullStore } from './fixtures/backup';
 import { handOver } from './fixtures/handOver';
+import { aJob } from './fixtures/job';
+import { aPart } from './fixtures/part';
 import { aPhone, openApp } from './phone/TestPhone';
-import { goToOffer, openOffer } from './phone/twoPhones';
+import { goToOffer, openOffer, restoreAndGoToJobs } from './phone/twoPhones';
 import { tap, type } from './phone/user';
 import { photoPath } from '../src/storage/work/photos';
+import { deleteSheetEntry } from '../src/storage/work/serviceSheets';
 
 test('Restore calls a hand-over by its name, and never a backup', async () => {
   await openOffer(await aPhone(), await handOver(await aFullStore()));
@@ -42,4 +45,16 @@ test('Restore names a photo that a hand-over lacks', async () => {
   await openOffer(await aPhone(), await handOver(store));
 
   expect(screen.getByText('1 file of this hand-over is damaged or missing')).toBeVisible();
+});
+
+test('Restore says that a colleague has deleted all parts', async () => {
+  const colleague = await aFullStore();
+  const phone = await aPhone();
+  await openOffer(phone, await handOver(colleague));
+  await restoreAndGoToJobs();
+  await deleteSheetEntry(colleague.workDb, aJob().id, 'parts', aPart().id);
+
+  await goToOffer(phone, await handOver(colleague));
+
+  expect(screen.getByRole('radio', { name: 'In the file · All entries deleted' })).toBeVisible();
 });

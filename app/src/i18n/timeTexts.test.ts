@@ -23,7 +23,7 @@ test('Restore shows every field in which two time entries can differ', () => {
 
   const { value } = sheetFields(german).times({ jobId: 'job-1', times, parts: [], bolts: [] });
 
-  expect(value).toBe(
+  expect(value).toEqual([
     'Fr., 08.01.2027 · Fahrt · 07:30–12:30 · 30\u00a0Min. Pause · 362,5\u00a0km · Jana Brandt, Murat Yilmaz',
-  );
+  ]);
 });

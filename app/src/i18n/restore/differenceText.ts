@@ -18,7 +18,8 @@ export interface DifferenceContext {
 
 export interface FieldText {
   label: string;
-  value: string | { imageUri: string } | null;
+  /** A list has one text for each of its entries. */
+  value: string | string[] | { imageUri: string } | null;
 }
 
 export interface DifferenceText {

@@ -6,13 +6,13 @@ import { joinDistinct } from '../joinDistinct';
 import { partLine } from '../partTexts';
 import { timingText } from '../timeTexts';
 
-type SheetFields = Record<SheetList, (sheet: SavedSheet) => { label: string; value: string }>;
+type SheetFields = Record<SheetList, (sheet: SavedSheet) => { label: string; value: string[] }>;
 
 /** The user chooses between two whole lists, so each shows all of its entries. */
 export function sheetFields(localizer: Localizer): SheetFields {
   const listText = (list: SheetList, lines: string[] = []) => ({
     label: localizer.t(`restore.sheetLists.${list}`),
-    value: lines.join('\n') || localizer.t('restore.emptiedList'),
+    value: lines.length > 0 ? lines : [localizer.t('restore.emptiedList')],
   });
 
   return {

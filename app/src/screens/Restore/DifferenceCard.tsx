@@ -1,16 +1,15 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { DifferenceValue } from './DifferenceValue';
 import { OptionRow } from './OptionRow';
 import { ListCard } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import type { DifferenceText, FieldText } from '../../i18n/restore/differenceText';
-import { size, space } from '../../theme/metrics';
-import { palettes } from '../../theme/palettes';
+import { space } from '../../theme/metrics';
 import type { Choice } from '../../types/restore';
 
 interface Props {
@@ -24,26 +23,17 @@ export function DifferenceCard({ text, canKeepBoth, choice, onChoose }: Props): 
   const { t } = useTranslation();
   const { subject, onPhone, inFile } = text;
 
-  const renderSide = (side: Choice, { label, value }: FieldText) => (
+  const renderSide = (side: Choice, own: FieldText, other: FieldText) => (
     <OptionRow
       role="radio"
-      label={joinDistinct(t(`restore.choice.${side}`), typeof value === 'string' ? value : label)}
+      label={joinDistinct(t(`restore.choice.${side}`), spokenValue(own))}
       checked={choice === side}
       onPress={() => onChoose(side)}
     >
       <Text variant="small" color="textMuted">
         {t(`restore.choice.${side}`)}
       </Text>
-      {value === null || typeof value === 'string' ? (
-        <Text>{value}</Text>
-      ) : (
-        <Image
-          source={{ uri: value.imageUri }}
-          alt={label}
-          contentFit="contain"
-          style={styles.image}
-        />
-      )}
+      <DifferenceValue text={own} otherSide={other} />
     </OptionRow>
   );
 
@@ -56,8 +46,8 @@ export function DifferenceCard({ text, canKeepBoth, choice, onChoose }: Props): 
             {subject}
           </Text>
         </Row>
-        {renderSide('phone', onPhone)}
-        {renderSide('file', inFile)}
+        {renderSide('phone', onPhone, inFile)}
+        {renderSide('file', inFile, onPhone)}
         {canKeepBoth && (
           <OptionRow
             role="radio"
@@ -73,8 +63,10 @@ export function DifferenceCard({ text, canKeepBoth, choice, onChoose }: Props): 
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { columnGap: space.m },
-  // A logo is made for paper, so its background is white in dark mode too.
-  image: { height: size.control, marginTop: space.xs, backgroundColor: palettes.light.surface },
-});
+function spokenValue({ label, value }: FieldText): string {
+  if (Array.isArray(value)) return value.join('\n');
+
+  return typeof value === 'string' ? value : label;
+}
+
+const styles = StyleSheet.create({ heading: { columnGap: space.m } });
