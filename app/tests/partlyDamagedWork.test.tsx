@@ -5,8 +5,6 @@ import { aFullStore, backUp } from './fixtures/backup';
 import { aDiskPhone, type DiskPhone } from './phone/DiskPhone';
 import { tap } from './phone/user';
 
-const NOTICE = /^Some of your work is damaged/;
-
 async function openWithDamagedLmras(phone: DiskPhone): Promise<void> {
   await phone.runSql('work.db', 'PRAGMA wal_checkpoint(TRUNCATE)');
   await phone.damageTable('work.db', 'lmras');
@@ -32,7 +30,7 @@ test('work with a damaged table can be shared', async () => {
   const phone = await aDiskPhone();
   await openWithDamagedLmras(phone);
 
-  await tap(NOTICE);
+  await tap('Rescue your work');
   await tap('Share the database files');
 
   expect(phone.sharing.shared).toEqual([expect.stringContaining('Turmlog-Database.zip')]);
@@ -42,11 +40,23 @@ test('work with a damaged table can be set aside for a backup', async () => {
   const phone = await aDiskPhone();
   await openWithDamagedLmras(phone);
 
-  await tap(NOTICE);
+  await tap('Rescue your work');
   await tap('Set aside and restore');
   await restoreFrom(phone, await backUp(await aFullStore()));
 
   expect(screen.getByText(/^Your work is restored/)).toBeVisible();
+});
+
+test('a screen that cannot read damaged work points to the way out', async () => {
+  const phone = await aDiskPhone();
+  await phone.runSql('work.db', 'PRAGMA wal_checkpoint(TRUNCATE)');
+  await phone.damageTable('work.db', 'openFindings');
+  await phone.openApp();
+  await tap('Jobs', 'tab');
+
+  await tap('Findings');
+
+  expect(screen.getByText(/In Settings, tap “Rescue your work”/)).toBeVisible();
 });
 
 async function openSettingsWithDamagedWrench(): Promise<DiskPhone> {
@@ -80,7 +90,7 @@ test('a restore that meets a damaged record on the phone points to the way out',
   expect(screen.getByText(/^The database on this phone is damaged/)).toBeVisible();
 
   await tap('Back');
-  expect(screen.getByText(NOTICE)).toBeVisible();
+  expect(screen.getByText('Some of your work is damaged')).toBeVisible();
 });
 
 test('parts that were restored into work that is now set aside count as missing', async () => {
@@ -93,7 +103,7 @@ test('parts that were restored into work that is now set aside count as missing'
   await restoreFrom(phone, await aPartOfTwo(2));
   await screen.unmount();
   await openWithDamagedLmras(phone);
-  await tap(NOTICE);
+  await tap('Rescue your work');
   await tap('Set aside and restore');
 
   await restoreFrom(phone, await aPartOfTwo(1));

@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
 import { Spinner } from './Spinner';
+import { isDamage } from '../rules/damage';
 
 interface Props<Data> {
   query: UseQueryResult<Data>;
@@ -22,7 +23,11 @@ export function QueryBoundary<Data>({ query, children }: Props<Data>): ReactNode
 
   if (query.isError) {
     return (
-      <EmptyState icon="alert-circle-outline" title={t('common.readFailed')}>
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('common.readFailed')}
+        hint={isDamage(query.error) ? t('backup.problem.workDamaged') : undefined}
+      >
         <Button label={t('common.retry')} variant="soft" onPress={() => void query.refetch()} />
       </EmptyState>
     );

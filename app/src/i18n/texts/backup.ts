@@ -40,8 +40,7 @@ const en = {
       severalBackups: 'This zip holds several backups or parts. Zip each folder by itself.',
       notSavedToFolder: 'The file did not arrive whole in that folder. Choose another one.',
       tooLarge: 'This file is larger than 4 GB, which no Turmlog backup is.',
-      workDamaged:
-        'The database on this phone is damaged. In Settings, tap “Some of your work is damaged”.',
+      workDamaged: 'The database on this phone is damaged. In Settings, tap “Rescue your work”.',
       unsafePath: 'This zip has paths that lead out of its folder, which no Turmlog backup has.',
       damaged: 'The file is cut off or damaged. Copy it to this phone again.',
       fileTooLarge:
@@ -101,7 +100,7 @@ const de: typeof en = {
         'Die Datei wurde in diesem Ordner nicht vollständig gespeichert. Wähle einen anderen.',
       tooLarge: 'Diese Datei ist größer als 4 GB. So groß ist keine Turmlog-Sicherung.',
       workDamaged:
-        'Die Datenbank auf diesem Handy ist beschädigt. Tippe in den Einstellungen auf „Ein Teil deiner Daten ist beschädigt“.',
+        'Die Datenbank auf diesem Handy ist beschädigt. Tippe in den Einstellungen auf „Daten retten“.',
       unsafePath:
         'Diese ZIP-Datei enthält Pfade, die aus ihrem Ordner führen. Sie ist keine Turmlog-Sicherung.',
       damaged:

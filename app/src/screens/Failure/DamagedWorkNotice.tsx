@@ -2,8 +2,7 @@ import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
-import { ActionRow } from '../../components/ActionRow';
-import { ListCard } from '../../components/Card';
+import { Notice } from '../../components/Notice';
 import { CloseWorkContext } from '../../contexts/CloseWorkContext';
 import { useIsDamageDetected } from '../../hooks/backup/useWorkFiles';
 
@@ -15,15 +14,12 @@ export function DamagedWorkNotice({ style }: Pick<ViewProps, 'style'>): ReactEle
 
   return (
     <View style={style}>
-      <ListCard>
-        <ActionRow
-          icon="database-alert-outline"
-          kind="acts"
-          title={t('damage.partlyTitle')}
-          detail={t('damage.partlyHint')}
-          onPress={closeWork}
-        />
-      </ListCard>
+      <Notice
+        tone="caution"
+        title={t('damage.partlyTitle')}
+        detail={t('damage.partlyHint')}
+        action={{ label: t('damage.rescue'), onPress: closeWork }}
+      />
     </View>
   );
 }
