@@ -11,7 +11,7 @@ export const SWITCHES = {
   accuracy: ['5', '50', '2000', 'unknown'],
   camera: ['granted', 'denied'],
   storage: ['free', 'full'],
-  damaged: ['nothing', 'directory.db', 'work.db'],
+  damaged: ['nothing', 'directory.db', 'work.db', 'times'],
   work: ['own', 'week'],
   language: ['browser', 'en', 'de'],
 };

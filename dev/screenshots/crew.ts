@@ -40,3 +40,12 @@ export async function answerYes(tour: Tour, page: Page, count: number): Promise<
 
   for (let index = 0; index < count; index++) await yes.nth(index).click();
 }
+
+/** Opens a zip with Restore, from Settings. */
+export async function offerToRestore(tour: Tour, page: Page, buffer: Buffer): Promise<void> {
+  const { backup } = tour.texts;
+
+  await tour.tap(backup.restore);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tour.tap(backup.choose)]);
+  await chooser.setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
+}

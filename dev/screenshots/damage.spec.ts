@@ -22,3 +22,21 @@ test('damage', async ({ tour, page, preview }) => {
   await tour.text(damage.limitsTitle).waitFor();
   await tour.screenshot('damage-settings');
 });
+
+test('partly damaged work', async ({ tour }) => {
+  const { backup, common, damage, hours, settings, tabs } = tour.texts;
+  await tour.start({ work: 'week' });
+  await tour.start({ damaged: 'times' });
+  await tour.tap(tabs.Jobs, 'tab');
+
+  await tour.tap(hours.title);
+  await tour.text(common.readFailed).waitFor();
+  await tour.screenshot('damage-hours');
+  await tour.back();
+  await tour.screenshot('damage-jobs');
+
+  await tour.tap(settings.title);
+  await tour.screenshot('damage-notice-in-settings');
+  await tour.tap(backup.make);
+  await tour.screenshotFrom(tour.text(damage.recordsLeftOut), 'damage-backup');
+});

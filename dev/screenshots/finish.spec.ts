@@ -31,8 +31,11 @@ test('finishing a job', async ({ tour, page }) => {
   await tour.screenshotFrom(tour.text(texts.jobs.stateLeft), 'finish');
 
   await tour.tap(texts.signature.presence.signs, 'radio');
-  await tour.fill(texts.signature.nameOf.customer, 'Karl Petersen');
   await sign(page, texts.signature.of.customer);
+  await tour.back();
+  await tour.screenshot('finish-without-name');
+  await tour.tap(texts.finish.action);
+  await tour.fill(texts.signature.nameOf.customer, 'Karl Petersen');
   await tour.screenshot('finish-customer');
 
   await tour.tap(texts.finish.withPdf);

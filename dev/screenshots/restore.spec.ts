@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { offerToRestore } from './crew.ts';
 import { test } from './tour.ts';
 
 const original = readFileSync(
@@ -35,19 +36,11 @@ function colleaguesBackup(): Buffer {
 test('a restore that asks', async ({ tour, page }) => {
   const { backup, restore, settings, tabs, common, wrenches } = tour.texts;
   const exactly = (text: string) => tour.text(new RegExp(`^${text}$`));
-  async function offer(buffer: Buffer): Promise<void> {
-    await tour.tap(backup.restore);
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      tour.tap(backup.choose),
-    ]);
-    await chooser.setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
-  }
   await tour.start();
   await tour.tap(tabs.Tools, 'tab');
   await tour.tap(settings.title);
 
-  await offer(original);
+  await offerToRestore(tour, page, original);
   await tour.screenshot('restore-new-phone');
   await tour.tap(restore.settings.language, 'checkbox');
   await tour.screenshot('restore-new-phone-settings');
@@ -55,7 +48,7 @@ test('a restore that asks', async ({ tour, page }) => {
   await tour.screenshot('restore-new-phone-done');
   await tour.tap(common.done);
 
-  await offer(colleaguesBackup());
+  await offerToRestore(tour, page, colleaguesBackup());
   await tour.screenshot('restore-differences');
   await tour.tap(restore.all.file);
   await tour.screenshotFrom(exactly(restore.fields.draft), 'restore-draft');

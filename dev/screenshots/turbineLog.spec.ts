@@ -26,3 +26,10 @@ test('open findings and a turbine’s log', async ({ tour, page }) => {
     'log-turbine-jobs',
   );
 });
+
+test('no open findings', async ({ tour }) => {
+  await tour.start();
+  await tour.tap(tour.texts.tabs.Jobs, 'tab');
+  await tour.tap(tour.texts.finding.many);
+  await tour.screenshot('log-no-open-findings');
+});
