@@ -51,7 +51,7 @@ test('the user decides where two phones have checked a finding differently in on
   await check(other, MARCH, 'fixed');
   await openOffer(phone, await backUp(other));
 
-  await tap('In the file · Fixed', 'radio');
+  await tap('In the file · Fixed · entered on 10 Mar 2027', 'radio');
   await tap('Restore');
 
   expect(await openOn(phone.databases)).toEqual([]);

@@ -183,7 +183,7 @@ test('the PDF names the job’s activity', async () => {
 
   await tap('Create PDF');
 
-  expect(readPreview(phone)).toMatch(/Activity.*Rope or platform/s);
+  expect(readPreview(phone)).toMatch('Service · Rope or platform');
 });
 
 test('the PDF’s screen leads with the job', async () => {
