@@ -3,6 +3,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const [ignoredModules, ...otherIgnored] = transformIgnorePatterns;
 
 const common = {
+  clearMocks: true,
   // Looking up a global is slow in Jest's sandbox, and React looks up these for every element.
   sandboxInjectedGlobals: ['Object', 'Array', 'Error', 'Math', 'Reflect', 'Boolean', 'String'],
   transformIgnorePatterns: [
@@ -14,12 +15,22 @@ const common = {
   ],
 };
 
+/** Compiles for the Hermes that the app ships with. Without `engine`, Babel targets an older one. */
+function transformFor(platform) {
+  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
+  // Worklets need no compiling, because tests/setup.ts mocks Reanimated.
+  const presets = [['babel-preset-expo', { worklets: false, reanimated: false }]];
+
+  return { '\\.[jt]sx?$': ['babel-jest', { caller, presets }] };
+}
+
 /** Tests that touch React Native run once for each platform. */
 function phone(platform) {
   return {
     ...common,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: transformFor(platform),
     testMatch: ['<rootDir>/tests/**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],
   };
@@ -31,7 +42,7 @@ module.exports = {
     {
       ...common,
       displayName: 'logic',
-      transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transform: transformFor('ios'),
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/src/services/'],
     },

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { anLmra } from './fixtures/lmra';
 import { answerYes, startLmra } from './phone/crew';
 import { aPhone } from './phone/TestPhone';
-import { settle, tap, type } from './phone/user';
+import { scrollListTo, tap, type } from './phone/user';
 import { aPhoneWithJob, openJob, storeWork } from './phone/work';
 import { texts } from '../src/i18n/texts';
 import { dayAfter } from '../src/rules/berlin';
@@ -167,11 +167,7 @@ test('scrolling through Done leads to the oldest job', async () => {
   await openJobs(...SIXTY_DONE);
   await tap('Done', 'radio');
 
-  for (let y = 750; y <= 11_250; y += 750) {
-    const [row] = screen.getAllByText(/^Day/);
-    if (row) await fireEvent.scroll(row, { nativeEvent: { contentOffset: { x: 0, y } } });
-    await settle();
-  }
+  for (let y = 750; y <= 11_250; y += 750) await scrollListTo(y);
 
   expect(screen.getByText('Day 0')).toBeVisible();
 });

@@ -1,13 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { aTurbine, PLANNED_VESTAS } from './fixtures/turbine';
-import { openApp } from './phone/TestPhone';
+import { aPhone } from './phone/TestPhone';
 import { settle, tap } from './phone/user';
+import { PhoneMap } from '../src/services/map/PhoneMap';
 
 // These tests render the real PhoneMap, and replace only the native views.
-jest.mock('./phone/TestMap', () => ({
-  TestMap: jest.requireActual<{ PhoneMap: unknown }>('../src/services/map/PhoneMap').PhoneMap,
-}));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: jest.requireActual<{ NativeMap: unknown }>('./phone/NativeMap').NativeMap,
@@ -21,7 +19,9 @@ const marker = (name: string) => screen.getByRole('button', { name });
 const layerOf = (name: string) => Number(marker(name).props.zIndex);
 
 beforeEach(async () => {
-  await openApp([aTurbine(), PLANNED_VESTAS]);
+  const phone = await aPhone([aTurbine(), PLANNED_VESTAS]);
+  phone.MapView = PhoneMap;
+  await phone.openApp();
   const map = screen.getByTestId('native-map');
   await fireEvent(map, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
   await fireEvent(map, 'mapReady');

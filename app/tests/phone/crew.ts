@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { settle, tap, type } from './user';
 
@@ -18,8 +18,11 @@ export async function answerQuestion(number: number, name: 'Yes' | 'No'): Promis
   );
 }
 
+/** The answers share one `act`, so that the form renders once and not sixteen times. */
 export async function answerYes(count = 16): Promise<void> {
-  for (let number = 1; number <= count; number++) await answerQuestion(number, 'Yes');
+  await act(async () => {
+    for (let number = 1; number <= count; number++) await answerQuestion(number, 'Yes');
+  });
   await settle();
 }
 

@@ -69,6 +69,17 @@ export async function pullToRefresh(): Promise<void> {
   await settle();
 }
 
+/** Scrolls the vertical list of the screen to this offset. */
+export async function scrollListTo(y: number): Promise<void> {
+  const [list] = screen.container.queryAll(
+    ({ type, props }) => type === 'RCTScrollView' && !props.horizontal,
+  );
+  if (!list) throw new Error('No list can be scrolled.');
+
+  await fireEvent.scroll(list, { nativeEvent: { contentOffset: { x: 0, y } } });
+  await settle();
+}
+
 /** Gives each chart a width. Jest does no layout, and a chart draws nothing until it has one. */
 export async function layOutCharts(): Promise<void> {
   for (const canvas of screen.getAllByTestId('canvas', { includeHiddenElements: true })) {

@@ -1,14 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
-import { Icon, type IconName } from '../../components/Icon';
+import { TabButton } from './TabButton';
+import type { IconName } from '../../components/Icon';
 import { Column, Divider, Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { radius, size } from '../../theme/metrics';
-import { textStyles } from '../../theme/typography';
 import type { TabParams } from '../../types/navigation';
 
 const TABS: { name: keyof TabParams; icon: IconName; activeIcon: IconName }[] = [
@@ -19,9 +15,6 @@ const TABS: { name: keyof TabParams; icon: IconName; activeIcon: IconName }[] = 
   { name: 'Tools', icon: 'wrench-outline', activeIcon: 'wrench' },
 ];
 
-/** The five German labels need this screen width at full size, and are scaled down below it. */
-const MIN_FULL_SIZE_WIDTH_PT = 350;
-
 /** A tab sets this as its `tabBarStyle` to hide the bar. */
 export const HIDDEN_TAB_BAR = { display: 'none' } as const;
 
@@ -31,9 +24,7 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement | null {
-  const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const fontSize = textStyles.small.fontSize * Math.min(1, width / MIN_FULL_SIZE_WIDTH_PT);
+  const openTab = useLatestCallback((name: keyof TabParams) => navigation.navigate(name));
   const route = state.routes[state.index];
   if (route && descriptors[route.key]?.options.tabBarStyle === HIDDEN_TAB_BAR) return null;
 
@@ -43,35 +34,15 @@ export function TabBar({
       <Row role="tablist" paddingY="hair">
         {TABS.map(({ name, icon, activeIcon }) => {
           const isActive = route?.name === name;
-          const color = isActive ? 'primary' : 'textMuted';
 
           return (
-            <Touchable
+            <TabButton
               key={name}
-              role="tab"
-              aria-label={t(`tabs.${name}`)}
-              aria-selected={isActive}
-              style={{ flex: 1, alignItems: 'center', minHeight: size.control }}
-              onPress={() => navigation.navigate(name)}
-            >
-              <Column
-                background={isActive ? 'primarySoft' : 'surface'}
-                paddingX="l"
-                paddingY="xs"
-                style={{ borderRadius: radius.full }}
-              >
-                <Icon name={isActive ? activeIcon : icon} color={color} size="tab" />
-              </Column>
-              <Text
-                variant="small"
-                weight={isActive ? 'semibold' : 'medium'}
-                color={color}
-                allowFontScaling={false}
-                style={{ fontSize }}
-              >
-                {t(`tabs.${name}`)}
-              </Text>
-            </Touchable>
+              name={name}
+              icon={isActive ? activeIcon : icon}
+              isActive={isActive}
+              onPress={openTab}
+            />
           );
         })}
       </Row>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListCard } from '../../components/Card';
@@ -11,8 +11,15 @@ interface Props {
   onLocate: () => void;
 }
 
-/** The map has zoom buttons because pinching does not work with gloves. */
-export function MapControls({ isLocating, onZoom, onLocate }: Props): ReactElement {
+/**
+ * The map has zoom buttons because pinching does not work with gloves. They are memoized, because
+ * the screen renders on each move of the map.
+ */
+export const MapControls = memo(function MapControls({
+  isLocating,
+  onZoom,
+  onLocate,
+}: Props): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -32,4 +39,4 @@ export function MapControls({ isLocating, onZoom, onLocate }: Props): ReactEleme
       </Card>
     </Column>
   );
-}
+});

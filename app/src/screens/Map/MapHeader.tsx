@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -12,8 +12,9 @@ import { TabHeader } from '../Frame/TabHeader';
 
 /**
  * The header floats over the map, on a gradient that keeps the title and the status bar readable.
+ * It is memoized, because the screen renders on each move of the map.
  */
-export function MapHeader({ children }: PropsWithChildren): ReactElement {
+export const MapHeader = memo(function MapHeader(): ReactElement {
   const { background } = useColors();
   const { top } = useSafeAreaInsets();
 
@@ -32,10 +33,9 @@ export function MapHeader({ children }: PropsWithChildren): ReactElement {
         <EmergencyPill />
       </TabHeader>
       <SharedFilterBar />
-      {children}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { pointerEvents: 'box-none' },

@@ -1,6 +1,7 @@
 import type { Position } from '@turmlog/contract';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { MapControls } from './MapControls';
 import { MapHeader } from './MapHeader';
@@ -67,9 +68,9 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
     else navigation.navigate('SharedPosition', { bounds: marker.bounds });
   }
 
-  function zoom(levels: number): void {
+  const zoom = useLatestCallback((levels: number) => {
     if (viewport) map.current?.show(zoomedBy(viewport, levels));
-  }
+  });
 
   async function showWithNearest(position: Position): Promise<void> {
     // If the directory cannot be read, MarkersNotice says so and the map shows only the position.
@@ -77,7 +78,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
     if (viewport) map.current?.show(zoomedOnto([position, ...turbines], viewport));
   }
 
-  function showOwnPosition(): void {
+  const showOwnPosition = useLatestCallback(() => {
     setOffersNearest(true);
     locate.mutate(undefined, {
       onSuccess: (fix) => {
@@ -85,7 +86,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
         else if (fix !== 'unavailable') void showWithNearest(fix);
       },
     });
-  }
+  });
 
   return (
     <Column grow justify="space-between">
@@ -96,9 +97,10 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
         onViewportChange={setViewport}
         onPress={() => choose(null)}
       />
-      <MapHeader>
+      <Column style={styles.top}>
+        <MapHeader />
         <MarkersNotice markers={markers} />
-      </MapHeader>
+      </Column>
       <Column gap="m" paddingX="l" style={styles.bottom}>
         <MapControls isLocating={locate.isPending} onZoom={zoom} onLocate={showOwnPosition} />
         {cardId !== undefined && (
@@ -114,6 +116,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  top: { pointerEvents: 'box-none' },
   // The padding keeps Apple's or Google's credit at the lower edge of the map visible.
   bottom: { paddingBottom: 32, pointerEvents: 'box-none' },
 });
