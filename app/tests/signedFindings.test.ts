@@ -95,6 +95,12 @@ test('a report whose signature is void has the findings as they are now', async 
   expect(await reportText(phone, MARCH)).toContain('Main bearing');
 });
 
+test('a signature that was saved without its findings is printed under the current ones', async () => {
+  await signJob(phone.workDb, { ...CUSTOMER, signedFindings: null });
+
+  expect(await reportText(phone, MARCH)).toMatch(/Bearing noise.*Karl Kunde/);
+});
+
 test('a signed finding refers to a photo that was added afterwards', async () => {
   await record(phone, MARCH);
   await signJob(phone.workDb, CUSTOMER);

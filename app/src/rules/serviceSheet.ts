@@ -1,8 +1,4 @@
-import type { ServiceSheet, SheetEntries, SheetList, SheetLists } from '../types/serviceSheet';
-
-export function emptySheet(jobId: string): ServiceSheet {
-  return { jobId, times: [], parts: [], bolts: [] };
-}
+import type { SheetEntries, SheetList, SheetLists } from '../types/serviceSheet';
 
 export function entriesOf<L extends SheetList>(sheet: SheetLists, list: L): SheetEntries[L][] {
   return sheet[list];

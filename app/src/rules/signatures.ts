@@ -5,7 +5,10 @@ import type { Signature } from '../types/signature';
 
 export type SignedJob = Pick<JobWithRecords, 'job' | 'findings' | 'sheet' | 'signatures'>;
 
-type SignedCopy = Pick<Signature, 'signedContent' | 'signedFindings'>;
+interface SignedCopy {
+  signedContent: string;
+  signedFindings: Omit<JobFinding, 'photoIds'>[];
+}
 
 /** Returns what a report may print. That the customer was not on site stays true after a change. */
 export function validSignatures(records: SignedJob): Signature[] {
@@ -42,9 +45,10 @@ export function isComplete(signature: Signature): boolean {
 }
 
 export function isOutdated(signature: Signature, copy: SignedCopy): boolean {
+  const findings = signature.signedFindings ?? copy.signedFindings;
   const isSame =
     signature.signedContent === copy.signedContent &&
-    toCanonicalJson(byId(signature.signedFindings)) === toCanonicalJson(byId(copy.signedFindings));
+    toCanonicalJson(byId(findings)) === toCanonicalJson(byId(copy.signedFindings));
 
   return isDrawn(signature) && !isSame;
 }

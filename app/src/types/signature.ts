@@ -21,7 +21,13 @@ export const signatureSchema = z.object({
   signedAt: timeSchema,
   /** A signature is printed only while the job still equals this copy of what was signed. */
   signedContent: z.string(),
-  /** These findings stand above the signature, whatever other jobs say of them later. */
-  signedFindings: z.array(jobFindingSchema.omit({ photoIds: true })),
+  /**
+   * These findings stand above the signature, whatever other jobs say of them later. If the signature
+   * was saved without them, the job's current findings do.
+   */
+  signedFindings: z
+    .array(jobFindingSchema.omit({ photoIds: true }))
+    .nullable()
+    .default(null),
 });
 export type Signature = z.infer<typeof signatureSchema>;

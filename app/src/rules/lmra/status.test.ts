@@ -54,14 +54,17 @@ test('a gust above the go’s own limit is put down to the weather, even if the 
 test.each([
   [15, null],
   [19, 'weather'],
-])('a go that overruled 15 m/s is a caution at %s m/s, worsened by: %s', (gust, expected) => {
-  const go = anLmra({ reading: aReading('8', 'turbine', 'The front is late.') }, gusting(15));
+] as const)(
+  'a go that overruled 15 m/s is a caution at %s m/s, worsened by: %s',
+  (gust, expected) => {
+    const go = anLmra({ reading: aReading('8', 'turbine', 'The front is late.') }, gusting(15));
 
-  expect(lmraStatus(go, aSituation(gusting(gust)))).toMatchObject<Partial<LmraStatus>>({
-    tone: 'caution',
-    worsenedBy: expected,
-  });
-});
+    expect(lmraStatus(go, aSituation(gusting(gust)))).toMatchObject<Partial<LmraStatus>>({
+      tone: 'caution',
+      worsenedBy: expected,
+    });
+  },
+);
 
 test('near the limit, a go with a reading stays green', () => {
   const go = anLmra({ reading: aReading('8') }, gusting(10.8));

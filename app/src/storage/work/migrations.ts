@@ -132,9 +132,9 @@ export const workMigrations: string[] = [
 
   `CREATE TABLE serviceSheets (
      jobId TEXT PRIMARY KEY REFERENCES jobs ON DELETE CASCADE,
-     times TEXT,
-     parts TEXT,
-     bolts TEXT
+     times TEXT NOT NULL,
+     parts TEXT NOT NULL,
+     bolts TEXT NOT NULL
    );`,
 
   TIME_DAYS_MIGRATION,
@@ -149,7 +149,6 @@ export const workMigrations: string[] = [
      isAbsent INTEGER NOT NULL,
      signedAt TEXT NOT NULL,
      signedContent TEXT NOT NULL,
-     signedFindings TEXT NOT NULL,
      PRIMARY KEY (jobId, role)
    );`,
 
@@ -161,4 +160,6 @@ export const workMigrations: string[] = [
    BEGIN DELETE FROM handedOverJobs WHERE jobId = NEW.id; END;`,
 
   TAKEN_BACK_CHECKS_MIGRATION,
+
+  `ALTER TABLE signatures ADD COLUMN signedFindings TEXT NOT NULL DEFAULT 'null';`,
 ];
