@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 import { printReport } from '../../app/src/report/printReport';
 import { PHOTO_SIZE } from '../../app/src/rules/photos';
+import { emptySheet } from '../../app/src/rules/serviceSheet';
 import { readSettings } from '../../app/src/rules/settings';
 import { copyToSign } from '../../app/src/rules/signatures';
 import type { JobFinding } from '../../app/src/types/finding';
@@ -67,11 +68,7 @@ export const test = base.extend<Printing>({
 function recordsOf(sample: Sample): Omit<JobWithRecords, 'photos'> {
   const { lmras = [], findings = [], signatures = [] } = sample;
   const job = aJob(sample.job);
-  const signed = {
-    job,
-    findings,
-    sheet: { jobId: job.id, times: [], parts: [], bolts: [], ...sample.sheet },
-  };
+  const signed = { job, findings, sheet: { ...emptySheet(job.id), ...sample.sheet } };
   const copy = copyToSign({ ...signed, signatures: [] });
 
   return {

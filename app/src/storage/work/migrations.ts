@@ -162,4 +162,19 @@ export const workMigrations: string[] = [
   TAKEN_BACK_CHECKS_MIGRATION,
 
   `ALTER TABLE signatures ADD COLUMN signedFindings TEXT NOT NULL DEFAULT 'null';`,
+
+  // A list that never had an entry becomes NULL. SQLite can drop NOT NULL only by rebuilding the table.
+  `CREATE TABLE oldSheets AS SELECT * FROM serviceSheets;
+   DROP TABLE timeDays;
+   DROP TABLE serviceSheets;
+   CREATE TABLE serviceSheets (
+     jobId TEXT PRIMARY KEY REFERENCES jobs ON DELETE CASCADE,
+     times TEXT,
+     parts TEXT,
+     bolts TEXT
+   );
+   ${TIME_DAYS_MIGRATION}
+   INSERT INTO serviceSheets
+   SELECT jobId, nullif(times, '[]'), nullif(parts, '[]'), nullif(bolts, '[]') FROM oldSheets;
+   DROP TABLE oldSheets;`,
 ];

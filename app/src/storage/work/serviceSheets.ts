@@ -1,43 +1,38 @@
 import { parseStored, toRecords, type OnDamaged } from './parseStored';
 import type { RecordKind } from './recordKind';
-import { upsertRow, type RowOf } from './rows';
-import { entriesOf } from '../../rules/serviceSheet';
+import { upsertRow } from './rows';
+import { emptySheet, entriesOf } from '../../rules/serviceSheet';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import {
-  savedSheetSchema,
+  serviceSheetSchema,
   type SavedSheet,
   type ServiceSheet,
   type SheetEntries,
   type SheetList,
 } from '../../types/serviceSheet';
 
-type SheetRow = RowOf<ServiceSheet>;
+type SheetRow = { jobId: string } & Record<SheetList, string | null>;
 
 function toSheet({ jobId, times, parts, bolts }: SheetRow): SavedSheet {
-  const { shape } = savedSheetSchema;
+  const { shape } = serviceSheetSchema;
 
   return {
     jobId,
-    times: parseStored(shape.times, times),
-    parts: parseStored(shape.parts, parts),
-    bolts: parseStored(shape.bolts, bolts),
+    times: times === null ? null : parseStored(shape.times, times),
+    parts: parts === null ? null : parseStored(shape.parts, parts),
+    bolts: bolts === null ? null : parseStored(shape.bolts, bolts),
   };
 }
 
 /** A job that has never had an entry has no row. */
-async function readSavedSheet(db: SqlReader, jobId: string): Promise<SavedSheet> {
+export async function readServiceSheet(db: SqlReader, jobId: string): Promise<ServiceSheet> {
   const row = await db.getFirstAsync<SheetRow>('SELECT * FROM serviceSheets WHERE jobId = ?', [
     jobId,
   ]);
+  if (row === null) return emptySheet(jobId);
 
-  return row ? toSheet(row) : { jobId, times: null, parts: null, bolts: null };
-}
+  const { times, parts, bolts } = toSheet(row);
 
-export async function readServiceSheet(db: SqlReader, jobId: string): Promise<ServiceSheet> {
-  return withEmptyLists(await readSavedSheet(db, jobId));
-}
-
-function withEmptyLists({ jobId, times, parts, bolts }: SavedSheet): ServiceSheet {
   return { jobId, times: times ?? [], parts: parts ?? [], bolts: bolts ?? [] };
 }
 
@@ -87,22 +82,21 @@ function changeList<L extends SheetList>(
   change: (entries: SheetEntries[L][]) => SheetEntries[L][],
 ): Promise<void> {
   return db.transaction(async (transaction) => {
-    const sheet = await readSavedSheet(transaction, jobId);
-    const entries = entriesOf(withEmptyLists(sheet), list);
+    const entries = entriesOf(await readServiceSheet(transaction, jobId), list);
     const changed = change(entries);
     // A blank form deletes an entry that was never saved, which must not count as emptying the list.
     if (entries.length === 0 && changed.length === 0) return;
 
-    await writeSheets(transaction, [{ ...sheet, [list]: changed }]);
+    await upsertRow(transaction, 'serviceSheets', { jobId }, { [list]: JSON.stringify(changed) });
   });
 }
 
 async function writeSheets(transaction: SqlDriver, sheets: SavedSheet[]): Promise<void> {
   for (const { jobId, times, parts, bolts } of sheets) {
     const lists = {
-      times: JSON.stringify(times),
-      parts: JSON.stringify(parts),
-      bolts: JSON.stringify(bolts),
+      times: times && JSON.stringify(times),
+      parts: parts && JSON.stringify(parts),
+      bolts: bolts && JSON.stringify(bolts),
     };
 
     await upsertRow(transaction, 'serviceSheets', { jobId }, lists);
