@@ -28,6 +28,12 @@ test("a new day does not start at yesterday's end", () => {
   expect(input).toMatchObject({ day: '2027-01-08', from: { text: '' } });
 });
 
+test('a crew that takes a job over does not go on from the other crew’s entry', () => {
+  const input = newTimeInput({ ...situation, entries: [aTimeEntry({ day: '2027-01-08' })] });
+
+  expect(input).toMatchObject({ chosenNames: ['Ole'], from: { text: '' } });
+});
+
 test('the entry after a night shift starts on the next morning', () => {
   const night = aTimeEntry({ day: '2027-01-05', from: '22:00', to: '06:00' });
 

@@ -1,6 +1,7 @@
 import { earliestFirst, entryEnd, entryStart } from './duration';
 import type { ClockInput, TimeInput } from './input';
 import { clockInputAt } from './now';
+import { includesPerson } from './people';
 import type { Job } from '../../types/job';
 import type { TimeEntry } from '../../types/timeEntry';
 import { berlinDay } from '../berlin';
@@ -34,12 +35,13 @@ interface Situation {
   today: string;
 }
 
-/** A new entry goes on where the previous one ended, or the last one of its day, with the same people. */
+/** A new entry goes on where the previous one ended, or the crew's last one of its day, with the same people. */
 export function newTimeInput({ job, entries, previousId, crew, today }: Situation): TimeInput {
   const usualDay = job.status === 'done' && job.date < today ? job.date : today;
+  const ofTheDay = entries.filter((entry) => lastDayOf(entry) === usualDay);
   const previous =
     entries.find(({ id }) => id === previousId) ??
-    earliestFirst(entries.filter((entry) => lastDayOf(entry) === usualDay)).at(-1);
+    earliestFirst(ofTheDay.filter((entry) => !isOfOtherCrew(entry, crew))).at(-1);
   const end = previous && entryEnd(previous);
 
   return {
@@ -52,6 +54,10 @@ export function newTimeInput({ job, entries, previousId, crew, today }: Situatio
     chosenNames: previous?.people ?? crew,
     typedNames: previous === undefined && crew.length === 0 ? [''] : [],
   };
+}
+
+function isOfOtherCrew({ people }: TimeEntry, crew: string[]): boolean {
+  return crew.length > 0 && !people.some((name) => includesPerson(crew, name));
 }
 
 function lastDayOf(entry: TimeEntry): string {

@@ -7,6 +7,10 @@ import { interleaveLmras } from '../../rules/restore/interleaveLmras';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
 import { LMRA_VERSION, lmraSchema, type Lmra, type NewLmra } from '../../types/lmra';
 
+/** This SQL condition holds for a row of `lmras` that came to this phone with a restore. */
+export const IS_RESTORED = `EXISTS (SELECT 1 FROM restoredLmras
+  WHERE jobId = lmras.jobId AND submittedAt = lmras.submittedAt)`;
+
 /** Lists a job's LMRAs with the oldest first. */
 export async function listLmras(db: SqlReader, jobId: string): Promise<Lmra[]> {
   const rows = await db.getAllAsync<{ record: string }>(
@@ -72,6 +76,7 @@ async function addRestoredLmras(
 
     if (restored.includes(lmra)) {
       await insertLmra(transaction, lmra, sequence);
+      await insertRow(transaction, 'restoredLmras', { jobId, submittedAt: lmra.submittedAt });
     } else {
       await transaction.runAsync(
         "UPDATE lmras SET sequence = ? WHERE jobId = ? AND record ->> 'id' = ?",
@@ -95,12 +100,16 @@ function insertLmra(transaction: SqlDriver, lmra: Lmra, sequence: number): Promi
   return insertRow(transaction, 'lmras', row);
 }
 
-/** Returns the crew of the latest LMRA of any job. */
-export async function findLastCrew(db: SqlReader): Promise<string[]> {
+/**
+ * Returns the crew of the job's latest LMRA, or else of any job's. A restored LMRA does not count,
+ * because it may be a colleague's.
+ */
+export async function findOwnCrew(db: SqlReader, jobId: string): Promise<string[]> {
   const row = await db.getFirstAsync<{ record: string }>(
     `SELECT record FROM lmras WHERE (jobId, sequence) =
-       (SELECT jobId, sequence FROM lmras ORDER BY submittedAt DESC LIMIT 1)`,
-    [],
+       (SELECT jobId, sequence FROM lmras WHERE NOT ${IS_RESTORED}
+        ORDER BY iif(jobId = ?, sequence, 0) DESC, submittedAt DESC LIMIT 1)`,
+    [jobId],
   );
 
   return row ? toLmra(row).crew : [];

@@ -177,4 +177,10 @@ export const workMigrations: string[] = [
    INSERT INTO serviceSheets
    SELECT jobId, nullif(times, '[]'), nullif(parts, '[]'), nullif(bolts, '[]') FROM oldSheets;
    DROP TABLE oldSheets;`,
+
+  `CREATE TABLE restoredLmras (
+     jobId TEXT NOT NULL REFERENCES jobs ON DELETE CASCADE,
+     submittedAt TEXT NOT NULL
+   );
+   CREATE INDEX restoredLmrasOfJob ON restoredLmras (jobId);`,
 ];
