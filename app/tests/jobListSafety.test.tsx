@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { anLmra, aReading } from './fixtures/lmra';
+import { anEmptyStore } from './fixtures/backup';
+import { handOver } from './fixtures/handOver';
+import { aJob } from './fixtures/job';
+import { anLmra, aReading, storeLmra } from './fixtures/lmra';
+import { aPhone } from './phone/TestPhone';
+import { openOffer } from './phone/twoPhones';
 import { tap, type } from './phone/user';
 import { aPhoneWithJob, failWrites, openJob, storeWork } from './phone/work';
 import { texts } from '../src/i18n/texts';
+import { addJob } from '../src/storage/work/jobs';
 
 test('a go for the tower does not hide that a crane job has no window', async () => {
   const phone = await aPhoneWithJob({
@@ -25,6 +31,20 @@ test('a job shows no go once its lift limit is below the wind', async () => {
 
   expect(screen.getByText(texts.en.lmra.worsenedBy.limit)).toBeVisible();
   expect(screen.queryByText(texts.en.lmra.result.go)).toBeNull();
+});
+
+test('the row of a go that was handed over names its crew', async () => {
+  const sender = await anEmptyStore();
+  await addJob(sender.workDb, aJob());
+  await storeLmra(sender.workDb, anLmra());
+  await openOffer(await aPhone(), await handOver(sender));
+  await tap('Restore');
+  await tap('Done');
+  await tap('Back');
+
+  await tap('Jobs', 'tab');
+
+  expect(screen.getByTestId('job-status')).toHaveTextContent(/Jana Brandt, Murat Yilmaz/);
 });
 
 test('a job that was ticked in an earlier search is not sent', async () => {

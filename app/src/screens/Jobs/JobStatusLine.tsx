@@ -5,6 +5,7 @@ import { IconLine } from '../../components/IconLine';
 import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
 import { dayName } from '../../i18n/dayName';
+import { joinDistinct } from '../../i18n/joinDistinct';
 import { shortResultText, stopText } from '../../i18n/lmra/result';
 import { useLocalizer } from '../../i18n/LocaleProvider';
 import { jobFindingsText } from '../../i18n/turbineLogTexts';
@@ -35,7 +36,10 @@ export function JobStatusLine({ job, status, isOnBand, now }: Props): ReactEleme
           tone={status.status.tone}
           isOnBand={isOnBand}
           title={shortResultText(status.lmra, status.status, localizer)}
-          detail={t('jobList.lmraAt', { time: format.time(status.lmra.submittedAt) })}
+          detail={joinDistinct(
+            t('jobList.lmraAt', { time: format.time(status.lmra.submittedAt) }),
+            job.restoredCrew.join(', '),
+          )}
         />
       );
     case 'stopInOtherJob':

@@ -1,13 +1,17 @@
+import { IS_RESTORED } from './lmras';
 import type { SqlReader } from '../../types/database';
 import type { FindingCounts } from '../../types/finding';
 import { type Job, type JobSummary, listedTurbineSchema } from '../../types/job';
-import type { Activity, LmraOutcome } from '../../types/lmra';
+import { type Activity, type LmraOutcome, lmraSchema } from '../../types/lmra';
 
 type LmraColumns = Omit<LmraOutcome, 'activity'> & { lmraActivity: Activity };
-type SummaryRow = Omit<JobSummary, 'turbine' | 'latestLmra' | 'findingCounts'> & {
+type SummaryRow = Omit<JobSummary, 'turbine' | 'latestLmra' | 'restoredCrew' | 'findingCounts'> & {
   turbine: string;
+  restoredCrew: string | null;
 } & FindingCounts &
   (LmraColumns | Record<keyof LmraColumns, null>);
+
+const crewSchema = lmraSchema.shape.crew.catch([]);
 
 /** Open jobs come first, from the earliest day on. Done jobs follow, with the newest first. */
 export const LIST_ORDER = `status DESC,
@@ -49,6 +53,7 @@ async function readSummaries(
     `SELECT id, title, date, status, stateLeft, customer, orderNumber, jobs.activity, liftLimitMs,
             turbineId, turbineLabel, iif(json_valid(turbine), turbine, 'null') AS turbine,
             result, lmras.activity AS lmraActivity, submittedAt, handedOverOn,
+            iif(${IS_RESTORED} AND json_valid(record), record -> 'crew', NULL) AS restoredCrew,
             ${countOf('new')}, ${countOf('stillThere')}, ${countOf('fixed')}
      FROM jobs
      LEFT JOIN handedOverJobs ON handedOverJobs.jobId = jobs.id
@@ -63,6 +68,7 @@ async function readSummaries(
       ...job,
       turbine: listedTurbineSchema.safeParse(JSON.parse(turbine)).data ?? null,
       latestLmra: result === null ? null : { result, activity: lmraActivity, submittedAt },
+      restoredCrew: crewSchema.parse(JSON.parse(job.restoredCrew ?? '[]')),
       findingCounts: { new: found, stillThere, fixed },
     }),
   );
