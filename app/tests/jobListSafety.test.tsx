@@ -6,7 +6,7 @@ import { aJob } from './fixtures/job';
 import { anLmra, aReading, storeLmra } from './fixtures/lmra';
 import { aPhone } from './phone/TestPhone';
 import { openOffer } from './phone/twoPhones';
-import { tap, type } from './phone/user';
+import { openTurbine, tap, type } from './phone/user';
 import { aPhoneWithJob, failWrites, openJob, storeWork } from './phone/work';
 import { texts } from '../src/i18n/texts';
 import { addJob } from '../src/storage/work/jobs';
@@ -72,4 +72,22 @@ test('a search finds its job while nothing can be saved', async () => {
   await type('Search jobs', 'flange');
 
   expect(screen.getByText('Flange bolt check')).toBeVisible();
+});
+
+test('a job that is made from Turbine is not hidden by Done or an old search', async () => {
+  await (await aPhoneWithJob({ job: { status: 'done' } })).openApp();
+  await tap('Jobs', 'tab');
+  await tap('Done', 'radio');
+  await tap('Search jobs');
+  await type('Search jobs', 'flange');
+  await openTurbine();
+  await tap('New job');
+  await type('Title', 'Annual service');
+
+  await tap('Create job');
+  await tap('Back');
+  await tap('Back');
+  await tap('Jobs', 'tab');
+
+  expect(screen.getByText('Annual service')).toBeVisible();
 });

@@ -14,8 +14,7 @@ export type TabParams = {
   Map: undefined;
   Search: undefined;
   Favorites: undefined;
-  /** A new `createdJobId` turns the list to the open jobs. */
-  Jobs: { createdJobId: string } | undefined;
+  Jobs: undefined;
   Tools: undefined;
 };
 

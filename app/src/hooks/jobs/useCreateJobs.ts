@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { addJobsOnce } from '../../storage/work/jobs';
 import type { Job, JobDetails } from '../../types/job';
-import { queryKeys } from '../query/queryKeys';
+import { mutationKeys, queryKeys } from '../query/queryKeys';
 import { useAppMutation, type Mutation } from '../query/useAppMutation';
 
 export type CreateJobs = Mutation<
@@ -19,7 +19,7 @@ export function useCreateJobs(): CreateJobs {
   const [firstId] = useState(newId);
 
   return useAppMutation({
-    mutationKey: ['createJobs'],
+    mutationKey: mutationKeys.createJobs,
     exclusive: true,
     mutationFn: async ({ details, turbines }) => {
       const createdAt = now().toISOString();

@@ -1,6 +1,8 @@
+import { useMutationState } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Job } from '../../types/job';
+import { mutationKeys } from '../query/queryKeys';
 
 interface JobFilterState {
   status: Job['status'];
@@ -8,24 +10,24 @@ interface JobFilterState {
   search: string | null;
   setStatus: (status: Job['status']) => void;
   setSearch: (search: string | null) => void;
-  showOpenJobs: () => void;
 }
 
-/** Each new `createdJobId` brings back the open jobs, because Done or an old search would hide that job. */
-export function useJobFilter(createdJobId: string | undefined): JobFilterState {
+/** Creating a job, from any screen, brings back the open jobs. Done or an old search would hide it. */
+export function useJobFilter(): JobFilterState {
   const [status, setStatus] = useState<Job['status']>('open');
   const [search, setSearch] = useState<string | null>(null);
-  const [shownJobId, setShownJobId] = useState(createdJobId);
 
-  function showOpenJobs(): void {
+  const lastCreationId = useMutationState({
+    filters: { mutationKey: mutationKeys.createJobs },
+    select: ({ mutationId }) => mutationId,
+  }).at(-1);
+  const [seenCreationId, setSeenCreationId] = useState(lastCreationId);
+
+  if (lastCreationId !== undefined && lastCreationId !== seenCreationId) {
+    setSeenCreationId(lastCreationId);
     setStatus('open');
     setSearch(null);
   }
 
-  if (createdJobId !== undefined && createdJobId !== shownJobId) {
-    setShownJobId(createdJobId);
-    showOpenJobs();
-  }
-
-  return { status, search, setStatus, setSearch, showOpenJobs };
+  return { status, search, setStatus, setSearch };
 }

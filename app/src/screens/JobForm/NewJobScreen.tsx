@@ -40,7 +40,7 @@ export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>): Reac
     if (created.count === 1) {
       navigation.replace('Job', { jobId: created.firstId });
     } else {
-      navigation.popTo('Tabs', { screen: 'Jobs', params: { createdJobId: created.firstId } });
+      navigation.popTo('Tabs', { screen: 'Jobs' });
       showToast({ message: t('jobForm.createdSeveral', { count: created.count }) });
     }
   }, [created, navigation, showToast, t]);

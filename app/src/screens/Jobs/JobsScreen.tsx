@@ -20,11 +20,9 @@ import { DamagedWorkNotice } from '../Failure/DamagedWorkNotice';
 import { HIDDEN_TAB_BAR } from '../Frame/TabBar';
 import { TabHeader } from '../Frame/TabHeader';
 
-export function JobsScreen({ navigation, route }: TabScreenProps<'Jobs'>): ReactElement {
+export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement {
   const { t } = useTranslation();
-  const { status, search, setStatus, setSearch, showOpenJobs } = useJobFilter(
-    route.params?.createdJobId,
-  );
+  const { status, search, setStatus, setSearch } = useJobFilter();
   const { list, loadMore } = useJobList({ status, search: search?.trim() ?? '' });
   const selection = useJobSelection();
   // A tick from an earlier search may be on another customer's job, so only listed jobs count.
@@ -37,12 +35,6 @@ export function JobsScreen({ navigation, route }: TabScreenProps<'Jobs'>): React
     navigation.setOptions({ tabBarStyle: HIDDEN_TAB_BAR });
     return () => navigation.setOptions({ tabBarStyle: undefined });
   }, [navigation, selection.isActive]);
-
-  function startJob(): void {
-    // The user comes back to the list that has the new job.
-    showOpenJobs();
-    navigation.navigate('NewJob', {});
-  }
 
   return (
     <Screen>
@@ -81,7 +73,11 @@ export function JobsScreen({ navigation, route }: TabScreenProps<'Jobs'>): React
         <SelectionActions jobIds={selectedIds} onDone={selection.end} />
       ) : (
         <Column style={styles.floating}>
-          <Button label={t('jobs.new')} icon="plus" onPress={startJob} />
+          <Button
+            label={t('jobs.new')}
+            icon="plus"
+            onPress={() => navigation.navigate('NewJob', {})}
+          />
         </Column>
       )}
     </Screen>
