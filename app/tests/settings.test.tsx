@@ -101,9 +101,18 @@ test('"Update now" without a signal says that it failed', async () => {
   expect(screen.getByText(/could not be updated/)).toBeVisible();
 });
 
-describe('a company that is entered from a job', () => {
+test('a PDF without a company offers to enter one', async () => {
+  await openJob();
+
+  await tap('Create PDF');
+
+  expect(screen.getByRole('button', { name: /^Enter your company/ })).toBeVisible();
+});
+
+describe('a company that is entered from Finish job', () => {
   async function enterCompany() {
     const phone = await openJob();
+    await tap('Finish job');
     await tap(/^Enter your company/);
     await type('Company', 'Windservice Nord');
     await tap('Done');
@@ -114,7 +123,7 @@ describe('a company that is entered from a job', () => {
   test('is on the first PDF', async () => {
     const { files, sharing } = await enterCompany();
 
-    await tap('Create PDF');
+    await tap('Finish and create PDF');
 
     expect(files.read(sharing.previewed[0] ?? '').toString()).toContain('Windservice Nord');
   });

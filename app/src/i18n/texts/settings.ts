@@ -31,7 +31,6 @@ const en = {
   },
   sender: {
     title: 'Your company',
-    enter: 'Enter your company',
     missing: 'Your PDFs name no company yet',
     hint: 'This is printed on every PDF that you create from now on. You can change it in Settings.',
   },
@@ -71,7 +70,6 @@ const de: typeof en = {
   },
   sender: {
     title: 'Deine Firma',
-    enter: 'Deine Firma eintragen',
     missing: 'Deine PDFs nennen noch keine Firma',
     hint: 'Das steht auf jedem PDF, das du ab jetzt erstellst. Ändern kannst du es in den Einstellungen.',
   },

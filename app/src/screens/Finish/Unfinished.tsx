@@ -7,6 +7,7 @@ import { Section } from '../../components/Section';
 import { TONES } from '../../components/tones';
 import { useLmraEntry } from '../../hooks/lmra/useLmraDraft';
 import { usePendingPhotos } from '../../hooks/photos/usePendingPhotos';
+import { useIsCompanyMissing } from '../../hooks/settings/useIsCompanyMissing';
 import { findingTitle } from '../../i18n/findingTexts';
 import { joinDistinct } from '../../i18n/joinDistinct';
 import { useLocalizer } from '../../i18n/LocaleProvider';
@@ -24,6 +25,7 @@ export function Unfinished({ records }: { records: SignedJob }): ReactElement | 
   const jobId = records.job.id;
   const { hasDraft } = useLmraEntry(jobId);
   const pendingPhotos = usePendingPhotos(jobId);
+  const isCompanyMissing = useIsCompanyMissing();
   const notChecked = findings
     .filter(({ state }) => state === 'notChecked')
     .map(({ details }) => findingTitle(details, localizer));
@@ -58,6 +60,12 @@ export function Unfinished({ records }: { records: SignedJob }): ReactElement | 
       count: pendingPhotos.count,
       detail: t('finish.notInPdf'),
       open: () => navigation.goBack(),
+    },
+    {
+      name: 'company',
+      count: isCompanyMissing ? 1 : 0,
+      detail: t('sender.missing'),
+      open: () => navigation.navigate('Sender'),
     },
   ] as const;
   const rows = candidates.filter(({ count }) => count > 0);

@@ -15,7 +15,6 @@ import { WindNow } from './WindNow';
 import { ScrollBody } from '../../components/Screen';
 import { useJobNotes } from '../../hooks/jobs/useJobs';
 import type { Job } from '../../types/job';
-import { MissingCompany } from '../common/MissingCompany';
 import { TurbineCondition } from '../common/TurbineCondition';
 
 export function JobBody({ job }: { job: Job }): ReactElement {
@@ -39,7 +38,6 @@ export function JobBody({ job }: { job: Job }): ReactElement {
         <PhotoSection jobId={job.id} />
         <Notes notes={notes} />
         <JobRecords jobId={job.id} />
-        <MissingCompany />
         <EarlierReports jobId={job.id} />
         <JobActions job={job} />
       </ScrollBody>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingCompany } from './MissingCompany';
 import { ReportSummary } from './ReportSummary';
 import { ActionRow } from '../../components/ActionRow';
 import { BackHeader } from '../../components/BackHeader';
@@ -16,7 +17,6 @@ import { useDeleteReport, useReports } from '../../hooks/reports/useReports';
 import type { Job } from '../../types/job';
 import type { ScreenProps } from '../../types/navigation';
 import type { PdfReport } from '../../types/report';
-import { MissingCompany } from '../common/MissingCompany';
 import { WithJob } from '../common/WithJob';
 
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactElement {
