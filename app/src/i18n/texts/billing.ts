@@ -25,7 +25,7 @@ const en = {
     benefitDetail: {
       forecast: 'Work windows at hub height',
       lmra: 'A locked record before every job',
-      pdf: 'Photos and findings, ready to sign',
+      pdf: 'With photos, times and signatures',
       nearby: 'Hotels, fuel and food around the site',
     },
     trialTerms: '1 month free. It ends by itself.',
@@ -76,7 +76,7 @@ const de: typeof en = {
     benefitDetail: {
       forecast: 'Arbeitsfenster auf Nabenhöhe',
       lmra: 'Dein Nachweis vor jedem Auftrag',
-      pdf: 'Mit Fotos, Mängeln, Unterschriftsfeld',
+      pdf: 'Mit Fotos, Zeiten und Unterschriften',
       nearby: 'Hotels, Tankstellen und Essen',
     },
     trialTerms: '1 Monat gratis. Endet automatisch.',
