@@ -1,5 +1,6 @@
 import { createLocalizer } from './createLocalizer';
 import { hoursTable } from './hoursTexts';
+import { aJobSummary } from '../../tests/fixtures/job';
 import { entriesOfWeek12 } from '../../tests/fixtures/weekEntries';
 import type { WeekEntry } from '../rules/hours/weekHours';
 
@@ -40,4 +41,10 @@ test('an overlap is noted only for the person who has it', () => {
   const entries = entriesOfWeek12({ people: ['Jana', 'Murat'] }, { people: ['Murat'] });
 
   expect(column('Note', entries)).toEqual(['', 'Overlap for Murat', 'Overlap for Murat']);
+});
+
+test('an order number is written so that Excel keeps its leading zeros', () => {
+  const entries = entriesOfWeek12({ people: ['Jana'], job: aJobSummary({ orderNumber: '00731' }) });
+
+  expect(column('Order number', entries)).toEqual(['No. 00731']);
 });

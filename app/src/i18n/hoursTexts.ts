@@ -1,4 +1,5 @@
 import type { Localizer } from './createLocalizer';
+import { identifierCell } from './identifierCell';
 import { joinDistinct } from './joinDistinct';
 import { splitByPerson, type WeekEntry } from '../rules/hours/weekHours';
 import { entryMinutes } from '../rules/times/duration';
@@ -61,7 +62,7 @@ function cellsOf(
     job: entry.job.title,
     turbine: entry.job.turbineLabel,
     customer: entry.job.customer,
-    orderNumber: entry.job.orderNumber,
+    orderNumber: identifierCell(entry.job.orderNumber, localizer),
     note: joinDistinct(...entryWarnings(entry, localizer)),
   };
 }

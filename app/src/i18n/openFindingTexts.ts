@@ -1,5 +1,6 @@
 import type { Localizer } from './createLocalizer';
 import { findingPlace, findingTitle } from './findingTexts';
+import { identifierCell } from './identifierCell';
 import type { Fact } from '../types/fact';
 import type { OpenFinding } from '../types/finding';
 import type { FarmFindings } from '../types/findingPage';
@@ -44,10 +45,7 @@ function cellsOf(
 
   return {
     site,
-    // Excel would turn a name without a letter, such as "1.2" or "03", into a date or a number.
-    turbine: /[a-z]/i.test(turbine.name)
-      ? turbine.name
-      : t('openFindings.numbered', { name: turbine.name }),
+    turbine: identifierCell(turbine.name, localizer),
     registerNumber: turbine.id,
     component: component && t(`finding.components.${component}`),
     description: findingTitle(details, localizer),
