@@ -48,6 +48,12 @@ test('a small service fits on one page, with both signatures', async ({ pagesOf 
   expect(firstPage?.text).toContain('Für den Kunden Ida Kern');
 });
 
+test('the first LMRA fills the page to which the signatures have moved', async ({ pagesOf }) => {
+  const [, secondPage] = await pagesOf({ job: { notes: 'Line\n'.repeat(28) }, lmras: [anLmra()] });
+
+  expect(secondPage?.text).toMatch(/For the customer.*LMRA 1 of 1.*does not replace/);
+});
+
 const MARKED_LMRA = { ...anLmra(), crew: ['Marker'], answers: [] };
 
 const copies = <Item>(count: number, item: Item) => Array.from({ length: count }, () => item);

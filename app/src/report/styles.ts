@@ -115,7 +115,10 @@ const FINDINGS = `
   .blade-drawing { display: block; width: 100%; }
   .legend { margin: 3pt 0 6pt; font-size: 8pt; }`;
 
+/** An LMRA is not split, but it fills a page that would hold little more than the signatures. */
 const LMRAS = `
+  .lmra { margin-top: 20pt; break-inside: avoid; }
+  .lmra th, .lmra td { padding-top: 1.5pt; padding-bottom: 1.5pt; }
   .result .badge { display: flex; margin-bottom: 6pt; padding: 6pt 10pt; border-radius: 6pt; font-size: 13pt; }
   .result li { margin: 0 0 4pt 14pt; }
   .small-print { margin-top: 7pt; font-size: 8pt; break-before: avoid; }`;

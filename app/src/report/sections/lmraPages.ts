@@ -20,7 +20,7 @@ export function lmraPages(content: ReportContent): Html[] {
       ...windFacts(lmra, content),
     ];
 
-    return html`<div class="page">
+    return html`<div class="lmra">
       ${pageHead(t('report.lmraNumbered', { number: index + 1, total: lmras.length }), content)}
       ${resultHtml(lmra, content)} ${factTable(facts, t)}
       <section>${questionTable(lmra, content)}</section>
