@@ -4,6 +4,7 @@ import type { Backup } from './openBackup';
 import { planRestore } from './planRestore';
 import { filesToCopy, filesToPutBack, hasSameFile } from './restoreFiles';
 import { readAllWork, writeWork } from '../storage/work/allWork';
+import { unmarkHandedOver } from '../storage/work/handedOverJobs';
 import { deleteLmraDraft } from '../storage/work/lmraDrafts';
 import { savedFileSize, removeSavedFiles, type SavedFile } from '../storage/work/savedFiles';
 import type { Choices } from '../types/restore';
@@ -35,6 +36,10 @@ export async function restoreWork(
       // An update can bring back a finding's entry, to which an added photo is then linked.
       await writeWork(transaction, updated);
       await writeWork(transaction, added);
+      if (backup.purpose === 'handOver') {
+        const returnedIds = backup.work.jobs.map(({ id }) => id);
+        await unmarkHandedOver(transaction, returnedIds);
+      }
       control.signal.throwIfAborted();
 
       return replaced.heldPictures;

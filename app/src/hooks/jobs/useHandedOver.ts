@@ -19,7 +19,7 @@ export function useUnmarkHandedOver(jobId: string): Mutation {
 
   return useAppMutation({
     mutationKey: ['unmarkHandedOver'],
-    mutationFn: () => unmarkHandedOver(workDb, [jobId]),
+    mutationFn: () => workDb.transaction((transaction) => unmarkHandedOver(transaction, [jobId])),
     invalidates: queryKeys.jobs,
   });
 }

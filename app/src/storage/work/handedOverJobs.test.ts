@@ -1,13 +1,7 @@
 import { markHandedOver } from './handedOverJobs';
 import { listJobs } from './jobLists';
 import { addJob, changeJob } from './jobs';
-import {
-  anEmptyStore,
-  EVENING,
-  restore,
-  restoreChoosing,
-  type Store,
-} from '../../../tests/fixtures/backup';
+import { anEmptyStore, EVENING, restore, type Store } from '../../../tests/fixtures/backup';
 import { handOver } from '../../../tests/fixtures/handOver';
 import { aJob } from '../../../tests/fixtures/job';
 
@@ -39,13 +33,20 @@ test('a done job gets no mark', async () => {
   expect(await readMarks()).toEqual([null]);
 });
 
-test('a job that the colleague hands back done loses its mark', async () => {
+test('a job that becomes done loses its mark', async () => {
+  await markHandedOver(sender.workDb, [id], DAY);
+
+  await changeJob(sender.workDb, id, { status: 'done' }, EVENING);
+
+  expect(await readMarks()).toEqual([null]);
+});
+
+test('a job that the colleague hands back loses its mark', async () => {
   const colleague = await anEmptyStore();
   await restore(colleague, await handOver(sender));
   await markHandedOver(sender.workDb, [id], DAY);
-  await changeJob(colleague.workDb, id, { status: 'done' }, EVENING);
 
-  await restoreChoosing(sender, await handOver(colleague), () => 'file');
+  await restore(sender, await handOver(colleague));
 
   expect(await readMarks()).toEqual([null]);
 });

@@ -1,4 +1,4 @@
-import type { Database } from '../../types/database';
+import type { Database, SqlDriver } from '../../types/database';
 
 /** Only open jobs are marked. A trigger removes the mark when a job becomes done, also by a restore. */
 export async function markHandedOver(db: Database, jobIds: string[], day: string): Promise<void> {
@@ -11,11 +11,9 @@ export async function markHandedOver(db: Database, jobIds: string[], day: string
   );
 }
 
-export async function unmarkHandedOver(db: Database, jobIds: string[]): Promise<void> {
-  await db.transaction((transaction) =>
-    transaction.runAsync(
-      'DELETE FROM handedOverJobs WHERE jobId IN (SELECT value FROM json_each(?))',
-      [JSON.stringify(jobIds)],
-    ),
+export async function unmarkHandedOver(transaction: SqlDriver, jobIds: string[]): Promise<void> {
+  await transaction.runAsync(
+    'DELETE FROM handedOverJobs WHERE jobId IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(jobIds)],
   );
 }
