@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { aFullStore } from './fixtures/backup';
 import { handOver } from './fixtures/handOver';
 import { aJob } from './fixtures/job';
+import { anLmra, storeLmra } from './fixtures/lmra';
 import { aPart } from './fixtures/part';
 import { aPhone, openApp } from './phone/TestPhone';
-import { goToOffer, openOffer, restoreAndGoToJobs } from './phone/twoPhones';
+import { anotherPhoneWithJob, goToOffer, openOffer, restoreAndGoToJobs } from './phone/twoPhones';
 import { tap, type } from './phone/user';
 import { photoPath } from '../src/storage/work/photos';
 import { deleteSheetEntry } from '../src/storage/work/serviceSheets';
@@ -57,4 +58,16 @@ test('Restore says that a colleague has deleted all parts', async () => {
   await goToOffer(phone, await handOver(colleague));
 
   expect(screen.getByRole('radio', { name: 'In the file · All entries deleted' })).toBeVisible();
+});
+
+test('Finish job does not put the sender’s name under a colleague’s signature', async () => {
+  const sender = await anotherPhoneWithJob();
+  await storeLmra(sender.workDb, anLmra());
+  await openOffer(await aPhone(), await handOver(sender));
+  await restoreAndGoToJobs();
+  await tap(new RegExp(aJob().title));
+
+  await tap('Finish job');
+
+  expect(screen.getByLabelText('Technician’s name')).toHaveDisplayValue('');
 });

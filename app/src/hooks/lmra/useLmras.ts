@@ -11,7 +11,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { withQuestionTexts } from '../../i18n/lmra/withQuestionTexts';
 import { conclude } from '../../rules/lmra/conclude';
-import { listLmras, listRecentLmras, submitLmra } from '../../storage/work/lmras';
+import { findOwnCrew, listLmras, listRecentLmras, submitLmra } from '../../storage/work/lmras';
 import type { Job } from '../../types/job';
 import type { Lmra, LmraDraft } from '../../types/lmra';
 import type { Services } from '../../types/services';
@@ -25,6 +25,15 @@ export function useLmras(jobId: string): UseQueryResult<Lmra[]> {
   const { workDb } = useServices();
 
   return useQuery({ queryKey: queryKeys.lmras(jobId), queryFn: () => listLmras(workDb, jobId) });
+}
+
+export function useOwnCrew(jobId: string): UseQueryResult<string[]> {
+  const { workDb } = useServices();
+
+  return useQuery({
+    queryKey: queryKeys.ownCrew(jobId),
+    queryFn: () => findOwnCrew(workDb, jobId),
+  });
 }
 
 export function recentLmrasQuery(

@@ -77,6 +77,7 @@ export const queryKeys = {
   lmras: (jobId: string): unknown[] => [...jobs, 'lmras', jobId],
   earlierJoints: (jobId: string): unknown[] => [...jobs, 'earlierJoints', jobId],
   recentLmras: (turbineId: string): unknown[] => [...jobs, 'recentLmras', turbineId],
+  ownCrew: (jobId: string): unknown[] => [...jobs, 'ownCrew', jobId],
   crews: (jobId: string): unknown[] => [...jobs, 'crews', jobId],
   timesAround: (day: string): unknown[] => [...jobs, 'timesAround', day],
   lmraDraft: (jobId: string): unknown[] => [...jobs, 'lmraDraft', jobId],

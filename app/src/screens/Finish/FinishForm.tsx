@@ -12,7 +12,7 @@ import { SmallPrint } from '../../components/SmallPrint';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useConfirmLeave } from '../../hooks/common/useConfirmLeave';
 import { useChangeJob } from '../../hooks/jobs/useJobs';
-import { useLmras } from '../../hooks/lmra/useLmras';
+import { useOwnCrew } from '../../hooks/lmra/useLmras';
 import { useSignatureForm } from '../../hooks/signatures/useSignatureForm';
 import type { SignedJob } from '../../rules/signatures';
 
@@ -23,7 +23,7 @@ export function FinishForm({ saved }: { saved: SignedJob }): ReactElement {
   const job = change.isPending ? { ...saved.job, ...change.variables } : saved.job;
   const records = { ...saved, job };
   const settings = useSettings();
-  const firstOfCrew = useLmras(job.id).data?.at(-1)?.crew[0];
+  const firstOfCrew = useOwnCrew(job.id).data?.[0];
   const technician = useSignatureForm(records, 'technician', settings.technician || firstOfCrew);
   const customer = useSignatureForm(records, 'customer');
   const [showsErrors, setShowsErrors] = useState(false);
