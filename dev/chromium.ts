@@ -1,4 +1,4 @@
-import { chromium, type Browser, type LaunchOptions } from '@playwright/test';
+import { chromium, type Browser, type LaunchOptions, type Page } from '@playwright/test';
 import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -29,19 +29,23 @@ export function chromiumOptions(): LaunchOptions {
   };
 }
 
-/** Prints as Android's web view does. The page can neither run a script nor reach the network. */
-export async function printIn(browser: Browser, html: string): Promise<Buffer> {
-  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+/** The page can neither run a script nor reach the network. */
+export function openPrintPage(browser: Browser): Promise<Page> {
+  return browser.newPage({ javaScriptEnabled: false, offline: true });
+}
+
+/** Prints as Android's web view does. */
+export async function printIn(page: Page, html: string): Promise<Buffer> {
   await page.setContent(html, { timeout: 0 });
 
-  return page.pdf({ format: 'A4' }).finally(() => page.close());
+  return page.pdf({ format: 'A4' });
 }
 
 export async function printWithChromium(html: string): Promise<Buffer> {
   const browser = await chromium.launch(chromiumOptions());
 
   try {
-    return await printIn(browser, html);
+    return await printIn(await openPrintPage(browser), html);
   } finally {
     await browser.close();
   }

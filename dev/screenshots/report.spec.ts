@@ -1,8 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { test } from '@playwright/test';
-
 import { CROWDED_BLADES, USUAL_FINDINGS } from './reportFindings';
 import { LONG_SHEET, SCRAWL, SMALL_SHEET, USUAL_SHEET } from './reportSheet';
 import { projectFolder } from './tour';
@@ -14,7 +12,7 @@ import {
   minutesLater,
   warningsWith,
 } from '../../app/tests/fixtures/weather';
-import { printSample, type Sample } from '../../e2e/report/print';
+import { printSample, test, type Sample } from '../../e2e/report/print';
 
 const NOTES =
   'Sicht- und Markierungsprüfung der Schrauben an den Turmflanschen 1 und 2. Die Arbeit wurde nach der Pause wegen zunehmenden Windes nicht wieder aufgenommen.';
@@ -123,8 +121,8 @@ const SAMPLES: Record<string, Sample> = {
 };
 
 for (const [name, sample] of Object.entries(SAMPLES)) {
-  test(`a ${name} report`, async ({ browser, locale }) => {
-    const pdf = await printSample(browser, {
+  test(`a ${name} report`, async ({ printPage, locale }) => {
+    const pdf = await printSample(printPage, {
       ...sample,
       language: locale === 'de-DE' ? 'de' : 'en',
     });

@@ -1,4 +1,4 @@
-import { test as base, type Browser } from '@playwright/test';
+import { test as base, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { printReport } from '../../app/src/report/printReport';
@@ -16,7 +16,7 @@ import type { SheetLists } from '../../app/src/types/serviceSheet';
 import type { Signature } from '../../app/src/types/signature';
 import { aJob, aPhoto } from '../../app/tests/fixtures/job';
 import { aReportContext } from '../../app/tests/fixtures/reportContext';
-import { printIn } from '../../dev/chromium.ts';
+import { openPrintPage, printIn } from '../../dev/chromium.ts';
 import { drawnPhoto } from '../../dev/stand-ins/drawnPhotos';
 import { MemoryFiles } from '../../dev/stand-ins/MemoryFiles';
 import { nodePrintTools } from '../../dev/stand-ins/nodePrintTools';
@@ -36,11 +36,11 @@ export interface Sample {
   hasLogo?: boolean;
 }
 
-export async function printSample(browser: Browser, sample: Sample): Promise<Buffer> {
+export async function printSample(page: Page, sample: Sample): Promise<Buffer> {
   const { photos = [], language = 'en', sender, hasLogo } = sample;
   const files = new MemoryFiles();
   const stored = await Promise.all(photos.map((photo, index) => storePhoto(files, photo, index)));
-  const tools = nodePrintTools(files, (html) => printIn(browser, html));
+  const tools = nodePrintTools(files, (html) => printIn(page, html));
   const context = aReportContext({
     language,
     sender: { ...readSettings(), ...sender },
@@ -58,9 +58,14 @@ interface Printing {
   textOf: (sample: Sample) => Promise<string>;
 }
 
-export const test = base.extend<Printing>({
-  pagesOf: ({ browser }, provide) =>
-    provide(async (sample) => readPdf(await printSample(browser, sample))),
+export const test = base.extend<Printing, { printPage: Page }>({
+  // A worker's tests share one page, because opening a page takes longer than printing a report.
+  printPage: [
+    async ({ browser }, provide) => provide(await openPrintPage(browser)),
+    { scope: 'worker' },
+  ],
+  pagesOf: ({ printPage }, provide) =>
+    provide(async (sample) => readPdf(await printSample(printPage, sample))),
   textOf: ({ pagesOf }, provide) =>
     provide(async (sample) => (await pagesOf(sample)).map(({ text }) => text).join(' ')),
 });
