@@ -74,6 +74,12 @@ test('weather that turns after a job is done does not hide the state left', () =
   expect(jobStatus(job, THUNDER_AFTER_GO, null, MORNING)).toEqual({ kind: 'done', tone: 'stop' });
 });
 
+test('finishing a job in a thunderstorm does not turn its row green', () => {
+  const job = aJobSummary({ ...LEFT_RUNNING, latestLmra: GO });
+
+  expect(jobStatus(job, THUNDER_AFTER_GO, null, MORNING)).toMatchObject({ tone: 'unknown' });
+});
+
 test.each(['new', 'stillThere', 'fixed'])(
   'today’s go does not hide a done job’s %s finding',
   (state) => {

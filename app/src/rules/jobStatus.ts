@@ -32,7 +32,7 @@ export function jobStatus(
   const today = berlinDay(now);
   const stops = activeStops(situation?.recentLmras ?? [], now);
   const current = currentLmra(job, situation, stops, now);
-  const done = { kind: 'done', tone: stateLeftTone(job.stateLeft, situation) } as const;
+  const done = { kind: 'done', tone: doneTone(job, situation, current) } as const;
   if (current?.status.tone === 'stop') return current;
   if (job.status === 'done' && hasOutcome(job)) return done;
   if (current && current.status.tone !== 'go') return current;
@@ -53,6 +53,13 @@ function goSpeaksFor(job: JobSummary, today: string): boolean {
   if (job.date > today) return false;
 
   return job.activity === null || job.activity === job.latestLmra?.activity;
+}
+
+/** The state left takes the line of today's go, so it is not green while anything speaks against that go. */
+function doneTone(job: JobSummary, situation: Situation | null, current: LmraOfJob | null): Tone {
+  const tone = stateLeftTone(job.stateLeft, situation);
+
+  return tone === 'go' && current?.status.tone === 'caution' ? 'unknown' : tone;
 }
 
 function hasOutcome({ stateLeft, findingCounts }: JobSummary): boolean {
