@@ -12,3 +12,13 @@ test.each([
 ])('the title %j suggests %s', (title, taskType) => {
   expect(taskTypeOfTitle(title)).toBe(taskType);
 });
+
+test.each([
+  'Prüfung Servicelift',
+  'Wärmetauscher prüfen',
+  'Fehlerstromschutzschalter prüfen',
+  'Zerstörungsfreie Prüfung',
+  'Prepare the blade inspection',
+])('%j is an inspection, although it contains another task’s word', (title) => {
+  expect(taskTypeOfTitle(title)).toBe('inspection');
+});

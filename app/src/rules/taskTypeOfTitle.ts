@@ -8,10 +8,16 @@ const TASK_WORDS: [Job['taskType'], RegExp][] = [
   ['inspection', /inspe[kc]t|pr(ü|ue)f|kontroll|gutacht|check/i],
 ];
 
+/** These words contain a task's word, but name a component or a method. */
+const MISLEADING_WORDS =
+  /service[\s-]?(lift|aufzug|kran|crane|hoist)|tauscher|fehlerstrom|zerst(ö|oe)rungsfrei|prepar/gi;
+
 /** Suggests a job's task type from its title, in German or English. */
 export function taskTypeOfTitle(title: string): Job['taskType'] {
+  const task = title.replace(MISLEADING_WORDS, ' ');
+
   for (const [taskType, words] of TASK_WORDS) {
-    if (words.test(title)) return taskType;
+    if (words.test(task)) return taskType;
   }
 
   return 'other';
