@@ -95,6 +95,14 @@ test('a report whose signature is void has the findings as they are now', async 
   expect(await reportText(phone, MARCH)).toContain('Main bearing');
 });
 
+test('a line without a name keeps no finding out of the unsigned report', async () => {
+  await signJob(phone.workDb, { ...TECHNICIAN, name: '' });
+
+  await record(phone, FEBRUARY, LEAK);
+
+  expect(await reportText(phone, MARCH)).toContain('Oil leak');
+});
+
 test('a signature that was saved without its findings is printed under the current ones', async () => {
   await signJob(phone.workDb, { ...CUSTOMER, signedFindings: null });
 

@@ -72,6 +72,8 @@ export function copyToSign(records: SignedJob): SignedCopy {
 
 /** Returns the findings for a job's report. Photos are not signed, so they are the current ones. */
 export function findingsAsSigned(records: SignedJob): JobFinding[] {
+  if (!validSignatures(records).some(isDrawn)) return records.findings;
+
   const current = byId(records.findings);
 
   return copyToSign(records).signedFindings.map((finding) => ({
