@@ -49,7 +49,11 @@ export function selectForHandOver(
   const selected = buildWork((kind) => work[kind].filter(filters[kind]));
   const otherFixes = fixesAt(turbines, work).filter(({ findingId }) => !findingIds.has(findingId));
 
-  return { ...selected, findingEntries: [...selected.findingEntries, ...otherFixes] };
+  return {
+    ...selected,
+    findingEntries: [...selected.findingEntries, ...otherFixes],
+    lmras: selected.lmras.map((lmra) => ({ ...lmra, isOwn: false })),
+  };
 }
 
 /** A fix travels without its wording, and closes a finding that an earlier hand-over brought. */

@@ -147,4 +147,8 @@ export const lmraSchema = assessmentSchema.extend({
 export type Lmra = z.infer<typeof lmraSchema>;
 export type NewLmra = Omit<Lmra, 'draftStartedAt'>;
 
+/** A backup says which LMRAs are the user's own, so that a new phone knows the user's crew. */
+export const backedUpLmraSchema = lmraSchema.extend({ isOwn: z.boolean().default(true) });
+export type BackedUpLmra = z.infer<typeof backedUpLmraSchema>;
+
 export type LmraOutcome = Pick<Lmra, 'result' | 'activity' | 'submittedAt'>;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { favoriteSchema } from './favorite';
 import { findingEntrySchema, findingPhotoSchema, findingSchema } from './finding';
 import { jobSchema } from './job';
-import { jobDraftSchema, lmraSchema } from './lmra';
+import { backedUpLmraSchema, jobDraftSchema } from './lmra';
 import { pendingPhotoSchema, photoSchema } from './photo';
 import { logoSchema, reportSchema } from './report';
 import { savedSheetSchema } from './serviceSheet';
@@ -20,7 +20,7 @@ export const workSchema = z.object({
   findingEntries: z.array(findingEntrySchema),
   findingPhotos: z.array(findingPhotoSchema),
   serviceSheets: z.array(savedSheetSchema),
-  lmras: z.array(lmraSchema),
+  lmras: z.array(backedUpLmraSchema),
   reports: z.array(reportSchema),
   signatures: z.array(signatureSchema),
   lmraDrafts: z.array(jobDraftSchema),

@@ -5,9 +5,15 @@ import { insertRow, nextSequence } from './rows';
 import { RECENT_MILLIS } from '../../rules/lmra/recent';
 import { interleaveLmras } from '../../rules/restore/interleaveLmras';
 import type { Database, SqlDriver, SqlReader } from '../../types/database';
-import { LMRA_VERSION, lmraSchema, type Lmra, type NewLmra } from '../../types/lmra';
+import {
+  LMRA_VERSION,
+  lmraSchema,
+  type BackedUpLmra,
+  type Lmra,
+  type NewLmra,
+} from '../../types/lmra';
 
-/** This SQL condition holds for a row of `lmras` that came to this phone with a restore. */
+/** This SQL condition holds for a row of `lmras` that came with a restore, and may be a colleague's. */
 export const IS_RESTORED = `EXISTS (SELECT 1 FROM restoredLmras
   WHERE jobId = lmras.jobId AND submittedAt = lmras.submittedAt)`;
 
@@ -37,13 +43,13 @@ export async function listRecentLmras(
   return rows.map(toLmra);
 }
 
-async function listAllLmras(db: SqlReader, onDamaged?: OnDamaged): Promise<Lmra[]> {
-  const rows = await db.getAllAsync<{ record: string }>(
-    'SELECT record FROM lmras ORDER BY jobId, sequence',
+async function listAllLmras(db: SqlReader, onDamaged?: OnDamaged): Promise<BackedUpLmra[]> {
+  const rows = await db.getAllAsync<{ record: string; isOwn: number }>(
+    `SELECT record, NOT ${IS_RESTORED} AS isOwn FROM lmras ORDER BY jobId, sequence`,
     [],
   );
 
-  return toRecords(rows, toLmra, onDamaged);
+  return toRecords(rows, (row) => ({ ...toLmra(row), isOwn: row.isOwn === 1 }), onDamaged);
 }
 
 /** The job's draft becomes this record, so one draft never gives two. */
@@ -62,6 +68,21 @@ export function submitLmra(db: Database, lmra: NewLmra): Promise<Lmra> {
   });
 }
 
+/** Only a phone without any LMRA takes a backup as its user's own. Elsewhere it may be a colleague's. */
+async function writeLmras(transaction: SqlDriver, lmras: BackedUpLmra[]): Promise<void> {
+  const isNewPhone = (await transaction.getFirstAsync('SELECT 1 FROM lmras', [])) === null;
+
+  for (const jobId of new Set(lmras.map((lmra) => lmra.jobId))) {
+    const ofJob = lmras.filter((lmra) => lmra.jobId === jobId);
+
+    await addRestoredLmras(transaction, jobId, ofJob);
+  }
+  for (const { jobId, submittedAt, isOwn } of lmras) {
+    if (!isOwn || !isNewPhone)
+      await insertRow(transaction, 'restoredLmras', { jobId, submittedAt });
+  }
+}
+
 /** Merges the restored LMRAs into the job's list, and renumbers the list above the numbers in use. */
 async function addRestoredLmras(
   transaction: SqlDriver,
@@ -76,7 +97,6 @@ async function addRestoredLmras(
 
     if (restored.includes(lmra)) {
       await insertLmra(transaction, lmra, sequence);
-      await insertRow(transaction, 'restoredLmras', { jobId, submittedAt: lmra.submittedAt });
     } else {
       await transaction.runAsync(
         "UPDATE lmras SET sequence = ? WHERE jobId = ? AND record ->> 'id' = ?",
@@ -101,8 +121,8 @@ function insertLmra(transaction: SqlDriver, lmra: Lmra, sequence: number): Promi
 }
 
 /**
- * Returns the crew of the job's latest LMRA, or else of any job's. A restored LMRA does not count,
- * because it may be a colleague's.
+ * Returns the crew of the job's latest LMRA, or else of any job's. An LMRA that may be a
+ * colleague's does not count.
  */
 export async function findOwnCrew(db: SqlReader, jobId: string): Promise<string[]> {
   const row = await db.getFirstAsync<{ record: string }>(
@@ -124,11 +144,5 @@ export const lmraKind: RecordKind<'lmras'> = {
   jobIdOf: ({ jobId }) => jobId,
   fields: {},
   readAll: (db, _files, onDamaged) => listAllLmras(db, onDamaged),
-  writeAll: async (transaction, lmras) => {
-    for (const jobId of new Set(lmras.map((lmra) => lmra.jobId))) {
-      const ofJob = lmras.filter((lmra) => lmra.jobId === jobId);
-
-      await addRestoredLmras(transaction, jobId, ofJob);
-    }
-  },
+  writeAll: writeLmras,
 };

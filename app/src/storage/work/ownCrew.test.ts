@@ -1,6 +1,6 @@
 import { addJob } from './jobs';
 import { findOwnCrew } from './lmras';
-import { anEmptyStore, EVENING, restore, type Store } from '../../../tests/fixtures/backup';
+import { anEmptyStore, backUp, EVENING, restore, type Store } from '../../../tests/fixtures/backup';
 import { handOver } from '../../../tests/fixtures/handOver';
 import { aJob } from '../../../tests/fixtures/job';
 import { anLmra, storeLmra } from '../../../tests/fixtures/lmra';
@@ -40,6 +40,24 @@ test('a job’s crew comes before that of a later LMRA in another job', async ()
   await addJob(sender.workDb, aJob({ id: 'other' }));
 
   await storeLmra(sender.workDb, { ...LATER, jobId: 'other' });
+
+  expect(await findOwnCrew(sender.workDb, id)).toEqual(anLmra().crew);
+});
+
+test('a new phone takes the user’s own crew from a backup, and not a colleague’s', async () => {
+  await storeLmra(colleague.workDb, LATER);
+  await restore(sender, await handOver(colleague));
+  const newPhone = await anEmptyStore();
+
+  await restore(newPhone, await backUp(sender));
+
+  expect(await findOwnCrew(newPhone.workDb, id)).toEqual(anLmra().crew);
+});
+
+test('a colleague’s backup does not replace the user’s own crew', async () => {
+  await storeLmra(colleague.workDb, LATER);
+
+  await restore(sender, await backUp(colleague));
 
   expect(await findOwnCrew(sender.workDb, id)).toEqual(anLmra().crew);
 });

@@ -13,8 +13,6 @@ export const TABLES_IN_NO_BACKUP = [
   'jobSearch',
   // Triggers fill this index from the findings' entries.
   'openFindings',
-  // This table records which LMRAs came to this phone with a restore.
-  'restoredLmras',
   // This table records which parts of a backup this phone has restored.
   'restoredParts',
   // This table has the mark of the latest change.
