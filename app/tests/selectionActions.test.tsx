@@ -154,6 +154,16 @@ describe('Hand over', () => {
     expect(screen.getByText('1 file is not in the hand-over')).toBeVisible();
   });
 
+  test('marks the job although the notice of a lost photo is left with Cancel', async () => {
+    const { files } = await select(['Ladder']);
+    await files.remove(files.uriOf('photos/Ladder-0.jpg'));
+    await shareHandOver();
+
+    await tap('Cancel');
+
+    expect(screen.getByText(/^Handed over on/)).toBeVisible();
+  });
+
   test('says when the storage is full', async () => {
     const phone = await select(['Ladder']);
     phone.files.isFull = true;

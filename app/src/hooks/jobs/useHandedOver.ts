@@ -4,12 +4,12 @@ import { markHandedOver, unmarkHandedOver } from '../../storage/work/handedOverJ
 import { queryKeys } from '../query/queryKeys';
 import { type Mutation, useAppMutation } from '../query/useAppMutation';
 
-export function useMarkHandedOver(jobIds: string[]): Mutation {
+export function useMarkHandedOver(): Mutation<string[]> {
   const { workDb, now } = useServices();
 
   return useAppMutation({
     mutationKey: ['markHandedOver'],
-    mutationFn: () => markHandedOver(workDb, jobIds, berlinDay(now())),
+    mutationFn: (jobIds: string[]) => markHandedOver(workDb, jobIds, berlinDay(now())),
     invalidates: queryKeys.jobs,
   });
 }

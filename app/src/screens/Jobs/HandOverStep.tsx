@@ -9,7 +9,6 @@ import { Row } from '../../components/Layout';
 import { TaskProgress } from '../../components/TaskProgress';
 import { Text } from '../../components/Text';
 import { useHandOver } from '../../hooks/backup/useHandOver';
-import { useMarkHandedOver } from '../../hooks/jobs/useHandedOver';
 import { LostFiles } from '../common/LostFiles';
 
 interface Props {
@@ -21,14 +20,8 @@ interface Props {
 /** Says what a hand-over holds, asks about the site notes, and shares the file. */
 export function HandOverStep({ jobIds, onDone, onBack }: Props): ReactElement {
   const { t } = useTranslation();
-  const mark = useMarkHandedOver(jobIds);
-  const { mutate, isPending, progress, cancel, data: made } = useHandOver(finish);
+  const { mutate, isPending, progress, cancel, data: made } = useHandOver(onDone);
   const [withSiteNotes, setWithSiteNotes] = useState(false);
-
-  function finish(): void {
-    mark.mutate();
-    onDone();
-  }
 
   if (progress) {
     return (
@@ -47,7 +40,7 @@ export function HandOverStep({ jobIds, onDone, onBack }: Props): ReactElement {
       <SelectionDock
         details={<LostFiles purpose="handOver" where="onPhone" files={made.lostFiles} />}
       >
-        <Button label={t('common.done')} onPress={finish} />
+        <Button label={t('common.done')} onPress={onDone} />
       </SelectionDock>
     );
   }
