@@ -69,6 +69,16 @@ function textsByKind(
     return joinDistinct(t('photos.numbered', { number }), jobName(jobId));
   }
 
+  /** An entry can be on the phone without its wording, and without its job. */
+  function findingName(entry: Records['findingEntries']): string {
+    const { findingId, jobId } = entry;
+    const entries = [entry, ...phone.findingEntries.filter((each) => each.findingId === findingId)];
+    const worded = entries.find(({ description, damage }) => description || damage) ?? entry;
+    const turbine = phone.findings.find(({ id }) => id === findingId)?.turbine;
+
+    return joinDistinct(findingTitle(worded, localizer), jobName(jobId) || turbine?.name);
+  }
+
   return {
     jobs: {
       subject: ({ id }) => jobName(id),
@@ -97,7 +107,7 @@ function textsByKind(
     },
     findings: NEVER_DIFFERS,
     findingEntries: {
-      subject: (entry) => joinDistinct(findingTitle(entry, localizer), jobName(entry.jobId)),
+      subject: findingName,
       fields: findingFields(localizer),
     },
     findingPhotos: NEVER_DIFFERS,
