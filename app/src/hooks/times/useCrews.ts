@@ -7,24 +7,31 @@ import { findLmraDraft } from '../../storage/work/lmraDrafts';
 import { findOwnCrew, listLmras } from '../../storage/work/lmras';
 import { queryKeys } from '../query/queryKeys';
 
+interface Crews {
+  /** This is the user's own crew, or empty if the phone does not know it. */
+  crew: string[];
+  /** These names are from all of the job's LMRAs, also from a colleague's. */
+  lmraNames: string[];
+}
+
 /**
- * Returns the crews that a time entry offers, starting with the user's own. The drive comes before
- * a job's first LMRA, so that crew may come from another job, or be the technician of the settings.
+ * Returns the people that a time entry offers. The drive comes before a job's first LMRA, so the
+ * user's own crew may come from another job, or be the technician of the settings.
  */
-export function useCrews(jobId: string): UseQueryResult<string[][]> {
+export function useCrews(jobId: string): UseQueryResult<Crews> {
   const { workDb } = useServices();
   const { technician } = useSettings();
 
-  async function readCrews(): Promise<string[][]> {
+  async function readCrews(): Promise<Crews> {
     const draft = await findLmraDraft(workDb, jobId);
     const lmras = await listLmras(workDb, jobId);
     const ownCrew = await findOwnCrew(workDb, jobId);
+    const candidates = [draft?.form.crew ?? [], ownCrew, [technician]].map(namedCrew);
 
-    return [
-      namedCrew(draft?.form.crew ?? []),
-      ownCrew.length > 0 ? ownCrew : namedCrew([technician]),
-      ...lmras.map(({ crew }) => crew).reverse(),
-    ].filter((crew) => crew.length > 0);
+    return {
+      crew: candidates.find((names) => names.length > 0) ?? [],
+      lmraNames: lmras.reverse().flatMap(({ crew }) => crew),
+    };
   }
 
   return useQuery({ queryKey: queryKeys.crews(jobId), queryFn: readCrews, gcTime: 0 });

@@ -6,6 +6,7 @@ const situation = {
   job: aJob({ date: '2027-01-05' }),
   entries: [],
   crew: ['Ole'],
+  lmraNames: [],
   today: '2027-01-08',
 };
 
@@ -32,6 +33,12 @@ test('a crew that takes a job over does not go on from the other crew’s entry'
   const input = newTimeInput({ ...situation, entries: [aTimeEntry({ day: '2027-01-08' })] });
 
   expect(input).toMatchObject({ chosenNames: ['Ole'], from: { text: '' } });
+});
+
+test('a user without an LMRA or a name goes on from the last entry', () => {
+  const input = newTimeInput({ ...situation, crew: [], entries: [aTimeEntry()] });
+
+  expect(input).toMatchObject({ chosenNames: aTimeEntry().people, from: { text: '12:30' } });
 });
 
 test('the entry after a night shift starts on the next morning', () => {

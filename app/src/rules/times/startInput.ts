@@ -32,16 +32,18 @@ interface Situation {
   /** The user has just finished this entry, and asked for the next. */
   previousId?: string;
   crew: string[];
+  lmraNames: string[];
   today: string;
 }
 
 /** A new entry goes on where the previous one ended, or the crew's last one of its day, with the same people. */
-export function newTimeInput({ job, entries, previousId, crew, today }: Situation): TimeInput {
+export function newTimeInput(situation: Situation): TimeInput {
+  const { job, entries, previousId, crew, today } = situation;
   const usualDay = job.status === 'done' && job.date < today ? job.date : today;
   const ofTheDay = entries.filter((entry) => lastDayOf(entry) === usualDay);
   const previous =
     entries.find(({ id }) => id === previousId) ??
-    earliestFirst(ofTheDay.filter((entry) => !isOfOtherCrew(entry, crew))).at(-1);
+    earliestFirst(ofTheDay.filter((entry) => !isOfOtherCrew(entry, situation))).at(-1);
   const end = previous && entryEnd(previous);
 
   return {
@@ -56,8 +58,11 @@ export function newTimeInput({ job, entries, previousId, crew, today }: Situatio
   };
 }
 
-function isOfOtherCrew({ people }: TimeEntry, crew: string[]): boolean {
-  return crew.length > 0 && !people.some((name) => includesPerson(crew, name));
+/** A phone that knows no crew of its own has made no LMRA, so those of the job are a colleague's. */
+function isOfOtherCrew({ people }: TimeEntry, { crew, lmraNames }: Situation): boolean {
+  return crew.length > 0
+    ? !people.some((name) => includesPerson(crew, name))
+    : people.every((name) => includesPerson(lmraNames, name));
 }
 
 function lastDayOf(entry: TimeEntry): string {

@@ -20,15 +20,15 @@ export function TimeEntryScreen({ navigation, route }: ScreenProps<'TimeEntry'>)
     <EntryScreen title={t('timeForm.title')} jobId={jobId} list="times" entryId={entryId}>
       {(slot, job, { times: entries }) => (
         <QueryBoundary query={query}>
-          {(crews) => (
+          {({ crew, lmraNames }) => (
             <TimeEditor
               slot={slot}
               start={
                 slot.saved
                   ? savedTimeInput(slot.saved, format.fieldNumber)
-                  : newTimeInput({ job, entries, previousId, crew: crews[0] ?? [], today })
+                  : newTimeInput({ job, entries, previousId, crew, lmraNames, today })
               }
-              knownNames={[...crews.flat(), ...entries.flatMap(({ people }) => people)]}
+              knownNames={[...crew, ...lmraNames, ...entries.flatMap(({ people }) => people)]}
               onNext={() => navigation.replace('TimeEntry', { jobId, previousId: slot.id })}
             />
           )}
