@@ -1,7 +1,8 @@
 import { IS_RESTORED } from './lmras';
+import { readableTurbine, TURBINE_JSON } from './readableTurbine';
 import type { SqlReader } from '../../types/database';
 import type { FindingCounts } from '../../types/finding';
-import { type Job, type JobSummary, listedTurbineSchema } from '../../types/job';
+import type { Job, JobSummary } from '../../types/job';
 import { type Activity, type LmraOutcome, lmraSchema } from '../../types/lmra';
 
 type LmraColumns = Omit<LmraOutcome, 'activity'> & { lmraActivity: Activity };
@@ -51,7 +52,7 @@ async function readSummaries(
 ): Promise<JobSummary[]> {
   const rows = await db.getAllAsync<SummaryRow>(
     `SELECT id, title, date, status, stateLeft, customer, orderNumber, jobs.activity, liftLimitMs,
-            turbineId, turbineLabel, iif(json_valid(turbine), turbine, 'null') AS turbine,
+            turbineId, turbineLabel, ${TURBINE_JSON} AS turbine,
             result, lmras.activity AS lmraActivity, submittedAt, handedOverOn,
             iif(${IS_RESTORED} AND json_valid(record), record -> 'crew', NULL) AS restoredCrew,
             ${countOf('new')}, ${countOf('stillThere')}, ${countOf('fixed')}
@@ -66,7 +67,7 @@ async function readSummaries(
   return rows.map(
     ({ turbine, result, lmraActivity, submittedAt, new: found, stillThere, fixed, ...job }) => ({
       ...job,
-      turbine: listedTurbineSchema.safeParse(JSON.parse(turbine)).data ?? null,
+      turbine: readableTurbine(turbine),
       latestLmra: result === null ? null : { result, activity: lmraActivity, submittedAt },
       restoredCrew: crewSchema.parse(JSON.parse(job.restoredCrew ?? '[]')),
       findingCounts: { new: found, stillThere, fixed },

@@ -1,10 +1,10 @@
-import { listOpenFindings, readableTurbine, TURBINE_JSON } from './openFindings';
+import { listOpenFindings } from './openFindings';
 import { groupByFarm } from '../../../rules/farmGroups';
-import { isOverdue } from '../../../rules/findings/isOverdue';
 import { urgentFirst } from '../../../rules/findings/urgentFirst';
 import type { SqlReader } from '../../../types/database';
 import type { OpenFinding } from '../../../types/finding';
 import type { FarmFindings, FindingPage, OpenCounts } from '../../../types/findingPage';
+import { readableTurbine, TURBINE_JSON } from '../readableTurbine';
 
 export const INITIAL_FINDING_COUNT = 30;
 
@@ -15,14 +15,12 @@ interface PageOptions {
 }
 
 /** A site has the turbines with the same farm name in one municipality. A farm can have several. */
-interface Site extends OpenCounts {
+interface SiteRow extends OpenCounts {
   turbineIds: string;
   /** One of the turbines stands for the site. */
   turbineId: string;
   turbine: string;
 }
-
-type SiteRow = Omit<Site, 'overdue'> & { dueDates: string | null };
 
 /** Counts all open findings, and reads those of the first farms. */
 export async function readFindingPage(
@@ -59,26 +57,22 @@ export async function readFindingPage(
 }
 
 /** Sites with an overdue finding come first, then those with a major one, and then the rest by name. */
-async function listSites(db: SqlReader, today: string, turbineId?: string): Promise<Site[]> {
-  const rows = await db.getAllAsync<SiteRow>(
+function listSites(db: SqlReader, today: string, turbineId?: string): Promise<SiteRow[]> {
+  return db.getAllAsync(
     `WITH turbines AS (
        SELECT turbineId, findingId, count(*) AS open,
-              group_concat(dueDate) AS dueDates, total(severity = 'major') AS major
+              total(dueDate < ?) AS overdue, -- This is \`isOverdue\` in SQL.
+              total(severity = 'major') AS major
        FROM openFindings ${turbineId ? 'WHERE turbineId = ?' : ''}
        GROUP BY turbineId),
      copies AS (
        SELECT turbines.*, ${TURBINE_JSON} AS turbine FROM turbines JOIN findings ON id = findingId)
      SELECT group_concat(turbineId) AS turbineIds, turbineId, turbine,
-            sum(open) AS open, group_concat(dueDates) AS dueDates, sum(major) AS major
+            sum(open) AS open, sum(overdue) AS overdue, sum(major) AS major
      FROM copies
      GROUP BY json_extract(turbine, '$.windFarm', '$.municipality', '$.district')
-     ORDER BY sum(major) = 0, coalesce(turbine ->> 'windFarm', turbine ->> 'municipality')`,
-    turbineId ? [turbineId] : [],
+     ORDER BY sum(overdue) = 0, sum(major) = 0,
+              coalesce(turbine ->> 'windFarm', turbine ->> 'municipality')`,
+    turbineId ? [today, turbineId] : [today],
   );
-  const sites = rows.map(({ dueDates, ...site }) => ({
-    ...site,
-    overdue: dueDates?.split(',').filter((dueDate) => isOverdue(dueDate, today)).length ?? 0,
-  }));
-
-  return sites.sort((a, b) => Number(b.overdue > 0) - Number(a.overdue > 0));
 }

@@ -1,5 +1,3 @@
-import { entryOrder } from './entryOrder';
-
 /** An entry has no foreign key to its job, because it can be on a phone without that job. */
 const TABLES = `
   CREATE TABLE findings (id TEXT PRIMARY KEY, turbineId TEXT NOT NULL, turbine TEXT NOT NULL);
@@ -59,7 +57,8 @@ const SUPERSEDED_ENTRIES = `
   CREATE VIEW supersededEntries AS
   SELECT findingId, entry.jobId, other.day AS byDay, other.jobCreatedAt AS byJobCreatedAt
   FROM findingEntries AS entry JOIN findingEntries AS other USING (findingId)
-  WHERE ((${entryOrder('other')}) > (${entryOrder('entry')})
+  WHERE ((other.state != 'new', other.day, other.jobCreatedAt, other.jobId)
+      > (entry.state != 'new', entry.day, entry.jobCreatedAt, entry.jobId)
       AND NOT (other.state = 'fixed' AND other.recordedOn < min(entry.day, entry.recordedOn)))
      OR (other.state = 'fixed' AND other.recordedOn >= entry.recordedOn);`;
 

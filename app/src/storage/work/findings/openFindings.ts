@@ -2,19 +2,11 @@ import { DETAIL_COLUMNS, FOUND_ON } from './entries';
 import { entryOrder } from './entryOrder';
 import type { SqlReader } from '../../../types/database';
 import type { FindingDetails, OpenFinding } from '../../../types/finding';
-import { type ListedTurbine, listedTurbineSchema } from '../../../types/job';
 import type { NamedTurbine } from '../../../types/stored';
+import { readableTurbine, TURBINE_JSON } from '../readableTurbine';
 import type { RowOf } from '../rows';
 
 type Row = RowOf<Omit<OpenFinding, 'details'>> & FindingDetails & { turbineId: string };
-
-/** SQLite's JSON functions fail on a text that is no JSON. */
-export const TURBINE_JSON = `iif(json_valid(turbine), turbine, 'null')`;
-
-/** Takes the value of `TURBINE_JSON`, and returns null for a damaged turbine. */
-export function readableTurbine(json: string): ListedTurbine | null {
-  return listedTurbineSchema.safeParse(JSON.parse(json)).data ?? null;
-}
 
 /** Lists open findings in the order in which they were made. Without `turbineId`, it lists all. */
 export async function listOpenFindings(db: SqlReader, turbineId?: string): Promise<OpenFinding[]> {
