@@ -67,8 +67,8 @@ export interface JobSummary extends Omit<
   /** The turbine is null if its saved copy is damaged, so that one job cannot hide the whole list. */
   turbine: ListedTurbine | null;
   latestLmra: LmraOutcome | null;
-  /** This is the latest LMRA's crew if that LMRA came with a restore, and otherwise empty. */
-  restoredCrew: string[];
+  /** This is the latest LMRA's crew if that LMRA may be a colleague's, and otherwise empty. */
+  otherCrew: string[];
   findingCounts: FindingCounts;
   /** An open job has this day while it is with a colleague. */
   handedOverOn: string | null;

@@ -147,7 +147,10 @@ export const lmraSchema = assessmentSchema.extend({
 export type Lmra = z.infer<typeof lmraSchema>;
 export type NewLmra = Omit<Lmra, 'draftStartedAt'>;
 
-/** A backup says which LMRAs are the user's own, so that a new phone knows the user's crew. */
+/**
+ * A backup says which LMRAs are the user's own, so that a new phone knows the user's crew. Format 1
+ * does not say so, and all of its LMRAs count.
+ */
 export const backedUpLmraSchema = lmraSchema.extend({ isOwn: z.boolean().default(true) });
 export type BackedUpLmra = z.infer<typeof backedUpLmraSchema>;
 

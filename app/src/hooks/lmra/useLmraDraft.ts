@@ -4,7 +4,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { emptyForm } from '../../rules/lmra/draft';
 import { discardLmraDraft, findLmraDraft, startLmraDraft } from '../../storage/work/lmraDrafts';
-import { findOwnCrew } from '../../storage/work/lmras';
+import { findDefaultCrew } from '../../storage/work/lmras';
 import type { LmraDraft } from '../../types/lmra';
 import { useAccess } from '../billing/useEntitlement';
 import { queryKeys } from '../query/queryKeys';
@@ -51,8 +51,7 @@ export function useLmraEntry(jobId: string): LmraEntry {
   const start = useAppMutation({
     mutationKey: ['startLmraDraft'],
     mutationFn: async () => {
-      const ownCrew = await findOwnCrew(workDb, jobId);
-      const form = emptyForm(ownCrew.length > 0 ? ownCrew : [technician]);
+      const form = emptyForm(await findDefaultCrew(workDb, jobId, technician));
       await startLmraDraft(workDb, jobId, { form, touchedAt: now().toISOString() });
     },
     invalidates: queryKeys.lmraDraft(jobId),

@@ -4,7 +4,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { namedCrew } from '../../rules/lmra/crew';
 import { findLmraDraft } from '../../storage/work/lmraDrafts';
-import { findOwnCrew, listLmras } from '../../storage/work/lmras';
+import { findDefaultCrew, listLmras } from '../../storage/work/lmras';
 import { queryKeys } from '../query/queryKeys';
 
 interface Crews {
@@ -24,12 +24,12 @@ export function useCrews(jobId: string): UseQueryResult<Crews> {
 
   async function readCrews(): Promise<Crews> {
     const draft = await findLmraDraft(workDb, jobId);
+    const draftCrew = namedCrew(draft?.form.crew ?? []);
+    const defaultCrew = namedCrew(await findDefaultCrew(workDb, jobId, technician));
     const lmras = await listLmras(workDb, jobId);
-    const ownCrew = await findOwnCrew(workDb, jobId);
-    const candidates = [draft?.form.crew ?? [], ownCrew, [technician]].map(namedCrew);
 
     return {
-      crew: candidates.find((names) => names.length > 0) ?? [],
+      crew: draftCrew.length > 0 ? draftCrew : defaultCrew,
       lmraNames: lmras.reverse().flatMap(({ crew }) => crew),
     };
   }

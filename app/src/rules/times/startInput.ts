@@ -31,7 +31,9 @@ interface Situation {
   entries: TimeEntry[];
   /** The user has just finished this entry, and asked for the next. */
   previousId?: string;
+  /** This is the user's own crew, or empty if the phone does not know it. */
   crew: string[];
+  /** These are the people of all of the job's LMRAs. */
   lmraNames: string[];
   today: string;
 }
@@ -58,11 +60,11 @@ export function newTimeInput(situation: Situation): TimeInput {
   };
 }
 
-/** A phone that knows no crew of its own has made no LMRA, so those of the job are a colleague's. */
 function isOfOtherCrew({ people }: TimeEntry, { crew, lmraNames }: Situation): boolean {
-  return crew.length > 0
-    ? !people.some((name) => includesPerson(crew, name))
-    : people.every((name) => includesPerson(lmraNames, name));
+  // A phone that knows no crew has made no LMRA, so everyone in the job's LMRAs is a colleague.
+  if (crew.length === 0) return people.every((name) => includesPerson(lmraNames, name));
+
+  return !people.some((name) => includesPerson(crew, name));
 }
 
 function lastDayOf(entry: TimeEntry): string {

@@ -38,7 +38,7 @@ export function JobStatusLine({ job, status, isOnBand, now }: Props): ReactEleme
           title={shortResultText(status.lmra, status.status, localizer)}
           detail={joinDistinct(
             t('jobList.lmraAt', { time: format.time(status.lmra.submittedAt) }),
-            job.restoredCrew.join(', '),
+            job.otherCrew.join(', '),
           )}
         />
       );

@@ -1,4 +1,3 @@
-import { IS_RESTORED } from './lmras';
 import { readableTurbine, TURBINE_JSON } from './readableTurbine';
 import type { SqlReader } from '../../types/database';
 import type { FindingCounts } from '../../types/finding';
@@ -6,9 +5,9 @@ import type { Job, JobSummary } from '../../types/job';
 import { type Activity, type LmraOutcome, lmraSchema } from '../../types/lmra';
 
 type LmraColumns = Omit<LmraOutcome, 'activity'> & { lmraActivity: Activity };
-type SummaryRow = Omit<JobSummary, 'turbine' | 'latestLmra' | 'restoredCrew' | 'findingCounts'> & {
+type SummaryRow = Omit<JobSummary, 'turbine' | 'latestLmra' | 'otherCrew' | 'findingCounts'> & {
   turbine: string;
-  restoredCrew: string | null;
+  otherCrew: string | null;
 } & FindingCounts &
   (LmraColumns | Record<keyof LmraColumns, null>);
 
@@ -54,7 +53,7 @@ async function readSummaries(
     `SELECT id, title, date, status, stateLeft, customer, orderNumber, jobs.activity, liftLimitMs,
             turbineId, turbineLabel, ${TURBINE_JSON} AS turbine,
             result, lmras.activity AS lmraActivity, submittedAt, handedOverOn,
-            iif(${IS_RESTORED} AND json_valid(record), record -> 'crew', NULL) AS restoredCrew,
+            iif(NOT isOwn AND json_valid(record), record -> 'crew', NULL) AS otherCrew,
             ${countOf('new')}, ${countOf('stillThere')}, ${countOf('fixed')}
      FROM jobs
      LEFT JOIN handedOverJobs ON handedOverJobs.jobId = jobs.id
@@ -69,7 +68,7 @@ async function readSummaries(
       ...job,
       turbine: readableTurbine(turbine),
       latestLmra: result === null ? null : { result, activity: lmraActivity, submittedAt },
-      restoredCrew: crewSchema.parse(JSON.parse(job.restoredCrew ?? '[]')),
+      otherCrew: crewSchema.parse(JSON.parse(job.otherCrew ?? '[]')),
       findingCounts: { new: found, stillThere, fixed },
     }),
   );

@@ -19,7 +19,7 @@ test.each([
   `UPDATE lmras SET result = 'go'`,
   `UPDATE lmras SET record = '{}'`,
   `DELETE FROM lmras`,
-  `REPLACE INTO lmras SELECT jobId, sequence, 'go', activity, submittedAt, record FROM lmras`,
+  `REPLACE INTO lmras SELECT jobId, sequence, 'go', activity, submittedAt, record, isOwn FROM lmras`,
 ])('the database refuses: %s', async (sql) => {
   const db = await withSubmittedLmra();
 

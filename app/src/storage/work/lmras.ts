@@ -13,10 +13,6 @@ import {
   type NewLmra,
 } from '../../types/lmra';
 
-/** This SQL condition holds for a row of `lmras` that came with a restore, and may be a colleague's. */
-export const IS_RESTORED = `EXISTS (SELECT 1 FROM restoredLmras
-  WHERE jobId = lmras.jobId AND submittedAt = lmras.submittedAt)`;
-
 /** Lists a job's LMRAs with the oldest first. */
 export async function listLmras(db: SqlReader, jobId: string): Promise<Lmra[]> {
   const rows = await db.getAllAsync<{ record: string }>(
@@ -45,7 +41,7 @@ export async function listRecentLmras(
 
 async function listAllLmras(db: SqlReader, onDamaged?: OnDamaged): Promise<BackedUpLmra[]> {
   const rows = await db.getAllAsync<{ record: string; isOwn: number }>(
-    `SELECT record, NOT ${IS_RESTORED} AS isOwn FROM lmras ORDER BY jobId, sequence`,
+    'SELECT record, isOwn FROM lmras ORDER BY jobId, sequence',
     [],
   );
 
@@ -61,25 +57,27 @@ export function submitLmra(db: Database, lmra: NewLmra): Promise<Lmra> {
     if (draft === null) throw new Error('The job has no LMRA to submit.');
 
     const submitted = { ...lmra, draftStartedAt: draft.startedAt };
+    const sequence = await nextSequence(transaction, 'lmras', jobId);
     await deleteLmraDraft(transaction, jobId);
-    await insertLmra(transaction, submitted, await nextSequence(transaction, 'lmras', jobId));
+    await insertLmra(transaction, { ...submitted, isOwn: true }, sequence);
 
     return submitted;
   });
 }
 
-/** Only a phone without any LMRA takes a backup as its user's own. Elsewhere it may be a colleague's. */
+/**
+ * A backup's LMRAs stay the user's own only on a phone that has none yet. On any other phone, the
+ * backup may be a colleague's.
+ */
 async function writeLmras(transaction: SqlDriver, lmras: BackedUpLmra[]): Promise<void> {
   const isNewPhone = (await transaction.getFirstAsync('SELECT 1 FROM lmras', [])) === null;
 
   for (const jobId of new Set(lmras.map((lmra) => lmra.jobId))) {
-    const ofJob = lmras.filter((lmra) => lmra.jobId === jobId);
+    const ofJob = lmras
+      .filter((lmra) => lmra.jobId === jobId)
+      .map((lmra) => ({ ...lmra, isOwn: lmra.isOwn && isNewPhone }));
 
     await addRestoredLmras(transaction, jobId, ofJob);
-  }
-  for (const { jobId, submittedAt, isOwn } of lmras) {
-    if (!isOwn || !isNewPhone)
-      await insertRow(transaction, 'restoredLmras', { jobId, submittedAt });
   }
 }
 
@@ -87,16 +85,17 @@ async function writeLmras(transaction: SqlDriver, lmras: BackedUpLmra[]): Promis
 async function addRestoredLmras(
   transaction: SqlDriver,
   jobId: string,
-  restored: Lmra[],
+  restored: BackedUpLmra[],
 ): Promise<void> {
-  const own = await listLmras(transaction, jobId);
+  const onPhone = await listLmras(transaction, jobId);
   const firstSequence = await nextSequence(transaction, 'lmras', jobId);
 
-  for (const [index, lmra] of interleaveLmras(own, restored).entries()) {
+  for (const [index, lmra] of interleaveLmras(onPhone, restored).entries()) {
     const sequence = firstSequence + index;
+    const added = restored.find((each) => each === lmra);
 
-    if (restored.includes(lmra)) {
-      await insertLmra(transaction, lmra, sequence);
+    if (added) {
+      await insertLmra(transaction, added, sequence);
     } else {
       await transaction.runAsync(
         "UPDATE lmras SET sequence = ? WHERE jobId = ? AND record ->> 'id' = ?",
@@ -106,7 +105,7 @@ async function addRestoredLmras(
   }
 }
 
-function insertLmra(transaction: SqlDriver, lmra: Lmra, sequence: number): Promise<void> {
+function insertLmra(transaction: SqlDriver, lmra: BackedUpLmra, sequence: number): Promise<void> {
   const { jobId, result, activity, submittedAt } = lmra;
   const row = {
     jobId,
@@ -114,6 +113,7 @@ function insertLmra(transaction: SqlDriver, lmra: Lmra, sequence: number): Promi
     result,
     activity,
     submittedAt,
+    isOwn: Number(lmra.isOwn),
     record: JSON.stringify({ version: LMRA_VERSION, ...lmraSchema.parse(lmra) }),
   };
 
@@ -125,14 +125,26 @@ function insertLmra(transaction: SqlDriver, lmra: Lmra, sequence: number): Promi
  * colleague's does not count.
  */
 export async function findOwnCrew(db: SqlReader, jobId: string): Promise<string[]> {
+  // Other jobs' LMRAs all get the rank 0, so they follow this job's and are ordered by their time.
   const row = await db.getFirstAsync<{ record: string }>(
     `SELECT record FROM lmras WHERE (jobId, sequence) =
-       (SELECT jobId, sequence FROM lmras WHERE NOT ${IS_RESTORED}
+       (SELECT jobId, sequence FROM lmras WHERE isOwn
         ORDER BY iif(jobId = ?, sequence, 0) DESC, submittedAt DESC LIMIT 1)`,
     [jobId],
   );
 
   return row ? toLmra(row).crew : [];
+}
+
+/** A new LMRA or time entry starts with the user's own crew, or else with the technician. */
+export async function findDefaultCrew(
+  db: SqlReader,
+  jobId: string,
+  technician: string,
+): Promise<string[]> {
+  const ownCrew = await findOwnCrew(db, jobId);
+
+  return ownCrew.length > 0 ? ownCrew : [technician];
 }
 
 function toLmra({ record }: { record: string }): Lmra {

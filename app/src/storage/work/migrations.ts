@@ -178,9 +178,8 @@ export const workMigrations: string[] = [
    SELECT jobId, nullif(times, '[]'), nullif(parts, '[]'), nullif(bolts, '[]') FROM oldSheets;
    DROP TABLE oldSheets;`,
 
-  `CREATE TABLE restoredLmras (
-     jobId TEXT NOT NULL REFERENCES jobs ON DELETE CASCADE,
-     submittedAt TEXT NOT NULL
-   );
-   CREATE INDEX restoredLmrasOfJob ON restoredLmras (jobId);`,
+  // The index gains the new column, so that the user's own crew is found without reading every record.
+  `ALTER TABLE lmras ADD COLUMN isOwn INTEGER NOT NULL DEFAULT 1;
+   DROP INDEX lmraOutcomes;
+   CREATE INDEX lmraOutcomes ON lmras (jobId, sequence, result, activity, submittedAt, isOwn);`,
 ];
