@@ -1,7 +1,7 @@
 import type { BackupTools } from './format';
 import type { Backup } from './openBackup';
 import { hasSameFile } from './restoreFiles';
-import { incomingFindings, withWordingOf } from '../rules/restore/incomingFindings';
+import { findingsToCompare } from '../rules/restore/findingsToCompare';
 import { planKind } from '../rules/restore/planKind';
 import { findSuperseded } from '../rules/restore/superseded';
 import { withUniqueNames, withUniquePaths, withOwnIds } from '../rules/restore/uniqueNames';
@@ -28,13 +28,11 @@ export async function planRestore(
   const skipped = findSuperseded(file, { ...phone, photos: ownPhotos });
   const replaced = findSuperseded(phone, { ...file, photos: filePhotos });
 
-  const own = {
-    ...withoutRecords(phone, replaced),
-    findingEntries: withWordingOf(file.findingEntries, phone.findingEntries),
-  };
+  const findings = findingsToCompare(phone, file);
+  const own = { ...withoutRecords(phone, replaced), ...findings.own };
   const incoming = {
     ...withoutRecords(file, skipped),
-    ...incomingFindings(file, phone),
+    ...findings.incoming,
     reports: await placeReports(tools, backup, phone.reports),
     wrenches: withUniqueNames(withOwnIds(file.wrenches, phone.wrenches), phone.wrenches),
   };

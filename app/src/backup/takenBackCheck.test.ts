@@ -17,7 +17,7 @@ import {
 } from '../../tests/fixtures/findingStory';
 import { handOver } from '../../tests/fixtures/handOver';
 import { aPhoto } from '../../tests/fixtures/job';
-import { deleteFinding } from '../storage/work/findings/changeFindings';
+import { deleteFinding, setFindingState } from '../storage/work/findings/changeFindings';
 import { addJob, readWholeJob } from '../storage/work/jobs';
 import { addPhoto } from '../storage/work/photos';
 import type { Choice } from '../types/restore';
@@ -57,8 +57,17 @@ describe('after a colleague has handed back a fix and then taken it back', () =>
     const { differences } = await send(colleague, lead);
 
     expect(differences).toMatchObject([
-      { field: 'state', onPhone: { state: 'fixed' }, inFile: { state: 'notChecked' } },
+      { field: 'state', onPhone: { state: 'fixed' }, inFile: { state: 'takenBack' } },
     ]);
+  });
+
+  test('the difference has the day on which the check was taken back', async () => {
+    const takenBack = { id: aFindingInput().id, state: null };
+    await setFindingState(colleague.workDb, MARCH.id, takenBack, new Date('2027-03-20T12:00:00Z'));
+
+    const { differences } = await send(colleague, lead);
+
+    expect(differences).toMatchObject([{ inFile: { recordedOn: '2027-03-20' } }]);
   });
 
   test('the finding is open again if the lead takes the file’s side', async () => {

@@ -107,15 +107,15 @@ test('no value of either phone goes that the user did not choose to drop', async
     await restore();
 
     const after = await valuesIn(phone);
-    // An entry's wording and photos go with it when the user chooses the check that was taken back.
-    const isTakenBack = (place: string) => {
+    // An entry's wording and photos go with it only if the user chooses the side that took it back.
+    const isTakenBackBy = (side: Choice, place: string) => {
       const placeOfState = place.replace(/[^/]*$/, 'state');
 
-      return chosen.has(placeOfState) && !after.has(placeOfState);
+      return chosen.get(placeOfState) === side && !after.has(placeOfState);
     };
     const lost = (values: Map<string, string>, droppedBy: Choice) =>
       [...values].filter(([place, value]) => {
-        if (isTakenBack(place)) return false;
+        if (isTakenBackBy(droppedBy, place)) return false;
         if (chosen.get(place) === 'both') return !after.get(place)?.includes(value);
 
         return chosen.get(place) !== droppedBy && after.get(place) !== value;

@@ -46,15 +46,13 @@ export type FindingDetails = z.infer<typeof findingDetailsSchema>;
 export const findingSchema = z.object({ id: idSchema, turbine: storedTurbineSchema });
 export type Finding = z.infer<typeof findingSchema>;
 
-const stateSchema = z.enum(['new', 'stillThere', 'fixed', 'notChecked']);
-
 /** An entry is what one job said about a finding. */
 export const findingEntrySchema = findingDetailsSchema.extend({
   findingId: idSchema,
   /** The job may have been deleted, or be on another phone. */
   jobId: idSchema,
-  /** A check that was taken back is "not checked". Only backups and hand-overs have such entries. */
-  state: stateSchema,
+  /** An entry that is taken back has no wording, and no list or report counts it. */
+  state: z.enum(['new', 'stillThere', 'fixed', 'takenBack']),
   /** The day and `jobCreatedAt` place the entry among the turbine's jobs, also without its own. */
   day: z.iso.date(),
   jobCreatedAt: timeSchema,
@@ -71,12 +69,12 @@ export const findingPhotoSchema = z.object({
 });
 export type FindingPhoto = z.infer<typeof findingPhotoSchema>;
 
-export type FindingCounts = Record<Exclude<FindingEntry['state'], 'notChecked'>, number>;
+export type FindingCounts = Record<Exclude<FindingEntry['state'], 'takenBack'>, number>;
 
 /** A job finding is a finding as it stood in one job. */
 export const jobFindingSchema = z.object({
   id: idSchema,
-  state: stateSchema,
+  state: z.enum(['new', 'stillThere', 'fixed', 'notChecked']),
   details: findingDetailsSchema,
   /** The finding was first made on this day. */
   foundOn: z.iso.date(),

@@ -4,7 +4,10 @@ import type { ComparedFields, Kind, Records, Work } from './work';
 export interface FieldRule<Item> {
   /** These fields mean nothing without this one, so they are compared and taken with it. */
   togetherWith?: (keyof Item)[];
-  /** An unset value yields to the other side's without a question. By default, any empty one is. */
+  /**
+   * Tells whether a value counts as never entered, so that the other side's is taken without asking.
+   * The default is `isEmpty`.
+   */
   isUnset?: (value: unknown) => boolean;
   /** Returns a value that holds both, or null if the field cannot hold both. */
   keepBoth?: (onPhone: Item, inFile: Item) => Item[keyof Item] | null;

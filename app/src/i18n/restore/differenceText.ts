@@ -69,7 +69,7 @@ function textsByKind(
     return joinDistinct(t('photos.numbered', { number }), jobName(jobId));
   }
 
-  /** An entry can be on the phone without its wording, and without its job. */
+  /** An entry without wording is named by another of its finding, and one without its job by its turbine. */
   function findingName(entry: Records['findingEntries']): string {
     const { findingId, jobId } = entry;
     const entries = [entry, ...phone.findingEntries.filter((each) => each.findingId === findingId)];

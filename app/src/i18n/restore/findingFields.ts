@@ -14,17 +14,16 @@ export function findingFields({ t, format }: Localizer): FieldTexts {
     value,
   });
 
+  function stateText({ state, recordedOn }: FindingEntry): string {
+    const date = format.date(recordedOn);
+
+    return state === 'takenBack'
+      ? joinDistinct(t('finding.states.notChecked'), t('restore.takenBackOn', { date }))
+      : joinDistinct(t(`finding.states.${state}`), t('restore.enteredOn', { date }));
+  }
+
   return {
-    state: ({ state, recordedOn }) =>
-      text(
-        'state',
-        joinDistinct(
-          t(`finding.states.${state}`),
-          state === 'notChecked'
-            ? t('restore.takenBack')
-            : t('restore.enteredOn', { date: format.date(recordedOn) }),
-        ),
-      ),
+    state: (entry) => text('state', stateText(entry)),
     component: ({ component }) =>
       text('component', component && t(`finding.components.${component}`)),
     description: ({ description }) => text('description', description),

@@ -45,14 +45,14 @@ async function listAllEntries(db: SqlReader): Promise<FindingEntry[]> {
 }
 
 export function takenBackEntry(keyAndDates: EntryKeyAndDates): FindingEntry {
-  return { ...keyAndDates, ...EMPTY_DETAILS, state: 'notChecked' };
+  return { ...keyAndDates, ...EMPTY_DETAILS, state: 'takenBack' };
 }
 
 export async function writeEntries(transaction: SqlDriver, entries: FindingEntry[]): Promise<void> {
   for (const { findingId, jobId, day, jobCreatedAt, ...changing } of entries) {
     const fixed = { findingId, jobId, day, jobCreatedAt };
 
-    if (changing.state === 'notChecked') {
+    if (changing.state === 'takenBack') {
       await upsertRow(transaction, 'takenBackChecks', fixed, { recordedOn: changing.recordedOn });
     } else {
       await upsertRow(transaction, 'findingEntries', fixed, changing);

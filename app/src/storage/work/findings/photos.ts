@@ -28,7 +28,7 @@ export async function setFindingPhotos(
   );
 }
 
-/** A link is left out if its entry is, because the user has kept the check as taken back. */
+/** A link is skipped if its entry is missing, which happens when the user keeps a check as taken back. */
 async function writeFindingPhotos(transaction: SqlDriver, links: FindingPhoto[]): Promise<void> {
   for (const { findingId, jobId, photoId } of links) {
     await transaction.runAsync(

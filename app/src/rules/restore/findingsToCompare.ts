@@ -1,48 +1,50 @@
-import type { FindingEntry } from '../../types/finding';
+import { findingDetailsSchema, type FindingEntry } from '../../types/finding';
 import type { Work } from '../../types/work';
 
 type FindingRecords = Pick<Work, 'findings' | 'findingEntries' | 'findingPhotos'>;
 
-/**
- * Picks what a restore compares of a file's findings. Only a job can change its entry, so a copy
- * that comes without the job is left out where the phone has that job.
- */
-export function incomingFindings(file: Work, phone: Work): FindingRecords {
+/** Returns the phone's entries and the file's findings in the form in which a restore compares them. */
+export function findingsToCompare(
+  phone: Work,
+  file: Work,
+): { own: Pick<Work, 'findingEntries'>; incoming: FindingRecords } {
+  const incoming = incomingFindings(phone, file);
+  const worded = [...phone.findingEntries, ...incoming.findingEntries].filter(hasWording);
+  const wordedByKey = new Map(worded.map((entry) => [keyOf(entry), entry]));
+
+  /** A check that was taken back gets the other side's wording, so that only their states differ. */
+  function withWording(entry: FindingEntry): FindingEntry {
+    if (hasWording(entry)) return entry;
+
+    const other = wordedByKey.get(keyOf(entry));
+
+    return other ? { ...entry, ...findingDetailsSchema.parse(other) } : entry;
+  }
+
+  return {
+    own: { findingEntries: phone.findingEntries.map(withWording) },
+    incoming: { ...incoming, findingEntries: incoming.findingEntries.map(withWording) },
+  };
+}
+
+/** Only a job can change its entry, so a copy that comes without the job is left out if the phone has that job. */
+function incomingFindings(phone: Work, file: Work): FindingRecords {
   const jobsInFile = idsOf(file.jobs);
   const jobsOnPhone = idsOf(phone.jobs);
 
   const entries = file.findingEntries.filter(
     ({ jobId }) => jobsInFile.has(jobId) || !jobsOnPhone.has(jobId),
   );
-  const withEntry = new Set(
-    entries.filter(({ state }) => state !== 'notChecked').map(({ findingId }) => findingId),
-  );
+  const withEntry = new Set(entries.filter(hasWording).map(({ findingId }) => findingId));
   const findings = file.findings.filter(({ id }) => withEntry.has(id));
   const known = idsOf([...findings, ...phone.findings]);
   const isOfKnown = ({ findingId }: { findingId: string }) => known.has(findingId);
 
   return {
     findings,
-    findingEntries: withWordingOf(
-      phone.findingEntries,
-      withoutRewordedCaptions(entries.filter(isOfKnown), phone),
-    ),
+    findingEntries: withoutRewordedCaptions(entries.filter(isOfKnown), phone),
     findingPhotos: file.findingPhotos.filter(isOfKnown),
   };
-}
-
-/**
- * A check that was taken back has no wording. For the comparison it gets that of the other side's
- * entry, so that the two differ only in their state.
- */
-export function withWordingOf(otherSide: FindingEntry[], entries: FindingEntry[]): FindingEntry[] {
-  const others = new Map(otherSide.map((other) => [keyOf(other), other]));
-
-  return entries.map((entry) =>
-    entry.state === 'notChecked'
-      ? { ...entry, ...others.get(keyOf(entry)), state: entry.state }
-      : entry,
-  );
 }
 
 /**
@@ -60,6 +62,10 @@ function withoutRewordedCaptions(entries: FindingEntry[], phone: Work): FindingE
       ? { ...entry, description: '' }
       : entry,
   );
+}
+
+function hasWording({ state }: FindingEntry): boolean {
+  return state !== 'takenBack';
 }
 
 function keyOf({ findingId, jobId }: FindingEntry): string {
