@@ -101,7 +101,7 @@ test('after Back, a signature is still there and takes no more strokes', async (
   expect(await savedStrokeCounts(phone)).toEqual([1]);
 });
 
-test('a state left that is saved slowly does not void the signature drawn after it', async () => {
+test('a state left that is saved slowly does not outdate the signature drawn after it', async () => {
   const phone = await openJob();
   await tap('Finish job');
   void phone.databases.workDb.transaction(

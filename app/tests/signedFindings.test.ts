@@ -73,6 +73,18 @@ test('a second signature joins the first, although an earlier job has changed be
   expect(await reportText(phone, MARCH)).toMatch(/Bearing noise.*Sina Signer.*Karl Kunde/);
 });
 
+test('a signature that is drawn after both were cleared is printed under the current findings', async () => {
+  await signJob(phone.workDb, TECHNICIAN);
+  await signJob(phone.workDb, CUSTOMER);
+  await rewordInJanuary();
+  await signJob(phone.workDb, { ...TECHNICIAN, strokes: [] });
+  await signJob(phone.workDb, { ...CUSTOMER, strokes: [] });
+
+  await signJob(phone.workDb, CUSTOMER);
+
+  expect(await reportText(phone, MARCH)).toMatch(/Main bearing.*Karl Kunde/);
+});
+
 test('of two phones’ signatures under different findings, only the customer’s is printed', async () => {
   const colleague = await aColleagueWithMarch();
   await signJob(colleague.workDb, CUSTOMER);
@@ -86,7 +98,7 @@ test('of two phones’ signatures under different findings, only the customer’
   expect(text).not.toContain('Sina Signer');
 });
 
-test('a report whose signature is void has the findings as they are now', async () => {
+test('a report whose signature is outdated has the findings as they are now', async () => {
   await signJob(phone.workDb, CUSTOMER);
   await rewordInJanuary();
 
@@ -95,7 +107,7 @@ test('a report whose signature is void has the findings as they are now', async 
   expect(await reportText(phone, MARCH)).toContain('Main bearing');
 });
 
-test('a line without a name keeps no finding out of the unsigned report', async () => {
+test('a report whose only signature has no name has the findings as they are now', async () => {
   await signJob(phone.workDb, { ...TECHNICIAN, name: '' });
 
   await record(phone, FEBRUARY, LEAK);

@@ -32,7 +32,7 @@ test('the PDF says that the customer was not on site', async () => {
   expect(lastPdf(phone)).toContain('Customer not on site');
 });
 
-test('a change between the two signatures voids only the first', async () => {
+test('a change between the two signatures outdates only the first', async () => {
   const phone = await openAndSign();
   await tap('Stopped', 'radio');
   await signAsCustomer();
@@ -112,7 +112,7 @@ describe('Send PDFs', () => {
     await tap('Send PDFs');
   }
 
-  test('asks nothing about a job whose signature holds', async () => {
+  test('asks nothing about a job whose signature is valid', async () => {
     const phone = await openAndSign();
     await tap('Back');
 

@@ -38,7 +38,7 @@ async function validNames({ workDb }: Store): Promise<string[]> {
   return validSignatures(await readWholeJob(workDb, id)).map(({ name }) => name);
 }
 
-describe('a signature is void after', () => {
+describe('a signature is outdated after', () => {
   test.each<JobChange>([
     { title: 'Oil change' },
     { taskType: 'repair' },
@@ -90,7 +90,7 @@ describe('a signature is void after', () => {
   });
 });
 
-describe('a signature holds after', () => {
+describe('a signature is valid after', () => {
   test('a change that is taken back', async () => {
     await changeJob(phone.workDb, id, { stateLeft: 'running' }, EVENING);
     await changeJob(phone.workDb, id, { stateLeft: null }, EVENING);

@@ -29,7 +29,7 @@ export async function exportJobs(
   const zipNumber = (before?.zipNumber ?? 0) + 1;
   const pdfNames = [...(before?.pdfNames ?? [])];
   const failed = [...(before?.failed ?? [])];
-  const unsigned: JobSummary[] = [];
+  const withUnprintedSignature: JobSummary[] = [];
   const nameFor = createReportNamer(pdfNames);
 
   async function addWhatFits(zip: ZipWriter): Promise<JobSummary[]> {
@@ -54,7 +54,7 @@ export async function exportJobs(
       const name = nameFor(printed.job);
       await zip.add(name, printed.pdf);
       pdfNames.push(name);
-      if (printed.lacksSignature) unsigned.push(summary);
+      if (printed.hasUnprintedSignature) withUnprintedSignature.push(summary);
       zipBytes += printed.sizeBytes;
     }
 
@@ -64,7 +64,7 @@ export async function exportJobs(
   const zipName = reportZipName(berlinDay(reportContext.createdAt), jobs, zipNumber);
   const { uri, result: remaining } = await writeZip(tools.files, zipName, addWhatFits);
 
-  return { uri, kind: 'zip', zipNumber, pdfNames, failed, unsigned, remaining };
+  return { uri, kind: 'zip', zipNumber, pdfNames, failed, withUnprintedSignature, remaining };
 }
 
 /** Makes the PDF of one job as a temporary file, under the name that it would have in a zip. */
@@ -74,14 +74,22 @@ export async function exportOneJob(
   summary: JobSummary,
 ): Promise<ExportOutcome> {
   request.onProgress({ done: 0, total: 1 });
-  const { job, pdf, lacksSignature } = await printJob(summary.id, tools, request);
+  const printed = await printJob(summary.id, tools, request);
   request.signal.throwIfAborted();
 
-  const name = createReportNamer()(job);
-  const { uri } = await writeExport(tools.files, name, (file) => file.append(pdf));
-  const unsigned = lacksSignature ? [summary] : [];
+  const name = createReportNamer()(printed.job);
+  const { uri } = await writeExport(tools.files, name, (file) => file.append(printed.pdf));
+  const withUnprintedSignature = printed.hasUnprintedSignature ? [summary] : [];
 
-  return { uri, kind: 'pdf', zipNumber: 0, pdfNames: [name], failed: [], unsigned, remaining: [] };
+  return {
+    uri,
+    kind: 'pdf',
+    zipNumber: 0,
+    pdfNames: [name],
+    failed: [],
+    withUnprintedSignature,
+    remaining: [],
+  };
 }
 
 async function printJob(
@@ -96,5 +104,10 @@ async function printJob(
   const pdf = await tools.files.readBytes(uri);
   await tools.files.remove(uri);
 
-  return { job: wholeJob.job, pdf, sizeBytes, lacksSignature: hasUnprintedSignature(wholeJob) };
+  return {
+    job: wholeJob.job,
+    pdf,
+    sizeBytes,
+    hasUnprintedSignature: hasUnprintedSignature(wholeJob),
+  };
 }

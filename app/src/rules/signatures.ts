@@ -55,16 +55,17 @@ export function isOutdated(signature: Signature, copy: SignedCopy): boolean {
 
 /**
  * Returns what a report prints now, which a new signature keeps as its copy. Other jobs can change
- * this job's list of findings. That must neither alter a signed report nor void its signature, so
- * the list of a signature that holds is kept. The customer's comes last, and wins if two differ.
+ * this job's list of findings. That must neither alter a signed report nor outdate its signature, so
+ * a list that was signed with the same content is kept. If two such lists differ, the customer's wins.
  */
 export function copyToSign(records: SignedJob): SignedCopy {
   const signedContent = contentToSign(records);
-  const holding = records.signatures.filter(
+  const upToDate = records.signatures.filter(
     (signature) => isDrawn(signature) && signature.signedContent === signedContent,
   );
+  const deciding = upToDate.find(({ role }) => role === 'customer') ?? upToDate[0];
   const signedFindings =
-    holding.at(-1)?.signedFindings ??
+    deciding?.signedFindings ??
     records.findings.map(({ id, state, details, foundOn }) => ({ id, state, details, foundOn }));
 
   return { signedContent, signedFindings };
@@ -84,7 +85,7 @@ export function findingsAsSigned(records: SignedJob): JobFinding[] {
 
 /**
  * Returns the text that a signature keeps as its copy of the job. Saved signatures are compared with
- * it, so a change of its form would void them all.
+ * it, so a change of its form would make them all outdated.
  */
 function contentToSign({ job, findings, sheet }: SignedJob): string {
   const details: JobDetails = {
@@ -121,7 +122,7 @@ function toCanonicalJson(content: object): string {
   return JSON.stringify(content, (_key, value: unknown) => toCanonical(value));
 }
 
-/** Empty fields are left out, so that a field which an update adds voids no signature. */
+/** Empty fields are left out, so that a field which an update adds outdates no signature. */
 function toCanonical(value: unknown): unknown {
   if (typeof value === 'string') return value.normalize().trim();
   if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;

@@ -9,7 +9,7 @@ export interface ExportOutcome {
   pdfNames: string[];
   failed: JobSummary[];
   /** The PDFs of these jobs lack a signature that somebody has drawn. This covers only this zip. */
-  unsigned: JobSummary[];
+  withUnprintedSignature: JobSummary[];
   /** These jobs did not fit, and wait for the next zip. */
   remaining: JobSummary[];
 }

@@ -53,7 +53,8 @@ interface UncomparedFields {
   serviceSheets: 'jobId';
   lmras: keyof Records['lmras'];
   reports: 'id' | 'jobId' | 'filePath' | 'sizeBytes' | 'createdAt';
-  signatures: Exclude<keyof Records['signatures'], 'signedAt'>;
+  signatures:
+    'jobId' | 'role' | 'name' | 'strokes' | 'isAbsent' | 'signedContent' | 'signedFindings';
   lmraDrafts: 'jobId' | 'startedAt' | 'touchedAt';
   heldPictures: 'jobId' | 'filePath';
   favorites: 'turbine' | 'addedAt';

@@ -58,7 +58,7 @@ export async function saveSampleJobs(tools: WeekTools, farms: Turbine[][]): Prom
     if (lmra) await saveSampleLmra(tools, job, lmra);
     for (const photo of photos) await saveSamplePhoto(tools, job, photo);
     await saveSampleFindings(tools, job, findings);
-    // The signatures come last, because a later change would void them.
+    // The signatures come last, because a later change would outdate them.
     if (job.status === 'done') await saveSampleSignatures(tools, job);
   }
 }

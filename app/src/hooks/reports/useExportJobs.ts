@@ -58,12 +58,12 @@ export function useExportJobs(selection?: Selection): ExportMutation {
   }
 
   function confirmAndShare(outcome: ExportOutcome): void {
-    const names = outcome.unsigned.map((job) => jobSummaryText(job, localizer));
+    const names = outcome.withUnprintedSignature.map((job) => jobSummaryText(job, localizer));
 
     confirm(
       {
-        title: t('export.unsigned', { count: names.length }),
-        message: [t('export.unsignedHint'), ...names].join('\n'),
+        title: t('export.unprintedSignature', { count: names.length }),
+        message: [t('export.unprintedSignatureHint'), ...names].join('\n'),
         action: 'shareAnyway',
       },
       () => shareOutcome(outcome),
@@ -90,7 +90,7 @@ export function useExportJobs(selection?: Selection): ExportMutation {
     },
     onSuccess: (outcome) => {
       if (outcome === null) showToast({ message: t('export.nothing') });
-      else if (outcome.unsigned.length > 0) confirmAndShare(outcome);
+      else if (outcome.withUnprintedSignature.length > 0) confirmAndShare(outcome);
       else shareOutcome(outcome);
     },
     onError: (error) => showToast({ message: failureMessage(t, t('export.failed'), error) }),

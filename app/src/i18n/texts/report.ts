@@ -28,9 +28,10 @@ const en = {
     failed: 'The export failed.',
     partly: '{{done}} of {{total}} jobs were exported',
     missing: 'PDF could not be created for:',
-    unsigned_one: '1 report lacks a signature',
-    unsigned_other: '{{count}} reports lack a signature',
-    unsignedHint: 'A signature is not printed if its job has changed since, or if it has no name:',
+    unprintedSignature_one: '1 report lacks a signature',
+    unprintedSignature_other: '{{count}} reports lack a signature',
+    unprintedSignatureHint:
+      'A signature is not printed if its job has changed since, or if it has no name:',
   },
   report: {
     titles: {
@@ -110,9 +111,9 @@ const de: typeof en = {
     failed: 'Der Export ist fehlgeschlagen.',
     partly: '{{done}} von {{total}} Aufträgen exportiert',
     missing: 'PDF konnte nicht erstellt werden für:',
-    unsigned_one: 'In 1 Bericht fehlt eine Unterschrift',
-    unsigned_other: 'In {{count}} Berichten fehlt eine Unterschrift',
-    unsignedHint:
+    unprintedSignature_one: 'In 1 Bericht fehlt eine Unterschrift',
+    unprintedSignature_other: 'In {{count}} Berichten fehlt eine Unterschrift',
+    unprintedSignatureHint:
       'Eine Unterschrift kommt nicht ins PDF, wenn der Auftrag danach geändert wurde oder der Name fehlt:',
   },
   report: {

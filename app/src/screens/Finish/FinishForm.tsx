@@ -19,7 +19,7 @@ import type { SignedJob } from '../../rules/signatures';
 export function FinishForm({ saved }: { saved: SignedJob }): ReactElement {
   const { t } = useTranslation();
   const change = useChangeJob(saved.job.id);
-  // A state that is being saved counts already, or it would void a signature that is drawn meanwhile.
+  // A state that is being saved counts already, or it would outdate a signature that is drawn meanwhile.
   const job = change.isPending ? { ...saved.job, ...change.variables } : saved.job;
   const records = { ...saved, job };
   const settings = useSettings();
