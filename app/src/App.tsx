@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { TapFilterProvider } from './components/TapFilter';
 import { FiltersProvider } from './contexts/FiltersContext';
+import { JobFilterProvider } from './contexts/JobFilterContext';
 import { QueryProvider } from './contexts/QueryProvider';
 import { ServicesContext } from './contexts/ServicesContext';
 import { SettingsProvider, useSettings } from './contexts/SettingsContext';
@@ -40,13 +41,15 @@ export function App({ services, opensRestore = false }: Props): ReactElement {
               <ToastProvider>
                 <SettingsProvider LostLimits={LostLimitsScreen}>
                   <FiltersProvider>
-                    <TorqueProvider>
-                      <KeyboardProvider>
-                        <TapFilterProvider>
-                          <Screens opensRestore={opensRestore} />
-                        </TapFilterProvider>
-                      </KeyboardProvider>
-                    </TorqueProvider>
+                    <JobFilterProvider>
+                      <TorqueProvider>
+                        <KeyboardProvider>
+                          <TapFilterProvider>
+                            <Screens opensRestore={opensRestore} />
+                          </TapFilterProvider>
+                        </KeyboardProvider>
+                      </TorqueProvider>
+                    </JobFilterProvider>
                   </FiltersProvider>
                 </SettingsProvider>
               </ToastProvider>

@@ -1,10 +1,11 @@
 import type { Turbine } from '@turmlog/contract';
 import { useState } from 'react';
 
+import { ALL_OPEN_JOBS, useChangeJobFilter } from '../../contexts/JobFilterContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { addJobsOnce } from '../../storage/work/jobs';
 import type { Job, JobDetails } from '../../types/job';
-import { mutationKeys, queryKeys } from '../query/queryKeys';
+import { queryKeys } from '../query/queryKeys';
 import { useAppMutation, type Mutation } from '../query/useAppMutation';
 
 export type CreateJobs = Mutation<
@@ -15,11 +16,12 @@ export type CreateJobs = Mutation<
 /** One form creates one job for each of its turbines, however often it is submitted. */
 export function useCreateJobs(): CreateJobs {
   const { workDb, newId, now } = useServices();
+  const changeFilter = useChangeJobFilter();
   // Each submission gives its first job this id, which is how `addJobsOnce` recognises a repeat.
   const [firstId] = useState(newId);
 
   return useAppMutation({
-    mutationKey: mutationKeys.createJobs,
+    mutationKey: ['createJobs'],
     exclusive: true,
     mutationFn: async ({ details, turbines }) => {
       const createdAt = now().toISOString();
@@ -38,5 +40,7 @@ export function useCreateJobs(): CreateJobs {
       return { firstId, count: jobs.length };
     },
     invalidates: queryKeys.jobs,
+    // The list of done jobs or an old search would hide the new jobs.
+    onSuccess: () => changeFilter(ALL_OPEN_JOBS),
   });
 }

@@ -110,7 +110,6 @@ export const queryKeys = {
 export const mutationKeys = {
   /** Starting an export file removes the one before it, so only one is written at a time. */
   exportFile: ['exportFile'],
-  createJobs: ['createJobs'],
   addPhotos: ['addPhotos'],
   syncDirectory: ['syncDirectory'],
 };

@@ -11,7 +11,7 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
-import { useJobFilter } from '../../hooks/jobs/useJobFilter';
+import { useChangeJobFilter, useJobFilter } from '../../contexts/JobFilterContext';
 import { useJobList } from '../../hooks/jobs/useJobList';
 import { useJobSelection } from '../../hooks/jobs/useJobSelection';
 import { space } from '../../theme/metrics';
@@ -22,7 +22,8 @@ import { TabHeader } from '../Frame/TabHeader';
 
 export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement {
   const { t } = useTranslation();
-  const { status, search, setStatus, setSearch } = useJobFilter();
+  const { status, search } = useJobFilter();
+  const changeFilter = useChangeJobFilter();
   const { list, loadMore } = useJobList({ status, search: search?.trim() ?? '' });
   const selection = useJobSelection();
   // A tick from an earlier search may be on another customer's job, so only listed jobs count.
@@ -56,8 +57,8 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
           status={status}
           search={search}
           selection={selection}
-          onStatusChange={setStatus}
-          onSearchChange={setSearch}
+          onStatusChange={(chosen) => changeFilter({ status: chosen })}
+          onSearchChange={(typed) => changeFilter({ search: typed })}
         />
       )}
       <QueryBoundary query={list}>
