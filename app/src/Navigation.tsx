@@ -47,7 +47,7 @@ import { ReportScreen } from './screens/Report/ReportScreen';
 import { RestoreScreen } from './screens/Restore/RestoreScreen';
 import { SearchScreen } from './screens/Search/SearchScreen';
 import { BackupScreen } from './screens/Settings/BackupScreen';
-import { SenderScreen } from './screens/Settings/SenderScreen';
+import { CompanyScreen } from './screens/Settings/CompanyScreen';
 import { SettingsScreen } from './screens/Settings/SettingsScreen';
 import { SharedPositionScreen } from './screens/SharedPosition/SharedPositionScreen';
 import { SiteNotesScreen } from './screens/SiteNotes/SiteNotesScreen';
@@ -120,7 +120,7 @@ export function Navigation({ opensRestore }: { opensRestore: boolean }): ReactEl
         <Stack.Screen name="Torque" component={TorqueScreen} />
         <Stack.Screen name="Wrench" component={WrenchScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Sender" component={SenderScreen} />
+        <Stack.Screen name="Company" component={CompanyScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="StrayFiles" component={StrayFilesScreen} />

@@ -8,7 +8,7 @@ import { jobAndTurbine } from './sections/facts';
 import { findingsTable } from './sections/findingsTable';
 import { heading } from './sections/heading';
 import { lmraOverview } from './sections/lmraOverview';
-import { lmraPages } from './sections/lmraPages';
+import { lmraSections } from './sections/lmraSections';
 import { notes } from './sections/notes';
 import { partsTable } from './sections/partsTable';
 import { photoPages } from './sections/photoPages';
@@ -29,7 +29,7 @@ export function reportHtml(current: ReportContent): string {
     jobAndTurbine(content),
     ...workAndSignatures(content),
     ...blades(content),
-    ...lmraPages(content),
+    ...lmraSections(content),
     ...photoPages(content),
   ];
 

@@ -115,7 +115,7 @@ const FINDINGS = `
   .blade-drawing { display: block; width: 100%; }
   .legend { margin: 3pt 0 6pt; font-size: 8pt; }`;
 
-/** An LMRA is not split, but it fills a page that would hold little more than the signatures. */
+/** An LMRA starts on the current page if it fits there whole, and otherwise on the next. */
 const LMRAS = `
   .lmra { margin-top: 20pt; break-inside: avoid; }
   .lmra th, .lmra td { padding-top: 1.5pt; padding-bottom: 1.5pt; }

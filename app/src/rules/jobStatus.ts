@@ -34,7 +34,7 @@ export function jobStatus(
   const current = currentLmra(job, situation, stops, now);
   const done = { kind: 'done', tone: doneTone(job, situation, current) } as const;
   if (current?.status.tone === 'stop') return current;
-  if (job.status === 'done' && hasOutcome(job)) return done;
+  if (job.status === 'done' && hasStateLeftOrFindings(job)) return done;
   if (current && current.status.tone !== 'go') return current;
 
   const stop = stops.at(-1);
@@ -55,14 +55,17 @@ function goSpeaksFor(job: JobSummary, today: string): boolean {
   return job.activity === null || job.activity === job.latestLmra?.activity;
 }
 
-/** The state left takes the line of today's go, so it is not green while anything speaks against that go. */
+/**
+ * A done job's row shows the state left instead of today's go. So it must not be green while anything
+ * speaks against that go.
+ */
 function doneTone(job: JobSummary, situation: Situation | null, current: LmraOfJob | null): Tone {
   const tone = stateLeftTone(job.stateLeft, situation);
 
   return tone === 'go' && current?.status.tone === 'caution' ? 'unknown' : tone;
 }
 
-function hasOutcome({ stateLeft, findingCounts }: JobSummary): boolean {
+function hasStateLeftOrFindings({ stateLeft, findingCounts }: JobSummary): boolean {
   return stateLeft !== null || Object.values(findingCounts).some((count) => count > 0);
 }
 

@@ -62,7 +62,7 @@ export type StackParams = {
   Torque: undefined;
   Wrench: { wrench?: Wrench };
   Settings: undefined;
-  Sender: undefined;
+  Company: undefined;
   Backup: undefined;
   Restore: undefined;
   Privacy: undefined;

@@ -6,7 +6,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import type { HandOverRequest } from '../../types/backup';
 import type { HandOverResult } from '../../types/backupFiles';
 import { useSharing } from '../common/useSharing';
-import { useMarkHandedOver } from '../jobs/useHandedOver';
+import { useMarkHandedOver } from '../jobs/useColleagueMark';
 import { mutationKeys } from '../query/queryKeys';
 import { type ProgressMutation, useProgressMutation } from '../query/useProgressMutation';
 

@@ -19,7 +19,6 @@ const en = {
     pendingPhotos_one: '1 photo not saved yet',
     pendingPhotos_other: '{{count}} photos not saved yet',
     notInPdf: 'Will not be in the PDF',
-    company: 'Enter your company',
   },
   signature: {
     of: { technician: 'Technician’s signature', customer: 'Customer’s signature' },
@@ -67,7 +66,6 @@ const de: typeof en = {
     pendingPhotos_one: '1 Foto noch nicht gespeichert',
     pendingPhotos_other: '{{count}} Fotos noch nicht gespeichert',
     notInPdf: 'Kommt nicht ins PDF',
-    company: 'Deine Firma eintragen',
   },
   signature: {
     of: { technician: 'Unterschrift Techniker', customer: 'Unterschrift Kunde' },

@@ -25,7 +25,7 @@ const en = {
       limit: 'Limit lowered: do a new LMRA',
     },
     handedOver: 'Handed over on {{day}}',
-    takeBack: 'Back with me',
+    backWithMe: 'Back with me',
     draft: 'LMRA started',
     plannedFor: 'Planned for {{day}}',
     left: { running: 'Left running', limited: 'Left limited', stopped: 'Left stopped' },
@@ -74,7 +74,7 @@ const de: typeof en = {
       limit: 'Grenzwert gesenkt: neue LMRA nötig',
     },
     handedOver: 'Übergeben am {{day}}',
-    takeBack: 'Wieder bei mir',
+    backWithMe: 'Wieder bei mir',
     draft: 'LMRA begonnen',
     plannedFor: 'Geplant für {{day}}',
     left: {

@@ -29,8 +29,9 @@ const en = {
     updateFailed: 'The directory could not be updated. Try again with a signal.',
     clearHistory: 'Clear search history',
   },
-  sender: {
+  company: {
     title: 'Your company',
+    enter: 'Enter your company',
     missing: 'Your PDFs name no company yet',
     hint: 'This is printed on every PDF that you create from now on. You can change it in Settings.',
   },
@@ -68,8 +69,9 @@ const de: typeof en = {
       'Das Verzeichnis ließ sich nicht aktualisieren. Versuche es erneut, wenn du Netz hast.',
     clearHistory: 'Suchverlauf löschen',
   },
-  sender: {
+  company: {
     title: 'Deine Firma',
+    enter: 'Deine Firma eintragen',
     missing: 'Deine PDFs nennen noch keine Firma',
     hint: 'Das steht auf jedem PDF, das du ab jetzt erstellst. Ändern kannst du es in den Einstellungen.',
   },

@@ -42,7 +42,7 @@ function aboutTurbine({ job: { turbine }, t, format }: ReportContent): Fact[] {
     values.map((value) => value ?? t('common.unknown')).join(' · ');
 
   return [
-    { label: t('report.make'), value: inOneLine(makeOf(turbine), facts.power.value) },
+    { label: t('report.typeAndPower'), value: inOneLine(makeOf(turbine), facts.power.value) },
     { label: t('report.sizes'), value: inOneLine(facts.hubHeight.value, facts.rotor.value) },
     facts.commissioning,
     facts.registerNumber,

@@ -58,21 +58,22 @@ export function lmraStatus(
 
   const { limits } = situation;
   const currentLimitMs = activityLimit(lmra.activity, limits, liftLimitMs) ?? limits.windLimitMs;
-  const ownLimitMs = lmra.limitMs ?? currentLimitMs;
-  const atOwnLimit = judgeForGo(lmra, situation, ownLimitMs);
+  const recordedLimitMs = lmra.limitMs ?? currentLimitMs;
+  const atRecordedLimit = judgeForGo(lmra, situation, recordedLimitMs);
   // The limit in Settings or the job's lift limit may have been lowered since.
-  const judged =
-    currentLimitMs < ownLimitMs ? judgeForGo(lmra, situation, currentLimitMs) : atOwnLimit;
+  const atLowerLimit =
+    currentLimitMs < recordedLimitMs
+      ? judgeForGo(lmra, situation, currentLimitMs)
+      : atRecordedLimit;
 
-  const hasWorsened = hasNewBlocker(judged, lmra);
-  const cause = hasNewBlocker(atOwnLimit, lmra) ? 'weather' : 'limit';
-  const hazards = judged.present.filter((hazard) => isCaution(hazard, lmra));
+  const worsenedBy = worseningCause(lmra, atRecordedLimit, atLowerLimit);
+  const hazards = atLowerLimit.present.filter((hazard) => isCaution(hazard, lmra));
   const stops = activeStops(situation.recentLmras, situation.now);
 
   return {
-    tone: hasWorsened || hazards.length + stops.length > 0 ? 'caution' : 'go',
+    tone: worsenedBy !== null || hazards.length + stops.length > 0 ? 'caution' : 'go',
     hazards,
-    worsenedBy: hasWorsened ? cause : null,
+    worsenedBy,
     stops,
   };
 }
@@ -113,6 +114,16 @@ function judgeForGo(
     present: judgeNow(context).hazards,
     since: hours.flatMap((hour) => judgeHour(context, hour).hazards),
   };
+}
+
+function worseningCause(
+  go: Lmra,
+  atRecordedLimit: GoHazards,
+  atLowerLimit: GoHazards,
+): LmraStatus['worsenedBy'] {
+  if (!hasNewBlocker(atLowerLimit, go)) return null;
+
+  return hasNewBlocker(atRecordedLimit, go) ? 'weather' : 'limit';
 }
 
 function hasNewBlocker({ present, since }: GoHazards, go: Assessment): boolean {

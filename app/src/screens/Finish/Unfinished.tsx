@@ -32,40 +32,40 @@ export function Unfinished({ records }: { records: SignedJob }): ReactElement | 
 
   const candidates = [
     {
-      name: 'notChecked',
+      titleKey: 'finish.notChecked',
       count: notChecked.length,
       detail: notChecked.length > MAX_NAMED_FINDINGS ? undefined : joinDistinct(...notChecked),
       open: () => navigation.navigate('JobFindings', { jobId }),
     },
     {
-      name: 'withoutEnd',
+      titleKey: 'finish.withoutEnd',
       count: sheet.times.filter(({ to }) => to === null).length,
       detail: t('finish.notInSum'),
       open: () => navigation.navigate('Times', { jobId }),
     },
     {
-      name: 'withoutResult',
+      titleKey: 'finish.withoutResult',
       count: sheet.bolts.filter((entry) => jointResult(entry) === 'unchecked').length,
       detail: undefined,
       open: () => navigation.navigate('Bolts', { jobId }),
     },
     {
-      name: 'draft',
+      titleKey: 'finish.draft',
       count: hasDraft ? 1 : 0,
       detail: t('finish.notInPdf'),
       open: () => navigation.navigate('LmraForm', { jobId }),
     },
     {
-      name: 'pendingPhotos',
+      titleKey: 'finish.pendingPhotos',
       count: pendingPhotos.count,
       detail: t('finish.notInPdf'),
       open: () => navigation.goBack(),
     },
     {
-      name: 'company',
+      titleKey: 'company.enter',
       count: isCompanyMissing ? 1 : 0,
-      detail: t('sender.missing'),
-      open: () => navigation.navigate('Sender'),
+      detail: t('company.missing'),
+      open: () => navigation.navigate('Company'),
     },
   ] as const;
   const rows = candidates.filter(({ count }) => count > 0);
@@ -74,11 +74,11 @@ export function Unfinished({ records }: { records: SignedJob }): ReactElement | 
   return (
     <Section title={t('finish.unfinished')} aside={t('finish.neverBlocks')}>
       <ListCard>
-        {rows.map(({ name, count, detail, open }) => (
+        {rows.map(({ titleKey, count, detail, open }) => (
           <ActionRow
-            key={name}
+            key={titleKey}
             icon={TONES.unknown.icon}
-            title={t(`finish.${name}`, { count })}
+            title={t(titleKey, { count })}
             detail={detail}
             onPress={open}
           />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '../../components/Notice';
-import { useUnmarkHandedOver } from '../../hooks/jobs/useHandedOver';
+import { useUnmarkHandedOver } from '../../hooks/jobs/useColleagueMark';
 import { useJobSummaries } from '../../hooks/jobs/useJobList';
 import { useLocalizer } from '../../i18n/LocaleProvider';
 
@@ -17,7 +17,7 @@ export function HandedOver({ jobId }: { jobId: string }): ReactElement | null {
       tone="unknown"
       icon="account-arrow-right-outline"
       title={t('jobList.handedOver', { day: format.day(day) })}
-      action={{ label: t('jobList.takeBack'), onPress: () => unmark.mutate() }}
+      action={{ label: t('jobList.backWithMe'), onPress: () => unmark.mutate() }}
     />
   );
 }

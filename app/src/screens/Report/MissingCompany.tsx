@@ -15,9 +15,9 @@ export function MissingCompany(): ReactElement | null {
     <ListCard>
       <ActionRow
         icon="domain"
-        title={t('finish.company')}
-        detail={t('sender.missing')}
-        onPress={() => navigation.navigate('Sender')}
+        title={t('company.enter')}
+        detail={t('company.missing')}
+        onPress={() => navigation.navigate('Company')}
       />
     </ListCard>
   );

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { About } from './About';
 import { BackupSettings } from './BackupSettings';
+import { CompanyFields } from './CompanyFields';
 import { DataSettings } from './DataSettings';
 import { ExportAll } from './ExportAll';
 import { LimitSettings } from './LimitSettings';
-import { SenderFields } from './SenderFields';
 import { StrayFilesRow } from './StrayFilesRow';
 import { Subscription } from './Subscription';
 import { BackHeader } from '../../components/BackHeader';
@@ -49,7 +49,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
         </Section>
         <Section title={t('settings.reports')}>
-          <SenderFields />
+          <CompanyFields />
           <ExportAll />
         </Section>
         <BackupSettings />

@@ -9,7 +9,7 @@ import type { ReportContent } from '../content';
 import { html, type Html } from '../html';
 import { asTyped, badge, factTable, listTable, pageHead } from '../parts';
 
-export function lmraPages(content: ReportContent): Html[] {
+export function lmraSections(content: ReportContent): Html[] {
   const { lmras, t, format } = content;
 
   return lmras.map((lmra, index) => {

@@ -8,7 +8,7 @@ import { useSettings } from '../../contexts/SettingsContext';
 import { useChangeSettings } from '../../hooks/settings/useChangeSettings';
 import type { Sender } from '../../types/report';
 
-export function SenderFields(): ReactElement {
+export function CompanyFields(): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
   const change = useChangeSettings();

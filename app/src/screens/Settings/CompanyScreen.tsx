@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SenderFields } from './SenderFields';
+import { CompanyFields } from './CompanyFields';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { Dock } from '../../components/Dock';
@@ -9,15 +9,15 @@ import { Hint } from '../../components/Hint';
 import { Screen, ScrollBody } from '../../components/Screen';
 import type { ScreenProps } from '../../types/navigation';
 
-export function SenderScreen({ navigation }: ScreenProps<'Sender'>): ReactElement {
+export function CompanyScreen({ navigation }: ScreenProps<'Company'>): ReactElement {
   const { t } = useTranslation();
 
   return (
     <Screen>
-      <BackHeader title={t('sender.title')} onBack={() => navigation.goBack()} />
+      <BackHeader title={t('company.title')} onBack={() => navigation.goBack()} />
       <ScrollBody>
-        <SenderFields />
-        <Hint>{t('sender.hint')}</Hint>
+        <CompanyFields />
+        <Hint>{t('company.hint')}</Hint>
       </ScrollBody>
       <Dock>
         <Button label={t('common.done')} onPress={() => navigation.goBack()} />
