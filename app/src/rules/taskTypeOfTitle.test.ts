@@ -9,6 +9,7 @@ test.each([
   ['Blattinspektion', 'inspection'],
   ['Aufzug prüfen', 'inspection'],
   ['Umrichter F312', 'other'],
+  ['Load default settings', 'other'],
 ])('the title %j suggests %s', (title, taskType) => {
   expect(taskTypeOfTitle(title)).toBe(taskType);
 });

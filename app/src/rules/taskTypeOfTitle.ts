@@ -1,6 +1,9 @@
 import type { Job } from '../types/job';
 
-/** The first match counts, so a "Wartung mit Filtertausch" is a service and not a repair. */
+/**
+ * The first match counts. `repair` stands twice, because a fault outranks a service ("Störung nach
+ * Wartung"), but a service outranks a replacement ("Wartung mit Filtertausch").
+ */
 const TASK_WORDS: [Job['taskType'], RegExp][] = [
   ['repair', /st(ö|oe)rung|fehler|ausfall|fault|failure/i],
   ['service', /wartung|(öl|oel)wechsel|service|maintenance|oil change/i],
@@ -8,9 +11,9 @@ const TASK_WORDS: [Job['taskType'], RegExp][] = [
   ['inspection', /inspe[kc]t|pr(ü|ue)f|kontroll|gutacht|check/i],
 ];
 
-/** These words contain a task's word, but name a component or a method. */
+/** These words contain a task's word, but mean something else. */
 const MISLEADING_WORDS =
-  /service[\s-]?(lift|aufzug|kran|crane|hoist)|tauscher|fehlerstrom|zerst(ö|oe)rungsfrei|prepar/gi;
+  /service[\s-]?(lift|aufzug|kran|crane|hoist)|tauscher|fehlerstrom|zerst(ö|oe)rungsfrei|prepar|default/gi;
 
 /** Suggests a job's task type from its title, in German or English. */
 export function taskTypeOfTitle(title: string): Job['taskType'] {
