@@ -39,13 +39,23 @@ test('an expired user exports every job in one share of one zip', async () => {
   ]);
 });
 
-test('a zip is not shared unasked if one of its reports lacks a signature', async () => {
+test('the export names a job whose signature is not printed', async () => {
   const phone = await openSettingsWithJobs(2);
   await signJob(phone.databases.workDb, { jobId: '2', name: '' });
 
   await tap(/^Export all/);
 
   expect(phone.dialogs.shown).toEqual([expect.stringMatching(/^1 report lacks.*\nJob 2\./)]);
+});
+
+test('a zip with an unprinted signature is not shared if the user cancels', async () => {
+  const phone = await openSettingsWithJobs(2);
+  await signJob(phone.databases.workDb, { jobId: '2', name: '' });
+  phone.dialogs.userConfirms = false;
+
+  await tap(/^Export all/);
+
+  expect(phone.sharing.shared).toEqual([]);
 });
 
 test('jobs of the same name are all in the zip', async () => {

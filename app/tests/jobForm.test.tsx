@@ -139,7 +139,8 @@ describe('like the last job', () => {
   async function openSecondJob(): Promise<void> {
     const job = {
       title: 'Blade check',
-      taskType: 'inspection',
+      // The title alone would suggest an inspection.
+      taskType: 'repair',
       customer: 'Nordwind',
       orderNumber: 'A-17',
     } as const;
@@ -154,7 +155,7 @@ describe('like the last job', () => {
     await tap(/^Like the last job/);
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Blade check');
-    expect(screen.getByRole('radio', { name: 'Inspection' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Repair' })).toBeChecked();
     expect(screen.getByLabelText('Customer')).toHaveDisplayValue('Nordwind');
     expect(screen.queryByDisplayValue('A-17')).toBeNull();
   });

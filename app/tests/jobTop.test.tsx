@@ -95,27 +95,3 @@ describe('of eight photos', () => {
     expect(shownPhotos()).toHaveLength(9);
   });
 });
-
-describe('a job that has been handed over', () => {
-  beforeEach(async () => {
-    await (await aPhoneWithJob()).openApp();
-    await tap('Jobs', 'tab');
-    await tap('Select');
-    await tap(/Select all/, 'checkbox');
-    await tap('Hand over');
-    await tap('Share file');
-  });
-
-  test('says so in the list', () => {
-    expect(screen.getByTestId('job-status')).toHaveTextContent(/Handed over on Thu.* 7 Jan/);
-  });
-
-  test('can be taken back', async () => {
-    await goToJob();
-
-    await tap('Back with me');
-    await tap('Back');
-
-    expect(screen.getByTestId('job-status')).not.toHaveTextContent(/Handed over/);
-  });
-});

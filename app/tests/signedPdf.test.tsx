@@ -122,13 +122,20 @@ describe('Send PDFs', () => {
     expect(lastPdf(phone)).toContain(TECHNICIAN);
   });
 
-  test('names a job that changed after signing, and sends nothing if the user cancels', async () => {
+  test('names a job that changed after signing', async () => {
+    const phone = await signAndChange();
+
+    await sendFromList();
+
+    expect(phone.dialogs.shown).toEqual([expect.stringContaining(aJob().title)]);
+  });
+
+  test('does not send a changed job if the user cancels', async () => {
     const phone = await signAndChange();
     phone.dialogs.userConfirms = false;
 
     await sendFromList();
 
-    expect(phone.dialogs.shown).toEqual([expect.stringContaining(aJob().title)]);
     expect(phone.sharing.shared).toEqual([]);
   });
 

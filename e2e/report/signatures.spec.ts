@@ -34,8 +34,10 @@ test('an absent customer is stated beside the line for the technician', async ({
   );
 });
 
-test('a small service fits on one page, with both signatures', async ({ pagesOf }) => {
-  const [firstPage] = await pagesOf({
+test('a small service fits on one page with both signatures, and its LMRA on a second', async ({
+  pagesOf,
+}) => {
+  const pages = await pagesOf({
     language: 'de',
     hasLogo: true,
     sender: { technician: 'Jana Brandt' },
@@ -45,7 +47,8 @@ test('a small service fits on one page, with both signatures', async ({ pagesOf 
     signatures: [{ role: 'technician' }, { role: 'customer', name: 'Ida Kern' }],
   });
 
-  expect(firstPage?.text).toContain('Für den Kunden Ida Kern');
+  expect(pages).toHaveLength(2);
+  expect(pages[0]?.text).toContain('Für den Kunden Ida Kern');
 });
 
 test('the first LMRA fills the page to which the signatures have moved', async ({ pagesOf }) => {

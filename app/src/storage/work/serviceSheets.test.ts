@@ -43,12 +43,14 @@ test('two entries that are saved at once both arrive', async () => {
   expect(await savedNames()).toEqual(['Oil', 'Seal']);
 });
 
-test('deleting the last entry leaves an empty list', async () => {
+test('a list whose last entry is deleted is saved as empty, and not as never entered', async () => {
   await savePart({ id: 'a' });
 
   await deleteSheetEntry(store.workDb, JOB_ID, 'parts', 'a');
 
-  expect(await savedNames()).toEqual([]);
+  expect(await everythingIn(store)).toMatchObject({
+    serviceSheets: [{ parts: '[]', times: null }],
+  });
 });
 
 test('a sheet is deleted with its job', async () => {
