@@ -113,3 +113,14 @@ describe('a slow restore', () => {
     expect(screen.getByRole('button', { name: 'Restore' })).toBeEnabled();
   });
 });
+
+test('a backup that the file picker cannot open is reported', async () => {
+  const phone = await openApp();
+  phone.files.pick = () => Promise.reject(new Error('Failed to read the selected document'));
+  await tap('Settings');
+  await tap(/^Restore a backup/);
+
+  await tap('Choose a file');
+
+  expect(await screen.findByText(/The file could not be opened/)).toBeVisible();
+});

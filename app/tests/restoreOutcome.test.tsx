@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { backUp } from './fixtures/backup';
+import { aFullStore, backUp } from './fixtures/backup';
 import { aJob } from './fixtures/job';
 import { aForm, anLmra, DRAFT_STARTED_AT, storeLmra } from './fixtures/lmra';
-import type { TestPhone } from './phone/TestPhone';
-import { anotherPhoneWithJob, openOffer } from './phone/twoPhones';
-import { tap, tapTwice } from './phone/user';
+import { openApp, type TestPhone } from './phone/TestPhone';
+import { goToTorque } from './phone/torque';
+import { anotherPhoneWithJob, goToOffer, openOffer, restoreAndGoToJobs } from './phone/twoPhones';
+import { openTurbine, tap, tapTwice } from './phone/user';
 import { aPhoneWithJob } from './phone/work';
 import { readSettings } from '../src/rules/settings';
 import { startLmraDraft } from '../src/storage/work/lmraDrafts';
@@ -70,4 +71,37 @@ describe('when a ticked limit cannot be saved', () => {
 
     expect(screen.getByLabelText('Wind limit')).toHaveDisplayValue('9');
   });
+});
+
+const goBack = () => tap('Back');
+
+test.each([
+  {
+    what: 'favorite',
+    visit: () => tap('Favorites', 'tab'),
+    leave: () => tap('Map', 'tab'),
+    text: /WEA 07/,
+  },
+  { what: 'site note', visit: () => openTurbine(), leave: goBack, text: 'Gate' },
+  { what: 'wrench', visit: () => goToTorque('Hydraulic'), leave: goBack, text: 'HS 3' },
+  { what: 'job', visit: () => openTurbine(), leave: goBack, text: 'Flange bolt check' },
+])('a restored $what shows on a screen that was visited before', async ({ visit, leave, text }) => {
+  const phone = await openApp();
+  await visit();
+  await leave();
+
+  await goToOffer(phone, await backUp(await aFullStore()));
+  await restoreAndGoToJobs();
+  await visit();
+
+  expect(screen.getAllByText(text)[0]).toBeVisible();
+});
+
+test('a restored logo shows in Settings at once', async () => {
+  await goToOffer(await openApp(), await backUp(await aFullStore()));
+
+  await tap('Restore');
+  await tap('Done');
+
+  expect(screen.getByRole('button', { name: 'Remove logo' })).toBeVisible();
 });
