@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoGrid } from './PhotoGrid';
@@ -17,7 +17,8 @@ import { PhotoNotices } from '../common/PhotoNotices';
 
 const MAX_FOLDED_PHOTOS = 6;
 
-export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
+/** The section is memoized, because each letter of the notes would otherwise render all photos. */
+export const PhotoSection = memo(function PhotoSection({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const photos = usePhotos(jobId);
@@ -87,4 +88,4 @@ export function PhotoSection({ jobId }: { jobId: string }): ReactElement {
       </QueryBoundary>
     </Section>
   );
-}
+});
