@@ -8,7 +8,8 @@ import {
   type Store,
 } from '../../tests/fixtures/backup';
 import { applyEdits, edits } from '../../tests/fixtures/edits';
-import { JUNE } from '../../tests/fixtures/findingStory';
+import { check, JUNE } from '../../tests/fixtures/findingStory';
+import { aJob } from '../../tests/fixtures/job';
 import { listJobFindings } from '../storage/work/findings/jobFindings';
 import { listOpenFindings } from '../storage/work/findings/openFindings';
 import type { Choice } from '../types/restore';
@@ -73,6 +74,8 @@ async function valuesIn({ workDb, files }: Store): Promise<Map<string, string>> 
 }
 
 const scenarios = fc.record({
+  // Random edits too rarely take back a check that the other phone also has.
+  checkTakenBackOn: fc.constantFrom(null, 'own', 'other'),
   ownEdits: edits,
   otherEdits: edits,
   wishFor: fc.func(fc.constantFrom<Choice>('phone', 'file', 'both')),
@@ -80,9 +83,15 @@ const scenarios = fc.record({
 type Scenario = typeof scenarios extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** Both phones begin with the same work, and then each is edited by itself. */
-async function play({ ownEdits, otherEdits, wishFor }: Scenario) {
+async function play({ checkTakenBackOn, ownEdits, otherEdits, wishFor }: Scenario) {
   const phone = await aFullStore();
   const other = await aFullStore();
+  if (checkTakenBackOn !== null) {
+    const job = aJob({ id: 'job-2' });
+    await check(phone, job, 'stillThere');
+    await check(other, job, 'stillThere');
+    await check(checkTakenBackOn === 'own' ? phone : other, job, null);
+  }
   await applyEdits(phone, 'own', ownEdits);
   await applyEdits(other, 'other', otherEdits);
 
