@@ -15,13 +15,20 @@ const common = {
   ],
 };
 
-/** Compiles for the Hermes that the app ships with. Without `engine`, Babel targets an older one. */
 function transformFor(platform) {
-  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
-  // Worklets need no compiling, because tests/setup.ts mocks Reanimated.
-  const presets = [['babel-preset-expo', { worklets: false, reanimated: false }]];
+  const swc = { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } };
+  const babel = {
+    // Without `engine`, Babel targets an older Hermes than the app ships with.
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+    // Worklets need no compiling, because tests/setup.ts mocks Reanimated.
+    presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+  };
 
-  return { '\\.[jt]sx?$': ['babel-jest', { caller, presets }] };
+  // React Native's packages need Babel. SWC compiles our own code, in a fraction of the time.
+  return {
+    '^(?!.*node_modules).*\\.tsx?$': ['@swc/jest', swc],
+    '\\.[jt]sx?$': ['babel-jest', babel],
+  };
 }
 
 /** Tests that touch React Native run once for each platform. */
