@@ -1,4 +1,6 @@
 import '@shopify/flash-list/jestSetup';
+// The first import registers the clean-up after each test, so it must not happen inside a `describe`.
+import '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 import { focusManager, onlineManager } from '@tanstack/react-query';
@@ -23,6 +25,8 @@ jest.mock(
 performance.now = () => 0;
 
 beforeEach(() => {
+  // Jest holds on to the last test's clock, whose pending timers would keep that app in memory.
+  jest.clearAllTimers();
   jest.useFakeTimers({ now: MORNING });
   onlineManager.setOnline(true);
   focusManager.setFocused(true);

@@ -17,9 +17,8 @@ import { syncWith } from '../fixtures/directory';
 import { aTurbine } from '../fixtures/turbine';
 
 const PAGE_BYTES = 4096;
-const root = mkdtempSync(path.join(tmpdir(), 'turmlog-'));
 
-afterAll(() => rmSync(root, { recursive: true }));
+const folders: string[] = [];
 
 export const DAMAGES = {
   'an overwritten header': (bytes: Buffer): Buffer => bytes.fill(0xff, 0, 100),
@@ -92,7 +91,8 @@ export class DiskPhone extends TestPhone {
 
 /** Returns a subscriber's phone with the directory and one job with a photo. The app is closed. */
 export async function aDiskPhone(): Promise<DiskPhone> {
-  const folder = mkdtempSync(path.join(root, 'phone-'));
+  const folder = mkdtempSync(path.join(tmpdir(), 'turmlog-phone-'));
+  folders.push(folder);
   const files = nodeDatabaseFiles(folder);
   const connections: SqlConnection[] = [];
 
@@ -110,4 +110,8 @@ export async function aDiskPhone(): Promise<DiskPhone> {
   for (const connection of connections) await connection.closeAsync();
 
   return phone;
+}
+
+export function removeDiskPhones(): void {
+  for (const folder of folders.splice(0)) rmSync(folder, { recursive: true });
 }

@@ -1,0 +1,3 @@
+import { describeFolder } from '../describeFolder';
+
+describeFolder(__dirname);
